@@ -1,0 +1,30 @@
+module.exports = {
+  forbidden: [
+    { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
+    {
+      name: 'feed-knows-no-writer',
+      comment: 'News, posts and projects write to the index; the feed imports none of them.',
+      severity: 'error',
+      from: { path: '^apps/api/src/feed/' },
+      to: { path: '^apps/api/src/(news|posts|projects)/' },
+    },
+    {
+      name: 'common-knows-no-feature',
+      severity: 'error',
+      from: { path: '^apps/api/src/(common|database)/' },
+      to: { path: '^apps/api/src/(?!common/|database/)' },
+    },
+    { name: 'packages-know-no-app', severity: 'error', from: { path: '^packages/' }, to: { path: '^apps/' } },
+    {
+      name: 'app-reaches-api-over-http',
+      severity: 'error',
+      from: { path: '^apps/mobile/' },
+      to: { path: '^apps/api/' },
+    },
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    exclude: { path: '(^|/)(dist|test|node_modules|android|ios)/' },
+    enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'default'] },
+  },
+};

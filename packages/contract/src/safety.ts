@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { blockOfText, idSchema } from './fields';
+import { oneOf } from './vocabulary';
+
+export const REPORT_TARGETS = ['post', 'member', 'project', 'deal', 'chat'] as const;
+export const REASON_LENGTH = { min: 3, max: 1000 } as const;
+
+export const reasonSchema = blockOfText('The reason', REASON_LENGTH);
+
+/** A comment is a `post`. A `chat` is reported by the id of the member who wrote in it. */
+export const reportFormSchema = z.object({
+  targetType: oneOf('target type', REPORT_TARGETS),
+  targetId: idSchema,
+  reason: reasonSchema,
+});
+export type ReportForm = z.infer<typeof reportFormSchema>;
+export type ReportTarget = ReportForm['targetType'];
