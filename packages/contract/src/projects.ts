@@ -82,7 +82,7 @@ export const listedProjectSchema = completeProjectSchema.omit({ federate: true }
   state: z.enum(PROJECT_STATES),
   publishedAt: instantSchema,
   expiresAt: instantSchema,
-  isSaved: z.boolean(),
+  saved: z.boolean(),
 });
 
 const totalsSchema = z.object({ viewers: z.int(), saves: z.int(), contacts: z.int() });
