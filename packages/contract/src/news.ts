@@ -1,0 +1,102 @@
+import { z } from 'zod';
+import { choices, idSchema, instantSchema, lineOfText } from './fields';
+import { MAX_TAGS_PER_FACET, tagReasonSchema } from './tagging';
+import { industrySchema, regionSchema, tagsSchema, topicSchema } from './vocabulary';
+
+export const NEWS_LIMITS = {
+  sourceName: { min: 2, max: 80 },
+  addressLength: 2000,
+  opmlBytes: 1024 * 1024,
+  opmlSources: 500,
+} as const;
+
+/** One source's telling of a story. */
+const newsReportSchema = z.object({
+  source: z.object({ id: idSchema, name: z.string() }),
+  headline: z.string(),
+  url: z.string(),
+});
+
+/** `GET /news/:id`. It is told by the first source that the member has not muted. */
+export const newsDetailSchema = newsReportSchema.extend({
+  id: idSchema,
+  summary: z.string(),
+  imageUrl: z.string().nullable(),
+  /** Its place in the feed: the earlier of the publisher's date and when it was first seen. */
+  publishedAt: instantSchema,
+  ...tagsSchema.shape,
+  reasons: z.array(tagReasonSchema),
+  /** The other sources that carry the story, without muted ones. */
+  otherSources: z.array(newsReportSchema),
+  isSaved: z.boolean(),
+  /** Only when every source of the story is muted, as for a story opened from a link. */
+  isSourceMuted: z.boolean(),
+  isSample: z.boolean(),
+});
+
+const upToThree = { max: MAX_TAGS_PER_FACET };
+
+/** A source's hints, or a moderator's correction of a story (`PUT /news/:id/tags`, answered by the detail). */
+export const newsTagsFormSchema = z.object({
+  industries: choices(industrySchema, 'industries', upToThree),
+  regions: choices(regionSchema, 'regions', upToThree),
+  topics: choices(topicSchema, 'topics', upToThree),
+});
+
+const ADDRESS_RULE = 'Enter the web address of the feed, such as https://example.com/feed';
+
+/** Takes an address as people paste it: without its scheme, or with a feed reader's `feed:`. */
+export const feedAddressSchema = z
+  .string(ADDRESS_RULE)
+  .trim()
+  .overwrite((typed) => typed.replace(/^feed:(\/\/)?/i, '').replace(/^(?![a-z][\w+.-]*:\/\/)/i, 'https://'))
+  .max(NEWS_LIMITS.addressLength, 'This address is too long')
+  .pipe(z.url({ protocol: /^https?$/, normalize: true, error: ADDRESS_RULE, abort: true }))
+  .refine((address) => !/^https?:\/\/[^/]*@/.test(address), 'Leave the user name and password out');
+
+export const newsSourceFormSchema = z.object({
+  name: lineOfText('The name', NEWS_LIMITS.sourceName),
+  url: feedAddressSchema,
+  /** What the source usually covers, for stories whose own words don't say. */
+  hints: newsTagsFormSchema,
+  /** It also carries other news, so only items with a business signal are kept. */
+  isMixed: z.boolean(),
+});
+
+export const newNewsSourceSchema = newsSourceFormSchema.extend({
+  hints: newsTagsFormSchema.default({ industries: [], regions: [], topics: [] }),
+  isMixed: z.boolean().default(true),
+});
+
+export const newsSourceChangeSchema = newsSourceFormSchema.extend({ isPaused: z.boolean() }).partial();
+
+export const newsSourceSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  /** Null for a source that is filled from files and never polled. */
+  url: z.string().nullable(),
+  hints: tagsSchema,
+  isMixed: z.boolean(),
+  isSample: z.boolean(),
+  /** `quiet` answers, but has had nothing new for two weeks. `waiting` has not been polled yet. */
+  health: z.enum(['healthy', 'quiet', 'failing', 'waiting', 'paused', 'not-polled']),
+  /** The cause of the last poll's failure, ready to show. */
+  lastError: z.string().nullable(),
+  failuresInARow: z.int(),
+  lastPolledAt: instantSchema.nullable(),
+  lastSuccessAt: instantSchema.nullable(),
+  nextPollAt: instantSchema.nullable(),
+  itemsLastWeek: z.int(),
+});
+
+export const opmlImportSchema = z.object({
+  added: z.int(),
+  alreadyListed: z.int(),
+  refused: z.array(z.object({ name: z.string(), reason: z.string() })),
+});
+
+export type NewsDetail = z.infer<typeof newsDetailSchema>;
+export type NewsSource = z.infer<typeof newsSourceSchema>;
+export type NewsSourceForm = z.infer<typeof newsSourceFormSchema>;
+export type NewsSourceChange = z.infer<typeof newsSourceChangeSchema>;
+export type OpmlImport = z.infer<typeof opmlImportSchema>;
