@@ -1,0 +1,74 @@
+import { PhraseIndex, type PhraseMatch } from './phrase-index';
+import { readVocabulary, type Strength, type Term } from './vocabulary';
+import { splitWords } from './words';
+
+export type Field = 'headline' | 'summary' | 'category';
+
+/** A term of the vocabulary found in an item. */
+export interface Clue {
+  term: Term;
+  field: Field;
+  written: string;
+  points: number;
+}
+
+const POINTS: Record<Strength, number> = { strong: 4, companies: 3, medium: 2, weak: 1, not: 0 };
+const FIELD_WEIGHTS: Record<Field, number> = { headline: 1.5, category: 1.5, summary: 1 };
+/** Keeps a long text from earning a tag through many passing words. */
+const MAX_WEAK_POINTS = 3;
+
+let index: PhraseIndex<Term> | undefined;
+
+function buildIndex(): PhraseIndex<Term> {
+  const built = new PhraseIndex<Term>();
+  for (const term of readVocabulary()) built.add(term.text, term);
+  return built;
+}
+
+/** "South America" hides "America" from every region; `[not] turkey prices` hides "turkey" from its own tag. */
+function hides(outer: PhraseMatch<Term>, inner: PhraseMatch<Term>): boolean {
+  if (outer.value.group !== inner.value.group || outer.first > inner.first || outer.last < inner.last)
+    return false;
+  if (outer.value.strength === 'not') return outer.value.tag === inner.value.tag;
+  return !outer.hasGap && outer.last - outer.first > inner.last - inner.first;
+}
+
+export function findClues(text: string, field: Field): Clue[] {
+  const words = splitWords(text);
+  const matches = (index ??= buildIndex()).find(words);
+  const matchesOver = words.map((): PhraseMatch<Term>[] => []);
+  for (const match of matches) {
+    for (let position = match.first; position <= match.last; position++) matchesOver[position]?.push(match);
+  }
+  return matches
+    .filter((match) => !matchesOver[match.first]?.some((other) => hides(other, match)))
+    .map(({ value: term, first, last }) => ({
+      term,
+      field,
+      written: text.slice(words[first]?.start, words[last]?.end),
+      points: POINTS[term.strength] * FIELD_WEIGHTS[field],
+    }));
+}
+
+/** Each term and each wording once, where it counts most, best first. */
+export function distinct(clues: Clue[]): Clue[] {
+  const seen = new Set<Term | string>();
+  return clues
+    .toSorted((a, b) => b.points - a.points)
+    .filter(({ term, written }) => {
+      const wording = written.toLowerCase();
+      const isNew = !seen.has(term) && !seen.has(wording);
+      seen.add(term).add(wording);
+      return isNew;
+    });
+}
+
+export function totalPoints(clues: Clue[]): number {
+  let firm = 0;
+  let weak = 0;
+  for (const { term, points } of distinct(clues)) {
+    if (term.strength === 'weak') weak += points;
+    else firm += points;
+  }
+  return firm + Math.min(weak, MAX_WEAK_POINTS);
+}
