@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { use, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, space } from '@investor-network/design-tokens';
+import { Slot } from '@/context/features';
+import { useMe } from '@/context/me';
+import { useUnreadNotices } from '@/hooks/use-unread-notices';
+import { useStore } from '@/services/store';
+import { Avatar } from './Avatar';
+import { IconButton } from './Button';
+import { ScreenRefresh } from './Screen';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface BarProps {
+  title?: string;
+  /** Icon buttons, at the right. */
+  actions?: ReactNode;
+}
+
+function Bar({ title, leading, actions }: BarProps & { leading: ReactNode }) {
+  const { t } = useTranslation();
+  const refresh = useStore(use(ScreenRefresh));
+  return (
+    <View style={styles.bar}>
+      <View style={styles.side}>
+        {leading}
+        {refresh && (
+          <IconButton
+            icon="refresh"
+            size="medium"
+            tone="faint"
+            label={t('common.refresh')}
+            onPress={refresh}
+          />
+        )}
+      </View>
+      {title && (
+        <Text variant="header" heading={1} numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.title}>
+          {title}
+        </Text>
+      )}
+      <View style={[styles.side, styles.end]}>{actions}</View>
+    </View>
+  );
+}
+
+/** The header of a screen that covers the tabs. */
+export function Header({ onBack, ...bar }: BarProps & { onBack?: () => void }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const back = onBack ?? (navigation.canGoBack() ? () => navigation.goBack() : undefined);
+  return (
+    <Bar
+      {...bar}
+      leading={back && <IconButton icon="arrow-back" label={t('common.back')} onPress={back} />}
+    />
+  );
+}
+
+/** A tab's header: the member's avatar, and after its own actions those that every tab has. */
+export function TabHeader({ title, actions }: BarProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const me = useMe();
+  const count = useUnreadNotices();
+  return (
+    <Bar
+      title={title}
+      leading={
+        <Touchable
+          aria-label={count > 0 ? t('common.profileWithNotices', { count }) : t('common.profile')}
+          onPress={() => navigation.navigate('Profile')}
+          style={styles.avatar}
+        >
+          <Avatar member={me} />
+          {count > 0 && <View style={styles.dot} />}
+        </Touchable>
+      }
+      actions={
+        <>
+          {actions}
+          <Slot name="headerActions" />
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: sizes.control, paddingHorizontal: 6, flexDirection: 'row', alignItems: 'center' },
+  side: { flex: 1, minWidth: 2 * sizes.target, flexDirection: 'row', alignItems: 'center' },
+  end: { justifyContent: 'flex-end' },
+  title: { flexShrink: 1 },
+  avatar: {
+    width: sizes.target,
+    height: sizes.target,
+    marginLeft: space.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  dot: {
+    position: 'absolute',
+    top: space.xs,
+    right: space.xs,
+    width: space.md,
+    height: space.md,
+    borderRadius: radii.round,
+    borderWidth: 2,
+    borderColor: colors.page,
+    backgroundColor: colors.gold,
+  },
+});

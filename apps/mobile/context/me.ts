@@ -1,0 +1,15 @@
+import { createContext, use } from 'react';
+import type { Me } from '@investor-network/contract/members';
+import { ME_KEY, queryClient } from '@/services/query-client';
+
+/** Null while nobody is signed in. */
+export const MeContext = createContext<Me | null>(null);
+
+export function useMe(): Me {
+  const me = use(MeContext);
+  if (!me) throw new Error('useMe() is for screens that need a signed-in member');
+  return me;
+}
+
+/** Call after something that changes the member's own record, such as a purchase. */
+export const refreshMe = () => queryClient.invalidateQueries({ queryKey: ME_KEY });

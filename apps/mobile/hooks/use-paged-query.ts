@@ -1,0 +1,84 @@
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { Page } from '@investor-network/contract/paging';
+import { api } from '@/services/api';
+import { queryClient } from '@/services/query-client';
+
+/** What `PagedList` shows. Spread it to replace a part, such as `items` with ads among them. */
+export interface Paged<Item> {
+  /** Undefined until a first page is there. */
+  items: readonly Item[] | undefined;
+  error: Error | null;
+  /** The error belongs to a later page, not to the first. */
+  hasFailedMore: boolean;
+  hasMore: boolean;
+  updatedAt: number;
+  loadMore: () => void;
+  /** Starts again from the first page. The list stays as it is if that fails. */
+  refresh: () => Promise<void>;
+}
+
+interface Options {
+  /** `params` is appended to it. */
+  queryKey: QueryKey;
+  path: string;
+  params?: Record<string, string | number | boolean | undefined>;
+  /** Keep the first pages on the device, for reading offline. */
+  saved?: boolean;
+  enabled?: boolean;
+  /** `Infinity` for a list that must never change by itself. */
+  staleTime?: number;
+}
+
+/** Reads a route that answers `{items, nextCursor}`. */
+export function usePagedQuery<Item, Answer extends Page<Item> = Page<Item>>({
+  queryKey,
+  path,
+  params = {},
+  saved,
+  ...rest
+}: Options): Paged<Item> & { pages: Answer[] | undefined } {
+  const options = infiniteQueryOptions({
+    queryKey: [...queryKey, params],
+    queryFn: ({ pageParam, signal }) =>
+      api.get<Answer>(path, { params: { ...params, cursor: pageParam }, signal }),
+    initialPageParam: null as string | null,
+    getNextPageParam: (page) => page.nextCursor,
+    meta: { saved },
+  });
+  const query = useInfiniteQuery({ ...options, ...rest });
+  const pages = query.data?.pages;
+
+  return {
+    pages,
+    items: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
+    error: query.isFetchingNextPage ? null : query.error,
+    hasFailedMore: query.isFetchNextPageError,
+    hasMore: query.hasNextPage,
+    updatedAt: query.dataUpdatedAt,
+    loadMore() {
+      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    },
+    async refresh() {
+      await queryClient.cancelQueries({ queryKey: options.queryKey, exact: true });
+      await queryClient.prefetchInfiniteQuery({ ...options, pages: 1, staleTime: 0 });
+    },
+  };
+}
+
+/** Changes the loaded items of every paged list under a key, without a request. Return null to drop one. */
+export function changePagedItems<Item>(queryKey: QueryKey, change: (item: Item) => Item | null) {
+  for (const { queryKey: key, state } of queryClient.getQueryCache().findAll({ queryKey })) {
+    const data = state.data as Partial<InfiniteData<Page<Item>>> | null | undefined;
+    const pages = data?.pages?.map((page) => ({
+      ...page,
+      items: page.items.flatMap((item) => change(item) ?? []),
+    }));
+    if (pages) queryClient.setQueryData(key, { ...data, pages }, { updatedAt: state.dataUpdatedAt });
+  }
+}

@@ -1,0 +1,3 @@
+export const account = {
+  profile: 'Profile',
+} as const;

@@ -1,0 +1,5 @@
+import { account } from '@/screens/account/feature';
+import type { Feature } from './feature';
+
+/** In the order of their compose entries and settings rows. */
+export const FEATURES: Feature[] = [account];

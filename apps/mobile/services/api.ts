@@ -1,0 +1,29 @@
+import type { AxiosRequestConfig } from 'axios';
+import { hasStatus } from './api-error';
+import { send } from './http';
+import { currentAccessToken, renewAccessToken } from './session';
+
+async function sendAsMember<Result>(request: AxiosRequestConfig): Promise<Result> {
+  const token = currentAccessToken();
+  try {
+    return await send<Result>(request, token);
+  } catch (error) {
+    const renewed = hasStatus(error, 401) && (await renewAccessToken(token));
+    if (!renewed) throw error;
+    return send<Result>(request, renewed);
+  }
+}
+
+const withBody =
+  (method: string) =>
+  <Result = void>(url: string, data?: unknown, options?: AxiosRequestConfig) =>
+    sendAsMember<Result>({ ...options, method, url, data });
+
+/** Requests as the signed-in member. Each resolves to the answer's body, or throws an ApiError. */
+export const api = {
+  get: <Result>(url: string, options?: AxiosRequestConfig) => sendAsMember<Result>({ ...options, url }),
+  post: withBody('POST'),
+  put: withBody('PUT'),
+  patch: withBody('PATCH'),
+  delete: withBody('DELETE'),
+};

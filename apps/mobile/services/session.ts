@@ -1,0 +1,102 @@
+import { z } from 'zod';
+import { tokensSchema, type Tokens } from '@investor-network/contract/auth';
+import type { Me } from '@investor-network/contract/members';
+import { API_URL } from '@/constants/server';
+import { hasStatus } from './api-error';
+import { send } from './http';
+import { ME_KEY, queryClient } from './query-client';
+import { openSavedCopy, wipeSavedCopy } from './saved-copy';
+import { createStore } from './store';
+import { vault } from './vault';
+
+const KEY = 'sign-in';
+
+const storedSchema = tokensSchema.extend({ memberId: z.string(), server: z.literal(API_URL) });
+type Stored = z.infer<typeof storedSchema>;
+
+/** Who is signed in: null for nobody, undefined until the device's storage has been read. */
+export const signedInMemberId = createStore<string | null | undefined>(undefined);
+
+let current: Stored | null = null;
+let lastTurn: Promise<unknown> = Promise.resolve();
+
+/** A refresh token works once, so changes to the sign-in take turns, also across browser tabs. */
+function inTurn<Result>(task: () => Promise<Result>) {
+  const turn = lastTurn.then(() => vault.lock(KEY, task));
+  lastTurn = turn.catch(() => {});
+  return turn;
+}
+
+async function readStored() {
+  try {
+    return storedSchema.parse(JSON.parse((await vault.read(KEY)) ?? ''));
+  } catch {
+    return null;
+  }
+}
+
+async function adopt(next: Stored | null, me?: Me) {
+  const before = signedInMemberId.get();
+  const after = next?.memberId ?? null;
+  current = next;
+  if (before !== after) {
+    if (before || !after) {
+      signedInMemberId.set(null);
+      await wipeSavedCopy();
+    }
+    if (after) await openSavedCopy(after);
+  }
+  if (me) queryClient.setQueryData(ME_KEY, me);
+  signedInMemberId.set(after);
+}
+
+async function keep(next: Stored | null, me?: Me) {
+  await (next ? vault.write(KEY, JSON.stringify(next)) : vault.remove(KEY));
+  await adopt(next, me);
+}
+
+/** Resumes the stored sign-in, and follows what other browser tabs do to it. */
+export function resumeSession() {
+  const resume = () => void inTurn(async () => adopt(await readStored()));
+  resume();
+  return vault.watch(KEY, resume);
+}
+
+export const currentAccessToken = () => current?.accessToken;
+
+export async function signIn({ accessToken, refreshToken }: Tokens) {
+  const me = await send<Me>({ url: '/me' }, accessToken);
+  await inTurn(() => keep({ accessToken, refreshToken, memberId: me.id, server: API_URL }, me));
+}
+
+export const forgetSignIn = () => inTurn(() => keep(null));
+
+/**
+ * The access token to use in place of a refused one, or undefined when the sign-in has ended.
+ * Only the server's refusal ends it: any other failure is thrown.
+ */
+export function renewAccessToken(refused: string | undefined) {
+  const memberId = current?.memberId;
+  return inTurn(async () => {
+    const stored = await readStored();
+    if (!stored || stored.accessToken !== refused) await adopt(stored);
+    else {
+      const data = { refreshToken: stored.refreshToken };
+      const tokens = await send<Tokens>({ method: 'POST', url: '/auth/refresh', data }).catch(
+        (error: unknown) => {
+          if (!hasStatus(error, 401)) throw error;
+        },
+      );
+      await keep(tokens ? { ...stored, ...tokens } : null);
+    }
+    return current?.memberId === memberId ? currentAccessToken() : undefined;
+  });
+}
+
+/** For a request that ends this sign-in and answers with a new one. No refresh runs in between. */
+export async function exchangeTokens(request: (accessToken: string) => Promise<Tokens>) {
+  await renewAccessToken(currentAccessToken());
+  await inTurn(async () => {
+    if (current) await keep({ ...current, ...(await request(current.accessToken)) });
+  });
+}

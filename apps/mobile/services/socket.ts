@@ -1,0 +1,133 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import {
+  SOCKET_CLOSE_CODES,
+  SOCKET_PATH,
+  type ClientFrame,
+  type ServerFrame,
+} from '@investor-network/contract/socket';
+import { API_URL } from '@/constants/server';
+import { ApiError, unreachableError } from './api-error';
+import { noteReachability } from './connection';
+import { currentAccessToken, renewAccessToken } from './session';
+import { createStore } from './store';
+
+const MS = { firstRetry: 500, longestRetry: 30_000, reply: 15_000, ping: 25_000 };
+
+type Listener = (data: unknown) => void;
+
+const listeners = new Map<string, Set<Listener>>();
+const awaitedReplies = new Map<number, (reply: ServerFrame | null) => void>();
+let wire: WebSocket | null = null;
+let lastId = 0;
+let failures = 0;
+let isWanted = false;
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+/** True from the server's `ready` until the connection drops. */
+export const socketIsReady = createStore(false);
+
+function after(delay: number, task: () => void) {
+  clearTimeout(timer);
+  timer = setTimeout(task, delay);
+}
+
+const write = (frame: ClientFrame) => wire?.send(JSON.stringify(frame));
+
+function hangUp() {
+  clearTimeout(timer);
+  if (wire) {
+    wire.onopen = wire.onmessage = wire.onclose = null;
+    wire.close();
+    wire = null;
+  }
+  socketIsReady.set(false);
+  awaitedReplies.forEach((settle) => settle(null));
+}
+
+function retryLater() {
+  hangUp();
+  // The random part spreads out the clients of a server that restarts.
+  const delay = Math.min(MS.firstRetry * 2 ** failures++, MS.longestRetry);
+  after(delay * (0.5 + Math.random() / 2), connect);
+}
+
+/** A phone that changes network leaves a dead connection open, which only silence reveals. */
+function keepAlive() {
+  after(MS.ping, () => {
+    const pinged = wire;
+    void request('ping').then(keepAlive, () => wire === pinged && retryLater());
+  });
+}
+
+function receive(frame: ServerFrame) {
+  if (frame.event === 'reply' && frame.id !== undefined) return awaitedReplies.get(frame.id)?.(frame);
+  if (frame.event === 'ready') {
+    failures = 0;
+    socketIsReady.set(true);
+    noteReachability(true);
+    keepAlive();
+  }
+  listeners.get(frame.event)?.forEach((listener) => listener(frame.data));
+}
+
+function connect() {
+  if (!isWanted || wire) return;
+  const token = currentAccessToken();
+  wire = new WebSocket(API_URL.replace(/^http/, 'ws') + SOCKET_PATH);
+  after(MS.reply, retryLater);
+  wire.onopen = () => write({ event: 'auth', data: { token } });
+  wire.onmessage = ({ data }) => receive(JSON.parse(data as string) as ServerFrame);
+  wire.onclose = ({ code }) => {
+    retryLater();
+    if (code === SOCKET_CLOSE_CODES.unauthorized) renewAccessToken(token).catch(() => {});
+    else noteReachability(false);
+  };
+}
+
+function request<Reply = void>(event: string, data?: unknown) {
+  return new Promise<Reply>((resolve, reject) => {
+    if (!socketIsReady.get()) throw unreachableError();
+    const id = ++lastId;
+    const timeout = setTimeout(() => settle(null), MS.reply);
+    const settle = (reply: ServerFrame | null) => {
+      clearTimeout(timeout);
+      awaitedReplies.delete(id);
+      if (!reply) reject(unreachableError());
+      else if (reply.error) reject(new ApiError(reply.error));
+      else resolve(reply.data as Reply);
+    };
+    awaitedReplies.set(id, settle);
+    write({ event, id, data });
+  });
+}
+
+export const socket = {
+  /** Resolves to the reply's data. Throws an ApiError when refused, unanswered or not connected. */
+  request,
+
+  /** Sends without awaiting a reply. Dropped when not connected. */
+  send(event: string, data?: unknown) {
+    if (socketIsReady.get()) write({ event, data });
+  },
+
+  /** The event `ready` comes on every connection: the moment to resend and to catch up. */
+  on<Data>(event: string, listener: (data: Data) => void) {
+    const group = listeners.get(event) ?? new Set();
+    listeners.set(event, group.add(listener as Listener));
+    return () => void group.delete(listener as Listener);
+  },
+};
+
+/** Stays connected as the signed-in member until the returned function is called. */
+export function holdSocketOpen() {
+  isWanted = true;
+  failures = 0;
+  connect();
+  const connectIf = (isBack: boolean) => isBack && connect();
+  const subscriptions = [onlineManager.subscribe(connectIf), focusManager.subscribe(connectIf)];
+  return () => {
+    isWanted = false;
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    hangUp();
+  };
+}
