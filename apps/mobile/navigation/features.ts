@@ -1,5 +1,6 @@
 import { account } from '@/screens/account/feature';
+import { billing } from '@/screens/billing/feature';
 import type { Feature } from './feature';
 
 /** In the order of their compose entries and settings rows. */
-export const FEATURES: Feature[] = [account];
+export const FEATURES: Feature[] = [account, billing];

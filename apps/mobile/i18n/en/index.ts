@@ -1,3 +1,4 @@
 export { LABELS as labels } from '@investor-network/contract/labels';
 export { account } from './account';
+export { billing } from './billing';
 export { common } from './common';

@@ -1,0 +1,38 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PROJECTS_CHANGED } from '@investor-network/contract/projects';
+import { toast } from '@/components/toast';
+import { useSocketEvent } from '@/hooks/use-socket-event';
+import { socket } from '@/services/socket';
+import { refreshAfterPayment, refreshPayments, useCheckout } from './queries';
+
+/** Sends payments that the server does not have yet: at the start, on reconnecting, and as the store reports them. */
+export function PaymentCourier() {
+  const { t } = useTranslation();
+  const checkout = useCheckout();
+
+  useSocketEvent(PROJECTS_CHANGED, () => void refreshPayments());
+  useSocketEvent('me.changed', () => void refreshPayments());
+
+  useEffect(() => {
+    if (!checkout) return;
+    const sendKept = async () => {
+      const outcomes = await checkout.sendKept();
+      if (outcomes.length === 0) return;
+      await refreshAfterPayment();
+      if (outcomes.some((outcome) => outcome.kind === 'recorded' && outcome.purchase.status === 'granted')) {
+        toast.success(t('billing.sentLater'));
+      }
+    };
+    void sendKept();
+    const stops = [
+      socket.on('ready', () => void sendKept()),
+      checkout.billing.onEntitlementChange(
+        (transaction) => void checkout.receive(transaction).then(refreshAfterPayment),
+      ),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [checkout, t]);
+
+  return null;
+}

@@ -1,0 +1,117 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { LISTING_DAYS, type OwnProject, type PublishOffer } from '@investor-network/contract/projects';
+import { Banner, ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { layout } from '@/components/layout';
+import { Sheet } from '@/components/Sheet';
+import { Spinner } from '@/components/states';
+import { Text } from '@/components/Text';
+import { api } from '@/services/api';
+import { formatDayAndTime } from '@/services/dates';
+import { OrderStatus, PayButton, Point } from './OrderParts';
+import { refreshAfterPayment, useOpenStore } from './queries';
+import { TestStore } from './TestStore';
+import { useListingOffer } from './use-listing-offer';
+import { useOrder } from './use-order';
+
+interface PurchaseSheetProps {
+  visible: boolean;
+  /** A draft that the server has, or an expired project. */
+  project: Pick<OwnProject, 'id' | 'publishedAt'>;
+  onClose: () => void;
+  /** Called once, when the project is live. The caller closes the sheet. */
+  onPublished: (project: OwnProject) => void;
+  /** What the last period brought. */
+  children?: ReactNode;
+}
+
+/** Pays for a listing, or spends a credit on one. */
+export function PurchaseSheet({ visible, ...props }: PurchaseSheetProps) {
+  return visible && <OpenSheet {...props} />;
+}
+
+function OpenSheet({ project, onClose, onPublished, children }: Omit<PurchaseSheetProps, 'visible'>) {
+  const { t } = useTranslation();
+  const [kind] = useState<ListingKind>(project.publishedAt ? 'relist' : 'new');
+  const opening = useOpenStore();
+  const store = opening.data;
+  const listing = useListingOffer(project.id, onPublished);
+  const order = useOrder({ productId: 'listing', projectId: project.id });
+  const spendCredit = useMutation({
+    mutationFn: () => api.post(`/projects/${project.id}/publish`),
+    onSettled: refreshAfterPayment,
+  });
+
+  const offer = listing.data?.offer;
+  const needsPayment = offer?.funding === 'payment';
+  const failure = listing.error ?? opening.error;
+
+  const footer = (
+    <>
+      <OrderStatus order={order} />
+      <ErrorBanner error={spendCredit.error} />
+      {needsPayment && store === null && <Banner inset message={t(`billing.listing.${kind}.unavailable`)} />}
+      {needsPayment && (
+        <PayButton order={order} label={(price) => t(`billing.listing.${kind}.pay`, { price })} />
+      )}
+      {offer && !needsPayment && (
+        <Button
+          label={t(`billing.listing.${kind}.useCredit`)}
+          busy={spendCredit.isPending}
+          onPress={() => spendCredit.mutate()}
+        />
+      )}
+      <Button
+        kind="outline"
+        label={t(order.isWaiting || order.isUnsent ? 'common.close' : `billing.listing.${kind}.leave`)}
+        onPress={onClose}
+      />
+    </>
+  );
+
+  return (
+    <Sheet visible title={t(`billing.listing.${kind}.title`)} onClose={onClose} footer={footer}>
+      {children}
+      {offer && <Terms kind={kind} offer={offer} price={order.price} isWaiting={order.isWaiting} />}
+      {!offer && !failure && <Spinner />}
+      {!order.outcome && (
+        <ErrorBanner error={failure} onRetry={() => Promise.all([listing.refetch(), opening.refetch()])} />
+      )}
+      {needsPayment && store?.isLocal && <TestStore purchase={order.pending} />}
+    </Sheet>
+  );
+}
+
+type ListingKind = 'new' | 'relist';
+
+interface TermsProps {
+  kind: ListingKind;
+  offer: PublishOffer;
+  price?: string;
+  isWaiting: boolean;
+}
+
+function Terms({ kind, offer, price, isWaiting }: TermsProps) {
+  const { t } = useTranslation();
+  const cost = offer.funding === 'payment' ? price : t('billing.listing.nothingToPay');
+  return (
+    <>
+      <View style={[layout.panel, layout.tight]}>
+        <Text variant="section" tone="gold">
+          {[t('billing.listing.days', { count: LISTING_DAYS }), cost].filter(Boolean).join(' · ')}
+        </Text>
+        <Text variant="figure">
+          {isWaiting
+            ? t('billing.listing.startsWhenPaid')
+            : t('billing.listing.until', { end: formatDayAndTime(offer.endsAt) })}
+        </Text>
+      </View>
+      <Point icon={kind === 'new' ? 'edit' : 'link'}>{t(`billing.listing.${kind}.point`)}</Point>
+      <Point icon="notifications-none">{t('billing.listing.reminders')}</Point>
+      <Point icon="credit-card-off">{t('billing.listing.oneTime')}</Point>
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import type { Purchase } from '@investor-network/contract/billing';
+import type { Page } from '@investor-network/contract/paging';
+import { refreshMe, useMe } from '@/context/me';
+import { api } from '@/services/api';
+import { openStore } from '@/services/billing/open-store';
+import { queryClient } from '@/services/query-client';
+
+/** Queries under this key are fetched again whenever a payment may have changed. */
+export const PAYMENTS_KEY = 'payments';
+
+export const refreshPayments = () => queryClient.invalidateQueries({ queryKey: [PAYMENTS_KEY] });
+
+export const refreshAfterPayment = () =>
+  Promise.all([refreshPayments(), refreshMe(), queryClient.invalidateQueries({ queryKey: ['projects'] })]);
+
+export function useOpenStore() {
+  const { id } = useMe();
+  return useQuery({ queryKey: ['store', id], queryFn: () => openStore(id), staleTime: Infinity });
+}
+
+export const useCheckout = () => useOpenStore().data?.checkout;
+
+export function useProducts() {
+  const checkout = useCheckout();
+  return useQuery({
+    queryKey: ['store-products'],
+    queryFn: checkout ? () => checkout.billing.getProducts() : skipToken,
+  });
+}
+
+export function useUnsentReceipts() {
+  const checkout = useCheckout();
+  const queryFn = checkout ? () => checkout.unsent() : skipToken;
+  return useQuery({ queryKey: [PAYMENTS_KEY, 'unsent'], queryFn }).data ?? [];
+}
+
+export const useRecentPurchases = () =>
+  useQuery({
+    queryKey: [PAYMENTS_KEY, 'recent'],
+    queryFn: ({ signal }) => api.get<Page<Purchase>>('/purchases', { signal }),
+  }).data?.items ?? [];

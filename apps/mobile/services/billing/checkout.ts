@@ -1,0 +1,96 @@
+import { differenceInDays } from 'date-fns/differenceInDays';
+import type { Intent, NewIntent, Purchase, Receipt } from '@investor-network/contract/billing';
+import { api } from '../api';
+import { ApiError, messageOf } from '../api-error';
+import { signedInMemberId } from '../session';
+import type { Billing, StoreTransaction } from './billing';
+import { storedList } from './stored-list';
+
+export type Outcome =
+  /** The server has it, and `purchase.status` says how it stands. */
+  | { kind: 'recorded'; purchase: Purchase }
+  | { kind: 'refused'; message: string }
+  /** `unsent`: paid, and kept on the device. `awaitingApproval`: the store has no transaction yet. */
+  | { kind: 'unsent' | 'awaitingApproval' | 'cancelled' | 'failed' };
+
+interface KeptReceipt extends Receipt {
+  refusedAt?: number;
+}
+
+const REFUSALS = [400, 403, 409, 422];
+/** A refusal can come from a wrong server setting, so the receipt gets this long for it to be put right. */
+const DAYS_TO_KEEP_REFUSED = 30;
+
+/** Either plan is the same order: nobody wants both. */
+export const isSameOrder = (one: NewIntent, other: NewIntent) =>
+  one.productId === 'listing'
+    ? other.productId === 'listing' && one.projectId === other.projectId
+    : other.productId !== 'listing';
+
+/** Carries one member's payments from the store to the server, and keeps each until the server has it. */
+export class Checkout {
+  private readonly kept;
+
+  constructor(
+    private readonly memberId: string,
+    readonly billing: Billing,
+  ) {
+    this.kept = storedList<KeptReceipt>(memberId, 'unsent receipts');
+  }
+
+  /** Throws, before any payment, when the server refuses the order or cannot be reached. */
+  async buy(order: NewIntent): Promise<Outcome> {
+    const alreadyPaid = (await this.unsent()).find((receipt) => isSameOrder(receipt, order));
+    if (alreadyPaid) return this.send(alreadyPaid);
+
+    const intent = await api.post<Intent>('/purchases/intents', order);
+    const result = await this.billing.purchase(order.productId, intent.id).catch(() => null);
+    if (!result) return { kind: 'failed' };
+    if ('storeTransactionId' in result) return this.receive(result, order.projectId);
+    return { kind: result.status === 'pending' ? 'awaitingApproval' : 'cancelled' };
+  }
+
+  async receive({ status, ...transaction }: StoreTransaction, projectId?: string | null): Promise<Outcome> {
+    const known = (await this.kept.read()).find(
+      (each) => each.storeTransactionId === transaction.storeTransactionId,
+    );
+    const receipt = { projectId, ...known, ...transaction };
+    // A full disk must not stop the payment from reaching the server.
+    await this.kept.put(receipt).catch(() => {});
+    return this.send(receipt);
+  }
+
+  async unsent(): Promise<Receipt[]> {
+    return (await this.kept.read()).filter(({ refusedAt }) => !refusedAt);
+  }
+
+  async sendKept(): Promise<Outcome[]> {
+    return Promise.all((await this.kept.read()).map((receipt) => this.send(receipt)));
+  }
+
+  async restore(): Promise<Outcome[]> {
+    const outcomes = await this.sendKept();
+    for (const transaction of await this.billing.restore()) outcomes.push(await this.receive(transaction));
+    return outcomes;
+  }
+
+  private async send({ refusedAt, ...receipt }: KeptReceipt): Promise<Outcome> {
+    if (signedInMemberId.get() !== this.memberId) return { kind: 'unsent' };
+    const id = receipt.storeTransactionId;
+    let purchase: Purchase;
+    try {
+      purchase = await api.post<Purchase>('/purchases', receipt);
+    } catch (error) {
+      if (!(error instanceof ApiError && REFUSALS.includes(error.status))) return { kind: 'unsent' };
+      if (!refusedAt) await this.kept.put({ ...receipt, refusedAt: Date.now() });
+      else if (differenceInDays(Date.now(), refusedAt) >= DAYS_TO_KEEP_REFUSED) await this.kept.remove(id);
+      return { kind: 'refused', message: messageOf(error) };
+    }
+    // Should either fail, the purchase is only sent once more, which changes nothing.
+    await Promise.allSettled([
+      this.kept.remove(id),
+      purchase.status !== 'pending' && this.billing.finish?.(id),
+    ]);
+    return { kind: 'recorded', purchase };
+  }
+}
