@@ -9,17 +9,20 @@ import { useUnreadNotices } from '@/hooks/use-unread-notices';
 import { useStore } from '@/services/store';
 import { Avatar } from './Avatar';
 import { IconButton } from './Button';
+import { ConfirmEmailBanner } from './ConfirmEmailBanner';
 import { ScreenRefresh } from './Screen';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface BarProps {
   title?: string;
+  /** In place of a title. */
+  middle?: ReactNode;
   /** Icon buttons, at the right. */
   actions?: ReactNode;
 }
 
-function Bar({ title, leading, actions }: BarProps & { leading: ReactNode }) {
+function Bar({ title, middle, leading, actions }: BarProps & { leading: ReactNode }) {
   const { t } = useTranslation();
   const refresh = useStore(use(ScreenRefresh));
   return (
@@ -41,6 +44,7 @@ function Bar({ title, leading, actions }: BarProps & { leading: ReactNode }) {
           {title}
         </Text>
       )}
+      {middle}
       <View style={[styles.side, styles.end]}>{actions}</View>
     </View>
   );
@@ -66,25 +70,28 @@ export function TabHeader({ title, actions }: BarProps) {
   const me = useMe();
   const count = useUnreadNotices();
   return (
-    <Bar
-      title={title}
-      leading={
-        <Touchable
-          aria-label={count > 0 ? t('common.profileWithNotices', { count }) : t('common.profile')}
-          onPress={() => navigation.navigate('Profile')}
-          style={styles.avatar}
-        >
-          <Avatar member={me} />
-          {count > 0 && <View style={styles.dot} />}
-        </Touchable>
-      }
-      actions={
-        <>
-          {actions}
-          <Slot name="headerActions" />
-        </>
-      }
-    />
+    <>
+      <Bar
+        title={title}
+        leading={
+          <Touchable
+            aria-label={count > 0 ? t('common.profileWithNotices', { count }) : t('common.profile')}
+            onPress={() => navigation.navigate('Profile')}
+            style={styles.avatar}
+          >
+            <Avatar member={me} />
+            {count > 0 && <View style={styles.dot} />}
+          </Touchable>
+        }
+        actions={
+          <>
+            {actions}
+            <Slot name="headerActions" />
+          </>
+        }
+      />
+      <ConfirmEmailBanner />
+    </>
   );
 }
 

@@ -7,8 +7,10 @@ import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
 
+const MS_TO_READ_A_CHARACTER = 70;
+
 function show(type: keyof typeof LOOKS, text1: string) {
-  Toast.show({ type, text1, visibilityTime: type === 'error' ? 6000 : 3000 });
+  Toast.show({ type, text1, visibilityTime: 2000 + text1.length * MS_TO_READ_A_CHARACTER });
   AccessibilityInfo.announceForAccessibility(text1);
 }
 

@@ -10,7 +10,7 @@ import { MeContext } from '@/context/me';
 import type { Audience } from './feature';
 import { linkingFor, takeHeldLink } from './linking';
 import { linkReader, navigationRef, openPath } from './open';
-import { HOME, isOpenTo, SCREENS } from './registry';
+import { HOME, screensFor } from './registry';
 import { frameScene } from './SceneFrame';
 import { Tabs } from './Tabs';
 
@@ -53,15 +53,14 @@ export function Navigation() {
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator
-        initialRouteName={HOME[visitor]}
         screenOptions={SCREEN_OPTIONS}
         screenLayout={frameScene}
         screenListeners={{ blur: closeSheet }}
       >
         {/* A new key closes every open screen when somebody signs in or out. */}
         <Stack.Group navigationKey={`${visitor} ${me?.id}`}>
-          {visitor === 'member' && <Stack.Screen name="Tabs" component={Tabs} />}
-          {SCREENS.filter(({ name }) => isOpenTo(visitor, name)).map(({ name, component }) => (
+          {HOME[visitor] === 'Tabs' && <Stack.Screen name="Tabs" component={Tabs} />}
+          {screensFor(visitor).map(({ name, component }) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}
         </Stack.Group>

@@ -1,6 +1,7 @@
 import { account } from '@/screens/account/feature';
 import { billing } from '@/screens/billing/feature';
+import { auth } from '@/screens/auth/feature';
 import type { Feature } from './feature';
 
 /** In the order of their compose entries and settings rows. */
-export const FEATURES: Feature[] = [account, billing];
+export const FEATURES: Feature[] = [auth, account, billing];

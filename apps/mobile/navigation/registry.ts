@@ -22,3 +22,9 @@ export function isOpenTo(visitor: Audience, routeName: string) {
   const audience = SCREENS.find(({ name }) => name === routeName)?.audience ?? 'member';
   return audience === visitor || audience === 'anyone';
 }
+
+/** Home comes first, because a navigator whose screens have changed falls back to its first. */
+export function screensFor(visitor: Audience) {
+  const rank = (name: string) => (name === HOME[visitor] ? 0 : 1);
+  return SCREENS.filter(({ name }) => isOpenTo(visitor, name)).sort((a, b) => rank(a.name) - rank(b.name));
+}

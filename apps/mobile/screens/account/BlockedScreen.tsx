@@ -1,0 +1,71 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { MemberSummary } from '@investor-network/contract/members';
+import { Avatar } from '@/components/Avatar';
+import { Button } from '@/components/Button';
+import { Header } from '@/components/Header';
+import { layout } from '@/components/layout';
+import { PagedList } from '@/components/PagedList';
+import { refreshAfterBlockChange } from '@/components/safety';
+import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/states';
+import { Text } from '@/components/Text';
+import { toast } from '@/components/toast';
+import { usePagedQuery } from '@/hooks/use-paged-query';
+import { labelOf } from '@/i18n/vocabulary';
+import { api } from '@/services/api';
+
+function BlockedRow({ member }: { member: MemberSummary }) {
+  const { t } = useTranslation();
+  const name = member.displayName;
+  const unblock = useMutation({
+    mutationFn: () => api.delete(`/blocks/${member.id}`),
+    onSuccess() {
+      toast.success(t('account.blocked.done', { name }));
+      return refreshAfterBlockChange();
+    },
+    onError: toast.error,
+  });
+  return (
+    <View style={[layout.listRow, layout.row, layout.stack]}>
+      <Avatar member={member} size="medium" />
+      <View style={layout.fill}>
+        <Text variant="control">{name}</Text>
+        <Text variant="note" tone="faint">
+          {labelOf('role', member.role)}
+        </Text>
+      </View>
+      <Button
+        compact
+        kind="outline"
+        label={t('account.blocked.unblock')}
+        aria-label={t('account.blocked.unblockNamed', { name })}
+        busy={unblock.isPending}
+        onPress={() => unblock.mutate()}
+      />
+    </View>
+  );
+}
+
+export function BlockedScreen() {
+  const { t } = useTranslation();
+  const list = usePagedQuery<MemberSummary>({ queryKey: ['blocks'], path: '/blocks' });
+  return (
+    <Screen header={<Header title={t('account.blocked.title')} />}>
+      <PagedList
+        list={list}
+        skeleton="person"
+        keyOf={({ id }) => id}
+        renderItem={(member) => <BlockedRow key={member.id} member={member} />}
+        empty={
+          <EmptyState
+            icon="block"
+            title={t('account.blocked.none')}
+            message={t('account.blocked.noneHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,123 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { NOTICES_CHANGED, type Notice } from '@investor-network/contract/notices';
+import { space } from '@investor-network/design-tokens';
+import { Marker } from '@/components/Badge';
+import { Header } from '@/components/Header';
+import { Icon, type IconName } from '@/components/Icon';
+import { layout } from '@/components/layout';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/states';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { usePagedQuery } from '@/hooks/use-paged-query';
+import { useSocketEvent } from '@/hooks/use-socket-event';
+import { NOTICES_KEY } from '@/hooks/use-unread-notices';
+import { openPath } from '@/navigation/open';
+import { api } from '@/services/api';
+import { shortAge } from '@/services/dates';
+import { queryClient } from '@/services/query-client';
+
+const ICONS: Record<Notice['kind'], IconName> = {
+  comment: 'chat-bubble-outline',
+  alert: 'notifications-none',
+  listing: 'rocket-launch',
+  purchase: 'receipt-long',
+  moderation: 'gavel',
+};
+
+const refreshNotices = () => void queryClient.invalidateQueries({ queryKey: NOTICES_KEY });
+
+/** Keeps the list and the unread dot current. */
+export function NoticesListener() {
+  useSocketEvent(NOTICES_CHANGED, refreshNotices);
+  useSocketEvent('ready', refreshNotices);
+  return null;
+}
+
+function NoticeRow({
+  notice: { kind, title, body, path, createdAt },
+  isNew,
+}: {
+  notice: Notice;
+  isNew: boolean;
+}) {
+  const { t } = useTranslation();
+  const content = (
+    <>
+      <Icon name={ICONS[kind]} size="medium" tone={isNew ? 'gold' : 'accent'} />
+      <View style={[layout.fill, layout.tight]}>
+        <Text variant="tab">{title}</Text>
+        {body !== '' && (
+          <Text variant="note" tone="supporting">
+            {body}
+          </Text>
+        )}
+      </View>
+      <View style={[layout.tight, styles.when]}>
+        <Text variant="caption" tone="faint">
+          {shortAge(createdAt)}
+        </Text>
+        {isNew && <Marker label={t('account.notices.unread')} tone="gold" />}
+      </View>
+    </>
+  );
+  const style = [layout.listRow, styles.row];
+  if (!path) return <View style={style}>{content}</View>;
+  return (
+    <Touchable feedback="highlight" onPress={() => openPath(path)} style={style}>
+      {content}
+    </Touchable>
+  );
+}
+
+/** Marks the shown notices as read, and remembers which were new on this visit. */
+function useNewNotices(notices: readonly Notice[] | undefined) {
+  const isFocused = useIsFocused();
+  const [newIds, setNewIds] = useState<string[]>([]);
+  const { mutate: markRead } = useMutation({
+    mutationFn: (upTo: string) => api.post('/notices/read', { upTo }),
+    onMutate: () =>
+      setNewIds([...newIds, ...(notices ?? []).flatMap(({ id, isRead }) => (isRead ? [] : id))]),
+    onSuccess: refreshNotices,
+  });
+  const newestUnread = notices?.find(({ isRead }) => !isRead)?.createdAt;
+  useEffect(() => {
+    if (isFocused && newestUnread) markRead(newestUnread);
+  }, [isFocused, newestUnread, markRead]);
+  return newIds;
+}
+
+export function NoticesScreen() {
+  const { t } = useTranslation();
+  const list = usePagedQuery<Notice>({ queryKey: NOTICES_KEY, path: '/notices', saved: true });
+  const newIds = useNewNotices(list.items);
+  return (
+    <Screen header={<Header title={t('account.notices.title')} />}>
+      <PagedList
+        list={list}
+        skeleton="person"
+        keyOf={({ id }) => id}
+        renderItem={(notice) => (
+          <NoticeRow notice={notice} isNew={!notice.isRead || newIds.includes(notice.id)} />
+        )}
+        empty={
+          <EmptyState
+            icon="notifications-none"
+            title={t('account.notices.none')}
+            message={t('account.notices.noneHint')}
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.md },
+  when: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { z } from 'zod';
+import { profileFormSchema, type Me } from '@investor-network/contract/members';
+import { colors, radii, space } from '@investor-network/design-tokens';
+import { Button } from '@/components/Button';
+import { FormScreen } from '@/components/form/FormScreen';
+import { useApiForm } from '@/components/form/use-api-form';
+import { Header } from '@/components/Header';
+import { Intro } from '@/components/Intro';
+import { layout } from '@/components/layout';
+import { useMe } from '@/context/me';
+import { PhotoField, ProfileField, profileValuesOf, type ProfileValues } from './profile-fields';
+import { askToSignOut, changeProfile } from './requests';
+
+// Each step is saved as it is left. The profile is complete, and the app opens, once it has regions.
+const STEPS = ['displayName', 'role', 'goals', 'industries', 'regions'] as const;
+
+/** The first step without an answer. Goals are optional, so a later answer means that they were skipped. */
+const resumeAt = (me: Me) =>
+  STEPS.findIndex((name) => !me[name]?.length && !(name === 'goals' && me.industries.length > 0));
+
+export function OnboardingScreen() {
+  const me = useMe();
+  const [position, setPosition] = useState(() => resumeAt(me));
+  return <Step key={position} position={position} onMove={setPosition} />;
+}
+
+function Step({ position, onMove }: { position: number; onMove: (position: number) => void }) {
+  const { t } = useTranslation();
+  const name = STEPS[position] ?? STEPS[0];
+  const isLast = position === STEPS.length - 1;
+  const step = useApiForm<ProfileValues, ProfileValues>({
+    schema: profileFormSchema.pick({ [name]: true } as Record<typeof name, true>) as z.ZodType<
+      ProfileValues,
+      ProfileValues
+    >,
+    defaultValues: profileValuesOf(useMe()),
+    async onSubmit(answer) {
+      await changeProfile(answer);
+      if (!isLast) onMove(position + 1);
+    },
+  });
+
+  return (
+    <FormScreen
+      form={step}
+      submitLabel={t(isLast ? 'account.onboarding.finish' : 'common.continue')}
+      header={
+        <Header
+          onBack={position > 0 ? () => onMove(position - 1) : undefined}
+          middle={<Dots position={position} />}
+          actions={
+            position === 0 && (
+              <Button compact kind="quiet" label={t('account.signOut.action')} onPress={askToSignOut} />
+            )
+          }
+        />
+      }
+    >
+      <Intro title={t(`account.onboarding.${name}.title`)}>{t(`account.onboarding.${name}.intro`)}</Intro>
+      {name === 'displayName' && <PhotoField />}
+      <ProfileField alone control={step.control} name={name} onSubmit={step.submit} />
+    </FormScreen>
+  );
+}
+
+function Dots({ position }: { position: number }) {
+  const { t } = useTranslation();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('account.onboarding.progress', { step: position + 1, steps: STEPS.length })}
+      style={layout.row}
+    >
+      {STEPS.map((name, other) => (
+        <View
+          key={name}
+          style={[styles.dot, other <= position && styles.reached, other === position && styles.current]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dot: { width: space.sm, height: space.sm, borderRadius: radii.round, backgroundColor: colors.pressed },
+  reached: { backgroundColor: colors.accent },
+  current: { width: space.xxl },
+});

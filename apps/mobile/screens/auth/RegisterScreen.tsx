@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { registerSchema } from '@investor-network/contract/auth';
+import { FormField } from '@/components/form/controls';
+import { FormScreen } from '@/components/form/FormScreen';
+import { emailInput, newPasswordInput } from '@/components/form/presets';
+import { useApiForm } from '@/components/form/use-api-form';
+import { Intro } from '@/components/Intro';
+import { signInAt } from './requests';
+
+export function RegisterScreen() {
+  const { t } = useTranslation();
+  const registration = useApiForm({
+    schema: registerSchema,
+    defaultValues: { email: '', password: '' },
+    onSubmit: (credentials) => signInAt('/auth/register', credentials),
+  });
+  const { control, form, submit } = registration;
+
+  return (
+    <FormScreen form={registration} submitLabel={t('account.register.action')}>
+      <Intro title={t('account.register.title')}>{t('account.register.intro')}</Intro>
+      <FormField
+        control={control}
+        name="email"
+        {...emailInput()}
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('password')}
+      />
+      <FormField
+        control={control}
+        name="password"
+        {...newPasswordInput()}
+        label={t('account.password')}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { PRODUCT_NAME } from '@investor-network/contract/product';
+import { space } from '@investor-network/design-tokens';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { layout } from '@/components/layout';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import type { ScreenProps } from '@/navigation/routes';
+import { Constellation } from './Constellation';
+
+const PROMISES = [
+  { icon: 'article', words: 'news' },
+  { icon: 'rocket-launch', words: 'project' },
+  { icon: 'lock-outline', words: 'chat' },
+] as const;
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      scroll
+      footer={
+        <>
+          <Button label={t('account.register.action')} onPress={() => navigation.navigate('Register')} />
+          <Button
+            kind="outline"
+            label={t('account.signIn.action')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        </>
+      }
+    >
+      <Constellation />
+      <Text variant="wordmark" heading={1} maxFontSizeMultiplier={1.3} style={styles.wordmark}>
+        {PRODUCT_NAME}
+      </Text>
+      <Text variant="reading" tone="supporting">
+        {t('account.welcome.tagline')}
+      </Text>
+      <View style={[layout.stack, styles.promises]}>
+        {PROMISES.map(({ icon, words }) => (
+          <View key={words} style={[layout.row, layout.stack]}>
+            <Icon name={icon} size="medium" tone="gold" />
+            <Text variant="note" style={layout.fill}>
+              {t(`account.welcome.${words}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ wordmark: { maxWidth: 280 }, promises: { marginVertical: space.sm } });

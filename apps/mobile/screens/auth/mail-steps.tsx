@@ -1,0 +1,91 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAILED_CODE, mailRequestSchema } from '@investor-network/contract/auth';
+import { Button } from '@/components/Button';
+import { FormField } from '@/components/form/controls';
+import { FormScreen } from '@/components/form/FormScreen';
+import { emailInput } from '@/components/form/presets';
+import { useApiForm } from '@/components/form/use-api-form';
+import { Header } from '@/components/Header';
+import { Intro } from '@/components/Intro';
+import { Screen } from '@/components/Screen';
+import { EmptyState, ErrorState, Spinner } from '@/components/states';
+import { toast } from '@/components/toast';
+import { isUnreachable, messageOf } from '@/services/api-error';
+import { postAsGuest, typedEmail } from './requests';
+
+interface AskForMailProps {
+  words: 'magicLink' | 'reset';
+  url: string;
+  onSent: (email: string) => void;
+}
+
+export function AskForMail({ words, url, onSent }: AskForMailProps) {
+  const { t } = useTranslation();
+  const request = useApiForm({
+    schema: mailRequestSchema,
+    defaultValues: { email: typedEmail.get() },
+    async onSubmit({ email }) {
+      await postAsGuest(url, { email });
+      typedEmail.set(email);
+      onSent(email);
+    },
+  });
+  return (
+    <FormScreen form={request} submitLabel={t(`account.${words}.send`)}>
+      <Intro title={t(`account.${words}.title`)}>{t(`account.${words}.intro`)}</Intro>
+      <FormField
+        control={request.control}
+        name="email"
+        {...emailInput()}
+        returnKeyType="send"
+        onSubmitEditing={request.submit}
+      />
+    </FormScreen>
+  );
+}
+
+export function MailSentIntro({ email }: { email: string }) {
+  const { t } = useTranslation();
+  return (
+    <Intro title={t('account.mail.sentTitle')}>
+      {t('account.mail.sent', { email, minutes: MAILED_CODE.minutes })}
+    </Intro>
+  );
+}
+
+export function ResendButton({ resend }: { resend: () => Promise<void> }) {
+  const { t } = useTranslation();
+  const { mutate, isPending } = useMutation({
+    mutationFn: resend,
+    onSuccess: () => toast.success(t('account.mail.resent')),
+    onError: toast.error,
+  });
+  return <Button kind="outline" label={t('account.mail.resend')} busy={isPending} onPress={() => mutate()} />;
+}
+
+/** Uses a mailed link's token as soon as it shows. `redeem` leaves the screen when it succeeds. */
+export function RedeemLink({ redeem, onGiveUp }: { redeem: () => Promise<unknown>; onGiveUp: () => void }) {
+  const { t } = useTranslation();
+  const { mutate, error } = useMutation({ mutationFn: redeem });
+  useEffect(() => mutate(), [mutate]);
+  return (
+    <Screen header={<Header />}>
+      {!error ? (
+        <Spinner />
+      ) : isUnreachable(error) ? (
+        <ErrorState error={error} onRetry={() => mutate()} />
+      ) : (
+        <EmptyState
+          icon="link-off"
+          tone="danger"
+          title={t('account.mail.badLink')}
+          message={messageOf(error)}
+        >
+          <Button compact label={t('account.mail.newLink')} onPress={onGiveUp} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}
