@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { choices, idSchema, instantSchema, lineOfText } from './fields';
+import { pageQuerySchema } from './paging';
 import { MAX_TAGS_PER_FACET, tagReasonSchema } from './tagging';
-import { industrySchema, regionSchema, tagsSchema, topicSchema } from './vocabulary';
+import { industrySchema, oneOf, regionSchema, tagsSchema, topicSchema } from './vocabulary';
 
 export const NEWS_LIMITS = {
   sourceName: { min: 2, max: 80 },
@@ -70,6 +71,10 @@ export const newNewsSourceSchema = newsSourceFormSchema.extend({
 
 export const newsSourceChangeSchema = newsSourceFormSchema.extend({ isPaused: z.boolean() }).partial();
 
+export const newsSourceQuerySchema = pageQuerySchema.extend({
+  show: oneOf('list', ['all', 'failing']).default('all'),
+});
+
 export const newsSourceSchema = z.object({
   id: idSchema,
   name: z.string(),
@@ -97,6 +102,7 @@ export const opmlImportSchema = z.object({
 
 export type NewsDetail = z.infer<typeof newsDetailSchema>;
 export type NewsSource = z.infer<typeof newsSourceSchema>;
+export type NewsSourceQuery = z.infer<typeof newsSourceQuerySchema>;
 export type NewsSourceForm = z.infer<typeof newsSourceFormSchema>;
 export type NewsSourceChange = z.infer<typeof newsSourceChangeSchema>;
 export type OpmlImport = z.infer<typeof opmlImportSchema>;

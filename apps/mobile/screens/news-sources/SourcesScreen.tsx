@@ -63,10 +63,10 @@ export function SourcesScreen() {
     >
       <PageTabs
         pages={[
-          { key: 'all', label: t('newsSources.all') },
-          { key: 'failing', label: t('newsSources.failing') },
+          { value: 'all', label: t('newsSources.all') },
+          { value: 'failing', label: t('newsSources.failing') },
         ]}
-        current={show}
+        value={show}
         onChange={setShow}
       />
       <PagedList
