@@ -16,7 +16,9 @@ import { refreshSourceList } from './queries';
 async function upload(uri: string) {
   const body = new FormData();
   body.append('file', await formFile(uri));
-  return api.post<OpmlImport>('/news-sources/opml', body, { headers: { 'Content-Type': 'multipart/form-data' } });
+  return api.post<OpmlImport>('/news-sources/opml', body, {
+    headers: { 'Content-Type': 'multipart/form-data' },
+  });
 }
 
 function Outcome({ added, alreadyListed, refused }: OpmlImport) {
@@ -51,8 +53,15 @@ export function OpmlImportButton() {
     },
   });
   // Any type of file may be chosen, because phones know no media type for .opml.
-  const choose = () => getDocumentAsync().then(({ assets }) => assets?.[0] && mutate(assets[0].uri), toast.error);
+  const choose = () =>
+    getDocumentAsync().then(({ assets }) => assets?.[0] && mutate(assets[0].uri), toast.error);
   return (
-    <Button kind="outline" label={t('newsSources.opml.import')} busy={isPending} onPress={choose} style={layout.fill} />
+    <Button
+      kind="outline"
+      label={t('newsSources.opml.import')}
+      busy={isPending}
+      onPress={choose}
+      style={layout.fill}
+    />
   );
 }

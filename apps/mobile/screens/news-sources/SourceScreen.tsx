@@ -106,7 +106,13 @@ function SourceDetail({ source }: { source: NewsSource }) {
           label={t('newsSources.edit')}
           onPress={() => navigation.navigate('EditNewsSource', { id })}
         />
-        <SettingsRow danger icon="delete-outline" label={t('newsSources.detail.remove')} trailing={null} onPress={remove} />
+        <SettingsRow
+          danger
+          icon="delete-outline"
+          label={t('newsSources.detail.remove')}
+          trailing={null}
+          onPress={remove}
+        />
       </SettingsSection>
     </ScrollBody>
   );

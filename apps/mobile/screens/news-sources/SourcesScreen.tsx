@@ -46,7 +46,11 @@ export function SourcesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [show, setShow] = useState<'all' | 'failing'>('all');
-  const list = usePagedQuery<NewsSource>({ queryKey: SOURCE_LIST_KEY, path: '/news-sources', params: { show } });
+  const list = usePagedQuery<NewsSource>({
+    queryKey: SOURCE_LIST_KEY,
+    path: '/news-sources',
+    params: { show },
+  });
   return (
     <Screen
       header={<Header title={t('newsSources.title')} />}

@@ -7,7 +7,7 @@ import { optionsOf } from '@/i18n/vocabulary';
 export function TagChoices({ value, onChange }: { value: Tags; onChange: (tags: Tags) => void }) {
   const { t } = useTranslation();
   const facet = <Facet extends keyof Tags>(name: Facet) => ({
-    label: t(`newsSources.tags.${name as keyof Tags}`),
+    label: t(`newsSources.tags.${name}`),
     value: value[name],
     onChange: (chosen: Tags[Facet]) => onChange({ ...value, [name]: chosen }),
     max: MAX_TAGS_PER_FACET,
