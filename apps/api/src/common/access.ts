@@ -1,0 +1,58 @@
+import { idSchema } from '@investor-network/contract/fields';
+import {
+  applyDecorators,
+  createParamDecorator,
+  Param,
+  SetMetadata,
+  type ExecutionContext,
+} from '@nestjs/common';
+import { ApiExtension, ApiResponse, ApiSecurity } from '@nestjs/swagger';
+import type { Request } from 'express';
+import type { z } from 'zod';
+import { forbidden } from './errors';
+
+/** The signed-in member behind a request or a socket. */
+export interface Caller {
+  id: string;
+  signInId: string;
+  isModerator: boolean;
+  isOnboarded: boolean;
+  needsEmailConfirmation: boolean;
+  isLeaving: boolean;
+}
+
+export type CallerRequest = Request & { caller?: Caller };
+export type Access = 'public' | 'member' | 'contributor' | 'moderator';
+export const ACCESS = Symbol('access');
+
+const access = (level: Access) =>
+  applyDecorators(SetMetadata(ACCESS, level), ApiExtension('x-access', level));
+
+/** Opens a route to anyone. Every other route needs a signed-in member. */
+export const Public = () => applyDecorators(access('public'), ApiSecurity({}));
+
+/** For routes that put something in front of other members. */
+export const ContributorOnly = () => access('contributor');
+
+export const ModeratorOnly = () => access('moderator');
+
+export function requireContributor(caller: Caller): void {
+  if (!caller.isOnboarded)
+    throw forbidden(
+      'Complete your profile first: a name, a role, an industry and a region',
+      'profile_incomplete',
+    );
+  if (caller.needsEmailConfirmation) throw forbidden('Confirm your email address first', 'email_unconfirmed');
+  if (caller.isLeaving)
+    throw forbidden('Your account is to be deleted. Cancel that in Settings first', 'deletion_pending');
+}
+
+export const CurrentCaller = createParamDecorator(
+  (_: unknown, context: ExecutionContext) => context.switchToHttp().getRequest<CallerRequest>().caller,
+);
+
+/** A UUID in the path, in the lower case that the database gives back. */
+export const IdParam = (name = 'id') => Param(name, { schema: idSchema.toLowerCase() });
+
+/** Documents a route's answer in OpenAPI. */
+export const Returns = (schema: z.ZodType, status = 200) => ApiResponse({ status, standardSchema: schema });

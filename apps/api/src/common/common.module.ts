@@ -1,0 +1,47 @@
+import { Module, type DynamicModule } from '@nestjs/common';
+import { join } from 'node:path';
+import { Database } from '../database/database';
+import { Upkeep } from '../database/upkeep';
+import { Clock } from './clock';
+import { DiskFileStore, FileStore } from './file-store';
+import { HealthController } from './http/health.controller';
+import { Jobs } from './jobs/jobs';
+import { loggingModule } from './logging';
+import { Mailer } from './mail/mailer';
+import { OutboundHttp } from './outbound-http';
+import { RateLimits } from './rate-limits';
+import { Broadcast } from './realtime/broadcast';
+import { Sockets } from './realtime/sockets';
+import { SampleContent } from './sample-content';
+import { Secrets } from './secrets';
+import { Settings } from './settings';
+
+/** What every feature may inject without importing a module. */
+@Module({})
+export class CommonModule {
+  static around(settings: Settings, database: Database): DynamicModule {
+    const providers = [
+      { provide: Settings, useValue: settings },
+      { provide: Database, useValue: database },
+      { provide: Secrets, useValue: new Secrets(settings) },
+      { provide: OutboundHttp, useValue: new OutboundHttp(settings) },
+      { provide: FileStore, useValue: new DiskFileStore(join(settings.dataDir, 'files')) },
+      Clock,
+      Jobs,
+      Broadcast,
+      Sockets,
+      Mailer,
+      RateLimits,
+      SampleContent,
+      Upkeep,
+    ];
+    return {
+      module: CommonModule,
+      global: true,
+      imports: [loggingModule(settings)],
+      controllers: [HealthController],
+      providers,
+      exports: providers,
+    };
+  }
+}

@@ -1,0 +1,36 @@
+import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { Readable } from 'node:stream';
+import { hasErrorCode } from './operator-error';
+
+/** Keys are made by the server, never by a member: `images/<id>.jpg`. */
+export abstract class FileStore {
+  abstract put(key: string, content: Buffer): Promise<void>;
+  abstract read(key: string): Promise<Readable | undefined>;
+  abstract remove(key: string): Promise<void>;
+}
+
+export class DiskFileStore extends FileStore {
+  constructor(private readonly folder: string) {
+    super();
+  }
+
+  async put(key: string, content: Buffer): Promise<void> {
+    const path = join(this.folder, key);
+    await mkdir(dirname(path), { recursive: true });
+    await writeFile(path, content, { flush: true });
+  }
+
+  async read(key: string): Promise<Readable | undefined> {
+    try {
+      return (await open(join(this.folder, key))).createReadStream();
+    } catch (error) {
+      if (hasErrorCode(error, 'ENOENT')) return undefined;
+      throw error;
+    }
+  }
+
+  remove(key: string): Promise<void> {
+    return rm(join(this.folder, key), { force: true });
+  }
+}

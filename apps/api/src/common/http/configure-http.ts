@@ -1,0 +1,63 @@
+import { errorBodySchema } from '@investor-network/contract/errors';
+import { PRODUCT_NAME } from '@investor-network/contract/product';
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
+import compression from 'compression';
+import type { NextFunction, Request, Response } from 'express';
+import helmet from 'helmet';
+import { randomUUID } from 'node:crypto';
+import type { Settings } from '../settings';
+import { InputPipe } from '../validation';
+import { ErrorFilter } from './error.filter';
+import { refusalInLocalMode } from './local-only';
+import { serveWebApp } from './web-app';
+
+const JSON_BODY_LIMIT = '512kb';
+
+function securityHeaders(settings: Settings) {
+  const isHttps = settings.publicUrl.startsWith('https:');
+  return helmet({
+    strictTransportSecurity: isHttps,
+    contentSecurityPolicy: {
+      directives: {
+        // News pictures come from their publishers; picked images are blobs until they are sent.
+        imgSrc: ["'self'", 'https:', 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        fontSrc: ["'self'", 'data:'],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        upgradeInsecureRequests: isHttps ? [] : null,
+      },
+    },
+  });
+}
+
+function serveOpenApi(app: NestExpressApplication): void {
+  const description = new DocumentBuilder()
+    .setTitle(`${PRODUCT_NAME} API`)
+    .addBearerAuth()
+    .addSecurityRequirements('bearer')
+    .addGlobalResponse({
+      status: 'default',
+      description: 'Refused or failed',
+      standardSchema: errorBodySchema,
+    })
+    .build();
+  SwaggerModule.setup('docs', app, () => SwaggerModule.createDocument(app, description));
+}
+
+export function configureHttp(app: NestExpressApplication, settings: Settings): void {
+  app.set('trust proxy', settings.core.TRUSTED_PROXIES);
+  app.set('etag', false);
+  app.use((request: Request, response: Response, next: NextFunction) => {
+    request.id = randomUUID();
+    response.setHeader('X-Request-Id', request.id);
+    response.setHeader('Cache-Control', 'no-store');
+    next(settings.isProduction ? undefined : refusalInLocalMode(request));
+  });
+  app.use(securityHeaders(settings), compression());
+  serveWebApp(app);
+  serveOpenApi(app);
+  app.useBodyParser('json', { limit: JSON_BODY_LIMIT });
+  app.useGlobalPipes(new InputPipe());
+  app.useGlobalFilters(new ErrorFilter());
+}

@@ -1,0 +1,35 @@
+import type { Queue } from 'pg-boss';
+
+const RETRIED = { retryBackoff: true, heartbeatSeconds: 30, deleteAfterSeconds: 3600 };
+
+/** Jobs share a few queues, so that idle polling stays cheap and slow servers never delay local work. */
+export const LANES = {
+  quick: { workers: 2, queue: { ...RETRIED, retryLimit: 8, retryDelay: 2 } },
+  /** Calls to other servers, retried for about two days. */
+  outbound: { workers: 6, queue: { ...RETRIED, retryLimit: 18, retryDelay: 5, retryDelayMax: 6 * 3600 } },
+  /** At most one run of each name is waiting or under way, across all instances. */
+  scheduled: {
+    workers: 3,
+    queue: { ...RETRIED, policy: 'exclusive', retryLimit: 2, retryDelay: 30, expireInSeconds: 4 * 3600 },
+  },
+} satisfies Record<string, { workers: number; queue: Omit<Queue, 'name'> }>;
+
+export type Lane = keyof typeof LANES;
+
+export interface Job<Data> {
+  name: string;
+  lane: Lane;
+  /** Never set: it only carries the type. */
+  data?: Data;
+}
+
+export interface JobEvent<Data> {
+  event: string;
+  data?: Data;
+}
+
+/** Work to do after a commit. It can run more than once, and its data is stored as JSON: pass ids. */
+export const defineJob = <Data>(name: string, lane: Lane = 'quick'): Job<Data> => ({ name, lane });
+
+/** Something that happened. Each subscriber gets a job of its own, and the publisher knows none of them. */
+export const defineEvent = <Data>(event: string): JobEvent<Data> => ({ event });

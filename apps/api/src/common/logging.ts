@@ -1,0 +1,21 @@
+import type { Request, Response } from 'express';
+import { LoggerModule } from 'nestjs-pino';
+import type { Settings } from './settings';
+
+/** JSON logs that name only listed fields, so that tokens, queries and members' text cannot slip in. */
+export function loggingModule(settings: Settings) {
+  return LoggerModule.forRoot({
+    pinoHttp: {
+      level: settings.core.LOG_LEVEL,
+      base: null,
+      autoLogging: settings.isProduction || settings.core.LOG_LEVEL === 'debug',
+      quietReqLogger: true,
+      wrapSerializers: false,
+      serializers: {
+        req: (request: Request) => ({ method: request.method, path: request.originalUrl.split('?')[0] }),
+        res: (response: Response) => ({ status: response.statusCode }),
+        err: (error: Error) => ({ type: error.name, message: error.message, stack: error.stack }),
+      },
+    },
+  });
+}

@@ -1,0 +1,12 @@
+/** A problem that the operator can fix. It is printed as one line, without a stack. */
+export class OperatorError extends Error {}
+
+export function hasErrorCode(error: unknown, code: string): boolean {
+  return error instanceof Error && 'code' in error && error.code === code;
+}
+
+export function causeOf(error: unknown): string {
+  // Connecting to a name with several addresses fails with an AggregateError that has no message.
+  if (error instanceof AggregateError) return causeOf(error.errors[0]);
+  return error instanceof Error ? error.message : String(error);
+}

@@ -1,0 +1,16 @@
+const UNREACHABLE_CODES = /^(08...|57P0[123]|53300|ECONNREFUSED|ECONNRESET|EPIPE)$/;
+const UNREACHABLE_MESSAGES =
+  /^Connection terminated|^timeout exceeded when trying to connect|is not queryable$/;
+
+export function isDatabaseUnreachable(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
+  return (
+    ('code' in error && UNREACHABLE_CODES.test(String(error.code))) ||
+    UNREACHABLE_MESSAGES.test(error.message)
+  );
+}
+
+/** Whether a write broke the named constraint. The transaction that it was in is lost. */
+export function violates(error: unknown, constraint: string): boolean {
+  return error instanceof Error && 'constraint' in error && error.constraint === constraint;
+}
