@@ -59,3 +59,6 @@ export type ProfileChange = z.infer<typeof profileChangeSchema>;
 export type MemberSummary = z.infer<typeof memberSummarySchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type Me = z.infer<typeof meSchema>;
+
+/** Socket event, without data: something in `GET /me` changed. */
+export const ME_CHANGED = 'me.changed';

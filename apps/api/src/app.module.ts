@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { AuthModule } from './auth/auth.module';
+import { MembersModule } from './members/members.module';
+import { NoticesModule } from './notices/notices.module';
+import { ReportsModule } from './reports/reports.module';
+import { UploadsModule } from './uploads/uploads.module';
+
+@Module({
+  imports: [AuthModule, MembersModule, NoticesModule, ReportsModule, UploadsModule],
+})
+export class AppModule {}

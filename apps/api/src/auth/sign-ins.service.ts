@@ -1,0 +1,110 @@
+import type { Tokens } from '@investor-network/contract/auth';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { JwtService } from '@nestjs/jwt';
+import type { Caller } from '../common/access';
+import { Clock, DAY } from '../common/clock';
+import { unauthorized } from '../common/errors';
+import { Jobs } from '../common/jobs/jobs';
+import { Broadcast } from '../common/realtime/broadcast';
+import { randomToken, Secrets } from '../common/secrets';
+import { Settings } from '../common/settings';
+import { Database } from '../database/database';
+import { ACCESS_CHANGED } from '../members/member-events';
+
+const ACCESS_TOKEN_SECONDS = 15 * 60;
+const IDLE_LIFE = 180 * DAY;
+const SIGNED_OUT = 'Your sign-in has ended. Sign in again';
+
+const FIND_CALLER = {
+  name: 'find-caller',
+  text: `SELECT m.id, s.id AS "signInId", m.is_moderator AS "isModerator", m.is_onboarded AS "isOnboarded",
+           ($2 AND m.email_confirmed_at IS NULL) AS "needsEmailConfirmation", m.deletion_requested_at IS NOT NULL AS "isLeaving"
+         FROM sign_ins s JOIN members m ON m.id = s.member_id WHERE s.id = $1 AND m.suspended_at IS NULL`,
+};
+
+/** A sign-in is a stored row that every request checks, so ending it ends access at once. */
+@Injectable()
+export class SignInsService implements OnModuleInit {
+  private readonly jwt: JwtService;
+
+  constructor(
+    private readonly database: Database,
+    private readonly secrets: Secrets,
+    private readonly settings: Settings,
+    private readonly broadcast: Broadcast,
+    private readonly jobs: Jobs,
+    private readonly clock: Clock,
+  ) {
+    this.jwt = new JwtService({ secret: secrets.key('access-token') });
+  }
+
+  onModuleInit(): void {
+    this.jobs.schedule('sign-ins.prune', '20 3 * * *', () =>
+      this.database.rows('DELETE FROM sign_ins WHERE refreshed_at < $1', [this.clock.fromNow(-IDLE_LIFE)]),
+    );
+  }
+
+  async start(memberId: string): Promise<Tokens> {
+    const refreshToken = randomToken();
+    const { id } = await this.database.one<{ id: string }>(
+      'INSERT INTO sign_ins (member_id, refresh_hash, refreshed_at) VALUES ($1, $2, $3) RETURNING id',
+      [memberId, this.hashOf(refreshToken), this.clock.now()],
+    );
+    return { accessToken: this.accessTokenFor(id, memberId), refreshToken };
+  }
+
+  /**
+   * Rotates the refresh token. Until its successor is used, a token can be sent again and gives the same
+   * successor, so an answer lost on the network signs nobody out.
+   */
+  async refresh(presented: string): Promise<Tokens> {
+    const refreshToken = this.secrets.keyedHash('next-refresh-token', presented);
+    const signIn = await this.database.first<{ id: string; memberId: string }>(
+      `UPDATE sign_ins s SET previous_refresh_hash = $1, refresh_hash = $2, refreshed_at = $3 FROM members m
+       WHERE (refresh_hash = $1 OR previous_refresh_hash = $1) AND refreshed_at >= $4
+         AND m.id = s.member_id AND m.suspended_at IS NULL
+       RETURNING s.id, s.member_id AS "memberId"`,
+      [this.hashOf(presented), this.hashOf(refreshToken), this.clock.now(), this.clock.fromNow(-IDLE_LIFE)],
+    );
+    if (!signIn) throw unauthorized(SIGNED_OUT);
+    return { accessToken: this.accessTokenFor(signIn.id, signIn.memberId), refreshToken };
+  }
+
+  async identify(accessToken: string): Promise<Caller> {
+    const caller = await this.callerOf(this.signInIdIn(accessToken));
+    if (!caller) throw unauthorized(SIGNED_OUT);
+    return caller;
+  }
+
+  callerOf(signInId: string): Promise<Caller | undefined> {
+    return this.database.first<Caller>(FIND_CALLER, [signInId, this.settings.isProduction]);
+  }
+
+  async end({ id, signInId }: Caller): Promise<void> {
+    await this.database.rows('DELETE FROM sign_ins WHERE id = $1', [signInId]);
+    await this.broadcast.send(ACCESS_CHANGED, { memberId: id });
+  }
+
+  async endAllOf(memberId: string): Promise<void> {
+    await this.database.rows('DELETE FROM sign_ins WHERE member_id = $1', [memberId]);
+    await this.broadcast.send(ACCESS_CHANGED, { memberId });
+  }
+
+  private hashOf(refreshToken: string): string {
+    return this.secrets.keyedHash('refresh-token', refreshToken);
+  }
+
+  private accessTokenFor(signInId: string, memberId: string): string {
+    return this.jwt.sign({ sub: memberId, sid: signInId }, { expiresIn: ACCESS_TOKEN_SECONDS });
+  }
+
+  private signInIdIn(accessToken: string): string {
+    try {
+      return this.jwt.verify<{ sid: string }>(accessToken, {
+        algorithms: ['HS256'],
+      }).sid;
+    } catch {
+      throw unauthorized('The access token is not valid or has expired');
+    }
+  }
+}

@@ -1,0 +1,10 @@
+import { defineEvent } from '../common/jobs/definitions';
+import { defineChannel } from '../common/realtime/broadcast';
+
+export const PROFILE_CHANGED = defineEvent<{ memberId: string }>('member.profile-changed');
+
+/** The mailbox's owner took over an account that someone else may have registered. Drop its devices. */
+export const ACCOUNT_RECLAIMED = defineEvent<{ memberId: string }>('member.account-reclaimed');
+
+/** A member's sign-ins or standing changed, so open sockets must be checked again. */
+export const ACCESS_CHANGED = defineChannel<{ memberId: string }>('member.access-changed');

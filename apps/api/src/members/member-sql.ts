@@ -1,0 +1,16 @@
+import { uploadPath } from '../uploads/uploads.service';
+
+// Each takes SQL (an alias, a column or a placeholder), never a member's input.
+
+/** A `MemberSummary` as JSON, from a row of `members`. */
+export const memberSummarySql = (member: string) =>
+  `json_build_object('id', ${member}.id, 'displayName', ${member}.display_name, 'role', ${member}.role,
+    'avatarUrl', '${uploadPath('')}' || ${member}.avatar_id, 'isSample', ${member}.is_sample)`;
+
+/** Whether either of two members has blocked the other. */
+export const blockedEitherWaySql = (oneId: string, otherId: string) =>
+  `EXISTS (SELECT FROM blocks WHERE (blocker_id, blocked_id) IN ((${oneId}, ${otherId}), (${otherId}, ${oneId})))`;
+
+/** Whether a row of `members`, and so anything that member made, may be shown to the viewer. */
+export const visibleToSql = (member: string, viewerId: string) =>
+  `(${member}.is_visible AND NOT ${blockedEitherWaySql(`${member}.id`, viewerId)})`;

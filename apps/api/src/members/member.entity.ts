@@ -1,0 +1,28 @@
+import type { Goal, Industry, Region, Role } from '@investor-network/contract/vocabulary';
+import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
+
+const DERIVED = { type: 'boolean', insert: false, update: false } as const;
+
+@Entity('members')
+export class Member {
+  @PrimaryGeneratedColumn('uuid') id!: string;
+  @Column('text') email!: string;
+  @Column('timestamptz', { nullable: true }) emailConfirmedAt!: Date | null;
+  @Column('text', { nullable: true }) passwordHash!: string | null;
+  @Column('text', { nullable: true }) displayName!: string | null;
+  @Column('text', { nullable: true }) role!: Role | null;
+  @Column('text', { array: true }) industries!: Industry[];
+  @Column('text', { array: true }) regions!: Region[];
+  @Column('text', { array: true }) goals!: Goal[];
+  @Column('uuid', { nullable: true }) avatarId!: string | null;
+  @Column('boolean') isModerator!: boolean;
+  @Column('boolean') isSample!: boolean;
+  @Column('boolean') freeSlotUsed!: boolean;
+  @Column('timestamptz', { nullable: true }) premiumUntil!: Date | null;
+  @Column('timestamptz', { nullable: true }) suspendedAt!: Date | null;
+  @Column('timestamptz', { nullable: true }) deletionRequestedAt!: Date | null;
+  @Column('timestamptz') createdAt!: Date;
+  @Column(DERIVED) readonly isOnboarded!: boolean;
+  /** Neither suspended nor about to be deleted. */
+  @Column(DERIVED) readonly isVisible!: boolean;
+}

@@ -1,0 +1,38 @@
+import {
+  meSchema,
+  profileChangeSchema,
+  profileSchema,
+  type Me,
+  type Profile,
+  type ProfileChange,
+} from '@investor-network/contract/members';
+import { Body, Controller, Get, Patch } from '@nestjs/common';
+import { CurrentCaller, IdParam, Returns, type Caller } from '../common/access';
+import { MembersService } from './members.service';
+
+@Controller()
+export class MembersController {
+  constructor(private readonly members: MembersService) {}
+
+  @Get('me')
+  @Returns(meSchema)
+  me(@CurrentCaller() caller: Caller): Promise<Me> {
+    return this.members.me(caller.id);
+  }
+
+  @Patch('me')
+  @Returns(meSchema)
+  async changeProfile(
+    @CurrentCaller() caller: Caller,
+    @Body({ schema: profileChangeSchema }) change: ProfileChange,
+  ): Promise<Me> {
+    await this.members.changeProfile(caller.id, change);
+    return this.members.me(caller.id);
+  }
+
+  @Get('members/:id')
+  @Returns(profileSchema)
+  profile(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<Profile> {
+    return this.members.profile(id, caller.id);
+  }
+}

@@ -1,0 +1,121 @@
+import { ME_CHANGED, type Me, type Profile, type ProfileChange } from '@investor-network/contract/members';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock';
+import { notFound } from '../common/errors';
+import { Jobs } from '../common/jobs/jobs';
+import { Broadcast } from '../common/realtime/broadcast';
+import { Sockets } from '../common/realtime/sockets';
+import { Settings } from '../common/settings';
+import { Database } from '../database/database';
+import { uploadPath, UploadsService } from '../uploads/uploads.service';
+import { ACCESS_CHANGED, PROFILE_CHANGED } from './member-events';
+import { memberSummarySql, visibleToSql } from './member-sql';
+import { Member } from './member.entity';
+
+@Injectable()
+export class MembersService {
+  constructor(
+    private readonly database: Database,
+    private readonly uploads: UploadsService,
+    private readonly jobs: Jobs,
+    private readonly sockets: Sockets,
+    private readonly broadcast: Broadcast,
+    private readonly settings: Settings,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Gives the new member's id, or nothing if the address is taken. */
+  async create(email: string, passwordHash: string | null): Promise<string | undefined> {
+    const created = await this.database.first<{ id: string }>(
+      'INSERT INTO members (email, password_hash, created_at) VALUES ($1, $2, $3) ON CONFLICT (email) DO NOTHING RETURNING id',
+      [email, passwordHash, this.clock.now()],
+    );
+    return created?.id;
+  }
+
+  findByEmail(email: string): Promise<Member | null> {
+    return this.database.manager.findOneBy(Member, { email });
+  }
+
+  /** With `lock`, others who change or lock this member wait until the current transaction ends. */
+  async get(id: string, { lock = false } = {}): Promise<Member> {
+    const member = await this.database.manager.findOne(Member, {
+      where: { id },
+      ...(lock && { lock: { mode: 'for_no_key_update' } }),
+    });
+    if (!member) throw notFound('member');
+    return member;
+  }
+
+  /** Saves, and tells the member's open apps. */
+  async update(id: string, change: Partial<Member>): Promise<void> {
+    await this.database.manager.update(Member, id, change);
+    await this.sockets.sendToMembers([id], ME_CHANGED);
+    await this.broadcast.send(ACCESS_CHANGED, { memberId: id });
+  }
+
+  isPremium({ premiumUntil }: Pick<Member, 'premiumUntil'>): boolean {
+    return premiumUntil !== null && premiumUntil > this.clock.now();
+  }
+
+  async me(id: string): Promise<Me> {
+    const member = await this.get(id);
+    const {
+      email,
+      displayName,
+      role,
+      industries,
+      regions,
+      goals,
+      isSample,
+      isOnboarded,
+      isModerator,
+      freeSlotUsed,
+    } = member;
+    return {
+      id,
+      email,
+      displayName,
+      role,
+      industries,
+      regions,
+      goals,
+      isSample,
+      isOnboarded,
+      isModerator,
+      freeSlotUsed,
+      avatarUrl: member.avatarId && uploadPath(member.avatarId),
+      needsEmailConfirmation: this.settings.isProduction && !member.emailConfirmedAt,
+      hasPassword: member.passwordHash !== null,
+      isPremium: this.isPremium(member),
+      premiumUntil: member.premiumUntil?.toISOString() ?? null,
+      deletionRequestedAt: member.deletionRequestedAt?.toISOString() ?? null,
+      createdAt: member.createdAt.toISOString(),
+    };
+  }
+
+  /** Refuses, as not found, a member whom the viewer may not see: hidden, blocked or without a profile. */
+  async profile(id: string, viewerId: string): Promise<Profile> {
+    const found = await this.database.first<Member & { summary: Profile }>(
+      `SELECT ${memberSummarySql('m')} AS summary, industries, regions, goals, created_at AS "createdAt"
+       FROM members m WHERE id = $1 AND is_onboarded AND (id = $2 OR ${visibleToSql('m', '$2')})`,
+      [id, viewerId],
+    );
+    if (!found) throw notFound('member');
+    const { summary, industries, regions, goals, createdAt } = found;
+    return { ...summary, industries, regions, goals, createdAt: createdAt.toISOString() };
+  }
+
+  changeProfile(id: string, change: ProfileChange): Promise<void> {
+    return this.database.transaction(async () => {
+      if (Object.keys(change).length === 0) return;
+      const { avatarId } = await this.get(id, { lock: true });
+      if (change.avatarId !== undefined && change.avatarId !== avatarId) {
+        if (change.avatarId) await this.uploads.claim(id, [change.avatarId]);
+        if (avatarId) await this.uploads.discard([avatarId]);
+      }
+      await this.update(id, change);
+      await this.jobs.publish(PROFILE_CHANGED, { memberId: id });
+    });
+  }
+}

@@ -1,0 +1,14 @@
+import { hash, verify } from '@node-rs/argon2';
+
+// Keyboards encode the same accented letter in different ways.
+export const hashPassword = (password: string) => hash(password.normalize('NFKC'));
+
+/** Takes as long without a stored hash as with one, so that timing does not tell who has an account. */
+export async function passwordMatches(
+  storedHash: string | null | undefined,
+  password: string,
+): Promise<boolean> {
+  if (storedHash) return verify(storedHash, password.normalize('NFKC'));
+  await hashPassword(password);
+  return false;
+}

@@ -1,0 +1,12 @@
+import { Column, Entity, PrimaryColumn } from 'typeorm';
+
+@Entity('uploads')
+export class Upload {
+  @PrimaryColumn('uuid') id!: string;
+  @Column('uuid', { nullable: true }) ownerId!: string | null;
+  @Column('integer') width!: number;
+  @Column('integer') height!: number;
+  /** A profile or a post uses it. */
+  @Column('boolean', { default: false }) isClaimed!: boolean;
+  @Column('timestamptz') createdAt!: Date;
+}

@@ -1,0 +1,93 @@
+import type { UploadedImage } from '@investor-network/contract/uploads';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { randomUUID } from 'node:crypto';
+import type { Readable } from 'node:stream';
+import { In, LessThan, type FindOptionsWhere } from 'typeorm';
+import { Clock, DAY } from '../common/clock';
+import { invalid, notFound } from '../common/errors';
+import { FileStore } from '../common/file-store';
+import { defineJob } from '../common/jobs/definitions';
+import { Jobs } from '../common/jobs/jobs';
+import { Database } from '../database/database';
+import { reencodeImage } from './reencode-image';
+import { Upload } from './upload.entity';
+
+const UNCLAIMED_LIFE = 30 * DAY;
+const REMOVE_FILES = defineJob<string[]>('uploads.remove-files', 'outbound');
+
+const fileKey = (id: string) => `images/${id}.jpg`;
+export const uploadPath = (id: string) => `/uploads/${id}`;
+
+const toImage = ({ id, width, height }: Pick<Upload, 'id' | 'width' | 'height'>): UploadedImage => ({
+  id,
+  url: uploadPath(id),
+  width,
+  height,
+});
+
+@Injectable()
+export class UploadsService implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly files: FileStore,
+    private readonly jobs: Jobs,
+    private readonly clock: Clock,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobs.handle(REMOVE_FILES, async (ids) => {
+      for (const id of ids) await this.files.remove(fileKey(id));
+    });
+    this.jobs.schedule('uploads.prune', '10 3 * * *', () =>
+      this.discardWhere({ isClaimed: false, createdAt: LessThan(this.clock.fromNow(-UNCLAIMED_LIFE)) }),
+    );
+  }
+
+  async store(ownerId: string, original: Buffer): Promise<UploadedImage> {
+    const { content, width, height } = await reencodeImage(original);
+    const upload = { id: randomUUID(), ownerId, width, height, createdAt: this.clock.now() };
+    // The record comes first, so that a crash leaves no file that nothing would prune.
+    await this.database.manager.insert(Upload, upload);
+    await this.files.put(fileKey(upload.id), content);
+    return toImage(upload);
+  }
+
+  async read(id: string): Promise<Readable> {
+    const file = await this.files.read(fileKey(id));
+    if (!file) throw notFound('image');
+    return file;
+  }
+
+  /** Takes the member's unused uploads into use, in the order given. Each can be used once. */
+  async claim(ownerId: string, ids: string[]): Promise<UploadedImage[]> {
+    if (ids.length === 0) return [];
+    const claimed = await this.database.rows<Upload>(
+      `UPDATE uploads SET is_claimed = true WHERE id = ANY($1) AND owner_id = $2 AND NOT is_claimed RETURNING id, width, height`,
+      [ids, ownerId],
+    );
+    if (claimed.length !== ids.length) throw invalid('An image is no longer available. Add it again');
+    return ids.flatMap((id) => claimed.filter((upload) => upload.id === id.toLowerCase()).map(toImage));
+  }
+
+  discard(ids: string[]): Promise<void> {
+    return this.discardWhere({ id: In(ids) });
+  }
+
+  discardAllOf(ownerId: string): Promise<void> {
+    return this.discardWhere({ ownerId });
+  }
+
+  private discardWhere(where: FindOptionsWhere<Upload>): Promise<void> {
+    return this.database.transaction(async () => {
+      const deleted = await this.database.manager
+        .createQueryBuilder()
+        .delete()
+        .from(Upload)
+        .where(where)
+        .returning('id')
+        .execute();
+      const ids = (deleted.raw as Upload[]).map(({ id }) => id);
+      if (ids.length > 0) await this.jobs.enqueue(REMOVE_FILES, ids);
+    });
+  }
+}

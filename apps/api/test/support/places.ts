@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import pg from 'pg';
+
+export async function queryAt(url: string, sql: string, values?: unknown[]) {
+  const client = new pg.Client(url);
+  await client.connect();
+  try {
+    return (await client.query(sql, values)).rows;
+  } finally {
+    await client.end();
+  }
+}
+
+/** Settings for a server with a data folder and a database of its own: on TEST_DATABASE_URL, or in memory. */
+export async function makePlace() {
+  const server = process.env.TEST_DATABASE_URL;
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  if (server) await queryAt(server, `CREATE DATABASE ${name}`);
+  const env = {
+    PORT: '0',
+    DATA_DIR: mkdtempSync(join(tmpdir(), 'investor-network-test-')),
+    DATABASE_URL: server ? Object.assign(new URL(server), { pathname: name }).href : 'memory',
+    NEWS_POLLING: 'off',
+    SAMPLE_CONTENT: 'off',
+    RATE_LIMITS: 'off',
+    LOG_LEVEL: 'error',
+  };
+  return {
+    env,
+    async remove() {
+      if (server) await queryAt(server, `DROP DATABASE ${name} WITH (FORCE)`);
+      rmSync(env.DATA_DIR, { recursive: true, force: true });
+    },
+  };
+}
+
+/** Add these for production mode. It needs PostgreSQL, and mail goes nowhere unless SMTP_URL is replaced. */
+export const PRODUCTION = {
+  PUBLIC_URL: 'https://network.example',
+  SECRET: 'a-secret-that-only-these-tests-use',
+  SMTP_URL: 'smtp://mail.invalid',
+  MAIL_FROM: 'mail@network.example',
+  RATE_LIMITS: 'on',
+};

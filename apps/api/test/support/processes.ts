@@ -1,0 +1,38 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+
+const MAIN = fileURLToPath(new URL('../../dist/main.js', import.meta.url));
+
+function launch(args: string[], env) {
+  const child = spawn(process.execPath, [MAIN, ...args], { env: { PATH: process.env.PATH, ...env } });
+  const output = { stdout: '', stderr: '' };
+  child.stdout.on('data', (text) => (output.stdout += text));
+  child.stderr.on('data', (text) => (output.stderr += text));
+  const ended = once(child, 'close').then(([exitCode]) => ({ exitCode, ...output }));
+  return { child, output, ended };
+}
+
+/** Runs the built command line to its end. */
+export const runCommand = (args: string[], env = {}) => launch(args, env).ended;
+
+/** Starts the built server as a process of its own, in local mode. Processes given one `env` share its data. */
+export async function startProcess(env) {
+  const { child, output, ended } = launch(['start'], env);
+  const url = await new Promise<string>((resolve, reject) => {
+    child.stdout.on('data', () => {
+      const port = /is ready at http:\/\/localhost:(\d+)/.exec(output.stdout)?.[1];
+      if (port) resolve(`http://127.0.0.1:${port}`);
+    });
+    void ended.then(({ stderr }) => reject(new Error(`The server did not start: ${stderr}`)));
+  });
+  return {
+    url,
+    output,
+    pid: child.pid,
+    stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      return ended;
+    },
+  };
+}
