@@ -14,6 +14,9 @@ export interface Clue {
 
 const POINTS: Record<Strength, number> = { strong: 4, companies: 3, medium: 2, weak: 1, not: 0 };
 const FIELD_WEIGHTS: Record<Field, number> = { headline: 1.5, category: 1.5, summary: 1 };
+const LEAD_WORDS = 3;
+const LEAD_EMPHASIS = 1.25;
+const HASHTAG_EMPHASIS = 0.35;
 /** Keeps a long text from earning a tag through many passing words. */
 const MAX_WEAK_POINTS = 3;
 
@@ -33,6 +36,12 @@ function hides(outer: PhraseMatch<Term>, inner: PhraseMatch<Term>): boolean {
   return !outer.hasGap && outer.last - outer.first > inner.last - inner.first;
 }
 
+/** A headline opens with its subject ("Stocks fall as inflation rises"), and its hashtags are mostly bait. */
+function headlineEmphasis(term: Term, position: number, isHashtag: boolean): number {
+  if (isHashtag) return HASHTAG_EMPHASIS;
+  return position < LEAD_WORDS && term.group !== 'regions' ? LEAD_EMPHASIS : 1;
+}
+
 export function findClues(text: string, field: Field): Clue[] {
   const words = splitWords(text);
   const matches = (index ??= buildIndex()).find(words);
@@ -42,12 +51,12 @@ export function findClues(text: string, field: Field): Clue[] {
   }
   return matches
     .filter((match) => !matchesOver[match.first]?.some((other) => hides(other, match)))
-    .map(({ value: term, first, last }) => ({
-      term,
-      field,
-      written: text.slice(words[first]?.start, words[last]?.end),
-      points: POINTS[term.strength] * FIELD_WEIGHTS[field],
-    }));
+    .map(({ value: term, first, last }) => {
+      const start = words[first]?.start ?? 0;
+      const emphasis = field === 'headline' ? headlineEmphasis(term, first, text[start - 1] === '#') : 1;
+      const points = POINTS[term.strength] * FIELD_WEIGHTS[field] * emphasis;
+      return { term, field, written: text.slice(start, words[last]?.end), points };
+    });
 }
 
 /** Each term and each wording once, where it counts most, best first. */

@@ -35,24 +35,22 @@ const MAX_TEXT_LENGTH = 6000;
 const MAX_CATEGORIES = 20;
 const MAX_EVIDENCE = 5;
 
-/** The best tag needs `first` points. Each further one needs `further` points and a share of the best's. */
-export const BARS: Record<keyof Tags, { first: number; further: number; share: number }> = {
-  industries: { first: 1.5, further: 4, share: 0.55 },
-  regions: { first: 1.5, further: 4, share: 0.5 },
-  topics: { first: 1.5, further: 4, share: 0.55 },
-};
+/** One weak word in the headline is enough for a facet's first tag, unless the source's hint is a better guess. */
+const FIRST_TAG_POINTS = 1.5;
+const FIRST_TAG_POINTS_AGAINST_HINT = 2;
+/** A further tag needs these points, and this share of the first one's. */
+const FURTHER_TAG_POINTS = 3;
+const FURTHER_TAG_SHARE = 0.5;
 
-function chooseByText<Tag>(facet: keyof Tags, tags: readonly Tag[], clues: Clue[]): Choice<Tag>[] {
-  const { first, further, share } = BARS[facet];
+function chooseByText<Tag>(tags: readonly Tag[], clues: Clue[], hinted: readonly Tag[] = []): Choice<Tag>[] {
   const ranked = tags
     .map((tag) => ({ tag, clues: clues.filter(({ term }) => term.tag === tag) }))
     .filter((choice) => choice.clues.length > 0)
     .map((choice) => ({ ...choice, points: totalPoints(choice.clues) }))
     .sort((a, b) => b.points - a.points);
-  const furtherBar = Math.max(further, share * (ranked[0]?.points ?? 0));
-  return ranked
-    .filter(({ points }, rank) => points >= (rank === 0 ? first : furtherBar))
-    .slice(0, MAX_TAGS_PER_FACET);
+  const firstBar = hinted.length > 0 ? FIRST_TAG_POINTS_AGAINST_HINT : FIRST_TAG_POINTS;
+  const furtherBar = Math.max(FURTHER_TAG_POINTS, FURTHER_TAG_SHARE * (ranked[0]?.points ?? 0));
+  return ranked.filter(({ points }, rank) => points >= (rank === 0 ? firstBar : furtherBar));
 }
 
 function fromSource<Tag>(hinted: readonly Tag[] = []): Choice<Tag>[] {
@@ -93,16 +91,16 @@ export function tagText({ headline, summary, categories = [], hints }: TextToTag
   ];
 
   // A trade paper's stories belong to its industry whatever else they touch, but not to its place or usual topic.
-  const named = chooseByText('industries', INDUSTRIES, clues);
+  const named = chooseByText(INDUSTRIES, clues, hints?.industries);
   const unnamed = hints?.industries.filter((hint) => !named.some(({ tag }) => tag === hint));
   const industries = [...named, ...fromSource(unnamed)].slice(0, MAX_TAGS_PER_FACET);
   const regions = firstWithAny(
-    chooseByText('regions', REGIONS, clues),
+    chooseByText(REGIONS, clues, hints?.regions),
     companyHomes(headlineClues),
     fromSource(hints?.regions),
     companyHomes(clues).slice(0, 1),
   );
-  const topics = firstWithAny(chooseByText('topics', TOPICS, clues), fromSource(hints?.topics));
+  const topics = firstWithAny(chooseByText(TOPICS, clues, hints?.topics), fromSource(hints?.topics));
 
   const isMixedSource = !hints?.industries.length && !hints?.topics.length;
   return {
@@ -114,6 +112,6 @@ export function tagText({ headline, summary, categories = [], hints }: TextToTag
       ...explain('regions', regions),
       ...explain('topics', topics),
     ],
-    isBusiness: !isMixedSource || readsAsBusiness(clues),
+    isBusiness: !isMixedSource || readsAsBusiness(headline, clues),
   };
 }

@@ -22,6 +22,8 @@ const TOKEN = new RegExp(
 );
 const SENTENCE_BREAK = /[!?:;|—–\n]| - /;
 const ABBREVIATION = /^(?:St|Mr|Ms|Mrs|Dr|Jr|Inc|Co|Corp|Ltd|No|vs|\p{Lu})$/u;
+/** "IN US" names a country where "JOIN US" does not. */
+const BEFORE_ACRONYM = /^(?:THE|IN)$/;
 const ARABIC_ARTICLE = /^(?:[وب]?ال|لل)(?=...)/;
 
 /** Drops accents and the Arabic article, which writers and grammar add at will. */
@@ -49,7 +51,10 @@ function styleOf(text: string): 'sentence' | 'title' | 'caps' {
   return mostly(/^\p{Lu}/u) ? 'title' : 'sentence';
 }
 
-function formsOf(written: string, { isSureName, isSureAcronym }: Record<string, boolean>): string[] {
+function formsOf(
+  written: string,
+  { isSureName, isSureAcronym }: Record<'isSureName' | 'isSureAcronym', boolean>,
+): string[] {
   const lower = written.toLowerCase();
   const forms = [lower, ...singulars(lower)];
   if (/^\d+$/.test(lower)) forms.push('<number>');
@@ -84,7 +89,8 @@ export function splitWords(text: string): Word[] {
     else {
       forms = formsOf(fold(written.replaceAll('.', '')), {
         isSureName: startsSentence || style === 'sentence',
-        isSureAcronym: startsSentence || style !== 'caps' || dotted !== undefined,
+        isSureAcronym:
+          startsSentence || style !== 'caps' || dotted !== undefined || BEFORE_ACRONYM.test(previous.written),
       });
     }
     previous = { written, end: match.index + written.length };
