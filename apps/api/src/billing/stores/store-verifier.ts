@@ -1,14 +1,9 @@
-export type Store = 'local' | 'apple' | 'google';
-export type ProductId = 'listing' | 'premium_monthly' | 'premium_yearly';
+import type { ProductId, Receipt, Store } from '@investor-network/contract/billing';
 
 /** What the app says it bought. Nothing in it is believed until the store confirms it. */
-export interface PurchaseClaim {
-  store: Store;
-  productId: ProductId;
-  storeTransactionId: string;
-}
+export type PurchaseClaim = Pick<Receipt, 'store' | 'productId' | 'storeTransactionId'>;
 
-export type StorePurchaseState = 'purchased' | 'pending' | 'cancelled' | 'refunded' | 'expired';
+type StorePurchaseState = 'purchased' | 'pending' | 'cancelled' | 'refunded' | 'expired';
 
 /** What a store says of a purchase now. It is a state, not an event: applying it twice changes nothing. */
 export interface StorePurchase {
@@ -33,6 +28,8 @@ export interface StorePurchase {
   memberId: string | null;
   /** Nobody paid: a sandbox, licence-tester or local purchase. */
   isTest: boolean;
+  /** The store will refund it unless it is told that the goods were delivered. */
+  awaitsDelivery?: boolean;
   /** When the store was asked. Of two answers about one purchase, the later wins. */
   checkedAt: Date;
 }
