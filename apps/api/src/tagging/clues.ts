@@ -14,7 +14,7 @@ export interface Clue {
 
 const POINTS: Record<Strength, number> = { strong: 4, companies: 3, medium: 2, weak: 1, not: 0 };
 const FIELD_WEIGHTS: Record<Field, number> = { headline: 1.5, category: 1.5, summary: 1 };
-const LEAD_WORDS = 3;
+const LEAD_WORDS = 5;
 const LEAD_EMPHASIS = 1.25;
 const HASHTAG_EMPHASIS = 0.35;
 /** Keeps a long text from earning a tag through many passing words. */

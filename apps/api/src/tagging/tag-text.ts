@@ -40,16 +40,21 @@ const FIRST_TAG_POINTS = 1.5;
 const FIRST_TAG_POINTS_AGAINST_HINT = 2;
 /** A further tag needs these points, and this share of the first one's. */
 const FURTHER_TAG_POINTS = 3;
-const FURTHER_TAG_SHARE = 0.5;
+const FURTHER_TAG_SHARE: Record<keyof Tags, number> = { industries: 0.5, regions: 0.5, topics: 0.6 };
 
-function chooseByText<Tag>(tags: readonly Tag[], clues: Clue[], hinted: readonly Tag[] = []): Choice<Tag>[] {
+function chooseByText<Tag>(
+  facet: keyof Tags,
+  tags: readonly Tag[],
+  clues: Clue[],
+  hints?: Tags,
+): Choice<Tag>[] {
   const ranked = tags
     .map((tag) => ({ tag, clues: clues.filter(({ term }) => term.tag === tag) }))
     .filter((choice) => choice.clues.length > 0)
     .map((choice) => ({ ...choice, points: totalPoints(choice.clues) }))
     .sort((a, b) => b.points - a.points);
-  const firstBar = hinted.length > 0 ? FIRST_TAG_POINTS_AGAINST_HINT : FIRST_TAG_POINTS;
-  const furtherBar = Math.max(FURTHER_TAG_POINTS, FURTHER_TAG_SHARE * (ranked[0]?.points ?? 0));
+  const firstBar = hints?.[facet].length ? FIRST_TAG_POINTS_AGAINST_HINT : FIRST_TAG_POINTS;
+  const furtherBar = Math.max(FURTHER_TAG_POINTS, FURTHER_TAG_SHARE[facet] * (ranked[0]?.points ?? 0));
   return ranked.filter(({ points }, rank) => points >= (rank === 0 ? firstBar : furtherBar));
 }
 
@@ -91,16 +96,16 @@ export function tagText({ headline, summary, categories = [], hints }: TextToTag
   ];
 
   // A trade paper's stories belong to its industry whatever else they touch, but not to its place or usual topic.
-  const named = chooseByText(INDUSTRIES, clues, hints?.industries);
+  const named = chooseByText('industries', INDUSTRIES, clues, hints);
   const unnamed = hints?.industries.filter((hint) => !named.some(({ tag }) => tag === hint));
   const industries = [...named, ...fromSource(unnamed)].slice(0, MAX_TAGS_PER_FACET);
   const regions = firstWithAny(
-    chooseByText(REGIONS, clues, hints?.regions),
+    chooseByText('regions', REGIONS, clues, hints),
     companyHomes(headlineClues),
     fromSource(hints?.regions),
     companyHomes(clues).slice(0, 1),
   );
-  const topics = firstWithAny(chooseByText(TOPICS, clues, hints?.topics), fromSource(hints?.topics));
+  const topics = firstWithAny(chooseByText('topics', TOPICS, clues, hints), fromSource(hints?.topics));
 
   const isMixedSource = !hints?.industries.length && !hints?.topics.length;
   return {
