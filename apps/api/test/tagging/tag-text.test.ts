@@ -168,7 +168,7 @@ describe('what a text is mainly about', () => {
 });
 
 describe('curation', () => {
-  const isKept = (headline, hints = NO_HINTS) => tagText({ headline, hints }).isBusiness;
+  const passesCuration = (headline, hints = NO_HINTS) => tagText({ headline, hints }).isBusiness;
 
   it.each([
     'Striker scores twice as Leeds reach the cup final',
@@ -183,7 +183,7 @@ describe('curation', () => {
     'El fútbol vuelve con una goleada',
     'Snow expected on Tuesday',
   ])('keeps "%s" out of a mixed source', (headline) => {
-    expect(isKept(headline)).toBe(false);
+    expect(passesCuration(headline)).toBe(false);
   });
 
   it.each([
@@ -195,13 +195,13 @@ describe('curation', () => {
     'Las empresas piden menos impuestos',
     'Άνοδος στο χρηματιστήριο',
   ])('lets "%s" in', (headline) => {
-    expect(isKept(headline)).toBe(true);
+    expect(passesCuration(headline)).toBe(true);
   });
 
   it('trusts a source with an industry or a topic, but not one with only a region', () => {
     const headline = 'Snow expected on Tuesday';
-    expect(isKept(headline, { ...NO_HINTS, industries: ['energy'] })).toBe(true);
-    expect(isKept(headline, { ...NO_HINTS, topics: ['markets'] })).toBe(true);
-    expect(isKept(headline, { ...NO_HINTS, regions: ['europe'] })).toBe(false);
+    expect(passesCuration(headline, { ...NO_HINTS, industries: ['energy'] })).toBe(true);
+    expect(passesCuration(headline, { ...NO_HINTS, topics: ['markets'] })).toBe(true);
+    expect(passesCuration(headline, { ...NO_HINTS, regions: ['europe'] })).toBe(false);
   });
 });
