@@ -8,11 +8,9 @@ import helmet from 'helmet';
 import { randomUUID } from 'node:crypto';
 import type { Settings } from '../settings';
 import { InputPipe } from '../validation';
-import { ErrorFilter } from './error.filter';
+import { ErrorFilter, JSON_BODY_KILOBYTES } from './error.filter';
 import { refusalInLocalMode } from './local-only';
 import { serveWebApp } from './web-app';
-
-const JSON_BODY_LIMIT = '512kb';
 
 function securityHeaders(settings: Settings) {
   const isHttps = settings.publicUrl.startsWith('https:');
@@ -57,7 +55,7 @@ export function configureHttp(app: NestExpressApplication, settings: Settings): 
   app.use(securityHeaders(settings), compression());
   serveWebApp(app);
   serveOpenApi(app);
-  app.useBodyParser('json', { limit: JSON_BODY_LIMIT });
+  app.useBodyParser('json', { limit: JSON_BODY_KILOBYTES * 1024 });
   app.useGlobalPipes(new InputPipe());
   app.useGlobalFilters(new ErrorFilter());
 }

@@ -1,9 +1,13 @@
 import type { ErrorBody } from '@investor-network/contract/errors';
+import { IMAGE_LIMITS } from '@investor-network/contract/uploads';
 import { Catch, HttpException, Logger, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { Request, Response } from 'express';
 import { STATUS_CODES } from 'node:http';
 import { isDatabaseUnreachable } from '../../database/database-errors';
 import { ApiError, RateLimitError } from '../errors';
+
+export const JSON_BODY_KILOBYTES = 512;
+const TOO_LARGE = `The request is too large. JSON can have ${JSON_BODY_KILOBYTES} KB, and an image ${IMAGE_LIMITS.bytes / 2 ** 20} MB`;
 
 const logger = new Logger('Errors');
 
@@ -22,9 +26,9 @@ export function describeError(error: unknown): Omit<ErrorBody, 'requestId'> {
   }
   const statusCode = error instanceof Error ? statusOf(error) : undefined;
   if (error instanceof Error && statusCode && statusCode < 500) {
-    const limit = 'limit' in error ? ` (at most ${Number(error.limit) / 1024} KB)` : '';
+    const message = statusCode === 413 ? TOO_LARGE : error.message;
     const code = statusCode === 400 ? 'invalid_input' : (STATUS_CODES[statusCode] ?? 'refused');
-    return { statusCode, code: code.toLowerCase().replaceAll(' ', '_'), message: error.message + limit };
+    return { statusCode, code: code.toLowerCase().replaceAll(' ', '_'), message };
   }
   logger.error(error);
   return isDatabaseUnreachable(error)

@@ -1,0 +1,114 @@
+import { errorBodySchema } from '@investor-network/contract/errors';
+import { describe, expect, it } from 'vitest';
+import { MINUTE } from '../../src/common/clock';
+import { defineJob } from '../../src/common/jobs/definitions';
+import { Jobs } from '../../src/common/jobs/jobs';
+import { Database } from '../../src/database/database';
+import { newEmail, PASSWORD } from '../support/client';
+import { useTestApi } from '../support/test-api';
+
+const api = useTestApi({ RATE_LIMITS: 'on' });
+
+describe('the surface', () => {
+  it('has a health check, a redirect to the app and OpenAPI from the contract', async () => {
+    await api.stranger.get('/health').expect(200, { status: 'ok', mode: 'local' });
+    await api.stranger.get('/').expect(302).expect('Location', '/app/');
+    await api.stranger.get('/docs').expect(200);
+    const { body } = await api.stranger.get('/docs-json').expect(200);
+    expect(body.paths['/auth/login'].post.requestBody.content['application/json'].schema.required).toEqual([
+      'email',
+      'password',
+    ]);
+  });
+
+  it('gives every refusal one shape', async () => {
+    const member = await api.signUp();
+    const json = (text) => member.patch('/me').type('json').send(text);
+    const refusals = [
+      [401, 'Sign in', () => api.stranger.get('/me')],
+      [404, 'Cannot GET', () => member.get('/nowhere')],
+      [400, 'not a valid id', () => member.get('/members/7')],
+      [400, 'decode', () => member.get('/members/%E0')],
+      [400, 'cursor is not valid', () => member.get('/notices?cursor=forged')],
+      [400, 'limit must be', () => member.get('/notices?limit=51')],
+      [400, 'JSON', () => json('{"displayName":')],
+      [400, 'displayName holds a character', () => json('{"displayName":"a\\u0000b"}')],
+      [400, 'displayName holds a character', () => json('{"displayName":"ab\\ud800"}')],
+      [400, 'nested', () => json('['.repeat(50_000) + ']'.repeat(50_000))],
+      [413, '512 KB', () => json(JSON.stringify({ displayName: 'a'.repeat(600_000) }))],
+    ];
+    for (const [status, cause, send] of refusals) {
+      const { body, headers } = await send();
+      expect(errorBodySchema.parse(body)).toMatchObject({
+        statusCode: status,
+        message: expect.stringContaining(cause),
+        requestId: headers['x-request-id'],
+      });
+    }
+  });
+
+  it.each([
+    ['Host', 'network.example'],
+    ['X-Forwarded-For', '203.0.113.9'],
+  ])('in local mode, refuses a request with %s: %s', async (header, value) => {
+    expect((await api.stranger.get('/health').set(header, value).expect(403)).body.code).toBe('local_mode');
+  });
+});
+
+describe('rate limits', () => {
+  it('stops password guessing for a while, for known and unknown addresses alike', async () => {
+    const { email: known } = await api.signUp();
+    for (const email of [known, newEmail()]) {
+      for (let tries = 0; tries < 10; tries++)
+        await api.stranger.post('/auth/login', { email, password: 'guess' }).expect(401);
+      const { headers, body } = await api.stranger
+        .post('/auth/login', { email, password: PASSWORD })
+        .expect(429);
+      expect(Number(headers['retry-after'])).toBeGreaterThan(0);
+      expect(body.message).toMatch(/Try again in \d+ minutes/);
+    }
+    api.travel(10 * MINUTE);
+    await api.stranger.post('/auth/login', { email: known, password: PASSWORD }).expect(200);
+  });
+
+  it('limits mail to one mailbox, and requests from one address', async () => {
+    const ask = (email) => api.stranger.post('/auth/magic-link', { email });
+    const email = newEmail();
+    for (let count = 0; count < 10; count++) await ask(email).expect(202);
+    await ask(email).expect(429);
+    for (let count = 11; count < 60; count++) await ask(newEmail()).expect(202);
+    await ask(newEmail()).expect(429);
+  });
+});
+
+describe('jobs', () => {
+  it('runs a job only if its transaction commits, and again after it fails', async () => {
+    const [jobs, database] = [api.service(Jobs), api.service(Database)];
+    const job = defineJob<string>('test.record');
+    const runs = [];
+    jobs.handle(job, async (label) => {
+      if (runs.push(label) === 1) throw new Error('not yet');
+    });
+
+    const undone = database.transaction(async () => {
+      await jobs.enqueue(job, 'rolled back');
+      throw new Error('undo');
+    });
+    await expect(undone).rejects.toThrow('undo');
+    await database.transaction(() => jobs.enqueue(job, 'committed'));
+    await api.settle();
+    await api.retryJobs();
+    expect(runs).toEqual(['committed', 'committed']);
+  });
+
+  it('runs every scheduled job by name', async () => {
+    for (const name of (await api.command('jobs', 'list')).stdout.split('\n')) {
+      expect(await api.command('jobs', 'run', name)).toEqual({
+        exitCode: 0,
+        stdout: `Ran ${name}.`,
+        stderr: '',
+      });
+    }
+    expect((await api.command('jobs', 'run', 'nothing')).stderr).toContain('There is no job "nothing"');
+  });
+});
