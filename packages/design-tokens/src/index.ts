@@ -24,6 +24,8 @@ export const fonts = {
   sansStrong: 'Inter-SemiBold',
   serif: 'IBMPlexSerif-Regular',
   serifStrong: 'IBMPlexSerif-SemiBold',
+  serifItalic: 'IBMPlexSerif-Italic',
+  serifStrongItalic: 'IBMPlexSerif-SemiBoldItalic',
 } as const;
 
 export const typeScale = {

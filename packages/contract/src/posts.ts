@@ -1,0 +1,93 @@
+import { z } from 'zod';
+import { feedPostSchema } from './feed';
+import { blankable, blockOfText, choices, idSchema, instantSchema } from './fields';
+import { memberSummarySchema } from './members';
+import { pageQuerySchema } from './paging';
+import { industrySchema, regionSchema, topicSchema } from './vocabulary';
+
+export const POST_LIMITS = {
+  body: { min: 1, max: 5000 },
+  comment: { min: 1, max: 2000 },
+  images: 4,
+} as const;
+
+const federateFlag = z.boolean('federate must be true or false');
+
+const sendingShape = {
+  /** Made by the client. Sending the same thing again with it gives back the first result. */
+  clientId: idSchema.optional(),
+  federate: federateFlag.default(false),
+};
+
+export const newPostSchema = z
+  .object({
+    ...sendingShape,
+    body: blockOfText('The text', POST_LIMITS.body),
+    /** Required, unless the post inherits one from its story or project. */
+    industry: industrySchema.nullish(),
+    region: regionSchema.nullish(),
+    topic: topicSchema.nullish(),
+    imageIds: choices(idSchema, 'images', { max: POST_LIMITS.images }).default([]),
+    /** The story that it quotes. */
+    newsId: idSchema.optional(),
+    /** The member's own live project that it is an update of. */
+    projectId: idSchema.optional(),
+  })
+  .refine(({ newsId, projectId }) => !newsId || !projectId, {
+    path: ['projectId'],
+    error: 'A post quotes a story or updates a project, not both',
+  });
+
+/** The code of the 409 for a `clientId` that was used for other content, or whose post is gone. */
+export const ALREADY_SENT = 'already_sent';
+
+/** A post's row in the feed, with its whole text. */
+export const postSchema = feedPostSchema.extend({ federate: z.boolean() });
+
+/** `GET /posts` */
+export const postListQuerySchema = pageQuerySchema
+  .extend({ authorId: blankable(idSchema), projectId: blankable(idSchema) })
+  .refine(({ authorId, projectId }) => !authorId !== !projectId, 'Give either authorId or projectId');
+
+/** `PATCH /posts/:id`, for a post or a comment. */
+export const federateChangeSchema = z.object({ federate: federateFlag });
+
+export const newCommentSchema = z.object({
+  ...sendingShape,
+  body: blockOfText('The comment', POST_LIMITS.comment),
+});
+
+/** Someone on another server, such as `@ada@social.example`. */
+const remoteActorSchema = z.object({ handle: z.string(), url: z.string() });
+
+/** With neither `author` nor `remoteActor`, its author's account was deleted. `DELETE /posts/:id` deletes it. */
+export const commentSchema = z.object({
+  id: idSchema,
+  postId: idSchema,
+  author: memberSummarySchema.nullable(),
+  remoteActor: remoteActorSchema.nullable(),
+  body: z.string(),
+  federate: z.boolean(),
+  createdAt: instantSchema,
+});
+
+/** `POST /posts/suggestions`. The text is not stored. */
+export const suggestionRequestSchema = z.object({
+  body: blockOfText('The text', { max: POST_LIMITS.body.max }),
+});
+
+export const suggestedTagsSchema = z.object({
+  industry: industrySchema.nullable(),
+  region: regionSchema.nullable(),
+  topic: topicSchema.nullable(),
+});
+
+export type NewPost = z.infer<typeof newPostSchema>;
+export type Post = z.infer<typeof postSchema>;
+export type PostListQuery = z.infer<typeof postListQuerySchema>;
+export type FederateChange = z.infer<typeof federateChangeSchema>;
+export type NewComment = z.infer<typeof newCommentSchema>;
+export type RemoteActor = z.infer<typeof remoteActorSchema>;
+export type Comment = z.infer<typeof commentSchema>;
+export type SuggestionRequest = z.infer<typeof suggestionRequestSchema>;
+export type SuggestedTags = z.infer<typeof suggestedTagsSchema>;
