@@ -66,7 +66,7 @@ export function Navigation() {
         </Stack.Group>
       </Stack.Navigator>
       {visitor === 'member' && isReady && <Slot key={me?.id} name="background" />}
-      <SheetHost key={me?.id ?? 'guest'} />
+      <SheetHost key={`sheets ${me?.id}`} />
     </NavigationContainer>
   );
 }

@@ -12,7 +12,7 @@ export interface ScreenEntry<Props = never> {
   /** Its link, such as `posts/:id`. Other parameters go into the query string. */
   path: string;
   /** `member` unless given. */
-  audience?: Audience | 'anyone';
+  audience?: Audience | 'signedIn' | 'anyone';
 }
 
 export interface TabEntry<Props = never> {

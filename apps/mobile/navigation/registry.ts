@@ -20,7 +20,7 @@ export const HOME: Record<Audience, string> = {
 
 export function isOpenTo(visitor: Audience, routeName: string) {
   const audience = SCREENS.find(({ name }) => name === routeName)?.audience ?? 'member';
-  return audience === visitor || audience === 'anyone';
+  return audience === visitor || audience === 'anyone' || (audience === 'signedIn' && visitor !== 'guest');
 }
 
 /** Home comes first, because a navigator whose screens have changed falls back to its first. */

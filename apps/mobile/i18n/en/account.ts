@@ -22,7 +22,6 @@ export const account = {
   },
   mail: {
     sentTitle: 'Check your email',
-    sent: 'If {{email}} has an account, a link and a code are on their way. Open the link or type the code within {{minutes}} minutes.',
     code: 'Code',
     resend: 'Send again',
     resent: 'Sent again. Use the newest email.',
@@ -33,6 +32,7 @@ export const account = {
     title: 'Sign in by email',
     intro: 'We send you a link and a code. No password needed.',
     send: 'Send link',
+    sent: 'We sent a link and a code to {{email}}. Use either within {{minutes}} minutes.',
     switchTitle: 'Use this sign-in link?',
     switchIntro: 'You are signed in as {{email}}. The link signs you in to the account that it was sent to.',
     earlierAccessEnded:
@@ -42,6 +42,7 @@ export const account = {
     title: 'Reset your password',
     intro: 'We send you a link and a code to choose a new one.',
     send: 'Send reset link',
+    sent: 'If {{email}} has an account, a link and a code are on their way. Use either within {{minutes}} minutes.',
     chooseTitle: 'Choose a new password',
     action: 'Set password',
   },
@@ -51,7 +52,6 @@ export const account = {
     intro: 'Open the link that we sent to {{email}}, or type its code.',
     action: 'Confirm',
     done: 'Your email address is confirmed',
-    noLink: 'Open the link in the email, or sign in to type its code.',
   },
   onboarding: {
     progress: 'Step {{step}} of {{steps}}',

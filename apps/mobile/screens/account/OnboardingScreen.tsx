@@ -23,8 +23,10 @@ const resumeAt = (me: Me) =>
 
 export function OnboardingScreen() {
   const me = useMe();
-  const [position, setPosition] = useState(() => resumeAt(me));
-  return <Step key={position} position={position} onMove={setPosition} />;
+  const [chosen, setChosen] = useState<number>();
+  // Until the member moves, it follows the profile, which may first come from an older saved copy.
+  const position = chosen ?? resumeAt(me);
+  return <Step key={position} position={position} onMove={setChosen} />;
 }
 
 function Step({ position, onMove }: { position: number; onMove: (position: number) => void }) {

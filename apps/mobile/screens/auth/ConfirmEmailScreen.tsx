@@ -1,11 +1,10 @@
-import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MailProof } from '@investor-network/contract/auth';
 import { Header } from '@/components/Header';
 import { Intro } from '@/components/Intro';
 import { Screen } from '@/components/Screen';
 import { toast } from '@/components/toast';
-import { MeContext, refreshMe } from '@/context/me';
+import { refreshMe, useMe } from '@/context/me';
 import type { ScreenProps } from '@/navigation/routes';
 import { api } from '@/services/api';
 import { CodeForm } from './CodeForm';
@@ -13,7 +12,7 @@ import { RedeemLink } from './mail-steps';
 
 export function ConfirmEmailScreen({ route, navigation }: ScreenProps<'ConfirmEmail'>) {
   const { t } = useTranslation();
-  const me = use(MeContext);
+  const { email, needsEmailConfirmation } = useMe();
   const token = route.params?.token;
 
   async function redeem(proof: MailProof) {
@@ -31,18 +30,13 @@ export function ConfirmEmailScreen({ route, navigation }: ScreenProps<'ConfirmEm
         onGiveUp={() => navigation.setParams({ token: undefined })}
       />
     );
-  if (!me?.needsEmailConfirmation) {
+  if (!needsEmailConfirmation) {
     return (
       <Screen scroll header={<Header />}>
-        {me ? (
-          <Intro title={t('account.confirm.done')} />
-        ) : (
-          <Intro title={t('account.confirm.title')}>{t('account.confirm.noLink')}</Intro>
-        )}
+        <Intro title={t('account.confirm.done')} />
       </Screen>
     );
   }
-  const { email } = me;
   return (
     <CodeForm
       submitLabel={t('account.confirm.action')}

@@ -55,7 +55,7 @@ export function MagicLinkScreen({ route, navigation }: ScreenProps<'MagicLink'>)
       redeem={(code) => redeem({ email, code })}
       resend={() => postAsGuest(ROUTE, { email })}
     >
-      <MailSentIntro email={email} />
+      <MailSentIntro words="magicLink" email={email} />
     </CodeForm>
   );
 }

@@ -47,7 +47,11 @@ function ChoosePassword({
         )
       }
     >
-      {email ? <MailSentIntro email={email} /> : <Intro title={t('account.reset.chooseTitle')} />}
+      {email ? (
+        <MailSentIntro words="reset" email={email} />
+      ) : (
+        <Intro title={t('account.reset.chooseTitle')} />
+      )}
       {email && <FormField control={reset.control} name="code" {...mailedCodeInput()} />}
       <FormField
         control={reset.control}

@@ -31,6 +31,10 @@ export const auth: Feature = {
       path: MAILED_LINK_PATHS['password-reset'],
       audience: 'anyone',
     },
-    ConfirmEmail: { component: ConfirmEmailScreen, path: MAILED_LINK_PATHS.confirmation, audience: 'anyone' },
+    ConfirmEmail: {
+      component: ConfirmEmailScreen,
+      path: MAILED_LINK_PATHS.confirmation,
+      audience: 'signedIn',
+    },
   },
 };

@@ -15,8 +15,10 @@ import { toast } from '@/components/toast';
 import { isUnreachable, messageOf } from '@/services/api-error';
 import { postAsGuest, typedEmail } from './requests';
 
+type Purpose = 'magicLink' | 'reset';
+
 interface AskForMailProps {
-  words: 'magicLink' | 'reset';
+  words: Purpose;
   url: string;
   onSent: (email: string) => void;
 }
@@ -46,11 +48,11 @@ export function AskForMail({ words, url, onSent }: AskForMailProps) {
   );
 }
 
-export function MailSentIntro({ email }: { email: string }) {
+export function MailSentIntro({ words, email }: { words: Purpose; email: string }) {
   const { t } = useTranslation();
   return (
     <Intro title={t('account.mail.sentTitle')}>
-      {t('account.mail.sent', { email, minutes: MAILED_CODE.minutes })}
+      {t(`account.${words}.sent`, { email, minutes: MAILED_CODE.minutes })}
     </Intro>
   );
 }

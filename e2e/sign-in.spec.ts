@@ -1,0 +1,180 @@
+import sharp from 'sharp';
+import { apiClient, cutOffApi, expect, expectAccessible, newEmail, PASSWORD, test } from './support';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+async function signInWithPassword(page, email, password) {
+  await field(page, 'Email').fill(email);
+  await field(page, 'Password').fill(password);
+  await button(page, 'Sign in').click();
+}
+
+const expectHome = (page) => expect(page).toHaveURL(/\/app\/(feed|projects|settings)/);
+
+test('a newcomer registers and onboards, resuming after a reload', async ({ page, server }) => {
+  const email = newEmail();
+  await page.goto('/');
+  await expect(page.getByRole('heading', { name: 'Investor Network' })).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Create account').click();
+  await field(page, 'Email').fill(` ${email.toUpperCase()} `);
+  await field(page, 'Password').fill('short');
+  await button(page, 'Create account').click();
+  await expect(page.getByText('Use at least 8 characters')).toBeVisible();
+  await expectAccessible(page);
+  await field(page, 'Password').fill(PASSWORD);
+  await field(page, 'Password').press('Enter');
+
+  await field(page, 'Display name').fill('Noor Haddad');
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Add photo').click();
+  const buffer = await sharp({ create: { width: 2400, height: 1200, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
+  await (await chooser).setFiles({ name: 'me.png', mimeType: 'image/png', buffer });
+  await expect(button(page, 'Change photo')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Continue').click();
+
+  await expect(page.getByRole('radio')).toHaveCount(4);
+  await button(page, 'Continue').click();
+  await expect(page.getByText('Choose a role')).toBeVisible();
+  await page.getByRole('radio', { name: 'Founder' }).click();
+  await expectAccessible(page);
+  await button(page, 'Continue').click();
+  await page.getByRole('checkbox', { name: 'Raise capital' }).click();
+  await button(page, 'Continue').click();
+  await expect(page.getByRole('checkbox', { name: 'Energy' })).toBeVisible();
+
+  await page.reload();
+  for (const name of ['Energy', 'Climate', 'Technology', 'Healthcare', 'Transport']) {
+    await page.getByRole('checkbox', { name }).click();
+  }
+  await expect(page.getByRole('checkbox', { name: 'Education' })).toBeDisabled();
+  await button(page, 'Continue').click();
+  await page.getByRole('checkbox', { name: 'Europe' }).click();
+  await button(page, 'Finish').click();
+  await expectHome(page);
+
+  const { accessToken } = await apiClient(server).post('/auth/login', { email, password: PASSWORD });
+  expect(await apiClient(server, accessToken).get('/me')).toMatchObject({
+    displayName: 'Noor Haddad',
+    role: 'founder',
+    goals: ['raise-capital'],
+    industries: ['energy', 'climate', 'technology', 'healthcare', 'transport'],
+    regions: ['europe'],
+    avatarUrl: expect.any(String),
+  });
+});
+
+test('sign-in shows a refusal and a retry banner, then opens the link that was asked for', async ({
+  page,
+  server,
+  newMember,
+}) => {
+  const { email } = await newMember();
+  const refusal = await apiClient(server).post('/auth/login', { email, password: 'wrong' }).catch(String);
+  await page.goto('/app/settings/blocked');
+  await button(page, 'Sign in').click();
+  await signInWithPassword(page, email, 'wrong');
+  expect(refusal).toContain(await page.getByRole('alert').locator('[dir]').last().innerText());
+
+  const reconnect = await cutOffApi(page);
+  await signInWithPassword(page, email, PASSWORD);
+  await expect(page.getByText('Cannot reach the server')).toBeVisible();
+  await expectAccessible(page);
+  await reconnect();
+  await button(page, 'Try again').click();
+  await expect(page.getByText('Nobody is blocked')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page).not.toHaveURL(/blocked/);
+  await expectHome(page);
+});
+
+test('a magic link signs in by its typed code', async ({ page, server, newMember }) => {
+  const { email } = await newMember();
+  await page.goto('/app/sign-in');
+  await field(page, 'Email').fill(email);
+  await button(page, 'Email me a sign-in link').click();
+  await button(page, 'Send link').click();
+  const { code } = await server.waitForMail(email, /sign.in/i);
+  await field(page, 'Code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  await expectAccessible(page);
+  await button(page, 'Sign in').click();
+  await expectHome(page);
+});
+
+test('a magic link signs in once when opened', async ({ page, server, newMember }) => {
+  const { email } = await newMember();
+  await apiClient(server).post('/auth/magic-link', { email });
+  const { link } = await server.waitForMail(email, /sign.in/i);
+  await page.goto(link);
+  await expectHome(page);
+
+  await page.goto(link);
+  await expect(page.getByText(`You are signed in as ${email}`)).toBeVisible();
+  await button(page, 'Continue').click();
+  await expect(page.getByText('This link did not work')).toBeVisible();
+});
+
+for (const proof of ['code', 'link']) {
+  test(`a forgotten password is reset by ${proof}`, async ({ page, server, newMember }) => {
+    const { email } = await newMember();
+    await page.goto('/app/sign-in');
+    await button(page, 'Forgot password?').click();
+    await field(page, 'Email').fill(email);
+    await button(page, 'Send reset link').click();
+    const { code, link } = await server.waitForMail(email, /password/i);
+    if (proof === 'code') await field(page, 'Code').fill(code);
+    else await page.goto(link);
+    await field(page, 'New password').fill('another long password');
+    await button(page, 'Set password').click();
+    await expectHome(page);
+    await apiClient(server).post('/auth/login', { email, password: 'another long password' });
+  });
+}
+
+test('browser tabs share one refresh of the sign-in, and one sign-out', async ({
+  page,
+  context,
+  newMember,
+  openAs,
+}) => {
+  await openAs(await newMember(), '/settings');
+  await expect(button(page, 'Edit profile')).toBeVisible();
+  await page.evaluate(() => {
+    localStorage.setItem(
+      'sign-in',
+      JSON.stringify({ ...JSON.parse(localStorage.getItem('sign-in')), accessToken: 'expired' }),
+    );
+  });
+  const other = await context.newPage();
+  await Promise.all([page, other].map((tab) => tab.goto('/app/settings/blocked')));
+  for (const tab of [page, other]) await expect(tab.getByText('Nobody is blocked')).toBeVisible();
+
+  await page.goto('/app/settings');
+  await button(page, 'Sign out').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  for (const tab of [page, other]) await expect(button(tab, 'Create account')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+});
+
+test('the app starts offline from the saved copy, and online from an unreadable one', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
+  await openAs(await newMember(), '/settings');
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('saved-copy'))).toContain('Ada Lindqvist');
+  const reconnect = await cutOffApi(page);
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Ada Lindqvist' })).toBeVisible();
+  await expect(page.getByRole('alert')).toContainText('You are offline');
+  await reconnect();
+  await expect(page.getByRole('alert')).toBeHidden();
+
+  await page.addInitScript(() => localStorage.setItem('saved-copy', '{"timestamp":'));
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Ada Lindqvist' })).toBeVisible();
+});
