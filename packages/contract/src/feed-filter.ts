@@ -60,7 +60,7 @@ export const feedCountsSchema = z.object({
   industries: z.record(industrySchema, z.int()),
   regions: z.record(regionSchema, z.int()),
   topics: z.record(topicSchema, z.int()),
-  /** The one part of the filter without which there are most items. Null when no single removal adds any. */
+  /** When `total` is 0: the one part of the filter without which there are most items, if there is one. */
   bestRemoval: z.object({ part: z.enum([...FACETS, 'search']), count: z.int() }).nullable(),
 });
 

@@ -1,0 +1,48 @@
+import { foldForSearch } from '@investor-network/contract/feed-filter';
+import { DAY } from '../common/clock';
+import { type Places, tagWordsOf } from './tag-bits';
+
+const GROWTH = 4;
+const LONGEST_PERIOD = 1024;
+/** Lengths in days. An item is indexed under the one period of each length that holds its date. */
+const PERIODS = [1, 4, 16, 64, 256, LONGEST_PERIOD];
+
+const dayOf = (instant: Date) => Math.max(0, Math.floor(instant.getTime() / DAY));
+const periodWord = (length: number, day: number) => `#${length}d${Math.floor(day / length)}`;
+const anyOf = (words: string[]) => `(${words.join('|')})`;
+
+/** Bare words, for stored text and typed searches alike. PostgreSQL would keep "oil/gas" or "e-bike" whole. */
+export function plainWords(text: string): string {
+  return foldForSearch(text)
+    .replace(/(?<=\p{L})&(?=\p{L})/gu, '')
+    .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ');
+}
+
+/** Indexed beside an item's text, so that the search index itself narrows by tag and by time. */
+export function markWords(places: Places, publishedAt: Date): string[] {
+  return [...tagWordsOf(places).flat(), ...PERIODS.map((length) => periodWord(length, dayOf(publishedAt)))];
+}
+
+/**
+ * Text-search conditions that cut all time up to `newest` into windows, newest first, each about four times
+ * as long as the one before. A common word fills a page from the first; a rare one costs six look-ups.
+ */
+export function searchWindows(places: Places, newest: Date): string[] {
+  const tags = tagWordsOf(places).map(anyOf);
+  // One day more, in case another instance's clock is ahead.
+  let end = dayOf(newest) + 2;
+  return PERIODS.flatMap((length) => {
+    const nextLength = length * GROWTH;
+    const aligned = Math.floor((end - 2 * length) / nextLength) * nextLength;
+    const start = length === LONGEST_PERIOD ? 0 : Math.max(0, aligned);
+    const words = [];
+    for (; end > start; end -= length) words.push(periodWord(length, end - 1));
+    return words.length > 0 ? [[anyOf(words), ...tags].join('&')] : [];
+  });
+}
+
+/** A text-search condition that holds every item dated from `first` to `last`, and little else. */
+export function searchSpan(first: Date, last: Date): string {
+  const start = dayOf(first);
+  return anyOf(Array.from({ length: dayOf(last) + 2 - start }, (_, day) => periodWord(1, start + day)));
+}

@@ -1,0 +1,401 @@
+import { randomUUID } from 'node:crypto';
+import { FEED_ARRIVED, NEW_COUNT_MAX } from '@investor-network/contract/feed';
+import { VIEW_LIMITS } from '@investor-network/contract/feed-views';
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { DAY, HOUR } from '../../src/common/clock';
+import { Database } from '../../src/database/database';
+import { FeedIndex } from '../../src/feed/feed-index';
+import { AccountData } from '../../src/members/account-data';
+import { everyPage, idsOf, page, read, shown, source, useFeed, WIRE } from './items';
+
+const { api, news, post, project, put } = useFeed();
+const ago = (time: number) => new Date(api.now().getTime() - time);
+const many = (count: number, make) => Array.from({ length: count }, make);
+const newestFirst = (items) => idsOf(items).reverse();
+let reader, author;
+
+beforeAll(async () => {
+  author = await api.signUp({ displayName: 'Ines Author', role: 'analyst' });
+});
+beforeEach(async () => {
+  reader = await api.signUp();
+});
+
+describe('pages', () => {
+  it('merges news, posts and projects, newest first, with all that a row shows', async () => {
+    const items = await put(news({ sources: [WIRE, source('Dock Daily')] }), post(author), project(author));
+    await api.service(FeedIndex).setCommentCount(items[1].id, 5);
+    const member = { id: author.id, displayName: 'Ines Author', role: 'analyst', avatarUrl: null };
+    expect(await page(reader)).toMatchObject({
+      nextCursor: null,
+      items: [
+        { id: items[2].id, kind: 'project', owner: member, expiresAt: items[2].expiresAt.toISOString() },
+        { id: items[1].id, kind: 'post', author: member, commentCount: 5, likeCount: 0, liked: false },
+        { id: items[0].id, kind: 'news', source: WIRE, alsoInCount: 1, saved: false, topics: ['funding'] },
+      ],
+    });
+  });
+
+  it('keeps awkward text as it was written', async () => {
+    const text = 'A "quote", a \\ and {braces},\n</script> \u2028 🙂 \'); DROP TABLE feed_items; --';
+    await put(post(author, { text }));
+    expect((await page(reader, { q: text })).items).toMatchObject([{ body: text }]);
+  });
+
+  it('takes any value within a facet and all facets together, and Global is no wildcard', async () => {
+    const [energy, climate] = await put(
+      news(),
+      news({ industries: ['transport', 'climate'] }),
+      news({ regions: ['global'] }),
+      news({ regions: [] }),
+      news({ industries: ['education'] }),
+    );
+    expect(await shown(reader, { industry: ' Energy,climate', region: 'europe', topic: '' })).toEqual([climate.id, energy.id]);
+  });
+
+  it('gives each item once when dates are equal and more come in meanwhile', async () => {
+    const publishedAt = ago(HOUR);
+    const items = await put(...many(23, () => news({ publishedAt, industries: ['energy', 'climate'] })));
+    const seen = idsOf(
+      await everyPage(reader, { industry: 'energy,climate', limit: 4 }, () => put(news(), news({ publishedAt }))),
+    );
+    expect(new Set(seen).size).toBe(seen.length);
+    expect(seen).toEqual(expect.arrayContaining(idsOf(items)));
+  });
+
+  it('finds what a wide filter matches beneath many newer items', async () => {
+    const old = await put(...many(3, () => news({ regions: ['africa'] })));
+    await put(...many(700, () => news()));
+    const recent = await put(news({ regions: ['africa'] }));
+    const wide = {
+      industry: 'energy,climate,transport,education',
+      region: 'africa,global,middle-east',
+      topic: 'funding,ipo,ideas',
+    };
+    expect(idsOf(await everyPage(reader, { ...wide, limit: 2 }))).toEqual(newestFirst([...old, ...recent]));
+  });
+
+  it('has Community for posts and For you from the profile', async () => {
+    const [story, said, abroad] = await put(news(), post(author), post(author, { regions: ['africa'] }));
+    expect(await shown(reader, { kind: 'post' })).toEqual([abroad.id, said.id]);
+    expect(await shown(reader, { scope: 'for-you' })).toEqual([said.id, story.id]);
+    expect(await shown(reader, { scope: 'for-you', region: 'africa' })).toEqual([abroad.id]);
+    await reader.patch('/me', { industries: ['education'] }).expect(200);
+    expect(await shown(reader, { scope: 'for-you' })).toEqual([]);
+  });
+
+  it.each([
+    ['cursor=bm9uc2Vuc2U', 'cursor is not valid'],
+    [`cursor=-5_${randomUUID()}`, 'cursor is not valid'],
+    ["cursor=1_' OR true", 'cursor is not valid'],
+    ['industry=energy,alchemy', 'Unknown industry "alchemy"'],
+    ['kind=comment', 'Unknown kind "comment"'],
+    ['scope=mine', 'Unknown scope "mine"'],
+    ['limit=51', 'from 1 to 50'],
+    ['since=1e40', 'marker'],
+    [`q=${'a'.repeat(101)}`, 'at most 100'],
+  ])('refuses %s', async (query, cause) => {
+    expect((await reader.get(`/feed?${query}`).expect(400)).body.message).toContain(cause);
+  });
+
+  it('answers a cursor from either end of time, and no stranger', async () => {
+    const [story] = await put(news());
+    for (const q of ['', 'grid']) {
+      expect(await shown(reader, { q, cursor: `0_${story.id}` })).toEqual([]);
+      expect(await shown(reader, { q, cursor: `99999999999999_${story.id}` })).toEqual([story.id]);
+    }
+    await api.stranger.get('/feed').expect(401);
+  });
+});
+
+describe('the index', () => {
+  it('keeps an edited item in its place, under its new tags and words', async () => {
+    const [first, second] = await put(news(), news());
+    const { marker } = await page(reader);
+    await put(news({ id: first.id, text: 'Ports merge', industries: ['transport'] }));
+    expect(await page(reader)).toMatchObject({ marker, items: [{ id: second.id }, { headline: 'Ports merge' }] });
+    expect(await shown(reader, { industry: 'energy' })).toEqual([second.id]);
+    expect(await shown(reader, { industry: 'transport', q: 'port' })).toEqual([first.id]);
+    expect(await shown(reader, { q: 'grid' })).toEqual([second.id]);
+  });
+
+  it('does not let a date in the future pin a story on top', async () => {
+    await put(news({ publishedAt: ago(-DAY) }));
+    const [later] = await put(news());
+    expect((await shown(reader))[0]).toBe(later.id);
+  });
+
+  it('follows the transaction of its caller', async () => {
+    const failing = api.service(Database).transaction(async () => {
+      await put(news());
+      throw new Error('The caller failed');
+    });
+    await expect(failing).rejects.toThrow('The caller failed');
+    expect(await shown(reader)).toEqual([]);
+  });
+
+  it('hides a project the moment it expires, and brings it back on top, still saved, when listed again', async () => {
+    const [listed, story] = await put(project(author), news());
+    await reader.put(`/feed/saves/${listed.id}`).expect(204);
+    api.travel(30 * DAY);
+    expect(await shown(reader)).toEqual([story.id]);
+    expect(await shown(reader, { scope: 'saved' })).toEqual([]);
+    await reader.get(`/feed/items/${listed.id}`).expect(404);
+
+    await api.runJob('feed.tidy');
+    expect(await api.sql('SELECT DISTINCT id FROM feed_entries')).toEqual([{ id: story.id }]);
+    const { marker } = await page(reader);
+    await put(project(author, { id: listed.id }));
+    expect((await page(reader)).items).toMatchObject([{ id: listed.id, saved: true }, { id: story.id }]);
+    expect(await shown(reader, { since: marker })).toEqual([listed.id]);
+  });
+
+  it('leaves nothing of a removed item, and the marker does not go back', async () => {
+    const [said] = await put(post(author));
+    const { marker } = await page(reader);
+    await reader.put(`/feed/saves/${said.id}`).expect(204);
+    await api.service(FeedIndex).remove([said.id]);
+    await api.runJob('feed.tidy');
+    expect(await page(reader)).toEqual({ items: [], nextCursor: null, marker });
+    expect(await api.sql('SELECT FROM feed_entries UNION ALL SELECT FROM feed_saves')).toEqual([]);
+    expect(await api.sql('SELECT arrival FROM feed_batches')).toEqual([{ arrival: marker }]);
+  });
+});
+
+describe('members', () => {
+  it('shows a new name at once', async () => {
+    await put(post(reader), project(reader));
+    await reader.patch('/me', { displayName: 'Newly Named' }).expect(200);
+    const named = { displayName: 'Newly Named' };
+    expect((await page(author)).items).toMatchObject([{ owner: named }, { author: named }]);
+  });
+
+  it('hides both sides of a block from each other, and lets neither save or like', async () => {
+    const [mine, theirs] = await put(post(reader), post(author));
+    await reader.put(`/blocks/${author.id}`).expect(204);
+    expect([await shown(reader), await shown(author)]).toEqual([[mine.id], [theirs.id]]);
+    await author.put(`/feed/saves/${mine.id}`).expect(404);
+    await author.put(`/feed/likes/${mine.id}`).expect(404);
+    await reader.delete(`/blocks/${author.id}`).expect(204);
+    expect(await shown(reader)).toEqual([theirs.id, mine.id]);
+  });
+
+  it.each(['suspended_at', 'deletion_requested_at'])('hides the items of a member with %s', async (column) => {
+    const items = await put(post(reader), project(reader));
+    await api.sql(`UPDATE members SET ${column} = now() WHERE id = $1`, [reader.id]);
+    expect(await shown(author)).toEqual([]);
+    await api.sql(`UPDATE members SET ${column} = NULL WHERE id = $1`, [reader.id]);
+    expect(await shown(author)).toEqual(newestFirst(items));
+  });
+
+  it('gives a member their data, and keeps only their posts, unnamed, once they are deleted', async () => {
+    const [theirs, mine, , story] = await put(post(author), post(reader), project(reader), news());
+    await reader.put(`/feed/likes/${theirs.id}`).expect(200);
+    await reader.put(`/feed/saves/${story.id}`).expect(204);
+    await reader.put(`/feed/mutes/${WIRE.id}`).expect(204);
+    await reader.post('/feed/views', { name: 'Mine', filter: {} }).expect(201);
+    const data = {};
+    for (const part of api.service(AccountData).parts) data[part.name] = await part.download(reader.id);
+    expect(data).toMatchObject({
+      likes: [{ postId: theirs.id }],
+      saves: [{ id: story.id, url: story.cards[0].url }],
+      mutedSources: [WIRE],
+      views: [{ name: 'Mine' }],
+    });
+
+    await api.sql('DELETE FROM members WHERE id = $1', [reader.id]);
+    expect((await page(author, { kind: 'post,project' })).items).toMatchObject([
+      { id: mine.id, author: null },
+      { id: theirs.id, likeCount: 0 },
+    ]);
+    expect(await api.sql('SELECT FROM feed_entries WHERE origin_id = $1', [reader.id])).toEqual([]);
+  });
+});
+
+describe('saves, likes and mutes', () => {
+  it('lists what a member saved, of any kind, the last saved first and under the filter', async () => {
+    const items = await put(news(), post(author, { text: 'Ports merge' }), project(author));
+    for (const id of [...newestFirst(items), items[2].id]) {
+      api.travel(5);
+      await reader.put(`/feed/saves/${id}`).expect(204);
+    }
+    await author.put(`/feed/saves/${items[2].id}`).expect(204);
+    expect(idsOf(await everyPage(reader, { scope: 'saved', limit: 1 }))).toEqual(idsOf(items));
+    expect(await shown(reader, { scope: 'saved', q: 'ports' })).toEqual([items[1].id]);
+
+    await reader.delete(`/feed/saves/${items[0].id}`).expect(204);
+    expect((await page(reader)).items.map(({ saved }) => saved)).toEqual([true, true, false]);
+    expect(await api.service(FeedIndex).saveCounts(idsOf(items))).toEqual(new Map([[items[1].id, 1], [items[2].id, 2]]));
+    await reader.put(`/feed/saves/${randomUUID()}`).expect(404);
+  });
+
+  it('counts a like once for each member, and only on posts', async () => {
+    const [said, story] = await put(post(author), news());
+    const path = `/feed/likes/${said.id}`;
+    await Promise.all([reader, reader, reader, author].map((member) => member.put(path).expect(200)));
+    await author.delete(path).expect(200, { liked: false, likeCount: 1 });
+    await author.delete(path).expect(200, { liked: false, likeCount: 1 });
+    await put({ ...said, text: 'Edited' });
+    expect(await read(reader, `/feed/items/${said.id}`)).toMatchObject({ liked: true, likeCount: 1 });
+    await reader.put(`/feed/likes/${story.id}`).expect(404);
+  });
+
+  it('hides a muted source, shows a shared story from another, and undoes it', async () => {
+    const daily = source('Dock Daily');
+    const [alone, shared] = await put(news(), news({ sources: [WIRE, daily] }));
+    await reader.put(`/feed/mutes/${WIRE.id}`).expect(204);
+    expect((await page(reader)).items).toMatchObject([{ id: shared.id, source: daily, url: shared.cards[1].url }]);
+    await reader.put(`/feed/mutes/${daily.id}`).expect(204);
+    expect(await shown(reader)).toEqual([]);
+    expect(await shown(author)).toHaveLength(2);
+    expect(await read(reader, '/feed/mutes')).toEqual({ items: [daily, WIRE] });
+    await reader.get(`/feed/items/${alone.id}`).expect(200);
+
+    await reader.delete(`/feed/mutes/${WIRE.id}`).expect(204);
+    expect(await shown(reader)).toEqual([shared.id, alone.id]);
+    await reader.put(`/feed/mutes/${author.id}`).expect(404);
+  });
+});
+
+describe('search', () => {
+  it.each([
+    ['BATTERY', true],
+    ['societe generale', true],
+    ['the gas', true],
+    ['M&A', true],
+    ['e bike', true],
+    ['"oil" & !(gas:*', true],
+    ['Газпром', true],
+    ['battery coal', false],
+    ['the', false],
+    ['#i1', false],
+    ['%', false],
+  ])('%s finds the story: %s', async (q, isFound) => {
+    const [story] = await put(news({ text: 'Société Générale’s M&A desk: batteries, oil/gas, e-bikes, ГАЗПРОМ' }));
+    expect(await shown(reader, { q })).toEqual(isFound ? [story.id] : []);
+    expect((await read(reader, '/feed/counts', { q })).total).toBe(Number(isFound));
+  });
+});
+
+describe('counts', () => {
+  it('counts each value for 7 days under the choices of the other facets', async () => {
+    await put(
+      news({ industries: ['energy', 'climate'] }),
+      news({ industries: ['climate'] }),
+      news({ regions: ['africa'], publishedAt: ago(7 * DAY - HOUR) }),
+      news({ publishedAt: ago(7 * DAY + HOUR) }),
+    );
+    expect(await read(reader, '/feed/counts', { industry: 'energy', region: 'europe' })).toMatchObject({
+      total: 1,
+      industries: { energy: 1, climate: 2, transport: 0 },
+      regions: { europe: 1, africa: 1 },
+      topics: { funding: 1 },
+      bestRemoval: null,
+    });
+  });
+
+  it('names the one part of an empty filter whose removal helps most', async () => {
+    await put(news({ regions: ['africa'] }), news({ regions: ['africa'] }), news({ topics: ['ipo'] }));
+    const removal = async (query) => (await read(reader, '/feed/counts', query)).bestRemoval;
+    expect(await removal({ industry: 'energy', region: 'africa', topic: 'ipo' })).toEqual({ part: 'topics', count: 2 });
+    expect(await removal({ industry: 'energy', q: 'zeppelin' })).toEqual({ part: 'search', count: 3 });
+    expect(await removal({ scope: 'for-you', region: 'global' })).toEqual({ part: 'regions', count: 1 });
+    expect(await removal({ industry: 'education', region: 'global' })).toBeNull();
+  });
+});
+
+describe('what is new', () => {
+  it('announces arrivals, and counts those that fit: late ones too, but not edits or one’s own', async () => {
+    const [known] = await put(news());
+    const { marker } = await page(reader);
+    const socket = await api.openSocket(reader);
+    const [late, said] = await put(news({ publishedAt: ago(20 * DAY) }), post(author), post(reader), known, news({ regions: ['africa'] }));
+    let announced;
+    do announced = (await socket.next(FEED_ARRIVED)).data.marker;
+    while (announced <= marker);
+
+    const query = { region: 'europe', since: marker };
+    expect(await read(reader, '/feed/new', query)).toEqual({ count: 2, marker: announced });
+    expect(await shown(reader, query)).toEqual([said.id, late.id]);
+    expect(await read(reader, `/feed/items/${late.id}`)).toMatchObject({ arrival: announced });
+    expect(await read(reader, `/feed/items/${known.id}`)).toMatchObject({ arrival: marker });
+    expect((await read(reader, '/feed/new', { since: announced })).count).toBe(0);
+    socket.socket.close();
+  });
+
+  it('stops counting at its limit, and after 30 days', async () => {
+    await put(...many(NEW_COUNT_MAX + 1, () => news({ regions: [], topics: [] })));
+    expect((await read(reader, '/feed/new', { since: 0 })).count).toBe(NEW_COUNT_MAX);
+    api.travel(31 * DAY);
+    await put(news());
+    expect((await read(reader, '/feed/new', { since: 0 })).count).toBe(1);
+  });
+});
+
+describe('views', () => {
+  const create = async (member, form) => (await member.post('/feed/views', form).expect(201)).body;
+  const alerts = async (member) => {
+    await api.settle();
+    return (await read(member, '/notices')).items;
+  };
+
+  it('counts what arrived since a view was last seen', async () => {
+    await put(news());
+    const view = await create(reader, { name: ' Nordic\ngrid ', filter: { regions: ['europe'], search: 'grid' } });
+    expect(view).toMatchObject({ name: 'Nordic grid', alert: false, newCount: 0, filter: { topics: [] } });
+    await put(news(), news(), news({ text: 'Ports merge' }), news({ regions: ['africa'] }));
+    expect((await read(reader, '/feed/views')).items).toEqual([{ ...view, newCount: 2 }]);
+
+    const change = async (body) => (await reader.patch(`/feed/views/${view.id}`, body).expect(200)).body;
+    expect(await change({ name: 'Wider', filter: { search: 'grid' } })).toMatchObject({ name: 'Wider', newCount: 3 });
+    const { marker } = await page(reader);
+    expect(await change({ seenMarker: marker + 1000 })).toMatchObject({ seenMarker: marker, newCount: 0 });
+    expect(await change({ seenMarker: 0, alert: true })).toMatchObject({ seenMarker: marker, alert: true });
+  });
+
+  it('keeps a view to its member', async () => {
+    const view = await create(reader, { name: 'Private', filter: {} });
+    await author.patch(`/feed/views/${view.id}`, { name: 'Taken' }).expect(404);
+    await author.delete(`/feed/views/${view.id}`).expect(204);
+    expect([await read(reader, '/feed/views'), await read(author, '/feed/views')]).toEqual([{ items: [view] }, { items: [] }]);
+    await reader.delete(`/feed/views/${view.id}`).expect(204);
+    expect(await read(reader, '/feed/views')).toEqual({ items: [] });
+  });
+
+  it('refuses a name in use, an unknown tag and one view too many', async () => {
+    await create(reader, { name: 'Grid', filter: {} });
+    const taken = await reader.post('/feed/views', { name: 'grid', filter: {} }).expect(409);
+    expect(taken.body.fields.name).toContain('already');
+    await reader.post('/feed/views', { name: 'Odd', filter: { topics: ['gossip'] } }).expect(400);
+    const answers = await Promise.all(
+      many(VIEW_LIMITS.perMember, (_, number) => reader.post('/feed/views', { name: `View ${number}`, filter: {} })),
+    );
+    expect(answers.filter(({ status }) => status !== 201).map(({ body }) => body.code)).toEqual(['too_many_views']);
+  });
+
+  it('alerts once for each listing that fits, and takes that back when the project is removed', async () => {
+    await create(reader, { name: 'Energy', filter: { industries: ['energy'] }, alert: true });
+    await create(reader, { name: 'Heat', filter: { search: 'heat' }, alert: true });
+    const [listed] = await put(project(author, { text: 'Heat storage' }), news(), post(author));
+    const [first, ...others] = await alerts(reader);
+    expect(first).toMatchObject({ kind: 'alert', title: 'New project in Energy', body: 'Heat storage', path: `/projects/${listed.id}` });
+    expect(others).toEqual([]);
+
+    await put({ ...listed, text: 'Edited' });
+    expect(await alerts(reader)).toEqual([first]);
+    await put(project(author, { id: listed.id, text: 'Listed again' }));
+    expect(await alerts(reader)).toMatchObject([{ body: 'Listed again' }]);
+    await api.service(FeedIndex).remove([listed.id]);
+    expect(await alerts(reader)).toEqual([]);
+  });
+
+  it('sends no alert that is off, does not fit, or is about one’s own or a blocked member’s project', async () => {
+    const blocker = await api.signUp();
+    await blocker.put(`/blocks/${reader.id}`).expect(204);
+    await create(reader, { name: 'Quiet', filter: {} });
+    await create(reader, { name: 'Heat', filter: { regions: ['europe'], search: 'heat' }, alert: true });
+    const text = 'Heat storage';
+    await put(project(author), project(author, { text, regions: ['africa'] }), project(reader, { text }), project(blocker, { text }));
+    expect(await alerts(reader)).toEqual([]);
+  });
+});
