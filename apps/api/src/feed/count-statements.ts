@@ -3,7 +3,9 @@ import { arrivedSince, MARKER, searchFor, shares, visible } from './conditions';
 import { statement } from './statement';
 import { PACKED_TAGS } from './tally';
 
-const FACETS_FITTED = ['industry', 'region', 'topic'].map((mask) => `${shares('item', mask)}::int`).join(' + ');
+const FACETS_FITTED = ['industry', 'region', 'topic']
+  .map((mask) => `${shares('item', mask)}::int`)
+  .join(' + ');
 
 /** The tags of the items that miss at most one facet of the filter. Counting them in SQL costs several times more. */
 const tagsOf = (name: string, items: string) =>
@@ -15,7 +17,10 @@ const tagsOf = (name: string, items: string) =>
 
 export const COUNT_STATEMENTS = {
   // With both ends given, the planner expects few rows and stays in the index.
-  recent: tagsOf('count-recent', 'SELECT * FROM feed_items WHERE published_at > :from AND published_at < :now + interval '1 day''),
+  recent: tagsOf(
+    'count-recent',
+    `SELECT * FROM feed_items WHERE published_at > :from AND published_at < :now + interval '1 day'`,
+  ),
   search: tagsOf(
     'count-search',
     `SELECT * FROM (SELECT * FROM feed_items WHERE search @@ (${searchFor()} && :span) OFFSET 0) hit
@@ -31,4 +36,7 @@ export const COUNT_STATEMENTS = {
 export const countOfNew = (marker: string, filter?: string) =>
   `(SELECT count(*)::int FROM (${arrivedSince(marker, filter)} LIMIT ${NEW_COUNT_MAX}) counted)`;
 
-export const NEW_COUNT = statement('count-new', `SELECT ${countOfNew(':since')} AS count, ${MARKER} AS marker`);
+export const NEW_COUNT = statement(
+  'count-new',
+  `SELECT ${countOfNew(':since')} AS count, ${MARKER} AS marker`,
+);

@@ -1,11 +1,14 @@
+import type { FeedKind } from '@investor-network/contract/feed-filter';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../common/clock';
+import { conflict } from '../common/errors';
 import { Jobs } from '../common/jobs/jobs';
 import { Database } from '../database/database';
 import { FeedAlerts } from './feed-alerts';
 import { FeedAnnouncer } from './feed-announcer';
 import type { IndexItem } from './index-item';
 import { indexRow, UPSERT_ROWS } from './index-row';
+import { bitOfKind } from './tag-bits';
 
 /** How features put their items into the feed. Every call joins the caller's transaction. */
 @Injectable()
@@ -35,7 +38,10 @@ export class FeedIndex implements OnModuleInit {
       const rows = [];
       let batchId: number | undefined;
       for (const item of items) {
-        let place = stored.get(item.id);
+        const known = stored.get(item.id);
+        // A project's id is chosen by its owner's app, and must not take over another item.
+        if (known && !(known.kindBits & bitOfKind(item.kind))) throw conflict('This id is already in use');
+        let place = known?.place;
         const isProject = item.kind === 'project';
         if (!place || (isProject && item.publishedAt > place.publishedAt)) {
           batchId ??= await this.openBatch(now);
@@ -49,13 +55,13 @@ export class FeedIndex implements OnModuleInit {
   }
 
   /** For good, with their saves and likes. A project that has only expired stays, and is hidden on reading. */
-  async remove(ids: string[]): Promise<void> {
+  async remove(kind: FeedKind, ids: string[]): Promise<void> {
     await this.database.transaction(async () => {
-      const removed = await this.database.rows<{ id: string; isProject: boolean }>(
-        'DELETE FROM feed_items WHERE id = ANY($1) RETURNING id, owner_id IS NOT NULL AS "isProject"',
-        [ids],
+      const removed = await this.database.rows<{ id: string }>(
+        'DELETE FROM feed_items WHERE id = ANY($1) AND kind_bits & $2 <> 0 RETURNING id',
+        [ids, bitOfKind(kind)],
       );
-      for (const { id, isProject } of removed) if (isProject) await this.alerts.withdraw(id);
+      if (kind === 'project') for (const { id } of removed) await this.alerts.withdraw(id);
     });
   }
 
@@ -77,11 +83,17 @@ export class FeedIndex implements OnModuleInit {
   }
 
   private async storedPlaces(items: IndexItem[]) {
-    const stored = await this.database.rows<{ id: string; publishedAt: Date; batchId: number }>(
-      'SELECT id, published_at AS "publishedAt", batch_id AS "batchId" FROM feed_items WHERE id = ANY($1)',
+    const stored = await this.database.rows<{
+      id: string;
+      publishedAt: Date;
+      batchId: number;
+      kindBits: number;
+    }>(
+      `SELECT id, published_at AS "publishedAt", batch_id AS "batchId", kind_bits AS "kindBits"
+       FROM feed_items WHERE id = ANY($1)`,
       [items.map(({ id }) => id)],
     );
-    return new Map(stored.map(({ id, ...place }) => [id, place]));
+    return new Map(stored.map(({ id, kindBits, ...place }) => [id, { kindBits, place }]));
   }
 
   private async openBatch(now: Date): Promise<number> {

@@ -1,4 +1,9 @@
-import { type Likes, likesSchema, type MutedSources, mutedSourcesSchema } from '@investor-network/contract/feed';
+import {
+  type Likes,
+  likesSchema,
+  type MutedSources,
+  mutedSourcesSchema,
+} from '@investor-network/contract/feed';
 import { Controller, Delete, Get, HttpCode, Put } from '@nestjs/common';
 import { type Caller, CurrentCaller, IdParam, Returns } from '../common/access';
 import { FeedMarks } from './feed-marks';

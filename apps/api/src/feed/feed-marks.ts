@@ -54,7 +54,10 @@ export class FeedMarks implements OnModuleInit {
   }
 
   async unlike(memberId: string, postId: string): Promise<Likes> {
-    await this.database.rows('DELETE FROM feed_likes WHERE member_id = $1 AND item_id = $2', [memberId, postId]);
+    await this.database.rows('DELETE FROM feed_likes WHERE member_id = $1 AND item_id = $2', [
+      memberId,
+      postId,
+    ]);
     return this.likesOf(memberId, postId);
   }
 

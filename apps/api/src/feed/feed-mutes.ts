@@ -28,7 +28,10 @@ export class FeedMutes implements OnModuleInit {
   }
 
   async unmute(memberId: string, sourceId: string): Promise<void> {
-    await this.database.rows('DELETE FROM feed_mutes WHERE member_id = $1 AND source_id = $2', [memberId, sourceId]);
+    await this.database.rows('DELETE FROM feed_mutes WHERE member_id = $1 AND source_id = $2', [
+      memberId,
+      sourceId,
+    ]);
   }
 
   list(memberId: string): Promise<MutedSources['items']> {

@@ -1,4 +1,9 @@
-import { type FeedFilter, filterFromQuery, type FilterQuery, withInterests } from '@investor-network/contract/feed-filter';
+import {
+  type FeedFilter,
+  filterFromQuery,
+  type FilterQuery,
+  withInterests,
+} from '@investor-network/contract/feed-filter';
 import type { Tags } from '@investor-network/contract/vocabulary';
 import { Injectable } from '@nestjs/common';
 import type { QueryResultRow } from 'pg';

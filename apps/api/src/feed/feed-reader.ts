@@ -66,10 +66,14 @@ export class FeedReader {
     return `{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)},"marker":${rows[0]?.marker}}`;
   }
 
-  /** Undefined unless the member may open it. */
+  /** Those that the member may open, newest first. */
+  async items(memberId: string, ids: string[]): Promise<FeedItem[]> {
+    const rows = await this.queries.rows<PageRow>(PAGE_STATEMENTS.items, memberId, { items: ids });
+    return rows.filter((row) => row.id !== null).map((row) => JSON.parse(itemJson(row)) as FeedItem);
+  }
+
   async item(memberId: string, id: string): Promise<FeedItem | undefined> {
-    const row = await this.queries.one<PageRow>(PAGE_STATEMENTS.item, memberId, { item: id });
-    return row.id === null ? undefined : (JSON.parse(itemJson(row)) as FeedItem);
+    return (await this.items(memberId, [id]))[0];
   }
 
   private route(filter: FeedFilter, { scope, since }: FeedQuery, before: Date): [FeedStatement, Parameters] {

@@ -23,13 +23,20 @@ export class FeedViewsController {
 
   @Post()
   @Returns(feedViewSchema, 201)
-  create(@CurrentCaller() caller: Caller, @Body({ schema: viewFormSchema }) form: ViewForm): Promise<FeedView> {
+  create(
+    @CurrentCaller() caller: Caller,
+    @Body({ schema: viewFormSchema }) form: ViewForm,
+  ): Promise<FeedView> {
     return this.views.create(caller.id, form);
   }
 
   @Patch(':id')
   @Returns(feedViewSchema)
-  change(@CurrentCaller() caller: Caller, @IdParam() id: string, @Body({ schema: viewChangeSchema }) change: ViewChange): Promise<FeedView> {
+  change(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Body({ schema: viewChangeSchema }) change: ViewChange,
+  ): Promise<FeedView> {
     return this.views.change(caller.id, id, change);
   }
 

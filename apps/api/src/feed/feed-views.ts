@@ -1,5 +1,10 @@
 import type { FeedFilter } from '@investor-network/contract/feed-filter';
-import { type FeedView, VIEW_LIMITS, type ViewChange, type ViewForm } from '@investor-network/contract/feed-views';
+import {
+  type FeedView,
+  VIEW_LIMITS,
+  type ViewChange,
+  type ViewForm,
+} from '@investor-network/contract/feed-views';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { ApiError, conflict, notFound } from '../common/errors';
 import { Database } from '../database/database';
@@ -13,7 +18,7 @@ import { statement } from './statement';
 const VIEWS = statement(
   'views',
   `SELECT id, name, filter, alert, seen_marker AS "seenMarker", ${countOfNew('view.seen_marker', 'view.')} AS "newCount"
-   FROM feed_views view WHERE member_id = :member AND id = coalesce(:item, id) ORDER BY position`,
+   FROM feed_views view WHERE member_id = :member AND id = coalesce(:view, id) ORDER BY position`,
 );
 
 const FILTER_COLUMNS = 'filter, kind_bits, industry_bits, region_bits, topic_bits, words';
@@ -23,7 +28,9 @@ const storedFilter = (filter: FeedFilter) => JSON.stringify({ filter, ...filterP
 
 function explainTakenName(error: unknown): never {
   const message = 'You already have a view with this name';
-  throw violates(error, 'feed_views_by_name') ? new ApiError(409, 'conflict', message, { name: message }) : error;
+  throw violates(error, 'feed_views_by_name')
+    ? new ApiError(409, 'conflict', message, { name: message })
+    : error;
 }
 
 /** A member's named filters. */
@@ -61,7 +68,11 @@ export class FeedViews implements OnModuleInit {
     return this.find(memberId, created.id);
   }
 
-  async change(memberId: string, id: string, { name, filter, alert, seenMarker }: ViewChange): Promise<FeedView> {
+  async change(
+    memberId: string,
+    id: string,
+    { name, filter, alert, seenMarker }: ViewChange,
+  ): Promise<FeedView> {
     await this.database
       .rows(
         `UPDATE feed_views SET name = coalesce($3, name), alert = coalesce($4, alert),
@@ -79,7 +90,7 @@ export class FeedViews implements OnModuleInit {
   }
 
   private async find(memberId: string, id: string): Promise<FeedView> {
-    const [view] = await this.queries.rows<FeedView>(VIEWS, memberId, { item: id });
+    const [view] = await this.queries.rows<FeedView>(VIEWS, memberId, { view: id });
     if (!view) throw notFound('view');
     return view;
   }

@@ -31,19 +31,28 @@ export class FeedController {
   @Get()
   @Header('Content-Type', 'application/json')
   @Returns(feedPageSchema)
-  page(@CurrentCaller() caller: Caller, @Query({ schema: feedQuerySchema }) query: FeedQuery): Promise<string> {
+  page(
+    @CurrentCaller() caller: Caller,
+    @Query({ schema: feedQuerySchema }) query: FeedQuery,
+  ): Promise<string> {
     return this.reader.page(caller.id, query);
   }
 
   @Get('counts')
   @Returns(feedCountsSchema)
-  counts(@CurrentCaller() caller: Caller, @Query({ schema: filterQuerySchema }) query: FilterQuery): Promise<FeedCounts> {
+  counts(
+    @CurrentCaller() caller: Caller,
+    @Query({ schema: filterQuerySchema }) query: FilterQuery,
+  ): Promise<FeedCounts> {
     return this.counter.facets(caller.id, query);
   }
 
   @Get('new')
   @Returns(newCountSchema)
-  arrivals(@CurrentCaller() caller: Caller, @Query({ schema: newCountQuerySchema }) query: NewCountQuery): Promise<NewCount> {
+  arrivals(
+    @CurrentCaller() caller: Caller,
+    @Query({ schema: newCountQuerySchema }) query: NewCountQuery,
+  ): Promise<NewCount> {
     return this.counter.arrivals(caller.id, query);
   }
 

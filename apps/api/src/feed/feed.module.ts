@@ -16,7 +16,17 @@ import { FeedController } from './feed.controller';
 @Module({
   imports: [NoticesModule],
   controllers: [FeedController, FeedMarksController, FeedViewsController],
-  providers: [FeedAlerts, FeedAnnouncer, FeedCounter, FeedIndex, FeedMarks, FeedMutes, FeedQueries, FeedReader, FeedViews],
+  providers: [
+    FeedAlerts,
+    FeedAnnouncer,
+    FeedCounter,
+    FeedIndex,
+    FeedMarks,
+    FeedMutes,
+    FeedQueries,
+    FeedReader,
+    FeedViews,
+  ],
   exports: [FeedIndex, FeedMarks, FeedMutes, FeedReader],
 })
 export class FeedModule {}

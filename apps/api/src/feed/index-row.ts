@@ -3,7 +3,8 @@ import { markWords, plainWords } from './search-terms';
 import { bitsOf, combinationsOf, placesOfItem } from './tag-bits';
 
 function cardsOf(item: IndexItem): object[] {
-  if (item.kind === 'news') return item.cards.map((card) => ({ ...card, alsoInCount: item.cards.length - 1 }));
+  if (item.kind === 'news')
+    return item.cards.map((card) => ({ ...card, alsoInCount: item.cards.length - 1 }));
   return [item.kind === 'project' ? { ...item.card, expiresAt: item.expiresAt } : item.card];
 }
 

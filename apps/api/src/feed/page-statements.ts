@@ -97,5 +97,8 @@ export const PAGE_STATEMENTS = {
   search: rowsOf('search', SEARCH),
   saved: rowsOf('saved', SAVED),
   arrived: rowsOf('arrived', NEW),
-  item: rowsOf('item', `SELECT published_at, id FROM feed_items one WHERE id = :item AND ${reachable('one')}`),
+  items: rowsOf(
+    'items',
+    `SELECT published_at, id FROM feed_items one WHERE id = ANY (:items::uuid[]) AND ${reachable('one')}`,
+  ),
 };

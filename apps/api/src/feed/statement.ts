@@ -15,7 +15,8 @@ const PARAMETER_TYPES = {
   before_id: 'uuid',
   since: 'bigint',
   limit: 'int',
-  item: 'uuid',
+  items: 'uuid[]',
+  view: 'uuid',
 };
 
 export type Parameters = Partial<Record<keyof typeof PARAMETER_TYPES, unknown>>;

@@ -49,6 +49,10 @@ export function tally(packed: Buffer, filter: FeedFilter) {
     regions: facets.regions.byId(REGIONS),
     topics: facets.topics.byId(TOPICS),
   };
-  const without = { industries: facets.industries.at(0), regions: facets.regions.at(0), topics: facets.topics.at(0) };
+  const without = {
+    industries: facets.industries.at(0),
+    regions: facets.regions.at(0),
+    topics: facets.topics.at(0),
+  };
   return { counts, without };
 }

@@ -50,14 +50,19 @@ describe('pages', () => {
       news({ regions: [] }),
       news({ industries: ['education'] }),
     );
-    expect(await shown(reader, { industry: ' Energy,climate', region: 'europe', topic: '' })).toEqual([climate.id, energy.id]);
+    expect(await shown(reader, { industry: ' Energy,climate', region: 'europe', topic: '' })).toEqual([
+      climate.id,
+      energy.id,
+    ]);
   });
 
   it('gives each item once when dates are equal and more come in meanwhile', async () => {
     const publishedAt = ago(HOUR);
     const items = await put(...many(23, () => news({ publishedAt, industries: ['energy', 'climate'] })));
     const seen = idsOf(
-      await everyPage(reader, { industry: 'energy,climate', limit: 4 }, () => put(news(), news({ publishedAt }))),
+      await everyPage(reader, { industry: 'energy,climate', limit: 4 }, () =>
+        put(news(), news({ publishedAt })),
+      ),
     );
     expect(new Set(seen).size).toBe(seen.length);
     expect(seen).toEqual(expect.arrayContaining(idsOf(items)));
@@ -113,7 +118,10 @@ describe('the index', () => {
     const [first, second] = await put(news(), news());
     const { marker } = await page(reader);
     await put(news({ id: first.id, text: 'Ports merge', industries: ['transport'] }));
-    expect(await page(reader)).toMatchObject({ marker, items: [{ id: second.id }, { headline: 'Ports merge' }] });
+    expect(await page(reader)).toMatchObject({
+      marker,
+      items: [{ id: second.id }, { headline: 'Ports merge' }],
+    });
     expect(await shown(reader, { industry: 'energy' })).toEqual([second.id]);
     expect(await shown(reader, { industry: 'transport', q: 'port' })).toEqual([first.id]);
     expect(await shown(reader, { q: 'grid' })).toEqual([second.id]);
@@ -123,6 +131,13 @@ describe('the index', () => {
     await put(news({ publishedAt: ago(-DAY) }));
     const [later] = await put(news());
     expect((await shown(reader))[0]).toBe(later.id);
+  });
+
+  it('does not let a project take over or remove another item with its id', async () => {
+    const [story] = await put(news());
+    await expect(put(project(author, { id: story.id }))).rejects.toMatchObject({ statusCode: 409 });
+    await api.service(FeedIndex).remove('project', [story.id]);
+    expect((await page(reader)).items).toMatchObject([{ id: story.id, kind: 'news' }]);
   });
 
   it('follows the transaction of its caller', async () => {
@@ -154,7 +169,7 @@ describe('the index', () => {
     const [said] = await put(post(author));
     const { marker } = await page(reader);
     await reader.put(`/feed/saves/${said.id}`).expect(204);
-    await api.service(FeedIndex).remove([said.id]);
+    await api.service(FeedIndex).remove('post', [said.id]);
     await api.runJob('feed.tidy');
     expect(await page(reader)).toEqual({ items: [], nextCursor: null, marker });
     expect(await api.sql('SELECT FROM feed_entries UNION ALL SELECT FROM feed_saves')).toEqual([]);
@@ -180,13 +195,16 @@ describe('members', () => {
     expect(await shown(reader)).toEqual([theirs.id, mine.id]);
   });
 
-  it.each(['suspended_at', 'deletion_requested_at'])('hides the items of a member with %s', async (column) => {
-    const items = await put(post(reader), project(reader));
-    await api.sql(`UPDATE members SET ${column} = now() WHERE id = $1`, [reader.id]);
-    expect(await shown(author)).toEqual([]);
-    await api.sql(`UPDATE members SET ${column} = NULL WHERE id = $1`, [reader.id]);
-    expect(await shown(author)).toEqual(newestFirst(items));
-  });
+  it.each(['suspended_at', 'deletion_requested_at'])(
+    'hides the items of a member with %s',
+    async (column) => {
+      const items = await put(post(reader), project(reader));
+      await api.sql(`UPDATE members SET ${column} = now() WHERE id = $1`, [reader.id]);
+      expect(await shown(author)).toEqual([]);
+      await api.sql(`UPDATE members SET ${column} = NULL WHERE id = $1`, [reader.id]);
+      expect(await shown(author)).toEqual(newestFirst(items));
+    },
+  );
 
   it('gives a member their data, and keeps only their posts, unnamed, once they are deleted', async () => {
     const [theirs, mine, , story] = await put(post(author), post(reader), project(reader), news());
@@ -225,7 +243,12 @@ describe('saves, likes and mutes', () => {
 
     await reader.delete(`/feed/saves/${items[0].id}`).expect(204);
     expect((await page(reader)).items.map(({ saved }) => saved)).toEqual([true, true, false]);
-    expect(await api.service(FeedIndex).saveCounts(idsOf(items))).toEqual(new Map([[items[1].id, 1], [items[2].id, 2]]));
+    expect(await api.service(FeedIndex).saveCounts(idsOf(items))).toEqual(
+      new Map([
+        [items[1].id, 1],
+        [items[2].id, 2],
+      ]),
+    );
     await reader.put(`/feed/saves/${randomUUID()}`).expect(404);
   });
 
@@ -244,7 +267,9 @@ describe('saves, likes and mutes', () => {
     const daily = source('Dock Daily');
     const [alone, shared] = await put(news(), news({ sources: [WIRE, daily] }));
     await reader.put(`/feed/mutes/${WIRE.id}`).expect(204);
-    expect((await page(reader)).items).toMatchObject([{ id: shared.id, source: daily, url: shared.cards[1].url }]);
+    expect((await page(reader)).items).toMatchObject([
+      { id: shared.id, source: daily, url: shared.cards[1].url },
+    ]);
     await reader.put(`/feed/mutes/${daily.id}`).expect(204);
     expect(await shown(reader)).toEqual([]);
     expect(await shown(author)).toHaveLength(2);
@@ -271,7 +296,9 @@ describe('search', () => {
     ['#i1', false],
     ['%', false],
   ])('%s finds the story: %s', async (q, isFound) => {
-    const [story] = await put(news({ text: 'Société Générale’s M&A desk: batteries, oil/gas, e-bikes, ГАЗПРОМ' }));
+    const [story] = await put(
+      news({ text: 'Société Générale’s M&A desk: batteries, oil/gas, e-bikes, ГАЗПРОМ' }),
+    );
     expect(await shown(reader, { q })).toEqual(isFound ? [story.id] : []);
     expect((await read(reader, '/feed/counts', { q })).total).toBe(Number(isFound));
   });
@@ -297,7 +324,10 @@ describe('counts', () => {
   it('names the one part of an empty filter whose removal helps most', async () => {
     await put(news({ regions: ['africa'] }), news({ regions: ['africa'] }), news({ topics: ['ipo'] }));
     const removal = async (query) => (await read(reader, '/feed/counts', query)).bestRemoval;
-    expect(await removal({ industry: 'energy', region: 'africa', topic: 'ipo' })).toEqual({ part: 'topics', count: 2 });
+    expect(await removal({ industry: 'energy', region: 'africa', topic: 'ipo' })).toEqual({
+      part: 'topics',
+      count: 2,
+    });
     expect(await removal({ industry: 'energy', q: 'zeppelin' })).toEqual({ part: 'search', count: 3 });
     expect(await removal({ scope: 'for-you', region: 'global' })).toEqual({ part: 'regions', count: 1 });
     expect(await removal({ industry: 'education', region: 'global' })).toBeNull();
@@ -309,7 +339,13 @@ describe('what is new', () => {
     const [known] = await put(news());
     const { marker } = await page(reader);
     const socket = await api.openSocket(reader);
-    const [late, said] = await put(news({ publishedAt: ago(20 * DAY) }), post(author), post(reader), known, news({ regions: ['africa'] }));
+    const [late, said] = await put(
+      news({ publishedAt: ago(20 * DAY) }),
+      post(author),
+      post(reader),
+      known,
+      news({ regions: ['africa'] }),
+    );
     let announced;
     do announced = (await socket.next(FEED_ARRIVED)).data.marker;
     while (announced <= marker);
@@ -341,13 +377,19 @@ describe('views', () => {
 
   it('counts what arrived since a view was last seen', async () => {
     await put(news());
-    const view = await create(reader, { name: ' Nordic\ngrid ', filter: { regions: ['europe'], search: 'grid' } });
+    const view = await create(reader, {
+      name: ' Nordic\ngrid ',
+      filter: { regions: ['europe'], search: 'grid' },
+    });
     expect(view).toMatchObject({ name: 'Nordic grid', alert: false, newCount: 0, filter: { topics: [] } });
     await put(news(), news(), news({ text: 'Ports merge' }), news({ regions: ['africa'] }));
     expect((await read(reader, '/feed/views')).items).toEqual([{ ...view, newCount: 2 }]);
 
     const change = async (body) => (await reader.patch(`/feed/views/${view.id}`, body).expect(200)).body;
-    expect(await change({ name: 'Wider', filter: { search: 'grid' } })).toMatchObject({ name: 'Wider', newCount: 3 });
+    expect(await change({ name: 'Wider', filter: { search: 'grid' } })).toMatchObject({
+      name: 'Wider',
+      newCount: 3,
+    });
     const { marker } = await page(reader);
     expect(await change({ seenMarker: marker + 1000 })).toMatchObject({ seenMarker: marker, newCount: 0 });
     expect(await change({ seenMarker: 0, alert: true })).toMatchObject({ seenMarker: marker, alert: true });
@@ -357,7 +399,10 @@ describe('views', () => {
     const view = await create(reader, { name: 'Private', filter: {} });
     await author.patch(`/feed/views/${view.id}`, { name: 'Taken' }).expect(404);
     await author.delete(`/feed/views/${view.id}`).expect(204);
-    expect([await read(reader, '/feed/views'), await read(author, '/feed/views')]).toEqual([{ items: [view] }, { items: [] }]);
+    expect([await read(reader, '/feed/views'), await read(author, '/feed/views')]).toEqual([
+      { items: [view] },
+      { items: [] },
+    ]);
     await reader.delete(`/feed/views/${view.id}`).expect(204);
     expect(await read(reader, '/feed/views')).toEqual({ items: [] });
   });
@@ -368,9 +413,13 @@ describe('views', () => {
     expect(taken.body.fields.name).toContain('already');
     await reader.post('/feed/views', { name: 'Odd', filter: { topics: ['gossip'] } }).expect(400);
     const answers = await Promise.all(
-      many(VIEW_LIMITS.perMember, (_, number) => reader.post('/feed/views', { name: `View ${number}`, filter: {} })),
+      many(VIEW_LIMITS.perMember, (_, number) =>
+        reader.post('/feed/views', { name: `View ${number}`, filter: {} }),
+      ),
     );
-    expect(answers.filter(({ status }) => status !== 201).map(({ body }) => body.code)).toEqual(['too_many_views']);
+    expect(answers.filter(({ status }) => status !== 201).map(({ body }) => body.code)).toEqual([
+      'too_many_views',
+    ]);
   });
 
   it('alerts once for each listing that fits, and takes that back when the project is removed', async () => {
@@ -378,14 +427,19 @@ describe('views', () => {
     await create(reader, { name: 'Heat', filter: { search: 'heat' }, alert: true });
     const [listed] = await put(project(author, { text: 'Heat storage' }), news(), post(author));
     const [first, ...others] = await alerts(reader);
-    expect(first).toMatchObject({ kind: 'alert', title: 'New project in Energy', body: 'Heat storage', path: `/projects/${listed.id}` });
+    expect(first).toMatchObject({
+      kind: 'alert',
+      title: 'New project in Energy',
+      body: 'Heat storage',
+      path: `/projects/${listed.id}`,
+    });
     expect(others).toEqual([]);
 
     await put({ ...listed, text: 'Edited' });
     expect(await alerts(reader)).toEqual([first]);
     await put(project(author, { id: listed.id, text: 'Listed again' }));
     expect(await alerts(reader)).toMatchObject([{ body: 'Listed again' }]);
-    await api.service(FeedIndex).remove([listed.id]);
+    await api.service(FeedIndex).remove('project', [listed.id]);
     expect(await alerts(reader)).toEqual([]);
   });
 
@@ -395,7 +449,12 @@ describe('views', () => {
     await create(reader, { name: 'Quiet', filter: {} });
     await create(reader, { name: 'Heat', filter: { regions: ['europe'], search: 'heat' }, alert: true });
     const text = 'Heat storage';
-    await put(project(author), project(author, { text, regions: ['africa'] }), project(reader, { text }), project(blocker, { text }));
+    await put(
+      project(author),
+      project(author, { text, regions: ['africa'] }),
+      project(reader, { text }),
+      project(blocker, { text }),
+    );
     expect(await alerts(reader)).toEqual([]);
   });
 });

@@ -46,7 +46,12 @@ export function useFeed() {
       const project = item('project', given);
       const terms = { stage: 'mvp', needs: ['investor'], amountSought: 750_000, currency: 'EUR' };
       const expiresAt = new Date(api.now().getTime() + 30 * DAY);
-      return { expiresAt, ...project, ownerId: owner.id, card: { title: project.text, summary: '', ...terms } };
+      return {
+        expiresAt,
+        ...project,
+        ownerId: owner.id,
+        card: { title: project.text, summary: '', ...terms },
+      };
     },
 
     async put(...items) {
