@@ -1,5 +1,7 @@
-export { LABELS as labels } from '@investor-network/contract/labels';
 export { account } from './account';
 export { billing } from './billing';
 export { common } from './common';
+export { LABELS as labels } from '@investor-network/contract/labels';
+export { feed } from './feed';
+export { news } from './news';
 export { newsSources } from './news-sources';

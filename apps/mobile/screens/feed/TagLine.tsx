@@ -1,0 +1,74 @@
+import { createContext, Fragment, use } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FACETS } from '@investor-network/contract/feed-filter';
+import type { Tags } from '@investor-network/contract/vocabulary';
+import { sizes, space } from '@investor-network/design-tokens';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { openTab } from '@/navigation/open';
+import { haptics } from '@/services/haptics';
+import { FACET_NAMES, listTags, tagLabel, type Tag } from './facets';
+
+interface TagFilter {
+  isMatch: (tag: Tag) => boolean;
+  pick: (tag: Tag) => void;
+}
+
+/** The feed supplies its filter. Elsewhere, industry and region are gold and a tag opens the feed. */
+export const TagFilterContext = createContext<TagFilter>({
+  isMatch: ({ facet }) => facet !== 'topics',
+  pick: ({ facet, id }) => openTab('Feed', { [FACET_NAMES[facet]]: id }),
+});
+
+/** About what fits one line of a small phone. */
+const LINE_CHARACTERS = 44;
+
+/** One tag of each facet, a matching one first, then as many others as fit. */
+function tagsToShow(tags: Tags, isMatch: TagFilter['isMatch']) {
+  const all = listTags(tags);
+  const ranked = [...all.filter(isMatch), ...all.filter((tag) => !isMatch(tag))];
+  const shown = FACETS.flatMap((facet) => ranked.find((tag) => tag.facet === facet) ?? []);
+  for (const tag of ranked) {
+    const fits = [...shown, tag].map(tagLabel).join(' · ').length <= LINE_CHARACTERS;
+    if (fits && !shown.includes(tag)) shown.push(tag);
+  }
+  return all.filter((tag) => shown.includes(tag));
+}
+
+/** "Energy · Europe · Markets" on one line, 44 px high. */
+export function TagLine({ tags }: { tags: Tags }) {
+  const { t } = useTranslation();
+  const { isMatch, pick } = use(TagFilterContext);
+  return (
+    <View style={styles.line}>
+      {tagsToShow(tags, isMatch).map((tag, position) => (
+        <Fragment key={position}>
+          {position > 0 && (
+            <Text aria-hidden variant="tag" tone="faint">
+              ·
+            </Text>
+          )}
+          <Touchable
+            aria-label={t('feed.row.filterBy', { tag: tagLabel(tag) })}
+            hitSlop={space.xs}
+            onPress={() => {
+              haptics.light();
+              pick(tag);
+            }}
+            style={styles.tag}
+          >
+            <Text variant="tag" tone={isMatch(tag) ? 'gold' : 'faint'} numberOfLines={1}>
+              {tagLabel(tag)}
+            </Text>
+          </Touchable>
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', marginLeft: -space.xs },
+  tag: { flexShrink: 1, minHeight: sizes.target, paddingHorizontal: space.xs, justifyContent: 'center' },
+});

@@ -1,0 +1,10 @@
+/** Invalidate this after writing something that belongs in the feed, such as a post. */
+export const FEED_KEY = ['feed'];
+
+/** Every loaded list. `changePagedItems(FEED_LISTS_KEY, …)` edits their rows without moving the rest. */
+export const FEED_LISTS_KEY = [...FEED_KEY, 'list'];
+
+export const FEED_COUNTS_KEY = [...FEED_KEY, 'counts'];
+export const FEED_NEW_KEY = [...FEED_KEY, 'new'];
+export const FEED_VIEWS_KEY = [...FEED_KEY, 'views'];
+export const FEED_MUTES_KEY = [...FEED_KEY, 'mutes'];
