@@ -23,6 +23,8 @@ module.exports = {
     },
   ],
   options: {
+    // Its `paths` lead to the app's `@/` imports.
+    tsConfig: { fileName: 'tsconfig.json' },
     doNotFollow: { path: 'node_modules' },
     exclude: { path: '(^|/)(dist|test|node_modules|android|ios)/' },
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'default'] },

@@ -12,7 +12,7 @@ test('a member edits their profile, and is asked before losing changes', async (
   await expectAccessible(page);
   await button(page, 'Edit profile').click();
   await page.getByRole('textbox', { name: 'Display name' }).fill('Ada Berg');
-  await page.getByRole('radio', { name: 'Analyst' }).click();
+  await page.getByRole('radio', { name: 'Analyst' }).press('Space');
   await expectAccessible(page);
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes } from '@investor-network/design-tokens';
 import { serverUrl } from '@/services/http';
+import { Icon } from './Icon';
 import { Text } from './Text';
 
 const INITIAL_TYPE = { small: 'name', medium: 'control', large: 'title' } as const;
@@ -17,9 +18,13 @@ export function Avatar({ member: { displayName, avatarUrl }, size = 'small' }: A
   const [initial = ''] = displayName?.trim() ?? '';
   return (
     <View aria-hidden style={[styles.disc, { width: side, height: side }]}>
-      <Text variant={INITIAL_TYPE[size]} tone="accent" allowFontScaling={false}>
-        {initial.toUpperCase()}
-      </Text>
+      {initial ? (
+        <Text variant={INITIAL_TYPE[size]} tone="accent" allowFontScaling={false}>
+          {initial.toUpperCase()}
+        </Text>
+      ) : (
+        <Icon name="person" tone="accent" />
+      )}
       {avatarUrl && (
         <Image
           source={serverUrl(avatarUrl)}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -54,7 +54,9 @@ function Bar({ title, middle, leading, actions }: BarProps & { leading: ReactNod
 export function Header({ onBack, ...bar }: BarProps & { onBack?: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const back = onBack ?? (navigation.canGoBack() ? () => navigation.goBack() : undefined);
+  const { key } = useRoute();
+  const isFirst = useNavigationState(({ routes }) => routes[0]?.key === key);
+  const back = onBack ?? (isFirst ? undefined : () => navigation.goBack());
   return (
     <Bar
       {...bar}

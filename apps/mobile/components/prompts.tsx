@@ -1,12 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { SettingsRow } from './rows';
 import { closeSheet, openSheet, SheetBody } from './Sheet';
 import { Text } from './Text';
+
+const MS_TO_CLOSE = 200;
 
 export interface MenuItem {
   label: string;
@@ -26,7 +28,9 @@ export function openMenu({
 }) {
   const choose = (item: MenuItem) => {
     closeSheet();
-    item.onPress();
+    // iOS would close a share sheet or a picker together with the menu that opened it.
+    if (Platform.OS === 'ios') setTimeout(item.onPress, MS_TO_CLOSE);
+    else item.onPress();
   };
   openSheet(
     title,

@@ -120,7 +120,7 @@ const styles = StyleSheet.create({
     width: sizes.control,
     height: sizes.control,
     marginTop: -14,
-    marginHorizontal: space.sm,
+    marginHorizontal: space.xs,
     borderRadius: radii.round,
     backgroundColor: colors.accent,
     alignItems: 'center',

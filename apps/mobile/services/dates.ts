@@ -2,6 +2,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { isThisYear } from 'date-fns/isThisYear';
 import { format } from 'date-fns/format';
+import { getCalendars } from 'expo-localization';
 import { t } from 'i18next';
 
 // date-fns throughout, because Hermes has no Intl.RelativeTimeFormat. All are in the device's time zone.
@@ -15,8 +16,10 @@ const DAY = 24 * HOUR;
 export const formatDay = (instant: Instant) =>
   format(instant, isThisYear(instant) ? 'd MMMM' : 'd MMMM yyyy');
 
-/** "14:20" */
-export const formatTime = (instant: Instant) => format(instant, 'HH:mm');
+const CLOCK = getCalendars()[0].uses24hourClock === false ? 'h:mm a' : 'HH:mm';
+
+/** "14:20" or "2:20 PM", as the device's own clock has it. */
+export const formatTime = (instant: Instant) => format(instant, CLOCK);
 
 /** "5 February, 14:20" */
 export const formatDayAndTime = (instant: Instant) => `${formatDay(instant)}, ${formatTime(instant)}`;

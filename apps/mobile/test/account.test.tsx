@@ -89,3 +89,22 @@ test('pulling a list refreshes it, and a failed pull keeps its rows', async () =
   expect(await screen.findByText(/You are offline. Showing what was saved/)).toBeOnTheScreen();
   expect(screen.getByText('Cy')).toBeOnTheScreen();
 });
+
+test('a banner leads to confirming the address, and goes once it is confirmed', async () => {
+  let needsEmailConfirmation = true;
+  server.routes['GET /me'] = () => ({ ...ADA, needsEmailConfirmation });
+  server.routes['POST /auth/confirmation'] = () => {};
+  server.routes['POST /auth/confirmation/redeem'] = () => void (needsEmailConfirmation = false);
+  await launchSignedIn('/settings');
+  await press('Confirm');
+  await press('Send again');
+  await screen.findByText(/Sent again/);
+  await type('Code', '123 456');
+  await press('Confirm');
+
+  await screen.findByText('Your email address is confirmed');
+  await waitFor(() => expect(screen.queryByText(/Confirm your email/)).toBeNull());
+  expect(server.requestsTo('POST /auth/confirmation/redeem')).toMatchObject([
+    { token: TOKENS.accessToken, body: { email: ADA.email, code: '123456' } },
+  ]);
+});

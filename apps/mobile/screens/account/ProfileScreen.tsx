@@ -1,4 +1,6 @@
+import Constants from 'expo-constants';
 import { useTranslation } from 'react-i18next';
+import { PRODUCT_NAME } from '@investor-network/contract/product';
 import { Badge } from '@/components/Badge';
 import { StaleBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -6,6 +8,7 @@ import { ConfirmEmailBanner } from '@/components/ConfirmEmailBanner';
 import { Header } from '@/components/Header';
 import { SettingsRow, SettingsSection } from '@/components/rows';
 import { Screen, ScrollBody } from '@/components/Screen';
+import { Text } from '@/components/Text';
 import { Slot } from '@/context/features';
 import { refreshMe, useMe } from '@/context/me';
 import { useUnreadNotices } from '@/hooks/use-unread-notices';
@@ -72,6 +75,9 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           trailing={null}
           onPress={askToSignOut}
         />
+        <Text variant="caption" tone="faint" centered>
+          {PRODUCT_NAME} {Constants.expoConfig?.version}
+        </Text>
       </ScrollBody>
     </Screen>
   );

@@ -25,6 +25,8 @@ jest.mock('expo-linking', () => ({
   openURL: jest.fn(async () => true),
 }));
 
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: true }] }));
+
 // Nothing has a size here, so FlashList is told one.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
