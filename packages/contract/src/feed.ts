@@ -35,7 +35,7 @@ export const quotedNewsSchema = z.object({
 });
 
 const postCardSchema = z.object({
-  /** Markdown: the whole post, or its beginning when `isExcerpt`. */
+  /** The whole post in Markdown or, when `isExcerpt`, its beginning as plain text. */
   body: z.string(),
   isExcerpt: z.boolean(),
   images: z.array(uploadedImageSchema),

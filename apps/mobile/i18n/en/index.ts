@@ -5,3 +5,4 @@ export { LABELS as labels } from '@investor-network/contract/labels';
 export { feed } from './feed';
 export { news } from './news';
 export { newsSources } from './news-sources';
+export { posts } from './posts';

@@ -1,0 +1,86 @@
+import { useMemo } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { parseMarkdown, type Block, type Span } from '@investor-network/contract/markdown';
+import { colors, fonts, space, type ColorName } from '@investor-network/design-tokens';
+import { openExternalLink } from '@/services/links';
+import { layout } from './layout';
+import { Text } from './Text';
+
+type Variant = 'reading' | 'excerpt';
+
+function faceOf({ bold, italic }: Span) {
+  if (italic) return bold ? styles.boldItalic : styles.italic;
+  return bold && styles.bold;
+}
+
+/** A browser gets a real anchor, which shows its address and works from the keyboard. */
+const linkTo = (href: string) =>
+  Platform.OS === 'web'
+    ? { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer nofollow' } }
+    : { role: 'link' as const, onPress: () => openExternalLink(href) };
+
+function Spans({ spans, variant, tone }: { spans: Span[]; variant: Variant; tone?: ColorName }) {
+  return (
+    <Text selectable variant={variant} tone={tone} style={layout.shrink}>
+      {spans.map((span, position) => (
+        <Text
+          key={position}
+          {...(span.href && linkTo(span.href))}
+          style={[faceOf(span), span.code && styles.code, Boolean(span.href) && styles.link]}
+        >
+          {span.text}
+        </Text>
+      ))}
+    </Text>
+  );
+}
+
+function BlockView({ block, variant }: { block: Block; variant: Variant }) {
+  if ('items' in block) {
+    return (
+      <View role="list" style={layout.tight}>
+        {block.items.map(({ marker, spans }, position) => (
+          <View key={position} role="listitem" style={styles.item}>
+            <Text variant={variant} tone="faint" style={styles.marker}>
+              {marker}
+            </Text>
+            <Spans spans={spans} variant={variant} />
+          </View>
+        ))}
+      </View>
+    );
+  }
+  if (block.kind === 'paragraph') return <Spans spans={block.spans} variant={variant} />;
+  return (
+    <View style={styles.quote}>
+      <Spans spans={block.spans} variant={variant} tone="supporting" />
+    </View>
+  );
+}
+
+/** Shows the Markdown that members write. */
+export function RichText({ markdown, variant = 'reading' }: { markdown: string; variant?: Variant }) {
+  const blocks = useMemo(() => parseMarkdown(markdown), [markdown]);
+  return (
+    <View style={layout.stack}>
+      {blocks.map((block, position) => (
+        <BlockView key={position} block={block} variant={variant} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bold: { fontFamily: fonts.serifStrong },
+  italic: { fontFamily: fonts.serifItalic },
+  boldItalic: { fontFamily: fonts.serifStrongItalic },
+  code: {
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+    fontSize: 15,
+    backgroundColor: colors.pressed,
+  },
+  link: { color: colors.link, textDecorationLine: 'underline' },
+  quote: { paddingLeft: space.md, borderLeftWidth: 3, borderLeftColor: colors.edge },
+  item: { flexDirection: 'row', gap: space.sm },
+  marker: { minWidth: space.lg, flexShrink: 0, textAlign: 'right' },
+});

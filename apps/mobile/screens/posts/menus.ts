@@ -1,0 +1,91 @@
+import { t } from 'i18next';
+import type { FeedPost } from '@investor-network/contract/feed';
+import type { Comment, Post } from '@investor-network/contract/posts';
+import { confirm, openMenu, type MenuItem } from '@/components/prompts';
+import { safetyMenuItems } from '@/components/safety';
+import { toast } from '@/components/toast';
+import { changePagedItems } from '@/hooks/use-paged-query';
+import { FEED_LISTS_KEY } from '@/screens/feed/keys';
+import { patchCached } from '@/screens/feed/patch-cached';
+import { api } from '@/services/api';
+import { share } from '@/services/links';
+import { queryClient } from '@/services/query-client';
+import { authorName } from './Author';
+import { commentsKey, POST_LISTS_KEY, postKey, postPath } from './queries';
+
+function federateItem({ id, federate }: Post | Comment, postId: string): MenuItem {
+  const step = federate ? 'stop' : 'start';
+  const label = t(`posts.federate.${step}`);
+  return {
+    label,
+    icon: federate ? 'public-off' : 'public',
+    onPress: () =>
+      confirm({
+        title: t(`posts.federate.${step}Title`),
+        message: t(`posts.federate.${step}Message`),
+        confirmLabel: label,
+        async onConfirm() {
+          await api.patch(postPath(id), { federate: !federate });
+          patchCached(id, { federate: !federate });
+          void queryClient.invalidateQueries({ queryKey: commentsKey(postId) });
+        },
+      }),
+  };
+}
+
+function deleteItem(id: string, wording: 'posts' | 'posts.comments', onDeleted: () => void): MenuItem {
+  return {
+    label: t('common.delete'),
+    icon: 'delete-outline',
+    danger: true,
+    onPress: () =>
+      confirm({
+        title: t(`${wording}.deleteTitle`),
+        message: t(`${wording}.deleteMessage`),
+        confirmLabel: t('common.delete'),
+        danger: true,
+        async onConfirm() {
+          await api.delete(postPath(id));
+          for (const lists of [FEED_LISTS_KEY, ['posts']]) {
+            changePagedItems<{ id: string }>(lists, (item) => (item.id === id ? null : item));
+          }
+          toast.success(t(`${wording}.deleted`));
+          onDeleted();
+        },
+      }),
+  };
+}
+
+export const sharePost = (post: FeedPost) =>
+  share(postPath(post.id), t('posts.by', { name: authorName(post) }));
+
+/** `onGone` is called once the post is deleted or its author is blocked. */
+export function openPostMenu(post: FeedPost | Post, myId: string, onGone?: () => void) {
+  const { id, author } = post;
+  const forget = () => {
+    onGone?.();
+    queryClient.removeQueries({ queryKey: postKey(id) });
+    void queryClient.invalidateQueries({ queryKey: POST_LISTS_KEY });
+  };
+  openMenu({
+    title: t('posts.by', { name: authorName(post) }),
+    items: [
+      { label: t('common.share'), icon: 'ios-share', onPress: () => sharePost(post) },
+      ...(author?.id === myId
+        ? ['federate' in post && federateItem(post, id), deleteItem(id, 'posts', forget)]
+        : safetyMenuItems({ targetType: 'post', targetId: id }, author, onGone)),
+    ],
+  });
+}
+
+export function openCommentMenu(comment: Comment, post: Post, myId: string) {
+  const { id, author } = comment;
+  const recount = () => void queryClient.invalidateQueries({ queryKey: postKey(post.id) });
+  openMenu({
+    title: t('posts.comments.by', { name: authorName(comment) }),
+    items:
+      author?.id === myId
+        ? [post.federate && federateItem(comment, post.id), deleteItem(id, 'posts.comments', recount)]
+        : safetyMenuItems({ targetType: 'post', targetId: id }, author),
+  });
+}
