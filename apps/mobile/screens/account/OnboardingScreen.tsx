@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { z } from 'zod';
 import { profileFormSchema, type Me } from '@investor-network/contract/members';
 import { colors, radii, space } from '@investor-network/design-tokens';
 import { Button } from '@/components/Button';
@@ -34,10 +33,7 @@ function Step({ position, onMove }: { position: number; onMove: (position: numbe
   const name = STEPS[position] ?? STEPS[0];
   const isLast = position === STEPS.length - 1;
   const step = useApiForm<ProfileValues, ProfileValues>({
-    schema: profileFormSchema.pick({ [name]: true } as Record<typeof name, true>) as z.ZodType<
-      ProfileValues,
-      ProfileValues
-    >,
+    schema: profileFormSchema.pick({ [name]: true } as Record<typeof name, true>),
     defaultValues: profileValuesOf(useMe()),
     async onSubmit(answer) {
       await changeProfile(answer);
