@@ -33,7 +33,7 @@ export async function startAppStore() {
     });
     app.param('id', (_request, response, next, id) => {
       store.lookUps++;
-      if (!/^\d+$/.test(id)) return response.status(400).json({ errorCode: 4000006 });
+      if (!/^\d{1,19}$/.test(id)) return response.status(400).json({ errorCode: 4000006 });
       response.locals.found = transactions.find(
         (each) => each.transactionId === id && each.host === environment,
       );

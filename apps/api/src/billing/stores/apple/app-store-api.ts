@@ -40,7 +40,8 @@ export class AppStoreApi {
   async findTransaction(
     id: string,
   ): Promise<{ environment: AppStoreEnvironment; signedTransactionInfo: string }> {
-    const path = `transactions/${encodeURIComponent(id)}`;
+    if (!/^\d+$/.test(id)) throw new PurchaseRefused('unknown');
+    const path = `transactions/${id}`;
     const production = await this.get('Production', path);
     const unknown = noSuchTransactionSchema.safeParse(production.data).success;
     // Production answers 401 to everything until the app's first release.
