@@ -36,13 +36,11 @@ function TabButton({
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
-        <Icon name={tab.icon} tone={tone} />
-        <Badge count={count} style={styles.badge} />
-      </View>
+      <Icon name={tab.icon} tone={tone} />
       <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
         {label}
       </Text>
+      <Badge count={count} style={styles.badge} />
     </Touchable>
   );
 }
@@ -66,7 +64,7 @@ function ComposeDisc() {
   );
 }
 
-/** The tabs are split around the disc, which stays in the middle however many there are. */
+/** The tabs are split around the disc, which keeps the middle until a fifth tab needs its room. */
 export function TabBar({
   state,
   navigation,
@@ -84,7 +82,10 @@ export function TabBar({
   });
   const half = Math.max(1, Math.floor(buttons.length / 2));
   const side = (part: typeof buttons) => (
-    <View role={part.length > 0 ? 'tablist' : undefined} style={styles.side}>
+    <View
+      role={part.length > 0 ? 'tablist' : undefined}
+      style={[styles.side, { flex: Math.max(part.length, 2) }]}
+    >
       {part}
     </View>
   );
@@ -102,8 +103,8 @@ export function TabBar({
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.page, borderTopWidth: 1, borderTopColor: colors.rule },
-  row: { flexDirection: 'row' },
-  side: { flex: 1, flexDirection: 'row' },
+  row: { flexDirection: 'row', paddingHorizontal: space.xs },
+  side: { flexDirection: 'row' },
   // Tabs share the spare width, so that a long label takes what it needs when there are five.
   tab: {
     flexGrow: 1,
@@ -115,7 +116,7 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
   },
   label: { fontSize: 11 },
-  badge: { position: 'absolute', top: -space.xs, left: space.lg },
+  badge: { position: 'absolute', top: space.xs, left: '50%', marginLeft: space.xs },
   disc: {
     width: sizes.control,
     height: sizes.control,
