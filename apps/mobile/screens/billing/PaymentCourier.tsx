@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { PROJECTS_CHANGED } from '@investor-network/contract/projects';
 import { toast } from '@/components/toast';
 import { useSocketEvent } from '@/hooks/use-socket-event';
+import { isGranted } from '@/services/billing/checkout';
 import { socket } from '@/services/socket';
 import { refreshAfterPayment, refreshPayments, useCheckout } from './queries';
 
@@ -18,13 +19,12 @@ export function PaymentCourier() {
     if (!checkout) return;
     const sendKept = async () => {
       const outcomes = await checkout.sendKept();
-      if (outcomes.length === 0) return;
-      await refreshAfterPayment();
-      if (outcomes.some((outcome) => outcome.kind === 'recorded' && outcome.purchase.status === 'granted')) {
-        toast.success(t('billing.sentLater'));
-      }
+      if (outcomes.length > 0) await refreshAfterPayment();
+      return outcomes;
     };
-    void sendKept();
+    void sendKept().then((outcomes) => {
+      if (outcomes.some(isGranted)) toast.success(t('billing.sentLater'));
+    });
     const stops = [
       socket.on('ready', () => void sendKept()),
       checkout.billing.onEntitlementChange(

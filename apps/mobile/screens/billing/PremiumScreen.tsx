@@ -9,6 +9,7 @@ import { layout } from '@/components/layout';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useMe } from '@/context/me';
+import { isGranted } from '@/services/billing/checkout';
 import { formatDay } from '@/services/dates';
 import { OrderStatus, PayButton, Point } from './OrderParts';
 import { useOpenStore, useRecentPurchases } from './queries';
@@ -40,7 +41,7 @@ export function PremiumScreen() {
     ? t('billing.premium.manage')
     : order.price && t(`billing.premium.${plan}.terms`, { price: order.price });
   // Once premium has come and gone, the payment that brought it is no news.
-  const isOver = order.outcome?.kind === 'recorded' && order.outcome.purchase.status === 'granted';
+  const isOver = isGranted(order.outcome);
 
   const footer = !isPremium && store && (
     <>

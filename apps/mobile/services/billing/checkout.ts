@@ -13,6 +13,9 @@ export type Outcome =
   /** `unsent`: paid, and kept on the device. `awaitingApproval`: the store has no transaction yet. */
   | { kind: 'unsent' | 'awaitingApproval' | 'cancelled' | 'failed' };
 
+export const isGranted = (outcome?: Outcome) =>
+  outcome?.kind === 'recorded' && outcome.purchase.status === 'granted';
+
 interface KeptReceipt extends Receipt {
   refusedAt?: number;
 }
