@@ -21,6 +21,7 @@ import { ErrorState, SkeletonRows, Spinner } from './states';
 export interface PagedListHandle {
   /** Scrolls to the top and loads the first page again. */
   refresh: () => void;
+  scrollToEnd: () => void;
 }
 
 type PassedOn =
@@ -64,7 +65,7 @@ export function PagedList<Item>({
     setIsRefreshing(true);
     void list.refresh().finally(() => setIsRefreshing(false));
   };
-  useImperativeHandle(ref, () => ({ refresh }));
+  useImperativeHandle(ref, () => ({ refresh, scrollToEnd: () => rows.current?.scrollToEnd() }));
   useRefreshControls(refresh);
 
   const pull = <RefreshControl refreshing={isRefreshing} onRefresh={refresh} tintColor={colors.accent} />;

@@ -38,7 +38,7 @@ export function EmptyState({ icon, tone = 'accent', title, message, children }: 
   );
 }
 
-const isGone = (error: unknown) => [403, 404, 410].some((status) => hasStatus(error, status));
+export const isGone = (error: unknown) => [403, 404, 410].some((status) => hasStatus(error, status));
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation();

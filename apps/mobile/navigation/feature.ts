@@ -43,6 +43,8 @@ export interface SlotProps {
   headerActions: object;
   /** Buttons on another member's profile. */
   memberActions: { member: Profile };
+  /** Whole sections at the end of any member's profile. */
+  memberSections: { member: Profile };
   /** Rows of Profile, by section. */
   settingsActivity: object;
   settingsAccount: object;

@@ -1,7 +1,8 @@
 import { account } from '@/screens/account/feature';
 import { billing } from '@/screens/billing/feature';
 import { auth } from '@/screens/auth/feature';
+import { posts } from '@/screens/posts/feature';
 import type { Feature } from './feature';
 
 /** In the order of their compose entries and settings rows. */
-export const FEATURES: Feature[] = [auth, account, billing];
+export const FEATURES: Feature[] = [auth, account, posts, billing];

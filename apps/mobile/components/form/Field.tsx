@@ -137,7 +137,7 @@ export function SearchField({ label, ...input }: SearchFieldProps) {
   );
 }
 
-const INPUT_LOOK = {
+export const INPUT_LOOK = {
   placeholderTextColor: colors.faint,
   selectionColor: colors.accent,
   keyboardAppearance: 'dark',

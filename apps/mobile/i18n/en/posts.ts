@@ -26,7 +26,6 @@ export const posts = {
     next: 'Next image',
   },
   comments: {
-    title: 'Comments',
     count_one: '{{count}} comment',
     count_other: '{{count}} comments',
     none: 'No comments yet',

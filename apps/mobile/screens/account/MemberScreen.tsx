@@ -82,6 +82,7 @@ export function MemberScreen({
               title={t('account.fields.goals')}
               names={member.goals.map((id) => labelOf('goal', id))}
             />
+            <Slot name="memberSections" props={{ member }} />
           </ScrollBody>
         )}
       </QueryView>

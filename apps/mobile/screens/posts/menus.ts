@@ -6,12 +6,11 @@ import { safetyMenuItems } from '@/components/safety';
 import { toast } from '@/components/toast';
 import { changePagedItems } from '@/hooks/use-paged-query';
 import { FEED_LISTS_KEY } from '@/screens/feed/keys';
-import { patchCached } from '@/screens/feed/patch-cached';
 import { api } from '@/services/api';
 import { share } from '@/services/links';
 import { queryClient } from '@/services/query-client';
 import { authorName } from './Author';
-import { commentsKey, POST_LISTS_KEY, postKey, postPath } from './queries';
+import { POST_LISTS_KEY, postKey, postPath, refreshDiscussion } from './queries';
 
 function federateItem({ id, federate }: Post | Comment, postId: string): MenuItem {
   const step = federate ? 'stop' : 'start';
@@ -26,8 +25,7 @@ function federateItem({ id, federate }: Post | Comment, postId: string): MenuIte
         confirmLabel: label,
         async onConfirm() {
           await api.patch(postPath(id), { federate: !federate });
-          patchCached(id, { federate: !federate });
-          void queryClient.invalidateQueries({ queryKey: commentsKey(postId) });
+          await refreshDiscussion(postId);
         },
       }),
   };
@@ -80,7 +78,7 @@ export function openPostMenu(post: FeedPost | Post, myId: string, onGone?: () =>
 
 export function openCommentMenu(comment: Comment, post: Post, myId: string) {
   const { id, author } = comment;
-  const recount = () => void queryClient.invalidateQueries({ queryKey: postKey(post.id) });
+  const recount = () => void refreshDiscussion(post.id);
   openMenu({
     title: t('posts.comments.by', { name: authorName(comment) }),
     items:

@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+import { NOTICES_CHANGED } from '@investor-network/contract/notices';
+import type { Comment } from '@investor-network/contract/posts';
+import { usePagedQuery, type Paged } from '@/hooks/use-paged-query';
+import { useSocketEvent } from '@/hooks/use-socket-event';
+import { commentsKey, postPath, refreshDiscussion } from './queries';
+
+/** The latest comments, in the order in which they were written. Earlier ones are added above on request. */
+export function useComments(postId: string) {
+  const paged = usePagedQuery<Comment>({
+    queryKey: commentsKey(postId),
+    path: `${postPath(postId)}/comments`,
+    saved: true,
+  });
+  const refresh = () => refreshDiscussion(postId);
+  useSocketEvent(NOTICES_CHANGED, () => void refresh());
+
+  const items = useMemo(() => paged.items?.slice().reverse(), [paged.items]);
+  const list: Paged<Comment> = {
+    ...paged,
+    items,
+    refresh,
+    hasMore: false,
+    hasFailedMore: false,
+    loadMore: () => undefined,
+  };
+  return { list, loadEarlier: paged.hasMore ? paged.loadMore : undefined };
+}
