@@ -24,7 +24,7 @@ export const billing = {
     until: 'Until {{end}}',
     startsWhenPaid: 'Starts when the payment clears',
     reminders: 'We remind you 7 days and 1 day before it ends',
-    oneTime: 'One payment. It never renews or charges by itself',
+    oneTime: 'One payment, with no renewal or later charge',
     new: {
       title: 'Publish another project',
       point: 'You can edit it at any time',
