@@ -11,11 +11,13 @@ const LATIN_FILES = { sans, sansMedium, sansStrong, serif, serifStrong };
 
 /** Loads each face's Latin part, a sixth of its size. The browser fetches the whole only for text that needs it. */
 export function loadFonts(): Promise<unknown> {
+  for (const [family, url] of Object.entries(FONT_FILES)) {
+    document.fonts.add(new FontFace(family, `url("${url}")`, { display: 'swap' }));
+  }
   return Promise.all(
     Object.entries(LATIN_FILES).map(([role, url]) => {
       const family = fonts[role as keyof typeof fonts];
       const latin = new FontFace(family, `url("${url}")`, { unicodeRange: ranges.latin });
-      document.fonts.add(new FontFace(family, `url("${FONT_FILES[family]}")`, { display: 'swap' }));
       document.fonts.add(latin);
       return latin.load();
     }),

@@ -9,8 +9,8 @@ export const posts = {
   deleted: 'Post deleted',
   federate: {
     label: 'Share to the open social web',
-    hint: 'Makes this post public: anyone can read it without an account, and other servers keep copies.',
-    commentHint: 'Makes this comment public on other servers.',
+    hint: 'Makes this post public. Anyone can read it, and other servers keep copies.',
+    commentHint: 'Makes this comment public.',
     start: 'Make public',
     startTitle: 'Share to the open social web?',
     startMessage: 'Anyone will be able to read it without an account, and other servers keep copies.',

@@ -34,6 +34,10 @@ const wrap =
     const size = mark.length;
     // One star of a bold pair is not an italic mark.
     const isOnlyBold = mark === '*' && before.endsWith('**') && !before.endsWith('***');
+    // At the end of marked words, the button steps out of the marks so that typing goes on unmarked.
+    if (!words && after.startsWith(mark) && /[^\s*`]$/.test(before)) {
+      return { text: edit.text, selection: { start: start + size, end: start + size } };
+    }
     if (before.endsWith(mark) && after.startsWith(mark) && !isOnlyBold) {
       return {
         text: before.slice(0, -size) + words + after.slice(size),

@@ -62,7 +62,7 @@ export function useComposer(about: About, onPosted: (post: Post) => void) {
     canAddImages: room > 0 && !picking.isPending,
     addImages: () => picking.mutate(),
     chooseTags: (choice: Partial<SuggestedTags>) => change({ tags: { ...draft.tags, ...choice } }),
-    removeImage(image: DraftImage) {
+    removeImage: (image: DraftImage) => {
       change({ images: draft.images.filter(({ key }) => key !== image.key) });
       dropImages([image]);
     },

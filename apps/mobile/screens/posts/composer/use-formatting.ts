@@ -21,7 +21,7 @@ export function useFormatting(text: string, onChangeText: (text: string) => void
         setSelection(undefined);
       },
     },
-    format(format: Format) {
+    format: (format: Format) => {
       const edit = FORMATS[format]({
         text,
         selection: current.current ?? { start: text.length, end: text.length },
