@@ -1,3 +1,4 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, sizes, space } from '@investor-network/design-tokens';
 import { Text } from './Text';
@@ -11,9 +12,22 @@ interface PageTabsProps<Value extends string> {
 }
 
 export function PageTabs<Value extends string>({ pages, value: current, onChange }: PageTabsProps<Value>) {
+  const scroller = useRef<ScrollView>(null);
+  const [frameWidth, setFrameWidth] = useState(0);
+  const [widths, setWidths] = useState<Record<string, number>>({});
+
+  // Centres the current page where there are more than fit.
+  const upToCurrent = pages.slice(0, pages.findIndex(({ value }) => value === current) + 1);
+  const end = upToCurrent.reduce((sum, { value }) => sum + (widths[value] ?? 0), 0);
+  const offset = Math.max(0, end - ((widths[current] ?? 0) + frameWidth) / 2);
+  useEffect(() => {
+    scroller.current?.scrollTo({ x: offset, animated: false });
+  }, [offset]);
+
   return (
-    <View style={styles.frame}>
+    <View style={styles.frame} onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}>
       <ScrollView
+        ref={scroller}
         horizontal
         role="tablist"
         showsHorizontalScrollIndicator={false}
@@ -25,6 +39,9 @@ export function PageTabs<Value extends string>({ pages, value: current, onChange
             role="tab"
             aria-selected={value === current}
             onPress={() => onChange(value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setWidths((known) => ({ ...known, [value]: layout.width }))
+            }
             style={styles.tab}
           >
             <View style={[styles.underline, value === current && styles.current]}>

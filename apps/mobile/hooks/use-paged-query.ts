@@ -23,7 +23,7 @@ export interface Paged<Item> {
   refresh: () => Promise<void>;
 }
 
-interface Options {
+interface Options<Answer> {
   /** `params` is appended to it. */
   queryKey: QueryKey;
   path: string;
@@ -31,9 +31,14 @@ interface Options {
   /** Keep the first pages on the device, for reading offline. */
   saved?: boolean;
   enabled?: boolean;
-  /** `Infinity` for a list that must never change by itself. */
   staleTime?: number;
+  /** For a list that must never change by itself: only `refresh`, or invalidating it while shown, reloads it. */
+  manual?: boolean;
+  /** In place of the plain request for the first page. */
+  readFirstPage?: (signal: AbortSignal) => Promise<Answer>;
 }
+
+const NO_REFETCHING = { refetchOnMount: false, refetchOnReconnect: false, refetchOnWindowFocus: false };
 
 /** Reads a route that answers `{items, nextCursor}`. */
 export function usePagedQuery<Item, Answer extends Page<Item> = Page<Item>>({
@@ -41,17 +46,21 @@ export function usePagedQuery<Item, Answer extends Page<Item> = Page<Item>>({
   path,
   params = {},
   saved,
+  manual,
+  readFirstPage,
   ...rest
-}: Options): Paged<Item> & { pages: Answer[] | undefined } {
+}: Options<Answer>): Paged<Item> & { pages: Answer[] | undefined } {
   const options = infiniteQueryOptions({
     queryKey: [...queryKey, params],
     queryFn: ({ pageParam, signal }) =>
-      api.get<Answer>(path, { params: { ...params, cursor: pageParam }, signal }),
+      readFirstPage && pageParam === null
+        ? readFirstPage(signal)
+        : api.get<Answer>(path, { params: { ...params, cursor: pageParam }, signal }),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     meta: { saved },
   });
-  const query = useInfiniteQuery({ ...options, ...rest });
+  const query = useInfiniteQuery({ ...options, ...(manual && NO_REFETCHING), ...rest });
   const pages = query.data?.pages;
 
   return {

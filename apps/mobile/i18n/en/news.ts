@@ -3,7 +3,6 @@ export const news = {
   alsoIn_one: 'also in {{count}} source',
   alsoIn_other: 'also in {{count}} sources',
   read: 'Read article',
-  readAt: 'Read at {{host}}',
   discuss: 'Discuss',
   otherSources: 'Also reported by',
   sourceMuted: 'You muted {{name}}, so this story is not in your feed.',

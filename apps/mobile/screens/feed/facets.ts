@@ -24,3 +24,5 @@ export const listTags = (tags: Tags): Tag[] =>
   FACETS.flatMap((facet) => tags[facet].map((id: TagId) => ({ facet, id })));
 
 export const hasTag = (tags: Tags, { facet, id }: Tag) => (tags[facet] as TagId[]).includes(id);
+
+export const labelsOf = (tags: Tags, facet: Facet) => tags[facet].map((id) => tagLabel({ facet, id }));

@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { ADS_CHANGED } from '@investor-network/contract/ads';
+import { refreshMe, useMe } from '@/context/me';
+import { useSocketEvent } from '@/hooks/use-socket-event';
+import { refreshAds, useRunningAds } from './queries';
+
+const LAPSE_CHECK_MS = 60_000;
+
+/** Has the ads ready before their first slot is reached, and keeps them current. */
+export function AdsWatcher() {
+  const { isPremium, premiumUntil } = useMe();
+  useRunningAds(!isPremium);
+  useSocketEvent(ADS_CHANGED, () => void refreshAds());
+  useSocketEvent('ready', () => void refreshAds());
+
+  // Premium that simply runs out is announced by nobody. The server's clock decides, so it is asked.
+  useEffect(() => {
+    if (!isPremium || !premiumUntil) return;
+    const timer = setInterval(
+      () => Date.now() >= Date.parse(premiumUntil) && void refreshMe(),
+      LAPSE_CHECK_MS,
+    );
+    return () => clearInterval(timer);
+  }, [isPremium, premiumUntil]);
+
+  return null;
+}

@@ -1,0 +1,58 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { FeedItem } from '@investor-network/contract/feed';
+import { colors, radii, space } from '@investor-network/design-tokens';
+import { layout } from '@/components/layout';
+import { Text } from '@/components/Text';
+import { AdRow } from '@/screens/ads/AdRow';
+import { NewsRow } from '@/screens/news/NewsRow';
+import { PostRow } from '@/screens/posts/PostRow';
+import { ProjectRow } from '@/screens/projects/ProjectRow';
+import type { Entry } from './entries';
+
+const ItemRow = memo(function ItemRow({ item }: { item: FeedItem }) {
+  if (item.kind === 'news') return <NewsRow story={item} />;
+  return item.kind === 'post' ? <PostRow post={item} /> : <ProjectRow project={item} tags={item} />;
+});
+
+export function EntryRow({ entry }: { entry: Entry }) {
+  const { t } = useTranslation();
+  if (entry.kind === 'ad') return <AdRow turn={entry.turn} />;
+  if (entry.kind === 'left-off') {
+    return (
+      <View style={[layout.row, styles.leftOff]}>
+        <View style={styles.rule} />
+        <Text variant="tag" tone="supporting" style={layout.shrink}>
+          {t('feed.new.leftOff')}
+        </Text>
+        <View style={styles.rule} />
+      </View>
+    );
+  }
+  return (
+    <View>
+      {entry.isLate && <View accessible role="img" aria-label={t('feed.new.late')} style={styles.dot} />}
+      <ItemRow item={entry.item} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  leftOff: {
+    gap: space.md,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+    backgroundColor: colors.raised,
+  },
+  rule: { flex: 1, height: 1, backgroundColor: colors.pressed },
+  dot: {
+    position: 'absolute',
+    top: 23,
+    left: 5,
+    width: 6,
+    height: 6,
+    borderRadius: radii.round,
+    backgroundColor: colors.gold,
+  },
+});
