@@ -1,4 +1,5 @@
 export { account } from './account';
+export { ads } from './ads';
 export { billing } from './billing';
 export { common } from './common';
 export { LABELS as labels } from '@investor-network/contract/labels';

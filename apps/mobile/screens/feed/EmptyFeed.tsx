@@ -31,7 +31,7 @@ function NoMatches({ selection, onFilter }: EmptyFeedProps) {
   const { filter, page } = selection;
   const { data, isLoading } = useCounts(selection);
   const best = data?.bestRemoval;
-  const part = best && nameOf(best.part, filter);
+  const part = best ? nameOf(best.part, filter) : '';
   const without = page === 'saved' ? 'feed.empty.withoutSaved' : 'feed.empty.without';
   const advice = best ? t(without, { part, count: best.count, days: COUNTED_DAYS }) : t('feed.empty.widen');
   return (

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { FACETS } from '@investor-network/contract/feed-filter';
+import { space } from '@investor-network/design-tokens';
 import { IconButton } from '@/components/Button';
 import { Chip, ChipBar } from '@/components/Chip';
 import { labelsOf } from './facets';
@@ -23,22 +24,22 @@ export function FilterBar({ selection: { filter, view }, onOpenFilter, onEditVie
           tone="supporting"
           label={t('feed.views.editTitle')}
           onPress={onEditView}
-          style={{ marginHorizontal: -8 }}
+          style={{ marginHorizontal: -space.sm }}
         />
       )}
       {FACETS.map((facet) => {
         const name = t(`feed.facets.${facet}`);
         const labels = labelsOf(filter, facet);
-        const [first, ...others] = labels;
+        const [first = name, ...others] = labels;
         return (
           <Chip
             key={facet}
             dropdown
-            selected={Boolean(first)}
-            label={
-              others.length > 0 ? t('feed.chip.several', { first, count: others.length }) : (first ?? name)
+            selected={labels.length > 0}
+            label={others.length > 0 ? t('feed.chip.several', { first, count: others.length }) : first}
+            aria-label={
+              labels.length > 0 ? t('feed.chip.chosen', { facet: name, choices: labels.join(', ') }) : name
             }
-            aria-label={first ? t('feed.chip.chosen', { facet: name, choices: labels.join(', ') }) : name}
             onPress={onOpenFilter}
           />
         );
