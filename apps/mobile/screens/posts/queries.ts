@@ -1,5 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type InfiniteData } from '@tanstack/react-query';
+import type { FeedPage } from '@investor-network/contract/feed';
 import type { Post } from '@investor-network/contract/posts';
+import { FEED_LISTS_KEY } from '@/screens/feed/keys';
 import { patchCached } from '@/screens/feed/patch-cached';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-client';
@@ -10,6 +12,15 @@ export const commentsKey = (postId: string) => ['posts', 'comments', postId];
 
 export const postPath = (id: string) => `/posts/${encodeURIComponent(id)}`;
 
+/** A short post's row holds all of it, so it opens at once, and offline too. */
+function fromFeedRow(id: string): Post | undefined {
+  const row = queryClient
+    .getQueriesData<InfiniteData<FeedPage>>({ queryKey: FEED_LISTS_KEY })
+    .flatMap(([, list]) => list?.pages.flatMap((page) => page.items) ?? [])
+    .find((item) => item.id === id);
+  return row?.kind === 'post' && !row.isExcerpt ? { ...row, federate: false } : undefined;
+}
+
 export function usePost(id: string) {
   return useQuery({
     queryKey: postKey(id),
@@ -19,6 +30,8 @@ export function usePost(id: string) {
       patchCached(id, { commentCount: post.commentCount, likeCount: post.likeCount, liked: post.liked });
       return post;
     },
+    initialData: () => fromFeedRow(id),
+    initialDataUpdatedAt: 0,
     meta: { saved: true },
   });
 }
