@@ -56,7 +56,7 @@ export const feed = {
     name: 'Name',
     everything: 'Everything in the feed',
     alert: 'Alert me to new projects',
-    alertHint: 'A notice when a new project fits this view',
+    alertHint: 'A notice when one fits this view',
     delete: 'Delete view',
     deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'Its page and its alerts go. Nothing that you saved is lost.',

@@ -76,6 +76,7 @@ function AdForm({ ad }: { ad?: Ad }) {
           name={name}
           label={t(`ads.form.${name}`)}
           limit={AD_LIMITS[name].max}
+          multiline={name === 'text'}
         />
       ))}
       <FormField

@@ -78,7 +78,7 @@ function Feed({ memory, visit }: FeedProps) {
           title={t('feed.title')}
           actions={
             <IconButton
-              icon={isSearching ? 'search-off' : 'search'}
+              icon={isSearching ? 'close' : 'search'}
               label={t(isSearching ? 'feed.search.close' : 'feed.search.open')}
               onPress={toggleSearch}
             />

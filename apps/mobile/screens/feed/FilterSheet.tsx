@@ -16,7 +16,7 @@ import { wholeFilter, type Selection } from './selection';
 import { ViewForm } from './ViewForm';
 
 /** As many as let all three facets show on a phone without scrolling. */
-const SHOWN_AT_FIRST = { industries: 5, regions: 4, topics: 4 };
+const SHOWN_AT_FIRST = { industries: 6, regions: 7, topics: 4 };
 
 interface FilterSheetProps {
   selection: Selection;
