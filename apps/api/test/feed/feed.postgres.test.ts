@@ -1,0 +1,63 @@
+import { FEED_ARRIVED } from '@investor-network/contract/feed';
+import { expect, it, onTestFinished } from 'vitest';
+import { Database } from '../../src/database/database';
+import { openSocketAt } from '../support/client';
+import { startProcess } from '../support/processes';
+import { idsOf, page, read, shown, useFeed } from './items';
+
+const { api, news, put } = useFeed();
+
+it('counts as new an item whose transaction began first and committed last', async () => {
+  const reader = await api.signUp();
+  const [slow, quick] = [news(), news()];
+  let commit, committed;
+  await new Promise((written) => {
+    committed = api.service(Database).transaction(async () => {
+      written(await put(slow));
+      await new Promise((resolve) => (commit = resolve));
+    });
+  });
+  await put(quick);
+  const { items, marker } = await page(reader);
+  expect(idsOf(items)).toEqual([quick.id]);
+
+  commit();
+  await committed;
+  expect(await shown(reader, { since: marker })).toEqual([slow.id]);
+});
+
+it('loses and repeats nothing for a reader who follows the marker while writers race', async () => {
+  const reader = await api.signUp();
+  let { marker } = await page(reader);
+  let isWriting = true;
+  const writers = Array.from({ length: 6 }, async () => {
+    for (let count = 0; count < 25; count++) await put(news());
+  });
+  const written = Promise.all(writers).finally(() => (isWriting = false));
+  let counted = 0;
+  for (let isLast = false; !isLast;) {
+    isLast = !isWriting;
+    const arrived = await read(reader, '/feed/new', { since: marker });
+    counted += arrived.count;
+    marker = arrived.marker;
+  }
+  await written;
+  expect(counted).toBe(150);
+});
+
+it('takes batches that overlap at the same time', async () => {
+  const stories = Array.from({ length: 40 }, () => news());
+  await Promise.all([put(...stories), put(...stories.toReversed()), put(...stories)]);
+  expect(await shown(await api.signUp(), { industry: 'energy', limit: 50 })).toEqual(
+    idsOf(stories).reverse(),
+  );
+});
+
+it('announces an arrival to a socket on another instance', async () => {
+  const other = await startProcess(api.env);
+  onTestFinished(() => other.stop());
+  const reader = await api.signUp();
+  const socket = await openSocketAt(other.url, reader.accessToken);
+  await put(news());
+  expect((await socket.next(FEED_ARRIVED)).data).toEqual({ marker: (await page(reader)).marker });
+});
