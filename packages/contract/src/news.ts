@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { choices, idSchema, instantSchema, lineOfText } from './fields';
+import { blankable, choices, idSchema, instantSchema, lineOfText } from './fields';
 import { pageQuerySchema } from './paging';
 import { MAX_TAGS_PER_FACET, tagReasonSchema } from './tagging';
 import { industrySchema, oneOf, regionSchema, tagsSchema, topicSchema } from './vocabulary';
@@ -72,6 +72,7 @@ export const newNewsSourceSchema = newsSourceFormSchema.extend({
 export const newsSourceChangeSchema = newsSourceFormSchema.extend({ isPaused: z.boolean() }).partial();
 
 export const newsSourceQuerySchema = pageQuerySchema.extend({
+  cursor: blankable(z.uuid('This cursor is not valid. Start again from the first page')),
   show: oneOf('list', ['all', 'failing']).default('all'),
 });
 

@@ -1,6 +1,7 @@
 import { decodeBuffer } from 'encoding-sniffer';
 
 export const MAX_FEED_BYTES = 10 * 2 ** 20;
+export const TOO_LARGE = `The file is larger than ${MAX_FEED_BYTES / 2 ** 20} MB`;
 /** Parsing time grows with tags, attributes and entities, not with bytes. */
 const MAX_MARKUP = 300_000;
 
@@ -11,8 +12,7 @@ const countOf = (text: string, characters: RegExp) => text.length - text.replace
 
 /** The text, or the parsed JSON, of a file from outside: within limits, and safe to give to feedsmith. */
 export function documentOf(bytes: Buffer, charset?: string): unknown {
-  if (bytes.length > MAX_FEED_BYTES)
-    throw new UnreadableFeed(`The file is larger than ${MAX_FEED_BYTES / 2 ** 20} MB`);
+  if (bytes.length > MAX_FEED_BYTES) throw new UnreadableFeed(TOO_LARGE);
   const text = decodeBuffer(bytes, { transportLayerEncodingLabel: charset, defaultEncoding: 'utf-8' }).trim();
   if (!text) throw new UnreadableFeed('The file is empty');
   // A few stray bytes are let through.
