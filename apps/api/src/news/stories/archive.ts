@@ -16,8 +16,6 @@ export const SOURCE_REMOVED = defineJob<{ sourceId: string }>('news.source-remov
 const RETAG = defineJob<void>('news.retag', 'scheduled');
 
 const BATCH = 500;
-const IS_DISPENSABLE =
-  'NOT story.is_discussed AND NOT EXISTS (SELECT FROM feed_saves WHERE item_id = story.id)';
 
 interface TaggedReport {
   id: string;
@@ -93,7 +91,7 @@ export class Archive implements OnModuleInit {
       this.clock.fromNow(-this.keepFor),
     ]);
     await this.inBatches(old, async (ids) => {
-      const doomed = await this.dispensable(ids);
+      const doomed = await this.stories.dispensable(ids);
       await this.database.rows(
         `UPDATE news_reports SET story_id = NULL, pruned_listed_at = $2, summary = '', image_url = NULL,
            categories = '{}', tagging = '{}' WHERE story_id = ANY($1)`,
@@ -120,14 +118,8 @@ export class Archive implements OnModuleInit {
         [sourceId, ids],
       );
       await this.stories.publish(shared);
-      await this.stories.delete(await this.dispensable(ids.filter((id) => !shared.includes(id))));
+      await this.stories.delete(await this.stories.dispensable(ids.filter((id) => !shared.includes(id))));
     });
-  }
-
-  private dispensable(ids: string[]): Promise<string[]> {
-    return this.ids(`SELECT id FROM news_stories story WHERE id = ANY($1) AND ${IS_DISPENSABLE} FOR UPDATE`, [
-      ids,
-    ]);
   }
 
   private storiesOf(sourceId: string): Promise<string[]> {

@@ -5,7 +5,7 @@ import { FeedIndex } from '../../feed/feed-index';
 import type { IndexedNews } from '../../feed/index-item';
 import { storyTags, type ExplainedTags } from './tags';
 
-export type Card = IndexedNews['cards'][number];
+type Card = IndexedNews['cards'][number];
 
 interface Story extends ExplainedTags {
   id: string;
@@ -73,8 +73,18 @@ export class StoryStore {
     await this.feed.put(items);
   }
 
+  /** Those that nobody saved or discussed, locked against being discussed meanwhile. */
+  async dispensable(ids: string[]): Promise<string[]> {
+    const undiscussed = await this.database.rows<{ id: string }>(
+      'SELECT id FROM news_stories WHERE id = ANY($1) AND NOT is_discussed FOR UPDATE',
+      [ids],
+    );
+    const saved = await this.feed.savedAmong(ids);
+    return undiscussed.map(({ id }) => id).filter((id) => !saved.has(id));
+  }
+
   async delete(ids: string[]): Promise<void> {
     await this.database.rows('DELETE FROM news_stories WHERE id = ANY($1)', [ids]);
-    await this.feed.remove(ids);
+    await this.feed.remove('news', ids);
   }
 }
