@@ -2,11 +2,12 @@ import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module';
 import { FeedModule } from './feed/feed.module';
 import { MembersModule } from './members/members.module';
+import { NewsModule } from './news/news.module';
 import { NoticesModule } from './notices/notices.module';
 import { ReportsModule } from './reports/reports.module';
 import { UploadsModule } from './uploads/uploads.module';
 
 @Module({
-  imports: [AuthModule, FeedModule, MembersModule, NoticesModule, ReportsModule, UploadsModule],
+  imports: [AuthModule, FeedModule, MembersModule, NewsModule, NoticesModule, ReportsModule, UploadsModule],
 })
 export class AppModule {}

@@ -106,7 +106,7 @@ describe('a busy server', () => {
     const source = await room.polled(reply(status, { 'Retry-After': retryAfter() }));
     expect(await source.health()).toMatchObject({
       health: 'failing',
-      lastError: expect.stringContaining(status),
+      lastError: expect.stringContaining(String(status)),
     });
     source.page.answer = [story('Back')];
     await pollAfter(110 * MINUTE);
