@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AdsModule } from './ads/ads.module';
 import { AuthModule } from './auth/auth.module';
 import { FeedModule } from './feed/feed.module';
 import { MembersModule } from './members/members.module';
@@ -8,6 +9,15 @@ import { ReportsModule } from './reports/reports.module';
 import { UploadsModule } from './uploads/uploads.module';
 
 @Module({
-  imports: [AuthModule, FeedModule, MembersModule, NewsModule, NoticesModule, ReportsModule, UploadsModule],
+  imports: [
+    AdsModule,
+    AuthModule,
+    FeedModule,
+    MembersModule,
+    NewsModule,
+    NoticesModule,
+    ReportsModule,
+    UploadsModule,
+  ],
 })
 export class AppModule {}
