@@ -1,6 +1,5 @@
 import { LISTING_DAYS, type ProjectState } from '@investor-network/contract/projects';
-
-export const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY } from '../common/clock';
 
 const MOVES = {
   publish: { from: ['draft', 'expired'], to: 'active' },
@@ -8,10 +7,8 @@ const MOVES = {
   remove: { from: ['active', 'expired'], to: 'removed' },
 } satisfies Record<string, { from: ProjectState[]; to: ProjectState }>;
 
-export type Move = keyof typeof MOVES;
-
 /** The state that a move leads to, or null where it does not apply. */
-export function stateAfter(move: Move, state: ProjectState): ProjectState | null {
+export function stateAfter(move: keyof typeof MOVES, state: ProjectState): ProjectState | null {
   const { from, to } = MOVES[move];
   return from.some((allowed) => allowed === state) ? to : null;
 }
@@ -23,12 +20,13 @@ export function stateAt(project: { state: ProjectState; expiresAt: Date | null }
 }
 
 export function listingEnd(start: Date): Date {
-  return new Date(start.getTime() + LISTING_DAYS * DAY_MS);
+  return new Date(start.getTime() + LISTING_DAYS * DAY);
 }
 
-export const REMINDER_DAYS = [7, 1] as const;
+/** The owner is told this many days before the end. */
+export const NOTICE_DAYS = [7, 1, 0] as const;
 
-/** The most urgent reminder that is due, so that a server that was down sends one and not two. */
-export function reminderDue(expiresAt: Date, now: Date): number | undefined {
-  return REMINDER_DAYS.findLast((days) => expiresAt.getTime() - now.getTime() <= days * DAY_MS);
+/** The most urgent notice that is due, so that a server that was down sends one and not three. */
+export function noticeDue(expiresAt: Date, now: Date) {
+  return NOTICE_DAYS.findLast((days) => expiresAt.getTime() - now.getTime() <= days * DAY);
 }

@@ -1,10 +1,12 @@
 import type { CompleteProject } from '@investor-network/contract/projects';
+import type { SamplePerson } from '../members/sample-members';
 
-type SampleProject = Omit<CompleteProject, 'federate'> & { daysAgo: number };
+type SampleProject = Omit<CompleteProject, 'federate'> & { owner: SamplePerson; daysAgo: number };
 
 /** Invented ventures, oldest first. */
 export const SAMPLE_PROJECTS: SampleProject[] = [
   {
+    owner: 'amara',
     daysAgo: 27,
     title: 'Solar fridges for rural pharmacies',
     summary:
@@ -17,6 +19,7 @@ export const SAMPLE_PROJECTS: SampleProject[] = [
     currency: 'USD',
   },
   {
+    owner: 'diego',
     daysAgo: 23,
     title: 'Same-day invoice finance for hauliers',
     summary:
@@ -29,6 +32,7 @@ export const SAMPLE_PROJECTS: SampleProject[] = [
     currency: 'BRL',
   },
   {
+    owner: 'lukas',
     daysAgo: 19,
     title: 'Second-life bus batteries for dairy farms',
     summary:
@@ -41,6 +45,7 @@ export const SAMPLE_PROJECTS: SampleProject[] = [
     currency: 'EUR',
   },
   {
+    owner: 'hannah',
     daysAgo: 16,
     title: 'Office-to-housing studies in a day',
     summary:
@@ -53,6 +58,7 @@ export const SAMPLE_PROJECTS: SampleProject[] = [
     currency: 'USD',
   },
   {
+    owner: 'kenji',
     daysAgo: 13,
     title: 'Feed timing for shrimp ponds',
     summary:
@@ -65,6 +71,7 @@ export const SAMPLE_PROJECTS: SampleProject[] = [
     currency: 'SGD',
   },
   {
+    owner: 'marek',
     daysAgo: 11,
     title: 'A market for unused grid connections',
     summary:
@@ -77,6 +84,7 @@ export const SAMPLE_PROJECTS: SampleProject[] = [
     currency: 'EUR',
   },
   {
+    owner: 'noor',
     daysAgo: 9,
     title: 'Paving stones from desalination brine',
     summary:
@@ -89,6 +97,7 @@ export const SAMPLE_PROJECTS: SampleProject[] = [
     currency: 'AED',
   },
   {
+    owner: 'owen',
     daysAgo: 7,
     title: 'Quotes from drawings for machine shops',
     summary:
@@ -101,6 +110,7 @@ export const SAMPLE_PROJECTS: SampleProject[] = [
     currency: 'USD',
   },
   {
+    owner: 'ingrid',
     daysAgo: 5,
     title: 'Wind blade checks without stopping the turbine',
     summary:
@@ -113,6 +123,7 @@ export const SAMPLE_PROJECTS: SampleProject[] = [
     currency: 'GBP',
   },
   {
+    owner: 'tomas',
     daysAgo: 3,
     title: 'Shared night charging at bus depots',
     summary:
@@ -125,6 +136,7 @@ export const SAMPLE_PROJECTS: SampleProject[] = [
     currency: 'EUR',
   },
   {
+    owner: 'zanele',
     daysAgo: 2,
     title: 'Evening classes for heat pump fitters',
     summary:
@@ -137,6 +149,7 @@ export const SAMPLE_PROJECTS: SampleProject[] = [
     currency: 'EUR',
   },
   {
+    owner: 'claire',
     daysAgo: 0.3,
     title: 'Bakery waste heat for the flats upstairs',
     summary:

@@ -1,0 +1,22 @@
+import { Injectable } from '@nestjs/common';
+import { Database } from '../database/database';
+import { MembersService } from '../members/members.service';
+
+/** `premiumUntil` is always worked out afresh from the ledger, so the order of the stores' messages cannot skew it. */
+@Injectable()
+export class Premium {
+  constructor(
+    private readonly database: Database,
+    private readonly members: MembersService,
+  ) {}
+
+  async recompute(memberId: string): Promise<void> {
+    const { premiumUntil } = await this.database.one<{ premiumUntil: Date | null }>(
+      `SELECT max(premium_until) AS "premiumUntil" FROM purchases held
+       WHERE member_id = $1 AND status = 'granted' AND NOT EXISTS (
+         SELECT FROM purchases WHERE store = held.store AND replaces_id = held.store_transaction_id AND granted_at IS NOT NULL)`,
+      [memberId],
+    );
+    await this.members.update(memberId, { premiumUntil });
+  }
+}

@@ -1,0 +1,89 @@
+import type { Intent, NewIntent, Purchase, Receipt, Settlement } from '@investor-network/contract/billing';
+import type { Page, PageQuery } from '@investor-network/contract/paging';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Clock } from '../common/clock';
+import { invalid, notFound } from '../common/errors';
+import { positionOf, toPage } from '../common/paging';
+import { Database } from '../database/database';
+import { AccountData } from '../members/account-data';
+import { MembersService } from '../members/members.service';
+import { ProjectRecords } from '../projects/project-records';
+import { Ledger } from './ledger';
+import { ListingPayments } from './listing-payments';
+import { LedgerEntry } from './purchase.entity';
+import { Stores } from './stores/stores';
+
+type Row = Omit<Purchase, 'premiumUntil' | 'createdAt'> & { premiumUntil: Date | null; createdAt: Date };
+
+const OF_MEMBER = `
+  SELECT id, store, product_id AS "productId", store_transaction_id AS "storeTransactionId", status, kind,
+    project_id AS "projectId", premium_until AS "premiumUntil", created_at AS "createdAt",
+    EXISTS (SELECT FROM listing_credits credit WHERE credit.id = purchases.id) AS "isCredit"
+  FROM purchases WHERE member_id = $1`;
+
+const SETTLED_STATES = { paid: 'purchased', cancelled: 'cancelled', refunded: 'refunded', lapsed: 'expired' } as const;
+
+const asPurchase = (row: Row): Purchase => ({
+  ...row,
+  premiumUntil: row.premiumUntil?.toISOString() ?? null,
+  createdAt: row.createdAt.toISOString(),
+});
+
+@Injectable()
+export class PurchasesService implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly ledger: Ledger,
+    private readonly stores: Stores,
+    private readonly listingPayments: ListingPayments,
+    private readonly projects: ProjectRecords,
+    private readonly members: MembersService,
+    private readonly accountData: AccountData,
+    private readonly clock: Clock,
+  ) {}
+
+  onModuleInit(): void {
+    this.accountData.register({ name: 'purchases', download: (memberId) => this.database.rows(OF_MEMBER, [memberId]) });
+  }
+
+  intend(memberId: string, { productId, projectId }: NewIntent): Promise<Intent> {
+    if (projectId && productId !== 'listing') throw invalid('Only a listing is bought for a project', 'projectId');
+    return this.projects.inTurn(memberId, async () => {
+      if (projectId) await this.listingPayments.checkPayable(await this.projects.own(memberId, projectId));
+      return this.database.one<Intent>(
+        'INSERT INTO purchase_intents (member_id, product_id, project_id, created_at) VALUES ($1, $2, $3, $4) RETURNING id',
+        [memberId, productId, projectId, this.clock.now()],
+      );
+    });
+  }
+
+  async receive(memberId: string, { projectId, ...claim }: Receipt): Promise<Purchase> {
+    const fact = await this.stores.verify(claim, await this.members.get(memberId));
+    // The local store has no memory, so its word on a receipt must never override the ledger's.
+    const checkedAt = fact.store === 'local' ? new Date(0) : fact.checkedAt;
+    return this.get(memberId, await this.ledger.apply({ ...fact, checkedAt }, memberId, projectId));
+  }
+
+  /** Production has no local purchases, so there is nothing here for it to find. */
+  async settleLocal(memberId: string, id: string, { outcome }: Settlement): Promise<Purchase> {
+    const entry = await this.database.manager.findOneBy(LedgerEntry, { id, memberId, store: 'local' });
+    if (!entry) throw notFound('local purchase');
+    if (outcome === 'lapsed' && entry.productId === 'listing') throw invalid('Only a subscription can lapse', 'outcome');
+    const fact = await this.stores.verify(entry, await this.members.get(memberId));
+    await this.ledger.apply({ ...fact, state: SETTLED_STATES[outcome] }, memberId);
+    return this.get(memberId, id);
+  }
+
+  async list(memberId: string, { cursor, limit }: PageQuery): Promise<Page<Purchase>> {
+    const before = positionOf(cursor);
+    const rows = await this.database.rows<Row>(
+      `${OF_MEMBER} AND (created_at, id) < ($2, $3) ORDER BY created_at DESC, id DESC LIMIT $4`,
+      [memberId, before.at, before.id, limit + 1],
+    );
+    return toPage(rows, limit, ({ createdAt, id }) => ({ at: createdAt, id }), asPurchase);
+  }
+
+  private async get(memberId: string, id: string): Promise<Purchase> {
+    return asPurchase(await this.database.one<Row>(`${OF_MEMBER} AND id = $2`, [memberId, id]));
+  }
+}

@@ -1,0 +1,30 @@
+import { completeProjectSchema, type CompleteProject } from '@investor-network/contract/projects';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock';
+import { conflict } from '../common/errors';
+import { ProjectBrowsing } from './project-browsing';
+import { ProjectRecords } from './project-records';
+import { stateAt } from './project-state';
+
+/** What other features may ask about a project. */
+@Injectable()
+export class LiveProjects {
+  constructor(
+    private readonly records: ProjectRecords,
+    private readonly browsing: ProjectBrowsing,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Inside a transaction, the project then stays as it is until that ends. */
+  ownedBy(memberId: string, id: string): Promise<CompleteProject & { id: string }> {
+    return this.records.change(memberId, id, (project) => {
+      if (stateAt(project, this.clock.now()) !== 'active')
+        throw conflict('This project is not live. Publish or re-list it first', 'not_live');
+      return Promise.resolve({ ...completeProjectSchema.parse(project), id });
+    });
+  }
+
+  async assertVisible(memberId: string, id: string): Promise<void> {
+    if (!(await this.records.find({ id, ownerId: memberId }))) await this.browsing.find(memberId, id);
+  }
+}

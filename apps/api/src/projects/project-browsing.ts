@@ -1,0 +1,109 @@
+import type { Page } from '@investor-network/contract/paging';
+import {
+  CLOSE_REASONS,
+  type BrowseQuery,
+  type EndReason,
+  type ListedProject,
+  type ProjectContact,
+  type VisitedProject,
+} from '@investor-network/contract/projects';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock';
+import { conflict, notFound } from '../common/errors';
+import { positionOf, toPage } from '../common/paging';
+import { Database } from '../database/database';
+import { memberSummarySql, visibleToSql } from '../members/member-sql';
+import { stateAt } from './project-state';
+import { EXCERPT_LENGTH, excerptOf, matchesWordSql, searchableText } from './project-text';
+
+type Row = Omit<ListedProject, 'publishedAt' | 'expiresAt'> & { publishedAt: Date; expiresAt: Date };
+
+/** Projects whose owner the viewer, `$1`, may see. */
+const selectVisibleSql = (moreColumns: string) =>
+  `SELECT p.id, p.owner_id AS "ownerId", ${memberSummarySql('m')} AS owner, p.title, p.industry, p.region,
+     p.stage, p.needs, p.amount_sought AS "amountSought", p.currency, p.state, ${moreColumns},
+     p.published_at AS "publishedAt", p.expires_at AS "expiresAt",
+     EXISTS (SELECT FROM feed_saves WHERE member_id = $1 AND item_id = p.id) AS saved
+   FROM projects p JOIN members m ON m.id = p.owner_id WHERE ${visibleToSql('m', '$1')}`;
+
+const asListed = (row: Row): ListedProject => ({
+  ...row,
+  publishedAt: row.publishedAt.toISOString(),
+  expiresAt: row.expiresAt.toISOString(),
+});
+
+/** Projects as other members see them. */
+@Injectable()
+export class ProjectBrowsing {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  async list(viewerId: string, query: BrowseQuery): Promise<Page<ListedProject>> {
+    const before = positionOf(query.cursor);
+    const values: unknown[] = [viewerId, this.clock.now(), before.at, before.id, query.limit + 1];
+    const bind = (value: unknown) => `$${values.push(value)}`;
+    const conditions = [`p.state = 'active' AND p.expires_at > $2 AND (p.published_at, p.id) < ($3, $4)`];
+    for (const facet of ['industry', 'region', 'stage'] as const) {
+      // A list of one becomes `=`, which, unlike `= ANY`, lets an index give the order.
+      if (query[facet].length > 0) conditions.push(`p.${facet} IN (${query[facet].map(bind).join()})`);
+    }
+    if (query.need.length > 0) conditions.push(`p.needs && ${bind(query.need)}`);
+    if (query.ownerId) conditions.push(`p.owner_id = ${bind(query.ownerId)}`);
+    if (query.q) conditions.push(...searchableText(query.q).split(' ').map((word) => (word ? matchesWordSql(bind(word)) : 'false')));
+
+    const rows = await this.database.rows<Row>(
+      `${selectVisibleSql(`left(p.summary, ${EXCERPT_LENGTH + 1}) AS summary`)} AND ${conditions.join(' AND ')}
+       ORDER BY p.published_at DESC, p.id DESC LIMIT $5`,
+      values,
+    );
+    return toPage(
+      rows,
+      query.limit,
+      ({ publishedAt, id }) => ({ at: publishedAt, id }),
+      (row) => asListed({ ...row, summary: excerptOf(row.summary) }),
+    );
+  }
+
+  /** Live or ended. Drafts, removed projects and those of hidden or blocked members are not found. */
+  async find(viewerId: string, id: string): Promise<VisitedProject> {
+    const found = await this.database.first<Row & { endReason: EndReason | null }>(
+      `${selectVisibleSql('p.summary, p.end_reason AS "endReason"')} AND p.id = $2 AND p.state IN ('active', 'expired')`,
+      [viewerId, id],
+    );
+    if (!found) throw notFound('project');
+    const { endReason, ...row } = found;
+    return {
+      ...asListed(row),
+      isOwn: false,
+      state: stateAt(row, this.clock.now()),
+      closeReason: CLOSE_REASONS.find((reason) => reason === endReason) ?? null,
+    };
+  }
+
+  async view(viewerId: string, id: string): Promise<VisitedProject> {
+    const project = await this.find(viewerId, id);
+    if (project.state === 'active') await this.countVisit(viewerId, id, false);
+    return project;
+  }
+
+  async contact(viewerId: string, id: string): Promise<ProjectContact> {
+    const { ownerId, state } = await this.find(viewerId, id);
+    if (ownerId === viewerId) throw conflict('This is your own project', 'own_project');
+    if (state !== 'active') throw conflict('This listing has ended', 'not_live');
+    await this.countVisit(viewerId, id, true);
+    return { ownerId };
+  }
+
+  private async countVisit(viewerId: string, id: string, madeContact: boolean): Promise<void> {
+    await this.database.rows(
+      `INSERT INTO project_visits (period_id, viewer_id, day, made_contact)
+       SELECT period.id, m.id, extract(day FROM $3::timestamptz - period.started_at), $4
+       FROM listing_periods period, members m
+       WHERE period.project_id = $2 AND period.end_reason IS NULL AND m.id = $1 AND m.is_onboarded
+       ON CONFLICT (period_id, viewer_id, day) DO UPDATE SET made_contact = true WHERE excluded.made_contact`,
+      [viewerId, id, this.clock.now(), madeContact],
+    );
+  }
+}
