@@ -54,7 +54,10 @@ export class Ledger {
    */
   apply(fact: StorePurchase, memberId: string, claimedProjectId?: string | null): Promise<string> {
     return this.database.transaction(async () => {
-      await this.database.rows('SELECT pg_advisory_xact_lock(hashtext($1), hashtext($2))', [fact.store, ledgerIdOf(fact)]);
+      await this.database.rows('SELECT pg_advisory_xact_lock(hashtext($1), hashtext($2))', [
+        fact.store,
+        ledgerIdOf(fact),
+      ]);
       const known = await this.find(fact.store, ledgerIdOf(fact));
       const owner = await this.ownerOf(fact);
       const isStale = known !== null && fact.checkedAt <= known.checkedAt;
@@ -71,8 +74,15 @@ export class Ledger {
       const entry = await this.record(fact, memberId, known);
       if (fact.productId !== 'listing') for (const id of affected) await this.premium.recompute(id);
       else if (entry.status !== known?.status) {
-        const projectId = known ? known.projectId : ((await this.namedBy(fact))?.projectId ?? claimedProjectId);
-        await this.listingPayments.follow({ ...entry, memberId, projectId, wasGranted: Boolean(known?.grantedAt) });
+        const projectId = known
+          ? known.projectId
+          : ((await this.namedBy(fact))?.projectId ?? claimedProjectId);
+        await this.listingPayments.follow({
+          ...entry,
+          memberId,
+          projectId,
+          wasGranted: Boolean(known?.grantedAt),
+        });
       }
       await this.stores.recorded(fact, memberId);
       return entry.id;
@@ -83,7 +93,9 @@ export class Ledger {
     const now = this.clock.now();
     const status = statusAfter(fact, known);
     return this.database.manager.save(LedgerEntry, {
-      ...(known ? { id: known.id } : { store: fact.store, storeTransactionId: ledgerIdOf(fact), createdAt: now }),
+      ...(known
+        ? { id: known.id }
+        : { store: fact.store, storeTransactionId: ledgerIdOf(fact), createdAt: now }),
       memberId,
       status,
       productId: fact.productId,

@@ -24,7 +24,10 @@ interface Payment {
 
 const NEWS = {
   published: ['Your payment went through', `Your project is live for ${LISTING_DAYS} days.`],
-  credited: ['You have a listing credit', 'Your payment published nothing yet. It pays for the next project that you publish or re-list.'],
+  credited: [
+    'You have a listing credit',
+    'Your payment published nothing yet. It pays for the next project that you publish or re-list.',
+  ],
   ended: ['Your payment was refunded', 'The listing that it paid for has ended.'],
   refunded: ['Your payment was refunded', 'No running listing is affected.'],
   cancelled: ['Your payment did not go through', 'You were not charged, and your project is saved.'],
@@ -47,7 +50,8 @@ export class ListingPayments {
   /** Refuses before the store opens, while refusing still costs nothing. */
   async checkPayable(project: Project): Promise<void> {
     refuseIfRemoved(project);
-    if (!this.listings.isUnlisted(project)) throw conflict('This project is already live', 'payment_not_needed');
+    if (!this.listings.isUnlisted(project))
+      throw conflict('This project is already live', 'payment_not_needed');
     parseInput(completeProjectSchema, project);
     if ((await this.listings.fundingFor(project)).source !== 'payment')
       throw conflict('You can publish this project without paying', 'payment_not_needed');
@@ -66,7 +70,13 @@ export class ListingPayments {
     if (!outcome) return;
     const [title, body] = NEWS[outcome];
     const path = project && outcome !== 'credited' ? `/projects/${project.id}` : '/projects';
-    await this.notices.send([memberId], { key: `purchase ${id} ${checkedAt.getTime()}`, kind: 'purchase', title, body, path });
+    await this.notices.send([memberId], {
+      key: `purchase ${id} ${checkedAt.getTime()}`,
+      kind: 'purchase',
+      title,
+      body,
+      path,
+    });
   }
 
   private async carryOut(payment: Payment, project: Project | null): Promise<Outcome> {
@@ -98,6 +108,8 @@ export class ListingPayments {
     const { isOnboarded, needsEmailConfirmation } = await this.members.me(project.ownerId);
     const { isVisible } = await this.members.get(project.ownerId);
     const mayPublish = isOnboarded && isVisible && !needsEmailConfirmation;
-    return mayPublish && this.listings.isUnlisted(project) && completeProjectSchema.safeParse(project).success;
+    return (
+      mayPublish && this.listings.isUnlisted(project) && completeProjectSchema.safeParse(project).success
+    );
   }
 }

@@ -23,7 +23,10 @@ export class PurchasesController {
 
   @Get()
   @Returns(pageOf(purchaseSchema))
-  list(@CurrentCaller() caller: Caller, @Query({ schema: pageQuerySchema }) query: PageQuery): Promise<Page<Purchase>> {
+  list(
+    @CurrentCaller() caller: Caller,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<Purchase>> {
     return this.purchases.list(caller.id, query);
   }
 
@@ -31,7 +34,10 @@ export class PurchasesController {
   @ContributorOnly()
   @RateLimit({ limit: 60, per: HOUR })
   @Returns(intentSchema, 201)
-  intend(@CurrentCaller() caller: Caller, @Body({ schema: newIntentSchema }) intent: NewIntent): Promise<Intent> {
+  intend(
+    @CurrentCaller() caller: Caller,
+    @Body({ schema: newIntentSchema }) intent: NewIntent,
+  ): Promise<Intent> {
     return this.purchases.intend(caller.id, intent);
   }
 
@@ -39,14 +45,21 @@ export class PurchasesController {
   @Post()
   @RateLimit({ limit: 60, per: MINUTE })
   @Returns(purchaseSchema, 201)
-  receive(@CurrentCaller() caller: Caller, @Body({ schema: receiptSchema }) receipt: Receipt): Promise<Purchase> {
+  receive(
+    @CurrentCaller() caller: Caller,
+    @Body({ schema: receiptSchema }) receipt: Receipt,
+  ): Promise<Purchase> {
     return this.purchases.receive(caller.id, receipt);
   }
 
   @Post(':id/settle')
   @HttpCode(200)
   @Returns(purchaseSchema)
-  settleLocal(@CurrentCaller() caller: Caller, @IdParam() id: string, @Body({ schema: settlementSchema }) settlement: Settlement): Promise<Purchase> {
+  settleLocal(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Body({ schema: settlementSchema }) settlement: Settlement,
+  ): Promise<Purchase> {
     return this.purchases.settleLocal(caller.id, id, settlement);
   }
 }

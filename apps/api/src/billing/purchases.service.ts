@@ -6,7 +6,6 @@ import { invalid, notFound } from '../common/errors';
 import { positionOf, toPage } from '../common/paging';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
-import { MembersService } from '../members/members.service';
 import { ProjectRecords } from '../projects/project-records';
 import { Ledger } from './ledger';
 import { ListingPayments } from './listing-payments';
@@ -21,7 +20,12 @@ const OF_MEMBER = `
     EXISTS (SELECT FROM listing_credits credit WHERE credit.id = purchases.id) AS "isCredit"
   FROM purchases WHERE member_id = $1`;
 
-const SETTLED_STATES = { paid: 'purchased', cancelled: 'cancelled', refunded: 'refunded', lapsed: 'expired' } as const;
+const SETTLED_STATES = {
+  paid: 'purchased',
+  cancelled: 'cancelled',
+  refunded: 'refunded',
+  lapsed: 'expired',
+} as const;
 
 const asPurchase = (row: Row): Purchase => ({
   ...row,
@@ -37,17 +41,20 @@ export class PurchasesService implements OnModuleInit {
     private readonly stores: Stores,
     private readonly listingPayments: ListingPayments,
     private readonly projects: ProjectRecords,
-    private readonly members: MembersService,
     private readonly accountData: AccountData,
     private readonly clock: Clock,
   ) {}
 
   onModuleInit(): void {
-    this.accountData.register({ name: 'purchases', download: (memberId) => this.database.rows(OF_MEMBER, [memberId]) });
+    this.accountData.register({
+      name: 'purchases',
+      download: (memberId) => this.database.rows(OF_MEMBER, [memberId]),
+    });
   }
 
   intend(memberId: string, { productId, projectId }: NewIntent): Promise<Intent> {
-    if (projectId && productId !== 'listing') throw invalid('Only a listing is bought for a project', 'projectId');
+    if (projectId && productId !== 'listing')
+      throw invalid('Only a listing is bought for a project', 'projectId');
     return this.projects.inTurn(memberId, async () => {
       if (projectId) await this.listingPayments.checkPayable(await this.projects.own(memberId, projectId));
       return this.database.one<Intent>(
@@ -58,7 +65,7 @@ export class PurchasesService implements OnModuleInit {
   }
 
   async receive(memberId: string, { projectId, ...claim }: Receipt): Promise<Purchase> {
-    const fact = await this.stores.verify(claim, await this.members.get(memberId));
+    const fact = await this.stores.verify(claim, { id: memberId });
     // The local store has no memory, so its word on a receipt must never override the ledger's.
     const checkedAt = fact.store === 'local' ? new Date(0) : fact.checkedAt;
     return this.get(memberId, await this.ledger.apply({ ...fact, checkedAt }, memberId, projectId));
@@ -68,8 +75,9 @@ export class PurchasesService implements OnModuleInit {
   async settleLocal(memberId: string, id: string, { outcome }: Settlement): Promise<Purchase> {
     const entry = await this.database.manager.findOneBy(LedgerEntry, { id, memberId, store: 'local' });
     if (!entry) throw notFound('local purchase');
-    if (outcome === 'lapsed' && entry.productId === 'listing') throw invalid('Only a subscription can lapse', 'outcome');
-    const fact = await this.stores.verify(entry, await this.members.get(memberId));
+    if (outcome === 'lapsed' && entry.productId === 'listing')
+      throw invalid('Only a subscription can lapse', 'outcome');
+    const fact = await this.stores.verify(entry, { id: memberId });
     await this.ledger.apply({ ...fact, state: SETTLED_STATES[outcome] }, memberId);
     return this.get(memberId, id);
   }

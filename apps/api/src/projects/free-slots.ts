@@ -11,7 +11,9 @@ const KEPT_FOR = `interval '24 months'`;
 /** The mailbox behind an address: mail to `a+tag@` reaches `a@`, and Gmail also ignores dots. */
 function mailboxOf(email: string): string {
   const [name = '', domain = ''] = email.replace(/\+.*@/, '@').split('@');
-  return /^(gmail|googlemail)\.com$/.test(domain) ? `${name.replaceAll('.', '')}@gmail.com` : `${name}@${domain}`;
+  return /^(gmail|googlemail)\.com$/.test(domain)
+    ? `${name.replaceAll('.', '')}@gmail.com`
+    : `${name}@${domain}`;
 }
 
 /** A member's one free listing, which a new account on a deleted one's mailbox does not get again. */
@@ -35,7 +37,9 @@ export class FreeSlots implements OnModuleInit {
       if (member && (await this.wasSpentBefore(member.email))) await this.spend(memberId);
     });
     this.jobs.schedule('projects.forget-mailboxes', '50 3 * * *', () =>
-      this.database.rows(`DELETE FROM spent_free_slots WHERE kept_since + ${KEPT_FOR} <= $1`, [this.clock.now()]),
+      this.database.rows(`DELETE FROM spent_free_slots WHERE kept_since + ${KEPT_FOR} <= $1`, [
+        this.clock.now(),
+      ]),
     );
   }
 

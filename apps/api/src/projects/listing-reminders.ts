@@ -68,14 +68,25 @@ export class ListingReminders implements OnModuleInit {
     const days = noticeDue(project.expiresAt, this.clock.now());
     if (days === undefined) return;
     if (days === 0) await this.listings.end(project, 'ran-out');
-    else await this.database.manager.update(Project, id, { nextNoticeDays: NOTICE_DAYS.find((next) => next < days) });
+    else
+      await this.database.manager.update(Project, id, {
+        nextNoticeDays: NOTICE_DAYS.find((next) => next < days),
+      });
 
-    const { title, body } = wordsFor(await this.ownProjects.get(project.ownerId, id), days, project.expiresAt);
+    const { title, body } = wordsFor(
+      await this.ownProjects.get(project.ownerId, id),
+      days,
+      project.expiresAt,
+    );
     const path = `/projects/${id}`;
     const key = `listing ${id} ${project.periodNumber} ${days}`;
     const reached = await this.notices.send([project.ownerId], { key, kind: 'listing', title, body, path });
     const { email, isVisible } = await this.members.get(project.ownerId);
     if (reached.length > 0 && isVisible)
-      await this.mailer.enqueue({ to: email, subject: title, text: `${body}\n\n${this.settings.appLink(path)}` });
+      await this.mailer.enqueue({
+        to: email,
+        subject: title,
+        text: `${body}\n\n${this.settings.appLink(path)}`,
+      });
   }
 }

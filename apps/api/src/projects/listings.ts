@@ -55,7 +55,11 @@ export class Listings {
       parseInput(completeProjectSchema, project);
       const { source, purchaseId } = await this.fundingFor(project);
       if (source === 'payment')
-        throw new ApiError(402, 'payment_required', `Listing this project for ${LISTING_DAYS} days needs a one-time payment`);
+        throw new ApiError(
+          402,
+          'payment_required',
+          `Listing this project for ${LISTING_DAYS} days needs a one-time payment`,
+        );
       await this.start(project, purchaseId);
     });
   }
@@ -86,7 +90,8 @@ export class Listings {
 
   /** The free slot goes first, and only to a draft: a re-list is always paid for. */
   async fundingFor({ ownerId, state }: Project): Promise<Funding> {
-    if (state === 'draft' && (await this.freeSlots.isUnspent(ownerId))) return { source: 'free', purchaseId: null };
+    if (state === 'draft' && (await this.freeSlots.isUnspent(ownerId)))
+      return { source: 'free', purchaseId: null };
     const credit = await this.database.first<{ id: string }>(
       'SELECT id FROM listing_credits WHERE member_id = $1 ORDER BY created_at, id LIMIT 1',
       [ownerId],
@@ -99,7 +104,11 @@ export class Listings {
     const { id, ownerId } = project;
     await this.endPeriod(project, 'ran-out');
     const publishedAt = this.clock.now();
-    const period = { publishedAt, expiresAt: listingEnd(publishedAt), periodNumber: project.periodNumber + 1 };
+    const period = {
+      publishedAt,
+      expiresAt: listingEnd(publishedAt),
+      periodNumber: project.periodNumber + 1,
+    };
     await this.database.rows(
       `INSERT INTO listing_periods (member_id, project_id, number, purchase_id, started_at, ends_at)
        VALUES ($1, $2, $3, $4, $5, $6)`,
@@ -125,7 +134,8 @@ export class Listings {
 
   async end(project: Project, reason: EndReason): Promise<void> {
     const state = stateAfter('end', project.state);
-    if (state) await this.records.save(project, { ...(await this.endPeriod(project, reason)), state }, 'ended');
+    if (state)
+      await this.records.save(project, { ...(await this.endPeriod(project, reason)), state }, 'ended');
   }
 
   /** Closes the open period's record, if there is one. One whose time is already up ran out, whatever ends it. */

@@ -89,7 +89,12 @@ export class OwnProjects {
       .orderBy({ 'p.createdAt': 'DESC', 'p.id': 'DESC' })
       .limit(limit + 1)
       .getMany();
-    return toPage(projects, limit, ({ createdAt, id }) => ({ at: createdAt, id }), await this.presenterOf(projects));
+    return toPage(
+      projects,
+      limit,
+      ({ createdAt, id }) => ({ at: createdAt, id }),
+      await this.presenterOf(projects),
+    );
   }
 
   async all(ownerId: string): Promise<OwnProject[]> {

@@ -12,9 +12,10 @@ import { Clock } from '../common/clock';
 import { conflict, notFound } from '../common/errors';
 import { positionOf, toPage } from '../common/paging';
 import { Database } from '../database/database';
+import { plainWords } from '../feed/search-terms';
 import { memberSummarySql, visibleToSql } from '../members/member-sql';
 import { stateAt } from './project-state';
-import { EXCERPT_LENGTH, excerptOf, matchesWordSql, searchableText } from './project-text';
+import { EXCERPT_LENGTH, excerptOf, matchesWordSql } from './project-text';
 
 type Row = Omit<ListedProject, 'publishedAt' | 'expiresAt'> & { publishedAt: Date; expiresAt: Date };
 
@@ -51,7 +52,13 @@ export class ProjectBrowsing {
     }
     if (query.need.length > 0) conditions.push(`p.needs && ${bind(query.need)}`);
     if (query.ownerId) conditions.push(`p.owner_id = ${bind(query.ownerId)}`);
-    if (query.q) conditions.push(...searchableText(query.q).split(' ').map((word) => (word ? matchesWordSql(bind(word)) : 'false')));
+    if (query.q)
+      conditions.push(
+        ...plainWords(query.q)
+          .trim()
+          .split(' ')
+          .map((word) => (word ? matchesWordSql(bind(word)) : 'false')),
+      );
 
     const rows = await this.database.rows<Row>(
       `${selectVisibleSql(`left(p.summary, ${EXCERPT_LENGTH + 1}) AS summary`)} AND ${conditions.join(' AND ')}

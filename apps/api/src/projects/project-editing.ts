@@ -43,7 +43,10 @@ export class ProjectEditing {
       // An edit that is sent again, because its answer was lost, is no conflict.
       if (isDeepStrictEqual(edited, { ...project })) return;
       if (revision !== project.revision)
-        throw conflict('This project was changed on another device. Review that version first', 'edit_conflict');
+        throw conflict(
+          'This project was changed on another device. Review that version first',
+          'edit_conflict',
+        );
       if (project.state !== 'draft') parseInput(completeProjectSchema, edited);
       const values = { ...fields, revision: revision + 1, updatedAt: this.clock.now() };
       await this.records.save(project, values, 'edited');
@@ -74,6 +77,9 @@ export class ProjectEditing {
     if (found.wasDeleted) throw new ApiError(410, 'deleted', 'This project was deleted');
     if (found.isTaken) throw conflict('This id is in use. Send a new one', 'id_taken');
     if (found.drafts >= PROJECT_LIMITS.draftsPerMember)
-      throw conflict(`You can keep ${PROJECT_LIMITS.draftsPerMember} drafts. Delete one first`, 'too_many_drafts');
+      throw conflict(
+        `You can keep ${PROJECT_LIMITS.draftsPerMember} drafts. Delete one first`,
+        'too_many_drafts',
+      );
   }
 }

@@ -5,9 +5,10 @@ import { Jobs } from '../common/jobs/jobs';
 import { Sockets } from '../common/realtime/sockets';
 import { Database } from '../database/database';
 import { FeedIndex } from '../feed/feed-index';
+import { plainWords } from '../feed/search-terms';
 import { MembersService } from '../members/members.service';
 import { PROJECT_CHANGED, type ProjectChanged } from './project-events';
-import { excerptOf, searchableText, wordsSql } from './project-text';
+import { excerptOf, wordsSql } from './project-text';
 import { Project } from './project.entity';
 
 /** Reads and writes a project's row, and keeps the feed, the search and subscribers in step with it. */
@@ -54,7 +55,7 @@ export class ProjectRecords {
   async announce(project: Project, change: ProjectChanged['change']): Promise<void> {
     const { id, ownerId, federate, publishedAt, expiresAt } = project;
     if (!publishedAt || !expiresAt) return;
-    if (change === 'removed' || change === 'deleted') await this.feed.remove([id]);
+    if (change === 'removed' || change === 'deleted') await this.feed.remove('project', [id]);
     else await this.index(project, publishedAt, expiresAt);
     await this.jobs.publish(PROJECT_CHANGED, { projectId: id, ownerId, change, federate });
     await this.sockets.sendToMembers([ownerId], PROJECTS_CHANGED);
@@ -66,7 +67,7 @@ export class ProjectRecords {
     const text = `${card.title}\n${card.summary}`;
     await this.database.rows(`UPDATE projects SET words = ${wordsSql('$2')} WHERE id = $1`, [
       id,
-      searchableText(text),
+      plainWords(text),
     ]);
     await this.feed.put([
       {

@@ -28,7 +28,12 @@ export class ProjectRegistrations implements OnModuleInit {
       describe: async (id) => {
         const project = await this.records.find({ id });
         if (!project || !stateAfter('remove', project.state)) return undefined;
-        return { ownerId: project.ownerId, title: project.title, text: project.summary, path: `/projects/${id}` };
+        return {
+          ownerId: project.ownerId,
+          title: project.title,
+          text: project.summary,
+          path: `/projects/${id}`,
+        };
       },
       remove: (id, reason) => this.listings.remove(id, reason),
     });

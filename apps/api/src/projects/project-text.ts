@@ -2,14 +2,11 @@ export const EXCERPT_LENGTH = 280;
 
 /** The beginning of a summary, on one line, for a row of a list. */
 export function excerptOf(summary: string): string {
-  const beginning = summary.length > EXCERPT_LENGTH ? `${summary.slice(0, EXCERPT_LENGTH).replace(/\s+\S*$|\p{Surrogate}$/u, '')}…` : summary;
+  const beginning =
+    summary.length > EXCERPT_LENGTH
+      ? `${summary.slice(0, EXCERPT_LENGTH).replace(/\s+\S*$|\p{Surrogate}$/u, '')}…`
+      : summary;
   return beginning.replace(/\s+/g, ' ');
-}
-
-/** Words without case, accents or punctuation, so that nothing in them is query syntax. */
-export function searchableText(text: string): string {
-  const unaccented = text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
-  return (unaccented.toLowerCase().match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).join(' ');
 }
 
 /** Words as written, for a search that is half typed, and their stems, so that "battery" finds "batteries". */

@@ -39,19 +39,28 @@ export class ProjectsController {
 
   @Get()
   @Returns(pageOf(listedProjectSchema))
-  browse(@CurrentCaller() caller: Caller, @Query({ schema: browseQuerySchema }) query: BrowseQuery): Promise<Page<ListedProject>> {
+  browse(
+    @CurrentCaller() caller: Caller,
+    @Query({ schema: browseQuerySchema }) query: BrowseQuery,
+  ): Promise<Page<ListedProject>> {
     return this.browsing.list(caller.id, query);
   }
 
   @Get('mine')
   @Returns(pageOf(ownProjectSchema))
-  mine(@CurrentCaller() caller: Caller, @Query({ schema: pageQuerySchema }) query: PageQuery): Promise<Page<OwnProject>> {
+  mine(
+    @CurrentCaller() caller: Caller,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<OwnProject>> {
     return this.ownProjects.list(caller.id, query);
   }
 
   @Post()
   @Returns(ownProjectSchema, 201)
-  async create(@CurrentCaller() caller: Caller, @Body({ schema: newProjectSchema }) draft: NewProject): Promise<OwnProject> {
+  async create(
+    @CurrentCaller() caller: Caller,
+    @Body({ schema: newProjectSchema }) draft: NewProject,
+  ): Promise<OwnProject> {
     return this.ownProjects.get(caller.id, await this.editing.create(caller.id, draft));
   }
 
@@ -64,7 +73,11 @@ export class ProjectsController {
 
   @Patch(':id')
   @Returns(ownProjectSchema)
-  edit(@CurrentCaller() caller: Caller, @IdParam() id: string, @Body({ schema: projectChangeSchema }) change: ProjectChange): Promise<OwnProject> {
+  edit(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Body({ schema: projectChangeSchema }) change: ProjectChange,
+  ): Promise<OwnProject> {
     // In one transaction, so that the answer never holds another device's later edit.
     return this.records.inTurn(caller.id, async () => {
       await this.editing.edit(caller.id, id, change);
@@ -96,7 +109,11 @@ export class ProjectsController {
   @Post(':id/close')
   @HttpCode(200)
   @Returns(ownProjectSchema)
-  async close(@CurrentCaller() caller: Caller, @IdParam() id: string, @Body({ schema: closeProjectSchema }) { reason }: CloseProject): Promise<OwnProject> {
+  async close(
+    @CurrentCaller() caller: Caller,
+    @IdParam() id: string,
+    @Body({ schema: closeProjectSchema }) { reason }: CloseProject,
+  ): Promise<OwnProject> {
     await this.listings.close(caller.id, id, reason);
     return this.ownProjects.get(caller.id, id);
   }

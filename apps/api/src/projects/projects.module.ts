@@ -17,7 +17,18 @@ import { SampleListings } from './sample-listings';
 @Module({
   imports: [FeedModule, NoticesModule, ReportsModule],
   controllers: [ProjectsController],
-  providers: [FreeSlots, ListingReminders, Listings, LiveProjects, OwnProjects, ProjectBrowsing, ProjectEditing, ProjectRecords, ProjectRegistrations, SampleListings],
+  providers: [
+    FreeSlots,
+    ListingReminders,
+    Listings,
+    LiveProjects,
+    OwnProjects,
+    ProjectBrowsing,
+    ProjectEditing,
+    ProjectRecords,
+    ProjectRegistrations,
+    SampleListings,
+  ],
   exports: [Listings, LiveProjects, ProjectRecords],
 })
 export class ProjectsModule {}
