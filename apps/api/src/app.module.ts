@@ -1,10 +1,12 @@
 import { Module } from '@nestjs/common';
 import { AdsModule } from './ads/ads.module';
 import { AuthModule } from './auth/auth.module';
+import { BillingModule } from './billing/billing.module';
 import { FeedModule } from './feed/feed.module';
 import { MembersModule } from './members/members.module';
 import { NewsModule } from './news/news.module';
 import { NoticesModule } from './notices/notices.module';
+import { ProjectsModule } from './projects/projects.module';
 import { ReportsModule } from './reports/reports.module';
 import { UploadsModule } from './uploads/uploads.module';
 
@@ -12,10 +14,12 @@ import { UploadsModule } from './uploads/uploads.module';
   imports: [
     AdsModule,
     AuthModule,
+    BillingModule,
     FeedModule,
     MembersModule,
     NewsModule,
     NoticesModule,
+    ProjectsModule,
     ReportsModule,
     UploadsModule,
   ],

@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+
+export const FIELDS = {
+  title: 'Tidal pumps for salt farms',
+  summary: 'Pumps that fill the pans on the rising tide, with no diesel.',
+  industry: 'energy',
+  region: 'europe',
+  stage: 'mvp',
+  needs: ['investor'],
+  amountSought: 750_000,
+  currency: 'EUR',
+};
+
+export const bodyOf = async (request, status = 200) => (await request.expect(status)).body;
+
+export const draft = (member, fields = {}) => bodyOf(member.post('/projects', { ...FIELDS, ...fields }), 201);
+export const read = (member, { id }) => bodyOf(member.get(`/projects/${id}`));
+export const publish = (member, { id }) => member.post(`/projects/${id}/publish`);
+export const listFree = async (member, fields?) => bodyOf(publish(member, await draft(member, fields)));
+
+export const receipt = (project?, storeTransactionId = randomUUID()) => ({
+  store: 'local',
+  productId: 'listing',
+  storeTransactionId,
+  projectId: project?.id,
+});
+export const pay = (member, project?) => bodyOf(member.post('/purchases', receipt(project)), 201);
+export const payLater = (member, project?) =>
+  bodyOf(member.post('/purchases', receipt(project, `pending-${randomUUID()}`)), 201);
+export const settle = (member, { id }, outcome) =>
+  bodyOf(member.post(`/purchases/${id}/settle`, { outcome }));
+
+export async function listPaid(member, fields?) {
+  const project = await draft(member, fields);
+  await pay(member, project);
+  return read(member, project);
+}
+
+export const idsAt = async (member, path) => (await bodyOf(member.get(path))).items.map(({ id }) => id);
+export const lengthOf = ({ publishedAt, expiresAt }) => Date.parse(expiresAt) - Date.parse(publishedAt);
