@@ -1,4 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { Database } from '../../src/database/database';
+import { AccountData } from '../../src/members/account-data';
+import { Reportables } from '../../src/reports/reportables';
 
 export const FIELDS = {
   title: 'Tidal pumps for salt farms',
@@ -38,3 +41,12 @@ export async function listPaid(member, fields?) {
 
 export const idsAt = async (member, path) => (await bodyOf(member.get(path))).items.map(({ id }) => id);
 export const lengthOf = ({ publishedAt, expiresAt }) => Date.parse(expiresAt) - Date.parse(publishedAt);
+
+export const removeAsModerator = (api, { id }) =>
+  api.service(Reportables).of('project').remove(id, 'Misleading figures');
+
+export const deleteAccount = (api, { id }) =>
+  api.service(Database).transaction(async () => {
+    for (const part of api.service(AccountData).parts) await part.erase?.(id, { erasePosts: false });
+    await api.sql('DELETE FROM members WHERE id = $1', [id]);
+  });
