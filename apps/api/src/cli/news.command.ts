@@ -1,6 +1,6 @@
 import { feedAddressSchema, newsSourceFormSchema } from '@investor-network/contract/news';
 import type { INestApplicationContext } from '@nestjs/common';
-import { InvalidArgumentError } from 'commander';
+import { InvalidArgumentError, Option } from 'commander';
 import type { z } from 'zod';
 import { causeOf, OperatorError } from '../common/operator-error';
 import { Settings } from '../common/settings';
@@ -12,6 +12,16 @@ const checkedBy = (schema: z.ZodType<string>) => (typed: string) => {
   if (error) throw new InvalidArgumentError(`${error.issues[0]?.message}.`);
   return data;
 };
+
+const baseUrlOption = new Option(
+  '--base-url <url>',
+  'where the files came from, for relative links',
+).argParser(checkedBy(feedAddressSchema));
+
+interface ImportOptions {
+  source: string;
+  baseUrl?: string;
+}
 
 function failIfAny(failures: number, inputs: string[]): void {
   if (failures > 0) throw new OperatorError(`${failures} of ${inputs.length} could not be read.`);
@@ -54,7 +64,7 @@ async function preview(inputs: string[], baseUrl: string | undefined, context: C
 
 async function importFiles(
   files: string[],
-  name: string,
+  { source: name, baseUrl }: ImportOptions,
   services: INestApplicationContext,
   context: CommandContext,
 ) {
@@ -64,7 +74,7 @@ async function importFiles(
   const source = await services.get(Sources).named(name);
   let [failures, isBacklog] = [0, false];
   for (const file of files) {
-    const entries = await readFeedFile(context.resolvePath(file), source.url ?? undefined).catch(
+    const entries = await readFeedFile(context.resolvePath(file), baseUrl ?? source.url ?? undefined).catch(
       (error: unknown) => {
         failures++;
         context.printError(`${file}: ${causeOf(error)}.`);
@@ -86,7 +96,7 @@ export const addCommands: AddCommands = (program, context) => {
   news
     .command('preview <file-or-url...>')
     .description('Print a JSON line for each item as ingestion would read it. Needs no database')
-    .option('--base-url <url>', 'where the files came from, for relative links', checkedBy(feedAddressSchema))
+    .addOption(baseUrlOption)
     .action((inputs: string[], { baseUrl }: { baseUrl?: string }) => preview(inputs, baseUrl, context));
 
   news
@@ -97,8 +107,9 @@ export const addCommands: AddCommands = (program, context) => {
       'a listed source, or a new one',
       checkedBy(newsSourceFormSchema.shape.name),
     )
-    .action((files: string[], { source }: { source: string }) =>
-      context.withServices((services) => importFiles(files, source, services, context)),
+    .addOption(baseUrlOption)
+    .action((files: string[], options: ImportOptions) =>
+      context.withServices((services) => importFiles(files, options, services, context)),
     );
 
   news

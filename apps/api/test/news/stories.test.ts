@@ -247,6 +247,13 @@ describe('commands', () => {
     expect([exitCode, await feed()]).toEqual([1, []]);
   });
 
+  it('imports relative links only with an address to resolve them', async () => {
+    const args = ['news', 'import', '--source', 'Archive', file(rss([{ title: WIND, link: '/a' }]))];
+    expect((await api.command(...args)).stderr).toContain('need --base-url');
+    await api.command(...args, '--base-url', 'https://wire.example/feed');
+    expect(await feed()).toMatchObject([{ url: 'https://wire.example/a' }]);
+  });
+
   it('imports files as a poll would, once, and goes on past a bad one', async () => {
     const path = file(rss([item(WIND), item(RECIPE)]));
     const first = await api.command('news', 'import', '--source', 'Archive', file('junk'), path);

@@ -44,8 +44,7 @@ export const newsSources = {
     url: 'Feed address',
     urlHint: 'RSS, Atom or JSON Feed',
     mixed: 'Business news only',
-    mixedHint:
-      'Leaves out items with no business signal. Turn it off for a trade source, or one not in English.',
+    mixedHint: 'Leaves out items with no business signal. Turn it off for a trade source.',
     hints: 'What does it usually cover? These hints tag a story whose own words don’t say.',
   },
   tags: {

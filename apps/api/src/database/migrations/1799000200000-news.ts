@@ -55,11 +55,7 @@ export class News1799000200000 extends SqlMigration {
     CREATE INDEX ON news_reports (source_id, first_seen_at);
 
     -- Hashes of a report's link, guid and headline forms, by which arrivals find what they may match.
-    CREATE TABLE news_report_keys (
-      key bigint NOT NULL,
-      report_id uuid NOT NULL REFERENCES news_reports ON DELETE CASCADE
-    );
-    CREATE INDEX ON news_report_keys (key);
-    CREATE INDEX ON news_report_keys (report_id);
+    -- A foreign key would double the cost of storing them. A stale key is harmless, and pruning sweeps it up.
+    CREATE TABLE news_report_keys (key bigint, report_id uuid, PRIMARY KEY (key, report_id));
   `;
 }

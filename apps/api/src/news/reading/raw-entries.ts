@@ -17,7 +17,8 @@ export interface RawEntry {
 
 interface RawFeed {
   base?: string;
-  homePage: string | undefined;
+  /** What the feed says of where it lives, for a file that comes without an address. */
+  locations: Candidates;
   entries: RawEntry[];
 }
 
@@ -102,14 +103,14 @@ export function rawFeed({ format, feed }: AnyFeed): RawFeed {
   switch (format) {
     case 'rss':
     case 'rdf':
-      return { base: feed.xml?.base, homePage: feed.link, entries: (feed.items ?? []).map(fromRss) };
+      return { base: feed.xml?.base, locations: [feed.link], entries: (feed.items ?? []).map(fromRss) };
     case 'atom':
       return {
         base: feed.xml?.base,
-        homePage: pageLink(feed.links),
+        locations: [pageLink(feed.links), feed.links?.find(({ rel }) => rel === 'self')?.href],
         entries: (feed.entries ?? []).map(fromAtom),
       };
     case 'json':
-      return { homePage: feed.home_page_url, entries: (feed.items ?? []).map(fromJson) };
+      return { locations: [feed.home_page_url, feed.feed_url], entries: (feed.items ?? []).map(fromJson) };
   }
 }

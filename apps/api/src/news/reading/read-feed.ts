@@ -84,7 +84,7 @@ function parse(document: unknown) {
 /** The entries of an RSS, RDF, Atom or JSON feed that have a headline and a web address, in the feed's order. */
 export function readFeed(bytes: Buffer, origin: Origin = {}): Entry[] {
   const feed = rawFeed(parse(documentOf(bytes, origin.charset)));
-  const location = origin.url ?? webAddress(feed.homePage, undefined) ?? undefined;
+  const location = origin.url ?? firstOf(feed.locations, (link) => webAddress(link, undefined)) ?? undefined;
   const base = webAddress(feed.base, location) ?? location;
 
   const entries = new Map<string, Entry>();
@@ -95,7 +95,9 @@ export function readFeed(bytes: Buffer, origin: Origin = {}): Entry[] {
     if (!entries.has(identity)) entries.set(identity, entry);
   }
   if (entries.size === 0 && feed.entries.length > 0) {
-    throw new UnreadableFeed('No item in the feed has both a headline and a web address');
+    throw new UnreadableFeed(
+      `No item has both a headline and a web address${base ? '' : ' (relative links need --base-url)'}`,
+    );
   }
   return [...entries.values()];
 }

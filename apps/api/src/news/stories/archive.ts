@@ -104,6 +104,9 @@ export class Archive implements OnModuleInit {
       `DELETE FROM news_reports USING news_sources source WHERE story_id IS NULL AND source.id = source_id
        AND (source.is_removed OR pruned_listed_at < source.read_at - interval '30 days')`,
     );
+    await this.database.rows(
+      'DELETE FROM news_report_keys WHERE NOT EXISTS (SELECT FROM news_reports WHERE id = report_id)',
+    );
   }
 
   /** Other sources go on telling a shared story. One that only this source told goes, unless it is kept. */

@@ -145,13 +145,8 @@ export class Ingestion {
       [JSON.stringify(reports.map(({ keys, forms, link, ...report }) => report)), sourceId, now],
     );
     await this.database.rows(
-      `WITH outdated AS (DELETE FROM news_report_keys WHERE report_id = ANY($3))
-       INSERT INTO news_report_keys SELECT * FROM unnest($1::bigint[], $2::uuid[])`,
-      [
-        reports.flatMap(({ keys }) => keys),
-        reports.flatMap(({ keys, id }) => keys.map(() => id)),
-        edited.map(({ id }) => id),
-      ],
+      'INSERT INTO news_report_keys SELECT * FROM unnest($1::bigint[], $2::uuid[]) ON CONFLICT DO NOTHING',
+      [reports.flatMap(({ keys }) => keys), reports.flatMap(({ keys, id }) => keys.map(() => id))],
     );
     await this.stories.publish(reports.map((report) => report.storyId));
   }

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { canonicalLink } from '../reading/links';
 import type { Entry } from '../reading/read-feed';
 import { areNearIdentical, couldBeEdit, headlineForms, type HeadlineForms } from './headlines';
@@ -66,7 +66,7 @@ export function arrivalsOf(entries: Entry[]): Arrival[] {
 export function lookupKeys(sourceId: string, { link, sharesLink, guid, headline, forms }: Arrival): string[] {
   const names = [sharesLink ? null : link, `${link} ${headline}`, guid && `${sourceId} ${guid}`, forms.whole];
   return [...new Set([...names, ...forms.shortened])].flatMap((name) =>
-    name ? String(createHash('sha1').update(name).digest().readBigInt64BE()) : [],
+    name ? String(hash('sha1', name, 'buffer').readBigInt64BE()) : [],
   );
 }
 
