@@ -1,0 +1,167 @@
+import { expect, expectAccessible, test } from './support';
+import { button, choose, filterBy, importNews, rowOf, shownRows } from './support/feed';
+
+// These tests see the whole feed, so they have a server to themselves.
+test.use({ serverSettings: { FEED_TESTS: 'filtering' } });
+
+const WIND = 'Offshore wind farm in Denmark raises funding';
+const SOLAR = 'Solar power plant in Germany lifts quarterly profit';
+const OIL = 'Oil refinery in Nigeria lifts quarterly profit';
+const CHIPS = 'Software startup in France raises funding';
+
+const tab = (page, name) => page.getByRole('tab', { name, exact: typeof name === 'string' });
+const expectRows = (page, ...texts) =>
+  expect.poll(() => shownRows(page)).toEqual(texts.map((text) => expect.stringContaining(text)));
+
+test.beforeAll(({ server }) => importNews(server, 'Harbour Wire', [WIND, SOLAR, OIL, CHIPS]));
+
+test('acceptance 4: Energy and Europe show only matching items, and no match shows the empty message', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
+  await openAs(await newMember(), '/feed');
+  await expectRows(page, WIND, SOLAR, OIL, CHIPS);
+  await expectAccessible(page);
+
+  const sheet = await choose(page, 'Energy');
+  await expect(sheet.getByRole('checkbox', { name: 'Europe 2' })).toBeVisible();
+  await expect(sheet.getByRole('checkbox', { name: 'Technology 1' })).toBeVisible();
+  await sheet.getByRole('checkbox', { name: /^Europe/ }).click();
+  await expect(sheet.getByRole('checkbox', { name: 'Energy 2' })).toBeChecked();
+  await expectAccessible(page);
+  await button(sheet, 'Show results').click();
+  await expectRows(page, WIND, SOLAR);
+  await expect(page).toHaveURL(/\/app\/feed\?industry=energy&region=europe$/);
+  await expect(rowOf(page, WIND).getByText('Energy', { exact: true })).toHaveCSS(
+    'color',
+    'rgb(196, 162, 101)',
+  );
+  await expect(rowOf(page, WIND).getByText('Funding', { exact: true })).toHaveCSS(
+    'color',
+    'rgb(137, 137, 142)',
+  );
+
+  await filterBy(page, 'IPO');
+  await expect(page.getByRole('heading', { name: 'Nothing matches these filters' })).toBeVisible();
+  await expect(page.getByText('Without IPO there are 2 items from the last 7 days.')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Remove IPO').click();
+  await expectRows(page, WIND, SOLAR);
+
+  await filterBy(page, 'IPO');
+  await button(page, 'Reset filters').click();
+  await expectRows(page, WIND, SOLAR, OIL, CHIPS);
+  await expect(page).toHaveURL(/\/app\/feed$/);
+});
+
+test('a link or a tag sets the filter, and the next visit remembers it', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
+  await openAs(await newMember(), '/feed?industry=Energy,%20technology,unheard-of&region=europe');
+  await expectRows(page, WIND, SOLAR, CHIPS);
+  await expect(button(page, 'Industry: Energy, Technology')).toHaveText(/Energy \+1/);
+
+  await button(rowOf(page, WIND), 'Filter by Funding').click();
+  await expectRows(page, WIND, CHIPS);
+  await page.goto('/app/');
+  await expectRows(page, WIND, CHIPS);
+  await expect(page).toHaveURL(/topic=funding/);
+});
+
+test('a slow reply for an old filter never lands in the new one, and an error is not empty', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  const answered = [];
+  await page.route(/\/feed\?region=africa/, (route) => answered.push(held.then(() => route.continue())));
+  await page.route(/\/feed\?industry=technology/, (route) => route.fulfill({ status: 500 }));
+
+  await openAs(await newMember(), '/feed');
+  await filterBy(page, 'Africa');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await filterBy(page, 'Africa', 'Europe');
+  await expectRows(page, WIND, SOLAR, CHIPS);
+  release();
+  expect(await Promise.allSettled(answered)).not.toEqual([]);
+  await choose(page);
+  await page.keyboard.press('Escape');
+  await expectRows(page, WIND, SOLAR, CHIPS);
+
+  await filterBy(page, 'Technology');
+  await expect(page.getByRole('heading', { name: 'This did not load' })).toBeVisible();
+  await expect(page.getByText('Nothing matches')).toHaveCount(0);
+  await page.unrouteAll();
+  await button(page, 'Try again').click();
+  await expectRows(page, CHIPS);
+});
+
+test('search stays within the filter', async ({ page, newMember, openAs }) => {
+  await openAs(await newMember(), '/feed?region=europe');
+  await button(page, 'Search the feed').click();
+  await page.getByRole('searchbox').fill('  profits ');
+  await expectRows(page, SOLAR);
+  await expect(page).toHaveURL(/q=profits/);
+  await expectAccessible(page);
+
+  await page.getByRole('searchbox').fill('zeppelin');
+  await button(page, 'Remove search').click();
+  await expect(page.getByRole('searchbox')).toHaveValue('');
+  await expectRows(page, WIND, SOLAR, CHIPS);
+});
+
+test('a view counts what is new, alerts to a project, and can be renamed and deleted', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
+  const [reader, founder] = [await newMember(), await newMember()];
+  await openAs(reader, '/feed');
+  await button(await choose(page, 'Climate'), 'Save view').click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('The name is required')).toBeVisible();
+  await page.getByLabel('Name', { exact: true }).fill('Clean heat');
+  await page.getByRole('switch', { name: /Alert me/ }).click();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(tab(page, 'Clean heat')).toHaveAttribute('aria-selected', 'true');
+  await tab(page, 'All').click();
+  await expectRows(page, WIND, SOLAR, OIL, CHIPS);
+
+  const project = await founder.api.post('/projects', {
+    title: 'Sand batteries for breweries',
+    summary: 'Stored heat in place of gas boilers, with two paid pilots running.',
+    industry: 'climate',
+    region: 'europe',
+    stage: 'mvp',
+    needs: ['investor'],
+    amountSought: 750_000,
+    currency: 'EUR',
+  });
+  await founder.api.post(`/projects/${project.id}/publish`);
+  await expect(button(page, 'Profile, 1 unread notice')).toBeVisible();
+  await tab(page, 'Clean heat · 1').click();
+  await expectRows(page, 'MVP · Seeks investor · €750K');
+  await expect(tab(page, 'Clean heat')).toBeVisible();
+
+  await button(page, 'Edit view').click();
+  await page.getByLabel('Name', { exact: true }).fill('Heat');
+  await page.getByRole('switch', { name: /Alert me/ }).click();
+  await button(page.getByRole('dialog'), 'Save').click();
+  await expect(tab(page, 'Heat')).toBeVisible();
+  expect((await reader.api.get('/feed/views')).items).toMatchObject([
+    { name: 'Heat', alert: false, newCount: 0 },
+  ]);
+
+  await founder.api.delete(`/projects/${project.id}`);
+  await button(page, 'Edit view').click();
+  await button(page, 'Delete view').click();
+  await button(page, 'Delete').click();
+  await expect(tab(page, 'Heat')).toHaveCount(0);
+  await expect(tab(page, 'All')).toHaveAttribute('aria-selected', 'true');
+});

@@ -1,0 +1,224 @@
+import { cutOffApi, expect, expectAccessible, test } from './support';
+import {
+  button,
+  filterBy,
+  importNews,
+  numbered,
+  rowOf,
+  scrollList,
+  scrollUntil,
+  shownRows,
+} from './support/feed';
+
+// Each test reads an industry of its own.
+test.use({ serverSettings: { FEED_TESTS: 'reading' } });
+
+const topOf = async (locator) => (await locator.boundingBox()).y;
+const expectSavedCopy = (page, text) =>
+  expect.poll(() => page.evaluate(() => localStorage.getItem('saved-copy'))).toContain(text);
+
+test('new items wait behind the pill, late ones too, and a line marks where the member left off', async ({
+  page,
+  server,
+  newMember,
+  openAs,
+}) => {
+  await importNews(
+    server,
+    'Grid Letter',
+    numbered(40, (n) => `Solar farm ${n} lifts quarterly profit`),
+  );
+  await openAs(await newMember(), '/feed?industry=energy');
+  await expect(rowOf(page, 'Solar farm 1 lifts')).toBeVisible();
+  await scrollList(page, 500);
+  const reading = rowOf(page, 'Solar farm 6 lifts');
+  const place = await topOf(reading);
+
+  await importNews(server, 'Grid Letter', [
+    { headline: 'Wind turbine maker raises funding', minutesAgo: 0 },
+    { headline: 'Gas pipeline operator names a chief executive', minutesAgo: 3000 },
+    { headline: 'Hotel chain raises funding', minutesAgo: 0 },
+  ]);
+  await expect(button(page, '2 new')).toBeVisible();
+  expect(await topOf(reading)).toBe(place);
+  await expect(rowOf(page, 'Wind turbine')).toHaveCount(0);
+
+  await button(page, '2 new').click();
+  await expect(rowOf(page, 'Wind turbine')).toBeInViewport();
+  await expect(button(page, /^\d+ new$/)).toHaveCount(0);
+  const line = page.getByText('You left off here');
+  const tops = await Promise.all(
+    [rowOf(page, 'Wind turbine'), rowOf(page, 'Gas pipeline'), line, rowOf(page, 'Solar farm 1 lifts')].map(
+      topOf,
+    ),
+  );
+  expect(tops).toEqual(tops.toSorted((a, b) => a - b));
+  await expectAccessible(page);
+
+  await expectSavedCopy(page, 'Wind turbine');
+  await page.goto('/health');
+  await importNews(server, 'Grid Letter', [
+    { headline: 'Nuclear reactor builder files for IPO', minutesAgo: 0 },
+  ]);
+  await page.goto('/app/feed');
+  await expect(rowOf(page, 'Nuclear reactor')).toBeInViewport();
+  expect(await topOf(line)).toBeLessThan(await topOf(rowOf(page, 'Wind turbine')));
+
+  await importNews(server, 'Grid Letter', [{ headline: 'Oil refinery lifts its dividend', minutesAgo: 0 }]);
+  await button(page, 'Refresh').click();
+  await expect(rowOf(page, 'Oil refinery')).toBeInViewport();
+});
+
+test('an old copy that the member has started to read is not replaced', async ({
+  page,
+  server,
+  newMember,
+  openAs,
+}) => {
+  await importNews(
+    server,
+    'Lease Line',
+    numbered(20, (n) => `Office landlord ${n} lifts quarterly profit`),
+  );
+  await openAs(await newMember(), '/feed?industry=real-estate');
+  await expectSavedCopy(page, 'Office landlord');
+  await page.goto('/health');
+  await importNews(server, 'Lease Line', [{ headline: 'Housebuilder files for IPO', minutesAgo: 0 }]);
+
+  await page.route(
+    ({ pathname }) => pathname === '/feed',
+    () => {},
+  );
+  await page.goto('/app/feed');
+  await expect(rowOf(page, 'Office landlord 1 lifts')).toBeVisible();
+  const abandoned = page.waitForEvent('requestfailed', (request) => request.url().includes('/feed?'));
+  await scrollList(page, 200);
+  await abandoned;
+  await expect(button(page, '1 new')).toBeVisible();
+  await expect(page.getByText('You are offline')).toBeHidden();
+});
+
+test('a story opens with its reasons and sources, and the list keeps its place', async ({
+  page,
+  context,
+  server,
+  newMember,
+  openAs,
+}) => {
+  const headline = 'Airline in Portugal agrees to buy a regional rival';
+  const url = `${server.url}/health?article`;
+  await importNews(server, 'Cargo Post', [
+    ...numbered(30, (n) => `Airline ${n} lifts quarterly profit`),
+    { headline, summary: 'The takeover needs approval.', url },
+  ]);
+  await importNews(server, 'Dock Daily', [{ headline, minutesAgo: 30 }]);
+  await openAs(await newMember({ isModerator: true }), '/feed?industry=transport');
+  await scrollUntil(page, headline, 600);
+  const row = rowOf(page, headline);
+  await row.scrollIntoViewIfNeeded();
+  await expect(row).toContainText('also in 1 source');
+  const place = await topOf(row);
+
+  await row.getByRole('link').click();
+  await expect(page.getByRole('heading', { name: headline })).toBeVisible();
+  await expect(button(page, /^Europe Mentions “Portugal”/)).toBeVisible();
+  await expect(button(page, /^Dock Daily/)).toBeVisible();
+  await expectAccessible(page);
+  const opened = context.waitForEvent('page');
+  await button(page, 'Read article').click();
+  await expect(await opened).toHaveURL(url);
+  await (await opened).close();
+
+  await button(page, 'Save').click();
+  await button(page, 'More options').click();
+  await button(page, /^Correct/).click();
+  await page.getByRole('checkbox', { name: 'Africa' }).click();
+  await button(page.getByRole('dialog'), 'Save').click();
+  await expect(button(page, 'Africa Set by a moderator')).toBeVisible();
+
+  await button(page, 'Discuss').click();
+  await expect(page).toHaveURL(/\/posts\/new\?newsId=/);
+  await page.goBack();
+  await button(page, 'Back').click();
+  await expect(button(row, 'Remove from saved')).toBeVisible();
+  expect(await topOf(row)).toBe(place);
+});
+
+test('a muted source leaves the feed, and comes back from the settings', async ({
+  page,
+  server,
+  newMember,
+  openAs,
+}) => {
+  const [own, shared] = [
+    'Hospital group lifts quarterly profit',
+    'Vaccine maker agrees to buy a biotech rival',
+  ];
+  await importNews(server, 'Ward Weekly', [own, shared]);
+  await importNews(server, 'Clinic Courier', [shared]);
+  await openAs(await newMember(), '/feed?industry=healthcare');
+  await button(rowOf(page, own), 'More options').click();
+  await button(page, /^Mute Ward Weekly/).click();
+  await expect.poll(() => shownRows(page)).toEqual([expect.stringContaining('Clinic Courier')]);
+
+  await button(page, 'Profile').click();
+  await button(page, 'Muted sources').click();
+  await expectAccessible(page);
+  await button(page, 'Unmute Ward Weekly').click();
+  await expect(page.getByRole('heading', { name: 'No muted sources' })).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await expect(rowOf(page, own)).toBeVisible();
+});
+
+test('acceptance 11: offline, the feed opens with its saved items and a banner', async ({
+  page,
+  server,
+  newMember,
+  openAs,
+}) => {
+  const [german, kenyan] = [
+    'Copper mine in Germany lifts quarterly profit',
+    'Gold mine in Kenya raises funding',
+  ];
+  await importNews(server, 'Pit Review', [german, kenyan]);
+  await openAs(await newMember(), '/feed?industry=materials-mining');
+  await expectSavedCopy(page, kenyan);
+
+  const reconnect = await cutOffApi(page);
+  await page.goto('/app/');
+  await expect(page.getByText(/You are offline. Showing what was saved (just now|.* ago)/)).toBeVisible();
+  await expect(rowOf(page, german)).toBeVisible();
+  await expectAccessible(page);
+  await rowOf(page, german).getByRole('link').click();
+  await expect(page.getByRole('heading', { name: german })).toBeVisible();
+  await button(page, 'Back').click();
+
+  await filterBy(page, 'Africa');
+  await expect(page.getByText(/applied to the items saved on this device/)).toBeVisible();
+  expect(await shownRows(page)).toEqual([expect.stringContaining(kenyan)]);
+  await filterBy(page, 'IPO');
+  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
+  await expect(page.getByText('Nothing matches')).toHaveCount(0);
+
+  await filterBy(page, 'IPO', 'Africa');
+  await expect(rowOf(page, german)).toBeVisible();
+  await importNews(server, 'Pit Review', ['Lithium mine in Chile files for IPO']);
+  await reconnect();
+  await expect(button(page, '1 new')).toBeVisible();
+  await expect(page.getByText('You are offline')).toBeHidden();
+  await expect(rowOf(page, 'Lithium')).toHaveCount(0);
+});
+
+test('2,000 scrolled rows keep a bounded number mounted', async ({ page, server, newMember, openAs }) => {
+  test.slow();
+  await openAs(await newMember(), '/feed?industry=consumer-retail');
+  await expect(page.getByText('Nothing matches these filters')).toBeVisible();
+  await importNews(
+    server,
+    'Till Times',
+    numbered(2000, (n) => `Supermarket ${n} lifts quarterly profit`),
+  );
+  await button(page, '999+ new').click();
+  expect(await scrollUntil(page, 'Supermarket 2000 lifts', 10_000)).toBeLessThan(60);
+});
