@@ -50,7 +50,7 @@ async function preview(inputs: string[], baseUrl: string | undefined, context: C
       if (entries.length === 0) context.printError(`${file} lists no items.`);
       for (const entry of entries) {
         const { url, headline, summary, publishedAt } = entry;
-        const { tagging, isKept: kept } = assess(entry, { hints: NO_HINTS, isMixed: true });
+        const { tagging, kept } = assess(entry, { hints: NO_HINTS, isMixed: true });
         const { reasons, ...tags } = tagging;
         context.print(JSON.stringify({ file, url, headline, summary, publishedAt, ...tags, kept }));
       }

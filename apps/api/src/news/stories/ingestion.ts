@@ -55,8 +55,8 @@ function changesFrom(arrivals: KeyedArrival[], known: StoredReport[], source: So
       }
       continue;
     }
-    const { tagging, isKept } = assess(arrival, source);
-    if (!isKept) {
+    const { tagging, kept } = assess(arrival, source);
+    if (!kept) {
       changes.leftOut++;
       continue;
     }

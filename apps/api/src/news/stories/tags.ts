@@ -12,9 +12,9 @@ export type ExplainedTags = Tags & { reasons: TagReason[] };
 export function assess(
   { headline, summary, categories }: Pick<Entry, 'headline' | 'summary' | 'categories'>,
   { hints, isMixed }: { hints: Tags; isMixed: boolean },
-): { tagging: ExplainedTags; isKept: boolean } {
+): { tagging: ExplainedTags; kept: boolean } {
   const { isBusiness, ...tagging } = tagText({ headline, summary, categories, hints });
-  return { tagging, isKept: isBusiness || !isMixed };
+  return { tagging, kept: isBusiness || !isMixed };
 }
 
 /** Each facet comes from the first report whose own words settle it, or else from the first with a hint for it. */
