@@ -13,19 +13,35 @@ import { conflict, notFound } from '../common/errors';
 import { positionOf, toPage } from '../common/paging';
 import { Database } from '../database/database';
 import { plainWords } from '../feed/search-terms';
-import { memberSummarySql, visibleToSql } from '../members/member-sql';
+import { memberSummarySql } from '../members/member-sql';
 import { stateAt } from './project-state';
 import { EXCERPT_LENGTH, excerptOf, matchesWordSql } from './project-text';
 
 type Row = Omit<ListedProject, 'publishedAt' | 'expiresAt'> & { publishedAt: Date; expiresAt: Date };
 
-/** Projects whose owner the viewer, `$1`, may see. */
-const selectVisibleSql = (moreColumns: string) =>
-  `SELECT p.id, p.owner_id AS "ownerId", ${memberSummarySql('m')} AS owner, p.title, p.industry, p.region,
-     p.stage, p.needs, p.amount_sought AS "amountSought", p.currency, p.state, ${moreColumns},
-     p.published_at AS "publishedAt", p.expires_at AS "expiresAt",
-     EXISTS (SELECT FROM feed_saves WHERE member_id = $1 AND item_id = p.id) AS saved
-   FROM projects p JOIN members m ON m.id = p.owner_id WHERE ${visibleToSql('m', '$1')}`;
+/** A search first tries this many of the newest projects, among which a common word fills a page. */
+const NEWEST = 1000;
+
+/** The viewer is `$1`. */
+const COLUMNS = `p.id, p.owner_id AS "ownerId", p.title, p.industry, p.region, p.stage, p.needs, p.currency, p.state,
+  p.amount_sought AS "amountSought", p.published_at AS "publishedAt", p.expires_at AS "expiresAt",
+  EXISTS (SELECT FROM feed_saves WHERE member_id = $1 AND item_id = p.id) AS saved,
+  (SELECT ${memberSummarySql('m')} FROM members m WHERE m.id = p.owner_id) AS owner`;
+
+const OWNER_IS_SHOWN = `p.owner_id NOT IN (SELECT id FROM members WHERE NOT is_visible
+  UNION ALL SELECT blocked_id FROM blocks WHERE blocker_id = $1
+  UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = $1)`;
+
+const AMONG_NEWEST = `p.published_at >= (SELECT min(published_at) FROM (
+  SELECT published_at FROM projects WHERE state = 'active' AND (published_at, id) < ($3, $4)
+  ORDER BY published_at DESC LIMIT ${NEWEST}) newest)`;
+
+/** The page is chosen first, so that passing over projects reads only an index. */
+const pageSql = (conditions: string[], time = 'p.published_at') =>
+  `SELECT ${COLUMNS}, left(p.summary, ${EXCERPT_LENGTH + 1}) AS summary FROM (
+     SELECT p.id FROM projects p WHERE ${OWNER_IS_SHOWN} AND ${conditions.join(' AND ')}
+     ORDER BY ${time} DESC, p.id DESC LIMIT $5
+   ) page JOIN projects p USING (id) ORDER BY p.published_at DESC, p.id DESC`;
 
 const asListed = (row: Row): ListedProject => ({
   ...row,
@@ -52,19 +68,16 @@ export class ProjectBrowsing {
     }
     if (query.need.length > 0) conditions.push(`p.needs && ${bind(query.need)}`);
     if (query.ownerId) conditions.push(`p.owner_id = ${bind(query.ownerId)}`);
-    if (query.q)
-      conditions.push(
-        ...plainWords(query.q)
-          .trim()
-          .split(' ')
-          .map((word) => (word ? matchesWordSql(bind(word)) : 'false')),
-      );
+    for (const word of query.q ? plainWords(query.q).trim().split(' ') : [])
+      conditions.push(word ? matchesWordSql(bind(word)) : 'false');
 
-    const rows = await this.database.rows<Row>(
-      `${selectVisibleSql(`left(p.summary, ${EXCERPT_LENGTH + 1}) AS summary`)} AND ${conditions.join(' AND ')}
-       ORDER BY p.published_at DESC, p.id DESC LIMIT $5`,
+    let rows = await this.database.rows<Row>(
+      pageSql(query.q ? [...conditions, AMONG_NEWEST] : conditions),
       values,
     );
+    // PostgreSQL takes every prefix for a common one. An order that no index gives makes it use the word index.
+    if (query.q && rows.length <= query.limit)
+      rows = await this.database.rows<Row>(pageSql(conditions, `p.published_at + interval '0'`), values);
     return toPage(
       rows,
       query.limit,
@@ -76,7 +89,9 @@ export class ProjectBrowsing {
   /** Live or ended. Drafts, removed projects and those of hidden or blocked members are not found. */
   async find(viewerId: string, id: string): Promise<VisitedProject> {
     const found = await this.database.first<Row & { endReason: EndReason | null }>(
-      `${selectVisibleSql('p.summary, p.end_reason AS "endReason"')} AND p.id = $2 AND p.state IN ('active', 'expired')`,
+      `SELECT ${COLUMNS}, p.summary, p.end_reason AS "endReason"
+       FROM projects p
+       WHERE p.id = $2 AND p.state IN ('active', 'expired') AND ${OWNER_IS_SHOWN}`,
       [viewerId, id],
     );
     if (!found) throw notFound('project');

@@ -31,9 +31,11 @@ export class Projects1799000400000 extends SqlMigration {
       )
     );
     CREATE INDEX ON projects (owner_id, created_at, id);
-    CREATE INDEX ON projects (published_at, id) WHERE state = 'active';
+    CREATE INDEX ON projects (published_at, id) INCLUDE (industry, region, stage, needs, expires_at, owner_id)
+      WHERE state = 'active';
     CREATE INDEX ON projects (industry, region, published_at, id) WHERE state = 'active';
-    CREATE INDEX ON projects (industry, region, stage, published_at, id) WHERE state = 'active';
+    CREATE INDEX ON projects (industry, region, stage, published_at, id) INCLUDE (needs, expires_at, owner_id)
+      WHERE state = 'active';
     CREATE INDEX ON projects USING gin (words) WHERE state = 'active';
     CREATE INDEX ON projects (next_notice_days, expires_at) WHERE state = 'active';
 
