@@ -1,9 +1,8 @@
+import { hiddenFromSql } from '../members/member-sql';
+
 // The pieces of SQL that every read shares. `row` is the alias of a `feed_items` or `feed_entries` row.
 
-const HIDDEN_MEMBERS = `
-  SELECT blocked_id FROM blocks WHERE blocker_id = :member
-  UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = :member
-  UNION ALL SELECT id FROM members WHERE NOT is_visible`;
+const HIDDEN_MEMBERS = hiddenFromSql(':member');
 
 export const MUTED_SOURCES = 'SELECT source_id FROM feed_mutes WHERE member_id = :member';
 

@@ -14,3 +14,9 @@ export const blockedEitherWaySql = (oneId: string, otherId: string) =>
 /** Whether a row of `members`, and so anything that member made, may be shown to the viewer. */
 export const visibleToSql = (member: string, viewerId: string) =>
   `(${member}.is_visible AND NOT ${blockedEitherWaySql(`${member}.id`, viewerId)})`;
+
+/** The ids of the members whom the viewer may not see. For long lists it is cheaper than a join. */
+export const hiddenFromSql = (viewerId: string) =>
+  `SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
+   UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}
+   UNION ALL SELECT id FROM members WHERE NOT is_visible`;

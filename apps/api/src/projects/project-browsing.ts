@@ -13,7 +13,7 @@ import { conflict, notFound } from '../common/errors';
 import { positionOf, toPage } from '../common/paging';
 import { Database } from '../database/database';
 import { plainWords } from '../feed/search-terms';
-import { memberSummarySql } from '../members/member-sql';
+import { hiddenFromSql, memberSummarySql } from '../members/member-sql';
 import { stateAt } from './project-state';
 import { EXCERPT_LENGTH, excerptOf, matchesWordSql } from './project-text';
 
@@ -28,9 +28,7 @@ const COLUMNS = `p.id, p.owner_id AS "ownerId", p.title, p.industry, p.region, p
   EXISTS (SELECT FROM feed_saves WHERE member_id = $1 AND item_id = p.id) AS saved,
   (SELECT ${memberSummarySql('m')} FROM members m WHERE m.id = p.owner_id) AS owner`;
 
-const OWNER_IS_SHOWN = `p.owner_id NOT IN (SELECT id FROM members WHERE NOT is_visible
-  UNION ALL SELECT blocked_id FROM blocks WHERE blocker_id = $1
-  UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = $1)`;
+const OWNER_IS_SHOWN = `p.owner_id NOT IN (${hiddenFromSql('$1')})`;
 
 const AMONG_NEWEST = `p.published_at >= (SELECT min(published_at) FROM (
   SELECT published_at FROM projects WHERE state = 'active' AND (published_at, id) < ($3, $4)
