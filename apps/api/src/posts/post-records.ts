@@ -1,0 +1,128 @@
+import { excerpt, plainText } from '@investor-network/contract/markdown';
+import { ALREADY_SENT } from '@investor-network/contract/posts';
+import { Injectable } from '@nestjs/common';
+import { createHash, randomUUID } from 'node:crypto';
+import type { FindOptionsWhere } from 'typeorm';
+import { Clock } from '../common/clock';
+import { conflict } from '../common/errors';
+import { Jobs } from '../common/jobs/jobs';
+import { Database } from '../database/database';
+import { FeedIndex } from '../feed/feed-index';
+import type { IndexedPost } from '../feed/index-item';
+import { POST_CHANGED, type PostChanged } from './post-events';
+import { PostRecord } from './post.entity';
+
+/** More than a row shows on the widest screen. */
+const ROW_TEXT_LENGTH = 500;
+
+type Content = Partial<PostRecord> & Pick<PostRecord, 'body'>;
+
+function indexed(post: PostRecord): IndexedPost {
+  const { id, authorId, industries, regions, topics, images, quotedNews, projectId, projectTitle } = post;
+  const text = plainText(post.body);
+  const isExcerpt = post.body.length > ROW_TEXT_LENGTH;
+  return {
+    kind: 'post',
+    id,
+    authorId,
+    industries,
+    regions,
+    topics,
+    publishedAt: post.createdAt,
+    text: [text, quotedNews?.headline, projectTitle].join('\n'),
+    card: {
+      body: isExcerpt ? excerpt(text, ROW_TEXT_LENGTH) : post.body,
+      isExcerpt,
+      images,
+      quotedNews,
+      project: projectId && projectTitle ? { id: projectId, title: projectTitle } : null,
+    },
+  };
+}
+
+/** Stores posts and comments, and keeps the feed's index and the event's subscribers in step. */
+@Injectable()
+export class PostRecords {
+  constructor(
+    private readonly database: Database,
+    private readonly index: FeedIndex,
+    private readonly jobs: Jobs,
+    private readonly clock: Clock,
+  ) {}
+
+  find(where: FindOptionsWhere<PostRecord>): Promise<PostRecord[]> {
+    return this.database.manager.find(PostRecord, { where, order: { createdAt: 'ASC' } });
+  }
+
+  /**
+   * The visible records that match, read once their posts are locked. A post's lock also covers its comments,
+   * so that counts add up and no comment slips in under a post that is being deleted.
+   */
+  async lock(where: FindOptionsWhere<PostRecord>): Promise<PostRecord[]> {
+    const visible = { ...where, state: 'visible' as const };
+    const postIds = (await this.find(visible)).map(({ id, inReplyTo }) => inReplyTo ?? id);
+    await this.database.rows('SELECT FROM posts WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE', [postIds]);
+    return this.find(visible);
+  }
+
+  /** Runs `write` in a transaction, unless this very form was sent before. Gives the record either way. */
+  writeOnce(
+    authorId: string,
+    { clientId, ...form }: { clientId?: string },
+    write: (sender: Partial<PostRecord>) => Promise<PostRecord>,
+  ): Promise<PostRecord> {
+    return this.database.transaction(async () => {
+      if (!clientId) return write({ authorId });
+      const fingerprint = createHash('sha256').update(JSON.stringify(form)).digest('base64');
+      await this.database.rows('SELECT pg_advisory_xact_lock(hashtext($1::uuid::text))', [clientId]);
+      const [earlier] = await this.find({ authorId, clientId });
+      if (!earlier) return write({ authorId, clientId, fingerprint });
+      if (earlier.state !== 'visible')
+        throw conflict('This was already posted, and has since been deleted', ALREADY_SENT);
+      if (earlier.fingerprint !== fingerprint)
+        throw conflict(
+          'An earlier version of this was already posted. Send it again to post both',
+          ALREADY_SENT,
+        );
+      return earlier;
+    });
+  }
+
+  async add(content: Content): Promise<PostRecord> {
+    const id = randomUUID();
+    const { manager } = this.database;
+    await manager.insert(PostRecord, { ...content, id, createdAt: this.clock.now() });
+    const record = await manager.findOneByOrFail(PostRecord, { id });
+    if (record.inReplyTo) await this.recount(record.inReplyTo);
+    else await this.index.put([indexed(record)]);
+    await this.announce([record], 'created');
+    return record;
+  }
+
+  /** For locked records. */
+  async rewrite(records: PostRecord[], change: Partial<PostRecord>): Promise<void> {
+    if (records.length === 0) return;
+    await this.database.manager.update(
+      PostRecord,
+      records.map(({ id }) => id),
+      change,
+    );
+    const posts = records.map((record) => ({ ...record, ...change })).filter(({ inReplyTo }) => !inReplyTo);
+    await this.index.put(posts.filter(({ state }) => state === 'visible').map(indexed));
+    await this.index.remove(
+      'post',
+      posts.filter(({ state }) => state !== 'visible').map(({ id }) => id),
+    );
+  }
+
+  async recount(postId: string): Promise<void> {
+    const count = await this.database.manager.countBy(PostRecord, { inReplyTo: postId, state: 'visible' });
+    await this.index.setCommentCount(postId, count);
+  }
+
+  async announce(records: PostRecord[], change: PostChanged['change']): Promise<void> {
+    for (const { id: postId, inReplyTo, authorId, federate, remoteId } of records) {
+      if (!remoteId) await this.jobs.publish(POST_CHANGED, { postId, inReplyTo, authorId, change, federate });
+    }
+  }
+}

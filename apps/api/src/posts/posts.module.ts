@@ -1,0 +1,31 @@
+import { Module } from '@nestjs/common';
+import { FeedModule } from '../feed/feed.module';
+import { NewsModule } from '../news/news.module';
+import { NoticesModule } from '../notices/notices.module';
+import { ProjectsModule } from '../projects/projects.module';
+import { ReportsModule } from '../reports/reports.module';
+import { UploadsModule } from '../uploads/uploads.module';
+import { CommentsService } from './comments.service';
+import { PostChanges } from './post-changes';
+import { PostReader } from './post-reader';
+import { PostRecords } from './post-records';
+import { PostUpkeep } from './post-upkeep';
+import { PostsController } from './posts.controller';
+import { PostsService } from './posts.service';
+import { SampleDiscussions } from './sample/sample-discussions';
+
+@Module({
+  imports: [FeedModule, NewsModule, NoticesModule, ProjectsModule, ReportsModule, UploadsModule],
+  controllers: [PostsController],
+  providers: [
+    CommentsService,
+    PostChanges,
+    PostReader,
+    PostRecords,
+    PostsService,
+    PostUpkeep,
+    SampleDiscussions,
+  ],
+  exports: [CommentsService, PostChanges, PostRecords],
+})
+export class PostsModule {}
