@@ -115,6 +115,37 @@ test('search stays within the filter', async ({ page, newMember, openAs }) => {
   await expectRows(page, WIND, SOLAR, CHIPS);
 });
 
+test('For you follows the profile, Community holds posts, and Saved what was saved', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
+  const member = await newMember({ regions: ['africa'] });
+  const post = await member.api.post('/posts', { body: 'Who funds clinics?', industry: 'healthcare' });
+  await openAs(member, '/feed?page=saved');
+  await expect(page.getByRole('heading', { name: 'Nothing saved yet' })).toBeVisible();
+
+  await tab(page, 'For you').click();
+  await expectRows(page, OIL);
+  await member.api.patch('/me', { industries: ['technology'], regions: ['europe'] });
+  await expectRows(page, CHIPS);
+
+  await tab(page, 'Community').click();
+  await expectRows(page, 'Who funds clinics?');
+  await page.route('**/feed/likes/*', (route) => route.abort(), { times: 1 });
+  await button(page, 'Like, 0 likes').click();
+  await expect(page.getByText('Cannot reach the server')).toBeVisible();
+  await button(page, 'Like, 0 likes').click();
+  await button(page, 'Save').click();
+
+  await tab(page, 'Saved').click();
+  await expectRows(page, 'Who funds clinics?');
+  await expect(button(page, 'Remove like, 1 like')).toBeVisible();
+  await button(page, 'Remove from saved').click();
+  await expect(page.getByRole('heading', { name: 'Nothing saved yet' })).toBeVisible();
+  await member.api.delete(`/posts/${post.id}`);
+});
+
 test('a view counts what is new, alerts to a project, and can be renamed and deleted', async ({
   page,
   newMember,

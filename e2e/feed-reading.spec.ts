@@ -210,6 +210,40 @@ test('acceptance 11: offline, the feed opens with its saved items and a banner',
   await expect(rowOf(page, 'Lithium')).toHaveCount(0);
 });
 
+test('another account never sees the saved feed or filter, and an unreadable copy does no harm', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
+  const [first, second] = [await newMember(), await newMember()];
+  await first.api.post('/posts', { body: 'Tutoring margins are thin', industry: 'education' });
+  await openAs(first, '/feed?industry=education');
+  await expectSavedCopy(page, 'Tutoring margins');
+  await button(page, 'Profile').click();
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
+
+  await page.route(
+    ({ pathname }) => pathname === '/feed',
+    (route) => route.abort(),
+  );
+  await button(page, 'Sign in').click();
+  await page.getByLabel('Email', { exact: true }).fill(second.email);
+  await page.getByLabel('Password', { exact: true }).fill(second.password);
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
+  await expect(button(page, 'Industry')).toBeVisible();
+  await expect(page.getByText('Tutoring margins')).toHaveCount(0);
+
+  await page.unrouteAll();
+  await page.goto('/health');
+  await page.evaluate(() => {
+    for (const key of Object.keys(localStorage)) if (key !== 'sign-in') localStorage.setItem(key, '{"cut of');
+  });
+  await page.goto('/app/feed');
+  await expect(rowOf(page, 'Tutoring margins')).toBeVisible();
+});
+
 test('2,000 scrolled rows keep a bounded number mounted', async ({ page, server, newMember, openAs }) => {
   test.slow();
   await openAs(await newMember(), '/feed?industry=consumer-retail');
