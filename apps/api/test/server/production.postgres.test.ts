@@ -1,0 +1,32 @@
+import { afterAll, expect, it } from 'vitest';
+import { PRODUCTION } from '../support/places';
+import { runCommand } from '../support/processes';
+import { startSmtp } from '../support/smtp';
+import { useTestApi } from '../support/test-api';
+
+const smtp = await startSmtp();
+afterAll(() => smtp.stop());
+const api = useTestApi({ ...PRODUCTION, SMTP_URL: smtp.url, SAMPLE_CONTENT: 'on' });
+
+it('has no sample content, whatever the setting says', async () => {
+  expect(await api.sql('SELECT id FROM members WHERE is_sample')).toEqual([]);
+});
+
+it('lets a member publish only once the address is confirmed, by that member, through SMTP', async () => {
+  const [member, other] = [await api.signUp(), await api.signUp()];
+  const post = () => member.post('/posts', { body: 'Hello', industry: 'energy' });
+  expect((await post().expect(403)).body.code).toBe('email_unconfirmed');
+  expect((await api.command('moderators', 'add', member.email)).stderr).toContain('not confirmed');
+
+  await api.settle();
+  const { raw } = smtp.mails.find(({ to }) => to === member.email);
+  const [, token] = /https:\/\/network\.example\/app\/confirm-email\?token=([\w-]+)/.exec(raw);
+  await other.post('/auth/confirmation/redeem', { token }).expect(403);
+  await member.post('/auth/confirmation/redeem', { token }).expect(204);
+  await post().expect(201);
+});
+
+it('refuses to open its database in local mode', async () => {
+  const { stderr } = await runCommand(['start'], { ...api.env, PUBLIC_URL: '' });
+  expect(stderr).toMatch(/^This database was created in production mode.*\n$/);
+});

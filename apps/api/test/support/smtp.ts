@@ -1,0 +1,24 @@
+import { once } from 'node:events';
+import { text } from 'node:stream/consumers';
+import { SMTPServer } from 'smtp-server';
+
+/** A mail server on loopback. Each mail is `{to, raw}`, with quoted-printable line breaks undone. */
+export async function startSmtp() {
+  const mails = [];
+  const smtp = new SMTPServer({
+    authOptional: true,
+    hideSTARTTLS: true,
+    disableReverseLookup: true,
+    async onData(stream, { envelope }, done) {
+      const raw = (await text(stream)).replaceAll('=\r\n', '').replaceAll('=3D', '=');
+      mails.push({ to: envelope.rcptTo[0].address, raw });
+      done();
+    },
+  });
+  await once(smtp.listen(0, '127.0.0.1'), 'listening');
+  return {
+    mails,
+    url: `smtp://127.0.0.1:${smtp.server.address().port}`,
+    stop: () => new Promise((resolve) => smtp.close(resolve)),
+  };
+}
