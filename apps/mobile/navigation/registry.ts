@@ -15,7 +15,7 @@ export const COMPOSE_ENTRIES = FEATURES.flatMap(({ compose = [] }) => compose);
 export const HOME: Record<Audience, string> = {
   guest: 'Welcome',
   newcomer: 'Onboarding',
-  member: TABS.length > 0 ? 'Tabs' : 'Profile',
+  member: 'Tabs',
 };
 
 export function isOpenTo(visitor: Audience, routeName: string) {

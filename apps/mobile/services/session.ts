@@ -7,6 +7,7 @@ import { send } from './http';
 import { ME_KEY, queryClient } from './query-client';
 import { openSavedCopy, wipeSavedCopy } from './saved-copy';
 import { createStore } from './store';
+import { oneAtATime } from './one-at-a-time';
 import { vault } from './vault';
 
 const KEY = 'sign-in';
@@ -18,13 +19,11 @@ type Stored = z.infer<typeof storedSchema>;
 export const signedInMemberId = createStore<string | null | undefined>(undefined);
 
 let current: Stored | null = null;
-let lastTurn: Promise<unknown> = Promise.resolve();
+const takeTurn = oneAtATime();
 
 /** A refresh token works once, so changes to the sign-in take turns, also across browser tabs. */
 function inTurn<Result>(task: () => Promise<Result>) {
-  const turn = lastTurn.then(() => vault.lock(KEY, task));
-  lastTurn = turn.catch(() => {});
-  return turn;
+  return takeTurn(() => vault.lock(KEY, task));
 }
 
 async function readStored() {

@@ -27,6 +27,14 @@ export const common = {
   profileWithNotices_one: 'Profile, {{count}} unread notice',
   profileWithNotices_other: 'Profile, {{count}} unread notices',
   tabWithBadge: '{{label}}, {{count}} new',
+  amount: {
+    hint: 'Such as 750,000 or 1.5m',
+    understood: 'Understood as {{amount}}',
+    currency: 'Currency',
+    currencyIs: 'Currency: {{code}}',
+    findCurrency: 'Find a currency code',
+    noCurrency: 'No currency has this code.',
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered here has not been saved.',

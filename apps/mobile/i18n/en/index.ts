@@ -7,3 +7,4 @@ export { feed } from './feed';
 export { news } from './news';
 export { newsSources } from './news-sources';
 export { posts } from './posts';
+export { projects } from './projects';

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, ErrorBanner } from '@/components/Banner';
@@ -56,7 +57,7 @@ export function PayButton({ order, label }: { order: Order; label: (price: strin
   return <Button label={label(order.price)} busy={order.isBusy} onPress={order.buy} />;
 }
 
-export function Point({ icon, children }: { icon: IconName; children: string }) {
+export function Point({ icon, children }: { icon: IconName; children: ReactNode }) {
   return (
     <View style={[layout.row, layout.stack]}>
       <Icon name={icon} size="medium" tone="supporting" />

@@ -93,6 +93,7 @@ function Feed({ memory, visit }: FeedProps) {
       />
       {isSearching && (
         <SearchBar
+          label={t('feed.search.field')}
           search={place.filter.search}
           onSearch={(search) => {
             setHasAskedToSearch(true);

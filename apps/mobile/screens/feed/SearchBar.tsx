@@ -1,5 +1,4 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SEARCH_LENGTH } from '@investor-network/contract/feed-filter';
 import { space } from '@investor-network/design-tokens';
@@ -7,9 +6,14 @@ import { SearchField } from '@/components/form/Field';
 
 const PAUSE_MS = 300;
 
+interface SearchBarProps {
+  label: string;
+  search: string;
+  onSearch: (search: string) => void;
+}
+
 /** Searches when the typing pauses. */
-export function SearchBar({ search, onSearch }: { search: string; onSearch: (search: string) => void }) {
-  const { t } = useTranslation();
+export function SearchBar({ label, search, onSearch }: SearchBarProps) {
   const [draft, setDraft] = useState<string | null>(null);
   const [applied, setApplied] = useState(search);
   // A search that was changed from outside, as by Reset, replaces what was typed.
@@ -28,7 +32,7 @@ export function SearchBar({ search, onSearch }: { search: string; onSearch: (sea
   return (
     <View style={styles.bar}>
       <SearchField
-        label={t('feed.search.field')}
+        label={label}
         value={draft ?? search}
         onChangeText={setDraft}
         maxLength={SEARCH_LENGTH.max}

@@ -19,12 +19,17 @@ export function timeLeft(expiresAt: string) {
   return days < 1 ? t('feed.project.lastDay') : t('feed.project.daysLeft', { count: Math.round(days) });
 }
 
+/** "Seeks co-founder, advisor" */
+export function seekingOf(needs: ProjectCard['needs']) {
+  const sought = needs.map((need) => labelOf('need', need).toLowerCase()).join(', ');
+  return sought && t('feed.project.seeks', { needs: sought });
+}
+
 /** "MVP · Seeks investor · €750K" */
 function termsOf({ stage, needs, amountSought, currency }: ProjectCard) {
-  const sought = needs.map((need) => labelOf('need', need).toLowerCase()).join(', ');
   return [
     labelOf('stage', stage),
-    sought && t('feed.project.seeks', { needs: sought }),
+    seekingOf(needs),
     amountSought && currency && formatCompactAmount(amountSought, currency),
   ]
     .filter(Boolean)
@@ -34,9 +39,10 @@ function termsOf({ stage, needs, amountSought, currency }: ProjectCard) {
 interface ProjectRowProps {
   project: ProjectCard & { id: string; expiresAt: string; saved: boolean; owner?: { isSample: boolean } };
   tags: Tags;
+  isPreview?: boolean;
 }
 
-export function ProjectRow({ project, tags }: ProjectRowProps) {
+export function ProjectRow({ project, tags, isPreview }: ProjectRowProps) {
   return (
     <FeedRow
       head={
@@ -50,8 +56,8 @@ export function ProjectRow({ project, tags }: ProjectRowProps) {
           />
         </>
       }
-      headAction={<SaveButton item={project} />}
-      onOpen={() => openPath(`/projects/${project.id}`)}
+      headAction={!isPreview && <SaveButton item={project} />}
+      onOpen={isPreview ? undefined : () => openPath(`/projects/${project.id}`)}
       foot={<TagLine tags={tags} />}
     >
       <RowText title={project.title} summary={project.summary} />

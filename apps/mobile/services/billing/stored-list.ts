@@ -1,10 +1,11 @@
 import { draftsOf } from '../drafts';
+import { oneAtATime } from '../one-at-a-time';
 
 interface Entry {
   storeTransactionId: string;
 }
 
-let lastChange: Promise<unknown> = Promise.resolve();
+const inTurn = oneAtATime();
 
 /** One member's transactions on this device, by id. They outlive the app's process and sign-out. */
 export function storedList<Item extends Entry>(memberId: string, name: string) {
@@ -13,12 +14,10 @@ export function storedList<Item extends Entry>(memberId: string, name: string) {
 
   // Changes take turns, so that two at once cannot drop each other's entry.
   function replace(id: string, items: Item[]) {
-    const change = lastChange.then(async () => {
+    return inTurn(async () => {
       const others = (await read()).filter(({ storeTransactionId }) => storeTransactionId !== id);
       await storage.write(name, [...others, ...items]);
     });
-    lastChange = change.catch(() => {});
-    return change;
   }
 
   return {

@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { OwnProject } from '@investor-network/contract/projects';
+import { Button } from '@/components/Button';
+import { layout } from '@/components/layout';
+import { Footer, ScrollBody } from '@/components/Screen';
+import { openPath } from '@/navigation/open';
+import { ProjectUpdates } from '@/screens/posts/PostList';
+import { share } from '@/services/links';
+import { ListAgainSheet } from '../ListAgainSheet';
+import { ProjectHeading, ProjectPitch } from '../ProjectPage';
+import { statusOf } from '../status';
+import { useDeleteProject } from '../use-delete-project';
+import { Totals, ViewersByDay } from './ListingFigures';
+import { StatusPanel } from './StatusPanel';
+
+export function OwnProjectView({ project }: { project: OwnProject }) {
+  const { t } = useTranslation();
+  const [isPaying, setIsPaying] = useState(false);
+  const askToDelete = useDeleteProject();
+  const { id, figures } = project;
+  const { name } = statusOf(project);
+
+  const edit = { label: t('common.edit'), onPress: () => openPath(`/projects/${id}/edit`) };
+  const pay = { label: t(`projects.mine.action.${name}`), onPress: () => setIsPaying(true) };
+  const actions = {
+    draft: [{ ...edit, label: t('projects.mine.action.draft') }],
+    pending: [edit, pay],
+    active: [{ label: t('common.share'), onPress: () => share(`/projects/${id}`, project.title) }, edit],
+    expired: [edit, pay],
+    removed: [{ label: t('common.delete'), onPress: () => askToDelete(project) }],
+  }[name];
+
+  return (
+    <>
+      <ScrollBody>
+        <ProjectHeading project={project} />
+        <StatusPanel project={project} />
+        {figures && <Totals figures={figures} />}
+        {figures && (name === 'active' || figures.viewers > 0) && <ViewersByDay figures={figures} />}
+        <ProjectPitch project={project} />
+        {figures && name !== 'removed' && <ProjectUpdates projectId={id} canPost={name === 'active'} />}
+      </ScrollBody>
+      <Footer>
+        <View style={layout.row}>
+          {actions.map((action, position) => (
+            <Button
+              key={action.label}
+              {...action}
+              kind={position === actions.length - 1 ? 'primary' : 'outline'}
+              style={layout.fill}
+            />
+          ))}
+        </View>
+      </Footer>
+      {isPaying && <ListAgainSheet project={project} onClose={() => setIsPaying(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { OwnProject, ProjectDetail } from '@investor-network/contract/projects';
+import { IconButton } from '@/components/Button';
+import { Header } from '@/components/Header';
+import { openMenu } from '@/components/prompts';
+import { safetyMenuItems } from '@/components/safety';
+import { Screen } from '@/components/Screen';
+import { openSheet } from '@/components/Sheet';
+import { QueryView } from '@/components/states';
+import { openPath } from '@/navigation/open';
+import type { ScreenProps } from '@/navigation/routes';
+import { SaveButton } from '@/screens/feed/ReactionButtons';
+import { projectQuery } from '../queries';
+import { useDeleteProject } from '../use-delete-project';
+import { CloseEarly } from './CloseEarly';
+import { OwnProjectView } from './OwnProjectView';
+import { VisitedProjectView } from './VisitedProjectView';
+
+export function ProjectScreen({ route: { params }, navigation }: ScreenProps<'Project'>) {
+  const { t } = useTranslation();
+  const { id } = params;
+  const query = useQuery(projectQuery(id));
+  const askToDelete = useDeleteProject();
+
+  const ownItems = (project: OwnProject): Parameters<typeof openMenu>[0]['items'] => [
+    project.state === 'active' && {
+      label: t('projects.detail.postUpdate'),
+      icon: 'campaign',
+      onPress: () => openPath(`/posts/new?projectId=${id}`),
+    },
+    project.state === 'active' && {
+      label: t('projects.detail.close'),
+      icon: 'event-busy',
+      onPress: () => openSheet(t('projects.detail.closeTitle'), <CloseEarly id={id} />),
+    },
+    { label: t('common.delete'), icon: 'delete-outline', danger: true, onPress: () => askToDelete(project) },
+  ];
+  const showMenu = (project: ProjectDetail) =>
+    openMenu({
+      title: project.title || t('projects.mine.untitled'),
+      items: project.isOwn
+        ? ownItems(project)
+        : safetyMenuItems({ targetType: 'project', targetId: id }, project.owner, () => navigation.goBack()),
+    });
+
+  const shown = query.isSuccess ? query.data : undefined;
+  const actions = shown && (
+    <>
+      {!shown.isOwn && (shown.state === 'active' || shown.saved) && <SaveButton item={shown} />}
+      <IconButton icon="more-horiz" label={t('common.more')} onPress={() => showMenu(shown)} />
+    </>
+  );
+  return (
+    <Screen
+      header={
+        <Header
+          title={t(query.data?.isOwn ? 'projects.detail.ownTitle' : 'projects.detail.title')}
+          actions={actions}
+        />
+      }
+    >
+      <QueryView query={query}>
+        {(project) =>
+          project.isOwn ? <OwnProjectView project={project} /> : <VisitedProjectView project={project} />
+        }
+      </QueryView>
+    </Screen>
+  );
+}

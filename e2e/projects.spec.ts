@@ -1,0 +1,148 @@
+import { cutOffApi, expect, expectAccessible, test } from './support';
+
+const DAY = 24 * 60 * 60 * 1000;
+const FIELDS = {
+  summary: 'Sand batteries that replace gas boilers.',
+  industry: 'energy',
+  region: 'europe',
+  stage: 'mvp',
+  needs: ['investor'],
+};
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const field = (page, name) => page.getByRole('textbox', { name });
+const mine = async (member) => (await member.api.get('/projects/mine')).items;
+
+async function publishFree(member, title, fields = {}) {
+  const { id } = await member.api.post('/projects', { ...FIELDS, title, ...fields });
+  return member.api.post(`/projects/${id}/publish`);
+}
+
+test('acceptance 1: a first project is published free for 30 days', async ({ page, newMember, openAs }) => {
+  const member = await newMember({ role: 'founder' });
+  await openAs(member, '/projects');
+  await button(page, 'Publish project').first().click();
+  await button(page, 'Preview').click();
+  await expect(page.getByText('Title needs at least 5 characters')).toBeVisible();
+
+  await field(page, 'Title').fill('Heat storage for small breweries');
+  await field(page, 'Summary').fill(FIELDS.summary);
+  for (const name of ['Energy', 'Europe', 'MVP'])
+    await page.getByRole('radio', { name, exact: true }).click();
+  await field(page, 'Amount sought').fill('1.5m');
+  await expect(page.getByText('Understood as $1,500,000')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Preview').click();
+  await button(page, 'Publish').click();
+  await expect(page.getByText('It never renews or charges by itself')).toBeVisible();
+  await button(page, 'Publish for free').click();
+  await expect(page.getByText('Your project is live')).toBeVisible();
+
+  const [project] = await mine(member);
+  expect(project).toMatchObject({ state: 'active', amountSought: 1_500_000 });
+  expect(Date.parse(project.expiresAt) - Date.parse(project.publishedAt)).toBe(30 * DAY);
+  expect((await member.api.get('/purchases')).items).toEqual([]);
+
+  await button(page, 'View project').click();
+  await expect(page.getByText('Free listing', { exact: true })).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Back').last().click();
+  await expect(page.getByText('Live · 30 days left')).toBeVisible();
+  await page.getByRole('tab', { name: 'Browse' }).click();
+  await expect(page.getByRole('link', { name: /Heat storage for small breweries/ })).toBeVisible();
+});
+
+test('acceptance 2: a second project needs payment, and cancelling leaves a draft', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
+  const member = await newMember();
+  await publishFree(member, 'The first project');
+  const { id } = await member.api.post('/projects', { ...FIELDS, title: 'The second project' });
+  await openAs(member, `/projects/${id}/edit`);
+  await button(page, 'Preview').click();
+  await button(page, 'Publish').click();
+  const sheet = page.getByRole('dialog', { name: 'Publish another project' });
+  await expect(sheet.getByRole('button', { name: /^Pay .* and publish/ })).toBeVisible();
+  await button(sheet, 'Keep as draft').click();
+  await expect(sheet).toBeHidden();
+  expect((await member.api.get(`/projects/${id}`)).state).toBe('draft');
+});
+
+test('acceptance 3: an expired project is re-listed only by paying', async ({
+  page,
+  server,
+  newMember,
+  openAs,
+}) => {
+  const member = await newMember();
+  const { id } = await publishFree(member, 'A project that runs out');
+  await server.sql(`UPDATE projects SET expires_at = now() - interval '1 second' WHERE id = $1`, [id]);
+  await server.cli('jobs', 'run', 'projects.expire');
+  await expect(member.api.post(`/projects/${id}/publish`)).rejects.toThrow('402');
+
+  await openAs(member, '/projects?page=mine');
+  await expect(page.getByText('Expired', { exact: true })).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Re-list').click();
+  await expect(page.getByText('What the last listing brought')).toBeVisible();
+  await page.getByRole('button', { name: /^Pay .* and re-list/ }).click();
+  await expect(page.getByText('Your project is live')).toBeVisible();
+  expect((await member.api.get(`/projects/${id}`)).figures.funding).toBe('paid');
+});
+
+test('a draft written offline is kept, then sent, and not published', async ({ page, newMember, openAs }) => {
+  const member = await newMember();
+  await openAs(member, '/projects/new');
+  await expect(field(page, 'Title')).toBeVisible();
+  const reconnect = await cutOffApi(page);
+  await field(page, 'Title').fill('Written on a plane');
+  await expect(page.getByText(/sent when you are back online/)).toBeVisible();
+  expect(await mine(member)).toEqual([]);
+  await reconnect();
+  await page.reload();
+  await expect(field(page, 'Title')).toHaveValue('Written on a plane');
+  await expect.poll(() => mine(member)).toMatchObject([{ title: 'Written on a plane', state: 'draft' }]);
+});
+
+test("a second device's edit is not silently overwritten", async ({ page, newMember, openAs }) => {
+  const member = await newMember();
+  const { id, revision } = await member.api.post('/projects', { ...FIELDS, title: 'The shared draft' });
+  await openAs(member, `/projects/${id}/edit`);
+  await expect(field(page, 'Title')).toHaveValue('The shared draft');
+  const reconnect = await cutOffApi(page);
+  await field(page, 'Title').fill('Typed on the phone');
+  await member.api.patch(`/projects/${id}`, { revision, title: 'Typed on the laptop' });
+  await reconnect();
+
+  const sheet = page.getByRole('dialog', { name: 'Edited on another device' });
+  await expect(sheet.getByText('Typed on the laptop')).toBeVisible();
+  expect((await mine(member))[0].title).toBe('Typed on the laptop');
+  await button(sheet, 'Keep this version').click();
+  await expect.poll(() => mine(member)).toMatchObject([{ title: 'Typed on the phone' }]);
+});
+
+test('a visit counts for the owner, who closes early, and the link then says so', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
+  const [owner, investor] = [await newMember(), await newMember()];
+  const { id } = await publishFree(owner, 'Cold-chain tracking for clinics', { industry: 'healthcare' });
+  await openAs(investor, '/projects?industry=healthcare&q=clinics');
+  await page.getByRole('link', { name: /Cold-chain tracking/ }).click();
+  await expect(button(page, 'Contact')).toBeVisible();
+  await expectAccessible(page);
+
+  await openAs(owner, `/projects/${id}`);
+  await expect(page.getByText('1 investor', { exact: true })).toBeVisible();
+  await button(page, 'More options').last().click();
+  await button(page, 'Close early').click();
+  await page.getByRole('radio', { name: 'Funded' }).click();
+  await button(page, 'Close listing').click();
+  await expect(page.getByText('You closed it early: Funded.')).toBeVisible();
+
+  await openAs(investor, `/projects/${id}`);
+  await expect(page.getByText(/The owner closed this listing/)).toBeVisible();
+});
