@@ -1,13 +1,18 @@
 import { afterAll, describe, expect, it } from 'vitest';
 import { PRODUCTION } from '../support/places';
+import { startSmtp } from '../support/smtp';
 import { useTestApi } from '../support/test-api';
 import { startAppStore } from './support/app-store';
 import { newBuyer } from './support/buyer';
 import { startGooglePlay } from './support/google-play';
 
+const smtp = await startSmtp();
+afterAll(() => smtp.stop());
+
 const [apple, google] = await Promise.all([startAppStore(), startGooglePlay()]);
 const api = useTestApi({
   ...PRODUCTION,
+  SMTP_URL: smtp.url,
   ...apple.settings,
   ...google.settings,
   STORE_TEST_ACCOUNTS: 'Apple@Review.example, google@review.example, unconfirmed@review.example',

@@ -37,7 +37,7 @@ export async function makePlace() {
   };
 }
 
-/** Add these for production mode. It needs PostgreSQL, and mail goes nowhere unless SMTP_URL is replaced. */
+/** Add these for production mode. It needs PostgreSQL, and a server that starts needs `startSmtp` for SMTP_URL. */
 export const PRODUCTION = {
   PUBLIC_URL: 'https://network.example',
   SECRET: 'a-secret-that-only-these-tests-use',
