@@ -91,7 +91,7 @@ export const projects = {
     titleHint: 'Say what it does and for whom, in plain words.',
     titleExample: 'Heat storage for small breweries',
     summaryHint:
-      'Investors look for the problem, your solution, traction in figures, the team, and what the money buys. The first two lines show in the feed.',
+      'Investors look for the problem, your solution, traction in figures, the team, and what the money buys. The first lines show in the feed.',
     stageHint:
       'Idea: nothing built yet. MVP: first users. Revenue: paying customers. Growth: scaling what works.',
     amountLabel: 'Amount sought (optional)',
