@@ -146,3 +146,83 @@ test('a visit counts for the owner, who closes early, and the link then says so'
   await openAs(investor, `/projects/${id}`);
   await expect(page.getByText(/The owner closed this listing/)).toBeVisible();
 });
+
+test('a cancelled, failed or pending payment publishes nothing until it clears', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
+  const member = await newMember();
+  await publishFree(member, 'The first project');
+  const { id } = await member.api.post('/projects', { ...FIELDS, title: 'The paid project' });
+  await openAs(member, `/projects/${id}/edit`);
+  await button(page, 'Preview').click();
+  await button(page, 'Publish').click();
+  await page.getByRole('button', { name: /Test store/ }).click();
+  for (const [behaviour, outcome] of [
+    ['Cancel', 'Purchase cancelled'],
+    ['Fail', 'did not go through'],
+    ['Stay pending', 'Payment pending. It takes effect'],
+  ]) {
+    await page.getByRole('radio', { name: behaviour }).click();
+    await page.getByRole('button', { name: /^Pay .* and publish/ }).click();
+    await expect(page.getByText(outcome)).toBeVisible();
+    expect((await member.api.get(`/projects/${id}`)).state).toBe('draft');
+  }
+
+  await openAs(member, '/projects?page=mine');
+  await button(page, 'Check payment').click();
+  await page.getByRole('button', { name: /Test store/ }).click();
+  await button(page, 'Clear the payment').click();
+  await expect(page.getByText('Your project is live')).toBeVisible();
+});
+
+test('a live project is edited only on Save, gets an update, and is deleted', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
+  const member = await newMember();
+  const { id, expiresAt } = await publishFree(member, 'Before the edit');
+  await openAs(member, `/projects/${id}`);
+  await button(page, 'Edit').click();
+  await field(page, 'Title').fill('After the edit');
+  await page.reload();
+  await expect(field(page, 'Title')).toHaveValue('After the edit');
+  expect((await mine(member))[0].title).toBe('Before the edit');
+  await button(page, 'Save changes').click();
+  await expect.poll(() => mine(member)).toMatchObject([{ title: 'After the edit', expiresAt }]);
+
+  await openAs(member, `/projects/${id}`);
+  await button(page, 'Post an update').click();
+  await field(page, 'Your post').fill('The second pilot has started.');
+  await button(page, 'Post').click();
+  await expect(page).toHaveURL(/\/posts\/[\da-f-]{36}/);
+  await openAs(member, `/projects/${id}`);
+  await expect(page.getByText('The second pilot has started.').last()).toBeVisible();
+
+  await button(page, 'More options').first().click();
+  await button(page, 'Delete').click();
+  await button(page.getByRole('dialog', { name: 'Delete this project?' }), 'Delete').click();
+  await expect(page.getByText('No projects yet')).toBeVisible();
+  expect(await mine(member)).toEqual([]);
+});
+
+test('Browse filters by its chips and stays readable offline', async ({ page, newMember, openAs }) => {
+  await publishFree(await newMember(), 'A growing port operator', { stage: 'growth' });
+  await publishFree(await newMember(), 'An idea for a ferry', { stage: 'idea' });
+  await openAs(await newMember(), '/projects');
+  await expect(page.getByText('An idea for a ferry').last()).toBeVisible();
+  await button(page, 'Stage').click();
+  await page.getByRole('checkbox', { name: 'Growth' }).click();
+  await button(page, 'Show results').click();
+  const row = (name) => page.getByRole('link', { name });
+  await expect(row(/A growing port operator/)).toBeVisible();
+  await expect(row(/An idea for a ferry/)).toBeHidden();
+
+  await page.waitForFunction(() => /"stage":"growth"\}\]/.test(Object.values(localStorage).join()));
+  await cutOffApi(page);
+  await page.reload();
+  await expect(page.getByText(/You are offline/)).toBeVisible();
+  await expect(row(/A growing port operator/)).toBeVisible();
+});

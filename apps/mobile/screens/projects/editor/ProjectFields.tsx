@@ -22,7 +22,7 @@ export function ProjectFields({ editor: { edit, change, isChecked } }: { editor:
     isChecked || (form[name] && typingIn !== name) ? incomplete[name] : tooLong[name];
 
   const choice = <Name extends FieldName>(name: Name) => ({
-    label: t(`projects.fields.${name as FieldName}`),
+    label: t(`projects.fields.${name}`),
     value: form[name],
     error: errorOf(name),
     onChange: (value: ProjectForm[Name]) => change({ [name]: value }),

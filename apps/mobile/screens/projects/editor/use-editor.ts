@@ -49,7 +49,7 @@ export function useEditor(id: string, stored: OwnProject | undefined) {
     /** Once the member has tried to go on, missing fields are errors too. */
     isChecked,
     check: () => setIsChecked(true),
-    change(change: Partial<ProjectForm>) {
+    change: (change: Partial<ProjectForm>) => {
       const base = (!isOutdated && edits.get(id)) || edit;
       keep({ ...base, isDraft, isSaved: false, form: { ...base.form, ...change } });
     },
@@ -57,7 +57,7 @@ export function useEditor(id: string, stored: OwnProject | undefined) {
     keepOurs: (theirs: OwnProject) => keep({ ...edit, revision: theirs.revision, conflict: undefined }),
     keepTheirs: (theirs: OwnProject) => keep(editOf(theirs)),
     /** Tells whether the server now has exactly what is on screen. */
-    async send() {
+    send: async () => {
       await edits.send(id);
       return edits.get(id)?.isSaved ?? true;
     },
