@@ -1,28 +1,46 @@
 import { Module } from '@nestjs/common';
+import { AccountModule } from './account/account.module';
 import { AdsModule } from './ads/ads.module';
+import { AssistantModule } from './assistant/assistant.module';
 import { AuthModule } from './auth/auth.module';
 import { BillingModule } from './billing/billing.module';
 import { StoreUpdatesModule } from './billing/stores/store-updates.module';
+import { CallsModule } from './calls/calls.module';
+import { ChatModule } from './chat/chat.module';
+import { DealsModule } from './deals/deals.module';
+import { FederationModule } from './federation/federation.module';
 import { FeedModule } from './feed/feed.module';
+import { MatchesModule } from './matches/matches.module';
 import { MembersModule } from './members/members.module';
+import { ModerationModule } from './moderation/moderation.module';
 import { NewsModule } from './news/news.module';
 import { NoticesModule } from './notices/notices.module';
 import { PostsModule } from './posts/posts.module';
 import { ProjectsModule } from './projects/projects.module';
+import { PushModule } from './push/push.module';
 import { ReportsModule } from './reports/reports.module';
 import { UploadsModule } from './uploads/uploads.module';
 
 @Module({
   imports: [
+    AccountModule,
     AdsModule,
+    AssistantModule,
     AuthModule,
     BillingModule,
+    CallsModule,
+    ChatModule,
+    DealsModule,
+    FederationModule,
     FeedModule,
+    MatchesModule,
     MembersModule,
+    ModerationModule,
     NewsModule,
     NoticesModule,
     PostsModule,
     ProjectsModule,
+    PushModule,
     ReportsModule,
     StoreUpdatesModule,
     UploadsModule,
