@@ -3,6 +3,7 @@ export { ads } from './ads';
 export { assistant } from './assistant';
 export { billing } from './billing';
 export { calls } from './calls';
+export { chatEngine } from './chat-engine';
 export { chats } from './chats';
 export { common } from './common';
 export { deals } from './deals';

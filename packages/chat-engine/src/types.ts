@@ -1,0 +1,161 @@
+// What the engine and its host say to each other. Everything here survives JSON, and `userId` is a Matrix id.
+
+export const ENGINE_LIMITS = {
+  textLength: 8000,
+  passphrase: { min: 10, max: 200 },
+  /** Unsent messages on one device, over all rooms. */
+  outbox: 500,
+} as const;
+
+export interface DeviceAddress {
+  userId: string;
+  deviceId: string;
+}
+
+/**
+ * - `unknown`: this device has not reached the server yet.
+ * - `needs-passphrase`: it reads and calls, and sends once the recovery passphrase is set.
+ * - `needs-recovery`: the keys are on another device. Recover, verify or reset.
+ */
+export type KeyStatus = 'unknown' | 'needs-passphrase' | 'needs-recovery' | 'ready';
+
+export interface Session {
+  device: DeviceAddress | null;
+  keys: KeyStatus;
+  /** Whether the account has a recovery passphrase. Without one, a new device verifies or resets. */
+  hasPassphrase: boolean;
+}
+
+/** The project or deal that a message names. The title is the sender's word. */
+export interface Subject {
+  kind: 'project' | 'deal';
+  id: string;
+  title: string;
+}
+
+export interface FileDetails {
+  name: string;
+  mimeType: string;
+  width?: number;
+  height?: number;
+}
+
+export interface MessageFile extends FileDetails {
+  kind: 'image' | 'video' | 'file';
+  size?: number;
+}
+
+export type MessageContent =
+  | { type: 'text'; text: string; about?: Subject }
+  | { type: 'file'; file: MessageFile }
+  /** Replaced by the message itself if its key arrives. */
+  | { type: 'undecryptable' }
+  /** Deleted, or of a kind that only other Matrix clients show. */
+  | { type: 'unsupported' };
+
+/** `waiting`: the room has a `hold`. `sending` lasts through offline spells. `failed`: retry or discard it. */
+export type Delivery = 'waiting' | 'sending' | 'failed' | 'sent';
+
+export interface ChatMessage {
+  /** Stays the same from `sending` to `sent`. */
+  id: string;
+  /** Null until the server has it. */
+  eventId: string | null;
+  sender: string;
+  isOwn: boolean;
+  /** Milliseconds since 1970. */
+  sentAt: number;
+  /** Sorts a room's messages, oldest lowest. Unsent ones come last. */
+  position: number;
+  content: MessageContent;
+  delivery: Delivery;
+  /** Why it failed: the server's sentence, if it gave one. */
+  failure?: string;
+  /** It came from a device that its sender's keys do not vouch for. */
+  isUnverified: boolean;
+}
+
+/** Why a room's messages wait on this device. */
+export type Hold =
+  /** This device's `KeyStatus` is not `ready`. */
+  | { reason: 'own-keys' }
+  /** These participants have not opened the app since they got or lost their keys. */
+  | { reason: 'no-keys'; userIds: string[] }
+  /** See `changedIdentities`. */
+  | { reason: 'identity-changed'; userIds: string[] };
+
+/** What only the device knows of a room. Its name, participants and unread count come from `GET /chats`. */
+export interface RoomView {
+  roomId: string;
+  lastMessage: ChatMessage | null;
+  /** Set only while a message waits. */
+  hold: Hold | null;
+  /** Participants whose keys were replaced. Messages and calls are held until each is accepted. */
+  changedIdentities: string[];
+  hasEarlier: boolean;
+}
+
+/** Comparing emoji with another of the member's devices. */
+export type Verification =
+  /** `asked`: another device wants it; accept or cancel. `waiting`: the other device is to act. */
+  | { step: 'asked' | 'waiting' | 'done' | 'cancelled' }
+  | { step: 'compare'; emoji: { symbol: string; name: string }[] };
+
+export interface EngineCommands {
+  /** `account` names the store. `storeKey` is 32 random bytes in hex. */
+  start(options: { account: string; storeKey: string; deviceName: string }): Promise<void>;
+  /** Call it whenever a socket opens. */
+  connected(): Promise<void>;
+  /** Call it whenever the server says that there is news. */
+  sync(): Promise<void>;
+
+  /** Sets the first passphrase, or replaces it from a device that has the keys. */
+  setPassphrase(passphrase: string): Promise<void>;
+  recover(passphrase: string): Promise<void>;
+  /** For a lost passphrase: new keys. History that no device can read stays unreadable, and peers are warned. */
+  resetKeys(newPassphrase: string): Promise<void>;
+  acceptIdentity(userId: string): Promise<void>;
+
+  /** On the new device. The member's other open devices get the step `asked`. */
+  requestVerification(): Promise<void>;
+  acceptVerification(): Promise<void>;
+  /** The emoji match. */
+  confirmVerification(): Promise<void>;
+  /** Declines, reports a mismatch, or puts away a finished one. */
+  closeVerification(): Promise<void>;
+
+  /** Starts the room's `messages` updates. */
+  watchRoom(roomId: string): Promise<void>;
+  loadEarlier(roomId: string): Promise<void>;
+  /** Both resolve once the message is in the outbox. */
+  sendText(roomId: string, text: string, about?: Subject): Promise<void>;
+  sendFile(roomId: string, file: FileDetails, base64: string): Promise<void>;
+  retryMessage(messageId: string): Promise<void>;
+  discardMessage(messageId: string): Promise<void>;
+  /** The decrypted bytes of a message's file, as base64. */
+  readFile(roomId: string, messageId: string): Promise<string>;
+
+  /** Resolves once the present socket speaks for this device. */
+  attachedDevice(): Promise<DeviceAddress>;
+  /** Refuses unless this device is cross-signed and no participant's identity awaits acceptance. */
+  assertCanCall(roomId: string): Promise<void>;
+  /** Both refuse unless the other device is cross-signed by an accepted identity. A sealed text opens once. */
+  sealForDevice(to: DeviceAddress, content: object): Promise<string>;
+  openFromDevice(from: DeviceAddress, sealed: string): Promise<unknown>;
+}
+
+export type EngineUpdate =
+  | { type: 'session'; session: Session }
+  | { type: 'verification'; verification: Verification | null }
+  | { type: 'rooms'; changed: RoomView[]; removed: string[] }
+  | { type: 'messages'; roomId: string; changed: ChatMessage[]; removed: string[] };
+
+/** The engine's only way out. A failure has the API's `status` (0 when unreachable), `code` and `message`. */
+export interface EngineHost {
+  /** One request over the app's socket. */
+  request(event: string, data: unknown): Promise<unknown>;
+  /** Stores ciphertext, and gives its mxc:// address. */
+  upload(roomId: string, base64: string): Promise<string>;
+  download(roomId: string, uri: string): Promise<string>;
+  update(update: EngineUpdate): Promise<void>;
+}
