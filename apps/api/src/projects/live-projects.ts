@@ -27,4 +27,9 @@ export class LiveProjects {
   async assertVisible(memberId: string, id: string): Promise<void> {
     if (!(await this.records.find({ id, ownerId: memberId }))) await this.browsing.find(memberId, id);
   }
+
+  /** Counts a contact, as the project's Contact button does. */
+  async contact(memberId: string, id: string): Promise<void> {
+    await this.browsing.contact(memberId, id);
+  }
 }
