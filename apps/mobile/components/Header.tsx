@@ -10,6 +10,7 @@ import { useStore } from '@/services/store';
 import { Avatar } from './Avatar';
 import { IconButton } from './Button';
 import { ConfirmEmailBanner } from './ConfirmEmailBanner';
+import { DeletionBanner } from './DeletionBanner';
 import { ScreenRefresh } from './Screen';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -93,6 +94,7 @@ export function TabHeader({ title, actions }: BarProps) {
         }
       />
       <ConfirmEmailBanner />
+      <DeletionBanner />
     </>
   );
 }

@@ -13,3 +13,10 @@ export function useMe(): Me {
 
 /** Call after something that changes the member's own record, such as a purchase. */
 export const refreshMe = () => queryClient.invalidateQueries({ queryKey: ME_KEY });
+
+/** Takes the member's record from the answer to a change. */
+export async function adoptMe(me: Me) {
+  // A read that began before the change would bring the old record back.
+  await queryClient.cancelQueries({ queryKey: ME_KEY });
+  queryClient.setQueryData(ME_KEY, me);
+}

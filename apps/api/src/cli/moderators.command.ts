@@ -1,5 +1,6 @@
 import { OperatorError } from '../common/operator-error';
 import type { AddCommands } from './command-context';
+import { memberWithAddress } from './member-with-address';
 
 export const addCommands: AddCommands = (program, context) => {
   const setModerator = (typedEmail: string, isModerator: boolean) =>
@@ -8,14 +9,11 @@ export const addCommands: AddCommands = (program, context) => {
         import('../members/members.service'),
         import('../common/settings'),
       ]);
-      const members = services.get(MembersService);
-      const member = await members.findByEmail(typedEmail.trim().toLowerCase());
-      if (!member)
-        throw new OperatorError(`No member has the address ${typedEmail}. Register in the app first.`);
+      const member = await memberWithAddress(services, typedEmail);
       if (isModerator && services.get(Settings).isProduction && !member.emailConfirmedAt) {
         throw new OperatorError(`${member.email} is not confirmed yet, so anyone could have registered it.`);
       }
-      await members.update(member.id, { isModerator });
+      await services.get(MembersService).update(member.id, { isModerator });
       context.print(`${member.email} is ${isModerator ? 'now' : 'no longer'} a moderator.`);
     });
 

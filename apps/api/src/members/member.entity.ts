@@ -21,6 +21,8 @@ export class Member {
   @Column('timestamptz', { nullable: true }) premiumUntil!: Date | null;
   @Column('timestamptz', { nullable: true }) suspendedAt!: Date | null;
   @Column('timestamptz', { nullable: true }) deletionRequestedAt!: Date | null;
+  /** Whether deleting the account also erases its posts. */
+  @Column('boolean') erasesPosts!: boolean;
   @Column('timestamptz') createdAt!: Date;
   @Column(DERIVED) readonly isOnboarded!: boolean;
   /** Neither suspended nor about to be deleted. */

@@ -2,11 +2,11 @@ import { commentSchema } from '@investor-network/contract/posts';
 import { randomUUID } from 'node:crypto';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { Jobs } from '../../src/common/jobs/jobs';
-import { Database } from '../../src/database/database';
 import { AccountData } from '../../src/members/account-data';
 import { CommentsService } from '../../src/posts/comments.service';
 import { POST_CHANGED } from '../../src/posts/post-events';
 import { Reportables } from '../../src/reports/reportables';
+import { deleteAccount } from '../projects/founders';
 import { useTestApi } from '../support/test-api';
 import { allPages, comment, idsOf, itemsOf, read, upload, write } from './writing';
 
@@ -133,12 +133,6 @@ describe('safety', () => {
 });
 
 describe('deleting an account', () => {
-  const deleteAccount = ({ id }, erasePosts) =>
-    api.service(Database).transaction(async () => {
-      await postsData().erase(id, { erasePosts });
-      await api.sql('DELETE FROM members WHERE id = $1', [id]);
-    });
-
   test('leaves its words without a name, images or public copies', async () => {
     const { author, reader, post, image, comments } = await discussion({ federate: true });
     await comment(author, post);
@@ -146,7 +140,7 @@ describe('deleting an account', () => {
       { images: [image] },
       { inReplyTo: post.id },
     ]);
-    await deleteAccount(author, false);
+    await deleteAccount(api, author, false);
     expect(await eventsOf(post)).toEqual(['created true', 'federate-changed false']);
     expect(await read(reader, `/posts/${post.id}`)).toMatchObject({
       body: post.body,
@@ -164,7 +158,7 @@ describe('deleting an account', () => {
     const readersPost = await write(reader);
     await comment(author, readersPost);
     if (why !== 'asks') await api.sql('UPDATE members SET suspended_at = now() WHERE id = $1', [author.id]);
-    await deleteAccount(author, why === 'asks');
+    await deleteAccount(api, author, why === 'asks');
     await reader.get(`/posts/${post.id}`).expect(404);
     expect(await rowCount(reader, readersPost)).toBe(0);
   });

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Database } from '../../src/database/database';
-import { AccountData } from '../../src/members/account-data';
+import { AccountDeletion } from '../../src/account/account-deletion';
 import { Reportables } from '../../src/reports/reportables';
 
 export const FIELDS = {
@@ -45,8 +44,5 @@ export const lengthOf = ({ publishedAt, expiresAt }) => Date.parse(expiresAt) - 
 export const removeAsModerator = (api, { id }) =>
   api.service(Reportables).of('project').remove(id, 'Misleading figures');
 
-export const deleteAccount = (api, { id }) =>
-  api.service(Database).transaction(async () => {
-    for (const part of api.service(AccountData).parts) await part.erase?.(id, { erasePosts: false });
-    await api.sql('DELETE FROM members WHERE id = $1', [id]);
-  });
+export const deleteAccount = (api, { id }, erasePosts = false) =>
+  api.service(AccountDeletion).erase(id, erasePosts);

@@ -1,1 +1,25 @@
-export const privacy = {} as const;
+export const privacy = {
+  terms: 'Terms of use',
+  privacy: 'Privacy policy',
+  accepting: 'By making an account you accept the terms of use.',
+  download: 'Download my data',
+  gathering: 'Gathering…',
+  deletion: {
+    title: 'Delete my account',
+    hidden: 'Other members stop seeing you at once. You can change your mind for {{days}} days.',
+    goes: 'After that, your profile, projects, deals, pictures, assistant conversations and chat keys are deleted for good. Paid listings are not refunded.',
+    subscription: 'A premium subscription goes on until you cancel it in the App Store or Google Play.',
+    erasePosts: 'Erase my posts and comments',
+    erasePostsHint: 'Otherwise they stay, without your name.',
+    request: 'Request deletion',
+    question: 'Delete your account?',
+    confirm: 'Delete account',
+    pending: 'Deletion pending',
+    requestedOn: 'Requested on {{day}}',
+    dates: 'Requested on {{requested}}. Your account will be deleted on {{deleted}}.',
+    cancel: 'Keep my account',
+    cancelled: 'Your account stays',
+    banner: 'Your account is hidden and will be deleted.',
+    review: 'Review',
+  },
+} as const;

@@ -6,6 +6,7 @@ import { StaleBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ConfirmEmailBanner } from '@/components/ConfirmEmailBanner';
 import { Header } from '@/components/Header';
+import { LegalLinks } from '@/components/LegalLinks';
 import { SettingsRow, SettingsSection } from '@/components/rows';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -75,6 +76,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
           trailing={null}
           onPress={askToSignOut}
         />
+        <LegalLinks />
         <Text variant="caption" tone="faint" centered>
           {PRODUCT_NAME} {Constants.expoConfig?.version}
         </Text>

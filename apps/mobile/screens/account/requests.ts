@@ -1,15 +1,12 @@
 import { t } from 'i18next';
 import type { Me, ProfileChange } from '@investor-network/contract/members';
 import { confirm } from '@/components/prompts';
+import { adoptMe } from '@/context/me';
 import { api } from '@/services/api';
-import { ME_KEY, queryClient } from '@/services/query-client';
 import { forgetSignIn } from '@/services/session';
 
 export async function changeProfile(change: ProfileChange) {
-  const me = await api.patch<Me>('/me', change);
-  // A read that began before the change would bring the old profile back.
-  await queryClient.cancelQueries({ queryKey: ME_KEY });
-  queryClient.setQueryData(ME_KEY, me);
+  await adoptMe(await api.patch<Me>('/me', change));
 }
 
 export function askToSignOut() {

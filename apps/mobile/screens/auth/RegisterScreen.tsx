@@ -5,6 +5,7 @@ import { FormScreen } from '@/components/form/FormScreen';
 import { emailInput, newPasswordInput } from '@/components/form/presets';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Intro } from '@/components/Intro';
+import { LegalLinks } from '@/components/LegalLinks';
 import { signInAt } from './requests';
 
 export function RegisterScreen() {
@@ -34,6 +35,7 @@ export function RegisterScreen() {
         returnKeyType="go"
         onSubmitEditing={submit}
       />
+      <LegalLinks note={t('privacy.accepting')} />
     </FormScreen>
   );
 }

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { PRODUCT_NAME } from '@investor-network/contract/product';
 import { space } from '@investor-network/design-tokens';
 import { Button } from '@/components/Button';
-import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
+import { Point } from '@/components/Point';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import type { ScreenProps } from '@/navigation/routes';
@@ -41,12 +41,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       </Text>
       <View style={[layout.stack, styles.promises]}>
         {PROMISES.map(({ icon, words }) => (
-          <View key={words} style={[layout.row, layout.stack]}>
-            <Icon name={icon} size="medium" tone="gold" />
-            <Text variant="note" style={layout.fill}>
-              {t(`account.welcome.${words}`)}
-            </Text>
-          </View>
+          <Point key={words} icon={icon} tone="gold">
+            {t(`account.welcome.${words}`)}
+          </Point>
         ))}
       </View>
     </Screen>

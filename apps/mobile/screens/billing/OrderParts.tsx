@@ -1,9 +1,8 @@
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Icon, type IconName, type IconProps } from '@/components/Icon';
+import { Icon, type IconProps } from '@/components/Icon';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/Text';
 import type { Outcome } from '@/services/billing/checkout';
@@ -55,15 +54,4 @@ export function PayButton({ order, label }: { order: Order; label: (price: strin
     return <Button label={t('billing.sendAgain')} busy={order.isBusy} onPress={order.buy} />;
   if (!order.price) return null;
   return <Button label={label(order.price)} busy={order.isBusy} onPress={order.buy} />;
-}
-
-export function Point({ icon, children }: { icon: IconName; children: ReactNode }) {
-  return (
-    <View style={[layout.row, layout.stack]}>
-      <Icon name={icon} size="medium" tone="supporting" />
-      <Text variant="note" style={layout.fill}>
-        {children}
-      </Text>
-    </View>
-  );
 }

@@ -6,12 +6,14 @@ import { Button } from '@/components/Button';
 import { SingleChoice } from '@/components/form/ChoiceGroup';
 import { Header } from '@/components/Header';
 import { layout } from '@/components/layout';
+import { LegalLinks } from '@/components/LegalLinks';
+import { Point } from '@/components/Point';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useMe } from '@/context/me';
 import { isGranted } from '@/services/billing/checkout';
 import { formatDay } from '@/services/dates';
-import { OrderStatus, PayButton, Point } from './OrderParts';
+import { OrderStatus, PayButton } from './OrderParts';
 import { useOpenStore, useRecentPurchases } from './queries';
 import { TestStore } from './TestStore';
 import { useOrder } from './use-order';
@@ -90,6 +92,7 @@ export function PremiumScreen() {
           {terms}
         </Text>
       )}
+      <LegalLinks />
       {store?.isLocal && <TestStore purchase={isPremium ? subscription : order.pending} />}
     </Screen>
   );

@@ -6,12 +6,13 @@ import { LISTING_DAYS, type OwnProject, type PublishOffer } from '@investor-netw
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
+import { Point } from '@/components/Point';
 import { Sheet } from '@/components/Sheet';
 import { Spinner } from '@/components/states';
 import { Text } from '@/components/Text';
 import { api } from '@/services/api';
 import { formatDayAndTime } from '@/services/dates';
-import { OrderStatus, PayButton, Point } from './OrderParts';
+import { OrderStatus, PayButton } from './OrderParts';
 import { refreshAfterPayment, useOpenStore } from './queries';
 import { TestStore } from './TestStore';
 import { useListingOffer } from './use-listing-offer';

@@ -28,6 +28,7 @@ export class Jobs implements OnModuleDestroy {
       registerInstance: false,
       monitorIntervalSeconds: 30,
       superviseIntervalSeconds: 30,
+      maintenanceIntervalSeconds: 3600,
     });
     this.boss.on('error', (error) => this.logger.warn(causeOf(error)));
   }
@@ -88,7 +89,10 @@ export class Jobs implements OnModuleDestroy {
         const pollingIntervalSeconds = count === 0 ? 2 : 30;
         const id = await this.boss.work<StoredJob>(lane, { pollingIntervalSeconds }, async ([stored]) => {
           this.wake(lane);
-          if (stored) await this.run(stored.data);
+          if (!stored) return;
+          await this.run(stored.data);
+          // A job's data can hold a mail or name a member, so it is not kept once the work is done.
+          if (lane !== 'scheduled') await this.boss.deleteJob(lane, stored.id);
         });
         this.workers.push({ lane, id });
       }

@@ -14,7 +14,7 @@ import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { labelOf } from '@/i18n/vocabulary';
 import { openTab } from '@/navigation/open';
-import { Point } from '@/screens/billing/OrderParts';
+import { Point } from '@/components/Point';
 import { api } from '@/services/api';
 import { hasStatus } from '@/services/api-error';
 import { formatDayAndTime } from '@/services/dates';

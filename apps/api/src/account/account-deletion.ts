@@ -1,0 +1,101 @@
+import { DELETION_WAIT_DAYS } from '@investor-network/contract/account';
+import { PRODUCT_NAME } from '@investor-network/contract/product';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Clock, DAY } from '../common/clock';
+import { Jobs } from '../common/jobs/jobs';
+import { Mailer } from '../common/mail/mailer';
+import { causeOf } from '../common/operator-error';
+import { Broadcast } from '../common/realtime/broadcast';
+import { Settings } from '../common/settings';
+import { Database } from '../database/database';
+import { AccountData } from '../members/account-data';
+import { ACCESS_CHANGED, PROFILE_CHANGED } from '../members/member-events';
+import { MembersService } from '../members/members.service';
+import { UploadsService } from '../uploads/uploads.service';
+
+@Injectable()
+export class AccountDeletion implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly members: MembersService,
+    private readonly accountData: AccountData,
+    private readonly uploads: UploadsService,
+    private readonly mailer: Mailer,
+    private readonly broadcast: Broadcast,
+    private readonly jobs: Jobs,
+    private readonly settings: Settings,
+    private readonly clock: Clock,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobs.schedule('accounts.delete', '40 * * * *', () => this.eraseDue());
+  }
+
+  /** Asking again keeps the first date. */
+  request(memberId: string, erasePosts?: boolean): Promise<void> {
+    return this.database.transaction(async () => {
+      const member = await this.members.get(memberId, { lock: true });
+      await this.members.update(memberId, {
+        deletionRequestedAt: member.deletionRequestedAt ?? this.clock.now(),
+        erasesPosts: erasePosts ?? member.erasesPosts,
+      });
+      if (member.deletionRequestedAt) return;
+      await this.jobs.publish(PROFILE_CHANGED, { memberId });
+      // The owner must hear of it even if someone else held their phone.
+      await this.mailer.enqueue({
+        to: member.email,
+        subject: `Your ${PRODUCT_NAME} account will be deleted`,
+        text: `Your account is hidden from now on, and will be deleted in ${DELETION_WAIT_DAYS} days. Until then you can cancel that here:\n\n${this.settings.appLink('/settings/delete')}\n\nA subscription goes on until you cancel it in the App Store or Google Play.`,
+      });
+    });
+  }
+
+  cancel(memberId: string): Promise<void> {
+    return this.database.transaction(async () => {
+      await this.members.update(memberId, { deletionRequestedAt: null, erasesPosts: false });
+      await this.jobs.publish(PROFILE_CHANGED, { memberId });
+    });
+  }
+
+  /** At once, and for good. */
+  erase(memberId: string, erasePosts: boolean): Promise<void> {
+    return this.database.transaction(async () => {
+      // The strongest lock, so that nothing new can refer to the member while the parts are erased.
+      const member = await this.database.first<{ email: string }>(
+        'SELECT email FROM members WHERE id = $1 FOR UPDATE',
+        [memberId],
+      );
+      if (!member) return;
+      for (const part of this.accountData.parts) await part.erase?.(memberId, { erasePosts });
+      await this.uploads.discardAllOf(memberId);
+      await this.database.rows('DELETE FROM mailed_codes WHERE email = $1', [member.email]);
+      await this.database.rows('DELETE FROM members WHERE id = $1', [memberId]);
+      await this.broadcast.send(ACCESS_CHANGED, { memberId });
+    });
+  }
+
+  private async eraseDue(): Promise<void> {
+    const askedBy = this.clock.fromNow(-DELETION_WAIT_DAYS * DAY);
+    const due = await this.database.rows<{ id: string }>(
+      'SELECT id FROM members WHERE deletion_requested_at <= $1',
+      [askedBy],
+    );
+    // One account that fails must not keep the others waiting.
+    const failures: unknown[] = [];
+    for (const { id } of due) await this.eraseIfStillDue(id, askedBy).catch((error) => failures.push(error));
+    if (failures.length > 0)
+      throw new Error(
+        `${failures.length} of ${due.length} accounts were not deleted: ${causeOf(failures[0])}`,
+      );
+  }
+
+  private eraseIfStillDue(memberId: string, askedBy: Date): Promise<void> {
+    return this.database.transaction(async () => {
+      const choice = await this.database.first<{ erasePosts: boolean }>(
+        'SELECT erases_posts AS "erasePosts" FROM members WHERE id = $1 AND deletion_requested_at <= $2 FOR UPDATE',
+        [memberId, askedBy],
+      );
+      if (choice) await this.erase(memberId, choice.erasePosts);
+    });
+  }
+}
