@@ -1,10 +1,8 @@
 // Lets Node load the workspace's TypeScript packages.
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
-import { PRODUCT_NAME, WEB_APP_PATH } from '@investor-network/contract/product';
+import { APP_ID, PRODUCT_NAME, WEB_APP_PATH } from '@investor-network/contract/product';
 import { colors } from '@investor-network/design-tokens';
-
-const APP_ID = 'org.investornetwork.app';
 
 export default {
   name: PRODUCT_NAME,

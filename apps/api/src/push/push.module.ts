@@ -1,4 +1,8 @@
 import { Module } from '@nestjs/common';
+import { Devices } from './devices';
+import { DevicesController } from './devices.controller';
+import { LocalSender } from './local-sender';
+import { Pushes } from './pushes';
 
-@Module({})
+@Module({ controllers: [DevicesController], providers: [Devices, LocalSender, Pushes], exports: [Pushes] })
 export class PushModule {}
