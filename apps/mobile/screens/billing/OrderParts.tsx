@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { Icon, type IconProps } from '@/components/Icon';
-import { layout } from '@/components/layout';
-import { Text } from '@/components/Text';
+import type { IconName, IconProps } from '@/components/Icon';
 import type { Outcome } from '@/services/billing/checkout';
 import type { Order } from './use-order';
 
