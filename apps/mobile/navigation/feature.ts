@@ -51,6 +51,8 @@ export interface SlotProps {
   settingsPrivacy: object;
   /** Whole sections of Profile, above Sign out. */
   settingsSections: object;
+  /** Rows of the Moderation tab's Tools page. */
+  moderatorTools: object;
 }
 
 /** All that a feature adds to the app. */

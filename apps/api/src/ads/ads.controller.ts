@@ -8,7 +8,10 @@ import {
 } from '@investor-network/contract/ads';
 import { Body, Controller, Delete, Get, HttpCode, Post, Put } from '@nestjs/common';
 import { IdParam, ModeratorOnly, Returns } from '../common/access';
+import { Logged } from '../moderation/logged';
 import { AdsService } from './ads.service';
+
+const headlineOf = (ad?: Ad) => ad?.headline;
 
 @Controller('ads')
 export class AdsController {
@@ -36,6 +39,7 @@ export class AdsController {
 
   @Post()
   @ModeratorOnly()
+  @Logged('Added an ad', headlineOf)
   @Returns(adSchema, 201)
   create(@Body({ schema: adFormSchema }) form: AdForm): Promise<Ad> {
     return this.ads.create(form);
@@ -43,6 +47,7 @@ export class AdsController {
 
   @Put(':id')
   @ModeratorOnly()
+  @Logged('Changed an ad', headlineOf)
   @Returns(adSchema)
   update(@IdParam() id: string, @Body({ schema: adFormSchema }) form: AdForm): Promise<Ad> {
     return this.ads.update(id, form);
@@ -50,8 +55,9 @@ export class AdsController {
 
   @Delete(':id')
   @ModeratorOnly()
+  @Logged('Deleted an ad', headlineOf)
   @HttpCode(204)
-  delete(@IdParam() id: string): Promise<void> {
+  delete(@IdParam() id: string): Promise<Ad | undefined> {
     return this.ads.delete(id);
   }
 }

@@ -77,8 +77,10 @@ export class AdsService implements OnModuleInit {
     });
   }
 
-  async delete(id: string): Promise<void> {
-    await this.change(() => this.database.rows('DELETE FROM ads WHERE id = $1', [id]));
+  delete(id: string): Promise<Ad | undefined> {
+    return this.change(() =>
+      this.database.first<Ad>(`DELETE FROM ads WHERE id = $1 RETURNING ${COLUMNS}`, [id]),
+    );
   }
 
   private change<Result>(write: () => Promise<Result>): Promise<Result> {

@@ -30,9 +30,12 @@ import { IdParam, ModeratorOnly, Returns } from '../../common/access';
 import { MINUTE } from '../../common/clock';
 import { conflict, invalid } from '../../common/errors';
 import { RateLimit } from '../../common/rate-limits';
+import { Logged } from '../../moderation/logged';
 import { Poller } from '../polling/poller';
 import { SourceHealth } from './source-health';
 import { Sources } from './sources';
+
+const nameOf = ({ name }: NewsSource) => name;
 
 @Controller('news-sources')
 @ModeratorOnly()
@@ -56,12 +59,14 @@ export class SourcesController {
   }
 
   @Post()
+  @Logged('Added a news source', nameOf)
   @Returns(newsSourceSchema, 201)
   async add(@Body({ schema: newNewsSourceSchema }) source: NewsSourceForm): Promise<NewsSource> {
     return this.health.get(await this.sources.add(source));
   }
 
   @Post('opml')
+  @Logged('Imported news sources', ({ added }: OpmlImport) => `${added} added`, { usesNetwork: true })
   @HttpCode(200)
   @UseInterceptors(
     FileInterceptor('file', { limits: { fileSize: NEWS_LIMITS.opmlBytes, files: 1, fields: 4 } }),
@@ -75,6 +80,7 @@ export class SourcesController {
   }
 
   @Patch(':id')
+  @Logged('Changed a news source', nameOf)
   @Returns(newsSourceSchema)
   async change(
     @IdParam() id: string,
@@ -86,6 +92,7 @@ export class SourcesController {
 
   /** A poll that fails is still a 200: the source's health says why. */
   @Post(':id/poll')
+  @Logged('Polled a news source', nameOf, { usesNetwork: true })
   @HttpCode(200)
   @RateLimit({ limit: 30, per: MINUTE })
   @Returns(newsSourceSchema)
@@ -96,8 +103,11 @@ export class SourcesController {
   }
 
   @Delete(':id')
+  @Logged('Removed a news source', nameOf)
   @HttpCode(204)
-  remove(@IdParam() id: string): Promise<void> {
-    return this.sources.remove(id);
+  async remove(@IdParam() id: string): Promise<NewsSource> {
+    const source = await this.health.get(id);
+    await this.sources.remove(id);
+    return source;
   }
 }

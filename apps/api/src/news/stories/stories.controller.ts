@@ -2,6 +2,7 @@ import { newsDetailSchema, newsTagsFormSchema, type NewsDetail } from '@investor
 import type { Tags } from '@investor-network/contract/vocabulary';
 import { Body, Controller, Get, Put } from '@nestjs/common';
 import { CurrentCaller, IdParam, ModeratorOnly, Returns, type Caller } from '../../common/access';
+import { Logged } from '../../moderation/logged';
 import { NewsStories } from './news-stories';
 
 @Controller('news')
@@ -16,6 +17,7 @@ export class StoriesController {
 
   @Put(':id/tags')
   @ModeratorOnly()
+  @Logged('Corrected a story’s tags', ({ headline }: NewsDetail) => headline)
   @Returns(newsDetailSchema)
   async correctTags(
     @CurrentCaller() caller: Caller,

@@ -1,0 +1,71 @@
+import type { LogEntry } from '@investor-network/contract/moderation';
+import type { Page, PageQuery } from '@investor-network/contract/paging';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Clock } from '../common/clock';
+import { positionOf, toPage } from '../common/paging';
+import { Database } from '../database/database';
+import { AccountData } from '../members/account-data';
+
+interface NewEntry {
+  action: string;
+  subject?: string;
+  /** Whose account or content it is. The subject and the reason are erased with them. */
+  memberId?: string | null;
+  reason?: string;
+}
+
+/** Names are read from the accounts and never stored here, so deleting an account takes its name out. */
+@Injectable()
+export class ModerationLog implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly accountData: AccountData,
+    private readonly clock: Clock,
+  ) {}
+
+  onModuleInit(): void {
+    this.accountData.register({
+      name: 'moderation',
+      download: async (memberId) => ({
+        aboutMe: await this.database.rows(
+          'SELECT created_at AS at, action, subject, reason FROM moderation_log WHERE member_id = $1 ORDER BY 1',
+          [memberId],
+        ),
+        asModerator: await this.database.rows(
+          'SELECT created_at AS at, action FROM moderation_log WHERE moderator_id = $1 ORDER BY 1',
+          [memberId],
+        ),
+      }),
+      erase: (memberId) =>
+        this.database.rows(
+          'UPDATE moderation_log SET subject = NULL, reason = NULL, is_member_deleted = true WHERE member_id = $1',
+          [memberId],
+        ),
+    });
+  }
+
+  async record(moderatorId: string, { action, subject, memberId, reason }: NewEntry): Promise<void> {
+    await this.database.rows(
+      `INSERT INTO moderation_log (created_at, moderator_id, action, subject, member_id, reason)
+       VALUES ($1, $2, $3, $4, $5, $6)`,
+      [this.clock.now(), moderatorId, action, subject, memberId, reason],
+    );
+  }
+
+  async list({ cursor, limit }: PageQuery): Promise<Page<LogEntry>> {
+    const before = positionOf(cursor);
+    const rows = await this.database.rows<Omit<LogEntry, 'at'> & { at: Date }>(
+      `SELECT id, created_at AS at, action, subject, reason, is_member_deleted AS "isMemberDeleted",
+         (SELECT coalesce(display_name, '') FROM members WHERE id = moderator_id) AS "moderatorName",
+         (SELECT display_name FROM members WHERE id = member_id) AS "memberName"
+       FROM moderation_log WHERE (created_at, id) < ($1, $2) ORDER BY created_at DESC, id DESC LIMIT $3`,
+      [before.at, before.id, limit + 1],
+    );
+    return toPage(
+      rows,
+      limit,
+      (row) => row,
+      (row) => ({ ...row, at: row.at.toISOString() }),
+    );
+  }
+}
