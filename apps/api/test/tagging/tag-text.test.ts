@@ -67,6 +67,7 @@ describe('words with two meanings', () => {
     ['climate', 'Business climate worsens again', 'Climate rules reach small suppliers'],
     ['energy', 'Energy drink sales fizz', 'Energy bills rise'],
     ['energy', 'Olive oil gets dearer', 'Oil gets dearer'],
+    ['energy', 'Offshore tax evasion grows', 'Offshore drilling grows'],
     ['energy', 'Shell companies hide owners', 'Shell sells a unit'],
     ['technology', 'Apple growers fear frost', 'Apple fears a slow spring'],
     ['financial-services', 'Food banks see longer queues', 'Banks see longer queues'],
