@@ -1,0 +1,83 @@
+import { queryOptions, useQuery, type InfiniteData } from '@tanstack/react-query';
+import {
+  LONGEST_ANSWER_SECONDS,
+  type AssistantMessage,
+  type AssistantReply,
+  type AssistantStatus,
+  type NewPrompt,
+  type Thread,
+  type ThreadDetail,
+} from '@investor-network/contract/assistant';
+import type { Page } from '@investor-network/contract/paging';
+import { useMe } from '@/context/me';
+import { changePagedItems, usePagedQuery } from '@/hooks/use-paged-query';
+import { api } from '@/services/api';
+import { queryClient } from '@/services/query-client';
+
+const MINUTE = 60_000;
+const STATUS_KEY = ['assistant', 'status'];
+const LIST_KEY = ['assistant', 'list'];
+const threadKey = (id: string) => ['assistant', 'thread', id];
+const messagesKey = (id: string) => [...threadKey(id), 'messages'];
+const threadPath = (id: string) => `/assistant/threads/${id}`;
+
+export function useAssistantStatus() {
+  const { isPremium } = useMe();
+  return useQuery({
+    queryKey: [...STATUS_KEY, { isPremium }],
+    queryFn: ({ signal }) => api.get<AssistantStatus>('/assistant', { signal }),
+    // A spent quota comes back by itself.
+    refetchInterval: ({ state }) => state.data?.remaining === 0 && MINUTE,
+  }).data;
+}
+
+export const useThreads = () => usePagedQuery<Thread>({ queryKey: LIST_KEY, path: '/assistant/threads' });
+
+export const threadQuery = (id: string) =>
+  queryOptions({
+    queryKey: threadKey(id),
+    queryFn: ({ signal }) => api.get<ThreadDetail>(threadPath(id), { signal }),
+  });
+
+export const useMessages = (id: string) =>
+  usePagedQuery<AssistantMessage>({ queryKey: messagesKey(id), path: `${threadPath(id)}/messages` });
+
+function showReply({ thread, prompt, answer, limit, remaining, resetsAt }: AssistantReply) {
+  queryClient.setQueriesData<AssistantStatus>(
+    { queryKey: STATUS_KEY, type: 'active' },
+    { isAvailable: true, limit, remaining, resetsAt },
+  );
+  queryClient.setQueryData(threadKey(thread.id), thread);
+  queryClient.setQueryData<InfiniteData<Page<AssistantMessage>>>(
+    [...messagesKey(thread.id), {}],
+    (loaded) => {
+      const [newest = { items: [], nextCursor: null }, ...older] = loaded?.pages ?? [];
+      // The answer to a retry may be on the screen already.
+      if (newest.items.some(({ id }) => id === answer.id)) return loaded;
+      return {
+        pages: [{ ...newest, items: [answer, prompt, ...newest.items] }, ...older],
+        pageParams: loaded?.pageParams ?? [null],
+      };
+    },
+  );
+}
+
+export async function sendPrompt(prompt: NewPrompt): Promise<AssistantReply> {
+  try {
+    const timeout = LONGEST_ANSWER_SECONDS * 1000 + MINUTE;
+    const reply = await api.post<AssistantReply>('/assistant/messages', prompt, { timeout });
+    showReply(reply);
+    return reply;
+  } catch (error) {
+    void queryClient.invalidateQueries({ queryKey: STATUS_KEY });
+    throw error;
+  } finally {
+    void queryClient.invalidateQueries({ queryKey: LIST_KEY });
+  }
+}
+
+export async function deleteThread(id: string) {
+  await api.delete(threadPath(id));
+  changePagedItems<Thread>(LIST_KEY, (thread) => (thread.id === id ? null : thread));
+  queryClient.removeQueries({ queryKey: threadKey(id) });
+}
