@@ -7,6 +7,12 @@ test.use({ serverSettings: { FEED_TESTS: 'ads' }, viewport: { width: 390, height
 const adPositions = async (page) =>
   (await shownRows(page)).flatMap((text, index) => (text.startsWith('Ad\n') ? index + 1 : []));
 
+async function expectQuota(page, limit) {
+  await button(page, 'Assistant').click();
+  await expect(page.getByText(`${limit} of ${limit} requests left today`, { exact: true })).toBeVisible();
+  await button(page, 'Back').click();
+}
+
 test.beforeAll(({ server }) =>
   importNews(
     server,
@@ -15,7 +21,7 @@ test.beforeAll(({ server }) =>
   ),
 );
 
-test('acceptance 10: ads fill every eighth place until premium is bought, and return when it lapses', async ({
+test('acceptance 10: premium removes the ads and raises the assistant’s quota to 200, until it lapses', async ({
   page,
   newMember,
   openAs,
@@ -23,6 +29,7 @@ test('acceptance 10: ads fill every eighth place until premium is bought, and re
   const member = await newMember();
   await openAs(member, '/feed');
   await expect.poll(() => adPositions(page)).toEqual([8, 16, 24]);
+  await expectQuota(page, 20);
 
   await rowOf(page, 'Read without ads').first().getByRole('link').click();
   await button(page, /^Subscribe for .* a month/).click();
@@ -30,10 +37,12 @@ test('acceptance 10: ads fill every eighth place until premium is bought, and re
   await button(page, 'Back').click();
   await expect(page.getByRole('article')).toHaveCount(25);
   expect(await adPositions(page)).toEqual([]);
+  await expectQuota(page, 200);
 
   const [purchase] = (await member.api.get('/purchases')).items;
   await member.api.post(`/purchases/${purchase.id}/settle`, { outcome: 'lapsed' });
   await expect.poll(() => adPositions(page)).toEqual([8, 16, 24]);
+  await expectQuota(page, 20);
 
   await page.goto('/app/feed?topic=ipo');
   await expect(page.getByText('Nothing matches these filters')).toBeVisible();

@@ -58,6 +58,7 @@ export class NewsFinder {
 
     const { industries: industry, regions: region, topics: topic } = tags;
     if (FACETS.some((facet) => tags[facet].length > 0)) await gather({ industry, region, topic });
+    if (industry.length > 0 && region.length > 0) await gather({ industry, region });
     if (industry.length > 0) await gather({ industry });
     for (const { word, points } of await this.searchWords(subject.prompts)) await gather({ q: word }, points);
 
@@ -72,7 +73,8 @@ export class NewsFinder {
   }
 
   private async tagsOf(memberId: string, { job, prompts, project }: Subject): Promise<Tags> {
-    const tagged = prompts.map((headline) => tagText({ headline }));
+    // To the tagger, "industries" is part of a manufacturer's name.
+    const tagged = prompts.map((prompt) => tagText({ headline: prompt.replaceAll('industries', '') }));
     const followed = job === 'research' ? (await this.members.get(memberId)).industries : [];
     return {
       industries: firstWithAny(

@@ -1,6 +1,7 @@
 import { PRODUCT_NAME } from '@investor-network/contract/product';
 import { once } from 'node:events';
 import { startServer } from '../application';
+import { LanguageModel } from '../assistant/language-model';
 import { SampleContent } from '../common/sample-content';
 import type { Settings } from '../common/settings';
 import { SampleMembers } from '../members/sample-members';
@@ -30,6 +31,7 @@ export async function start(settings: Settings, context: CommandContext): Promis
     }
   }
   lines.push(`  API reference:     ${settings.publicUrl}/docs`, `  Data:              ${settings.dataDir}`);
+  lines.push(`  Assistant:         ${nest.get(LanguageModel).summary}`);
   context.print(lines.join('\n'));
 
   await stopping;

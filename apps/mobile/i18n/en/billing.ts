@@ -1,3 +1,5 @@
+import { DAILY_REQUESTS } from '@investor-network/contract/assistant';
+
 const HOW_TO_CANCEL =
   'Cancel at least 24 hours before a renewal, in your App Store or Google Play subscriptions. Premium then lasts to the end of the period you paid for.';
 
@@ -49,7 +51,7 @@ export const billing = {
     have: 'You have Premium',
     activeUntil: 'Active until {{day}}',
     noAds: 'No ads in your feed',
-    assistant: '200 assistant requests a day, up from 20',
+    assistant: `${DAILY_REQUESTS.premium} assistant requests a day, up from ${DAILY_REQUESTS.free}`,
     noListings: 'Project listings are not included. They are bought one at a time',
     plan: 'Plan',
     manage:

@@ -39,9 +39,18 @@ export function ProjectScreen({ route: { params }, navigation }: ScreenProps<'Pr
   const showMenu = (project: ProjectDetail) =>
     openMenu({
       title: project.title || t('projects.mine.untitled'),
-      items: project.isOwn
-        ? ownItems(project)
-        : safetyMenuItems({ targetType: 'project', targetId: id }, project.owner, () => navigation.goBack()),
+      items: [
+        {
+          label: t('assistant.askAbout'),
+          icon: 'auto-awesome',
+          onPress: () => openPath(`/assistant/new?projectId=${id}`),
+        },
+        ...(project.isOwn
+          ? ownItems(project)
+          : safetyMenuItems({ targetType: 'project', targetId: id }, project.owner, () =>
+              navigation.goBack(),
+            )),
+      ],
     });
 
   const shown = query.isSuccess ? query.data : undefined;
