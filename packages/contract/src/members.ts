@@ -42,6 +42,8 @@ export const meSchema = profileSchema.extend({
   displayName: z.string().nullable(),
   role: roleSchema.nullable(),
   email: z.string(),
+  /** Such as `@ada@network.example`. Null until the member chooses one, or first federates something. */
+  fediHandle: z.string().nullable(),
   /** Has a name, a role, an industry and a region. */
   isOnboarded: z.boolean(),
   /** Must confirm the address before posting or publishing. Never true in local mode. */

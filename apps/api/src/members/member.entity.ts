@@ -15,6 +15,8 @@ export class Member {
   @Column('text', { array: true }) regions!: Region[];
   @Column('text', { array: true }) goals!: Goal[];
   @Column('uuid', { nullable: true }) avatarId!: string | null;
+  /** The member's own part of it. Null until something of theirs is public. */
+  @Column('text', { nullable: true }) fediHandle!: string | null;
   @Column('boolean') isModerator!: boolean;
   @Column('boolean') isSample!: boolean;
   @Column('boolean') freeSlotUsed!: boolean;

@@ -1,3 +1,4 @@
+import { fediHandleOf } from '@investor-network/contract/federation';
 import { ME_CHANGED, type Me, type Profile, type ProfileChange } from '@investor-network/contract/members';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
@@ -73,6 +74,7 @@ export class MembersService {
       isModerator: member.isModerator,
       freeSlotUsed: member.freeSlotUsed,
       avatarUrl: member.avatarId && uploadPath(member.avatarId),
+      fediHandle: member.fediHandle && fediHandleOf(member.fediHandle, this.settings.publicUrl),
       needsEmailConfirmation: this.settings.isProduction && !member.emailConfirmedAt,
       hasPassword: member.passwordHash !== null,
       isPremium: this.isPremium(member),

@@ -7,6 +7,8 @@ export const LANES = {
   quick: { workers: 2, queue: { ...RETRIED, retryLimit: 8, retryDelay: 2 } },
   /** Calls to other servers, retried for about two days. */
   outbound: { workers: 6, queue: { ...RETRIED, retryLimit: 18, retryDelay: 5, retryDelayMax: 6 * 3600 } },
+  /** Deliveries to followers' servers, which come by the hundred and must not hold up mail or push. */
+  federation: { workers: 6, queue: { ...RETRIED, retryLimit: 18, retryDelay: 5, retryDelayMax: 3600 } },
   /** At most one run of each name is waiting or under way, across all instances. */
   scheduled: {
     workers: 3,

@@ -10,7 +10,7 @@ const HTML_TAGS =
 const STRAY_BRACKET = new RegExp(`<(?![/!]|(?:${HTML_TAGS})(?:[\\s/>]|$)|[\\w-]+\\s+[\\w-]+=)`, 'gi');
 const MARKUP = /<[a-z/!]|&#?\w+;/i;
 /** Control characters, halves of surrogate pairs, and invisible marks that reorder or split text. */
-const UNPRINTABLE = /(?!\s)[\p{Cc}\p{Cs}]|[\u00AD\u200B\u202A-\u202E\u2066-\u2069\uFFFD-\uFFFF]/gu;
+export const UNPRINTABLE = /(?!\s)[\p{Cc}\p{Cs}]|[\u00AD\u200B\u202A-\u202E\u2066-\u2069\uFFFD-\uFFFF]/gu;
 
 const formatted = (format: string, selectors: string) =>
   selectors.split(' ').map((selector) => ({ selector, format }));

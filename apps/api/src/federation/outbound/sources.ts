@@ -1,0 +1,88 @@
+import { LABELS } from '@investor-network/contract/labels';
+import { formatAmount } from '@investor-network/contract/money';
+import { completeProjectSchema } from '@investor-network/contract/projects';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../../common/clock';
+import { PostRecords } from '../../posts/post-records';
+import { ProjectRecords } from '../../projects/project-records';
+import { stateAt } from '../../projects/project-state';
+import type { Project } from '../../projects/project.entity';
+import { Addresses } from '../addresses';
+import { formatDay, markdownHtml, paragraphHtml } from '../html';
+import { SharedNotes, type NoteContent, type Source } from '../shared-notes';
+
+/** What a post, comment or project should look like from outside, now. */
+export interface Shareable {
+  memberId: string;
+  content: NoteContent;
+  /** The post or project whose discussion it belongs to, which may be itself. */
+  threadId: string;
+  /** It changes a note that others have, but is no reason to send a new one. */
+  isOver?: boolean;
+}
+
+function listingHtml(project: Project, expiresAt: Date): string {
+  const { summary, industry, region, stage, needs, amountSought, currency } =
+    completeProjectSchema.parse(project);
+  const facts = [
+    [LABELS.industry[industry], LABELS.region[region], LABELS.stage[stage]].join(' · '),
+    needs.length > 0 && `Looking for: ${needs.map((need) => LABELS.need[need]).join(', ')}`,
+    amountSought && `Amount sought: ${formatAmount(amountSought, currency)}`,
+    `Listed until ${formatDay(expiresAt)}`,
+  ];
+  return paragraphHtml({ text: summary }) + paragraphHtml({ text: facts.filter(Boolean).join('\n') });
+}
+
+@Injectable()
+export class Sources {
+  constructor(
+    private readonly posts: PostRecords,
+    private readonly projects: ProjectRecords,
+    private readonly notes: SharedNotes,
+    private readonly addresses: Addresses,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Nothing if it is gone, or its switch is off. */
+  read({ kind, sourceId }: Source): Promise<Shareable | undefined> {
+    return kind === 'post' ? this.post(sourceId) : this.project(sourceId);
+  }
+
+  private async post(id: string): Promise<Shareable | undefined> {
+    const [post] = await this.posts.find({ id, state: 'visible', federate: true });
+    if (!post?.authorId) return undefined;
+    const { body, images, quotedNews, projectId, inReplyTo } = post;
+    const parent = inReplyTo && (await this.notes.of({ kind: 'post', sourceId: inReplyTo }));
+    if (inReplyTo && !parent) return undefined;
+    const html = [
+      projectId && (await this.updateHeading(projectId)),
+      markdownHtml(body),
+      quotedNews &&
+        paragraphHtml(
+          { text: quotedNews.headline, href: quotedNews.url },
+          { text: ` (${quotedNews.sourceName})` },
+        ),
+    ].join('');
+    return {
+      memberId: post.authorId,
+      threadId: inReplyTo ?? id,
+      content: { html, images, ...(parent && { inReplyTo: this.addresses.note(parent) }) },
+    };
+  }
+
+  /** A project's title is public only by the project's own switch. */
+  private async updateHeading(id: string): Promise<string | null> {
+    const project = await this.projects.find({ id });
+    return project?.federate ? paragraphHtml({ text: `Project update: ${project.title}`, bold: true }) : null;
+  }
+
+  private async project(id: string): Promise<Shareable | undefined> {
+    const project = await this.projects.find({ id });
+    if (!project?.federate || !project.expiresAt || project.state === 'removed') return undefined;
+    const isOver = stateAt(project, this.clock.now()) !== 'active';
+    const html =
+      paragraphHtml({ text: project.title, bold: true }) +
+      (isOver ? paragraphHtml({ text: 'This listing has ended.' }) : listingHtml(project, project.expiresAt));
+    return { memberId: project.ownerId, threadId: id, content: { html, images: [] }, isOver };
+  }
+}

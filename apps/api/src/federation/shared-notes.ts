@@ -1,0 +1,79 @@
+import type { Page } from '@investor-network/contract/paging';
+import type { UploadedImage } from '@investor-network/contract/uploads';
+import { Injectable } from '@nestjs/common';
+import { positionOf, toPage } from '../common/paging';
+import { Database } from '../database/database';
+
+const PAGE_LENGTH = 20;
+
+/** A comment is a `post` too. */
+export interface Source {
+  kind: 'post' | 'project';
+  sourceId: string;
+}
+
+export interface NoteContent {
+  /** Made by `html.ts`, so safe to put in a page. */
+  html: string;
+  images: UploadedImage[];
+  inReplyTo?: string;
+}
+
+/** A post, comment or project as other servers were last told of it. Its id is new each time it is shared. */
+export interface SharedNote extends Source {
+  id: string;
+  actorId: string;
+  handle: string;
+  content: NoteContent;
+  publishedAt: Date;
+  updatedAt: Date | null;
+}
+
+const NOTES = `SELECT n.id, n.actor_id AS "actorId", a.handle, n.kind, n.source_id AS "sourceId", n.content,
+    n.published_at AS "publishedAt", n.updated_at AS "updatedAt"
+  FROM shared_notes n JOIN local_actors a ON a.id = n.actor_id`;
+
+// The source is asked each time, so that outsiders lose sight of it before any job has run.
+const PUBLIC_NOTES = `${NOTES} JOIN members m ON m.fedi_handle = a.handle WHERE m.is_visible AND CASE n.kind
+    WHEN 'post' THEN (SELECT federate AND state = 'visible' FROM posts WHERE id = n.source_id)
+    ELSE (SELECT federate AND state <> 'removed' FROM projects WHERE id = n.source_id) END`;
+
+@Injectable()
+export class SharedNotes {
+  constructor(private readonly database: Database) {}
+
+  /** Public or not. */
+  of({ kind, sourceId }: Source): Promise<SharedNote | undefined> {
+    return this.database.first(`${NOTES} WHERE n.source_id = $1 AND n.kind = $2`, [sourceId, kind]);
+  }
+
+  /** Public or not. */
+  allBy(actorId: string): Promise<SharedNote[]> {
+    return this.database.rows(`${NOTES} WHERE n.actor_id = $1`, [actorId]);
+  }
+
+  shown(id: string): Promise<SharedNote | undefined> {
+    return this.database.first(`${PUBLIC_NOTES} AND n.id = $1`, [id]);
+  }
+
+  /** Newest first. */
+  async shownBy(actorId: string, cursor?: string): Promise<Page<SharedNote>> {
+    const before = positionOf(cursor);
+    const notes = await this.database.rows<SharedNote>(
+      `${PUBLIC_NOTES} AND n.actor_id = $1 AND (n.published_at, n.id) < ($2, $3)
+       ORDER BY n.published_at DESC, n.id DESC LIMIT ${PAGE_LENGTH + 1}`,
+      [actorId, before.at, before.id],
+    );
+    return toPage(
+      notes,
+      PAGE_LENGTH,
+      ({ publishedAt, id }) => ({ at: publishedAt, id }),
+      (note) => note,
+    );
+  }
+
+  async countBy(actorId: string): Promise<number> {
+    const sql = 'SELECT count(*) FROM shared_notes WHERE actor_id = $1';
+    return (await this.database.one<{ count: number }>(sql, [actorId])).count;
+  }
+}
