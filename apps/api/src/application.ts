@@ -7,6 +7,7 @@ import { AppModule } from './app.module';
 import { SocketDoor } from './auth/socket-door';
 import { CommonModule } from './common/common.module';
 import { configureHttp } from './common/http/configure-http';
+import { StableShapeAdapter } from './common/http/express-adapter';
 import { networkAddresses } from './common/http/local-only';
 import { Jobs } from './common/jobs/jobs';
 import { causeOf, hasErrorCode, OperatorError } from './common/operator-error';
@@ -34,6 +35,7 @@ export async function openApplication(settings: Settings): Promise<Application> 
     closers.push(closeDatabase);
     const nest = await NestFactory.create<NestExpressApplication>(
       { module: AppModule, imports: [CommonModule.around(settings, database)] },
+      new StableShapeAdapter(),
       { logger: false, abortOnError: false, bodyParser: false },
     );
     configureHttp(nest, settings);

@@ -21,6 +21,25 @@ describe('the surface', () => {
     ]);
   });
 
+  it('compresses long answers for clients that accept gzip, and for no others', async () => {
+    const member = await api.signUp();
+    for (let n = 0; n < 10; n += 1)
+      await member
+        .post('/feed/views')
+        .send({ name: `Énergie ${n}`, filter: {}, alert: false })
+        .expect(201);
+    const views = (encoding) => member.get('/feed/views').set('Accept-Encoding', encoding).expect(200);
+    const [plain, zipped] = [await views('gzip;q=0, identity'), await views('br, gzip')];
+    expect(plain.headers['content-encoding']).toBeUndefined();
+    expect(zipped.headers).toMatchObject({
+      'content-encoding': 'gzip',
+      'content-type': plain.headers['content-type'],
+      vary: 'Accept-Encoding',
+    });
+    expect(Number(zipped.headers['content-length'])).toBeLessThan(plain.text.length / 2);
+    expect(zipped.text).toBe(plain.text);
+  });
+
   it('gives every refusal one shape', async () => {
     const member = await api.signUp();
     const json = (text) => member.patch('/me').type('json').send(text);

@@ -1,5 +1,5 @@
 import { errorBodySchema } from '@investor-network/contract/errors';
-import { PRODUCT_NAME } from '@investor-network/contract/product';
+import { PRODUCT_NAME, WEB_APP_PATH } from '@investor-network/contract/product';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import compression from 'compression';
@@ -8,9 +8,12 @@ import helmet from 'helmet';
 import { randomUUID } from 'node:crypto';
 import type { Settings } from '../settings';
 import { InputPipe } from '../validation';
+import { compressAnswers } from './compress-answers';
 import { ErrorFilter, JSON_BODY_KILOBYTES } from './error.filter';
 import { refusalInLocalMode } from './local-only';
 import { serveWebApp } from './web-app';
+
+const OPEN_API_PATH = 'docs';
 
 function securityHeaders(settings: Settings) {
   const isHttps = settings.publicUrl.startsWith('https:');
@@ -40,19 +43,22 @@ function serveOpenApi(app: NestExpressApplication): void {
       standardSchema: errorBodySchema,
     })
     .build();
-  SwaggerModule.setup('docs', app, () => SwaggerModule.createDocument(app, description));
+  SwaggerModule.setup(OPEN_API_PATH, app, () => SwaggerModule.createDocument(app, description));
 }
 
 export function configureHttp(app: NestExpressApplication, settings: Settings): void {
   app.set('trust proxy', settings.core.TRUSTED_PROXIES);
-  app.set('etag', false);
+  app.disable('etag');
+  app.disable('x-powered-by');
   app.use((request: Request, response: Response, next: NextFunction) => {
     request.id = randomUUID();
     response.setHeader('X-Request-Id', request.id);
     response.setHeader('Cache-Control', 'no-store');
     next(settings.isProduction ? undefined : refusalInLocalMode(request));
   });
-  app.use(securityHeaders(settings), compression());
+  app.use(securityHeaders(settings));
+  app.use([WEB_APP_PATH, `/${OPEN_API_PATH}`], compression());
+  compressAnswers(app.getHttpAdapter().getInstance());
   serveWebApp(app);
   serveOpenApi(app);
   app.useBodyParser('json', { limit: JSON_BODY_KILOBYTES * 1024 });
