@@ -150,8 +150,11 @@ test('a project is attached from its menu, or chosen for a proposal', async ({
   await expect(page.getByRole('article')).toHaveCount(2);
   expect(briefing()).toContain('No project is attached');
 
+  await member.api.put(`/feed/saves/${id}`);
   await page.goto('/app/assistant/new');
   await button(page, /^Draft a proposal/).click();
+  await expect(button(page, 'Tidal pumps')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Kelp dryers').click();
   await button(page, 'Send').click();
   await expect(page.getByRole('article')).toContainText('An answer.');
