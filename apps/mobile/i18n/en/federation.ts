@@ -1,1 +1,45 @@
-export const federation = {} as const;
+export const federation = {
+  title: 'Open social web',
+  notPublic: 'Let people on Mastodon follow you',
+  intro: 'People on Mastodon and similar servers can follow you, see what you choose to share, and reply.',
+  nothingYet: 'Nothing about you is public yet.',
+  handle: 'Handle',
+  yourHandle: 'Your handle',
+  handleHint: 'You will be @{{handle}}@{{server}}. It cannot be changed later.',
+  open: 'Create my public profile',
+  followers_one: '{{count}} follower on other servers',
+  followers_other: '{{count}} followers on other servers',
+  viewPage: 'View my public page',
+  sharePage: 'Share its link',
+  public: {
+    title: 'Anyone can see',
+    futureTitle: 'Anyone will see',
+    identity: 'Your name, picture and handle',
+    count: 'How many follow you, but not who',
+    shared: 'The posts, comments and projects for which you switch sharing on',
+  },
+  private: {
+    title: 'Not public',
+    profile: 'Your email address, role, industries, regions and goals',
+    rest: 'Everything else that you post, and your deals and chats',
+  },
+  copies:
+    'Other servers keep copies. They are asked to delete them when you do, but cannot be made to. The public profile stays until you delete your account.',
+  servers: {
+    title: 'Blocked servers',
+    hint: 'Other servers that are ignored',
+    none: 'No server is blocked',
+    noneHint: 'Block a server that sends spam or abuse. It is then ignored both ways.',
+    since: 'Blocked on {{day}}',
+    add: 'Block a server',
+    field: 'Server',
+    fieldHint: 'Such as spam.example. A link or a handle works too.',
+    effect:
+      'Nothing more is sent to it or accepted from it, subdomains included. Its replies and likes are deleted for good. Its followers return if you unblock it.',
+    block: 'Block',
+    blocked: '{{domain}} is blocked',
+    unblock: 'Unblock',
+    unblockNamed: 'Unblock {{domain}}',
+    unblocked: '{{domain}} is no longer blocked',
+  },
+} as const;

@@ -1,7 +1,6 @@
 import { exportSpki, importSpki, signRequest, verifyRequest, type KeyCache } from '@fedify/fedify';
 import { CryptographicKey } from '@fedify/vocab';
 import { importPKCS8 } from 'jose';
-import type { webcrypto } from 'node:crypto';
 import { OFFLINE, standardized } from './contexts';
 
 // The one kind that every server knows. Senders that try RFC 9421 first fall back to it on a 401.
@@ -19,7 +18,7 @@ export interface KeySources {
 }
 
 export async function signedHeaders(request: Request, privateKey: string, keyId: string) {
-  const key = (await importPKCS8(privateKey, 'RS256', { extractable: true })) as webcrypto.CryptoKey;
+  const key = await importPKCS8(privateKey, 'RS256', { extractable: true });
   return Object.fromEntries((await signRequest(request, key, new URL(keyId), { spec })).headers);
 }
 

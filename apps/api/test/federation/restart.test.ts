@@ -1,0 +1,29 @@
+import { expect, it, onTestFinished } from 'vitest';
+import { write } from '../posts/writing';
+import { eventually, signUpAt } from '../support/client';
+import { makePlace } from '../support/places';
+import { startProcess } from '../support/processes';
+import { ALLOW_LOOPBACK } from './remote-server';
+import { publicMember, remoteForTest } from './scene';
+
+it('delivers in order what was queued while the other server was down, after our own restart', async () => {
+  const place = await makePlace();
+  const onDisk = !process.env.TEST_DATABASE_URL && { DATABASE_URL: undefined };
+  const env = { ...place.env, ...onDisk, ...ALLOW_LOOPBACK, LOG_LEVEL: 'warn' };
+  let server = await startProcess(env);
+  onTestFinished(() => server.stop().then(place.remove));
+  const remote = await remoteForTest();
+  const member = await publicMember({ signUp: () => signUpAt(server.url) });
+  await remote.person().follow(member.actor);
+  await eventually(() => expect(remote.types()).toEqual(['Accept']));
+
+  await remote.stop();
+  const post = await write(member, { federate: true });
+  await eventually(() => expect(server.output.stdout).toContain('ECONNREFUSED'));
+  await member.delete(`/posts/${post.id}`).expect(204);
+  await server.stop();
+
+  await remote.start();
+  server = await startProcess({ ...env, PORT: new URL(server.url).port });
+  await eventually(() => expect(remote.types()).toEqual(['Accept', 'Create', 'Delete']));
+}, 120_000);

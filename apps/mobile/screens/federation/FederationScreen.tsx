@@ -1,0 +1,112 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  handleFromName,
+  newPublicProfileSchema,
+  type FederationStatus,
+} from '@investor-network/contract/federation';
+import { ErrorBanner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { FormField } from '@/components/form/controls';
+import { useApiForm } from '@/components/form/use-api-form';
+import { Header } from '@/components/Header';
+import { layout } from '@/components/layout';
+import { Point } from '@/components/Point';
+import { SettingsRow } from '@/components/rows';
+import { Screen, ScrollBody } from '@/components/Screen';
+import { QueryView } from '@/components/states';
+import { SectionLabel, Text } from '@/components/Text';
+import { useMe } from '@/context/me';
+import { openExternalLink, share } from '@/services/links';
+import { openPublicProfile, useFederationStatus } from './queries';
+
+function WhatIsPublic({ title }: { title: string }) {
+  const { t } = useTranslation();
+  return (
+    <View style={layout.stack}>
+      <SectionLabel>{title}</SectionLabel>
+      <Point icon="person-outline">{t('federation.public.identity')}</Point>
+      <Point icon="people-outline">{t('federation.public.count')}</Point>
+      <Point icon="public">{t('federation.public.shared')}</Point>
+      <SectionLabel>{t('federation.private.title')}</SectionLabel>
+      <Point icon="lock-outline">{t('federation.private.profile')}</Point>
+      <Point icon="lock-outline">{t('federation.private.rest')}</Point>
+      <Text variant="note" tone="faint">
+        {t('federation.copies')}
+      </Text>
+    </View>
+  );
+}
+
+function Invitation({ server }: { server: string }) {
+  const { t } = useTranslation();
+  const { control, submit, error, isSubmitting } = useApiForm({
+    schema: newPublicProfileSchema,
+    defaultValues: { handle: handleFromName(useMe().displayName ?? '') },
+    onSubmit: openPublicProfile,
+  });
+  const handle = useWatch({ control, name: 'handle' }).trim().toLowerCase();
+  return (
+    <ScrollBody>
+      <Text tone="supporting">
+        {t('federation.intro')} {t('federation.nothingYet')}
+      </Text>
+      <WhatIsPublic title={t('federation.public.futureTitle')} />
+      <FormField
+        control={control}
+        name="handle"
+        label={t('federation.handle')}
+        hint={t('federation.handleHint', { handle, server })}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <ErrorBanner error={error} />
+      <Button label={t('federation.open')} busy={isSubmitting} onPress={submit} />
+    </ScrollBody>
+  );
+}
+
+function PublicProfile({ fediHandle, url, followerCount }: NonNullable<FederationStatus['profile']>) {
+  const { t } = useTranslation();
+  return (
+    <ScrollBody>
+      <Text tone="supporting">{t('federation.intro')}</Text>
+      <View style={[layout.panel, layout.tight]}>
+        <SectionLabel>{t('federation.yourHandle')}</SectionLabel>
+        <Text variant="header" selectable>
+          {fediHandle}
+        </Text>
+        <Text variant="note" tone="supporting">
+          {t('federation.followers', { count: followerCount })}
+        </Text>
+      </View>
+      <View>
+        <SettingsRow
+          icon="open-in-new"
+          label={t('federation.viewPage')}
+          trailing={null}
+          onPress={() => openExternalLink(url)}
+        />
+        <SettingsRow
+          icon="ios-share"
+          label={t('federation.sharePage')}
+          trailing={null}
+          onPress={() => share(url, fediHandle)}
+        />
+      </View>
+      <WhatIsPublic title={t('federation.public.title')} />
+    </ScrollBody>
+  );
+}
+
+export function FederationScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<Header title={t('federation.title')} />}>
+      <QueryView query={useFederationStatus()}>
+        {({ server, profile }) => (profile ? <PublicProfile {...profile} /> : <Invitation server={server} />)}
+      </QueryView>
+    </Screen>
+  );
+}
