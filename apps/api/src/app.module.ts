@@ -15,6 +15,7 @@ import { MembersModule } from './members/members.module';
 import { ModerationModule } from './moderation/moderation.module';
 import { NewsModule } from './news/news.module';
 import { NoticesModule } from './notices/notices.module';
+import { OperationsModule } from './operations/operations.module';
 import { PostsModule } from './posts/posts.module';
 import { ProjectsModule } from './projects/projects.module';
 import { PushModule } from './push/push.module';
@@ -38,6 +39,7 @@ import { UploadsModule } from './uploads/uploads.module';
     ModerationModule,
     NewsModule,
     NoticesModule,
+    OperationsModule,
     PostsModule,
     ProjectsModule,
     PushModule,

@@ -1,13 +1,13 @@
 import { Module, type DynamicModule } from '@nestjs/common';
-import { join } from 'node:path';
 import { Database } from '../database/database';
 import { Upkeep } from '../database/upkeep';
 import { Clock } from './clock';
-import { DiskFileStore, FileStore } from './file-store';
+import { FileStore } from './file-store';
 import { HealthController } from './http/health.controller';
 import { Jobs } from './jobs/jobs';
 import { loggingModule } from './logging';
 import { Mailer } from './mail/mailer';
+import { openFileStore } from './open-file-store';
 import { OutboundHttp } from './outbound-http';
 import { RateLimits } from './rate-limits';
 import { Broadcast } from './realtime/broadcast';
@@ -25,7 +25,7 @@ export class CommonModule {
       { provide: Database, useValue: database },
       { provide: Secrets, useValue: new Secrets(settings) },
       { provide: OutboundHttp, useValue: new OutboundHttp(settings) },
-      { provide: FileStore, useValue: new DiskFileStore(join(settings.dataDir, 'files')) },
+      { provide: FileStore, useValue: openFileStore(settings) },
       Clock,
       Jobs,
       Broadcast,

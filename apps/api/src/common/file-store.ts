@@ -1,4 +1,5 @@
-import { mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, open, opendir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { hasErrorCode } from './operator-error';
@@ -8,6 +9,7 @@ export abstract class FileStore {
   abstract put(key: string, content: Buffer): Promise<void>;
   abstract read(key: string): Promise<Readable | undefined>;
   abstract remove(key: string): Promise<void>;
+  abstract keys(): AsyncIterable<string>;
 }
 
 export class DiskFileStore extends FileStore {
@@ -32,5 +34,13 @@ export class DiskFileStore extends FileStore {
 
   remove(key: string): Promise<void> {
     return rm(join(this.folder, key), { force: true });
+  }
+
+  async *keys(within = ''): AsyncIterable<string> {
+    if (!existsSync(this.folder)) return;
+    for await (const entry of await opendir(join(this.folder, within))) {
+      if (entry.isDirectory()) yield* this.keys(`${within}${entry.name}/`);
+      else yield within + entry.name;
+    }
   }
 }

@@ -1,13 +1,11 @@
 import { createHmac, createSecretKey, randomBytes, type KeyObject } from 'node:crypto';
 import { existsSync, linkSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { hasErrorCode } from './operator-error';
 import type { Settings } from './settings';
 
 export const randomToken = () => randomBytes(32).toString('base64url');
 
-function localSecret(dataDir: string): string {
-  const path = join(dataDir, 'secret');
+function localSecret(path: string): string {
   if (!existsSync(path)) {
     // Linked into place whole, so that processes starting together agree on one secret.
     const draft = `${path}.${randomToken()}`;
@@ -28,7 +26,7 @@ export class Secrets {
   private readonly secret: string;
 
   constructor(settings: Settings) {
-    this.secret = settings.core.SECRET ?? localSecret(settings.dataDir);
+    this.secret = settings.core.SECRET ?? localSecret(settings.paths.secret);
   }
 
   key(purpose: string): KeyObject {

@@ -50,6 +50,8 @@ export class Settings {
   readonly core: z.infer<typeof coreSettings>;
   readonly mode: 'local' | 'production';
   readonly dataDir: string;
+  /** What lies in the data folder, unless a setting puts it elsewhere. */
+  readonly paths: Record<'database' | 'files' | 'secret', string>;
   /** Where people reach this server, without a final slash. In local mode it is settled on listening. */
   publicUrl: string;
 
@@ -57,6 +59,8 @@ export class Settings {
     this.core = this.read(coreSettings);
     this.mode = this.core.PUBLIC_URL ? 'production' : 'local';
     this.dataDir = resolve(this.core.DATA_DIR);
+    const inData = (name: string) => resolve(this.dataDir, name);
+    this.paths = { database: inData('database'), files: inData('files'), secret: inData('secret') };
     this.publicUrl = new URL(this.core.PUBLIC_URL ?? `http://localhost:${this.core.PORT}`).origin;
     if (this.isProduction) this.checkProduction();
   }

@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import pg from 'pg';
 import { DataSource, DefaultNamingStrategy, type MigrationInterface } from 'typeorm';
 import { causeOf, OperatorError } from '../common/operator-error';
@@ -83,11 +82,11 @@ async function checkMode(database: Database, { mode }: Settings): Promise<void> 
 export async function openDatabase(
   settings: Settings,
 ): Promise<{ database: Database; close: () => Promise<void> }> {
-  const { databaseKind, dataDir } = settings;
+  const { databaseKind, paths } = settings;
   const embedded =
     databaseKind === 'server'
       ? undefined
-      : await startEmbeddedDatabase(databaseKind === 'embedded' ? join(dataDir, 'database') : undefined);
+      : await startEmbeddedDatabase(databaseKind === 'embedded' ? paths.database : undefined);
   const dataSource = dataSourceFor(settings, embedded);
   const close = async () => {
     if (dataSource.isInitialized) await dataSource.destroy();

@@ -1,0 +1,54 @@
+import type { Client } from 'minio';
+import type { Readable } from 'node:stream';
+import { FileStore } from './file-store';
+import { hasErrorCode } from './operator-error';
+
+export interface Bucket {
+  /** The server's address with the bucket as its path. */
+  url: string;
+  region: string;
+  accessKey: string;
+  secretKey: string;
+}
+
+/** Files in a private bucket of any server that speaks S3. The API serves them; the bucket is never linked to. */
+export class S3FileStore extends FileStore {
+  private readonly name: string;
+  private connecting?: Promise<Client>;
+
+  constructor(private readonly bucket: Bucket) {
+    super();
+    this.name = new URL(bucket.url).pathname.replaceAll('/', '');
+  }
+
+  private client(): Promise<Client> {
+    const { url, ...credentials } = this.bucket;
+    const { protocol, hostname, port } = new URL(url);
+    return (this.connecting ??= import('minio').then(
+      ({ Client }) =>
+        new Client({ endPoint: hostname, port: Number(port), useSSL: protocol === 'https:', ...credentials }),
+    ));
+  }
+
+  async put(key: string, content: Buffer): Promise<void> {
+    await (await this.client()).putObject(this.name, key, content);
+  }
+
+  async read(key: string): Promise<Readable | undefined> {
+    try {
+      return await (await this.client()).getObject(this.name, key);
+    } catch (error) {
+      if (hasErrorCode(error, 'NoSuchKey')) return undefined;
+      throw error;
+    }
+  }
+
+  async remove(key: string): Promise<void> {
+    await (await this.client()).removeObject(this.name, key);
+  }
+
+  async *keys(): AsyncIterable<string> {
+    const objects: AsyncIterable<{ name: string }> = (await this.client()).listObjectsV2(this.name, '', true);
+    for await (const { name } of objects) yield name;
+  }
+}
