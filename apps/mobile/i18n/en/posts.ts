@@ -9,11 +9,12 @@ export const posts = {
   deleted: 'Post deleted',
   federate: {
     label: 'Share to the open social web',
-    hint: 'Makes this post public. Anyone can read it, and other servers keep copies.',
-    commentHint: 'Makes this comment public.',
+    hint: 'Makes this post public, with your name, picture and handle. Other servers keep copies.',
+    commentHint: 'Makes this comment public, with your name, picture and handle.',
     start: 'Make public',
     startTitle: 'Share to the open social web?',
-    startMessage: 'Anyone will be able to read it without an account, and other servers keep copies.',
+    startMessage:
+      'Anyone will be able to read it, with your name, picture and handle. Other servers keep copies.',
     stop: 'Stop sharing publicly',
     stopTitle: 'Stop sharing publicly?',
     stopMessage: 'Members still see it here. Other servers are asked to delete their copies.',
