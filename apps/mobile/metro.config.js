@@ -1,4 +1,8 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const buildEnginePage = require('@investor-network/chat-engine/build-page');
+
+// Here, so that every way of bundling the app, a phone build's too, finds the chat engine's page up to date.
+buildEnginePage();
 
 const config = getDefaultConfig(__dirname);
 

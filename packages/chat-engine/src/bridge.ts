@@ -1,5 +1,10 @@
 import { ChatError, failureOf, type Failure } from './errors';
 
+/** The page's first words. */
+export const PAGE_LOADED = 'loaded';
+/** In a web view, the global function through which the app speaks to the page. */
+export const PAGE_RECEIVER = 'receiveFromApp';
+
 type Note = { id: number } & (
   { method: string; args: { value?: unknown }[] } | { result?: unknown; failure?: Failure }
 );
@@ -29,7 +34,7 @@ export function createBridge<Remote extends object>(local: object, post: (text: 
         send({ id: lastId, method, args: args.map((value) => ({ value })) });
       }) as Promise<ResultOf<Remote[Name]>>,
 
-    receive(text: string) {
+    receive: (text: string) => {
       const note = JSON.parse(text) as Note;
       if ('method' in note) {
         const args = note.args.map(({ value }) => value);

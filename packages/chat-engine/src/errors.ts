@@ -1,3 +1,5 @@
+import { CHAT_ERRORS } from '@investor-network/contract/chat';
+
 /** The engine's own refusals. The app words them. */
 export type Refusal =
   | 'not-ready'
@@ -37,8 +39,11 @@ export function failureOf(error: unknown): Failure {
   return { status, code, message };
 }
 
+export const isDetached = (error: unknown) =>
+  [CHAT_ERRORS.notAttached, CHAT_ERRORS.deviceRemoved].some((code) => code === failureOf(error).code);
+
 /** Whether the same request may succeed later. */
 export function isPassing(error: unknown) {
   const { status } = failureOf(error);
-  return status !== null && (status === 0 || status === 401 || status === 429 || status >= 500);
+  return status !== null && ([0, 401, 429].includes(status) || status >= 500 || isDetached(error));
 }

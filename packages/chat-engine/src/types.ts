@@ -101,9 +101,19 @@ export type Verification =
   | { step: 'asked' | 'waiting' | 'done' | 'cancelled' }
   | { step: 'compare'; emoji: { symbol: string; name: string }[] };
 
+export interface StartOptions {
+  /** Names the store. */
+  account: string;
+  /** 32 random bytes, as base64. */
+  storeKey: string;
+  deviceName: string;
+}
+
 export interface EngineCommands {
-  /** `account` names the store. `storeKey` is 32 random bytes in hex. */
-  start(options: { account: string; storeKey: string; deviceName: string }): Promise<void>;
+  /** Opens the store and reports what it holds. It needs no server. */
+  start(options: StartOptions): Promise<void>;
+  /** Finishes the work in hand and closes the store. */
+  stop(): Promise<void>;
   /** Call it whenever a socket opens. */
   connected(): Promise<void>;
   /** Call it whenever the server says that there is news. */
@@ -130,6 +140,8 @@ export interface EngineCommands {
   /** Both resolve once the message is in the outbox. */
   sendText(roomId: string, text: string, about?: Subject): Promise<void>;
   sendFile(roomId: string, file: FileDetails, base64: string): Promise<void>;
+  /** Ends a group's `no-keys` hold. Those without keys will never read what is sent before they have some. */
+  sendWithoutWaiting(roomId: string): Promise<void>;
   retryMessage(messageId: string): Promise<void>;
   discardMessage(messageId: string): Promise<void>;
   /** The decrypted bytes of a message's file, as base64. */

@@ -1,5 +1,6 @@
+import { fromBase64 } from '@investor-network/chat-engine/base64';
 import { formFile } from '../form-file';
-import { base64Of } from './base64';
+import { base64Of } from './read-blob';
 import type { localFiles as phoneFiles } from './local-files';
 
 /** A blob has the app's origin, so one that a browser could run as a page, such as SVG, loses its type. */
@@ -12,10 +13,8 @@ export const localFiles: typeof phoneFiles = {
   read: async (uri) => base64Of(await formFile(uri)),
 
   write({ mimeType }, base64) {
-    const text = atob(base64);
-    const bytes = new Uint8Array(text.length).map((_, index) => text.charCodeAt(index));
     const type = HARMLESS_TYPE.test(mimeType) ? mimeType : 'application/octet-stream';
-    const uri = URL.createObjectURL(new Blob([bytes], { type }));
+    const uri = URL.createObjectURL(new Blob([fromBase64(base64)], { type }));
     written.add(uri);
     return uri;
   },

@@ -5,6 +5,7 @@ import { command, refusalError } from './engine-link';
 import { localFiles } from './local-files';
 
 export const sendText = command('sendText');
+export const sendWithoutWaiting = command('sendWithoutWaiting');
 export const retryMessage = command('retryMessage');
 export const discardMessage = command('discardMessage');
 export const loadEarlier = command('loadEarlier');

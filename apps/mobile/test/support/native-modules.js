@@ -25,6 +25,9 @@ jest.mock('expo-linking', () => ({
   openURL: jest.fn(async () => true),
 }));
 
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('@investor-network/chat-engine/engine.html', () => 1, { virtual: true });
+
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: true }] }));
 
 // Nothing has a size here, so FlashList is told one.

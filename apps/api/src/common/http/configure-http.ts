@@ -23,6 +23,8 @@ function securityHeaders(settings: Settings) {
       directives: {
         // News pictures come from their publishers; picked images are blobs until they are sent.
         imgSrc: ["'self'", 'https:', 'data:', 'blob:'],
+        // A chat's videos are decrypted into blobs.
+        mediaSrc: ["'self'", 'blob:'],
         connectSrc: ["'self'", 'data:', 'blob:'],
         fontSrc: ["'self'", 'data:'],
         styleSrc: ["'self'", "'unsafe-inline'"],

@@ -5,15 +5,20 @@ import { notFound } from '../errors';
 import { WEB_BUILD_FOLDER } from '../paths';
 
 const HASHED_NAME = /[.-][\da-f]{32}[.@]/;
+const CHAT_ENGINE_PAGE = /\bengine\.[\da-f]{32}\.html$/;
 
 /** Serves the app's web build. Any screen's link gets the one page, which then opens that screen. */
 export function serveWebApp(app: NestExpressApplication): void {
   const files = express.static(WEB_BUILD_FOLDER, {
-    setHeaders: (response, path) =>
+    setHeaders(response, path) {
       response.setHeader(
         'Cache-Control',
         HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
-      ),
+      );
+      // The page brings its own policy, which allows its one script and no network. Only a header can limit framing.
+      if (CHAT_ENGINE_PAGE.test(path))
+        response.setHeader('Content-Security-Policy', "frame-ancestors 'self'");
+    },
   });
   const page = express.Router().get('/{*screen}', (request, response, next) => {
     if (/^\/(_expo|assets)\//.test(request.path)) return next(notFound('file'));

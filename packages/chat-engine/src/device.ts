@@ -1,0 +1,140 @@
+import { DeviceLists } from '@matrix-org/matrix-sdk-crypto-wasm';
+import type { ChatDevice } from '@investor-network/contract/chat';
+import { Backup } from './backup';
+import { CallSealer } from './call-sealer';
+import { Courier } from './courier';
+import { DeviceVerifier } from './device-verifier';
+import { Homeserver, type SyncResponse } from './homeserver';
+import { Machine, userIds } from './machine';
+import type { Outbox } from './outbox';
+import { OwnKeys } from './own-keys';
+import { Reader } from './reader';
+import { Recipients } from './recipients';
+import { Rooms } from './rooms';
+import type { SealedStore } from './sealed-store';
+import type { EngineHost } from './types';
+
+export interface Surroundings {
+  host: EngineHost;
+  store: SealedStore;
+  outbox: Outbox;
+  watched: ReadonlySet<string>;
+  afterUpload: (upload: Promise<void>) => void;
+}
+
+/** Everything that belongs to one Matrix device, and goes when that device is removed. */
+export class Device {
+  readonly backup: Backup;
+  readonly keys: OwnKeys;
+  readonly verifier: DeviceVerifier;
+  readonly rooms: Rooms;
+  readonly recipients: Recipients;
+  readonly courier: Courier;
+  readonly calls: CallSealer;
+  /** The account's keys may have changed since they were last compared with the server. */
+  keysNeedReview = true;
+  private readonly reader: Reader;
+
+  private constructor(
+    readonly credentials: ChatDevice,
+    readonly machine: Machine,
+    private readonly server: Homeserver,
+    private readonly around: Surroundings,
+  ) {
+    const { host, store, outbox, watched, afterUpload } = around;
+    this.backup = new Backup(machine, server);
+    this.keys = new OwnKeys(machine, server, this.backup, store);
+    this.verifier = new DeviceVerifier(machine, this.keys);
+    this.rooms = new Rooms(server, store, watched);
+    this.reader = new Reader(machine, this.backup);
+    this.recipients = new Recipients(machine, server, store);
+    this.courier = new Courier(host, outbox, this.recipients, this.keys, afterUpload);
+    this.calls = new CallSealer(machine, server, this.keys);
+  }
+
+  static async open(credentials: ChatDevice, around: Surroundings) {
+    const server = new Homeserver(around.host);
+    const device = new Device(
+      credentials,
+      await Machine.open(around.store, credentials, server),
+      server,
+      around,
+    );
+    await device.machine.noteIdentities(device.rooms.participants);
+    return device;
+  }
+
+  get fingerprint() {
+    return this.machine.olm.identityKeys.ed25519.toBase64();
+  }
+
+  /** Takes in all that the server holds for this device, and answers what needs an answer. */
+  async catchUp() {
+    let hasMore = true;
+    while (hasMore) {
+      const { since } = this.rooms;
+      const batch = await this.server.request<SyncResponse>('GET', '/sync', {
+        query: since ? { since } : {},
+      });
+      await this.absorb(batch);
+      await this.rooms.commit(batch);
+      // A batch holds only so many device messages.
+      hasMore = Boolean(batch.to_device?.events?.length) && batch.next_batch !== since;
+    }
+    await this.dropDelivered();
+    if (this.keysNeedReview) await this.keys.review();
+    this.keysNeedReview = false;
+    await this.verifier.advance();
+  }
+
+  /** Decrypts what is on show: all of each watched room, and the last message of the others. */
+  async read({ mayFetch }: { mayFetch: boolean }) {
+    for (const room of this.rooms.all.values()) {
+      await this.reader.read(room, { isWhole: this.around.watched.has(room.id), mayFetch });
+    }
+  }
+
+  async backUp() {
+    if (!(await this.backup.upload())) await this.keys.review();
+  }
+
+  private async absorb(batch: SyncResponse) {
+    const { machine } = this;
+    const newcomers = await this.rooms.apply(batch);
+    const changed = new Set([...(batch.device_lists?.changed ?? []), ...newcomers]);
+    const messages = batch.to_device?.events ?? [];
+    const unusedFallbacks = batch.device_unused_fallback_key_types;
+    this.keysNeedReview ||=
+      Boolean(batch.device_lists?.changed?.includes(machine.own.userId)) ||
+      Boolean(batch.account_data?.events?.length) ||
+      (messages.length > 0 && !this.keys.areHere);
+
+    // Device lists go first: the machine ignores a verification request from a device that it does not know.
+    await machine.olm.updateTrackedUsers(userIds(changed));
+    await machine.olm.receiveSyncChanges(
+      '[]',
+      new DeviceLists(userIds(changed), userIds(batch.device_lists?.left ?? [])),
+      new Map(Object.entries(batch.device_one_time_keys_count ?? {})),
+      unusedFallbacks && new Set(unusedFallbacks),
+    );
+    await machine.flush();
+    if (messages.length === 0) return;
+    await machine.receive(messages);
+    machine.knowledge++;
+    // Another of the member's devices may be asking for the secrets, which go over an Olm session.
+    await machine.openSessions([machine.own.userId]);
+    await machine.flush();
+  }
+
+  /** The sync has brought back whatever the server accepted before it, and perhaps one whose answer was lost. */
+  private async dropDelivered() {
+    const { outbox } = this.around;
+    if (outbox.entries.length === 0) return;
+    await this.read({ mayFetch: false });
+    await outbox.remove(
+      ({ id, roomId, eventId }) =>
+        eventId !== undefined ||
+        Boolean(this.rooms.all.get(roomId)?.rows.some(({ event }) => event.unsigned?.transaction_id === id)),
+    );
+  }
+}

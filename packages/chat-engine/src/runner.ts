@@ -1,0 +1,161 @@
+import { CHAT_ERRORS, CHAT_EVENTS, type ChatDevice } from '@investor-network/contract/chat';
+import { Device } from './device';
+import { failureOf, isDetached, refusal } from './errors';
+import { deleteKeyStores } from './machine';
+import { isDue, Outbox, UNSENT_RECORDS } from './outbox';
+import { Publisher } from './publisher';
+import type { SealedStore } from './sealed-store';
+import type { EngineHost } from './types';
+
+const RECORD = 'device';
+const RETRY_MS = { first: 1000, longest: 30_000 };
+
+/** Keeps one account's device in step with the server. It holds the one lock around all machine work. */
+export class Runner {
+  readonly outbox: Outbox;
+  readonly watched = new Set<string>();
+  device: Device | null = null;
+  private readonly publisher: Publisher;
+  private lock: Promise<unknown> = Promise.resolve();
+  private nextRound: Promise<void> | null = null;
+  private isAttached = false;
+  private isStopped = false;
+  private retryMs = RETRY_MS.first;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly host: EngineHost,
+    private readonly store: SealedStore,
+    private readonly deviceName: string,
+  ) {
+    this.outbox = new Outbox(store);
+    this.publisher = new Publisher((update) => void host.update(update));
+  }
+
+  /** Opens the stored device. Others know a device id by its keys, so one whose keys are gone is never reused. */
+  resume() {
+    return this.locked(async () => {
+      const [stored] = this.store.loaded<ChatDevice & { fingerprint: string }>(RECORD);
+      if (!stored) return deleteKeyStores(this.store);
+      this.device = await this.openDevice(stored);
+      if (this.device.fingerprint === stored.fingerprint) await this.device.read({ mayFetch: false });
+      else await this.forgetDevice();
+    });
+  }
+
+  publish() {
+    this.publisher.publish({ device: this.device, unsent: this.outbox.entries, watched: this.watched });
+  }
+
+  locked<Result>(task: () => Promise<Result> | Result) {
+    const turn = this.lock.then(() => {
+      if (this.isStopped) throw refusal('not-ready');
+      return task();
+    });
+    const published = turn.finally(() => this.publish());
+    this.lock = published.catch(() => {});
+    return published;
+  }
+
+  /** Runs a task that needs the server, under the lock, on an attached device that has caught up. */
+  online<Result>(task: (device: Device) => Promise<Result> | Result) {
+    const attempt = async () => task(await this.attach());
+    return this.locked(() =>
+      attempt().catch((error: unknown) => {
+        if (!isDetached(error)) throw error;
+        this.isAttached = false;
+        return attempt();
+      }),
+    );
+  }
+
+  /** A new socket speaks for no device yet. */
+  reconnect() {
+    this.isAttached = false;
+    return this.round();
+  }
+
+  /** Syncs, then sends. Callers share a round that has not begun, and a failed one is tried again later. */
+  round() {
+    if (this.nextRound) return this.nextRound;
+    void this.locked(() => (this.nextRound = null)).catch(() => {});
+    const round = this.online((device) => this.exchange(device));
+    round.catch(() => this.retryLater());
+    return (this.nextRound = round);
+  }
+
+  stop() {
+    return this.locked(() => {
+      this.isStopped = true;
+      clearTimeout(this.retryTimer);
+      this.device?.machine.olm.close();
+    });
+  }
+
+  private async exchange(device: Device) {
+    clearTimeout(this.retryTimer);
+    // Only what was written before this sync is sent after it, so no news of a changed identity is overtaken.
+    const written = this.outbox.entries;
+    await device.catchUp();
+    await device.read({ mayFetch: false });
+    this.publish();
+    try {
+      await device.courier.deliver(written, () => this.publish());
+    } finally {
+      await device.backUp();
+      await device.read({ mayFetch: true });
+    }
+    if (!this.outbox.entries.some(isDue)) this.retryMs = RETRY_MS.first;
+    if (this.outbox.entries.some(({ eventId }) => eventId)) void this.round();
+    // Another server sends no news of keys for someone who is only invited.
+    else if ([...device.courier.holds.values()].some(({ reason }) => reason === 'no-keys')) this.retryLater();
+  }
+
+  private retryLater() {
+    if (this.isStopped) return;
+    clearTimeout(this.retryTimer);
+    this.retryTimer = setTimeout(() => void this.round(), this.retryMs);
+    this.retryMs = Math.min(this.retryMs * 2, RETRY_MS.longest);
+  }
+
+  private async attach(): Promise<Device> {
+    if (this.device && this.isAttached) return this.device;
+    const request = { credentials: this.device?.credentials, name: this.deviceName };
+    let credentials: ChatDevice;
+    try {
+      credentials = (await this.host.request(CHAT_EVENTS.attach, request)) as ChatDevice;
+    } catch (error) {
+      if (!this.device || failureOf(error).code !== CHAT_ERRORS.deviceRemoved) throw error;
+      // The member may have removed it because it is in other hands, so the unsent text goes too.
+      await this.outbox.remove(() => true);
+      await this.forgetDevice();
+      return this.attach();
+    }
+    if (!this.device) {
+      const device = await this.openDevice(credentials);
+      await this.store.save({ [RECORD]: { ...credentials, fingerprint: device.fingerprint } });
+      this.device = device;
+    }
+    this.device.keysNeedReview = true;
+    await this.device.catchUp();
+    this.isAttached = true;
+    return this.device;
+  }
+
+  private openDevice({ userId, deviceId, secret }: ChatDevice) {
+    const { host, store, outbox, watched } = this;
+    const afterUpload = (upload: Promise<void>) =>
+      void upload.then(
+        () => void this.round(),
+        () => this.retryLater(),
+      );
+    return Device.open({ userId, deviceId, secret }, { host, store, outbox, watched, afterUpload });
+  }
+
+  private async forgetDevice() {
+    this.device?.machine.olm.close();
+    this.device = null;
+    await this.store.removeAllBut(UNSENT_RECORDS);
+    await deleteKeyStores(this.store);
+  }
+}
