@@ -1,4 +1,47 @@
 import { Module } from '@nestjs/common';
+import { Clock } from '../common/clock';
+import { FileStore } from '../common/file-store';
+import { Database } from '../database/database';
+import { PushModule } from '../push/push.module';
+import { ChatAccountData } from './chat-account-data';
+import { ChatAccounts } from './chat-accounts';
+import { ChatAttachments } from './chat-attachments';
+import { ChatDevices } from './chat-devices';
+import { ChatDevicesController } from './chat-devices.controller';
+import { ChatGateway } from './chat-gateway';
+import { ChatList } from './chat-list';
+import { ChatMessages } from './chat-messages';
+import { ChatNudges } from './chat-nudges';
+import { ChatOpening } from './chat-opening';
+import { ChatRooms } from './chat-rooms';
+import { ChatsController } from './chats.controller';
+import { DeviceRequests } from './device-requests';
+import { HandledEvents } from './handled-events';
+import { BuiltInServer } from './messaging/built-in/built-in-server';
+import { MessagingServer } from './messaging/messaging-server';
 
-@Module({})
+@Module({
+  imports: [PushModule],
+  controllers: [ChatsController, ChatDevicesController],
+  providers: [
+    {
+      provide: MessagingServer,
+      inject: [Database, FileStore, Clock],
+      useFactory: (database: Database, files: FileStore, clock: Clock) => new BuiltInServer(database, files, clock),
+    },
+    ChatAccountData,
+    ChatAccounts,
+    ChatAttachments,
+    ChatDevices,
+    ChatGateway,
+    ChatList,
+    ChatMessages,
+    ChatNudges,
+    ChatOpening,
+    ChatRooms,
+    DeviceRequests,
+    HandledEvents,
+  ],
+  exports: [ChatDevices, ChatRooms],
+})
 export class ChatModule {}

@@ -1,0 +1,54 @@
+import {
+  CHAT_EVENTS,
+  deviceAttachmentSchema,
+  matrixRequestSchema,
+  outgoingMessageSchema,
+  typingChangeSchema,
+} from '@investor-network/contract/chat';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { requireContributor } from '../common/access';
+import type { Connection } from '../common/realtime/connection';
+import { Sockets } from '../common/realtime/sockets';
+import { ChatDevices, type AttachedDevice } from './chat-devices';
+import { ChatMessages } from './chat-messages';
+import { DeviceRequests } from './device-requests';
+
+/** Chat's socket events. The member and the device always come from the socket, never from a frame. */
+@Injectable()
+export class ChatGateway implements OnModuleInit {
+  private readonly lastSend = new WeakMap<Connection, Promise<unknown>>();
+
+  constructor(
+    private readonly sockets: Sockets,
+    private readonly devices: ChatDevices,
+    private readonly messages: ChatMessages,
+    private readonly requests: DeviceRequests,
+  ) {}
+
+  onModuleInit(): void {
+    this.sockets.on(CHAT_EVENTS.attach, deviceAttachmentSchema.prefault({}), (attachment, connection) =>
+      this.devices.attach(connection, attachment),
+    );
+    this.sockets.on(CHAT_EVENTS.request, matrixRequestSchema, (request, connection) =>
+      this.requests.answer(this.devices.attachedTo(connection), request),
+    );
+    this.sockets.on(CHAT_EVENTS.message, outgoingMessageSchema, (message, connection) =>
+      this.inTurn(connection, async () => ({ eventId: await this.messages.send(this.senderOn(connection), message) })),
+    );
+    this.sockets.on(CHAT_EVENTS.typing, typingChangeSchema, (change, connection) =>
+      this.messages.setTyping(this.senderOn(connection), change),
+    );
+  }
+
+  private senderOn(connection: Connection): AttachedDevice {
+    requireContributor(connection.caller);
+    return this.devices.attachedTo(connection);
+  }
+
+  /** A socket's messages are stored in the order in which it sent them. */
+  private inTurn<Result>(connection: Connection, send: () => Promise<Result>): Promise<Result> {
+    const turn = (this.lastSend.get(connection) ?? Promise.resolve()).then(send, send);
+    this.lastSend.set(connection, turn);
+    return turn;
+  }
+}
