@@ -1,0 +1,4 @@
+import { useTestApi } from '../support/test-api';
+import { describeMessagingContract } from './messaging-contract';
+
+describeMessagingContract(useTestApi());
