@@ -49,6 +49,8 @@ export const meSchema = profileSchema.extend({
   /** Must confirm the address before posting or publishing. Never true in local mode. */
   needsEmailConfirmation: z.boolean(),
   hasPassword: z.boolean(),
+  /** What people on other Matrix servers invite. Null until a device or a chat first needs it. */
+  matrixUserId: z.string().nullable(),
   isModerator: z.boolean(),
   isPremium: z.boolean(),
   premiumUntil: instantSchema.nullable(),

@@ -30,7 +30,8 @@ export class ChatAccounts implements OnModuleInit {
     this.jobs.subscribe(PROFILE_CHANGED, 'chat', (member) => this.jobs.enqueue(RENAME_USER, member));
     this.jobs.handle(RENAME_USER, async ({ memberId }) => {
       const member = await this.database.manager.findOneBy(Member, { id: memberId });
-      if (member?.matrixUserId && member.displayName) await federation.rename(member.matrixUserId, member.displayName);
+      if (member?.matrixUserId && member.displayName)
+        await federation.rename(member.matrixUserId, member.displayName);
     });
   }
 

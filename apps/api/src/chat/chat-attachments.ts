@@ -28,7 +28,10 @@ export class ChatAttachments {
   async read(memberId: string, roomId: string, uri: string): Promise<Readable> {
     const { userId, isFederated } = await this.rooms.membershipOf(memberId, roomId);
     const isEntitled = uri.toLowerCase().startsWith(`mxc://${this.server.serverName}/`)
-      ? await this.database.first('SELECT FROM chat_attachments WHERE uri = $1 AND room_id = $2', [uri, roomId])
+      ? await this.database.first('SELECT FROM chat_attachments WHERE uri = $1 AND room_id = $2', [
+          uri,
+          roomId,
+        ])
       : isFederated;
     const file = isEntitled && (await this.server.download(userId, uri));
     if (!file) throw notFound('attachment');

@@ -33,7 +33,9 @@ export class ChatGateway implements OnModuleInit {
       this.requests.answer(this.devices.attachedTo(connection), request),
     );
     this.sockets.on(CHAT_EVENTS.message, outgoingMessageSchema, (message, connection) =>
-      this.inTurn(connection, async () => ({ eventId: await this.messages.send(this.senderOn(connection), message) })),
+      this.inTurn(connection, async () => ({
+        eventId: await this.messages.send(this.senderOn(connection), message),
+      })),
     );
     this.sockets.on(CHAT_EVENTS.typing, typingChangeSchema, (change, connection) =>
       this.messages.setTyping(this.senderOn(connection), change),

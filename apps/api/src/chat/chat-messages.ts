@@ -46,7 +46,10 @@ export class ChatMessages {
 
   /** Gives the event's id. */
   async send(device: AttachedDevice, { roomId, transactionId, content }: OutgoingMessage): Promise<string> {
-    const transactionKey = this.secrets.keyedHash('chat-message', `${device.deviceId} ${roomId} ${transactionId}`);
+    const transactionKey = this.secrets.keyedHash(
+      'chat-message',
+      `${device.deviceId} ${roomId} ${transactionId}`,
+    );
     const sentBefore = await this.handled.eventIdOf(transactionKey);
     if (sentBefore) return sentBefore;
     await this.limits.spend(`chat.message ${device.memberId}`, MESSAGE_RATE);

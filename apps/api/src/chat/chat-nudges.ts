@@ -28,9 +28,10 @@ export class ChatNudges {
 
   /** `leaverIds` are members who are no longer in the room. */
   async roomChanged(roomId: string, leaverIds: string[] = []): Promise<void> {
-    const links = await this.database.rows<{ id: string }>('SELECT member_id AS id FROM chat_links WHERE room_id = $1', [
-      roomId,
-    ]);
+    const links = await this.database.rows<{ id: string }>(
+      'SELECT member_id AS id FROM chat_links WHERE room_id = $1',
+      [roomId],
+    );
     const memberIds = [...leaverIds, ...links.map(({ id }) => id)];
     await this.sockets.sendToMembers(memberIds, CHAT_EVENTS.changed, { roomId } satisfies RoomNotice);
     await this.sockets.sendToMembers(memberIds, CHAT_EVENTS.sync);

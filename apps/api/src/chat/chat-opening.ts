@@ -41,7 +41,10 @@ export class ChatOpening {
       this.requireFederation();
       return this.withUser(memberId, matrixId);
     }
-    const other = await this.database.first<{ id: string }>('SELECT id FROM members WHERE matrix_user_id = $1', [matrixId]);
+    const other = await this.database.first<{ id: string }>(
+      'SELECT id FROM members WHERE matrix_user_id = $1',
+      [matrixId],
+    );
     if (!other) throw notFound('member');
     return this.withMember(memberId, other.id);
   }
@@ -86,12 +89,18 @@ export class ChatOpening {
 
   private async withUser(memberId: string, otherUserId: string): Promise<string> {
     const pair = pairOf(await this.accounts.userIdOf(memberId), otherUserId);
-    const room = await this.database.first<{ id: string }>('SELECT id FROM chat_rooms WHERE pair = $1', [pair]);
+    const room = await this.database.first<{ id: string }>('SELECT id FROM chat_rooms WHERE pair = $1', [
+      pair,
+    ]);
     return room ? this.acceptInvitation(memberId, room.id) : this.create(memberId, [otherUserId], { pair });
   }
 
   /** If both of a pair get here at once, the room that is recorded first is theirs and the other is abandoned. */
-  private async create(memberId: string, otherIds: string[], { name, pair }: { name?: string; pair?: string }) {
+  private async create(
+    memberId: string,
+    otherIds: string[],
+    { name, pair }: { name?: string; pair?: string },
+  ) {
     await this.limits.spend(`chat.new-room ${memberId}`, NEW_ROOM_RATE);
     const creatorId = await this.accounts.userIdOf(memberId);
     const roomId = await this.server.createRoom({ creatorId, otherIds, name });

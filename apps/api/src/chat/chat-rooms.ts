@@ -80,7 +80,10 @@ export class ChatRooms implements OnModuleInit {
   async leave(memberId: string, roomId: string): Promise<void> {
     const { userId, kind, isFederated } = await this.membershipOf(memberId, roomId, { orInvited: true });
     const hasPeer = () =>
-      this.database.first('SELECT FROM chat_links WHERE room_id = $1 AND member_id <> $2', [roomId, memberId]);
+      this.database.first('SELECT FROM chat_links WHERE room_id = $1 AND member_id <> $2', [
+        roomId,
+        memberId,
+      ]);
     if (kind === 'direct' && !isFederated && (await hasPeer()))
       throw invalid('A chat with one member cannot be left. Block them to end it');
     await this.server.leave(userId, roomId);
@@ -92,11 +95,14 @@ export class ChatRooms implements OnModuleInit {
     return this.database.transaction(async () => {
       // Also locks the room, so that of two who leave at once the second finds it empty.
       await this.database.rows('UPDATE chat_rooms SET pair = NULL WHERE id = $1', [roomId]);
-      await this.database.rows('DELETE FROM chat_links WHERE member_id = $1 AND room_id = $2', [memberId, roomId]);
-      await this.database.rows('UPDATE chat_links SET peer_member_id = NULL WHERE room_id = $2 AND peer_member_id = $1', [
+      await this.database.rows('DELETE FROM chat_links WHERE member_id = $1 AND room_id = $2', [
         memberId,
         roomId,
       ]);
+      await this.database.rows(
+        'UPDATE chat_links SET peer_member_id = NULL WHERE room_id = $2 AND peer_member_id = $1',
+        [memberId, roomId],
+      );
       await this.database.rows(
         'DELETE FROM chat_rooms WHERE id = $1 AND NOT EXISTS (SELECT FROM chat_links WHERE room_id = $1)',
         [roomId],

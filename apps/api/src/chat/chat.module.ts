@@ -27,7 +27,8 @@ import { MessagingServer } from './messaging/messaging-server';
     {
       provide: MessagingServer,
       inject: [Database, FileStore, Clock],
-      useFactory: (database: Database, files: FileStore, clock: Clock) => new BuiltInServer(database, files, clock),
+      useFactory: (database: Database, files: FileStore, clock: Clock) =>
+        new BuiltInServer(database, files, clock),
     },
     ChatAccountData,
     ChatAccounts,

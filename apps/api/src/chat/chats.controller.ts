@@ -53,7 +53,10 @@ export class ChatsController {
 
   @Get()
   @Returns(pageOf(chatSchema))
-  page(@CurrentCaller() caller: Caller, @Query({ schema: pageQuerySchema }) query: PageQuery): Promise<Page<Chat>> {
+  page(
+    @CurrentCaller() caller: Caller,
+    @Query({ schema: pageQuerySchema }) query: PageQuery,
+  ): Promise<Page<Chat>> {
     return this.list.page(caller.id, query);
   }
 
@@ -88,7 +91,10 @@ export class ChatsController {
   @Post('groups')
   @ContributorOnly()
   @Returns(chatSchema, 201)
-  async createGroup(@CurrentCaller() { id }: Caller, @Body({ schema: groupFormSchema }) form: GroupForm): Promise<Chat> {
+  async createGroup(
+    @CurrentCaller() { id }: Caller,
+    @Body({ schema: groupFormSchema }) form: GroupForm,
+  ): Promise<Chat> {
     return this.list.one(id, await this.opening.group(id, form));
   }
 
@@ -125,7 +131,9 @@ export class ChatsController {
   @Post(':roomId/attachments')
   @ContributorOnly()
   @RateLimit({ limit: 120, per: HOUR })
-  @UseInterceptors(FileInterceptor('file', { limits: { fileSize: CHAT_LIMITS.attachmentBytes, files: 1, fields: 0 } }))
+  @UseInterceptors(
+    FileInterceptor('file', { limits: { fileSize: CHAT_LIMITS.attachmentBytes, files: 1, fields: 0 } }),
+  )
   @ApiConsumes('multipart/form-data')
   @ApiBody({ schema: { type: 'object', properties: { file: { type: 'string', format: 'binary' } } } })
   @Returns(attachmentSchema, 201)

@@ -16,7 +16,9 @@ export class HandledEvents implements OnModuleInit {
 
   onModuleInit(): void {
     this.jobs.schedule('chat.forget-events', '41 3 * * *', () =>
-      this.database.rows('DELETE FROM chat_handled_events WHERE created_at < $1', [this.clock.fromNow(-REMEMBERED_FOR)]),
+      this.database.rows('DELETE FROM chat_handled_events WHERE created_at < $1', [
+        this.clock.fromNow(-REMEMBERED_FOR),
+      ]),
     );
   }
 

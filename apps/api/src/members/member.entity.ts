@@ -17,6 +17,8 @@ export class Member {
   @Column('uuid', { nullable: true }) avatarId!: string | null;
   /** The member's own part of it. Null until something of theirs is public. */
   @Column('text', { nullable: true }) fediHandle!: string | null;
+  /** Given when the member first needs it for a chat. */
+  @Column('text', { nullable: true }) matrixUserId!: string | null;
   @Column('boolean') isModerator!: boolean;
   @Column('boolean') isSample!: boolean;
   @Column('boolean') freeSlotUsed!: boolean;

@@ -77,6 +77,7 @@ export class MembersService {
       fediHandle: member.fediHandle && fediHandleOf(member.fediHandle, this.settings.publicUrl),
       needsEmailConfirmation: this.settings.isProduction && !member.emailConfirmedAt,
       hasPassword: member.passwordHash !== null,
+      matrixUserId: member.matrixUserId,
       isPremium: this.isPremium(member),
       premiumUntil: member.premiumUntil?.toISOString() ?? null,
       deletionRequestedAt: member.deletionRequestedAt?.toISOString() ?? null,

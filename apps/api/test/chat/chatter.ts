@@ -66,10 +66,13 @@ export const openDirect = async (member, other): Promise<string> =>
   (await member.post('/chats/direct', { memberId: other.id }).expect(200)).body.roomId;
 
 export const openGroup = async (member, others, name = 'Syndicate'): Promise<string> =>
-  (await member.post('/chats/groups', { name, memberIds: others.map(({ id }) => id) }).expect(201)).body.roomId;
+  (await member.post('/chats/groups', { name, memberIds: others.map(({ id }) => id) }).expect(201)).body
+    .roomId;
 
-export const chatOf = async (member, roomId: string) => (await member.get(`/chats/${encode(roomId)}`).expect(200)).body;
+export const chatOf = async (member, roomId: string) =>
+  (await member.get(`/chats/${encode(roomId)}`).expect(200)).body;
 
 export const messagesAmong = (events) => events.filter(({ type }) => type === 'm.room.encrypted');
 
-export const messagesIn = (batch, roomId: string) => messagesAmong(batch.rooms?.join?.[roomId]?.timeline.events ?? []);
+export const messagesIn = (batch, roomId: string) =>
+  messagesAmong(batch.rooms?.join?.[roomId]?.timeline.events ?? []);

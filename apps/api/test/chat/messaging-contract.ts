@@ -59,7 +59,10 @@ export function describeMessagingContract(api) {
       expect((await chatOf(ben, roomId)).unreadCount).toBe(1);
 
       const answer = await send(ben);
-      expect((await ben.history(roomId)).map(({ event_id }) => event_id)).toEqual([answer.eventId, first.eventId]);
+      expect((await ben.history(roomId)).map(({ event_id }) => event_id)).toEqual([
+        answer.eventId,
+        first.eventId,
+      ]);
     });
 
     it('gives the newest messages in a sync, and the rest by paging back', async () => {
@@ -72,8 +75,10 @@ export function describeMessagingContract(api) {
       expect(timeline.limited).toBe(true);
       expect(contentsOf(timeline.events)).toEqual(contents.slice(5));
       const older = [];
-      for (let from = timeline.prev_batch; from; ) {
-        const page = await ben.matrix('GET', `/rooms/${encode(roomId)}/messages`, { query: { from, limit: '3' } });
+      for (let from = timeline.prev_batch; from;) {
+        const page = await ben.matrix('GET', `/rooms/${encode(roomId)}/messages`, {
+          query: { from, limit: '3' },
+        });
         older.push(...messagesAmong(page.chunk));
         from = page.end;
       }
@@ -87,7 +92,11 @@ export function describeMessagingContract(api) {
         const { chunk } = await ada.matrix('GET', `/rooms/${encode(roomId)}/members`);
         return Object.fromEntries(chunk.map(({ state_key, content }) => [state_key, content.membership]));
       };
-      expect(await memberships()).toEqual({ [ada.userId]: 'join', [ben.userId]: 'join', [cy.userId]: 'join' });
+      expect(await memberships()).toEqual({
+        [ada.userId]: 'join',
+        [ben.userId]: 'join',
+        [cy.userId]: 'join',
+      });
       const { state, timeline } = (await cy.sync()).rooms.join[roomId];
       expect([...state.events, ...timeline.events].map(({ type }) => type)).toContain('m.room.encryption');
 
@@ -204,9 +213,15 @@ export function describeMessagingContract(api) {
 
     it('keeps secret storage for the member’s other devices', async () => {
       const ada = await newChatter(api.url);
-      const [type, content] = ['m.secret_storage.key.a/b', { algorithm: 'm.secret_storage.v1.aes-hmac-sha2' }];
+      const [type, content] = [
+        'm.secret_storage.key.a/b',
+        { algorithm: 'm.secret_storage.v1.aes-hmac-sha2' },
+      ];
       const path = `/user/${encode(ada.userId)}/account_data/${encode(type)}`;
-      expect(await dataOf(ada.ask('GET', path))).toMatchObject({ status: 404, body: { errcode: 'M_NOT_FOUND' } });
+      expect(await dataOf(ada.ask('GET', path))).toMatchObject({
+        status: 404,
+        body: { errcode: 'M_NOT_FOUND' },
+      });
       await ada.matrix('PUT', path, { body: content });
 
       const laptop = await attachDevice(api.url, ada);
@@ -235,7 +250,10 @@ export function describeMessagingContract(api) {
       expect(await statusOf(ada.ask('GET', `${roomPath}/other`, { query }))).toBe(404);
       expect(await statusOf(ben.ask('GET', '/room_keys/keys', { query }))).toBe(404);
 
-      const [versionPath, signed] = [`/room_keys/version/${query.version}`, { ...backup, auth_data: { public_key: 'x' } }];
+      const [versionPath, signed] = [
+        `/room_keys/version/${query.version}`,
+        { ...backup, auth_data: { public_key: 'x' } },
+      ];
       await ada.matrix('PUT', versionPath, { body: signed });
       expect(await ada.matrix('GET', '/room_keys/version')).toMatchObject({ ...signed, ...query, count: 1 });
       await ada.matrix('POST', '/room_keys/version', { body: backup });

@@ -5,7 +5,9 @@ const unpadded = (bytes: Buffer) => bytes.toString('base64').replaceAll('=', '')
 
 const canonicalJson = (value) =>
   JSON.stringify(value, (_, inner) =>
-    inner?.constructor === Object ? Object.fromEntries(Object.entries(inner).sort(([a], [b]) => (a < b ? -1 : 1))) : inner,
+    inner?.constructor === Object
+      ? Object.fromEntries(Object.entries(inner).sort(([a], [b]) => (a < b ? -1 : 1)))
+      : inner,
   );
 
 /** Signs as Matrix does, because Synapse checks cross-signing signatures. */
@@ -18,7 +20,10 @@ function newSigner(userId: string, keyName?: string) {
     keyId,
     sign({ signatures = {}, ...signed }) {
       const signature = unpadded(sign(null, Buffer.from(canonicalJson(signed)), pair.privateKey));
-      return { ...signed, signatures: { ...signatures, [userId]: { ...signatures[userId], [keyId]: signature } } };
+      return {
+        ...signed,
+        signatures: { ...signatures, [userId]: { ...signatures[userId], [keyId]: signature } },
+      };
     },
   };
 }
@@ -40,5 +45,8 @@ export function signingKey({ userId }, usage: string) {
 
 export const oneTimeKeys = (count: number) =>
   Object.fromEntries(
-    Array.from({ length: count }, () => [`signed_curve25519:${randomBase64(6)}`, { key: randomBase64(), signatures: {} }]),
+    Array.from({ length: count }, () => [
+      `signed_curve25519:${randomBase64(6)}`,
+      { key: randomBase64(), signatures: {} },
+    ]),
   );

@@ -21,6 +21,7 @@ export const ADA = {
   isOnboarded: true,
   needsEmailConfirmation: false,
   hasPassword: true,
+  matrixUserId: null,
   isModerator: false,
   isPremium: false,
   premiumUntil: null,

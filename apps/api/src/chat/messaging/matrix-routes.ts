@@ -55,7 +55,14 @@ const route = <Args extends z.ZodRawShape, Body extends z.ZodType = z.ZodType<un
 ) => ({
   method,
   segments: path.split('/'),
-  input: z.object({ args: z.object(args), body: (body ?? z.any().optional().transform(() => undefined)) as Body }),
+  input: z.object({
+    args: z.object(args),
+    body: (body ??
+      z
+        .any()
+        .optional()
+        .transform(() => undefined)) as Body,
+  }),
 });
 
 const accountDataArgs = {
@@ -78,7 +85,10 @@ const ROUTES = {
     '/keys/upload',
     {},
     z.object({
-      device_keys: signedKey.extend({ device_id: name }).nullish().transform((keys) => keys ?? undefined),
+      device_keys: signedKey
+        .extend({ device_id: name })
+        .nullish()
+        .transform((keys) => keys ?? undefined),
       one_time_keys: atMost(KEYS_PER_UPLOAD, oneTimeKeyId, anyObject).optional(),
       fallback_keys: atMost(1, oneTimeKeyId, anyObject).optional(),
     }),
@@ -107,7 +117,10 @@ const ROUTES = {
     'PUT',
     '/user/:userId/account_data/:type',
     accountDataArgs,
-    anyObject.refine((data) => JSON.stringify(data).length <= ACCOUNT_DATA_BYTES, 'This account data is too large'),
+    anyObject.refine(
+      (data) => JSON.stringify(data).length <= ACCOUNT_DATA_BYTES,
+      'This account data is too large',
+    ),
   ),
 
   createBackup: route('POST', '/room_keys/version', {}, backup),
@@ -123,7 +136,11 @@ const ROUTES = {
   ),
   restoreKeys: route('GET', '/room_keys/keys', { version }),
   restoreRoomKeys: route('GET', '/room_keys/keys/:roomId', { version, roomId: roomIdSchema }),
-  restoreKey: route('GET', '/room_keys/keys/:roomId/:sessionId', { version, roomId: roomIdSchema, sessionId }),
+  restoreKey: route('GET', '/room_keys/keys/:roomId/:sessionId', {
+    version,
+    roomId: roomIdSchema,
+    sessionId,
+  }),
 };
 
 type RouteName = keyof typeof ROUTES;

@@ -41,7 +41,12 @@ export abstract class MessagingServer {
   abstract createRoom(room: NewRoom): Promise<string>;
   abstract leave(userId: string, roomId: string): Promise<void>;
   /** Gives the event's id, which is the same when a device repeats a transaction. */
-  abstract send(device: MatrixDevice, roomId: string, transactionId: string, content: object): Promise<string>;
+  abstract send(
+    device: MatrixDevice,
+    roomId: string,
+    transactionId: string,
+    content: object,
+  ): Promise<string>;
   abstract request(device: MatrixDevice, call: MatrixCall): Promise<MatrixResponse>;
 
   /** Gives an `mxc://` address. */

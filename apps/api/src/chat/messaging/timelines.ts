@@ -18,7 +18,8 @@ export function timelinesIn(
   { status, body }: MatrixResponse,
 ): { roomId: string; events: RoomEvent[] }[] {
   if (status !== 200) return [];
-  if (call.name === 'history') return [{ roomId: call.args.roomId, events: (body as { chunk: RoomEvent[] }).chunk }];
+  if (call.name === 'history')
+    return [{ roomId: call.args.roomId, events: (body as { chunk: RoomEvent[] }).chunk }];
   if (call.name !== 'sync') return [];
   const { rooms } = body as { rooms?: { join?: SyncedRooms; leave?: SyncedRooms } };
   return Object.entries({ ...rooms?.join, ...rooms?.leave }).map(([roomId, { timeline }]) => ({

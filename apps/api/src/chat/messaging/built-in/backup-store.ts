@@ -53,18 +53,21 @@ export class BackupStore {
   }
 
   async update(userId: string, version: string, { algorithm, auth_data }: Backup): Promise<object> {
-    if ((await this.read(userId, version)).algorithm !== algorithm) throw badParameter('The algorithm cannot change');
-    await this.database.rows('UPDATE messaging.backups SET auth_data = $3 WHERE user_id = $1 AND version = $2', [
-      userId,
-      version,
-      auth_data,
-    ]);
+    if ((await this.read(userId, version)).algorithm !== algorithm)
+      throw badParameter('The algorithm cannot change');
+    await this.database.rows(
+      'UPDATE messaging.backups SET auth_data = $3 WHERE user_id = $1 AND version = $2',
+      [userId, version, auth_data],
+    );
     return {};
   }
 
   async remove(userId: string, version: string): Promise<object> {
     await this.read(userId, version);
-    await this.database.rows('DELETE FROM messaging.backups WHERE user_id = $1 AND version = $2', [userId, version]);
+    await this.database.rows('DELETE FROM messaging.backups WHERE user_id = $1 AND version = $2', [
+      userId,
+      version,
+    ]);
     return {};
   }
 

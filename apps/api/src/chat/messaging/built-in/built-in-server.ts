@@ -46,7 +46,10 @@ export class BuiltInServer extends MessagingServer {
 
   async deleteUser(userId: string): Promise<void> {
     await this.rooms.leaveAll(userId);
-    const media = await this.database.rows<{ id: string }>('SELECT id FROM messaging.media WHERE user_id = $1', [userId]);
+    const media = await this.database.rows<{ id: string }>(
+      'SELECT id FROM messaging.media WHERE user_id = $1',
+      [userId],
+    );
     for (const { id } of media) await this.files.remove(fileKey(id));
     await this.database.rows('DELETE FROM messaging.users WHERE id = $1', [userId]);
   }
@@ -97,7 +100,9 @@ export class BuiltInServer extends MessagingServer {
   }
 
   async download(_userId: string, uri: string): Promise<Readable | undefined> {
-    return uri.startsWith(MEDIA_PREFIX) ? this.files.read(fileKey(uri.slice(MEDIA_PREFIX.length))) : undefined;
+    return uri.startsWith(MEDIA_PREFIX)
+      ? this.files.read(fileKey(uri.slice(MEDIA_PREFIX.length)))
+      : undefined;
   }
 
   private answer(device: MatrixDevice, call: MatrixCall): Promise<object> {

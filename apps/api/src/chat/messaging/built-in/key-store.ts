@@ -51,7 +51,10 @@ export class KeyStore {
            ORDER BY serial DESC OFFSET ${KEPT_ONE_TIME_KEYS} LIMIT 1)`,
         [userId, deviceId],
       );
-      return this.database.one(`SELECT ${oneTimeKeyCountsSql('$1', '$2')} AS one_time_key_counts`, [userId, deviceId]);
+      return this.database.one(`SELECT ${oneTimeKeyCountsSql('$1', '$2')} AS one_time_key_counts`, [
+        userId,
+        deviceId,
+      ]);
     });
   }
 
@@ -107,7 +110,10 @@ export class KeyStore {
        FROM (TABLE claimed UNION ALL TABLE fallen_back) given GROUP BY user_id`,
       [wanted],
     );
-    return { one_time_keys: Object.fromEntries(rows.map(({ userId, keys }) => [userId, keys])), failures: {} };
+    return {
+      one_time_keys: Object.fromEntries(rows.map(({ userId, keys }) => [userId, keys])),
+      failures: {},
+    };
   }
 
   uploadSigningKeys(userId: string, keys: CallOf<'uploadSigningKeys'>['body']) {

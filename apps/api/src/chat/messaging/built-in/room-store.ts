@@ -102,7 +102,11 @@ export class RoomStore {
     event: Omit<RoomEvent, 'event_id'>,
     from?: { deviceId: string; transactionId: string },
   ) {
-    const stamp = { event_id: `$${randomToken()}`, room_id: roomId, origin_server_ts: this.clock.now().getTime() };
+    const stamp = {
+      event_id: `$${randomToken()}`,
+      room_id: roomId,
+      origin_server_ts: this.clock.now().getTime(),
+    };
     return this.database.one<{ id: string; position: number }>(
       `WITH ${NEXT_POSITION}
        INSERT INTO messaging.events SELECT $1, position, $2, $3, $4, $5 FROM next
