@@ -14,5 +14,6 @@ export default defineConfig({
       output: { keepNames: true, chunkFileNames: '[name]-[hash].js' },
     },
   },
-  ssr: { noExternal: [/^@investor-network\//] },
+  // The installed package has only the root's dependencies, so the workspaces and their own come inside.
+  ssr: { noExternal: [/^@investor-network\//, 'marked'] },
 });

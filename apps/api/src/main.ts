@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { resolve } from 'node:path';
 import type { CommandContext } from './cli/command-context';
 import { makeProgram, reportFailure } from './cli/program';
