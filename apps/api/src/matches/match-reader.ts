@@ -1,0 +1,117 @@
+import { MATCH_TYPES, type Match, type MatchQuery } from '@investor-network/contract/matches';
+import type { Page, PageQuery } from '@investor-network/contract/paging';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock';
+import { invalid } from '../common/errors';
+import { Database } from '../database/database';
+import { memberSummarySql, visibleToSql } from '../members/member-sql';
+import { LiveProjects } from '../projects/live-projects';
+import { Candidates } from './candidates';
+import { FULL_POINTS, pointsOf, reasonsOf } from './formula';
+import { MatchLists, PROMISED_MATCHES, type MatchList } from './match-lists';
+import { numberIn, rankOf, type Rank } from './ranks';
+import type { Traits } from './traits';
+
+type Row = Omit<Match, 'score' | 'reasons'> & { number: number; traits: Traits };
+
+/**
+ * The first `$4` of the candidates `$2` that the member `$1` may see at the time `$3`.
+ * The inner limit makes it look them up one by one, and so stop when it has enough.
+ */
+const shownSql = (columns: string) =>
+  `SELECT shown.* FROM unnest($2::integer[]) WITH ORDINALITY ranked (number, place), LATERAL (
+     SELECT ${columns} FROM match_candidates c
+     JOIN members m ON m.id = c.member_id
+     LEFT JOIN projects p ON p.id = c.project_id
+     LEFT JOIN match_marks mark ON mark.member_id = $1 AND mark.target_id = c.target_id
+     WHERE c.number = ranked.number AND m.id <> $1 AND ${visibleToSql('m', '$1')}
+       AND (c.project_id IS NULL OR p.state = 'active' AND p.expires_at > $3)
+       AND (mark.dismissed_until IS NULL OR mark.dismissed_until <= $3)
+     LIMIT 1
+   ) shown ORDER BY place LIMIT $4`;
+
+const PAGE = {
+  name: 'match-page',
+  text: shownSql(`c.number, c.traits, c.target_type AS "targetType", c.target_id AS "targetId",
+    CASE WHEN mark.connected_at IS NULL THEN 'new' ELSE 'connected' END AS state, ${memberSummarySql('m')} AS member,
+    CASE WHEN p.id IS NOT NULL THEN json_build_object('title', p.title, 'stage', p.stage) END AS project`),
+};
+const COUNT = { name: 'match-count', text: `SELECT count(*) FROM (${shownSql('c.number')}) shown` };
+
+function rankIn(cursor: string | undefined): Rank {
+  if (cursor === undefined) return Infinity;
+  if (!/^\d{1,15}$/.test(cursor))
+    throw invalid('This cursor is not valid. Start again from the first page', 'cursor');
+  return Number(cursor);
+}
+
+/** Pages of stored lists, without what the member may not or does not want to see. */
+@Injectable()
+export class MatchReader {
+  constructor(
+    private readonly database: Database,
+    private readonly candidates: Candidates,
+    private readonly lists: MatchLists,
+    private readonly projects: LiveProjects,
+    private readonly clock: Clock,
+  ) {}
+
+  async forMember(memberId: string, { type, ...query }: MatchQuery): Promise<Page<Match>> {
+    const read = () => this.lists.of(memberId, type ? [type] : MATCH_TYPES);
+    const lists = await read();
+    // Straight after onboarding, the job that enrols the member may not have run yet.
+    if (lists.length === 0) await this.candidates.renew([memberId]);
+    return this.page(memberId, lists.length > 0 ? lists : await read(), query);
+  }
+
+  /** The members who match a live project, for its owner. */
+  async forProject(ownerId: string, projectId: string, query: PageQuery): Promise<Page<Match>> {
+    await this.projects.ownedBy(ownerId, projectId);
+    await this.candidates.renew([ownerId]);
+    return this.page(ownerId, await this.lists.of(projectId, ['user']), query);
+  }
+
+  private async page(memberId: string, lists: MatchList[], query: PageQuery): Promise<Page<Match>> {
+    const { cursor, limit } = query;
+    const before = rankIn(cursor);
+    const viewer = lists[0]?.traits;
+    if (viewer === undefined) return { items: [], nextCursor: null };
+
+    const ranks = lists.flatMap((list) => list.ranks.filter((rank) => rank < before)).sort((a, b) => b - a);
+    const rows = await this.database.rows<Row>(PAGE, this.valuesFor(memberId, ranks, limit + 1));
+    const rankOfRow = ({ traits, number }: Row) => rankOf(pointsOf(viewer, traits), number);
+    const beyond = rows[limit];
+
+    const reached = beyond ? rankOfRow(beyond) : 0;
+    const deepened = await Promise.all(lists.map((list) => this.deepEnough(memberId, list, before, reached)));
+    if (deepened.some((list) => !lists.includes(list))) return this.page(memberId, deepened, query);
+
+    const last = beyond && rows[limit - 1];
+    return {
+      items: rows.slice(0, limit).map(({ targetType, targetId, traits, state, member, project }) => ({
+        targetType,
+        targetId,
+        score: pointsOf(viewer, traits) / FULL_POINTS,
+        reasons: reasonsOf(viewer, traits),
+        state,
+        member,
+        project,
+      })),
+      nextCursor: last ? String(rankOfRow(last)) : null,
+    };
+  }
+
+  /** A list that was cut off within this page, and has shown the member too few, is ranked again twice as deep. */
+  private async deepEnough(memberId: string, list: MatchList, before: Rank, reached: Rank) {
+    const { traits, type, ranks, depth } = list;
+    const cutAt = ranks[depth - 1];
+    if (cutAt === undefined || cutAt <= reached || cutAt > before) return list;
+    const values = this.valuesFor(memberId, ranks, PROMISED_MATCHES);
+    const { count } = await this.database.one<{ count: number }>(COUNT, values);
+    return count < PROMISED_MATCHES ? this.lists.search(traits, type, 2 * depth) : list;
+  }
+
+  private valuesFor(memberId: string, ranks: Rank[], limit: number) {
+    return [memberId, `{${ranks.map(numberIn).join()}}`, this.clock.now(), limit];
+  }
+}

@@ -1,0 +1,108 @@
+import { MATCH_TYPES, type MatchType } from '@investor-network/contract/matches';
+import { Injectable } from '@nestjs/common';
+import { Database } from '../database/database';
+import { Candidates } from './candidates';
+import { MatchLists, USUAL_DEPTH, type MatchList } from './match-lists';
+import { Ranking, tiersFor, type Group } from './ranking';
+import { industryBits, type Traits } from './traits';
+
+// Small steps, between which requests get the event loop and the embedded database's one connection.
+const MEMBERS_A_STEP = 500;
+const SETS_A_STEP = 20;
+const VIEWERS_A_STEP = 100;
+
+const NO_ID = '00000000-0000-0000-0000-000000000000';
+
+type GroupsBySet = Map<number, Group>;
+
+function* inSteps<Item>(items: Item[], size: number): Generator<Item[]> {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}
+
+/** Gives a function that ranks these candidates for any viewer with these industries. */
+function rankerFor(industries: number, type: MatchType, candidates: GroupsBySet) {
+  const tiers = tiersFor(industries, type).map(({ ceiling, industrySets }) => ({
+    ceiling,
+    groups: industrySets.map((set) => candidates.get(set)).filter((group) => group !== undefined),
+  }));
+  return (viewer: Traits) => {
+    const ranking = new Ranking(viewer, USUAL_DEPTH);
+    for (const { ceiling, groups } of tiers) {
+      if (ranking.isClosedTo(ceiling)) break;
+      for (const group of groups) ranking.offer(group, ceiling);
+    }
+    return ranking.best();
+  };
+}
+
+/** Ranks every list afresh, with all candidates in memory. */
+@Injectable()
+export class NightlyMatching {
+  constructor(
+    private readonly database: Database,
+    private readonly candidates: Candidates,
+    private readonly lists: MatchLists,
+  ) {}
+
+  async run(): Promise<void> {
+    await this.renewCandidates();
+    const seenThrough = await this.candidates.newestNumber();
+    const candidates = {
+      user: await this.load('user', seenThrough),
+      project: await this.load('project', seenThrough),
+    };
+    // Members with the same traits share a list. In order of traits, those with the same industries are together.
+    const viewers = [...new Set([...candidates.user.values()].flatMap(({ traits }) => traits))];
+    viewers.sort((a, b) => a - b);
+
+    for (const type of MATCH_TYPES) {
+      let ranker: { industries: number; rank: ReturnType<typeof rankerFor> } | undefined;
+      const listFor = (traits: Traits): MatchList => {
+        const industries = industryBits(traits);
+        if (ranker?.industries !== industries)
+          ranker = { industries, rank: rankerFor(industries, type, candidates[type]) };
+        return { traits, type, depth: USUAL_DEPTH, seenThrough, ranks: ranker.rank(traits) };
+      };
+      for (const step of inSteps(viewers, VIEWERS_A_STEP)) await this.lists.save(step.map(listFor));
+    }
+    await this.dropListsExcept(viewers);
+  }
+
+  private async renewCandidates(): Promise<void> {
+    for (let after: string | undefined = NO_ID; after;) {
+      const members: { id: string }[] = await this.database.rows(
+        'SELECT id FROM members WHERE id > $1 ORDER BY id LIMIT $2',
+        [after, MEMBERS_A_STEP],
+      );
+      await this.candidates.renew(members.map(({ id }) => id));
+      after = members.at(-1)?.id;
+    }
+  }
+
+  private async load(type: MatchType, through: number): Promise<GroupsBySet> {
+    const sets = await this.database.rows<{ industries: number }>(
+      'SELECT DISTINCT industries FROM match_candidates WHERE target_type = $1',
+      [type],
+    );
+    const groups: GroupsBySet = new Map();
+    for (const step of inSteps(sets, SETS_A_STEP)) {
+      const industrySets = step.map(({ industries }) => industries);
+      for (const group of await this.candidates.groups(type, through, industrySets))
+        groups.set(group.industries, group);
+    }
+    return groups;
+  }
+
+  /** A list that was made meanwhile may go too. It is made again when it is read. */
+  private async dropListsExcept(viewers: Traits[]): Promise<void> {
+    let after = 0;
+    for (const step of inSteps([...viewers, 2 ** 31 - 1], MEMBERS_A_STEP)) {
+      const last = step.at(-1) ?? after;
+      await this.database.rows(
+        'DELETE FROM match_lists WHERE traits > $1 AND traits <= $2 AND traits <> ALL($3)',
+        [after, last, step],
+      );
+      after = last;
+    }
+  }
+}
