@@ -1,1 +1,33 @@
-export const matches = {} as const;
+export const matches = {
+  title: 'Matches',
+  types: { label: 'Kind of match', all: 'All', user: 'People', project: 'Projects' },
+  score: '{{percent}}% match',
+  projectBy: 'By {{name}}',
+  reasons: {
+    industries_one: 'Shared industry: {{list}}',
+    industries_other: 'Shared industries: {{list}}',
+    regions_one: 'Shared region: {{list}}',
+    regions_other: 'Shared regions: {{list}}',
+    seeksYou: 'Looking for {{roles}} like you',
+    youSeek: 'You are looking for {{roles}}',
+    roles: { investor: 'investors', founder: 'founders', analyst: 'analysts', entrepreneur: 'entrepreneurs' },
+  },
+  connect: 'Connect',
+  connectWith: 'Connect with {{name}}',
+  connected: 'Connected',
+  openChat: 'Open chat',
+  openChatWith: 'Open chat with {{name}}',
+  dismiss: 'Dismiss',
+  dismissNamed: 'Dismiss {{name}}',
+  dismissed: '{{name}} is hidden for {{days}} days',
+  undo: 'Undo',
+  undoNamed: 'Undo dismissing {{name}}',
+  none: 'No matches yet',
+  noneHint:
+    'Matches come from your industries, regions and goals. New members and projects appear as they arrive.',
+  editProfile: 'Edit profile',
+  suggestions: {
+    title: 'Best matches for this project',
+    none: 'Nobody matches it yet. It is shown to members who do as they join.',
+  },
+} as const;

@@ -1,0 +1,27 @@
+import type { Match, MatchType } from '@investor-network/contract/matches';
+import { changePagedItems, usePagedQuery } from '@/hooks/use-paged-query';
+import { queryClient } from '@/services/query-client';
+
+/** A dismissed match keeps its row until the list is loaded again, to offer Undo. */
+export type ShownMatch = Match & { isDismissed?: boolean };
+
+const MATCHES_KEY = ['matches'];
+const SUGGESTIONS = 3;
+
+export const useMatches = (type: MatchType | undefined) =>
+  usePagedQuery<ShownMatch>({ queryKey: MATCHES_KEY, path: '/matches', params: { type }, saved: true });
+
+export const useSuggestions = (projectId: string) =>
+  usePagedQuery<ShownMatch>({
+    queryKey: [...MATCHES_KEY, projectId],
+    path: `/projects/${projectId}/matches`,
+    params: { limit: SUGGESTIONS },
+  });
+
+export const refreshMatches = () => queryClient.invalidateQueries({ queryKey: MATCHES_KEY });
+
+/** In every loaded list. */
+export const changeMatch = ({ targetId }: Match, change: Partial<ShownMatch>) =>
+  changePagedItems<ShownMatch>(MATCHES_KEY, (match) =>
+    match.targetId === targetId ? { ...match, ...change } : match,
+  );

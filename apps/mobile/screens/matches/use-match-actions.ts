@@ -1,0 +1,41 @@
+import { useMutation } from '@tanstack/react-query';
+import { toast } from '@/components/toast';
+import { openChatWith } from '@/screens/chats/open-chat';
+import { api } from '@/services/api';
+import { changeMatch, type ShownMatch } from './queries';
+
+/** `ownProjectId` is the project for which the match was suggested. The chat then names it. */
+export function useMatchActions(match: ShownMatch, ownProjectId?: string) {
+  const path = `/matches/${match.targetType}/${match.targetId}`;
+  const projectId = match.project ? match.targetId : ownProjectId;
+
+  const actions = {
+    async connect() {
+      await api.post(`${path}/connect`);
+      changeMatch(match, { state: 'connected' });
+      openChatWith(match.member.id, projectId ? { kind: 'project', id: projectId } : undefined);
+    },
+    async dismiss() {
+      await api.put(`${path}/dismissal`);
+      changeMatch(match, { isDismissed: true });
+    },
+    async undo() {
+      await api.delete(`${path}/dismissal`);
+      changeMatch(match, { isDismissed: false });
+    },
+  };
+
+  const { mutate, isPending, variables } = useMutation({
+    mutationFn: ({ run }: { run: () => Promise<void>; name: string; path: string }) => run(),
+    onError: toast.error,
+  });
+  // Rows are recycled, so what is under way counts only if it is about this match.
+  const underWay = isPending && variables.path === path ? variables.name : undefined;
+
+  /** The props of an action's button. */
+  return (name: keyof typeof actions) => ({
+    busy: underWay === name,
+    disabled: underWay !== undefined && underWay !== name,
+    onPress: () => mutate({ run: actions[name], name, path }),
+  });
+}
