@@ -36,13 +36,14 @@ const PAGE = {
     CASE WHEN mark.connected_at IS NULL THEN 'new' ELSE 'connected' END AS state, ${memberSummarySql('m')} AS member,
     CASE WHEN p.id IS NOT NULL THEN json_build_object('title', p.title, 'stage', p.stage) END AS project`),
 };
-const COUNT = { name: 'match-count', text: `SELECT count(*) FROM (${shownSql('c.number')}) shown` };
+const COUNT = `SELECT count(*) FROM (${shownSql('c.number')}) shown`;
 
-function rankIn(cursor: string | undefined): Rank {
-  if (cursor === undefined) return Infinity;
-  if (!/^\d{1,15}$/.test(cursor))
-    throw invalid('This cursor is not valid. Start again from the first page', 'cursor');
-  return Number(cursor);
+/** A cursor holds the last rank given, and how many matches were given in all. */
+function placeOf(cursor: string | undefined): { before: Rank; given: number } {
+  if (cursor === undefined) return { before: Infinity, given: 0 };
+  const [, rank, given] = /^(\d{1,15})_(\d{1,9})$/.exec(cursor) ?? [];
+  if (!rank || !given) throw invalid('This cursor is not valid. Start again from the first page', 'cursor');
+  return { before: Number(rank), given: Number(given) };
 }
 
 /** Pages of stored lists, without what the member may not or does not want to see. */
@@ -73,7 +74,7 @@ export class MatchReader {
 
   private async page(memberId: string, lists: MatchList[], query: PageQuery): Promise<Page<Match>> {
     const { cursor, limit } = query;
-    const before = rankIn(cursor);
+    const { before, given } = placeOf(cursor);
     const viewer = lists[0]?.traits;
     if (viewer === undefined) return { items: [], nextCursor: null };
 
@@ -82,9 +83,17 @@ export class MatchReader {
     const rankOfRow = ({ traits, number }: Row) => rankOf(pointsOf(viewer, traits), number);
     const beyond = rows[limit];
 
-    const reached = beyond ? rankOfRow(beyond) : 0;
-    const deepened = await Promise.all(lists.map((list) => this.deepEnough(memberId, list, before, reached)));
-    if (deepened.some((list) => !lists.includes(list))) return this.page(memberId, deepened, query);
+    // A list that is cut off within this page, before the promised number was given, may be too short.
+    const end = beyond ? rankOfRow(beyond) : 0;
+    for (const list of lists) {
+      const cutAt = list.ranks[list.depth - 1];
+      if (cutAt === undefined || cutAt > before || cutAt <= end) continue;
+      if (given + rows.filter((row) => rankOfRow(row) >= cutAt).length >= PROMISED_MATCHES) continue;
+      // Counted, because a cursor is the caller's word and must not make a shared list grow.
+      if (await this.hasEnough(memberId, list)) continue;
+      const deeper = await this.lists.search(viewer, list.type, 2 * list.depth);
+      return this.page(memberId, lists.with(lists.indexOf(list), deeper), query);
+    }
 
     const last = beyond && rows[limit - 1];
     return {
@@ -97,18 +106,13 @@ export class MatchReader {
         member,
         project,
       })),
-      nextCursor: last ? String(rankOfRow(last)) : null,
+      nextCursor: last ? `${rankOfRow(last)}_${given + limit}` : null,
     };
   }
 
-  /** A list that was cut off within this page, and has shown the member too few, is ranked again twice as deep. */
-  private async deepEnough(memberId: string, list: MatchList, before: Rank, reached: Rank) {
-    const { traits, type, ranks, depth } = list;
-    const cutAt = ranks[depth - 1];
-    if (cutAt === undefined || cutAt <= reached || cutAt > before) return list;
+  private async hasEnough(memberId: string, { ranks }: MatchList): Promise<boolean> {
     const values = this.valuesFor(memberId, ranks, PROMISED_MATCHES);
-    const { count } = await this.database.one<{ count: number }>(COUNT, values);
-    return count < PROMISED_MATCHES ? this.lists.search(traits, type, 2 * depth) : list;
+    return (await this.database.one<{ count: number }>(COUNT, values)).count === PROMISED_MATCHES;
   }
 
   private valuesFor(memberId: string, ranks: Rank[], limit: number) {
