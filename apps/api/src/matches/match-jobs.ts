@@ -2,6 +2,7 @@ import { MATCH_TYPES, MATCHES_CHANGED } from '@investor-network/contract/matches
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Jobs } from '../common/jobs/jobs';
 import { Sockets } from '../common/realtime/sockets';
+import { SampleContent } from '../common/sample-content';
 import { PROFILE_CHANGED } from '../members/member-events';
 import { PROJECT_CHANGED } from '../projects/project-events';
 import { Candidates } from './candidates';
@@ -19,6 +20,7 @@ export class MatchJobs implements OnModuleInit {
     private readonly marks: MatchMarks,
     private readonly nightly: NightlyMatching,
     private readonly sockets: Sockets,
+    private readonly samples: SampleContent,
   ) {}
 
   onModuleInit(): void {
@@ -33,5 +35,6 @@ export class MatchJobs implements OnModuleInit {
       await this.nightly.run();
       await this.marks.forgetEndedDismissals();
     });
+    this.samples.add({ name: 'matches', order: 90, load: () => this.nightly.run() });
   }
 }

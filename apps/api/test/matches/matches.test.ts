@@ -111,7 +111,7 @@ it.each([60, 2100])('takes in %i members who came since the list was stored', as
     'SELECT target_id, number FROM match_candidates ORDER BY number DESC LIMIT 20',
   );
 
-  for (const _ of ['merged', 'stored'])
+  for (let turn = 0; turn < 2; turn++)
     expect(await idsOf(investor, '/matches?type=user')).toEqual(newest.map((row) => row.target_id));
   expect(await api.sql('SELECT FROM match_lists WHERE seen_through = $1', [newest[0].number])).toHaveLength(
     1,
@@ -153,7 +153,8 @@ it.each([
 
 it('marks a connection, and counts it as a contact with the project', async () => {
   const { investor, founder, project } = await meet();
-  for (const _ of [1, 2]) await investor.post(`/matches/project/${project.id}/connect`).expect(204);
+  for (let press = 0; press < 2; press++)
+    await investor.post(`/matches/project/${project.id}/connect`).expect(204);
   await api.runJob('matches.recompute');
   expect(await matchesOf(investor)).toMatchObject([
     { targetId: project.id, state: 'connected' },

@@ -1,5 +1,4 @@
 export const matches = {
-  title: 'Matches',
   types: { label: 'Kind of match', all: 'All', user: 'People', project: 'Projects' },
   score: '{{percent}}% match',
   projectBy: 'By {{name}}',
@@ -19,7 +18,7 @@ export const matches = {
   openChatWith: 'Open chat with {{name}}',
   dismiss: 'Dismiss',
   dismissNamed: 'Dismiss {{name}}',
-  dismissed: '{{name}} is hidden for {{days}} days',
+  dismissed: 'Hidden for {{days}} days: {{name}}',
   undo: 'Undo',
   undoNamed: 'Undo dismissing {{name}}',
   none: 'No matches yet',

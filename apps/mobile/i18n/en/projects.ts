@@ -1,6 +1,6 @@
 export const projects = {
   title: 'Projects',
-  pages: { browse: 'Browse', mine: 'Mine' },
+  pages: { browse: 'Browse', mine: 'Mine', matches: 'Matches' },
   publish: 'Publish project',
   compose: 'Project',
   composeHint: 'Find investors, co-founders and advisors',

@@ -10,16 +10,16 @@ export function useMatchActions(match: ShownMatch, ownProjectId?: string) {
   const projectId = match.project ? match.targetId : ownProjectId;
 
   const actions = {
-    async connect() {
+    connect: async () => {
       await api.post(`${path}/connect`);
       changeMatch(match, { state: 'connected' });
       openChatWith(match.member.id, projectId ? { kind: 'project', id: projectId } : undefined);
     },
-    async dismiss() {
+    dismiss: async () => {
       await api.put(`${path}/dismissal`);
       changeMatch(match, { isDismissed: true });
     },
-    async undo() {
+    undo: async () => {
       await api.delete(`${path}/dismissal`);
       changeMatch(match, { isDismissed: false });
     },

@@ -5,14 +5,15 @@ import { PageTabs } from '@/components/PageTabs';
 import { Screen } from '@/components/Screen';
 import type { TabProps } from '@/navigation/routes';
 import { SearchBar } from '@/screens/feed/SearchBar';
+import { MatchesPage } from '@/screens/matches/MatchesPage';
 import { BrowsePage } from './browse/BrowsePage';
 import { MinePage } from './MinePage';
 
-const PAGES = ['browse', 'mine'] as const;
+const PAGES = ['browse', 'mine', 'matches'] as const;
 
 export function ProjectsScreen({ route, navigation }: TabProps<'Projects'>) {
   const { t } = useTranslation();
-  const { page: linkedPage, ...filter } = route.params ?? {};
+  const { page: linkedPage, type, ...filter } = route.params ?? {};
   const page = PAGES.find((name) => name === linkedPage) ?? 'browse';
   const isSearching = page === 'browse' && filter.q !== undefined;
   const search = (
@@ -36,10 +37,12 @@ export function ProjectsScreen({ route, navigation }: TabProps<'Projects'>) {
           onSearch={(q) => navigation.setParams({ q })}
         />
       )}
-      {page === 'mine' ? (
-        <MinePage />
-      ) : (
+      {page === 'browse' && (
         <BrowsePage filter={filter} onChange={(change) => navigation.setParams(change)} />
+      )}
+      {page === 'mine' && <MinePage />}
+      {page === 'matches' && (
+        <MatchesPage linkedType={type} onChange={(chosen) => navigation.setParams({ type: chosen })} />
       )}
     </Screen>
   );

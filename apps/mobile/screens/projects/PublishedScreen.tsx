@@ -6,6 +6,7 @@ import { Header } from '@/components/Header';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { EmptyState, QueryView } from '@/components/states';
 import type { ScreenProps } from '@/navigation/routes';
+import { ProjectSuggestions } from '@/screens/matches/ProjectSuggestions';
 import { formatDayAndTime } from '@/services/dates';
 import { share } from '@/services/links';
 import { projectQuery } from './queries';
@@ -54,6 +55,7 @@ export function PublishedScreen({ route: { params }, navigation }: ScreenProps<'
                   : undefined
               }
             />
+            {isLive && <ProjectSuggestions projectId={id} />}
           </ScrollBody>
         )}
       </QueryView>

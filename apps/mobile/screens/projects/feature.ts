@@ -8,7 +8,7 @@ import { PublishedScreen } from './PublishedScreen';
 
 declare module '@/navigation/routes' {
   interface TabRoutes {
-    Projects: ({ page?: string } & BrowseFilter) | undefined;
+    Projects: ({ page?: string; type?: string } & BrowseFilter) | undefined;
   }
   interface StackRoutes {
     NewProject: { id?: string } | undefined;
