@@ -10,13 +10,16 @@ export interface Position {
 const TOP: Position = { at: new Date('9999-01-01T00:00:00Z'), id: 'ffffffff-ffff-ffff-ffff-ffffffffffff' };
 const CURSOR = /^(\d{1,14})_([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/;
 
+export const invalidCursor = () =>
+  invalid('This cursor is not valid. Start again from the first page', 'cursor');
+
 export const cursorOf = ({ at, id }: Position) => `${at.getTime()}_${id}`;
 
 /** Read the rows with `(time, id) < (at, id)`. Without a cursor, that is all of them. */
 export function positionOf(cursor: string | undefined): Position {
   if (cursor === undefined) return TOP;
   const [, time, id] = CURSOR.exec(cursor) ?? [];
-  if (!time || !id) throw invalid('This cursor is not valid. Start again from the first page', 'cursor');
+  if (!time || !id) throw invalidCursor();
   return { at: new Date(Number(time)), id };
 }
 

@@ -2,7 +2,7 @@ import { MATCH_TYPES, type Match, type MatchQuery } from '@investor-network/cont
 import type { Page, PageQuery } from '@investor-network/contract/paging';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
-import { invalid } from '../common/errors';
+import { invalidCursor } from '../common/paging';
 import { Database } from '../database/database';
 import { memberSummarySql, visibleToSql } from '../members/member-sql';
 import { LiveProjects } from '../projects/live-projects';
@@ -42,7 +42,7 @@ const COUNT = `SELECT count(*) FROM (${shownSql('c.number')}) shown`;
 function placeOf(cursor: string | undefined): { before: Rank; given: number } {
   if (cursor === undefined) return { before: Infinity, given: 0 };
   const [, rank, given] = /^(\d{1,15})_(\d{1,9})$/.exec(cursor) ?? [];
-  if (!rank || !given) throw invalid('This cursor is not valid. Start again from the first page', 'cursor');
+  if (!rank || !given) throw invalidCursor();
   return { before: Number(rank), given: Number(given) };
 }
 
