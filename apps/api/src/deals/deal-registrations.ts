@@ -1,0 +1,32 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Database } from '../database/database';
+import { AccountData } from '../members/account-data';
+import { Reportables } from '../reports/reportables';
+import { DealReader } from './deal-reader';
+import { DealRecords } from './deal-records';
+import { DealRecord } from './deal.entity';
+
+/** Deals' part in reports and in a member's download. Foreign keys delete them with the account. */
+@Injectable()
+export class DealRegistrations implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly reader: DealReader,
+    private readonly records: DealRecords,
+    private readonly reportables: Reportables,
+    private readonly accountData: AccountData,
+  ) {}
+
+  onModuleInit(): void {
+    this.reportables.register('deal', {
+      describe: async (id) => {
+        const deal = await this.database.manager.findOneBy(DealRecord, { id });
+        if (!deal?.verifiedAt) return undefined;
+        return { ownerId: deal.posterId, title: deal.title, text: deal.description, path: `/deals/${id}` };
+      },
+      remove: async (id, rejectReason) =>
+        this.records.save(await this.records.lock({ id }), { state: 'rejected', rejectReason }),
+    });
+    this.accountData.register({ name: 'deals', download: (memberId) => this.reader.allOf(memberId) });
+  }
+}

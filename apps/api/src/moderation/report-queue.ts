@@ -1,0 +1,72 @@
+import type { ReportedItem, Waiting } from '@investor-network/contract/moderation';
+import type { Page, PageQuery } from '@investor-network/contract/paging';
+import { Injectable } from '@nestjs/common';
+import { toPage } from '../common/paging';
+import { Database } from '../database/database';
+import { AWAITS_REVIEW } from '../deals/deal-reader';
+import { memberSummarySql } from '../members/member-sql';
+import { queuePositionOf } from '../reports/queue';
+import { Reportables } from '../reports/reportables';
+
+type Row = Omit<ReportedItem, 'isRemovable' | 'lastReportedAt'> & { at: Date; lastReportedAt: Date };
+
+const REPORTS_SHOWN = 5;
+
+/** Moderator `$1` neither judges reports on themselves nor learns who made them. */
+const OPEN_TO_MODERATOR = `r.state = 'open' AND r.owner_id IS DISTINCT FROM $1`;
+const ON_SAME_TARGET = `reports WHERE state = 'open' AND target_id = r.target_id AND target_type = r.target_type`;
+const NEWEST_FIRST = 'ORDER BY created_at DESC, id DESC';
+
+/** Reports on one thing make one item, which waits from its oldest report. */
+const PAGE = `
+  SELECT r.id, r.created_at AS at, r.target_type AS "targetType", r.target_id AS "targetId",
+    latest.content, latest.created_at AS "lastReportedAt",
+    (SELECT ${memberSummarySql('m')}::jsonb || jsonb_build_object('isSuspended', m.suspended_at IS NOT NULL)
+     FROM members m WHERE m.id = r.owner_id) AS owner,
+    (SELECT count(*) FROM ${ON_SAME_TARGET}) AS "reportCount",
+    ARRAY(SELECT json_build_object('id', id, 'reason', reason,
+        'reporterName', (SELECT display_name FROM members WHERE id = reporter_id))
+      FROM ${ON_SAME_TARGET} ${NEWEST_FIRST} LIMIT ${REPORTS_SHOWN}) AS reports
+  FROM (
+    SELECT * FROM reports r WHERE ${OPEN_TO_MODERATOR} AND (r.created_at, r.id) > ($2, $3)
+      AND r.id = (SELECT id FROM ${ON_SAME_TARGET} ORDER BY created_at, id LIMIT 1)
+    ORDER BY r.created_at, r.id LIMIT $4
+  ) r, LATERAL (SELECT content, created_at FROM ${ON_SAME_TARGET} ${NEWEST_FIRST} LIMIT 1) latest
+  ORDER BY r.created_at, r.id`;
+
+@Injectable()
+export class ReportQueue {
+  constructor(
+    private readonly database: Database,
+    private readonly reportables: Reportables,
+  ) {}
+
+  async list(moderatorId: string, { cursor, limit }: PageQuery): Promise<Page<ReportedItem>> {
+    const after = queuePositionOf(cursor);
+    const rows = await this.database.rows<Row>(PAGE, [moderatorId, after.at, after.id, limit + 1]);
+    return toPage(
+      rows,
+      limit,
+      (row) => row,
+      ({ id, targetType, targetId, owner, content, reportCount, lastReportedAt, reports }) => ({
+        id,
+        targetType,
+        targetId,
+        owner,
+        content,
+        reportCount,
+        reports,
+        isRemovable: this.reportables.of(targetType)?.remove !== undefined,
+        lastReportedAt: lastReportedAt.toISOString(),
+      }),
+    );
+  }
+
+  countWaiting(moderatorId: string): Promise<Waiting> {
+    return this.database.one(
+      `SELECT (SELECT count(*) FROM deals WHERE ${AWAITS_REVIEW}) AS deals,
+         (SELECT count(DISTINCT (target_id, target_type)) FROM reports r WHERE ${OPEN_TO_MODERATOR}) AS reports`,
+      [moderatorId],
+    );
+  }
+}
