@@ -64,7 +64,7 @@ function ComposeDisc() {
   );
 }
 
-/** The tabs are split around the disc, which keeps the middle until a fifth tab needs its room. */
+/** The disc keeps the middle. A fifth tab makes three on the left, since the last has the longest label. */
 export function TabBar({
   state,
   navigation,
@@ -80,12 +80,9 @@ export function TabBar({
     };
     return tab && <TabButton key={route.key} tab={tab} isCurrent={isCurrent} onPress={press} />;
   });
-  const half = Math.max(1, Math.floor(buttons.length / 2));
+  const half = Math.ceil(buttons.length / 2);
   const side = (part: typeof buttons) => (
-    <View
-      role={part.length > 0 ? 'tablist' : undefined}
-      style={[styles.side, { flex: Math.max(part.length, 2) }]}
-    >
+    <View role={part.length > 0 ? 'tablist' : undefined} style={styles.side}>
       {part}
     </View>
   );
@@ -103,8 +100,8 @@ export function TabBar({
 
 const styles = StyleSheet.create({
   bar: { backgroundColor: colors.page, borderTopWidth: 1, borderTopColor: colors.rule },
-  row: { flexDirection: 'row', paddingHorizontal: space.xs },
-  side: { flexDirection: 'row' },
+  row: { flexDirection: 'row' },
+  side: { flex: 1, flexDirection: 'row' },
   // Tabs share the spare width, so that a long label takes what it needs when there are five.
   tab: {
     flexGrow: 1,

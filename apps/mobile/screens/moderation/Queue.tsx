@@ -1,0 +1,62 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useIsFetching } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Waiting } from '@investor-network/contract/moderation';
+import { Banner } from '@/components/Banner';
+import { PagedList } from '@/components/PagedList';
+import { EmptyState } from '@/components/states';
+import { usePagedQuery } from '@/hooks/use-paged-query';
+import { MODERATION_KEY, useWaiting } from './queries';
+
+interface QueueProps<Item> {
+  name: keyof Waiting;
+  renderItem: (item: Item) => ReactElement;
+}
+
+/** It never changes by itself while it has rows, so a press cannot land on a text that was not read. */
+export function Queue<Item extends { id: string }>({ name, renderItem }: QueueProps<Item>) {
+  const { t } = useTranslation();
+  const list = usePagedQuery<Item>({
+    queryKey: [MODERATION_KEY, name],
+    path: `/moderation/${name}`,
+    manual: true,
+  });
+  const isFetching = useIsFetching({ queryKey: [MODERATION_KEY] }) > 0;
+  const count = useWaiting().data?.[name];
+  const isFocused = useIsFocused();
+  const isEmpty = list.items?.length === 0;
+  const isBehind =
+    !list.hasMore && list.items !== undefined && count !== undefined && count !== list.items.length;
+
+  const reload = useEffectEvent(() => void list.refresh());
+  useEffect(() => {
+    if (isFocused) reload();
+  }, [isFocused]);
+  useEffect(() => {
+    if (isEmpty && count) reload();
+  }, [isEmpty, count]);
+
+  return (
+    <>
+      <PagedList
+        list={list}
+        keyOf={(item) => item.id}
+        renderItem={renderItem}
+        empty={
+          <EmptyState
+            icon="task-alt"
+            title={t(`moderation.${name}.none`)}
+            message={t(`moderation.${name}.noneHint`)}
+          />
+        }
+      />
+      {isBehind && !isEmpty && !isFetching && (
+        <Banner
+          message={t('moderation.changed')}
+          action={{ label: t('moderation.showChanges'), onPress: list.refresh }}
+        />
+      )}
+    </>
+  );
+}

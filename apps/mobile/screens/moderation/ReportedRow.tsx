@@ -1,0 +1,139 @@
+import { Image } from 'expo-image';
+import { t } from 'i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ReportedItem } from '@investor-network/contract/moderation';
+import { radii, space } from '@investor-network/design-tokens';
+import { Marker } from '@/components/Badge';
+import { Button } from '@/components/Button';
+import { Icon } from '@/components/Icon';
+import { layout } from '@/components/layout';
+import { MemberRow } from '@/components/MemberRow';
+import { confirm } from '@/components/prompts';
+import { Text } from '@/components/Text';
+import { openPath } from '@/navigation/open';
+import { Byline } from '@/screens/feed/FeedRow';
+import { api } from '@/services/api';
+import { shortAge } from '@/services/dates';
+import { serverUrl } from '@/services/http';
+import { askForReason, askToSuspend, decide } from './decisions';
+
+function ReportedCopy({ item: { targetType, owner, content } }: { item: ReportedItem }) {
+  return (
+    <View style={layout.panel}>
+      {owner && (
+        <MemberRow member={owner}>
+          {owner.isSuspended && <Marker label={t('moderation.reports.suspended')} tone="main" />}
+        </MemberRow>
+      )}
+      {content && content.title !== owner?.displayName && <Text variant="control">{content.title}</Text>}
+      {content && content.text !== '' && (
+        <Text variant="excerpt" selectable>
+          {content.text}
+        </Text>
+      )}
+      {content?.imageUrls.map((url, index) => (
+        <Image
+          key={url}
+          source={serverUrl(url)}
+          contentFit="contain"
+          accessibilityLabel={t('moderation.reports.image', { position: index + 1 })}
+          style={styles.image}
+        />
+      ))}
+      {targetType === 'chat' && (
+        <Text variant="note" tone="supporting">
+          {t('moderation.reports.encrypted')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function Decisions({ item: { id, owner, isRemovable, lastReportedAt } }: { item: ReportedItem }) {
+  const suspendable = owner && !owner.isSuspended ? owner : undefined;
+  const askToDismiss = () =>
+    confirm({
+      title: t('moderation.reports.dismissTitle'),
+      message: t('moderation.reports.dismissMessage'),
+      confirmLabel: t('moderation.reports.dismiss'),
+      onConfirm: () =>
+        decide(
+          api.post(`/moderation/reports/${id}/dismiss`, { upTo: lastReportedAt }),
+          t('moderation.reports.dismissed'),
+        ),
+    });
+  const askToRemove = () =>
+    askForReason({
+      title: t('moderation.reports.removeTitle'),
+      message: t('moderation.reports.removeMessage'),
+      confirmLabel: t('moderation.reports.remove'),
+      suspendLabel: suspendable && t('moderation.reports.alsoSuspend', { name: suspendable.displayName }),
+      onConfirm: (removal) =>
+        decide(api.post(`/moderation/reports/${id}/remove`, removal), t('moderation.reports.removed')),
+    });
+  const sanction = isRemovable
+    ? { label: t('moderation.reports.remove'), onPress: askToRemove }
+    : suspendable && { label: t('moderation.suspension.suspend'), onPress: () => askToSuspend(suspendable) };
+
+  return (
+    <View style={layout.row}>
+      <Button
+        compact
+        kind="outline"
+        label={t('moderation.reports.dismiss')}
+        onPress={askToDismiss}
+        style={layout.fill}
+      />
+      {sanction && <Button compact kind="danger" {...sanction} style={layout.fill} />}
+    </View>
+  );
+}
+
+export function ReportedRow({ item }: { item: ReportedItem }) {
+  const { content, reports, reportCount } = item;
+  return (
+    <View role="article" style={[layout.listRow, layout.stack]}>
+      <View style={[layout.row, styles.head]}>
+        <Icon name="outlined-flag" size="small" tone="gold" />
+        <View style={[layout.row, layout.fill]}>
+          <Byline
+            name={t(`moderation.reports.targets.${item.targetType}`)}
+            tone="gold"
+            details={[t('moderation.reports.count', { count: reportCount }), shortAge(item.lastReportedAt)]}
+          />
+        </View>
+        {content && (
+          <Button
+            compact
+            kind="quiet"
+            label={t('moderation.reports.open')}
+            aria-label={t('moderation.reports.openLabel')}
+            onPress={() => openPath(content.path)}
+          />
+        )}
+      </View>
+      <ReportedCopy item={item} />
+      {reports.map(({ id, reason, reporterName }) => (
+        <View key={id}>
+          <Text variant="caption" tone="faint">
+            {reporterName}
+          </Text>
+          <Text variant="note" selectable>
+            {reason}
+          </Text>
+        </View>
+      ))}
+      {reportCount > reports.length && (
+        <Text variant="caption" tone="faint">
+          {t('moderation.reports.earlier', { count: reportCount - reports.length })}
+        </Text>
+      )}
+      <Decisions item={item} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { marginVertical: -space.sm },
+  image: { height: 200, borderRadius: radii.box },
+});

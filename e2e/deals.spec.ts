@@ -1,0 +1,115 @@
+import { cutOffApi, expect, expectAccessible, test } from './support';
+import { DEAL, listDeal, sheetButton } from './support/deals';
+import { button, rowOf } from './support/feed';
+
+const field = (page, name) => page.getByRole('textbox', { name });
+const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
+
+test('acceptance 8: a submitted deal is absent from the list until a moderator approves it', async ({
+  page,
+  browser,
+  newMember,
+  openAs,
+}) => {
+  const title = 'Wind farm service company';
+  const poster = await newMember();
+  await openAs(poster, '/deals');
+  await button(page, 'Create').click();
+  await sheetButton(page, /^Submit deal/).click();
+  await field(page, 'Title').fill(title);
+  await field(page, 'Asking amount').fill('lots');
+  await button(page, 'Send for review').click();
+  await expect(page.getByText('Choose a deal type')).toBeVisible();
+  await expectAccessible(page);
+
+  await page.reload();
+  await expect(field(page, 'Title')).toHaveValue(title);
+  await choose(page, 'M&A');
+  await field(page, 'Description').fill('Forty technicians and nine contracts.');
+  await choose(page, 'Energy');
+  await choose(page, 'Europe');
+  await field(page, 'Asking amount').fill('1.5m');
+
+  // The server stores it, but its answer is lost.
+  const isSubmission = ({ pathname }) => pathname === '/deals';
+  await page.route(isSubmission, async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await button(page, 'Send for review').click();
+  await expect(page.getByText(/Cannot reach the server/)).toBeVisible();
+  await page.unroute(isSubmission);
+  await button(page, 'Send for review').click();
+  await expect(page.getByText(/Only you and the moderators can see it/)).toBeVisible();
+  expect((await poster.api.get('/deals/mine')).items).toMatchObject([{ askAmount: 1_500_000 }]);
+
+  const desk = await browser.newPage();
+  await openAs(await newMember({ isModerator: true }), '/deals?type=ma&industry=energy', desk);
+  await expect(desk.getByText('No deals match these filters')).toBeVisible();
+  await desk.getByRole('tab', { name: /^Moderation, \d+ new/ }).click();
+  await expect(rowOf(desk, title)).toContainText('Forty technicians and nine contracts.');
+  await rowOf(desk, title).getByRole('button', { name: 'Approve' }).click();
+  await sheetButton(desk, 'Approve').click();
+  await expect(page.getByText(/^Verified on/)).toBeVisible();
+
+  await desk.getByRole('navigation').getByRole('tab', { name: 'Deals' }).click();
+  await expect(rowOf(desk, title)).toContainText('Verified');
+  await desk.close();
+});
+
+test('a poster reads the rejection, edits the deal and closes it', async ({ page, newMember, openAs }) => {
+  const [poster, moderator] = [await newMember(), await newMember({ isModerator: true })];
+  const { id } = await poster.api.post('/deals', { ...DEAL, title: 'A brewery for sale' });
+  await moderator.api.post(`/moderation/deals/${id}/reject`, { revision: 1, reason: 'Name the town' });
+
+  await openAs(poster, '/deals?page=mine');
+  await expect(rowOf(page, 'A brewery')).toContainText('Name the town');
+  await rowOf(page, 'A brewery').getByRole('link').click();
+  await button(page, 'Edit').click();
+  await field(page, 'Title').fill('A brewery in Ghent');
+  await button(page, 'Send for review').click();
+  await expect(page.getByText(/Only you and the moderators can see it/)).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'A brewery in Ghent' })).toBeVisible();
+
+  await button(page, 'More options').click();
+  await sheetButton(page, 'Close deal').click();
+  await sheetButton(page, 'Close deal').click();
+  await expect(page.getByText('This deal is no longer on offer.')).toBeVisible();
+});
+
+test('deals filter by type and industry, stay readable offline, and lead to their poster', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
+  const [poster, moderator] = [await newMember(), await newMember({ isModerator: true })];
+  const deal = await listDeal(poster, moderator, {
+    title: 'School meals venture',
+    type: 'partnership',
+    industry: 'education',
+  });
+  await listDeal(poster, moderator, { title: 'Language school', industry: 'education' });
+  await listDeal(poster, moderator, { title: 'Ferry alliance', type: 'partnership', industry: 'transport' });
+
+  await openAs(await newMember(), '/deals');
+  await page.getByRole('checkbox', { name: 'Partnership' }).click();
+  await expect(page.getByRole('article')).toHaveCount(2);
+  await button(page, 'Industry').click();
+  await page.getByRole('checkbox', { name: 'Education' }).click();
+  await button(page, 'Show deals').click();
+  await expect(page.getByRole('article')).toHaveText([/School meals venture/]);
+  await expectAccessible(page);
+
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .toMatch(/industry\W+education\W+(type|state)?.*School meals/);
+  const reconnect = await cutOffApi(page);
+  await page.reload();
+  await expect(page.getByText(/You are offline/)).toBeVisible();
+  await rowOf(page, 'School meals').getByRole('link').click();
+  await expect(page.getByText(/^Verified on/)).toBeVisible();
+  await expectAccessible(page);
+
+  await reconnect();
+  await expect(button(page, 'Contact')).toBeVisible();
+});
