@@ -29,7 +29,8 @@ export function DealFilters({
   const [choosing, setChoosing] = useState<Industry[]>();
   const { types, industries } = chosenIn(filter);
   const [first, ...others] = industries.map((id) => labelOf('industry', id));
-  const industryLabel = others.length > 0 ? t('feed.chip.several', { first, count: others.length }) : first;
+  const industryLabel =
+    first && others.length > 0 ? t('feed.chip.several', { first, count: others.length }) : first;
   const apply = () => {
     onChange({ industry: listParam(choosing ?? []) });
     setChoosing(undefined);

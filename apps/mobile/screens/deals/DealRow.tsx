@@ -33,7 +33,7 @@ export function DealRow({ deal }: { deal: Deal }) {
         </Text>
       )}
       <DealTags deal={deal} />
-      {state === 'rejected' && (
+      {deal.rejectReason && (
         <Text variant="note" tone="danger" numberOfLines={2}>
           {t('deals.detail.notes.rejected', { reason: deal.rejectReason })}
         </Text>

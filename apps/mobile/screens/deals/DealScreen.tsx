@@ -38,7 +38,7 @@ function StatePanel({ deal: { state, verifiedAt, rejectReason }, isOwn }: Shown)
         </Text>
       </View>
       <Text variant="note" tone="supporting" selectable>
-        {t(`deals.detail.notes.${isLive && isOwn ? 'verifiedOwn' : state}`, { reason: rejectReason })}
+        {t(`deals.detail.notes.${isLive && isOwn ? 'verifiedOwn' : state}`, { reason: rejectReason ?? '' })}
       </Text>
     </View>
   );

@@ -17,7 +17,8 @@ function LogRow({ entry }: { entry: LogEntry }) {
     reason && t('moderation.log.reason', { reason }),
   ];
   return (
-    <View role="article" style={[layout.listRow, layout.tight]}>
+    // Nothing in a row can be pressed, so this is how a keyboard scrolls the log.
+    <View role="article" tabIndex={0} style={[layout.listRow, layout.tight]}>
       <Text variant="caption" tone="faint">
         {formatDayAndTime(entry.at)} · {entry.moderatorName ?? t('moderation.log.deletedAccount')}
       </Text>
