@@ -57,7 +57,7 @@ test('a moderator adds, pauses and deletes an ad, and an open feed follows', asy
 }) => {
   const reader = await browser.newPage();
   await openAs(await newMember(), '/feed', reader);
-  await openAs(await newMember({ isModerator: true }), '/settings');
+  await openAs(await newMember({ isModerator: true }), '/moderation?page=tools');
   await button(page, /^Ads/).click();
   await button(page, 'Add an ad').click();
   await page.getByLabel('Advertiser').fill('Ledgerly');

@@ -15,7 +15,7 @@ test('a moderator adds, polls, pauses, imports and removes sources, and corrects
   const sourceRow = page.getByRole('button', { name: /^Grid Wire/ });
   const moderator = await newMember({ isModerator: true });
 
-  await openAs(moderator, '/settings');
+  await openAs(moderator, '/moderation?page=tools');
   await press(/^News sources/);
   await press('Add a source');
   await page.getByRole('textbox', { name: 'Name' }).fill('Grid Wire');

@@ -1,12 +1,12 @@
 import { logEntrySchema, reportedItemSchema } from '@investor-network/contract/moderation';
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { Jobs } from '../../src/common/jobs/jobs';
-import { Database } from '../../src/database/database';
-import { AccountData } from '../../src/members/account-data';
 import { SUSPENSION_CHANGED } from '../../src/members/member-events';
 import { idsIn, listDeal, readAll, reject, submit } from '../deals/dealers';
+import { deleteAccount } from '../projects/founders';
 import { PASSWORD } from '../support/client';
 import { useTestApi } from '../support/test-api';
+import { placesThatHold } from '../support/traces';
 
 const api = useTestApi({ SAMPLE_CONTENT: 'on' });
 let moderator, second, reporter, samples;
@@ -246,15 +246,11 @@ test('after an account is deleted, the log keeps what was done and nothing that 
   await report('member', reporter.id, member, 'They copied me, Quillfeather');
   await suspend(member).expect(204);
 
-  await api.service(Database).transaction(async () => {
-    for (const part of api.service(AccountData).parts) await part.erase?.(member.id, { erasePosts: false });
-    await api.sql('DELETE FROM members WHERE id = $1', [member.id]);
-  });
+  await api.settle();
+  await deleteAccount(api, member);
+  await api.settle();
   expect((await log()).map(({ isMemberDeleted }) => isMemberDeleted)).toEqual([true, true, true]);
-  for (const table of ['moderation_log', 'reports', 'deals'])
-    expect(JSON.stringify(await api.sql(`SELECT * FROM ${table}`))).not.toMatch(
-      new RegExp(`Quillfeather|${member.id}`),
-    );
+  expect(await placesThatHold(api, ['Quillfeather', member.id])).toEqual([]);
 });
 
 test('the command makes a moderator, and unmakes one', async () => {

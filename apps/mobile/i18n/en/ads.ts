@@ -6,7 +6,6 @@ export const ads = {
     text: 'Premium removes these cards and raises your daily limit with the assistant.',
     action: 'See premium',
   },
-  section: 'Advertising',
   title: 'Ads',
   hint: 'What members without premium see in the feed',
   add: 'Add an ad',

@@ -1,5 +1,4 @@
 export const newsSources = {
-  section: 'Moderator',
   title: 'News sources',
   hint: 'Add, pause and check the feeds that news comes from',
   all: 'All',

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/Button';
 import { Header } from '@/components/Header';
-import { SettingsRow, SettingsSection } from '@/components/rows';
+import { SettingsRow } from '@/components/rows';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { EmptyState, QueryView } from '@/components/states';
-import { useMe } from '@/context/me';
 import { useAllAds } from './queries';
 
 export function AdsScreen() {
@@ -50,18 +49,15 @@ export function AdsScreen() {
   );
 }
 
-export function AdsSettings() {
+export function AdsTool() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (!useMe().isModerator) return null;
   return (
-    <SettingsSection title={t('ads.section')}>
-      <SettingsRow
-        icon="campaign"
-        label={t('ads.title')}
-        hint={t('ads.hint')}
-        onPress={() => navigation.navigate('Ads')}
-      />
-    </SettingsSection>
+    <SettingsRow
+      icon="campaign"
+      label={t('ads.title')}
+      hint={t('ads.hint')}
+      onPress={() => navigation.navigate('Ads')}
+    />
   );
 }

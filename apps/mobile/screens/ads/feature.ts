@@ -1,6 +1,6 @@
 import type { Feature } from '@/navigation/feature';
 import { EditAdScreen, NewAdScreen } from './AdFormScreen';
-import { AdsScreen, AdsSettings } from './AdsScreen';
+import { AdsScreen, AdsTool } from './AdsScreen';
 import { AdsWatcher } from './AdsWatcher';
 
 declare module '@/navigation/routes' {
@@ -17,5 +17,5 @@ export const ads: Feature = {
     NewAd: { component: NewAdScreen, path: 'ads/new' },
     EditAd: { component: EditAdScreen, path: 'ads/:id' },
   },
-  slots: { background: AdsWatcher, settingsSections: AdsSettings },
+  slots: { background: AdsWatcher, moderatorTools: AdsTool },
 };

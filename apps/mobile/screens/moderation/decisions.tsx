@@ -40,7 +40,14 @@ function ReasonForm({ message, confirmLabel, suspendLabel, onConfirm }: ReasonQu
     onSubmit: (answer) => onConfirm(answer).then(closeSheet),
   });
   return (
-    <SheetBody footer={<Button kind="danger" label={confirmLabel} busy={isSubmitting} onPress={submit} />}>
+    <SheetBody
+      footer={
+        <>
+          <ErrorBanner error={error} />
+          <Button kind="danger" label={confirmLabel} busy={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
       <Text tone="supporting">{message}</Text>
       <FormField
         control={control}
@@ -50,7 +57,6 @@ function ReasonForm({ message, confirmLabel, suspendLabel, onConfirm }: ReasonQu
         limit={REASON_LENGTH.max}
       />
       {suspendLabel && <FormSwitch control={control} name="suspend" label={suspendLabel} />}
-      <ErrorBanner error={error} />
     </SheetBody>
   );
 }

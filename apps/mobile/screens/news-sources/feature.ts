@@ -2,7 +2,7 @@ import type { Feature } from '@/navigation/feature';
 import { EditSourceScreen, NewSourceScreen } from './SourceForm';
 import { SourceScreen } from './SourceScreen';
 import { SourcesScreen } from './SourcesScreen';
-import { SourcesSettings } from './SourcesSettings';
+import { SourcesTool } from './SourcesTool';
 
 declare module '@/navigation/routes' {
   interface StackRoutes {
@@ -20,5 +20,5 @@ export const newsSources: Feature = {
     NewsSource: { component: SourceScreen, path: 'news-sources/:id' },
     EditNewsSource: { component: EditSourceScreen, path: 'news-sources/:id/edit' },
   },
-  slots: { settingsSections: SourcesSettings },
+  slots: { moderatorTools: SourcesTool },
 };

@@ -1,16 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
-import { getLocales } from 'expo-localization';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { currencySchema, DEFAULT_CURRENCY } from '@investor-network/contract/money';
 import type { OwnProject } from '@investor-network/contract/projects';
 import { toast } from '@/components/toast';
+import { homeCurrency } from '@/services/home-currency';
 import type { Edit } from './project-edits';
 import { blankForm, formOf, type ProjectForm } from './project-form';
 import { useProjectEdits } from './use-project-edits';
 
 const PAUSE_BEFORE_SENDING = 800;
-
-const homeCurrency = () => currencySchema.safeParse(getLocales()[0]?.currencyCode).data ?? DEFAULT_CURRENCY;
 
 function editOf(stored: OwnProject | undefined): Edit {
   return {
