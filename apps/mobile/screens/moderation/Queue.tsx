@@ -23,7 +23,8 @@ export function Queue<Item extends { id: string }>({ name, renderItem }: QueuePr
     manual: true,
   });
   const isFetching = useIsFetching({ queryKey: [MODERATION_KEY] }) > 0;
-  const count = useWaiting().data?.[name];
+  const { data: waiting, dataUpdatedAt: countedAt } = useWaiting();
+  const count = waiting?.[name];
   const isFocused = useIsFocused();
   const isEmpty = list.items?.length === 0;
   const isBehind =
@@ -35,7 +36,7 @@ export function Queue<Item extends { id: string }>({ name, renderItem }: QueuePr
   }, [isFocused]);
   useEffect(() => {
     if (isEmpty && count) reload();
-  }, [isEmpty, count]);
+  }, [isEmpty, count, countedAt]);
 
   return (
     <>
