@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { FileStore } from '../common/file-store';
+import { Settings } from '../common/settings';
 import { Database } from '../database/database';
 import { PushModule } from '../push/push.module';
 import { ChatAccountData } from './chat-account-data';
@@ -19,16 +20,22 @@ import { DeviceRequests } from './device-requests';
 import { HandledEvents } from './handled-events';
 import { BuiltInServer } from './messaging/built-in/built-in-server';
 import { MessagingServer } from './messaging/messaging-server';
+import { SynapseServer } from './messaging/synapse/synapse-server';
+import { readSynapseSettings } from './messaging/synapse/synapse-settings';
+import { RemoteActivity } from './remote-activity';
+import { SynapseTransactionsController } from './synapse-transactions.controller';
 
 @Module({
   imports: [PushModule],
-  controllers: [ChatsController, ChatDevicesController],
+  controllers: [ChatsController, ChatDevicesController, SynapseTransactionsController],
   providers: [
     {
       provide: MessagingServer,
-      inject: [Database, FileStore, Clock],
-      useFactory: (database: Database, files: FileStore, clock: Clock) =>
-        new BuiltInServer(database, files, clock),
+      inject: [Settings, Database, FileStore, Clock],
+      useFactory(settings: Settings, database: Database, files: FileStore, clock: Clock) {
+        const synapse = readSynapseSettings(settings);
+        return synapse ? new SynapseServer(synapse) : new BuiltInServer(database, files, clock);
+      },
     },
     ChatAccountData,
     ChatAccounts,
@@ -42,6 +49,7 @@ import { MessagingServer } from './messaging/messaging-server';
     ChatRooms,
     DeviceRequests,
     HandledEvents,
+    RemoteActivity,
   ],
   exports: [ChatDevices, ChatRooms],
 })

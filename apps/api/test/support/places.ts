@@ -44,4 +44,9 @@ export const PRODUCTION = {
   SMTP_URL: 'smtp://mail.invalid',
   MAIL_FROM: 'mail@network.example',
   RATE_LIMITS: 'on',
+  // Called only once a member chats.
+  SYNAPSE_URL: 'http://synapse.invalid',
+  SYNAPSE_SERVER_NAME: 'network.example',
+  SYNAPSE_AS_TOKEN: 'the-token-that-the-api-gives-synapse',
+  SYNAPSE_HS_TOKEN: 'the-token-that-synapse-gives-the-api',
 };

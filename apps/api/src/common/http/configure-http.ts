@@ -6,6 +6,7 @@ import compression from 'compression';
 import type { NextFunction, Request, Response } from 'express';
 import helmet from 'helmet';
 import { randomUUID } from 'node:crypto';
+import type { IncomingMessage } from 'node:http';
 import type { Settings } from '../settings';
 import { InputPipe } from '../validation';
 import { compressAnswers } from './compress-answers';
@@ -48,6 +49,10 @@ function serveOpenApi(app: NestExpressApplication): void {
   SwaggerModule.setup(OPEN_API_PATH, app, () => SwaggerModule.createDocument(app, description));
 }
 
+/** Synapse's batches are larger than the limit, so their route reads them itself, once it has checked the token. */
+const isJsonToParse = (request: IncomingMessage) =>
+  !request.url?.startsWith('/_matrix/app/') && (request as Request).is('json');
+
 export function configureHttp(app: NestExpressApplication, settings: Settings): void {
   app.set('trust proxy', settings.core.TRUSTED_PROXIES);
   app.disable('etag');
@@ -63,7 +68,7 @@ export function configureHttp(app: NestExpressApplication, settings: Settings): 
   compressAnswers(app.getHttpAdapter().getInstance());
   serveWebApp(app);
   serveOpenApi(app);
-  app.useBodyParser('json', { limit: JSON_BODY_KILOBYTES * 1024 });
+  app.useBodyParser('json', { limit: JSON_BODY_KILOBYTES * 1024, type: isJsonToParse });
   app.useGlobalPipes(new InputPipe());
   app.useGlobalFilters(new ErrorFilter());
 }

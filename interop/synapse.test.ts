@@ -1,0 +1,4 @@
+import { describeMessagingContract } from '../apps/api/test/chat/messaging-contract';
+import { startApiOnSynapse, useServer } from './support/synapse';
+
+describeMessagingContract(useServer(startApiOnSynapse));

@@ -1,0 +1,11 @@
+import { defineConfig } from 'vitest/config';
+
+// Tests against other people's servers, which must be on PATH.
+export default defineConfig({
+  test: {
+    include: ['interop/**/*.test.ts'],
+    fileParallelism: false,
+    testTimeout: 180_000,
+    hookTimeout: 240_000,
+  },
+});
