@@ -1,0 +1,196 @@
+import { randomBytes } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { useTestApi } from '../../../apps/api/test/support/test-api';
+import { directRoom, eventually, PASSPHRASE, useDevices } from './support/devices';
+
+const api = useTestApi();
+const { deviceOf, newcomer, pair } = useDevices(() => api.url);
+const NEW_PASSPHRASE = 'nine velvet harbours';
+
+const reaches = (device, step: string) => eventually(() => expect(device.verification?.step).toBe(step));
+
+async function compareEmoji(fresh, trusted) {
+  await fresh.engine.requestVerification();
+  await reaches(trusted, 'asked');
+  await trusted.engine.acceptVerification();
+  await Promise.all([reaches(fresh, 'compare'), reaches(trusted, 'compare')]);
+  expect(fresh.verification.emoji).toHaveLength(7);
+  expect(fresh.verification.emoji).toEqual(trusted.verification.emoji);
+}
+
+async function verify(fresh, trusted) {
+  await compareEmoji(fresh, trusted);
+  await fresh.engine.confirmVerification();
+  await trusted.engine.confirmVerification();
+  await Promise.all([reaches(fresh, 'done'), reaches(trusted, 'done')]);
+}
+
+describe('the passphrase', () => {
+  it('is not needed to read, and is set before the first message leaves', async () => {
+    const { ada, bo, roomId } = await pair();
+    expect(bo.session).toMatchObject({ keys: 'needs-passphrase', hasPassphrase: false });
+    await ada.says(roomId, 'Hello');
+    await bo.engine.sendText(roomId, 'Hello back');
+    await bo.sees(roomId, ['Hello', 'Hello back']);
+    await eventually(() => expect(bo.rooms.get(roomId).hold).toEqual({ reason: 'own-keys' }));
+
+    await expect(bo.engine.setPassphrase('too short')).rejects.toMatchObject({ code: 'passphrase-length' });
+    await bo.engine.setPassphrase(PASSPHRASE);
+    expect(bo.session).toMatchObject({ keys: 'ready', hasPassphrase: true });
+    await ada.sees(roomId, ['Hello', 'Hello back']);
+  });
+
+  it('opens the history on a new device, which reads nothing without it', async () => {
+    const { ada, bo, roomId } = await pair();
+    await ada.says(roomId, 'Before');
+    const laptop = await deviceOf(ada.member);
+    expect(laptop.session).toMatchObject({ keys: 'needs-recovery', hasPassphrase: true });
+    await ada.says(roomId, 'Meanwhile');
+    await ada.engine.setPassphrase('Café on the Rhône');
+    await ada.stop();
+    await laptop.sees(roomId, ['[undecryptable]', '[undecryptable]']);
+
+    await expect(laptop.engine.recover(PASSPHRASE)).rejects.toMatchObject({ code: 'wrong-passphrase' });
+    await expect(laptop.engine.setPassphrase(PASSPHRASE)).rejects.toMatchObject({ code: 'needs-recovery' });
+    await laptop.engine.recover('Café on the Rhône '.normalize('NFD'));
+    expect(laptop.session.keys).toBe('ready');
+    await laptop.sees(roomId, ['Before', 'Meanwhile']);
+
+    await laptop.says(roomId, 'After');
+    await bo.sees(roomId, ['Before', 'Meanwhile', 'After']);
+    expect(bo.rooms.get(roomId).changedIdentities).toEqual([]);
+    expect(bo.messages(roomId).filter(({ isUnverified }) => isUnverified)).toEqual([]);
+  });
+});
+
+describe('verifying from another device', () => {
+  it('opens the history once both confirm the emoji, and not after a mismatch', async () => {
+    const { ada, bo, roomId } = await pair();
+    await ada.says(roomId, 'For Bo');
+    await bo.sees(roomId, ['For Bo']);
+    const tablet = await deviceOf(bo.member);
+    await expect(tablet.engine.recover(PASSPHRASE)).rejects.toMatchObject({ code: 'no-passphrase' });
+
+    await compareEmoji(tablet, bo);
+    await tablet.engine.confirmVerification();
+    await bo.engine.closeVerification();
+    await reaches(tablet, 'cancelled');
+    await tablet.sees(roomId, ['[undecryptable]']);
+
+    await verify(tablet, bo);
+    await tablet.sees(roomId, ['For Bo']);
+    await bo.stop();
+    await ada.says(roomId, 'For the tablet');
+    await tablet.sees(roomId, ['For Bo', 'For the tablet']);
+  });
+});
+
+describe('resetting keys', () => {
+  it('holds a peer’s messages and calls until they accept, also over a restart', async () => {
+    const { ada, bo, roomId } = await pair();
+    await ada.says(roomId, 'Old');
+    await bo.stop();
+    const phone = await deviceOf(bo.member);
+    await phone.engine.resetKeys(NEW_PASSPHRASE);
+    expect(phone.session.keys).toBe('ready');
+
+    await ada.engine.sendText(roomId, 'New');
+    const hold = { reason: 'identity-changed', userIds: [phone.userId] };
+    await eventually(() => expect(ada.rooms.get(roomId).hold).toEqual(hold));
+    await ada.restart();
+    expect(ada.rooms.get(roomId).changedIdentities).toEqual([phone.userId]);
+    await ada.connect();
+    expect(ada.rooms.get(roomId).lastMessage.delivery).toBe('waiting');
+
+    const changed = { code: 'identity-changed' };
+    const invite = await phone.engine.sealForDevice(ada.session.device, { sdp: 'v=0' });
+    await expect(ada.engine.assertCanCall(roomId)).rejects.toMatchObject(changed);
+    await expect(ada.engine.sealForDevice(phone.session.device, {})).rejects.toMatchObject(changed);
+    await expect(ada.engine.openFromDevice(phone.session.device, invite)).rejects.toMatchObject(changed);
+
+    await ada.engine.acceptIdentity(phone.userId);
+    await phone.sees(roomId, ['[undecryptable]', 'New']);
+    await ada.engine.assertCanCall(roomId);
+    expect(await ada.engine.openFromDevice(phone.session.device, invite)).toEqual({ sdp: 'v=0' });
+  });
+
+  it('leaves the member’s other devices to recover, and they bring their history along', async () => {
+    const { ada, roomId } = await pair();
+    await ada.says(roomId, 'Kept on the old device');
+    const laptop = await deviceOf(ada.member);
+    await laptop.engine.resetKeys(NEW_PASSPHRASE);
+    await eventually(() =>
+      expect(ada.session).toMatchObject({ keys: 'needs-recovery', hasPassphrase: true }),
+    );
+    await expect(ada.engine.recover(PASSPHRASE)).rejects.toMatchObject({ code: 'wrong-passphrase' });
+
+    await verify(ada, laptop);
+    await ada.engine.sync();
+    await laptop.sees(roomId, ['Kept on the old device']);
+  });
+});
+
+describe('a device id', () => {
+  const deleteDatabases = async (isDoomed) => {
+    for (const { name } of await indexedDB.databases()) {
+      if (isDoomed(name)) indexedDB._databases.delete(name);
+    }
+  };
+
+  it.each([
+    ['its key store', ({ account }) => deleteDatabases((name) => name.startsWith(`chat-keys ${account}`))],
+    ['all its storage', ({ account }) => deleteDatabases((name) => name.includes(account))],
+    ['its store key', (storage) => (storage.storeKey = randomBytes(32).toString('base64'))],
+  ])('outlives a restart, and is replaced after losing %s', async (_what, lose) => {
+    const ada = await newcomer();
+    const { device } = ada.session;
+    await ada.restart();
+    await ada.connect();
+    expect(ada.session).toMatchObject({ device, keys: 'needs-passphrase' });
+
+    await ada.stop();
+    await lose(ada.storage);
+    await ada.start();
+    await ada.connect();
+    expect(ada.session.device.deviceId).not.toBe(device.deviceId);
+    expect(ada.session.keys).toBe('needs-recovery');
+  });
+
+  it('that is removed from another device loses its keys and unsent text', async () => {
+    const { ada, roomId } = await pair();
+    await ada.says(roomId, 'Sensitive');
+    const { deviceId } = ada.session.device;
+    ada.disconnect();
+    await ada.engine.sendText(roomId, 'Unsent');
+    await ada.member.delete(`/chat-devices/${deviceId}`).expect(204);
+
+    await ada.connect();
+    expect(ada.session.device.deviceId).not.toBe(deviceId);
+    await ada.sees(roomId, ['[undecryptable]']);
+    await ada.engine.recover(PASSPHRASE);
+    await ada.sees(roomId, ['Sensitive']);
+  });
+});
+
+describe('call signalling', () => {
+  it('opens once, on the device it is for, and only between cross-signed devices', async () => {
+    const [ada, bo] = await Promise.all([newcomer(), newcomer()]);
+    const roomId = await directRoom(ada.member, bo.member);
+    const unsigned = await deviceOf(bo.member);
+    const [from, to] = [await ada.engine.attachedDevice(), await bo.engine.attachedDevice()];
+    const offer = { sdp: 'a=fingerprint:sha-256 AB:CD', expiresAt: 1_800_000_000_000 };
+
+    await ada.engine.assertCanCall(roomId);
+    const sealed = await ada.engine.sealForDevice(to, offer);
+    expect(sealed).not.toContain('fingerprint');
+    expect(await bo.engine.openFromDevice(from, sealed)).toEqual(offer);
+    const answer = await bo.engine.sealForDevice(from, { ok: true });
+    expect(await ada.engine.openFromDevice(to, answer)).toEqual({ ok: true });
+
+    const untrusted = { code: 'untrusted-device' };
+    await expect(bo.engine.openFromDevice(from, sealed)).rejects.toMatchObject(untrusted);
+    await expect(ada.engine.sealForDevice(unsigned.session.device, offer)).rejects.toMatchObject(untrusted);
+    await expect(ada.engine.openFromDevice(unsigned.session.device, answer)).rejects.toMatchObject(untrusted);
+    await expect(unsigned.engine.assertCanCall(roomId)).rejects.toMatchObject({ code: 'needs-recovery' });
+  });
+});
