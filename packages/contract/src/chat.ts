@@ -137,7 +137,7 @@ export const chatSchema = z.object({
   kind: z.enum(['direct', 'group']),
   /** A group's name. */
   name: z.string().nullable(),
-  /** Everyone but the viewer, joined or invited. Empty once the others have left or deleted their accounts. */
+  /** The others, joined or invited, without members who are suspended or deleting their account. It can be empty. */
   participants: z.array(participantSchema),
   /** From another server, and not yet answered: `POST /chats/:roomId/join`, or `DELETE /chats/:roomId`. */
   isInvitation: z.boolean(),
@@ -153,7 +153,7 @@ export const chatSummarySchema = z.object({ unreadCount: z.int(), federates: z.b
 export type ChatSummary = z.infer<typeof chatSummarySchema>;
 
 /** `POST /chats/direct` gives the pair's one `Chat`, new or not. Members are joined at once. */
-export const directChatFormSchema = z.object({ memberId: idSchema });
+export const directChatFormSchema = z.object({ memberId: idSchema.toLowerCase() });
 
 /** `POST /chats/remote` does the same for someone on another server. */
 export const remoteChatFormSchema = z.object({ matrixId: matrixIdSchema });

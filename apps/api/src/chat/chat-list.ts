@@ -23,7 +23,7 @@ const CHATS = `
     to_json(ARRAY(
       SELECT json_build_object('userId', m.matrix_user_id, 'member', ${memberSummarySql('m')})
       FROM chat_links other JOIN members m ON m.id = other.member_id
-      WHERE other.room_id = r.id AND m.id <> l.member_id ORDER BY m.display_name, m.id
+      WHERE other.room_id = r.id AND m.id <> l.member_id AND m.is_visible ORDER BY m.display_name, m.id
     ) || ARRAY(
       SELECT json_build_object('userId', user_id, 'member', NULL) FROM chat_remote_participants
       WHERE r.is_federated AND room_id = r.id ORDER BY user_id LIMIT ${CHAT_LIMITS.groupSize}

@@ -18,6 +18,8 @@ export async function dataOf(pendingReply) {
   return data;
 }
 
+export const refusalOf = async (pendingReply) => (await pendingReply).error?.code;
+
 /** A socket of the member's that is attached as a chat device: a new one, unless `credentials` are given. */
 export async function attachDevice(url: string, member, credentials?) {
   const socket = await openSocketAt(url, member.accessToken);

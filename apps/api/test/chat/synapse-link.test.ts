@@ -1,0 +1,114 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { deleteAccount } from '../projects/founders';
+import { makePlace, PRODUCTION } from '../support/places';
+import { runCommand } from '../support/processes';
+import { useTestApi } from '../support/test-api';
+import { chatOf, dataOf, newChatter, newChatters, openDirect, randomBase64, refusalOf } from './chatter';
+
+// What real Synapse does is tested in interop/. This one only agrees or fails, for what cannot be staged there.
+const standIn = { isDown: false, paths: [] };
+const server = createServer((request, response) => {
+  if (!standIn.isDown) standIn.paths.push(decodeURIComponent(request.url));
+  response.writeHead(standIn.isDown ? 502 : 200, { 'Content-Type': 'application/json' });
+  response.end(JSON.stringify({ room_id: `!${crypto.randomUUID()}`, event_id: `$${randomBase64()}` }));
+});
+await once(server.listen(0, '127.0.0.1'), 'listening');
+afterAll(() => server.close());
+
+const { SYNAPSE_SERVER_NAME, SYNAPSE_AS_TOKEN, SYNAPSE_HS_TOKEN } = PRODUCTION;
+const SYNAPSE_URL = `http://127.0.0.1:${server.address().port}`;
+const api = useTestApi({
+  SYNAPSE_URL,
+  SYNAPSE_SERVER_NAME,
+  SYNAPSE_AS_TOKEN,
+  SYNAPSE_HS_TOKEN,
+  LOG_LEVEL: 'silent',
+});
+
+const deliver = (events, token = SYNAPSE_HS_TOKEN) =>
+  api.as(token).put('/_matrix/app/v1/transactions/1', { events });
+const remoteEvent = (fields) => ({
+  event_id: `$${randomBase64()}`,
+  sender: '@zoe:other.example',
+  content: {},
+  ...fields,
+});
+const invitation = ({ userId }, name) =>
+  remoteEvent({
+    type: 'm.room.member',
+    room_id: `!${crypto.randomUUID()}`,
+    state_key: userId,
+    content: { membership: 'invite' },
+    unsigned: {
+      invite_room_state: [
+        { type: 'm.room.encryption', content: {} },
+        { type: 'm.room.name', content: { name } },
+      ],
+    },
+  });
+
+it('takes transactions only with Synapse’s token', async () => {
+  const ada = await newChatter(api.url);
+  for (const token of ['', ada.accessToken, SYNAPSE_AS_TOKEN])
+    await deliver([invitation(ada, 'Us')], token).expect(403);
+  expect((await ada.get('/chats')).body.items).toEqual([]);
+});
+
+it('is held up by no stranger’s odd or large event, and counts a redelivered one once', async () => {
+  const ada = await newChatter(api.url);
+  const invited = invitation(ada, `Deal\0\ud800 room${'!'.repeat(500)}`);
+  await deliver([null, { type: 7 }, remoteEvent({ room_id: '!\0', type: 'm.room.name' }), invited]).expect(
+    200,
+  );
+  expect((await chatOf(ada, invited.room_id)).name).toBe('Deal room'.padEnd(80, '!'));
+
+  const { body: chat } = await ada.post('/chats/remote', { matrixId: '@zoe:other.example' }).expect(200);
+  const content = { ciphertext: 'A'.repeat(60_000) };
+  const batch = Array.from({ length: 12 }, () =>
+    remoteEvent({ type: 'm.room.encrypted', room_id: chat.roomId, content }),
+  );
+  await deliver(batch).expect(200);
+  await deliver(batch).expect(200);
+  expect((await chatOf(ada, chat.roomId)).unreadCount).toBe(12);
+});
+
+it('declines invitations past twenty open ones', async () => {
+  const ada = await newChatter(api.url);
+  const invitations = Array.from({ length: 21 }, () => invitation(ada, 'Offer'));
+  await deliver(invitations).expect(200);
+  await api.settle();
+  expect((await ada.get('/chats?limit=50')).body.items).toHaveLength(20);
+  expect(standIn.paths.at(-1)).toContain(`/rooms/${invitations[20].room_id}/leave`);
+});
+
+it('says when Synapse is down, and deletes an account’s user once it is back', async () => {
+  const [ada, ben] = await newChatters(api.url, 2);
+  const roomId = await openDirect(ada, ben);
+  standIn.isDown = true;
+  expect(await refusalOf(ada.say(roomId, undefined, 'kept'))).toBe('messaging_unavailable');
+  expect(await refusalOf(ada.ask('GET', '/sync'))).toBe('messaging_unavailable');
+  expect((await chatOf(ben, roomId)).unreadCount).toBe(0);
+  standIn.isDown = false;
+  await dataOf(ada.say(roomId, undefined, 'kept'));
+
+  standIn.isDown = true;
+  await deleteAccount(api, ada);
+  await api.settle();
+  standIn.isDown = false;
+  await api.retryJobs();
+  expect(standIn.paths).toContain(`/_matrix/client/v3/account/deactivate?user_id=${ada.userId}`);
+});
+
+it('does not start with only some of Synapse’s settings', async () => {
+  const place = await makePlace();
+  onTestFinished(() => place.remove());
+  const { stderr } = await runCommand(['start'], {
+    ...place.env,
+    SYNAPSE_URL,
+    SYNAPSE_SERVER_NAME,
+    SYNAPSE_HS_TOKEN,
+  });
+  expect(stderr).toBe('Bad setting: SYNAPSE_AS_TOKEN is needed with SYNAPSE_URL.\n');
+});
