@@ -14,6 +14,12 @@ const NOT_INSTALLED =
   'These tests need a program named "synapse" on PATH that takes the arguments of "python -m synapse.app.homeserver". See docs/chat.md.';
 const UNLIMITED = { per_second: 1000, burst_count: 1000 };
 
+/** Synapse ignores `ip_range_whitelist` for a server named by its address, so the ranges around 127.0.0.1 are listed. */
+const ALL_BUT_LOOPBACK = Array.from({ length: 32 }, (_, bit) => {
+  const network = ((0x7f000001 >>> bit) ^ 1) << bit;
+  return `${[24, 16, 8, 0].map((shift) => (network >>> shift) & 255).join('.')}/${32 - bit}`;
+}).concat('::/0');
+
 const shipped = (name: string) => fileURLToPath(new URL(`../../infra/synapse/${name}`, import.meta.url));
 const secret = () => randomBytes(24).toString('hex');
 
@@ -43,8 +49,7 @@ function loopbackConfig(folder: string, clientPort: number, federationPort: numb
     tls_certificate_path: certificate,
     tls_private_key_path: key,
     federation_verify_certificates: false,
-    ip_range_blacklist: ['0.0.0.0/0', '::/0'],
-    ip_range_whitelist: ['127.0.0.1'],
+    ip_range_blacklist: ALL_BUT_LOOPBACK,
     trusted_key_servers: [],
     report_stats: false,
   };
@@ -91,7 +96,7 @@ async function startSynapse(
     await stop();
     throw error;
   }
-  return { url, serverName: config.server_name, log: () => log, stop };
+  return { url, serverName: config.server_name, stop };
 }
 
 /** The API on a Synapse of its own, which runs on the configuration in infra/synapse. */

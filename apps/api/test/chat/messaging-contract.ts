@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { MessagingServer } from '../../src/chat/messaging/messaging-server';
 import { Database } from '../../src/database/database';
 import { AccountData } from '../../src/members/account-data';
 import { eventually } from '../support/client';
@@ -269,6 +270,11 @@ export function describeMessagingContract(api) {
       const part = api.service(AccountData).parts.find(({ name }) => name === 'chat');
       await api.service(Database).transaction(() => part.erase(ada.id));
       await api.settle();
+      // Jobs can run twice, and in any order.
+      const server = api.service(MessagingServer);
+      await server.deleteUser(ada.userId);
+      await server.deleteDevice(ada);
+      await server.leave(ada.userId, roomId);
 
       expect((await keysOf(ben, ada)).device_keys[ada.userId]).toEqual({});
       await eventually(async () => {

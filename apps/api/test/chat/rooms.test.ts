@@ -83,7 +83,7 @@ it('lists chats by their latest message, and counts unread ones until any device
 it('pushes a new message to the others, without its text or its sender', async () => {
   const [ada, ben] = await newChatters(api.url, 2);
   for (const member of [ada, ben])
-    await member.post('/devices', { platform: 'web', pushToken: member.id }).expect(204);
+    await member.post('/devices', { platform: 'android', pushToken: member.id }).expect(204);
   const roomId = await openDirect(ada, ben);
   await dataOf(ada.say(roomId));
   expect((await ben.next('push.local')).data).toEqual({
