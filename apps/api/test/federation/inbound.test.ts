@@ -1,13 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { BlockedServers } from '../../src/federation/blocked-servers';
-import { Reportables } from '../../src/reports/reportables';
 import { itemsOf, read, write } from '../posts/writing';
 import { listFree } from '../projects/founders';
 import { placesThatHold } from '../support/traces';
 import { useTestApi } from '../support/test-api';
 import { DIALECTS } from './dialects';
 import { ALLOW_LOOPBACK, EVERYONE, newKeys, signedPost } from './remote-server';
-import { followedMember, followerCount, remoteForTest } from './scene';
+import { followedMember, followerCount, remoteForTest, removeOnReport } from './scene';
 
 const api = useTestApi(ALLOW_LOOPBACK);
 
@@ -121,9 +120,7 @@ describe('replies and likes', () => {
     const { note, comments } = await share();
     const reply = await fan.reply(note, 'Buy my coin');
     const [{ id }] = await comments();
-    const report = await member.post('/reports', { targetType: 'post', targetId: id, reason: 'Spam' });
-    expect(report.ok).toBe(true);
-    await api.service(Reportables).of('post').remove(id, 'Spam');
+    await removeOnReport(api, id);
     await api.runJob('federation.prune-actors');
     await fan.send(note.id, 'Create', reply);
     await fan.send(note.id, 'Update', { ...reply, content: 'Buy my other coin' });
@@ -209,6 +206,14 @@ describe('the inbox', () => {
     const elsewhere = (actor) => ({ ...actor, endpoints: undefined, inbox: `${api.url}/health` });
     await expect(remote.person('aimer', { shape: elsewhere }).follow(member.actor)).rejects.toThrow('400');
     expect((await fetch(inbox, signed(json()))).status).toBe(202);
+  });
+
+  it('makes only a few fetches for one request, whatever keys the actor lists', async () => {
+    const remote = await remoteForTest();
+    const person = remote.person();
+    person.document.publicKey = Array.from({ length: 50 }, person.newId);
+    await expect(person.follow({ id: `${api.url}/users/anyone` })).rejects.toThrow('401');
+    expect(remote.requests).toHaveLength(4);
   });
 
   it('does not take a key for an actor that does not list it', async () => {

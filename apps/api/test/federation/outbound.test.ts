@@ -1,12 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { DAY } from '../../src/common/clock';
-import { Reportables } from '../../src/reports/reportables';
 import { comment, read, upload, write } from '../posts/writing';
 import { deleteAccount, draft, FIELDS, listFree, pay, read as readProject } from '../projects/founders';
 import { placesThatHold } from '../support/traces';
 import { useTestApi } from '../support/test-api';
 import { ALLOW_LOOPBACK, EVERYONE, fetchDocument, lookUp } from './remote-server';
-import { followedMember, followerCount, publicMember, remoteForTest } from './scene';
+import { followedMember, followerCount, publicMember, remoteForTest, removeOnReport } from './scene';
 
 const api = useTestApi(ALLOW_LOOPBACK);
 
@@ -136,7 +135,7 @@ describe('posts', () => {
 
     await fan.send(member.actor.id, 'Undo', follow);
     await write(member, { federate: true });
-    await api.service(Reportables).of('post').remove(post.id, 'Spam');
+    await removeOnReport(api, post.id);
     expect(summary(await news())).toEqual([['Delete', again.object.id]]);
   });
 
@@ -195,11 +194,21 @@ describe('projects', () => {
 });
 
 describe('a member who is hidden or deleted', () => {
-  it('is hidden from outsiders while deletion is pending, and returns when it is cancelled', async () => {
+  const WAYS = {
+    'deletion is pending': (member) => [() => member.delete('/me', {}), () => member.delete('/me/deletion')],
+    async suspended(member) {
+      const moderator = await api.signUpModerator();
+      const path = `/moderation/suspensions/${member.id}`;
+      return [() => moderator.post(path, { reason: 'Repeated spam' }), () => moderator.delete(path)];
+    },
+  };
+
+  it.each(Object.keys(WAYS))('is hidden from outsiders while %s, and then returns', async (way) => {
     const { member, news, share } = await followedMember(api);
     const { note } = await share();
     const { fediHandle } = await read(member, '/me');
-    await member.delete('/me', {});
+    const [hide, restore] = await WAYS[way](member);
+    await hide();
     const [hidden] = await news();
     expect(hidden).toMatchObject({ type: 'Update', object: { id: member.actor.id, suspended: true } });
     expect(hidden.object.name).toBeUndefined();
@@ -207,7 +216,7 @@ describe('a member who is hidden or deleted', () => {
     for (const url of [note.id, member.actor.id, member.actor.outbox, member.actor.followers])
       expect(await statusOf(url, 'application/activity+json')).toBe(404);
 
-    await member.delete('/me/deletion');
+    await restore();
     expect(await news()).toMatchObject([{ object: { suspended: false, name: 'Test Member' } }]);
     expect(await statusOf(note.id)).toBe(200);
   });

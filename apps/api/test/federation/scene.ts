@@ -19,6 +19,14 @@ export async function publicMember(api, profile?) {
 export const followerCount = async (member) =>
   (await member.get('/me/federation').expect(200)).body.profile.followerCount;
 
+/** Another member reports a post or a comment, and a moderator removes it. */
+export async function removeOnReport(api, targetId) {
+  await (await api.signUp()).post('/reports', { targetType: 'post', targetId, reason: 'Spam' });
+  const moderator = await api.signUpModerator();
+  const report = (await itemsOf(moderator, '/moderation/reports')).find((item) => item.targetId === targetId);
+  await moderator.post(`/moderation/reports/${report.id}/remove`, { reason: 'It is spam' }).expect(204);
+}
+
 /** A member with one follower, `fan`, on a server whose inbox is empty. */
 export async function followedMember(api, { profile, ...options } = {}) {
   const remote = await remoteForTest(options);

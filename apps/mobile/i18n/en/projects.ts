@@ -95,7 +95,8 @@ export const projects = {
     stageHint:
       'Idea: nothing built yet. MVP: first users. Revenue: paying customers. Growth: scaling what works.',
     amountLabel: 'Amount sought (optional)',
-    federateHint: 'It becomes public: anyone on Mastodon and similar servers can read it and reply.',
+    federateHint:
+      'It becomes public, with your name, picture and handle. People on Mastodon and similar servers can reply.',
     preview: 'Preview',
     saveChanges: 'Save changes',
     discardChanges: 'Discard changes',

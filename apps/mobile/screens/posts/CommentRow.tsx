@@ -5,6 +5,7 @@ import { sizes, space } from '@investor-network/design-tokens';
 import { IconButton } from '@/components/Button';
 import { layout } from '@/components/layout';
 import { RichText } from '@/components/RichText';
+import { Text } from '@/components/Text';
 import { useMe } from '@/context/me';
 import { labelOf } from '@/i18n/vocabulary';
 import { Byline } from '@/screens/feed/FeedRow';
@@ -27,7 +28,17 @@ export function CommentRow({ comment, post }: { comment: Comment; post: Post }) 
     <View role="article" aria-label={t('posts.comments.by', { name })} style={styles.comment}>
       <View style={layout.row}>
         <Author of={comment}>
-          <Byline name={name} details={details} isSample={author?.isSample} />
+          {remoteActor ? (
+            // Never cut short: only its end says which server vouches for the name.
+            <View style={layout.shrink}>
+              <Text variant="name">{name}</Text>
+              <Text variant="caption" tone="faint">
+                {details.filter(Boolean).join(' · ')}
+              </Text>
+            </View>
+          ) : (
+            <Byline name={name} details={details} isSample={author?.isSample} />
+          )}
         </Author>
         <IconButton
           icon="more-horiz"

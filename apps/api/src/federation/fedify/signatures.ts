@@ -6,6 +6,9 @@ import { OFFLINE, standardized } from './contexts';
 // The one kind that every server knows. Senders that try RFC 9421 first fall back to it on a 401.
 const spec = 'draft-cavage-http-signatures-12';
 
+/** A key and its owner, twice over. An actor could otherwise list thousands of keys for us to fetch. */
+const MAX_FETCHES = 4;
+
 export interface KnownKey {
   owner: string;
   pem: string;
@@ -42,15 +45,17 @@ function cacheOn(sources: KeySources): KeyCache {
 
 /** The actor whose key signed the request and its body. Fedify checks that the actor lists the key as its own. */
 export async function verifiedSigner(request: Request, sources: KeySources): Promise<string | undefined> {
+  let fetches = 0;
+  // It throws on a date, signature or key that cannot be read.
   const key = await verifyRequest(request, {
     spec,
     keyCache: cacheOn(sources),
     contextLoader: OFFLINE.contextLoader,
     async documentLoader(address) {
+      if (++fetches > MAX_FETCHES) throw new Error('Finding the key takes too many fetches');
       const { url, document } = await sources.fetch(address);
       return { documentUrl: url, contextUrl: null, document: standardized(document) };
     },
-    // It throws on a date, signature or key that cannot be read.
   }).catch(() => null);
   return key?.ownerId?.href;
 }

@@ -24,7 +24,7 @@ function idOf({ id, type }: Activity): string {
   return id;
 }
 
-/** Acts on verified activities. What does not concern anything public here is dropped without a trace. */
+/** Acts on verified activities. Those that concern nothing public here are dropped. */
 @Injectable()
 export class ActivityHandlers {
   constructor(

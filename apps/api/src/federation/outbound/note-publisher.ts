@@ -45,15 +45,12 @@ export class NotePublisher implements OnModuleInit {
   }
 
   async publish(source: Source): Promise<void> {
-    const actorId = (await this.notes.of(source))?.actorId ?? (await this.actorFor(source));
-    if (!actorId) return;
-    await this.actors.inTurn(actorId, async (actor) => {
-      const note = await this.notes.of(source);
-      const now = await this.sources.read(source);
-      if (!now) return note && this.withdraw(note);
-      if (!actor.profile) return;
-      if (note) await this.update(note, now);
-      else if (!now.isOver) await this.create(actor, source, now);
+    const sharerId = await this.actorFor(source);
+    await this.database.transaction(async () => {
+      // Without it, a deletion would not see the note that is being created for the same thing.
+      await this.database.rows('SELECT pg_advisory_xact_lock(hashtext($1))', [`share ${source.sourceId}`]);
+      const actorId = sharerId ?? (await this.notes.of(source))?.actorId;
+      if (actorId) await this.actors.inTurn(actorId, (actor) => this.sendDifference(actor, source));
     });
   }
 
@@ -69,6 +66,15 @@ export class NotePublisher implements OnModuleInit {
     if (!shareable) return undefined;
     if (!(await this.actors.ofMember(shareable.memberId))) await this.actors.open(shareable.memberId);
     return (await this.actors.ofMember(shareable.memberId))?.id;
+  }
+
+  private async sendDifference(actor: LocalActor, source: Source): Promise<void> {
+    const note = await this.notes.of(source);
+    const now = await this.sources.read(source);
+    if (!now) return note && this.withdraw(note);
+    if (!actor.profile) return;
+    if (note) await this.update(note, now);
+    else if (!now.isOver) await this.create(actor, source, now);
   }
 
   private async create({ id: actorId, handle }: LocalActor, source: Source, now: Shareable): Promise<void> {

@@ -2,16 +2,19 @@ import { Controller, Get, Query, Req, Res } from '@nestjs/common';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { Public } from '../../common/access';
+import { MINUTE } from '../../common/clock';
+import { RateLimit } from '../../common/rate-limits';
 import { Database } from '../../database/database';
 import { Addresses } from '../addresses';
 import type { Directory } from '../fedify/discovery';
 import { loadFedify } from '../fedify/load';
 import { LocalActors } from '../local-actors';
 
-const querySchema = z.object({ resource: z.string().max(1000).optional() });
+const querySchema = z.object({ resource: z.string().max(1000) });
 
 /** WebFinger and NodeInfo, which Fedify answers. */
 @Controller()
+@Public()
 export class DiscoveryController {
   private answer?: (path: string) => Promise<globalThis.Response>;
 
@@ -21,20 +24,27 @@ export class DiscoveryController {
     private readonly addresses: Addresses,
   ) {}
 
-  @Get(['.well-known/webfinger', '.well-known/nodeinfo', 'nodeinfo/2.1'])
-  @Public()
-  async discover(
+  @Get('.well-known/webfinger')
+  webFinger(
     @Query({ schema: querySchema }) { resource }: z.infer<typeof querySchema>,
-    @Req() request: Request,
     @Res() response: Response,
   ): Promise<void> {
+    return this.relay(`/.well-known/webfinger?resource=${encodeURIComponent(resource)}`, response);
+  }
+
+  /** Limited, because it counts rows. */
+  @Get(['.well-known/nodeinfo', 'nodeinfo/2.1'])
+  @RateLimit({ limit: 30, per: MINUTE })
+  nodeInfo(@Req() request: Request, @Res() response: Response): Promise<void> {
+    return this.relay(request.path, response);
+  }
+
+  private async relay(path: string, response: Response): Promise<void> {
     this.answer ??= (await loadFedify()).createDiscovery(this.addresses.origin, {
       has: async (handle) => (await this.actors.reachable(handle)) !== undefined,
       totals: () => this.totals(),
     });
-    const answer = await this.answer(
-      request.path + (resource ? `?resource=${encodeURIComponent(resource)}` : ''),
-    );
+    const answer = await this.answer(path);
     response.status(answer.status).setHeaders(answer.headers);
     response.end(await answer.text());
   }
