@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { choices, idSchema, instantSchema, lineOfText } from './fields';
+import { pageQuerySchema } from './paging';
 import { GOALS, goalSchema, industrySchema, regionSchema, roleSchema } from './vocabulary';
 
 export const PROFILE_LIMITS = {
@@ -26,6 +27,11 @@ export const memberSummarySchema = z.object({
   role: roleSchema,
   avatarUrl: z.string().nullable(),
   isSample: z.boolean(),
+});
+
+/** `GET /members` finds those with a part of their name that starts with each word of `q`, newest first. */
+export const memberSearchSchema = pageQuerySchema.extend({
+  q: lineOfText('The search', { min: 1, max: 100 }),
 });
 
 const interestsShape = {
@@ -61,6 +67,7 @@ export const meSchema = profileSchema.extend({
 export type ProfileForm = z.infer<typeof profileFormSchema>;
 export type ProfileChange = z.infer<typeof profileChangeSchema>;
 export type MemberSummary = z.infer<typeof memberSummarySchema>;
+export type MemberSearch = z.infer<typeof memberSearchSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type Me = z.infer<typeof meSchema>;
 

@@ -1,12 +1,17 @@
 import {
+  memberSearchSchema,
+  memberSummarySchema,
   meSchema,
   profileChangeSchema,
   profileSchema,
   type Me,
+  type MemberSearch,
+  type MemberSummary,
   type Profile,
   type ProfileChange,
 } from '@investor-network/contract/members';
-import { Body, Controller, Get, Patch } from '@nestjs/common';
+import { pageOf, type Page } from '@investor-network/contract/paging';
+import { Body, Controller, Get, Patch, Query } from '@nestjs/common';
 import { CurrentCaller, IdParam, Returns, type Caller } from '../common/access';
 import { MembersService } from './members.service';
 
@@ -28,6 +33,15 @@ export class MembersController {
   ): Promise<Me> {
     await this.members.changeProfile(caller.id, change);
     return this.members.me(caller.id);
+  }
+
+  @Get('members')
+  @Returns(pageOf(memberSummarySchema))
+  search(
+    @CurrentCaller() caller: Caller,
+    @Query({ schema: memberSearchSchema }) search: MemberSearch,
+  ): Promise<Page<MemberSummary>> {
+    return this.members.search(caller.id, search);
   }
 
   @Get('members/:id')

@@ -1,9 +1,18 @@
 import { fediHandleOf } from '@investor-network/contract/federation';
-import { ME_CHANGED, type Me, type Profile, type ProfileChange } from '@investor-network/contract/members';
+import {
+  ME_CHANGED,
+  type Me,
+  type MemberSearch,
+  type MemberSummary,
+  type Profile,
+  type ProfileChange,
+} from '@investor-network/contract/members';
+import type { Page } from '@investor-network/contract/paging';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { notFound } from '../common/errors';
 import { Jobs } from '../common/jobs/jobs';
+import { positionOf, toPage, type Position } from '../common/paging';
 import { Broadcast } from '../common/realtime/broadcast';
 import { Sockets } from '../common/realtime/sockets';
 import { Settings } from '../common/settings';
@@ -12,6 +21,15 @@ import { uploadPath, UploadsService } from '../uploads/uploads.service';
 import { ACCESS_CHANGED, PROFILE_CHANGED } from './member-events';
 import { memberSummarySql, visibleToSql } from './member-sql';
 import { Member } from './member.entity';
+
+/** A tsquery for the column `name_words`, which has no accents either. */
+function beginningsOf(search: string) {
+  const words = search
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .match(/[\p{L}\p{N}\p{M}]+/gu);
+  return words?.map((word) => `${word}:*`).join(' & ');
+}
 
 @Injectable()
 export class MembersService {
@@ -95,6 +113,26 @@ export class MembersService {
     if (!found) throw notFound('member');
     const { summary, industries, regions, goals, createdAt } = found;
     return { ...summary, industries, regions, goals, createdAt: createdAt.toISOString() };
+  }
+
+  /** Those whom the viewer can write to, so neither the viewer nor a sample member. */
+  async search(viewerId: string, { q, cursor, limit }: MemberSearch): Promise<Page<MemberSummary>> {
+    const before = positionOf(cursor);
+    const beginnings = beginningsOf(q);
+    if (!beginnings) return { items: [], nextCursor: null };
+    const rows = await this.database.rows<Position & { member: MemberSummary }>(
+      `SELECT created_at AS at, id, ${memberSummarySql('m')} AS member FROM members m
+       WHERE name_words @@ to_tsquery('simple', $2) AND (created_at, id) < ($3, $4)
+         AND is_onboarded AND NOT is_sample AND id <> $1 AND ${visibleToSql('m', '$1')}
+       ORDER BY created_at DESC, id DESC LIMIT $5`,
+      [viewerId, beginnings, before.at, before.id, limit + 1],
+    );
+    return toPage(
+      rows,
+      limit,
+      (row) => row,
+      (row) => row.member,
+    );
   }
 
   changeProfile(id: string, change: ProfileChange): Promise<void> {
