@@ -14,7 +14,7 @@ function faceOf({ bold, italic }: Span) {
 }
 
 /** A browser gets a real anchor, which shows its address and works from the keyboard. */
-const linkTo = (href: string) =>
+export const linkTo = (href: string) =>
   Platform.OS === 'web'
     ? { href, hrefAttrs: { target: '_blank', rel: 'noopener noreferrer nofollow' } }
     : { role: 'link' as const, onPress: () => openExternalLink(href) };

@@ -3,10 +3,10 @@ import { characterCount } from '@investor-network/contract/fields';
 import { POST_LIMITS, type Post } from '@investor-network/contract/posts';
 import { ErrorBanner } from '@/components/Banner';
 import { SwitchRow } from '@/components/rows';
+import { SendBox } from '@/components/SendBox';
 import { api } from '@/services/api';
 import { haptics } from '@/services/haptics';
 import { postPath, refreshDiscussion } from './queries';
-import { SendBox } from './SendBox';
 import { useSendableDraft } from './use-sendable-draft';
 
 const BLANK = { body: '', federate: false };

@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { serverUrl } from '@/services/http';
 
 interface ImageViewerProps {
-  images: UploadedImage[];
+  images: Pick<UploadedImage, 'id' | 'url'>[];
   first: number;
   onClose: () => void;
 }

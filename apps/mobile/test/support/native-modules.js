@@ -25,6 +25,7 @@ jest.mock('expo-linking', () => ({
   openURL: jest.fn(async () => true),
 }));
 
+jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: (source) => ({ source }) }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('@investor-network/chat-engine/engine.html', () => 1, { virtual: true });
 

@@ -1,8 +1,8 @@
 import type { ComponentProps, Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextStyle } from 'react-native';
 import { colors, typeScale } from '@investor-network/design-tokens';
-import { INPUT_LOOK } from '@/components/form/Field';
-import { Text } from '@/components/Text';
+import { INPUT_LOOK } from './form/Field';
+import { Text } from './Text';
 
 /** An unboxed input that grows with its text. */
 export function WritingArea({

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { characterCount } from '@investor-network/contract/fields';
 import { colors, radii, sizes, space } from '@investor-network/design-tokens';
-import { IconButton } from '@/components/Button';
+import { IconButton } from './Button';
 import { Counter, WritingArea } from './WritingArea';
 
 interface SendBoxProps {
@@ -14,16 +14,29 @@ interface SendBoxProps {
   canSend: boolean;
   onChange: (value: string) => void;
   onSend: () => unknown;
+  /** In a browser with a keyboard, Enter sends and Shift+Enter starts a line. */
+  sendsOnEnter?: boolean;
   /** A button before the input. */
   leading?: ReactNode;
   /** Above the input. */
   children?: ReactNode;
 }
 
+function isPlainEnter({ nativeEvent }: TextInputKeyPressEvent) {
+  if (Platform.OS !== 'web' || matchMedia('(pointer: coarse)').matches) return false;
+  const { key, shiftKey, isComposing } = nativeEvent as KeyboardEvent;
+  return key === 'Enter' && !shiftKey && !isComposing;
+}
+
 /** An input with its Send button, for the foot of a screen. */
 export function SendBox(props: SendBoxProps) {
   const { label, sendLabel, value, limit, readOnly, canSend, onChange, onSend, leading, children } = props;
   const length = characterCount(value);
+  const sendOnEnter = (event: TextInputKeyPressEvent) => {
+    if (!props.sendsOnEnter || !isPlainEnter(event)) return;
+    event.preventDefault();
+    if (canSend) onSend();
+  };
   return (
     <View style={styles.box}>
       {children}
@@ -35,6 +48,7 @@ export function SendBox(props: SendBoxProps) {
           value={value}
           readOnly={readOnly}
           onChangeText={onChange}
+          onKeyPress={sendOnEnter}
           style={styles.input}
         />
         <IconButton
