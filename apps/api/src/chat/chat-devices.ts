@@ -7,7 +7,7 @@ import {
   type ListedDevice,
 } from '@investor-network/contract/chat';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { randomBytes, timingSafeEqual } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 import type { z } from 'zod';
 import { requireContributor } from '../common/access';
 import { Clock, HOUR } from '../common/clock';
@@ -18,7 +18,7 @@ import { RateLimits } from '../common/rate-limits';
 import { Broadcast, defineChannel } from '../common/realtime/broadcast';
 import type { Connection } from '../common/realtime/connection';
 import { Sockets } from '../common/realtime/sockets';
-import { Secrets } from '../common/secrets';
+import { randomToken } from '../common/secrets';
 import { Database } from '../database/database';
 import { ChatAccounts } from './chat-accounts';
 import { ChatNudges } from './chat-nudges';
@@ -28,9 +28,14 @@ export interface AttachedDevice extends MatrixDevice {
   memberId: string;
 }
 
+type Credentials = Omit<ChatDevice, 'userId'>;
+
 const DEVICE_REMOVED = defineChannel<{ memberId: string; deviceId: string }>('chat.device-removed');
 const DELETE_DEVICE = defineJob<MatrixDevice>('chat.delete-device', 'outbound');
 const NEW_DEVICE_RATE = { limit: 20, per: HOUR };
+
+/** Not keyed, so that a change of the server's secret costs no device its keys. */
+const hashOf = (secret: string) => createHash('sha256').update(secret).digest();
 
 const removed = () => forbidden('This device was removed from your chats', CHAT_ERRORS.deviceRemoved);
 
@@ -47,7 +52,6 @@ export class ChatDevices implements OnModuleInit {
     private readonly sockets: Sockets,
     private readonly broadcast: Broadcast,
     private readonly limits: RateLimits,
-    private readonly secrets: Secrets,
     private readonly jobs: Jobs,
     private readonly clock: Clock,
   ) {}
@@ -85,10 +89,10 @@ export class ChatDevices implements OnModuleInit {
     const { id: memberId, isOnboarded } = connection.caller;
     // Keys are made before the address is confirmed, so that messages sent meanwhile can be read.
     if (!isOnboarded) requireContributor(connection.caller);
-    if (credentials && !this.isSecretOf(memberId, credentials)) throw removed();
+    if (credentials) await this.requireOwn(memberId, credentials);
     const userId = await this.accounts.userIdOf(memberId);
-    const deviceId = credentials?.deviceId ?? (await this.create(memberId, userId, name));
-    // Before the check, so that a removal during it finds this socket.
+    const { deviceId, secret } = credentials ?? (await this.create(memberId, userId, name));
+    // Before the last check, so that a removal during it finds this socket.
     this.attached.set(connection, { memberId, userId, deviceId });
     const exists = await this.database.first(
       'UPDATE chat_devices SET last_seen_at = $3 WHERE id = $1 AND member_id = $2 RETURNING id',
@@ -96,7 +100,7 @@ export class ChatDevices implements OnModuleInit {
     );
     if (!exists) this.attached.set(connection, 'removed');
     this.attachedTo(connection);
-    return { userId, deviceId, secret: this.secretOf(memberId, deviceId) };
+    return { userId, deviceId, secret };
   }
 
   /** The most recently used first. */
@@ -132,24 +136,20 @@ export class ChatDevices implements OnModuleInit {
     });
   }
 
-  private async create(memberId: string, userId: string, name: string): Promise<string> {
+  private async create(memberId: string, userId: string, name: string): Promise<Credentials> {
     await this.limits.spend(`chat.new-device ${memberId}`, NEW_DEVICE_RATE);
-    const deviceId = randomBytes(8).toString('hex').toUpperCase();
+    const [deviceId, secret] = [randomBytes(8).toString('hex').toUpperCase(), randomToken()];
     await this.server.createDevice({ userId, deviceId });
     await this.database.rows(
-      'INSERT INTO chat_devices SELECT $1, id, $3, $4 FROM members WHERE matrix_user_id = $2 FOR SHARE',
-      [deviceId, userId, name, this.clock.now()],
+      'INSERT INTO chat_devices SELECT $1, id, $3, $4, $5 FROM members WHERE matrix_user_id = $2 FOR SHARE',
+      [deviceId, userId, name, hashOf(secret), this.clock.now()],
     );
     await this.keepNewest(memberId, CHAT_LIMITS.devices);
-    return deviceId;
+    return { deviceId, secret };
   }
 
-  private secretOf(memberId: string, deviceId: string): string {
-    return this.secrets.keyedHash('chat-device', `${memberId} ${deviceId}`);
-  }
-
-  private isSecretOf(memberId: string, { deviceId, secret }: { deviceId: string; secret: string }): boolean {
-    const [given, right] = [Buffer.from(secret), Buffer.from(this.secretOf(memberId, deviceId))];
-    return given.length === right.length && timingSafeEqual(given, right);
+  private async requireOwn(memberId: string, { deviceId, secret }: Credentials): Promise<void> {
+    const sql = 'SELECT FROM chat_devices WHERE id = $1 AND member_id = $2 AND secret_hash = $3';
+    if (!(await this.database.first(sql, [deviceId, memberId, hashOf(secret)]))) throw removed();
   }
 }

@@ -84,7 +84,7 @@ export class DeviceRequests {
     if (timelines.length === 0) return;
     const hidden = await this.database.rows<{ roomId: string; userIds: string[] }>(
       `SELECT r.id AS "roomId", array_agg(m.matrix_user_id) AS "userIds" FROM chat_rooms r, members m
-       WHERE r.id = ANY ($2) AND r.kind = 'group' AND m.id IN (
+       WHERE r.id = ANY ($2) AND (r.kind = 'group' OR r.is_federated) AND m.id IN (
          SELECT blocked_id FROM blocks WHERE blocker_id = $1 UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = $1)
        GROUP BY r.id`,
       [memberId, timelines.map(({ roomId }) => roomId)],

@@ -1,5 +1,5 @@
 import { CHAT_LIMITS, chatPath, chatSchema } from '@investor-network/contract/chat';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { useTestApi } from '../support/test-api';
 import {
   attachDevice,
@@ -11,8 +11,11 @@ import {
   openGroup,
   refusalOf,
 } from './chatter';
+import { describeMessagingContract } from './messaging-contract';
 
 const api = useTestApi();
+
+describe('the built-in messaging server', () => describeMessagingContract(api));
 
 it('gives a pair one chat, also when both open it at once and one has no device yet', async () => {
   const [ada, ben] = [await newChatter(api.url), await api.signUp({ displayName: 'Ben Okafor' })];

@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { afterAll, expect, it } from 'vitest';
+import { readSynapseSettings } from '../../src/chat/messaging/synapse/synapse-settings';
+import { Settings } from '../../src/common/settings';
 import { deleteAccount } from '../projects/founders';
-import { makePlace, PRODUCTION } from '../support/places';
-import { runCommand } from '../support/processes';
+import { PRODUCTION } from '../support/places';
 import { useTestApi } from '../support/test-api';
 import { chatOf, dataOf, newChatter, newChatters, openDirect, randomBase64, refusalOf } from './chatter';
 
@@ -24,7 +25,6 @@ const api = useTestApi({
   SYNAPSE_SERVER_NAME,
   SYNAPSE_AS_TOKEN,
   SYNAPSE_HS_TOKEN,
-  LOG_LEVEL: 'silent',
 });
 
 const deliver = (events, token = SYNAPSE_HS_TOKEN) =>
@@ -101,14 +101,13 @@ it('says when Synapse is down, and deletes an account’s user once it is back',
   expect(standIn.paths).toContain(`/_matrix/client/v3/account/deactivate?user_id=${ada.userId}`);
 });
 
-it('does not start with only some of Synapse’s settings', async () => {
-  const place = await makePlace();
-  onTestFinished(() => place.remove());
-  const { stderr } = await runCommand(['start'], {
-    ...place.env,
-    SYNAPSE_URL,
-    SYNAPSE_SERVER_NAME,
-    SYNAPSE_HS_TOKEN,
-  });
-  expect(stderr).toBe('Bad setting: SYNAPSE_AS_TOKEN is needed with SYNAPSE_URL.\n');
+it('needs all of Synapse’s settings in production, and all or none in local mode', () => {
+  const read = (env) => () => readSynapseSettings(new Settings(env));
+  expect(read({ ...PRODUCTION, DATABASE_URL: 'postgres://', SYNAPSE_URL: '' })).toThrow(
+    'also needs SYNAPSE_URL.',
+  );
+  expect(read({ SYNAPSE_URL, SYNAPSE_SERVER_NAME, SYNAPSE_HS_TOKEN })).toThrow(
+    'SYNAPSE_AS_TOKEN is needed with SYNAPSE_URL',
+  );
+  expect(read({})()).toBeUndefined();
 });

@@ -8,6 +8,7 @@ export class Chat1799400600000 extends SqlMigration {
       id text PRIMARY KEY,
       member_id uuid NOT NULL REFERENCES members ON DELETE CASCADE,
       name text NOT NULL,
+      secret_hash bytea NOT NULL,
       last_seen_at timestamptz NOT NULL
     );
     CREATE INDEX ON chat_devices (member_id);
