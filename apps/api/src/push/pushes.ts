@@ -55,8 +55,8 @@ export class Pushes implements OnModuleInit {
   }
 
   /** Shows on the members' phones, and opens `path` when tapped. It joins the current transaction. */
-  alert(memberIds: string[], alert: Alert): Promise<void> {
-    return this.queue(memberIds, { alert });
+  async alert(memberIds: string[], alert: Alert): Promise<void> {
+    if (memberIds.length > 0) await this.queue(memberIds, { alert });
   }
 
   /** Goes out at the commit, once: a ring that waited in a queue would come after the call. */

@@ -1,0 +1,98 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { ChatRooms } from '../chat/chat-rooms';
+import { Clock } from '../common/clock';
+import { ApiError } from '../common/errors';
+import { defineJob } from '../common/jobs/definitions';
+import { Jobs } from '../common/jobs/jobs';
+import { Broadcast, defineChannel } from '../common/realtime/broadcast';
+import type { Connection } from '../common/realtime/connection';
+import { Sockets } from '../common/realtime/sockets';
+import { CallChanges } from './call-changes';
+import { ringsUntil, seatsIn, type CallRecord, type Seat } from './call-rules';
+import { CallStore } from './call-store';
+
+const SECONDS_BETWEEN_ROUNDS = 15;
+const ROUNDS_OF_GRACE = 2;
+
+interface Round {
+  callId: string;
+  round: number;
+}
+
+const NEXT_ROUND = defineJob<Round>('calls.roll-call');
+const WHO_IS_THERE = defineChannel<Round & { memberIds: string[] }>('calls.roll-call');
+
+/**
+ * A call's clock. While it lasts, a job asks every instance which participants still have a socket in it, and
+ * stops the ringing on time. Being a stored job, it outlives the process that started the call.
+ */
+@Injectable()
+export class RollCall implements OnModuleInit {
+  private readonly callOf = new WeakMap<Connection, string>();
+
+  constructor(
+    private readonly store: CallStore,
+    private readonly changes: CallChanges,
+    private readonly rooms: ChatRooms,
+    private readonly sockets: Sockets,
+    private readonly broadcast: Broadcast,
+    private readonly jobs: Jobs,
+    private readonly clock: Clock,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobs.handle(NEXT_ROUND, (round) => this.store.inTurn(() => this.hold(round)));
+    this.broadcast.on(WHO_IS_THERE, async ({ callId, round, memberIds }) => {
+      for (const memberId of memberIds)
+        if (this.connectionsIn(callId, memberId).length > 0)
+          await this.store.noteHeard(callId, memberId, round);
+    });
+  }
+
+  enter(connection: Connection, callId: string): void {
+    this.callOf.set(connection, callId);
+  }
+
+  /** On this instance only. */
+  connectionsIn(callId: string, memberId: string): Connection[] {
+    return this.sockets
+      .connectionsOf(memberId)
+      .filter((connection) => this.callOf.get(connection) === callId);
+  }
+
+  async scheduleNext(call: CallRecord): Promise<void> {
+    if (call.endedAt) return;
+    const secondsOfRinging = Math.ceil((ringsUntil(call).getTime() - this.clock.now().getTime()) / 1000);
+    const delaySeconds = Math.min(SECONDS_BETWEEN_ROUNDS, secondsOfRinging > 0 ? secondsOfRinging : Infinity);
+    await this.jobs.enqueue(NEXT_ROUND, { callId: call.id, round: call.round }, { delaySeconds });
+  }
+
+  private async hold({ callId, round }: Round): Promise<void> {
+    const call = await this.store.find(callId);
+    // A job can run twice.
+    if (!call || call.endedAt || call.round !== round) return;
+    const gone: Seat[] = [];
+    for (const seat of seatsIn(call, 'joined')) {
+      const isSilent = round - (seat.heardRound ?? 0) >= ROUNDS_OF_GRACE;
+      if (isSilent || !(await this.mayStay(seat, call))) gone.push(seat);
+    }
+    await this.changes.apply(call, () => {
+      for (const seat of gone) seat.state = 'left';
+      call.round++;
+    });
+    const memberIds = seatsIn(call, 'joined').map(({ memberId }) => memberId);
+    await this.broadcast.send(WHO_IS_THERE, { callId, round: call.round, memberIds });
+    await this.scheduleNext(call);
+  }
+
+  /** False after leaving the group, or a block in a chat of two. */
+  private async mayStay({ memberId }: Seat, { roomId }: CallRecord): Promise<boolean> {
+    try {
+      await this.rooms.audienceOf(memberId, roomId);
+      return true;
+    } catch (error) {
+      if (error instanceof ApiError) return false;
+      throw error;
+    }
+  }
+}
