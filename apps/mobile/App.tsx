@@ -10,11 +10,13 @@ import { FeaturesContext } from '@/context/features';
 import { SessionGate } from '@/context/SessionGate';
 import { FEATURES } from '@/navigation/features';
 import { Navigation } from '@/navigation/Navigation';
+import { watchForCalls } from '@/services/calls/switchboard';
 import { watchConnection } from '@/services/connection';
 import { loadFonts } from '@/services/fonts';
 import { queryClient } from '@/services/query-client';
 
 void preventAutoHideAsync();
+watchForCalls();
 
 export function App() {
   const [isReady, setIsReady] = useState(false);

@@ -13,15 +13,31 @@ export default {
   userInterfaceStyle: 'dark',
   backgroundColor: colors.page,
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    infoPlist: { UIBackgroundModes: ['audio', 'voip'] },
+  },
   android: {
     package: APP_ID,
+    // Android delivers pushes only to an app built with the operator's own file. See docs/calls.md.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: colors.page },
   },
   web: { output: 'single', favicon: './assets/icon.png', themeColor: colors.page },
   experiments: { baseUrl: WEB_APP_PATH },
   plugins: [
     'expo-secure-store',
+    ['expo-notifications', { icon: './assets/mark.png', color: colors.accent }],
+    [
+      '@config-plugins/react-native-webrtc',
+      {
+        cameraPermission: 'Let others see you in video calls.',
+        microphonePermission: 'Let others hear you in calls.',
+      },
+    ],
+    './plugins/with-ios-calls.ts',
+    './plugins/with-android-calls.ts',
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 200, backgroundColor: colors.page }],
     ['expo-image-picker', { photosPermission: 'Choose pictures for your profile, posts and chats.' }],
   ],

@@ -2,7 +2,7 @@ const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-  setupFiles: ['<rootDir>/test/support/native-modules.js'],
+  setupFiles: ['<rootDir>/test/support/native-modules.js', '<rootDir>/test/support/call-modules.js'],
   resolver: 'react-native-worklets/jest/resolver',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transform: {

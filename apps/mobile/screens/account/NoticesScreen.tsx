@@ -18,6 +18,7 @@ import { usePagedQuery } from '@/hooks/use-paged-query';
 import { useSocketEvent } from '@/hooks/use-socket-event';
 import { NOTICES_KEY } from '@/hooks/use-unread-notices';
 import { openPath } from '@/navigation/open';
+import { NotificationsOffer } from '@/screens/calls/notification-settings';
 import { api } from '@/services/api';
 import { shortAge } from '@/services/dates';
 import { queryClient } from '@/services/query-client';
@@ -98,6 +99,7 @@ export function NoticesScreen() {
   const newIds = useNewNotices(list.items);
   return (
     <Screen header={<Header title={t('account.notices.title')} />}>
+      <NotificationsOffer />
       <PagedList
         list={list}
         skeleton="person"

@@ -1,3 +1,15 @@
 import type { Feature } from '@/navigation/feature';
+import { CallScreen } from './CallScreen';
+import { CallsBackground } from './CallsBackground';
+import { NotificationsRow } from './notification-settings';
 
-export const calls: Feature = {};
+declare module '@/navigation/routes' {
+  interface StackRoutes {
+    Call: undefined;
+  }
+}
+
+export const calls: Feature = {
+  screens: { Call: { component: CallScreen, path: 'call' } },
+  slots: { background: CallsBackground, settingsAccount: NotificationsRow },
+};

@@ -1,0 +1,47 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+import { space } from '@investor-network/design-tokens';
+import { Avatar } from '@/components/Avatar';
+import { layout } from '@/components/layout';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { sound } from '@/services/calls/sound';
+import { answerCall, declineCall, type Ring } from '@/services/calls/switchboard';
+import { RoundButton } from './RoundButton';
+
+/** The full-screen ring, where the system has none: in a browser, or on Android without the calling account. */
+export function IncomingCall({ ring: { callId, name, isVideo } }: { ring: Ring }) {
+  const { t } = useTranslation();
+  const kind = t(isVideo ? 'calls.incomingVideo' : 'calls.incomingVoice');
+  const decline = () => void declineCall(callId);
+  useEffect(() => sound.ringtone(), [callId]);
+
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label={kind} onRequestClose={decline}>
+      <Screen>
+        <View style={styles.caller}>
+          <Avatar member={{ displayName: name, avatarUrl: null }} size="large" />
+          <Text variant="title" heading={1} centered numberOfLines={3}>
+            {name}
+          </Text>
+          <Text tone="supporting">{kind}</Text>
+        </View>
+        <View style={[layout.row, styles.choices]}>
+          <RoundButton icon="call-end" fill="danger" label={t('calls.decline')} onPress={decline} />
+          <RoundButton
+            icon={isVideo ? 'videocam' : 'call'}
+            fill="success"
+            label={t('calls.answer')}
+            onPress={() => answerCall(callId)}
+          />
+        </View>
+      </Screen>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  caller: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.xxl },
+  choices: { paddingHorizontal: space.gutter, paddingBottom: 2 * space.xxxl },
+});

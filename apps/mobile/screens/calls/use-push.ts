@@ -1,0 +1,21 @@
+import { useEffect } from 'react';
+import { useSocketEvent } from '@/hooks/use-socket-event';
+import { openPath } from '@/navigation/open';
+import { api } from '@/services/api';
+import { oneAtATime } from '@/services/one-at-a-time';
+import { push } from '@/services/push/push';
+
+const takeTurn = oneAtATime();
+
+/** It fails offline, and in a build without push keys. Calls still ring while the app is open. */
+function registerDevice() {
+  takeTurn(async () => api.post('/devices', await push.register())).catch(() => {});
+}
+
+export function usePush() {
+  useEffect(registerDevice, []);
+  // A password change starts a new sign-in, which has no device yet, and so a new connection.
+  useSocketEvent('ready', registerDevice);
+  useEffect(() => push.onRenewal(registerDevice), []);
+  useEffect(() => push.onOpen(openPath), []);
+}

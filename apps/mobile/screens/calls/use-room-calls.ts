@@ -1,0 +1,13 @@
+import { CALL_EVENTS, type Call } from '@investor-network/contract/calls';
+import { usePagedQuery } from '@/hooks/use-paged-query';
+import { useSocketEvent } from '@/hooks/use-socket-event';
+import { queryClient } from '@/services/query-client';
+
+/** The member's calls in a room, newest first, kept up to date. */
+export function useRoomCalls(roomId: string) {
+  const queryKey = ['calls', roomId];
+  const reload = () => void queryClient.invalidateQueries({ queryKey });
+  useSocketEvent<Call>(CALL_EVENTS.changed, (call) => call.roomId === roomId && reload());
+  useSocketEvent('ready', reload);
+  return usePagedQuery<Call>({ queryKey, path: '/calls', params: { roomId, limit: 50 }, staleTime: 0 });
+}

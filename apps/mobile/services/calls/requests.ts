@@ -1,0 +1,39 @@
+import { t } from 'i18next';
+import type { Call, CurrentCall } from '@investor-network/contract/calls';
+import { api } from '../api';
+import { unreachableError } from '../api-error';
+import { currentAccessToken, renewAccessToken } from '../session';
+import { socketIsReady } from '../socket';
+
+const MS_TO_CONNECT = 15_000;
+
+/** A push can start the app's code without its screens, and then nothing has read the stored sign-in. */
+const loadSignIn = async () => currentAccessToken() ?? (await renewAccessToken(undefined));
+
+export async function fetchCurrentCall() {
+  await loadSignIn();
+  return (await api.get<CurrentCall>('/calls/current')).call;
+}
+
+export async function postDecline(callId: string) {
+  await loadSignIn();
+  await api.post(`/calls/${callId}/decline`);
+}
+
+/** A call answered on the lock screen starts before the socket has connected. */
+export function whenSocketReady() {
+  return new Promise<void>((resolve, reject) => {
+    if (socketIsReady.get()) return resolve();
+    const finish = () => {
+      clearTimeout(timer);
+      unsubscribe();
+      if (socketIsReady.get()) resolve();
+      else reject(unreachableError());
+    };
+    const timer = setTimeout(finish, MS_TO_CONNECT);
+    const unsubscribe = socketIsReady.subscribe(() => socketIsReady.get() && finish());
+  });
+}
+
+export const titleOf = ({ groupName, counterpart }: Call) =>
+  groupName ?? counterpart?.displayName ?? t('calls.someone');

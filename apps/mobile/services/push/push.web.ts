@@ -1,0 +1,1 @@
+export { localPush as push } from './local-push';
