@@ -4,7 +4,15 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import ts from 'typescript-eslint';
 
-const UNTYPED = ['**/test/**', 'e2e/**', 'interop/**', 'bench/**', '**/*.config.*', '**/*.{js,mjs,cjs}'];
+const UNTYPED = [
+  '**/test/**',
+  'drills/**',
+  'e2e/**',
+  'interop/**',
+  'bench/**',
+  '**/*.config.*',
+  '**/*.{js,mjs,cjs}',
+];
 
 export default defineConfig(
   globalIgnores(['**/dist/', 'data/', '**/.expo/', 'apps/mobile/{android,ios}/', 'test-results/']),

@@ -4,8 +4,12 @@ import { fileURLToPath } from 'node:url';
 
 const MAIN = fileURLToPath(new URL('../../dist/main.js', import.meta.url));
 
-function launch(args: string[], env) {
-  const child = spawn(process.execPath, [MAIN, ...args], { env: { PATH: process.env.PATH, ...env } });
+/** `program` is an installed command, in place of the checkout's build. */
+function launch(args: string[], env, { program = undefined, cwd = undefined } = {}) {
+  const child = spawn(program ?? process.execPath, program ? args : [MAIN, ...args], {
+    cwd,
+    env: { PATH: process.env.PATH, ...env },
+  });
   const output = { stdout: '', stderr: '' };
   child.stdout.on('data', (text) => (output.stdout += text));
   child.stderr.on('data', (text) => (output.stderr += text));
@@ -14,11 +18,11 @@ function launch(args: string[], env) {
 }
 
 /** Runs the built command line to its end. */
-export const runCommand = (args: string[], env = {}) => launch(args, env).ended;
+export const runCommand = (args: string[], env = {}, installed?) => launch(args, env, installed).ended;
 
 /** Starts the built server as a process of its own, in local mode. Processes given one `env` share its data. */
-export async function startProcess(env) {
-  const { child, output, ended } = launch(['start'], env);
+export async function startProcess(env, installed?) {
+  const { child, output, ended } = launch(['start'], env, installed);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', () => {
       const port = /is ready at http:\/\/localhost:(\d+)/.exec(output.stdout)?.[1];
