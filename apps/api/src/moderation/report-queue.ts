@@ -17,7 +17,10 @@ const OPEN_TO_MODERATOR = `r.state = 'open' AND r.owner_id IS DISTINCT FROM $1`;
 const ON_SAME_TARGET = `reports WHERE state = 'open' AND target_id = r.target_id AND target_type = r.target_type`;
 const NEWEST_FIRST = 'ORDER BY created_at DESC, id DESC';
 
-/** Reports on one thing make one item, which waits from its oldest report. */
+/**
+ * Reports on one thing make one item, which waits from its oldest report. With `=` in place of `<=`,
+ * PostgreSQL expects few rows and tests every open report.
+ */
 const PAGE = `
   SELECT r.id, r.created_at AS at, r.target_type AS "targetType", r.target_id AS "targetId",
     latest.content, latest.created_at AS "lastReportedAt",
@@ -29,7 +32,7 @@ const PAGE = `
       FROM ${ON_SAME_TARGET} ${NEWEST_FIRST} LIMIT ${REPORTS_SHOWN}) AS reports
   FROM (
     SELECT * FROM reports r WHERE ${OPEN_TO_MODERATOR} AND (r.created_at, r.id) > ($2, $3)
-      AND r.id = (SELECT id FROM ${ON_SAME_TARGET} ORDER BY created_at, id LIMIT 1)
+      AND (r.created_at, r.id) <= (SELECT created_at, id FROM ${ON_SAME_TARGET} ORDER BY created_at, id LIMIT 1)
     ORDER BY r.created_at, r.id LIMIT $4
   ) r, LATERAL (SELECT content, created_at FROM ${ON_SAME_TARGET} ${NEWEST_FIRST} LIMIT 1) latest
   ORDER BY r.created_at, r.id`;
@@ -65,7 +68,7 @@ export class ReportQueue {
   countWaiting(moderatorId: string): Promise<Waiting> {
     return this.database.one(
       `SELECT (SELECT count(*) FROM deals WHERE ${AWAITS_REVIEW}) AS deals,
-         (SELECT count(DISTINCT (target_id, target_type)) FROM reports r WHERE ${OPEN_TO_MODERATOR}) AS reports`,
+         (SELECT count(*) FROM (SELECT DISTINCT target_id, target_type FROM reports r WHERE ${OPEN_TO_MODERATOR}) items) AS reports`,
       [moderatorId],
     );
   }
