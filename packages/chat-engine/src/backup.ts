@@ -51,10 +51,11 @@ export class Backup {
     this.active = null;
   }
 
-  async discard() {
+  /** The new one comes first: another device that found no backup would make its own. */
+  async replace() {
     const current = await this.server.find<BackupVersion>('/room_keys/version');
+    await this.create();
     if (current) await this.server.request('DELETE', path`/room_keys/version/${current.version}`);
-    this.leave();
   }
 
   /** False when another device has replaced the backup. */

@@ -68,7 +68,7 @@ export class DeviceVerifier {
 
     this.unsent.push(...outgoing.filter((item) => item !== undefined));
     for (let next = this.unsent[0]; next; next = this.unsent[0]) {
-      await this.machine.send(next);
+      await this.machine.offer(next);
       this.unsent.shift();
     }
     const view = this.describe();

@@ -90,7 +90,10 @@ export class Device {
   /** Decrypts what is on show: all of each watched room, and the last message of the others. */
   async read({ mayFetch }: { mayFetch: boolean }) {
     for (const room of this.rooms.all.values()) {
-      await this.reader.read(room, { isWhole: this.around.watched.has(room.id), mayFetch });
+      const isWhole = this.around.watched.has(room.id);
+      // A batch may hold nothing but people joining.
+      if (mayFetch && isWhole && room.rows.length === 0) await this.rooms.loadEarlier(room.id);
+      await this.reader.read(room, { isWhole, mayFetch });
     }
   }
 

@@ -50,13 +50,16 @@ export function createEngine(host: EngineHost): EngineCommands {
     confirmVerification: () => online(({ verifier }) => verifier.confirm()),
     closeVerification: () => local(({ verifier }) => verifier.close()),
 
-    watchRoom(roomId) {
-      runner().watched.add(roomId);
-      return local((device) => {
-        device.backup.askAgain(roomId);
-        return device.read({ mayFetch: false });
-      });
-    },
+    watchRoom: (roomId) =>
+      thenSync(
+        // Under the lock, so that the first update comes after a sync in hand, and is not a false "no messages".
+        runner().locked(() => {
+          const { watched, device } = runner();
+          watched.add(roomId);
+          device?.backup.askAgain(roomId);
+          return device?.read({ mayFetch: false });
+        }),
+      ),
     loadEarlier: (roomId) =>
       runner().online(async (device) => {
         await device.rooms.loadEarlier(roomId);

@@ -84,15 +84,20 @@ export class Machine {
     return answer;
   }
 
-  /** Sends all that the machine has queued. One refused request does not hold up the others. */
-  async flush() {
-    for (const request of await this.olm.outgoingRequests()) {
-      await this.send(request).catch(async (error: unknown) => {
-        if (isPassing(error)) throw error;
-        if (request instanceof ToDeviceRequest)
-          await this.olm.markRequestAsSent(request.id, request.type, '{}');
-      });
+  /** One refused request must not hold up all that follows it, so only a passing failure is thrown. */
+  async offer(request: OutgoingRequest) {
+    try {
+      await this.send(request);
+    } catch (error) {
+      if (isPassing(error)) throw error;
+      if (request instanceof ToDeviceRequest)
+        await this.olm.markRequestAsSent(request.id, request.type, '{}');
     }
+  }
+
+  /** Sends all that the machine has queued. */
+  async flush() {
+    for (const request of await this.olm.outgoingRequests()) await this.offer(request);
   }
 
   /** Asks the server for these users' present keys. */

@@ -93,10 +93,10 @@ export class OwnKeys {
   async reset(newPassphrase: string) {
     acceptable(newPassphrase);
     await this.storage.forget();
-    await this.backup.discard();
     const replacement = await this.machine.olm.resetCrossSigning();
     await this.publishIdentity(replacement.uploadSigningKeysRequest);
     await this.machine.send(await replacement.commit());
+    await this.backup.replace();
     await this.setPassphrase(newPassphrase);
   }
 

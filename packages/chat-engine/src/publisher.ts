@@ -68,8 +68,7 @@ export class Publisher {
         ),
         hasEarlier: Boolean(room?.earlier),
       });
-      // A room that is still being decrypted would look empty or torn.
-      if (watched.has(roomId) && (this.timelines.has(roomId) || rows.every(({ reading }) => reading))) {
+      if (watched.has(roomId)) {
         this.tellMessages(roomId, [...pending, ...rows.flatMap(({ reading }) => reading?.message ?? [])]);
       }
     }

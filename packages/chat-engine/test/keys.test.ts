@@ -2,28 +2,11 @@ import { randomBytes } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { useTestApi } from '../../../apps/api/test/support/test-api';
 import { directRoom, eventually, PASSPHRASE, useDevices } from './support/devices';
+import { compareEmoji, reaches, verify } from './support/verifying';
 
 const api = useTestApi();
 const { deviceOf, newcomer, pair } = useDevices(() => api.url);
 const NEW_PASSPHRASE = 'nine velvet harbours';
-
-const reaches = (device, step: string) => eventually(() => expect(device.verification?.step).toBe(step));
-
-async function compareEmoji(fresh, trusted) {
-  await fresh.engine.requestVerification();
-  await reaches(trusted, 'asked');
-  await trusted.engine.acceptVerification();
-  await Promise.all([reaches(fresh, 'compare'), reaches(trusted, 'compare')]);
-  expect(fresh.verification.emoji).toHaveLength(7);
-  expect(fresh.verification.emoji).toEqual(trusted.verification.emoji);
-}
-
-async function verify(fresh, trusted) {
-  await compareEmoji(fresh, trusted);
-  await fresh.engine.confirmVerification();
-  await trusted.engine.confirmVerification();
-  await Promise.all([reaches(fresh, 'done'), reaches(trusted, 'done')]);
-}
 
 describe('the passphrase', () => {
   it('is not needed to read, and is set before the first message leaves', async () => {
