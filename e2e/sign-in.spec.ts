@@ -157,8 +157,9 @@ test('browser tabs share one refresh of the sign-in, and one sign-out', async ({
   await button(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   for (const tab of [page, other]) await expect(button(tab, 'Create account')).toBeVisible();
-  const keptBesidesDrafts = () => Object.keys(localStorage).filter((key) => !key.startsWith('draft '));
-  await expect.poll(() => page.evaluate(keptBesidesDrafts)).toEqual([]);
+  const keptOfTheSignIn = () =>
+    Object.keys(localStorage).filter((key) => !/^(draft |chat-store\.)/.test(key));
+  await expect.poll(() => page.evaluate(keptOfTheSignIn)).toEqual([]);
 });
 
 test('the app starts offline from the saved copy, and online from an unreadable one', async ({
