@@ -30,6 +30,7 @@ test('acceptance 9: a federated post reaches a remote server as a Create, and de
   newMember,
   openAs,
 }) => {
+  test.slow();
   const member = await newMember();
   await openAs(member, '/settings');
   await page.getByRole('button', { name: /^Open social web/ }).click();

@@ -116,7 +116,7 @@ describe('replies and likes', () => {
   });
 
   it('can be reported and removed, and stay removed', async () => {
-    const { member, fan, share } = await followedMember(api);
+    const { fan, share } = await followedMember(api);
     const { note, comments } = await share();
     const reply = await fan.reply(note, 'Buy my coin');
     const [{ id }] = await comments();
