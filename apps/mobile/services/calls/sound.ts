@@ -2,6 +2,10 @@ import InCallManager from 'react-native-incall-manager';
 import { CALL_LIMITS } from '@investor-network/contract/calls';
 
 const VIBRATION = [0, 800, 800, 800];
+// The library's types leave out null, which returns to its own choice: a headset, where there is one.
+const AUTOMATIC = null as unknown as boolean;
+
+let isSpeakerUsual = false;
 
 /** Where a call is heard. Each method but `setSpeaker` returns the function that undoes it. */
 export const sound = {
@@ -9,11 +13,13 @@ export const sound = {
   hasEarpiece: true,
 
   openCall(isVideo: boolean) {
+    isSpeakerUsual = isVideo;
     InCallManager.start({ media: isVideo ? 'video' : 'audio' });
     return () => InCallManager.stop();
   },
 
-  setSpeaker: (isOn: boolean) => InCallManager.setForceSpeakerphoneOn(isOn),
+  setSpeaker: (isOn: boolean) =>
+    InCallManager.setForceSpeakerphoneOn(isOn === isSpeakerUsual ? AUTOMATIC : isOn),
 
   /** A phone plays a received track by itself. */
   play: (_stream: MediaStream) => () => {},
