@@ -123,6 +123,35 @@ test("a second device's edit is not silently overwritten", async ({ page, newMem
   await expect.poll(() => mine(member)).toMatchObject([{ title: 'Typed on the phone' }]);
 });
 
+test('autosave is one request, and never edits a project that was published elsewhere', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
+  const member = await newMember();
+  const { id } = await member.api.post('/projects', { ...FIELDS, title: 'The first title' });
+  await openAs(member, `/projects/${id}/edit`);
+  await expect(field(page, 'Title')).toHaveValue('The first title');
+  const methods = [];
+  page.on(
+    'request',
+    (request) => request.url().endsWith(`/projects/${id}`) && methods.push(request.method()),
+  );
+  await field(page, 'Title').fill('The second title');
+  await expect.poll(() => mine(member)).toMatchObject([{ title: 'The second title' }]);
+  expect(methods).toEqual(['PATCH']);
+
+  await page.route(`**/projects/${id}`, async (route) => {
+    if (route.request().method() === 'PATCH') await member.api.post(`/projects/${id}/publish`);
+    await route.continue();
+  });
+  const answer = page.waitForResponse((response) => response.request().method() === 'PATCH');
+  await field(page, 'Title').fill('A half-typed ti');
+  expect(await (await answer).json()).toMatchObject({ code: 'not_draft' });
+  await expect(field(page, 'Title')).toHaveValue('A half-typed ti');
+  expect(await mine(member)).toMatchObject([{ title: 'The second title', state: 'active' }]);
+});
+
 test('a visit counts for the owner, who closes early, and the link then says so', async ({
   page,
   newMember,

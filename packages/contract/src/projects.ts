@@ -55,9 +55,11 @@ export const draftFieldsSchema = completeProjectSchema.extend({
 export const newProjectSchema = draftFieldsSchema.partial().extend({ id: idSchema.toLowerCase().optional() });
 
 /** `PATCH /projects/:id`. `revision` is the one that was edited: if another is stored, 409 `edit_conflict`. */
-export const projectChangeSchema = draftFieldsSchema
-  .partial()
-  .extend({ revision: z.int('Send the revision that you edited') });
+export const projectChangeSchema = draftFieldsSchema.partial().extend({
+  revision: z.int('Send the revision that you edited'),
+  /** For saving unasked: a project that has been published meanwhile answers 409 `not_draft`. */
+  onlyIfDraft: z.boolean().optional(),
+});
 
 /** `POST /projects/:id/close` */
 export const closeProjectSchema = z

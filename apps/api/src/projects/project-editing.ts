@@ -36,12 +36,14 @@ export class ProjectEditing {
     });
   }
 
-  edit(ownerId: string, id: string, { revision, ...fields }: ProjectChange): Promise<void> {
+  edit(ownerId: string, id: string, { revision, onlyIfDraft, ...fields }: ProjectChange): Promise<void> {
     return this.records.change(ownerId, id, async (project) => {
       refuseIfRemoved(project);
       const edited = { ...project, ...fields };
       // An edit that is sent again, because its answer was lost, is no conflict.
       if (isDeepStrictEqual(edited, { ...project })) return;
+      if (onlyIfDraft && project.state !== 'draft')
+        throw conflict('This project has been published meanwhile', 'not_draft');
       if (revision !== project.revision)
         throw conflict(
           'This project was changed on another device. Review that version first',

@@ -58,7 +58,7 @@ class ProjectEdits {
 
   /** Sends the edit. It ends as saved, in conflict or gone; any other failure is thrown and it stays unsent. */
   send(id: string): Promise<void> {
-    return this.inTurnOnServer(() => this.sendNow(id));
+    return this.inTurnOnServer(() => this.sendNow(id, false));
   }
 
   /** Waits for a save that is under way, which would otherwise bring the project back. */
@@ -80,11 +80,12 @@ class ProjectEdits {
 
   /** For sending unasked. A draft that was published elsewhere meanwhile is left for the member to review. */
   async sendDraft(id: string): Promise<void> {
-    if (this.get(id)?.revision != null) {
-      const stored = await this.unlessGone(id, () => api.get<OwnProject>(`/projects/${id}`));
-      if (stored?.state !== 'draft') return stored && this.change(id, { isDraft: false });
+    try {
+      await this.inTurnOnServer(() => this.sendNow(id, true));
+    } catch (error) {
+      if (!hasStatus(error, 409) || error.code !== 'not_draft') throw error;
+      await this.change(id, { isDraft: false, unanswered: undefined });
     }
-    await this.send(id);
   }
 
   private async change(id: string, change: Partial<Edit>): Promise<void> {
@@ -92,20 +93,20 @@ class ProjectEdits {
     if (edit) await this.keep(id, { ...edit, ...change });
   }
 
-  private async sendNow(id: string): Promise<void> {
+  private async sendNow(id: string, onlyIfDraft: boolean): Promise<void> {
     const unanswered = this.get(id)?.unanswered;
-    if (unanswered) await this.write(id, unanswered);
+    if (unanswered) await this.write(id, unanswered, onlyIfDraft);
 
     const edit = this.get(id);
     if (!edit || edit.isSaved || edit.conflict || edit.isGone) return;
     const { valid, isValid } = checkDraft(edit.form);
-    const isStored = await this.write(id, valid);
+    const isStored = await this.write(id, valid, onlyIfDraft);
     if (isStored && isValid && this.get(id)?.form === edit.form) await this.change(id, { isSaved: true });
   }
 
-  private async write(id: string, fields: Partial<DraftFields>): Promise<boolean> {
+  private async write(id: string, fields: Partial<DraftFields>, onlyIfDraft: boolean): Promise<boolean> {
     await this.change(id, { unanswered: fields });
-    const stored = await this.unlessGone(id, () => this.request(id, fields));
+    const stored = await this.unlessGone(id, () => this.request(id, fields, onlyIfDraft));
     if (!stored) return false;
     const isOurs = differingFields(fields, stored).length === 0;
     await this.change(id, {
@@ -117,12 +118,12 @@ class ProjectEdits {
   }
 
   /** Gives what the server now holds, which is another device's version if ours was refused. */
-  private async request(id: string, fields: Partial<DraftFields>): Promise<OwnProject> {
+  private async request(id: string, fields: Partial<DraftFields>, onlyIfDraft: boolean): Promise<OwnProject> {
     const revision = this.get(id)?.revision;
     try {
       return await (revision == null
         ? api.post<OwnProject>('/projects', { id, ...fields })
-        : api.patch<OwnProject>(`/projects/${id}`, { revision, ...fields }));
+        : api.patch<OwnProject>(`/projects/${id}`, { revision, onlyIfDraft, ...fields }));
     } catch (error) {
       if (hasStatus(error, 409) && error.code === 'edit_conflict')
         return api.get<OwnProject>(`/projects/${id}`);
