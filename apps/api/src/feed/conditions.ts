@@ -2,9 +2,13 @@ import { hiddenFromSql } from '../members/member-sql';
 
 // The pieces of SQL that every read shares. `row` is the alias of a `feed_items` or `feed_entries` row.
 
-const HIDDEN_MEMBERS = hiddenFromSql(':member');
+/** Begins every read, so that each list is looked up once however often the statement uses it. */
+export const WITH_UNWANTED = `WITH
+  hidden_members (id) AS MATERIALIZED (${hiddenFromSql(':member')}),
+  muted_sources (id) AS MATERIALIZED (SELECT source_id FROM feed_mutes WHERE member_id = :member)`;
 
-export const MUTED_SOURCES = 'SELECT source_id FROM feed_mutes WHERE member_id = :member';
+export const HIDDEN_MEMBERS = 'TABLE hidden_members';
+export const MUTED_SOURCES = 'TABLE muted_sources';
 
 const unexpired = (row: string) => `(${row}.expires_at IS NULL OR ${row}.expires_at > :now)`;
 

@@ -3,16 +3,15 @@ import { arrivedSince, MARKER, searchFor, shares, visible } from './conditions';
 import { statement } from './statement';
 import { PACKED_TAGS } from './tally';
 
-const FACETS_FITTED = ['industry', 'region', 'topic']
-  .map((mask) => `${shares('item', mask)}::int`)
-  .join(' + ');
+const [INDUSTRY, REGION, TOPIC] = ['industry', 'region', 'topic'].map((mask) => shares('item', mask));
+const FITS_TWO_FACETS = `CASE WHEN ${INDUSTRY} THEN ${REGION} OR ${TOPIC} ELSE ${REGION} AND ${TOPIC} END`;
 
 /** The tags of the items that miss at most one facet of the filter. Counting them in SQL costs several times more. */
 const tagsOf = (name: string, items: string) =>
   statement(
     name,
     `SELECT encode(string_agg(int8send(${PACKED_TAGS}), ''), 'base64') AS tags FROM (${items}) item
-     WHERE ${FACETS_FITTED} >= 2 AND ${shares('item', 'kind')} AND ${visible('item')}`,
+     WHERE ${FITS_TWO_FACETS} AND ${shares('item', 'kind')} AND ${visible('item')}`,
   );
 
 export const COUNT_STATEMENTS = {
@@ -23,7 +22,7 @@ export const COUNT_STATEMENTS = {
   ),
   search: tagsOf(
     'count-search',
-    `SELECT * FROM (SELECT * FROM feed_items WHERE search @@ (${searchFor()} && :span) OFFSET 0) hit
+    `SELECT * FROM (SELECT * FROM feed_items WHERE search @@ :span AND search @@ ${searchFor()} OFFSET 0) hit
      WHERE published_at > :from AND numnode(${searchFor()}) > 0`,
   ),
   saved: tagsOf(

@@ -65,8 +65,26 @@ export class FeedIndex implements OnModuleInit {
     });
   }
 
-  async setCommentCount(postId: string, count: number): Promise<void> {
-    await this.database.rows('UPDATE feed_items SET comment_count = $2 WHERE id = $1', [postId, count]);
+  /** By author, so that a reader's count can leave out those hidden from them. Null stands for all who are not members. */
+  async setCommentCounts(
+    postId: string,
+    counts: { authorId: string | null; count: number }[],
+  ): Promise<void> {
+    await this.database.rows(
+      `WITH given AS (
+         SELECT * FROM unnest($2::uuid[], $3::int[]) given (member_id, comment_count)
+       ), post AS (
+         UPDATE feed_items SET comment_count = (SELECT coalesce(sum(comment_count), 0) FROM given)
+         WHERE id = $1 RETURNING id
+       ), gone AS (
+         DELETE FROM feed_commenters known
+         WHERE item_id = $1 AND NOT EXISTS (SELECT FROM given WHERE member_id = known.member_id)
+       )
+       INSERT INTO feed_commenters
+       SELECT * FROM post, given WHERE member_id IS NOT NULL EXCEPT SELECT * FROM feed_commenters WHERE item_id = $1
+       ON CONFLICT (item_id, member_id) DO UPDATE SET comment_count = excluded.comment_count`,
+      [postId, counts.map(({ authorId }) => authorId), counts.map(({ count }) => count)],
+    );
   }
 
   /** Only the ids that someone has saved are in the map. */

@@ -5,12 +5,17 @@ import { Clock } from '../common/clock';
 import { positionOf, toPage } from '../common/paging';
 import { FeedQueries, filterParameters } from './feed-queries';
 import { PAGE_STATEMENTS } from './page-statements';
-import { searchWindows } from './search-terms';
+import { searchTags, searchWindows } from './search-terms';
 import type { FeedStatement, Parameters } from './statement';
 import { bitOfKind, combinationsOf, placesOfFilter } from './tag-bits';
 
-/** Past this many lists, trying the newest items first costs less than reading them all. */
-const WIDE_FROM = 25;
+/**
+ * Passing over this many items costs about as much as reading one list. A filter of several lists first tries as
+ * many of the newest items as its lists would cost, so it never pays much over twice the cheaper way.
+ */
+const TRIES_A_LIST = 50;
+/** What so many items hardly match has nearly empty lists, and those are cheap. */
+const MOST_TRIES = 8000;
 const [POST, PROJECT] = [bitOfKind('post'), bitOfKind('project')];
 
 interface ItemRow {
@@ -82,10 +87,13 @@ export class FeedReader {
     const places = placesOfFilter(filter);
     if (filter.search !== '') {
       const now = this.clock.now();
-      return [PAGE_STATEMENTS.search, { windows: searchWindows(places, before < now ? before : now) }];
+      const windows = searchWindows(before < now ? before : now);
+      return [PAGE_STATEMENTS.search, { windows, tag_words: searchTags(places) }];
     }
     const combinations = combinationsOf(places);
     if (combinations.length === 1) return [PAGE_STATEMENTS.oneList, { combinations }];
-    return [PAGE_STATEMENTS[combinations.length < WIDE_FROM ? 'mergedLists' : 'wide'], { combinations }];
+    const tries = Math.min(combinations.length * TRIES_A_LIST, MOST_TRIES);
+    // As text, because the driver would quote and escape each number.
+    return [PAGE_STATEMENTS.manyLists, { combinations: `{${combinations.join()}}`, tries }];
   }
 }

@@ -4,6 +4,7 @@ import {
   arrivedSince,
   fits,
   fitsTags,
+  HIDDEN_MEMBERS,
   MARKER,
   MUTED_SOURCES,
   reachable,
@@ -12,9 +13,6 @@ import {
   visible,
 } from './conditions';
 import { statement } from './statement';
-
-/** How many of the newest items a wide filter tries before it turns to its many lists. */
-const NEWEST_TRIED = 600;
 
 const NEWEST_FIRST = 'ORDER BY 1 DESC, 2 DESC';
 const beforeCursor = (time: string, id: string) => `(${time}, ${id}) < (:before_time, :before_id)`;
@@ -35,20 +33,23 @@ const MERGED_LISTS = firstRows(`
 const AMONG_NEWEST = firstRows(`
   SELECT newest.published_at, newest.id FROM (
     SELECT * FROM feed_items WHERE ${beforeCursor('published_at', 'id')}
-    ORDER BY published_at DESC, id DESC LIMIT ${NEWEST_TRIED}
+    ORDER BY published_at DESC, id DESC LIMIT :tries
   ) newest
   WHERE ${fitsTags('newest')} AND ${visible('newest')} ${NEWEST_FIRST}`);
 
-const WIDE = `
+const MANY_LISTS = `
   WITH tried AS MATERIALIZED (${AMONG_NEWEST})
   SELECT * FROM tried WHERE (SELECT count(*) FROM tried) = :limit
   UNION ALL SELECT * FROM (${MERGED_LISTS}) merged WHERE (SELECT count(*) FROM tried) < :limit`;
 
-// The windows come newest first and are opened only until the page is full.
+// The windows come newest first and are opened only until the page is full. As a condition of its own,
+// a window lets the index skip the words' matches outside it.
 const SEARCH = firstRows(`
   SELECT found.* FROM unnest(:windows) period, LATERAL (
-    SELECT hit.published_at, hit.id
-    FROM (SELECT * FROM feed_items WHERE search @@ (${searchFor()} && period) OFFSET 0) hit
+    SELECT hit.published_at, hit.id FROM (
+      SELECT * FROM feed_items
+      WHERE search @@ period AND search @@ coalesce(${searchFor()} && :tag_words, ${searchFor()}) OFFSET 0
+    ) hit
     WHERE ${onPage('hit')} ${NEWEST_FIRST} LIMIT ${PAGE_SIZE.max + 1}
   ) found
   WHERE numnode(${searchFor()}) > 0`);
@@ -66,6 +67,10 @@ const NEW = firstRows(
 const marked = (table: string) =>
   `(SELECT true FROM ${table} WHERE item_id = item.id AND member_id = :member) IS NOT NULL`;
 
+const HIDDEN_COMMENTS = `
+  SELECT coalesce(sum(comment_count), 0) FROM feed_commenters
+  WHERE item_id = item.id AND (member_id IN (${HIDDEN_MEMBERS})) IS TRUE`;
+
 /** Rows for the chosen (time, id) pairs, in one snapshot with the marker. An empty page is one row of nulls. */
 const rowsOf = (name: string, chosen: string) =>
   statement(
@@ -81,7 +86,8 @@ const rowsOf = (name: string, chosen: string) =>
         (SELECT arrival FROM feed_batches WHERE id = item.batch_id) AS arrival,
         ${marked('feed_saves')} AS saved,
         item.like_count > 0 AND ${marked('feed_likes')} AS liked,
-        item.kind_bits, item.like_count, item.comment_count,
+        item.kind_bits, item.like_count,
+        CASE WHEN item.comment_count = 0 THEN 0 ELSE item.comment_count - (${HIDDEN_COMMENTS}) END AS comment_count,
         CASE WHEN item.source_ids = '{}' THEN (
           SELECT ${memberSummarySql('members')}::text FROM members WHERE id = item.origin_id
         ) END AS member
@@ -92,8 +98,7 @@ const rowsOf = (name: string, chosen: string) =>
 
 export const PAGE_STATEMENTS = {
   oneList: rowsOf('one-list', LIST('(:combinations)[1]')),
-  mergedLists: rowsOf('merged-lists', MERGED_LISTS),
-  wide: rowsOf('wide', WIDE),
+  manyLists: rowsOf('many-lists', MANY_LISTS),
   search: rowsOf('search', SEARCH),
   saved: rowsOf('saved', SAVED),
   arrived: rowsOf('arrived', NEW),

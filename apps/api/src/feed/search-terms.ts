@@ -1,7 +1,8 @@
 import { foldForSearch } from '@investor-network/contract/feed-filter';
 import { DAY } from '../common/clock';
-import { type Places, tagWordsOf } from './tag-bits';
+import { combinationWordsOf, kindWordsOf, type Places } from './tag-bits';
 
+const MOST_COMBINATION_WORDS = 30;
 const GROWTH = 4;
 const LONGEST_PERIOD = 1024;
 /** Lengths in days. An item is indexed under the one period of each length that holds its date. */
@@ -20,15 +21,27 @@ export function plainWords(text: string): string {
 
 /** Indexed beside an item's text, so that the search index itself narrows by tag and by time. */
 export function markWords(places: Places, publishedAt: Date): string[] {
-  return [...tagWordsOf(places).flat(), ...PERIODS.map((length) => periodWord(length, dayOf(publishedAt)))];
+  const periods = PERIODS.map((length) => periodWord(length, dayOf(publishedAt)));
+  return [...kindWordsOf(places), ...combinationWordsOf(places), ...periods];
+}
+
+/**
+ * A filter's tags as a text-search condition, or null if it has none. A combination's own word leads straight to
+ * its items, but each word costs a look-up, so a wide filter goes facet by facet.
+ */
+export function searchTags(places: Places): string | null {
+  const { industries, regions, topics } = places;
+  const isNarrow = industries.length * regions.length * topics.length <= MOST_COMBINATION_WORDS;
+  const parts = isNarrow ? [places] : [{ industries }, { regions }, { topics }];
+  const groups = [kindWordsOf(places), ...parts.map(combinationWordsOf)].filter((words) => words.length > 0);
+  return groups.map(anyOf).join('&') || null;
 }
 
 /**
  * Text-search conditions that cut all time up to `newest` into windows, newest first, each about four times
  * as long as the one before. A common word fills a page from the first; a rare one costs six look-ups.
  */
-export function searchWindows(places: Places, newest: Date): string[] {
-  const tags = tagWordsOf(places).map(anyOf);
+export function searchWindows(newest: Date): string[] {
   // One day more, in case another instance's clock is ahead.
   let end = dayOf(newest) + 2;
   return PERIODS.flatMap((length) => {
@@ -37,7 +50,7 @@ export function searchWindows(places: Places, newest: Date): string[] {
     const start = length === LONGEST_PERIOD ? 0 : Math.max(0, aligned);
     const words = [];
     for (; end > start; end -= length) words.push(periodWord(length, end - 1));
-    return words.length > 0 ? [[anyOf(words), ...tags].join('&')] : [];
+    return words.length > 0 ? [anyOf(words)] : [];
   });
 }
 

@@ -1,3 +1,5 @@
+import { WITH_UNWANTED } from './conditions';
+
 const PARAMETER_TYPES = {
   member: 'uuid',
   now: 'timestamptz',
@@ -8,7 +10,9 @@ const PARAMETER_TYPES = {
   words: 'text',
   combinations: 'int[]',
   windows: 'tsquery[]',
+  tag_words: 'tsquery',
   span: 'tsquery',
+  tries: 'int',
   from: 'timestamptz',
   new_from: 'timestamptz',
   before_time: 'timestamptz',
@@ -33,7 +37,7 @@ export interface FeedStatement {
  */
 export function statement(name: string, sql: string): FeedStatement {
   const used: (keyof Parameters)[] = [];
-  const text = sql.replace(/(?<![:\w]):(\w+)/g, (_, key: keyof Parameters) => {
+  const text = `${WITH_UNWANTED} ${sql}`.replace(/(?<![:\w]):(\w+)/g, (_, key: keyof Parameters) => {
     if (!used.includes(key)) used.push(key);
     return `(SELECT $${used.indexOf(key) + 1}::${PARAMETER_TYPES[key]})`;
   });

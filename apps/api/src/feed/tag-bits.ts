@@ -50,9 +50,13 @@ export function combinationsOf({ kinds, industries, regions, topics }: Places): 
   );
 }
 
-/** The places as words for the search index, one group for each list that is narrowed. Typed words never hold `#`. */
-export function tagWordsOf(places: Places): string[][] {
-  return Object.entries(places)
-    .map(([list, chosen]) => chosen.filter((place) => place !== ANY).map((place) => `#${list[0]}${place}`))
-    .filter((words) => words.length > 0);
-}
+const ANYWHERE: Places = { kinds: [ANY], industries: [ANY], regions: [ANY], topics: [ANY] };
+const asWords = (letter: string, keys: number[]) =>
+  keys.filter((key) => key !== ANY).map((key) => `#${letter}${key}`);
+
+/** For the search index, a word for each kind. Typed words never hold `#`. */
+export const kindWordsOf = ({ kinds }: Places) => asWords('k', kinds);
+
+/** And one for each combination of the given facets' places. */
+export const combinationWordsOf = (facets: Partial<Places>) =>
+  asWords('c', combinationsOf({ ...ANYWHERE, ...facets, kinds: [ANY] }));

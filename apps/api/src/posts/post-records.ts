@@ -116,8 +116,11 @@ export class PostRecords {
   }
 
   async recount(postId: string): Promise<void> {
-    const count = await this.database.manager.countBy(PostRecord, { inReplyTo: postId, state: 'visible' });
-    await this.index.setCommentCount(postId, count);
+    const counts = await this.database.rows<{ authorId: string | null; count: number }>(
+      `SELECT author_id AS "authorId", count(*) FROM posts WHERE in_reply_to = $1 AND state = 'visible' GROUP BY 1`,
+      [postId],
+    );
+    await this.index.setCommentCounts(postId, counts);
   }
 
   async announce(records: PostRecord[], change: PostChanged['change']): Promise<void> {

@@ -165,10 +165,9 @@ it('reads and counts exactly what a plain filter and sort would', async () => {
 });
 
 it('cuts time into search windows that hold each day once, newest first', () => {
-  const anywhere = { kinds: [0], industries: [0], regions: [0], topics: [0] };
   const property = fc.property(fc.nat(40_000), (today) => {
     let end = today + 2;
-    for (const [, length, period] of searchWindows(anywhere, new Date(today * DAY))
+    for (const [, length, period] of searchWindows(new Date(today * DAY))
       .join()
       .matchAll(/#(\d+)d(\d+)/g)) {
       expect((Number(period) + 1) * Number(length)).toBe(end);

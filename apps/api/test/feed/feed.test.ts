@@ -24,7 +24,7 @@ beforeEach(async () => {
 describe('pages', () => {
   it('merges news, posts and projects, newest first, with all that a row shows', async () => {
     const items = await put(news({ sources: [WIRE, source('Dock Daily')] }), post(author), project(author));
-    await api.service(FeedIndex).setCommentCount(items[1].id, 5);
+    await api.service(FeedIndex).setCommentCounts(items[1].id, [{ authorId: null, count: 5 }]);
     const member = { id: author.id, displayName: 'Ines Author', role: 'analyst', avatarUrl: null };
     expect(await page(reader)).toMatchObject({
       nextCursor: null,
@@ -68,15 +68,11 @@ describe('pages', () => {
     expect(seen).toEqual(expect.arrayContaining(idsOf(items)));
   });
 
-  it('finds what a wide filter matches beneath many newer items', async () => {
+  it('finds what a filter of several lists matches beneath more items than it tries first', async () => {
     const old = await put(...many(3, () => news({ regions: ['africa'] })));
-    await put(...many(700, () => news()));
+    await put(...many(250, () => news()));
     const recent = await put(news({ regions: ['africa'] }));
-    const wide = {
-      industry: 'energy,climate,transport,education',
-      region: 'africa,global,middle-east',
-      topic: 'funding,ipo,ideas',
-    };
+    const wide = { industry: 'energy,climate', region: 'africa,global' };
     expect(idsOf(await everyPage(reader, { ...wide, limit: 2 }))).toEqual(newestFirst([...old, ...recent]));
   });
 

@@ -107,6 +107,21 @@ describe('safety', () => {
     for (const path of [`/posts?authorId=${author.id}`, `/posts/${readersPost.id}/comments`, '/notices'])
       expect(await itemsOf(reader, path)).toEqual([]);
     expect((await read(reader, `/posts/${readersPost.id}`)).commentCount).toBe(0);
+    expect(await rowCount(reader, readersPost)).toBe(0);
+  });
+
+  test("a row's count leaves out only the comments that its reader cannot see", async () => {
+    const { author, reader, post } = await discussion();
+    const heckler = await api.signUp();
+    const heckles = [await comment(heckler, post), await comment(heckler, post)];
+    await comment(author, post);
+    await reader.put(`/blocks/${heckler.id}`).expect(204);
+    const counts = async () => [await rowCount(reader, post), await rowCount(author, post)];
+    expect(await counts()).toEqual([1, 3]);
+    for (const [at, { id }] of heckles.entries()) {
+      await heckler.delete(`/posts/${id}`).expect(204);
+      expect(await counts()).toEqual([1, 2 - at]);
+    }
   });
 
   test('posts and comments can be reported and removed', async () => {
