@@ -1,6 +1,10 @@
 import type { Request, Response } from 'express';
 import { LoggerModule } from 'nestjs-pino';
+import pino from 'pino';
 import type { Settings } from './settings';
+
+/** Under load, a write for each line is a large part of a request's cost. What is waiting is written when the process exits. */
+const IN_BATCHES = { sync: false, minLength: 8192, periodicFlush: 200 };
 
 /** JSON logs that name only listed fields, so that tokens, queries and members' text cannot slip in. */
 export function loggingModule(settings: Settings) {
@@ -8,6 +12,7 @@ export function loggingModule(settings: Settings) {
     pinoHttp: {
       level: settings.core.LOG_LEVEL,
       base: null,
+      stream: pino.destination(settings.isProduction ? IN_BATCHES : { sync: true }),
       autoLogging: settings.isProduction || settings.core.LOG_LEVEL === 'debug',
       quietReqLogger: true,
       wrapSerializers: false,
