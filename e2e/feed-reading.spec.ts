@@ -48,12 +48,20 @@ test('new items wait behind the pill, late ones too, and a line marks where the 
   await expect(button(page, /^\d+ new$/)).toHaveCount(0);
   const line = page.getByText('You left off here');
   const tops = await Promise.all(
-    [rowOf(page, 'Wind turbine'), rowOf(page, 'Gas pipeline'), line, rowOf(page, 'Solar farm 1 lifts')].map(
-      topOf,
-    ),
+    [rowOf(page, 'Wind turbine'), line, rowOf(page, 'Solar farm 1 lifts')].map(topOf),
   );
   expect(tops).toEqual(tops.toSorted((a, b) => a - b));
   await expectAccessible(page);
+
+  // The late story keeps its place by date, and the line leads to it.
+  await expect(rowOf(page, 'Gas pipeline')).toHaveCount(0);
+  await button(page, /^Show all 2 new/).click();
+  await expect(rowOf(page, 'Gas pipeline')).toBeInViewport();
+  await expect(page.getByRole('article')).toHaveCount(2);
+  await expectAccessible(page);
+  await button(page, 'Back').click();
+  await scrollUntil(page, 'Gas pipeline');
+  await expect(page.getByRole('img', { name: 'New', exact: true })).toHaveCount(1);
 
   await expectSavedCopy(page, 'Wind turbine');
   await page.goto('/health');
@@ -67,6 +75,54 @@ test('new items wait behind the pill, late ones too, and a line marks where the 
   await importNews(server, 'Grid Letter', [{ headline: 'Oil refinery lifts its dividend', minutesAgo: 0 }]);
   await button(page, 'Refresh').click();
   await expect(rowOf(page, 'Oil refinery')).toBeInViewport();
+});
+
+test('blocking and posting change the open list in place, and let in nothing that waits behind the pill', async ({
+  page,
+  server,
+  newMember,
+  openAs,
+}) => {
+  await importNews(
+    server,
+    'Crop Courier',
+    numbered(45, (n) => `Wheat farmer ${n} lifts quarterly profit`),
+  );
+  const author = await newMember({ displayName: 'Bo Berg' });
+  const write = (body) => author.api.post('/posts', { body, industry: 'agriculture-food' });
+  await write('An earlier thought on barley');
+  await write('A later thought on oats');
+  await openAs(await newMember({ industries: ['agriculture-food'] }), '/feed?industry=agriculture-food');
+  await expect(rowOf(page, 'thought on oats')).toBeVisible();
+  await importNews(server, 'Crop Courier', [{ headline: 'Dairy farm group files for IPO', minutesAgo: 0 }]);
+  await expect(button(page, '1 new')).toBeVisible();
+
+  await button(rowOf(page, 'thought on oats'), /options/i).click();
+  await button(page, 'Block Bo Berg').click();
+  await button(page, 'Block').click();
+  await expect(rowOf(page, 'thought on')).toHaveCount(0);
+  await expect(rowOf(page, 'Dairy farm')).toHaveCount(0);
+
+  await scrollUntil(page, 'Wheat farmer 30 lifts', 500);
+  const reading = rowOf(page, 'Wheat farmer 30 lifts');
+  await reading.scrollIntoViewIfNeeded();
+  const place = await topOf(reading);
+  await button(page, 'Create').click();
+  await button(page, /^Write a post/).click();
+  await page.getByRole('textbox').fill('Wheat and barley farmers expect a good harvest');
+  await button(page, /^Industry: Agri/).waitFor();
+  await button(page, 'Post').click();
+  await expect(page).toHaveURL(/\/posts\/[\da-f-]{36}/);
+  const reread = page.waitForResponse(/\/feed\?.*cursor=/);
+  await button(page, 'Back').click();
+  await (await reread).finished();
+  await scrollList(page, 0);
+  await expect(button(page, '1 new')).toBeVisible();
+  await expect.poll(() => topOf(reading)).toBeCloseTo(place, -1);
+
+  await scrollList(page, -100_000);
+  await expect(rowOf(page, 'a good harvest')).toBeInViewport();
+  await expect(rowOf(page, 'Dairy farm')).toHaveCount(0);
 });
 
 test('an old copy that the member has started to read is not replaced', async ({
@@ -128,6 +184,12 @@ test('a story opens with its reasons and sources, and the list keeps its place',
   await button(page, 'Read article').click();
   await expect(await opened).toHaveURL(url);
   await (await opened).close();
+
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await button(page, 'More options').click();
+  await button(page, 'Share').click();
+  await expect(page.getByText('Link copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(url);
 
   await button(page, 'Save').click();
   await button(page, 'More options').click();

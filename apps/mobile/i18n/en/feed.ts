@@ -16,7 +16,17 @@ export const feed = {
     field: 'Search within this filter',
     quoted: '“{{words}}”',
   },
-  new: { count: '{{count}} new', many: '{{count}}+ new', leftOff: 'You left off here', late: 'New' },
+  new: {
+    count: '{{count}} new',
+    many: '{{count}}+ new',
+    leftOff: 'You left off here',
+    late: 'New',
+    showAll_one: 'Show 1 new item with an earlier date',
+    showAll_other: 'Show all {{count}} new, with earlier dates too',
+    title: 'New items',
+    none: 'Nothing new',
+    noneHint: 'Go back to the feed for earlier items.',
+  },
   empty: {
     title: 'Nothing matches these filters',
     without_one: 'Without {{part}} there is {{count}} item from the last {{days}} days.',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { FeedItem } from '@investor-network/contract/feed';
 import { colors, radii, space } from '@investor-network/design-tokens';
+import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { AdRow } from '@/screens/ads/AdRow';
@@ -11,22 +12,33 @@ import { PostRow } from '@/screens/posts/PostRow';
 import { ProjectRow } from '@/screens/projects/ProjectRow';
 import type { Entry } from './entries';
 
-const ItemRow = memo(function ItemRow({ item }: { item: FeedItem }) {
+export const ItemRow = memo(function ItemRow({ item }: { item: FeedItem }) {
   if (item.kind === 'news') return <NewsRow story={item} />;
   return item.kind === 'post' ? <PostRow post={item} /> : <ProjectRow project={item} tags={item} />;
 });
 
-export function EntryRow({ entry }: { entry: Entry }) {
+export function EntryRow({ entry, onShowNew }: { entry: Entry; onShowNew: () => void }) {
   const { t } = useTranslation();
+  if (entry.kind === 'top') return <View style={styles.top} />;
   if (entry.kind === 'ad') return <AdRow turn={entry.turn} />;
   if (entry.kind === 'left-off') {
     return (
-      <View style={[layout.row, styles.leftOff]}>
-        <View style={styles.rule} />
-        <Text variant="tag" tone="supporting" style={layout.shrink}>
-          {t('feed.new.leftOff')}
-        </Text>
-        <View style={styles.rule} />
+      <View style={styles.leftOff}>
+        <View style={[layout.row, styles.line]}>
+          <View style={styles.rule} />
+          <Text variant="tag" tone="supporting" style={layout.shrink}>
+            {t('feed.new.leftOff')}
+          </Text>
+          <View style={styles.rule} />
+        </View>
+        {entry.hasLate && (
+          <Button
+            compact
+            kind="outline"
+            label={t('feed.new.showAll', { count: entry.newCount })}
+            onPress={onShowNew}
+          />
+        )}
       </View>
     );
   }
@@ -39,8 +51,10 @@ export function EntryRow({ entry }: { entry: Entry }) {
 }
 
 const styles = StyleSheet.create({
+  top: { height: space.md },
+  line: { gap: space.md },
   leftOff: {
-    gap: space.md,
+    gap: space.sm,
     paddingHorizontal: space.gutter,
     paddingVertical: space.sm,
     backgroundColor: colors.raised,

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,7 +12,7 @@ import { entriesOf, entryKey, entryType } from './entries';
 import { EntryRow } from './EntryRow';
 import { NewPill } from './NewPill';
 import { useNewCount } from './queries';
-import type { Selection } from './selection';
+import { requestOf, type Selection } from './selection';
 import { useFeedList } from './use-feed-list';
 
 interface FeedListProps {
@@ -25,16 +25,18 @@ interface FeedListProps {
 
 export function FeedList({ selection, lastVisit, onShown, empty }: FeedListProps) {
   const { t } = useTranslation();
-  const { isPremium } = useMe();
+  const { id, isPremium } = useMe();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const handle = useRef<PagedListHandle>(null);
-  const { list, marker, leftOff, isFromDevice, holdStill } = useFeedList(selection, lastVisit);
+  const { list, marker, leftOff, isFromDevice, holdStill } = useFeedList(selection, lastVisit, isFocused);
   const newCount = useNewCount(selection, marker, isFocused);
   const entries = useMemo(
-    () => list.items && entriesOf(list.items, leftOff, !isPremium),
-    [list.items, leftOff, isPremium],
+    () => list.items && entriesOf(list.items, leftOff, { id, isPremium }),
+    [list.items, leftOff, id, isPremium],
   );
+  const showNew = () => navigation.navigate('NewItems', { ...requestOf(selection), since: leftOff?.marker });
 
   const noteShown = useEffectEvent(onShown);
   useEffect(() => {
@@ -45,26 +47,27 @@ export function FeedList({ selection, lastVisit, onShown, empty }: FeedListProps
     <View style={layout.fill}>
       <NewPill count={isOnline && !list.error ? newCount : 0} onPress={() => handle.current?.refresh()} />
       <PagedList
+        // A load that brings new items starts at the top, with no row to hold in place.
+        key={marker}
         ref={handle}
         list={{ ...list, items: entries }}
         keyOf={entryKey}
         getItemType={entryType}
-        renderItem={(entry) => <EntryRow entry={entry} />}
+        renderItem={(entry) => <EntryRow entry={entry} onShowNew={showNew} />}
         onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && holdStill()}
+        // Rows that come or go above those being read must not push them.
+        maintainVisibleContentPosition={{ disabled: false }}
         empty={empty}
         header={
-          <View style={styles.top}>
-            {isFromDevice && (
-              <Text variant="note" tone="supporting">
-                {t('feed.fromDevice')}
-              </Text>
-            )}
-          </View>
+          isFromDevice ? (
+            <Text variant="note" tone="supporting" style={styles.note}>
+              {t('feed.fromDevice')}
+            </Text>
+          ) : undefined
         }
       />
     </View>
   );
 }
 
-// Leaves room for the pill above the first row.
-const styles = StyleSheet.create({ top: { paddingTop: space.md, paddingHorizontal: space.gutter } });
+const styles = StyleSheet.create({ note: { paddingTop: space.md, paddingHorizontal: space.gutter } });

@@ -1,14 +1,20 @@
 import type { InfiniteData } from '@tanstack/react-query';
-import type { FeedItem, FeedPage } from '@investor-network/contract/feed';
+import type { FeedItem, FeedPage, NewCount } from '@investor-network/contract/feed';
 import { matchesFilter, type FeedFilter } from '@investor-network/contract/feed-filter';
 import { PAGE_SIZE } from '@investor-network/contract/paging';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 import { FEED_LISTS_KEY } from './keys';
 
+export interface LeftOff {
+  /** Up to this the member had seen the list. */
+  marker: number;
+  newCount: number;
+}
+
 export interface LoadedPage extends FeedPage {
-  /** On a first page that brought new items: the marker up to which the member had seen the list. */
-  leftOff?: number;
+  /** On a first page that brought new items. */
+  leftOff?: LeftOff;
 }
 
 /** The first of each id, in order. */
@@ -19,21 +25,42 @@ export function withoutRepeats(items: readonly FeedItem[]) {
 
 const newestFirst = (a: FeedItem, b: FeedItem) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt);
 
-/**
- * A first page that begins with what arrived after `seen`. A story that came late is dated
- * earlier than those already read, so in its own place the member would never reach it.
- */
-export async function readFirstPage(
+export const isOwn = (item: FeedItem, memberId: string) =>
+  item.kind !== 'news' && (item.kind === 'post' ? item.author : item.owner)?.id === memberId;
+
+export const countNew = async (params: object, signal: AbortSignal) =>
+  (await api.get<NewCount>('/feed/new', { params, signal })).count;
+
+/** The top of the list, and how many items arrived after `seen`. Those that came late may lie far below it. */
+export async function readTop(
   params: object,
   seen: number | undefined,
   signal: AbortSignal,
 ): Promise<LoadedPage> {
-  const read = (more?: object) => api.get<FeedPage>('/feed', { params: { ...params, ...more }, signal });
-  if (seen === undefined) return read();
-  const [page, arrived] = await Promise.all([read(), read({ since: seen, limit: PAGE_SIZE.max })]);
-  if (arrived.items.length === 0) return page;
-  const fresh = [...arrived.items, ...page.items.filter(({ arrival }) => arrival > seen)].sort(newestFirst);
-  return { ...page, items: withoutRepeats([...fresh, ...page.items]), leftOff: seen };
+  const reading = api.get<FeedPage>('/feed', { params, signal });
+  if (seen === undefined) return reading;
+  const [page, newCount] = await Promise.all([reading, countNew({ ...params, since: seen }, signal)]);
+  return newCount > 0 ? { ...page, leftOff: { marker: seen, newCount } } : page;
+}
+
+/**
+ * The shown first page once more, after the member has blocked, unmuted or written something.
+ * What others added meanwhile is passed over, and stays behind the pill.
+ */
+export async function readAgain(
+  params: object,
+  shown: LoadedPage,
+  memberId: string,
+  signal: AbortSignal,
+): Promise<LoadedPage> {
+  const items: FeedItem[] = [];
+  let cursor: string | null = null;
+  do {
+    const page: FeedPage = await api.get('/feed', { params: { ...params, cursor }, signal });
+    items.push(...page.items.filter((item) => item.arrival <= shown.marker || isOwn(item, memberId)));
+    cursor = page.nextCursor;
+  } while (cursor && items.length < PAGE_SIZE.usual);
+  return { ...shown, items, nextCursor: cursor };
 }
 
 /** The items of every list on this device that fit a filter, and the age of the oldest list that gave one. */

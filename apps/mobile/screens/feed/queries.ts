@@ -1,10 +1,10 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import type { NewCount } from '@investor-network/contract/feed';
 import type { FeedCounts } from '@investor-network/contract/feed-filter';
 import type { FeedView, FeedViews, ViewChange, ViewForm } from '@investor-network/contract/feed-views';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 import { FEED_COUNTS_KEY, FEED_NEW_KEY, FEED_VIEWS_KEY } from './keys';
+import { countNew } from './pages';
 import { requestOf, type Selection } from './selection';
 
 export function useCounts(selection: Selection) {
@@ -21,7 +21,7 @@ export function useNewCount(selection: Selection, since: number | undefined, isW
   const params = { ...requestOf(selection), since };
   const { data } = useQuery({
     queryKey: [...FEED_NEW_KEY, params],
-    queryFn: async ({ signal }) => (await api.get<NewCount>('/feed/new', { params, signal })).count,
+    queryFn: ({ signal }) => countNew(params, signal),
     enabled: isWatched && since !== undefined && selection.page !== 'saved',
     // A query without data ignores being invalidated while it loads, which would lose an announcement.
     initialData: 0,

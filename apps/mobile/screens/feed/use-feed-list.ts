@@ -7,7 +7,7 @@ import { isUnreachable } from '@/services/api-error';
 import { useIsOnline } from '@/services/connection';
 import { queryClient } from '@/services/query-client';
 import { FEED_LISTS_KEY } from './keys';
-import { filterOnDevice, readFirstPage, withoutRepeats, type LoadedPage } from './pages';
+import { filterOnDevice, readAgain, readTop, withoutRepeats, type LoadedPage } from './pages';
 import { requestOf, wholeFilter, type Selection } from './selection';
 
 const APP_STARTED_AT = Date.now();
@@ -15,9 +15,9 @@ const RECENT_MS = 5 * 60 * 1000;
 
 /**
  * One selection's list; mount it afresh for another. Each has its own cache entry, so a slow reply lands
- * only in the list that asked for it. Once open, it changes only when the member asks.
+ * only in the list that asked for it. Once open, it takes in others' new items only when the member asks.
  */
-export function useFeedList(selection: Selection, lastVisit: number | undefined) {
+export function useFeedList(selection: Selection, lastVisit: number | undefined, isShown: boolean) {
   const me = useMe();
   const isOnline = useIsOnline();
   const params = requestOf(selection);
@@ -32,14 +32,29 @@ export function useFeedList(selection: Selection, lastVisit: number | undefined)
     return params.q ? undefined : lastVisit;
   }
 
+  // Any load that is not one of these comes from a change that the member made elsewhere in the app.
+  const refreshes = useRef(0);
+  function readFirstPage(signal: AbortSignal) {
+    const shown = cached()?.data?.pages[0];
+    const keepsPlace = refreshes.current === 0 && shown?.items.length && !isSavedPage;
+    return keepsPlace ? readAgain(params, shown, me.id, signal) : readTop(params, seenMarker(), signal);
+  }
+
   const { pages, ...paged } = usePagedQuery<FeedItem, LoadedPage>({
     queryKey: FEED_LISTS_KEY,
     path: '/feed',
     params,
     saved: !params.q || Boolean(selection.view),
     manual: true,
-    readFirstPage: (signal) => readFirstPage(params, seenMarker(), signal),
+    // A hidden list cannot hold its rows in place, so a change waits until it shows again.
+    enabled: isShown,
+    staleTime: Infinity,
+    readFirstPage,
   });
+  function refresh() {
+    refreshes.current += 1;
+    return paged.refresh().finally(() => (refreshes.current -= 1));
+  }
   const items = useMemo(() => paged.items && withoutRepeats(paged.items), [paged.items]);
 
   // An old copy is painted at once, and replaced unless the member starts reading it first.
@@ -50,7 +65,7 @@ export function useFeedList(selection: Selection, lastVisit: number | undefined)
     const isOld = state.dataUpdatedAt < Math.max(APP_STARTED_AT, Date.now() - RECENT_MS);
     if (!isOld && !state.isInvalidated && !selection.view?.newCount) return;
     isCatchingUp.current = true;
-    void paged.refresh().finally(() => (isCatchingUp.current = false));
+    void refresh().finally(() => (isCatchingUp.current = false));
   });
   useEffect(() => catchUp(), []);
 
@@ -59,7 +74,7 @@ export function useFeedList(selection: Selection, lastVisit: number | undefined)
   }
 
   const recover = useEffectEvent(() => {
-    if (!items?.length) void paged.refresh();
+    if (!items?.length) void refresh();
     else if (paged.hasFailedMore) paged.loadMore();
     // The rows stay, and the pill offers what came meanwhile.
     else queryClient.getQueryCache().find({ queryKey })?.setState({ error: null, status: 'success' });
@@ -79,7 +94,7 @@ export function useFeedList(selection: Selection, lastVisit: number | undefined)
     [isCutOff, selection, me, isSavedPage],
   );
 
-  const list: Paged<FeedItem> = { ...paged, items: isDrained ? undefined : items, ...onDevice };
+  const list: Paged<FeedItem> = { ...paged, refresh, items: isDrained ? undefined : items, ...onDevice };
   const [first] = pages ?? [];
   return { list, marker: first?.marker, leftOff: first?.leftOff, isFromDevice: Boolean(onDevice), holdStill };
 }
