@@ -19,7 +19,6 @@ export const ItemRow = memo(function ItemRow({ item }: { item: FeedItem }) {
 
 export function EntryRow({ entry, onShowNew }: { entry: Entry; onShowNew: () => void }) {
   const { t } = useTranslation();
-  if (entry.kind === 'top') return <View style={styles.top} />;
   if (entry.kind === 'ad') return <AdRow turn={entry.turn} />;
   if (entry.kind === 'left-off') {
     return (
@@ -51,7 +50,6 @@ export function EntryRow({ entry, onShowNew }: { entry: Entry; onShowNew: () => 
 }
 
 const styles = StyleSheet.create({
-  top: { height: space.md },
   line: { gap: space.md },
   leftOff: {
     gap: space.sm,

@@ -30,7 +30,7 @@ export function FeedList({ selection, lastVisit, onShown, empty }: FeedListProps
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const handle = useRef<PagedListHandle>(null);
-  const { list, marker, leftOff, isFromDevice, holdStill } = useFeedList(selection, lastVisit, isFocused);
+  const { list, marker, leftOff, isFromDevice, holdStill } = useFeedList(selection, lastVisit);
   const newCount = useNewCount(selection, marker, isFocused);
   const entries = useMemo(
     () => list.items && entriesOf(list.items, leftOff, { id, isPremium }),
@@ -47,27 +47,26 @@ export function FeedList({ selection, lastVisit, onShown, empty }: FeedListProps
     <View style={layout.fill}>
       <NewPill count={isOnline && !list.error ? newCount : 0} onPress={() => handle.current?.refresh()} />
       <PagedList
-        // A load that brings new items starts at the top, with no row to hold in place.
-        key={marker}
         ref={handle}
         list={{ ...list, items: entries }}
         keyOf={entryKey}
         getItemType={entryType}
         renderItem={(entry) => <EntryRow entry={entry} onShowNew={showNew} />}
         onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && holdStill()}
-        // Rows that come or go above those being read must not push them.
-        maintainVisibleContentPosition={{ disabled: false }}
         empty={empty}
         header={
-          isFromDevice ? (
-            <Text variant="note" tone="supporting" style={styles.note}>
-              {t('feed.fromDevice')}
-            </Text>
-          ) : undefined
+          <View style={styles.top}>
+            {isFromDevice && (
+              <Text variant="note" tone="supporting">
+                {t('feed.fromDevice')}
+              </Text>
+            )}
+          </View>
         }
       />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ note: { paddingTop: space.md, paddingHorizontal: space.gutter } });
+// Leaves room for the pill above the first row.
+const styles = StyleSheet.create({ top: { paddingTop: space.md, paddingHorizontal: space.gutter } });

@@ -4,8 +4,6 @@ import { isOwn, type LeftOff } from './pages';
 
 export type Entry =
   | AdSlot
-  /** Room for the pill. It is what the list holds in place at the top, so that a row added there shows. */
-  | { kind: 'top' }
   /** `hasLate`: some of the `newCount` items lie beneath the line. */
   | { kind: 'left-off'; newCount: number; hasLate: boolean }
   /** `isLate`: new, but dated earlier than an item that the member has seen. */
@@ -25,8 +23,7 @@ export function entriesOf(items: readonly FeedItem[], leftOff: LeftOff | undefin
     item,
     isLate: firstSeen >= 0 && position > firstSeen && isNew(item),
   }));
-  if (rows.length === 0) return [];
-  const entries: Entry[] = [{ kind: 'top' }, ...(reader.isPremium ? rows : withAdSlots(rows))];
+  const entries: Entry[] = reader.isPremium ? rows : withAdSlots(rows);
   const underLine = rows[firstSeen];
   if (!leftOff || !underLine) return entries;
 

@@ -17,7 +17,7 @@ const RECENT_MS = 5 * 60 * 1000;
  * One selection's list; mount it afresh for another. Each has its own cache entry, so a slow reply lands
  * only in the list that asked for it. Once open, it takes in others' new items only when the member asks.
  */
-export function useFeedList(selection: Selection, lastVisit: number | undefined, isShown: boolean) {
+export function useFeedList(selection: Selection, lastVisit: number | undefined) {
   const me = useMe();
   const isOnline = useIsOnline();
   const params = requestOf(selection);
@@ -46,9 +46,6 @@ export function useFeedList(selection: Selection, lastVisit: number | undefined,
     params,
     saved: !params.q || Boolean(selection.view),
     manual: true,
-    // A hidden list cannot hold its rows in place, so a change waits until it shows again.
-    enabled: isShown,
-    staleTime: Infinity,
     readFirstPage,
   });
   function refresh() {
