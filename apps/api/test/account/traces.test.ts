@@ -1,0 +1,43 @@
+import { expect, test } from 'vitest';
+import { DAY } from '../../src/common/clock';
+import { useOllama } from '../assistant/asking';
+import { ALLOW_LOOPBACK } from '../federation/remote-server';
+import { read } from '../posts/writing';
+import { busyMember } from '../support/busy-member';
+import { useTestApi } from '../support/test-api';
+import { placesThatHold } from '../support/traces';
+
+const ollama = await useOllama();
+const api = useTestApi({ ...ollama.settings, ...ALLOW_LOOPBACK });
+
+test('the download has every part of a busy member, and nothing of another’s address', async () => {
+  const { member, secret, ownIds, friend } = await busyMember(api);
+  const data = await read(member, '/me/data');
+  const text = JSON.stringify(data);
+  for (const held of [secret, member.email, member.handle, ...Object.values(ownIds)])
+    expect(text).toContain(held);
+  expect(text).not.toContain(friend.email);
+  expect(text).not.toMatch(/argon2|PRIVATE KEY|"d":/);
+});
+
+test('after the deletion job no table or file names the member', async () => {
+  const { member, displayName, secret, images, moderator, news } = await busyMember(api);
+  await moderator.post(`/moderation/suspensions/${member.id}`, { reason: 'A misunderstanding' }).expect(204);
+  await moderator.delete(`/moderation/suspensions/${member.id}`).expect(204);
+  await api.command('accounts', 'delete', member.email);
+
+  const names = [
+    ...[member.id, member.id.replaceAll('-', ''), member.email, member.handle, displayName, secret],
+    ...images.map(({ id }) => id),
+  ];
+  expect(await placesThatHold(api, names)).toEqual(
+    expect.arrayContaining([`public.members: ${member.email}`, `file: ${secret}`, `file: ${images[0].id}`]),
+  );
+
+  api.travel(14 * DAY);
+  await api.runJob('accounts.delete');
+  expect(await news()).toContainEqual(expect.objectContaining({ type: 'Delete', object: member.actor.id }));
+  expect(await placesThatHold(api, names)).toEqual([]);
+  // Others keep the messages that they received, under a sender's id that is random and now leads nowhere.
+  expect(await placesThatHold(api, [member.userId])).toEqual([`messaging.events: ${member.userId}`]);
+});

@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
+import { ask } from '../assistant/asking';
+import { attachDevice, dataOf, encode, newChatter, openDirect, openGroup } from '../chat/chatter';
+import { listDeal, submit } from '../deals/dealers';
+import { followedMember } from '../federation/scene';
+import { comment, upload, write } from '../posts/writing';
+import { bodyOf, draft, listFree, pay, payLater } from '../projects/founders';
+
+const succeeded = ({ ok, text }) => expect(ok, text).toBe(true);
+
+/**
+ * A member who has used every feature. `secret` is in all of their private text and nowhere else.
+ * The API needs an Ollama stand-in, and must be allowed to reach loopback.
+ */
+export async function busyMember(api) {
+  const [displayName, secret] = ['Name', 'secret'].map((word) => word + randomUUID().slice(0, 8));
+  const profile = { displayName, role: 'founder', goals: ['raise-capital'] };
+  const { member: signedUp, share, news } = await followedMember(api, { profile });
+  const member = await attachDevice(api.url, signedUp);
+  const [friend, moderator] = [await newChatter(api.url), await api.signUpModerator()];
+  const create = (path, body?) => bodyOf(member.post(path, body), 201);
+
+  const [avatar, image, unused] = [await upload(member), await upload(member), await upload(member)];
+  await member.patch('/me', { avatarId: avatar.id }).expect(succeeded);
+  const { post } = await share({ imageIds: [image.id] });
+  const project = await listFree(member, { federate: true });
+  await write(member, { projectId: project.id });
+  await pay(member);
+  const deal = await listDeal(member, moderator);
+
+  const friendsPost = await write(friend);
+  const friendsProject = await listFree(friend);
+  const reply = await comment(member, friendsPost);
+  await comment(friend, post);
+  await api.settle();
+  for (const path of [
+    `/feed/likes/${friendsPost.id}`,
+    `/feed/saves/${friendsProject.id}`,
+    `/blocks/${(await api.signUp()).id}`,
+    `/matches/user/${friend.id}/dismissal`,
+  ])
+    await member.put(path).expect(succeeded);
+  await member.post(`/projects/${friendsProject.id}/contact`).expect(succeeded);
+  await member
+    .post('/reports', { targetType: 'post', targetId: friendsPost.id, reason: secret })
+    .expect(succeeded);
+  await friend
+    .post('/reports', { targetType: 'member', targetId: member.id, reason: 'Too keen' })
+    .expect(succeeded);
+  await member.post('/devices', { platform: 'android', pushToken: secret }).expect(succeeded);
+
+  const rooms = [await openDirect(member, friend), await openGroup(member, [friend])];
+  for (const roomId of rooms) {
+    await dataOf(member.say(roomId));
+    await dataOf(friend.say(roomId));
+  }
+  const attached = await bodyOf(
+    member.post(`/chats/${encode(rooms[0])}/attachments`).attach('file', Buffer.from(secret), 'a'),
+    201,
+  );
+
+  const unpublished = await draft(member, { title: secret });
+  const ownIds = {
+    post: post.id,
+    reply: reply.id,
+    project: project.id,
+    deal: deal.id,
+    draft: unpublished.id,
+    payment: (await payLater(member, unpublished)).id,
+    waitingDeal: (await submit(member, { title: secret })).id,
+    thread: (await ask(member, { content: secret })).thread.id,
+    view: (await create('/feed/views', { name: secret, filter: { industry: ['energy'] } })).id,
+  };
+  await news();
+  return {
+    member,
+    displayName,
+    secret,
+    ownIds,
+    rooms,
+    attachment: attached.uri,
+    images: [avatar, image, unused],
+    friend,
+    moderator,
+    news,
+  };
+}
