@@ -27,9 +27,9 @@ const PAGE = `
     (SELECT ${memberSummarySql('m')}::jsonb || jsonb_build_object('isSuspended', m.suspended_at IS NOT NULL)
      FROM members m WHERE m.id = r.owner_id) AS owner,
     (SELECT count(*) FROM ${ON_SAME_TARGET}) AS "reportCount",
-    ARRAY(SELECT json_build_object('id', id, 'reason', reason,
+    to_json(ARRAY(SELECT json_build_object('id', id, 'reason', reason,
         'reporterName', (SELECT display_name FROM members WHERE id = reporter_id))
-      FROM ${ON_SAME_TARGET} ${NEWEST_FIRST} LIMIT ${REPORTS_SHOWN}) AS reports
+      FROM ${ON_SAME_TARGET} ${NEWEST_FIRST} LIMIT ${REPORTS_SHOWN})) AS reports
   FROM (
     SELECT * FROM reports r WHERE ${OPEN_TO_MODERATOR} AND (r.created_at, r.id) > ($2, $3)
       AND (r.created_at, r.id) <= (SELECT created_at, id FROM ${ON_SAME_TARGET} ORDER BY created_at, id LIMIT 1)
@@ -46,7 +46,12 @@ export class ReportQueue {
 
   async list(moderatorId: string, { cursor, limit }: PageQuery): Promise<Page<ReportedItem>> {
     const after = queuePositionOf(cursor);
-    const rows = await this.database.rows<Row>(PAGE, [moderatorId, after.at, after.id, limit + 1]);
+    const rows = await this.database.rows<Row>({ name: 'report-queue', text: PAGE }, [
+      moderatorId,
+      after.at,
+      after.id,
+      limit + 1,
+    ]);
     return toPage(
       rows,
       limit,
