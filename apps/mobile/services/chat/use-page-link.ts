@@ -16,11 +16,13 @@ import { engineStatus, forgetChatState } from './state';
 /** A page whose script cannot run says nothing at all. */
 const GIVE_UP_MS = 90_000;
 
-/** It outlives sign-out, as the store does. */
+const STORE_KEY = /^[A-Za-z\d+/]{43}=$/;
+
+/** It outlives sign-out, as the store does. A damaged one is replaced, and the engine then starts as a new device. */
 async function storeKeyOf(memberId: string) {
   const name = `chat-store.${memberId}`;
   const stored = await vault.read(name);
-  if (stored) return stored;
+  if (stored && STORE_KEY.test(stored)) return stored;
   const made = toBase64(await getRandomBytesAsync(32));
   await vault.write(name, made);
   return made;
