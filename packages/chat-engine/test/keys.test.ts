@@ -101,6 +101,9 @@ describe('resetting keys', () => {
     const { ada, roomId } = await pair();
     await ada.says(roomId, 'Kept on the old device');
     const laptop = await deviceOf(ada.member);
+    // The old device looks at the account in the middle of the reset.
+    laptop.intercept = (_event, data, send) =>
+      send().finally(() => data.method === 'DELETE' && ada.engine.connected());
     await laptop.engine.resetKeys(NEW_PASSPHRASE);
     await eventually(() =>
       expect(ada.session).toMatchObject({ keys: 'needs-recovery', hasPassphrase: true }),
