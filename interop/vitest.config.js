@@ -5,6 +5,8 @@ export default defineConfig({
   test: {
     include: ['interop/**/*.test.ts'],
     fileParallelism: false,
+    // matrix-js-sdk logs every step.
+    silent: 'passed-only',
     testTimeout: 180_000,
     hookTimeout: 240_000,
   },
