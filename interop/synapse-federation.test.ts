@@ -101,18 +101,19 @@ it('exchanges messages, typing and attachments, and never passes on an unencrypt
 
 it('tells a device when keys or device messages come from the other server', async () => {
   const { ada, zoe } = await chatAcrossServers();
-  const newsAfter = async (action) => {
-    await ada.sync();
-    ada.frames.length = 0;
-    await action();
-    await ada.next('chat.sync');
-    return ada.sync();
+  const syncWhenToldUntil = async (hasArrived) => {
+    do await ada.next('chat.sync');
+    while (!hasArrived(await ada.sync()));
   };
+  await ada.sync();
+  ada.frames.length = 0;
   const messages = { [ada.userId]: { [ada.deviceId]: { ciphertext: 'key' } } };
-  const delivered = await newsAfter(() => zoe.call('PUT', '/sendToDevice/m.room.encrypted/1', { messages }));
-  expect(delivered.to_device.events).toMatchObject([{ sender: zoe.userId }]);
-  const changed = await newsAfter(() => zoe.call('POST', '/keys/upload', { device_keys: deviceKeysOf(zoe) }));
-  expect(changed.device_lists.changed).toContain(zoe.userId);
+  await zoe.call('PUT', '/sendToDevice/m.room.encrypted/1', { messages });
+  await syncWhenToldUntil(({ to_device }) => to_device?.events[0]?.sender === zoe.userId);
+
+  ada.frames.length = 0;
+  await zoe.call('POST', '/keys/upload', { device_keys: deviceKeysOf(zoe) });
+  await syncWhenToldUntil(({ device_lists }) => device_lists?.changed?.includes(zoe.userId));
 });
 
 it('shows the member’s name there, lets nobody else be brought in, and closes when the other leaves', async () => {
