@@ -10,6 +10,8 @@ export const CALL_LIMITS = {
   /** An encrypted offer or answer. One with video is about 12,000. */
   payloadLength: 64 * 1024,
   startsPerMinute: 10,
+  /** Answering, resuming, declining and leaving, together. */
+  repliesPerMinute: 60,
   /** How long TURN credentials last. Each `Admission` has new ones. */
   relayMinutes: 60,
 } as const;

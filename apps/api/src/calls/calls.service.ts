@@ -44,7 +44,10 @@ export class CallsService {
 
   /** A room has one call at a time, so this joins the one that is under way. */
   async start(device: CallDevice, request: CallStart): Promise<Admission> {
-    await this.limits.spend(`call ${device.memberId}`, { limit: CALL_LIMITS.startsPerMinute, per: MINUTE });
+    await this.limits.spend(`call start ${device.memberId}`, {
+      limit: CALL_LIMITS.startsPerMinute,
+      per: MINUTE,
+    });
     const audience = await this.rooms.audienceOf(device.memberId, request.roomId);
     if (audience.others.length === 0)
       throw conflict(
@@ -72,11 +75,12 @@ export class CallsService {
     );
   }
 
-  private withCall<Result>(
+  private async withCall<Result>(
     callId: string,
     memberId: string,
     work: (call: CallRecord) => Promise<Result>,
   ): Promise<Result> {
+    await this.limits.spend(`call reply ${memberId}`, { limit: CALL_LIMITS.repliesPerMinute, per: MINUTE });
     return this.store.inTurn(async () => {
       const call = await this.store.find(callId);
       if (!call || !seatOf(call, memberId)) throw notFound('call');

@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { Turn } from '../../src/calls/turn';
 import { Settings } from '../../src/common/settings';
 import {
@@ -230,6 +230,15 @@ describe('who may', () => {
     const routing = { callId: call.id, toDeviceId: bo.deviceId };
     for (const rest of [{ payload: 'x', from: bo.userId }, { sdp: 'v=0' }, { payload: 'x'.repeat(65_537) }])
       expect(await refusalOf(ada.request('call.invite', { ...routing, ...rest }))).toBe('invalid_input');
+  });
+
+  it('stops a member who rings over and over', async () => {
+    const { ada, roomId } = await pair();
+    const { core } = api.service(Settings);
+    core.RATE_LIMITS = true;
+    onTestFinished(() => void (core.RATE_LIMITS = false));
+    for (let count = 0; count < 10; count++) await end(ada, await ring(ada, roomId));
+    expect(await refusalOf(invite(ada, roomId))).toBe('rate_limited');
   });
 
   it('keeps nothing of a deleted member, and frees the other', async () => {
