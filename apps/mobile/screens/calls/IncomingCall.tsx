@@ -20,7 +20,8 @@ export function IncomingCall({ ring: { callId, name, isVideo } }: { ring: Ring }
   return (
     <Modal statusBarTranslucent navigationBarTranslucent aria-label={kind} onRequestClose={decline}>
       <Screen>
-        <View style={styles.caller}>
+        {/* It takes the focus, or a member who was typing would decline with their next space. */}
+        <View tabIndex={-1} style={[styles.caller, styles.unoutlined]}>
           <Avatar member={{ displayName: name, avatarUrl: null }} size="large" />
           <Text variant="title" heading={1} centered numberOfLines={3}>
             {name}
@@ -43,5 +44,6 @@ export function IncomingCall({ ring: { callId, name, isVideo } }: { ring: Ring }
 
 const styles = StyleSheet.create({
   caller: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.md, padding: space.xxl },
+  unoutlined: { outlineStyle: 'solid', outlineWidth: 0 },
   choices: { paddingHorizontal: space.gutter, paddingBottom: 2 * space.xxxl },
 });
