@@ -8,7 +8,7 @@ import { layout } from '@/components/layout';
 import { MemberRow } from '@/components/MemberRow';
 import { Footer, ScrollBody } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { openPath } from '@/navigation/open';
+import { openChatWith } from '@/screens/chats/open-chat';
 import { ProjectUpdates } from '@/screens/posts/PostList';
 import { api } from '@/services/api';
 import { formatDay } from '@/services/dates';
@@ -22,7 +22,7 @@ export function VisitedProjectView({ project }: { project: VisitedProject }) {
   const isLive = project.state === 'active';
   const contact = useMutation({
     mutationFn: () => api.post<ProjectContact>(`/projects/${id}/contact`),
-    onSuccess: ({ ownerId }) => openPath(`/members/${ownerId}`),
+    onSuccess: ({ ownerId }) => openChatWith(ownerId, { kind: 'project', id }),
   });
 
   const day = formatDay(expiresAt);

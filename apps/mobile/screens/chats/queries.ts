@@ -1,0 +1,46 @@
+import { queryOptions, useQuery, type InfiniteData } from '@tanstack/react-query';
+import { chatPath, type Chat, type ChatSummary } from '@investor-network/contract/chat';
+import type { Page } from '@investor-network/contract/paging';
+import { usePagedQuery } from '@/hooks/use-paged-query';
+import { api } from '@/services/api';
+import { queryClient } from '@/services/query-client';
+
+const CHATS_KEY = ['chats'];
+export const CHAT_LIST_KEY = [...CHATS_KEY, 'list'];
+
+export const useChatList = () =>
+  usePagedQuery<Chat>({ queryKey: CHAT_LIST_KEY, path: '/chats', saved: true });
+
+export const useChatSummary = () =>
+  useQuery({
+    queryKey: [...CHATS_KEY, 'summary'],
+    queryFn: ({ signal }) => api.get<ChatSummary>('/chats/summary', { signal }),
+    // The socket says when it changes.
+    staleTime: Infinity,
+  }).data;
+
+export const useUnreadMessages = () => useChatSummary()?.unreadCount ?? 0;
+
+const listedChats = () =>
+  queryClient
+    .getQueriesData<InfiniteData<Page<Chat>>>({ queryKey: CHAT_LIST_KEY })
+    .flatMap(([, list]) => list?.pages.flatMap(({ items }) => items) ?? []);
+
+/** It starts from the list's copy, so a room opens at once, and offline. */
+export const chatQuery = (roomId: string) =>
+  queryOptions({
+    queryKey: [...CHATS_KEY, 'detail', roomId],
+    queryFn: ({ signal }) => api.get<Chat>(chatPath(roomId), { signal }),
+    initialData: () => listedChats().find((chat) => chat.roomId === roomId),
+    initialDataUpdatedAt: 0,
+    meta: { saved: true },
+  });
+
+export const refreshChats = () => queryClient.invalidateQueries({ queryKey: CHATS_KEY });
+
+export function showChangedChat(chat: Chat) {
+  queryClient.setQueryData(chatQuery(chat.roomId).queryKey, chat);
+  void queryClient.invalidateQueries({ queryKey: CHAT_LIST_KEY });
+}
+
+export const openDirectChat = (memberId: string) => api.post<Chat>('/chats/direct', { memberId });

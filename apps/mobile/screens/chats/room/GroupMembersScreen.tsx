@@ -1,0 +1,62 @@
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import type { ChatParticipant } from '@investor-network/contract/chat';
+import { IconButton } from '@/components/Button';
+import { Header } from '@/components/Header';
+import { Intro } from '@/components/Intro';
+import { MemberRow } from '@/components/MemberRow';
+import { openMenu } from '@/components/prompts';
+import { SettingsRow } from '@/components/rows';
+import { Screen, ScrollBody } from '@/components/Screen';
+import { QueryView } from '@/components/states';
+import { useMe } from '@/context/me';
+import type { ScreenProps } from '@/navigation/routes';
+import { titleOf } from '../names';
+import { openChatWith } from '../open-chat';
+import { chatQuery } from '../queries';
+import { leaveItem, safetyItemsFor } from './menus';
+
+function Participant({ userId, member }: ChatParticipant) {
+  const { t } = useTranslation();
+  if (!member) return <SettingsRow icon="public" label={userId} hint={t('chats.otherServer')} />;
+  const name = member.displayName;
+  const write = {
+    label: t('chats.message'),
+    icon: 'chat-bubble-outline',
+    onPress: () => openChatWith(member.id),
+  } as const;
+  return (
+    <MemberRow member={member}>
+      <IconButton
+        icon="more-horiz"
+        tone="faint"
+        label={t('chats.group.optionsFor', { name })}
+        onPress={() => openMenu({ title: name, items: [write, ...safetyItemsFor(member)] })}
+      />
+    </MemberRow>
+  );
+}
+
+export function GroupMembersScreen({ route }: ScreenProps<'ChatMembers'>) {
+  const { t } = useTranslation();
+  const me = useMe();
+  const query = useQuery(chatQuery(route.params.roomId));
+  return (
+    <Screen header={<Header />}>
+      <QueryView query={query}>
+        {(chat) => (
+          <ScrollBody>
+            <Intro title={titleOf(chat)}>
+              {t('chats.group.size', { count: chat.participants.length + 1 })}
+            </Intro>
+            {me.role && <MemberRow member={{ ...me, role: me.role, displayName: t('chats.you') }} />}
+            {chat.participants.map((participant) => (
+              <Participant key={participant.userId} {...participant} />
+            ))}
+            <SettingsRow {...leaveItem(chat)} trailing={null} />
+          </ScrollBody>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { t } from 'i18next';
+import type { FileDetails } from '@investor-network/chat-engine/types';
+import { CHAT_LIMITS } from '@investor-network/contract/chat';
+import { IMAGE_LIMITS } from '@investor-network/contract/uploads';
+import { openMenu } from '@/components/prompts';
+import { toast } from '@/components/toast';
+import { refusalError } from '@/services/chat/engine-link';
+import { pickImages } from '@/services/images';
+
+const PHOTOS_AT_ONCE = 5;
+const KILOBYTE = 1024;
+
+export type PickedFile = FileDetails & { uri: string };
+
+export function formatSize(bytes: number) {
+  const kilobytes = Math.ceil(bytes / KILOBYTE);
+  if (kilobytes < KILOBYTE) return t('chats.files.kilobytes', { size: kilobytes });
+  return t('chats.files.megabytes', { size: Math.round((10 * kilobytes) / KILOBYTE) / 10 });
+}
+
+function withinLimit(size: number | undefined, file: PickedFile) {
+  if ((size ?? 0) > CHAT_LIMITS.attachmentBytes) throw refusalError('file-too-large');
+  return file;
+}
+
+async function pickPhotos(): Promise<PickedFile[]> {
+  const photos = await pickImages(PHOTOS_AT_ONCE);
+  const name = t('chats.files.photoName');
+  return photos.map(({ uri, width, height }) => ({ uri, width, height, name, mimeType: 'image/jpeg' }));
+}
+
+async function pickVideo() {
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: ['videos'] });
+  return (assets ?? []).map(({ uri, width, height, fileName, fileSize, mimeType = 'video/mp4' }) =>
+    withinLimit(fileSize, { uri, width, height, mimeType, name: fileName ?? t('chats.files.video') }),
+  );
+}
+
+async function pickDocument() {
+  const { assets } = await getDocumentAsync({ base64: false });
+  return (assets ?? []).map(({ uri, name, size, mimeType }) =>
+    withinLimit(size, { uri, name, mimeType: mimeType || 'application/octet-stream' }),
+  );
+}
+
+export function chooseFiles(onPicked: (files: PickedFile[]) => void) {
+  const using = (pick: () => Promise<PickedFile[]>) => () => pick().then(onPicked, toast.error);
+  const hint = t('chats.files.limit', { size: formatSize(CHAT_LIMITS.attachmentBytes) });
+  const photosHint = t('chats.files.photosHint', {
+    count: PHOTOS_AT_ONCE,
+    pixels: IMAGE_LIMITS.longestSide.toLocaleString('en'),
+  });
+  openMenu({
+    title: t('chats.files.attach'),
+    items: [
+      { label: t('chats.files.photos'), hint: photosHint, icon: 'image', onPress: using(pickPhotos) },
+      { label: t('chats.files.video'), hint, icon: 'movie', onPress: using(pickVideo) },
+      { label: t('chats.files.file'), hint, icon: 'description', onPress: using(pickDocument) },
+    ],
+  });
+}
