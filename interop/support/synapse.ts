@@ -20,8 +20,20 @@ const ALL_BUT_LOOPBACK = Array.from({ length: 32 }, (_, bit) => {
   return `${[24, 16, 8, 0].map((shift) => (network >>> shift) & 255).join('.')}/${32 - bit}`;
 }).concat('::/0');
 
-const shipped = (name: string) => fileURLToPath(new URL(`../../infra/synapse/${name}`, import.meta.url));
-const secret = () => randomBytes(24).toString('hex');
+export const shipped = (name: string) =>
+  fileURLToPath(new URL(`../../infra/synapse/${name}`, import.meta.url));
+export const secret = () => randomBytes(24).toString('hex');
+
+/** Saves a shipped file in `folder` with its variables filled in, and gives its path. */
+export function fillIn(name: string, values: Record<string, string>, folder: string) {
+  const template = readFileSync(shipped(name), 'utf8');
+  const path = join(folder, name);
+  writeFileSync(
+    path,
+    template.replace(/\$\{(\w+)\}/g, (_, variable) => values[variable]),
+  );
+  return path;
+}
 
 /** Its name is its federation address, so that two can federate without DNS. It can reach only 127.0.0.1. */
 function loopbackConfig(folder: string, clientPort: number, federationPort: number) {
@@ -55,15 +67,18 @@ function loopbackConfig(folder: string, clientPort: number, federationPort: numb
   };
 }
 
-async function startSynapse(
-  configure: (folder: string, serverName: string) => object,
+export async function startSynapse(
+  configure: (folder: string, serverName: string, clientPort: number) => object,
   baseFiles: string[] = [],
 ) {
   const folder = mkdtempSync(join(tmpdir(), 'investor-network-synapse-'));
   const clientPort = await freePort();
   const config = loopbackConfig(folder, clientPort, await freePort());
   const configFile = join(folder, 'homeserver.yaml');
-  writeFileSync(configFile, JSON.stringify({ ...config, ...configure(folder, config.server_name) }));
+  writeFileSync(
+    configFile,
+    JSON.stringify({ ...config, ...configure(folder, config.server_name, clientPort) }),
+  );
 
   const args = [...baseFiles, configFile].flatMap((file) => ['--config-path', file]);
   const child = spawn('synapse', args, {
@@ -96,7 +111,7 @@ async function startSynapse(
     await stop();
     throw error;
   }
-  return { url, serverName: config.server_name, stop };
+  return { url, serverName: config.server_name, log: () => log, stop };
 }
 
 /** The API on a Synapse of its own, which runs on the configuration in infra/synapse. */
@@ -106,13 +121,7 @@ export async function startApiOnSynapse(overrides = {}) {
   const synapse = await startSynapse(
     (folder, SYNAPSE_SERVER_NAME) => {
       const values = { ...tokens, SYNAPSE_SERVER_NAME, API_URL: `http://127.0.0.1:${PORT}` };
-      const template = readFileSync(shipped('application-service.yaml'), 'utf8');
-      const registration = join(folder, 'application-service.yaml');
-      writeFileSync(
-        registration,
-        template.replace(/\$\{(\w+)\}/g, (_, name) => values[name]),
-      );
-      return { app_service_config_files: [registration] };
+      return { app_service_config_files: [fillIn('application-service.yaml', values, folder)] };
     },
     [shipped('chat.yaml')],
   );

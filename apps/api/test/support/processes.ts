@@ -20,13 +20,13 @@ function launch(args: string[], env, { program = undefined, cwd = undefined } = 
 /** Runs the built command line to its end. */
 export const runCommand = (args: string[], env = {}, installed?) => launch(args, env, installed).ended;
 
-/** Starts the built server as a process of its own, in local mode. Processes given one `env` share its data. */
+/** Starts the built server as a process of its own; production needs a fixed PORT. Processes given one `env` share its data. */
 export async function startProcess(env, installed?) {
   const { child, output, ended } = launch(['start'], env, installed);
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', () => {
-      const port = /is ready at http:\/\/localhost:(\d+)/.exec(output.stdout)?.[1];
-      if (port) resolve(`http://127.0.0.1:${port}`);
+      const [ready, port = env.PORT] = /is ready at (?:http:\/\/localhost:(\d+))?/.exec(output.stdout) ?? [];
+      if (ready) resolve(`http://127.0.0.1:${port}`);
     });
     void ended.then(({ stderr }) => reject(new Error(`The server did not start: ${stderr}`)));
   });
