@@ -103,9 +103,14 @@ test('blocking and posting change the open list in place, and let in nothing tha
   await expect(rowOf(page, 'thought on')).toHaveCount(0);
   await expect(rowOf(page, 'Dairy farm')).toHaveCount(0);
 
-  await scrollUntil(page, 'Wheat farmer 30 lifts', 500);
   const reading = rowOf(page, 'Wheat farmer 30 lifts');
-  await reading.evaluate((row) => row.scrollIntoView({ block: 'start' }));
+  // A recycled row has its new text a moment before its new place.
+  await expect(async () => {
+    await scrollUntil(page, 'Wheat farmer 30 lifts', 500);
+    await reading.evaluate((row) => row.scrollIntoView({ block: 'center' }), undefined, { timeout: 1000 });
+    await scrollList(page, 0);
+    await expect(reading).toBeInViewport({ ratio: 1, timeout: 1000 });
+  }).toPass();
   await button(page, 'Create').click();
   await button(page, /^Write a post/).click();
   await page.getByRole('textbox').fill('Wheat and barley farmers expect a good harvest');
