@@ -7,7 +7,7 @@ import { FeedQueries, filterParameters } from './feed-queries';
 import { PAGE_STATEMENTS } from './page-statements';
 import { searchTags, searchWindows } from './search-terms';
 import type { FeedStatement, Parameters } from './statement';
-import { bitOfKind, combinationsOf, placesOfFilter } from './tag-bits';
+import { bitOfKind, halvesOf, placesOfFilter } from './tag-bits';
 
 /**
  * Passing over this many items costs about as much as reading one list. A filter of several lists first tries as
@@ -90,10 +90,9 @@ export class FeedReader {
       const windows = searchWindows(before < now ? before : now);
       return [PAGE_STATEMENTS.search, { windows, tag_words: searchTags(places) }];
     }
-    const combinations = combinationsOf(places);
-    if (combinations.length === 1) return [PAGE_STATEMENTS.oneList, { combinations }];
-    const tries = Math.min(combinations.length * TRIES_A_LIST, MOST_TRIES);
-    // As text, because the driver would quote and escape each number.
-    return [PAGE_STATEMENTS.manyLists, { combinations: `{${combinations.join()}}`, tries }];
+    const halves = halvesOf(places);
+    const lists = halves.upper_halves.length * halves.lower_halves.length;
+    const tries = Math.min(lists * TRIES_A_LIST, MOST_TRIES);
+    return [PAGE_STATEMENTS[lists === 1 ? 'oneList' : 'manyLists'], { ...halves, tries }];
   }
 }

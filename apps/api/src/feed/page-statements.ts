@@ -28,7 +28,8 @@ const LIST = (combination: string) =>
     ${NEWEST_FIRST}`);
 
 const MERGED_LISTS = firstRows(`
-  SELECT DISTINCT list.* FROM unnest(:combinations) chosen, LATERAL (${LIST('chosen')}) list ${NEWEST_FIRST}`);
+  SELECT DISTINCT list.* FROM unnest(:upper_halves) upper_half, unnest(:lower_halves) lower_half,
+    LATERAL (${LIST('(upper_half | lower_half)')}) list ${NEWEST_FIRST}`);
 
 const AMONG_NEWEST = firstRows(`
   SELECT newest.published_at, newest.id FROM (
@@ -97,7 +98,7 @@ const rowsOf = (name: string, chosen: string) =>
   );
 
 export const PAGE_STATEMENTS = {
-  oneList: rowsOf('one-list', LIST('(:combinations)[1]')),
+  oneList: rowsOf('one-list', LIST('((:upper_halves)[1] | (:lower_halves)[1])')),
   manyLists: rowsOf('many-lists', MANY_LISTS),
   search: rowsOf('search', SEARCH),
   saved: rowsOf('saved', SAVED),

@@ -51,6 +51,13 @@ export function combinationsOf({ kinds, industries, regions, topics }: Places): 
 }
 
 const ANYWHERE: Places = { kinds: [ANY], industries: [ANY], regions: [ANY], topics: [ANY] };
+
+/** Two short lists from which every combination is made by joining one of each with `|`. */
+export const halvesOf = ({ kinds, industries, regions, topics }: Places) => ({
+  upper_halves: combinationsOf({ ...ANYWHERE, kinds, industries }),
+  lower_halves: combinationsOf({ ...ANYWHERE, regions, topics }),
+});
+
 const asWords = (letter: string, keys: number[]) =>
   keys.filter((key) => key !== ANY).map((key) => `#${letter}${key}`);
 
