@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Jobs } from '../common/jobs/jobs';
+import { Settings } from '../common/settings';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
 import { ACCOUNT_RECLAIMED } from '../members/member-events';
@@ -16,6 +17,7 @@ export class ChatAccountData implements OnModuleInit {
     private readonly devices: ChatDevices,
     private readonly rooms: ChatRooms,
     private readonly jobs: Jobs,
+    private readonly settings: Settings,
   ) {}
 
   onModuleInit(): void {
@@ -28,7 +30,10 @@ export class ChatAccountData implements OnModuleInit {
       erase: (memberId) => this.erase(memberId),
     });
     // Whoever held the account before also holds its identity and its passphrase, so none of it can be kept.
-    this.jobs.subscribe(ACCOUNT_RECLAIMED, 'chat', ({ memberId }) => this.erase(memberId));
+    // But local mode confirms no address, so there this is any member's first mailed link, and they keep their chats.
+    this.jobs.subscribe(ACCOUNT_RECLAIMED, 'chat', ({ memberId }) =>
+      this.settings.isProduction ? this.erase(memberId) : this.devices.keepNewest(memberId, 0),
+    );
   }
 
   private chatsOf(memberId: string) {

@@ -1,6 +1,7 @@
 import { CHAT_LIMITS } from '@investor-network/contract/chat';
 import { SOCKET_LIMITS } from '@investor-network/contract/socket';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { Settings } from '../../src/common/settings';
 import { MINUTE } from '../../src/common/clock';
 import { RateLimits } from '../../src/common/rate-limits';
 import { Settings } from '../../src/common/settings';
@@ -237,14 +238,27 @@ describe('devices', () => {
     expect(await placesThatHold(api, [...traces, ada.id])).toEqual([]);
   });
 
-  it('gives the mailbox’s owner a new identity, without the devices and chats of whoever registered it', async () => {
-    const { ada: squatter, ben, roomId } = await pairAndOutsider();
-    await api.stranger.post('/auth/magic-link', { email: squatter.email }).expect(202);
-    const [, token] = /token=(\S+)/.exec((await api.mailTo(squatter.email)).at(-1).text);
+  async function byMagicLink({ email }) {
+    await api.stranger.post('/auth/magic-link', { email }).expect(202);
+    const [, token] = /token=(\S+)/.exec((await api.mailTo(email)).at(-1).text);
     const { body: tokens } = await api.stranger.post('/auth/magic-link/redeem', { token }).expect(200);
     await api.settle();
+    return attachDevice(api.url, { ...api.as(tokens.accessToken), ...tokens });
+  }
 
-    const owner = await attachDevice(api.url, { ...api.as(tokens.accessToken), ...tokens });
+  it('in local mode, ends the devices but keeps the chats of a member who first uses a mailed link', async () => {
+    const { ada, roomId } = await pairAndOutsider();
+    await dataOf(ada.say(roomId));
+    const again = await byMagicLink(ada);
+    expect((await again.get('/chat-devices')).body).toMatchObject([{ deviceId: again.deviceId }]);
+    expect(await again.history(roomId)).toHaveLength(1);
+  });
+
+  it('in production, gives the mailbox’s owner a new identity, without the devices and chats of whoever registered it', async () => {
+    const { ada: squatter, ben, roomId } = await pairAndOutsider();
+    // Real production mode would need Synapse.
+    const inProduction = vi.spyOn(api.service(Settings), 'isProduction', 'get').mockReturnValue(true);
+    const owner = await byMagicLink(squatter).finally(() => inProduction.mockRestore());
     expect(owner.userId).not.toBe(squatter.userId);
     expect((await owner.get('/me')).body.matrixUserId).toBe(owner.userId);
     expect((await owner.get('/chat-devices')).body).toMatchObject([{ deviceId: owner.deviceId }]);
