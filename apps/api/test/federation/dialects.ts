@@ -76,6 +76,17 @@ export const DIALECTS = {
     );
   },
 
+  /** Stray characters after its key. */
+  snac(remote) {
+    const shape = ({ publicKey, ...actor }) => ({
+      ...actor,
+      publicKey: { ...publicKey, publicKeyPem: `${publicKey.publicKeyPem}\u007f!Zq` },
+    });
+    return dialect(remote.person(undefined, { shape }), STREAMS, {
+      note: (text) => ({ content: escaped(text) }),
+    });
+  },
+
   /** No context at all, and Markdown beside the HTML. */
   Lemmy(remote) {
     return dialect(remote.person(), undefined, {
