@@ -1,7 +1,6 @@
 import { CHAT_LIMITS } from '@investor-network/contract/chat';
 import { SOCKET_LIMITS } from '@investor-network/contract/socket';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
-import { Settings } from '../../src/common/settings';
 import { MINUTE } from '../../src/common/clock';
 import { RateLimits } from '../../src/common/rate-limits';
 import { Settings } from '../../src/common/settings';
