@@ -139,9 +139,9 @@ test('acceptance 5: two members read each other, the server holds only ciphertex
     await button(ada, 'Send').click();
 
     await expect(button(bo, 'View photo.jpg').locator('img')).toHaveJSProperty('naturalWidth', 800, SLOWLY);
-    await button(bo, 'Open pitch.webm').waitFor();
+    await button(bo, 'Load video').waitFor();
     await expectAccessible(bo);
-    await button(bo, 'Open pitch.webm').click();
+    await button(bo, 'Load video').click();
     await expect(bo.locator('video')).toHaveJSProperty('videoWidth', 160);
     const download = bo.waitForEvent('download');
     await button(bo, 'Save term-sheet.txt').click();

@@ -103,6 +103,6 @@ export function KeysRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <SettingsRow icon="key" label={t('chats.keys.title')} onPress={() => navigation.navigate('ChatKeys')} />
+    <SettingsRow icon="key" label={t('chats.keys.row')} onPress={() => navigation.navigate('ChatKeys')} />
   );
 }

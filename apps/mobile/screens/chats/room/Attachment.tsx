@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { fromBase64 } from '@investor-network/chat-engine/base64';
 import type { ChatMessage, MessageFile } from '@investor-network/chat-engine/types';
-import { colors, radii, sizes, space } from '@investor-network/design-tokens';
+import { colors, radii, space } from '@investor-network/design-tokens';
+import { IconButton } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/Text';
@@ -79,19 +80,14 @@ function Media({ roomId, message, file }: AttachmentProps) {
       {uri ? (
         <Shown uri={uri} file={file} />
       ) : (
-        <Touchable
-          aria-label={t('chats.files.load', { name: file.name })}
-          disabled={isFetching}
-          onPress={() => void refetch()}
-          style={styles.placeholder}
-        >
+        <Touchable disabled={isFetching} onPress={() => void refetch()} style={styles.placeholder}>
           {isFetching ? (
             <ActivityIndicator aria-hidden color={colors.accent} />
           ) : (
             <Icon name={error ? 'refresh' : isVideo ? 'play-circle-outline' : 'image'} />
           )}
           <Text variant="caption" tone="supporting" centered>
-            {error ? messageOf(error) : t(isVideo ? 'chats.preview.video' : 'chats.preview.image')}
+            {error ? messageOf(error) : t(isVideo ? 'chats.files.loadVideo' : 'chats.files.loadPhoto')}
           </Text>
         </Touchable>
       )}
@@ -112,12 +108,7 @@ export function Attachment({ roomId, message, file }: AttachmentProps) {
       {kind !== 'file' && SHOWN_TYPE.test(mimeType) && (
         <Media roomId={roomId} message={message} file={file} />
       )}
-      <Touchable
-        aria-label={t('chats.files.save', { name })}
-        disabled={saving.isPending}
-        onPress={() => saving.mutate()}
-        style={[layout.row, styles.save]}
-      >
+      <View style={[layout.row, styles.details]}>
         {kind === 'file' && <Icon name="description" tone="supporting" />}
         <View style={layout.fill}>
           <Text variant="label" numberOfLines={2}>
@@ -129,12 +120,15 @@ export function Attachment({ roomId, message, file }: AttachmentProps) {
             </Text>
           )}
         </View>
-        {saving.isPending ? (
-          <ActivityIndicator aria-hidden color={colors.accent} />
-        ) : (
-          <Icon name="file-download" size="medium" tone="supporting" />
-        )}
-      </Touchable>
+        <IconButton
+          icon={saving.isPending ? 'downloading' : 'file-download'}
+          size="medium"
+          tone="supporting"
+          label={t('chats.files.save', { name })}
+          disabled={saving.isPending}
+          onPress={() => saving.mutate()}
+        />
+      </View>
     </>
   );
 }
@@ -152,5 +146,5 @@ const styles = StyleSheet.create({
   },
   video: { width: '100%', height: '100%' },
   placeholder: { flex: 1, padding: space.sm, gap: space.xs, alignItems: 'center', justifyContent: 'center' },
-  save: { width: WIDTH, maxWidth: '100%', minHeight: sizes.target },
+  details: { width: WIDTH, maxWidth: '100%' },
 });

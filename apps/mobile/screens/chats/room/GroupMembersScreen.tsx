@@ -49,7 +49,15 @@ export function GroupMembersScreen({ route }: ScreenProps<'ChatMembers'>) {
             <Intro title={titleOf(chat)}>
               {t('chats.group.size', { count: chat.participants.length + 1 })}
             </Intro>
-            {me.role && <MemberRow member={{ ...me, role: me.role, displayName: t('chats.you') }} />}
+            {me.role && (
+              <MemberRow
+                member={{
+                  ...me,
+                  role: me.role,
+                  displayName: t('chats.group.self', { name: me.displayName }),
+                }}
+              />
+            )}
             {chat.participants.map((participant) => (
               <Participant key={participant.userId} {...participant} />
             ))}
