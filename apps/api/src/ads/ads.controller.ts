@@ -7,8 +7,9 @@ import {
   type Ads,
 } from '@investor-network/contract/ads';
 import { Body, Controller, Delete, Get, HttpCode, Post, Put } from '@nestjs/common';
-import { IdParam, ModeratorOnly, Returns } from '../common/access';
+import { IdParam, Returns } from '../common/access';
 import { Logged } from '../moderation/logged';
+import { ModeratorOnly } from '../moderation/moderator-only';
 import { AdsService } from './ads.service';
 
 const headlineOf = (ad?: Ad) => ad?.headline;

@@ -1,6 +1,7 @@
 import type { Tokens } from '@investor-network/contract/auth';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { JwtService } from '@nestjs/jwt';
+import { LRUCache } from 'lru-cache';
 import type { Caller } from '../common/access';
 import { Clock, DAY } from '../common/clock';
 import { unauthorized } from '../common/errors';
@@ -26,6 +27,11 @@ const FIND_CALLER = {
 @Injectable()
 export class SignInsService implements OnModuleInit {
   private readonly jwt: JwtService;
+  /** Saves checking a signature again. Whether its sign-in still stands is asked every time. */
+  private readonly verified = new LRUCache<string, { sid: string; exp: number }>({
+    max: 10_000,
+    memoMethod: (token) => this.jwt.verify(token, { algorithms: ['HS256'] }),
+  });
 
   constructor(
     private readonly database: Database,
@@ -100,11 +106,11 @@ export class SignInsService implements OnModuleInit {
 
   private signInIdIn(accessToken: string): string {
     try {
-      return this.jwt.verify<{ sid: string }>(accessToken, {
-        algorithms: ['HS256'],
-      }).sid;
+      const { sid, exp } = this.verified.memo(accessToken);
+      if (exp * 1000 > Date.now()) return sid;
     } catch {
-      throw unauthorized('The access token is not valid or has expired');
+      // Refused below, like one that has expired.
     }
+    throw unauthorized('The access token is not valid or has expired');
   }
 }

@@ -25,7 +25,7 @@ export type CallerRequest = Request & { caller?: Caller };
 export type Access = 'public' | 'member' | 'contributor' | 'moderator';
 export const ACCESS = Symbol('access');
 
-const access = (level: Access) =>
+export const access = (level: Access) =>
   applyDecorators(SetMetadata(ACCESS, level), ApiExtension('x-access', level));
 
 /** Opens a route to anyone. Every other route needs a signed-in member. */
@@ -33,8 +33,6 @@ export const Public = () => applyDecorators(access('public'), ApiSecurity({}));
 
 /** For routes that put something in front of other members. */
 export const ContributorOnly = () => access('contributor');
-
-export const ModeratorOnly = () => access('moderator');
 
 export function requireContributor(caller: Caller): void {
   if (!caller.isOnboarded)

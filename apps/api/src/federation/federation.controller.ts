@@ -11,17 +11,11 @@ import {
 } from '@investor-network/contract/federation';
 import { pageOf, pageQuerySchema, type Page, type PageQuery } from '@investor-network/contract/paging';
 import { Body, Controller, Delete, Get, Post, Query } from '@nestjs/common';
-import {
-  ContributorOnly,
-  CurrentCaller,
-  IdParam,
-  ModeratorOnly,
-  Returns,
-  type Caller,
-} from '../common/access';
+import { ContributorOnly, CurrentCaller, IdParam, Returns, type Caller } from '../common/access';
 import { HOUR } from '../common/clock';
 import { RateLimit } from '../common/rate-limits';
 import { Logged } from '../moderation/logged';
+import { ModeratorOnly } from '../moderation/moderator-only';
 import { Addresses } from './addresses';
 import { BlockedServers } from './blocked-servers';
 import { Followers } from './inbound/followers';

@@ -1,7 +1,7 @@
 import { Injectable, type CallHandler, type ExecutionContext, type NestInterceptor } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { defer, lastValueFrom, type Observable } from 'rxjs';
-import { ACCESS, type Access, type CallerRequest } from '../common/access';
+import type { CallerRequest } from '../common/access';
 import { Database } from '../database/database';
 import { LOGGING, type Logging } from './logged';
 import { ModerationLog } from './moderation-log';
@@ -18,12 +18,11 @@ export class LogInterceptor implements NestInterceptor {
   intercept(context: ExecutionContext, next: CallHandler<unknown>): Observable<unknown> {
     const request = context.switchToHttp().getRequest<CallerRequest>();
     const { method, caller } = request;
-    if (method === 'GET' || method === 'HEAD' || !caller?.isModerator) return next.handle();
+    if (method === 'GET' || method === 'HEAD' || !caller) return next.handle();
 
     const route = [context.getHandler(), context.getClass()];
-    const access = this.reflector.getAllAndOverride<Access | undefined>(ACCESS, route);
     const logging = this.reflector.getAllAndOverride<Logging | 'itself' | undefined>(LOGGING, route);
-    if (access !== 'moderator' || logging === 'itself') return next.handle();
+    if (logging === 'itself') return next.handle();
 
     // The route's pattern, because its address may hold a member's id.
     const { path } = request.route as { path: string };

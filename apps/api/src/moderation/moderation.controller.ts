@@ -21,10 +21,11 @@ import {
 } from '@investor-network/contract/moderation';
 import { pageOf, pageQuerySchema, type Page, type PageQuery } from '@investor-network/contract/paging';
 import { Body, Controller, Delete, Get, HttpCode, Post, Query } from '@nestjs/common';
-import { CurrentCaller, IdParam, ModeratorOnly, Returns, type Caller } from '../common/access';
+import { CurrentCaller, IdParam, Returns, type Caller } from '../common/access';
 import { DealReader } from '../deals/deal-reader';
 import { DealReview } from './deal-review';
 import { LogsItself } from './logged';
+import { ModeratorOnly } from './moderator-only';
 import { ModerationLog } from './moderation-log';
 import { ReportDecisions } from './report-decisions';
 import { ReportQueue } from './report-queue';

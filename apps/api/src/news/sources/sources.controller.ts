@@ -26,11 +26,12 @@ import {
 } from '@nestjs/common';
 import { FileInterceptor } from '@nestjs/platform-express';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
-import { IdParam, ModeratorOnly, Returns } from '../../common/access';
+import { IdParam, Returns } from '../../common/access';
 import { MINUTE } from '../../common/clock';
 import { conflict, invalid } from '../../common/errors';
 import { RateLimit } from '../../common/rate-limits';
 import { Logged } from '../../moderation/logged';
+import { ModeratorOnly } from '../../moderation/moderator-only';
 import { Poller } from '../polling/poller';
 import { SourceHealth } from './source-health';
 import { Sources } from './sources';

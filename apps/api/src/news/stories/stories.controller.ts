@@ -1,8 +1,9 @@
 import { newsDetailSchema, newsTagsFormSchema, type NewsDetail } from '@investor-network/contract/news';
 import type { Tags } from '@investor-network/contract/vocabulary';
 import { Body, Controller, Get, Put } from '@nestjs/common';
-import { CurrentCaller, IdParam, ModeratorOnly, Returns, type Caller } from '../../common/access';
+import { CurrentCaller, IdParam, Returns, type Caller } from '../../common/access';
 import { Logged } from '../../moderation/logged';
+import { ModeratorOnly } from '../../moderation/moderator-only';
 import { NewsStories } from './news-stories';
 
 @Controller('news')
