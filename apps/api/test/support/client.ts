@@ -55,7 +55,11 @@ export async function openSocketAt(url: string, token: string) {
   const closed = new Promise((resolve) => socket.once('close', resolve));
   await once(socket, 'open');
   socket.send(JSON.stringify({ event: 'auth', data: { token } }));
-  const ready = await Promise.race([once(socket, 'message').then(() => true), closed.then(() => false)]);
+  // Other events can come first, and until `ready` the server hears nothing.
+  const admitted = new Promise((resolve) =>
+    socket.on('message', () => frames.at(-1).event === 'ready' && resolve(true)),
+  );
+  const ready = await Promise.race([admitted, closed.then(() => false)]);
 
   const take = (isWanted) =>
     eventually(() => {
