@@ -7,6 +7,5 @@ export class MemberSearch1799400650000 extends SqlMigration {
       regexp_replace(normalize(display_name, NFKD), '[\u0300-\u036f]', '', 'g'), '[[:punct:]\u2010-\u2027]', ' ', 'g'
     )))) STORED;
     CREATE INDEX ON members USING gin (name_words) WITH (fastupdate = off);
-    CREATE INDEX ON members (created_at, id);
   `;
 }
