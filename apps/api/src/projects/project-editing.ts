@@ -68,11 +68,12 @@ export class ProjectEditing {
     });
   }
 
-  /** The app chooses the id, so it must not revive a deleted project or take over another thing's links. */
+  /** The app chooses the id, so it must not revive a deleted project or pass for another thing in links and matches. */
   private async checkRoomFor(ownerId: string, id: string): Promise<void> {
     const found = await this.database.one<{ wasDeleted: boolean; isTaken: boolean; drafts: number }>(
       `SELECT EXISTS (SELECT FROM deleted_projects WHERE id = $2) AS "wasDeleted",
-         EXISTS (SELECT FROM projects WHERE id = $2 UNION ALL SELECT FROM feed_items WHERE id = $2) AS "isTaken",
+         EXISTS (SELECT FROM projects WHERE id = $2 UNION ALL SELECT FROM feed_items WHERE id = $2
+           UNION ALL SELECT FROM posts WHERE id = $2 UNION ALL SELECT FROM members WHERE id = $2) AS "isTaken",
          (SELECT count(*) FROM projects WHERE owner_id = $1 AND state = 'draft') AS drafts`,
       [ownerId, id],
     );

@@ -2,6 +2,7 @@ import { ownProjectSchema, projectDetailSchema } from '@investor-network/contrac
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { DAY, HOUR } from '../../src/common/clock';
+import { comment, write } from '../posts/writing';
 import { useTestApi } from '../support/test-api';
 import { bodyOf, draft, FIELDS, idsAt, listFree, listPaid, publish, read } from './founders';
 
@@ -33,6 +34,13 @@ describe('drafts', () => {
     await other.post('/projects', { id }).expect(409);
     await owner.delete(`/projects/${id}`).expect(204);
     await owner.post('/projects', { id }).expect(410);
+  });
+
+  it('cannot take the id of a member, which would stop matching for everyone, or of a comment', async () => {
+    const [owner, other] = [await api.signUp(), await api.signUp()];
+    const reply = await comment(other, await write(other));
+    for (const { id } of [owner, other, reply])
+      expect((await bodyOf(owner.post('/projects', { id }), 409)).code).toBe('id_taken');
   });
 
   it("refuse a second device's edit, but not a repeat of the first's", async () => {
