@@ -3,8 +3,8 @@ import { PRODUCT_NAME } from '@investor-network/contract/product';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock, DAY } from '../common/clock';
 import { Jobs } from '../common/jobs/jobs';
+import { tryEach } from '../common/jobs/try-each';
 import { Mailer } from '../common/mail/mailer';
-import { causeOf } from '../common/operator-error';
 import { Broadcast } from '../common/realtime/broadcast';
 import { Settings } from '../common/settings';
 import { Database } from '../database/database';
@@ -80,13 +80,7 @@ export class AccountDeletion implements OnModuleInit {
       'SELECT id FROM members WHERE deletion_requested_at <= $1',
       [askedBy],
     );
-    // One account that fails must not keep the others waiting.
-    const failures: unknown[] = [];
-    for (const { id } of due) await this.eraseIfStillDue(id, askedBy).catch((error) => failures.push(error));
-    if (failures.length > 0)
-      throw new Error(
-        `${failures.length} of ${due.length} accounts were not deleted: ${causeOf(failures[0])}`,
-      );
+    await tryEach(due, ({ id }) => this.eraseIfStillDue(id, askedBy), 'accounts were not deleted');
   }
 
   private eraseIfStillDue(memberId: string, askedBy: Date): Promise<void> {

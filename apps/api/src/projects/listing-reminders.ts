@@ -2,6 +2,7 @@ import { LISTING_DAYS, type OwnProject } from '@investor-network/contract/projec
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock, DAY } from '../common/clock';
 import { Jobs } from '../common/jobs/jobs';
+import { tryEach } from '../common/jobs/try-each';
 import { Mailer } from '../common/mail/mailer';
 import { Settings } from '../common/settings';
 import { Database } from '../database/database';
@@ -51,14 +52,21 @@ export class ListingReminders implements OnModuleInit {
   }
 
   private async sweep(): Promise<void> {
-    for (const days of NOTICE_DAYS.toReversed()) {
-      const due = await this.database.rows<{ id: string; ownerId: string }>(
-        `SELECT id, owner_id AS "ownerId" FROM projects
-         WHERE state = 'active' AND next_notice_days = $1 AND expires_at <= $2`,
-        [days, this.clock.fromNow(days * DAY)],
-      );
-      for (const { id, ownerId } of due) await this.records.inTurn(ownerId, () => this.attend(id));
-    }
+    const due = [];
+    for (const days of NOTICE_DAYS.toReversed()) due.push(await this.dueWithin(days));
+    await tryEach(
+      due.flat(),
+      ({ id, ownerId }) => this.records.inTurn(ownerId, () => this.attend(id)),
+      'listings were not attended to',
+    );
+  }
+
+  private dueWithin(days: number) {
+    return this.database.rows<{ id: string; ownerId: string }>(
+      `SELECT id, owner_id AS "ownerId" FROM projects
+       WHERE state = 'active' AND next_notice_days = $1 AND expires_at <= $2`,
+      [days, this.clock.fromNow(days * DAY)],
+    );
   }
 
   /** Reads the project again: it may have been re-listed or attended to since it was found. */

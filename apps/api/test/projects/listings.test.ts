@@ -107,6 +107,23 @@ describe('the end of a listing', () => {
     expect((await toldAfter(owner, 31 * DAY)).slice(3)).toEqual(['has ended']);
   });
 
+  it('is recorded and told for the others when one listing cannot be ended', async () => {
+    const owners = [await api.signUp(), await api.signUp(), await api.signUp()];
+    const projects = [];
+    for (const owner of owners) projects.push(await listFree(owner));
+    const setCurrency = (code) =>
+      api.sql('UPDATE projects SET currency = $2 WHERE id = $1', [projects[0].id, code]);
+    await setCurrency('DEM');
+    api.travel(30 * DAY);
+
+    await expect(api.runJob('projects.expire')).rejects.toThrow(/^1 of \d+ listings/);
+    for (const owner of owners.slice(1)) expect(await api.mailTo(owner.email)).toHaveLength(1);
+
+    await setCurrency('EUR');
+    await api.runJob('projects.expire');
+    expect(await api.mailTo(owners[0].email)).toHaveLength(1);
+  });
+
   it('holds before the job has run; a re-list costs, and keeps the id and the saves', async () => {
     const [owner, reader] = [await api.signUp(), await api.signUp()];
     const project = await listFree(owner);
