@@ -27,9 +27,9 @@ export class DealRecords {
     return deal;
   }
 
-  /** Going back to `pending`, or to `rejected`, ends its verification. */
+  /** Going back to `pending`, or getting a moderator's refusal, ends its verification. */
   async save({ id, posterId }: DealRecord, change: Partial<DealRecord>): Promise<void> {
-    const endsVerification = change.state === 'pending' || change.state === 'rejected';
+    const endsVerification = change.state === 'pending' || Boolean(change.rejectReason);
     await this.database.manager.update(DealRecord, id, { ...change, ...(endsVerification && UNVERIFIED) });
     await this.announce(posterId);
   }

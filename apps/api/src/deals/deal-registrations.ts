@@ -24,8 +24,13 @@ export class DealRegistrations implements OnModuleInit {
         if (!deal?.verifiedAt) return undefined;
         return { ownerId: deal.posterId, title: deal.title, text: deal.description, path: `/deals/${id}` };
       },
-      remove: async (id, rejectReason) =>
-        this.records.save(await this.records.lock({ id }), { state: 'rejected', rejectReason }),
+      remove: async (id, rejectReason) => {
+        const deal = await this.records.lock({ id });
+        await this.records.save(deal, {
+          state: deal.state === 'closed' ? 'closed' : 'rejected',
+          rejectReason,
+        });
+      },
     });
     this.accountData.register({ name: 'deals', download: (memberId) => this.reader.allOf(memberId) });
   }

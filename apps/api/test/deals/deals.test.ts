@@ -103,6 +103,20 @@ test('only the poster edits, closes and deletes', async () => {
   await reader.get(path).expect(404);
 });
 
+test('a closed deal that a moderator removes is hidden, and stays closed', async () => {
+  const poster = await api.signUp();
+  const deal = await listDeal(poster, moderator);
+  const path = `/deals/${deal.id}`;
+  await poster.post(`${path}/close`).expect(200);
+  await reader.post('/reports', { targetType: 'deal', targetId: deal.id, reason: 'Invented' }).expect(204);
+  const [report] = await readAll(moderator, '/moderation/reports');
+  await moderator.post(`/moderation/reports/${report.id}/remove`, { reason: 'Invented' }).expect(204);
+
+  await reader.get(path).expect(404);
+  expect(await read(poster, deal)).toMatchObject({ state: 'closed', rejectReason: 'Invented' });
+  await poster.put(path, { ...DEAL, title: 'Open again' }).expect(409);
+});
+
 test('a deal that is sent again is stored once', async () => {
   const poster = await api.signUp();
   const clientId = randomUUID();
