@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { In, type FindOptionsWhere } from 'typeorm';
+import { Any, type FindOptionsWhere } from 'typeorm';
 import { notFound } from '../common/errors';
 import { Database } from '../database/database';
 import { NoticesService } from '../notices/notices.service';
@@ -48,7 +48,7 @@ export class PostChanges {
       for (const postId of new Set(records.flatMap(({ inReplyTo }) => inReplyTo ?? [])))
         await this.records.recount(postId);
       await this.records.announce(records, state);
-      await this.takeDown({ inReplyTo: In(idsOf(records)) }, 'deleted');
+      await this.takeDown({ inReplyTo: Any(idsOf(records)) }, 'deleted');
     });
   }
 
@@ -73,7 +73,7 @@ export class PostChanges {
       records.map((record) => ({ ...record, federate })),
       'federate-changed',
     );
-    if (!federate) await this.switchFederate({ inReplyTo: In(idsOf(records)) }, false);
+    if (!federate) await this.switchFederate({ inReplyTo: Any(idsOf(records)) }, false);
   }
 
   discardImages(records: PostRecord[]): Promise<void> {

@@ -2,7 +2,7 @@ import { excerpt, plainText } from '@investor-network/contract/markdown';
 import { ALREADY_SENT } from '@investor-network/contract/posts';
 import { Injectable } from '@nestjs/common';
 import { createHash, randomUUID } from 'node:crypto';
-import type { FindOptionsWhere } from 'typeorm';
+import { Any, type FindOptionsWhere } from 'typeorm';
 import { Clock } from '../common/clock';
 import { conflict } from '../common/errors';
 import { Jobs } from '../common/jobs/jobs';
@@ -102,11 +102,8 @@ export class PostRecords {
   /** For locked records. */
   async rewrite(records: PostRecord[], change: Partial<PostRecord>): Promise<void> {
     if (records.length === 0) return;
-    await this.database.manager.update(
-      PostRecord,
-      records.map(({ id }) => id),
-      change,
-    );
+    // One array, since a statement takes at most 65,535 parameters.
+    await this.database.manager.update(PostRecord, { id: Any(records.map(({ id }) => id)) }, change);
     const posts = records.map((record) => ({ ...record, ...change })).filter(({ inReplyTo }) => !inReplyTo);
     await this.index.put(posts.filter(({ state }) => state === 'visible').map(indexed));
     await this.index.remove(
