@@ -104,6 +104,19 @@ describe('place in time', () => {
       },
     ]);
   });
+
+  it('takes a bare < as text, and a link that lacks its scheme as an address', async () => {
+    await polled([
+      { title: 'Bank lifts outlook as yields stay <2%', link: 'www.wire.example/yields' },
+      { title: 'Retailer cuts prices', link: '/prices', description: 'Sales < costs, with <b>no</b> end.' },
+      { title: '<![CDATA[Inflation <3% lifts shares]]>', link: '/inflation' },
+    ]);
+    expect(await feed()).toMatchObject([
+      { headline: 'Bank lifts outlook as yields stay <2%', url: 'https://www.wire.example/yields' },
+      { summary: 'Sales < costs, with no end.' },
+      { headline: 'Inflation <3% lifts shares' },
+    ]);
+  });
 });
 
 describe('one row a story', () => {

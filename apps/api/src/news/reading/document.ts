@@ -5,6 +5,9 @@ export const TOO_LARGE = `The file is larger than ${MAX_FEED_BYTES / 2 ** 20} MB
 /** Parsing time grows with tags, attributes and entities, not with bytes. */
 const MAX_MARKUP = 300_000;
 
+/** As in "yields <2%". Left as it is, one in any item would make the whole feed unreadable. */
+const BARE_BRACKET = /<(?![\p{L}_/!?])/gu;
+
 /** Its message names the cause for a moderator or operator. */
 export class UnreadableFeed extends Error {}
 
@@ -23,7 +26,8 @@ export function documentOf(bytes: Buffer, charset?: string): unknown {
   if (countOf(text, /[<=&{[]+/g) > MAX_MARKUP) throw new UnreadableFeed('The file has too much markup');
 
   // feedsmith takes whatever has a `length` for a list and allocates that many places, so the name is hidden.
-  if (!text.startsWith('{')) return text.replace(/(<\s*[^\s<>]*)length(?=[\s/>])/gi, '$1size');
+  if (!text.startsWith('{'))
+    return text.replace(BARE_BRACKET, '&lt;').replace(/(<[^\s<>]*)length(?=[\s/>])/gi, '$1size');
   try {
     return JSON.parse(text, (key, value: unknown) => (key === 'length' ? undefined : value));
   } catch (cause) {

@@ -8,7 +8,8 @@ const CAME_FROM_FEED = /^(ref|src|source|from|mod|partner|via)=.*(rss|feed|atom)
 /** An absolute http(s) address without credentials or tracking, or null when the link is anything else. */
 export function webAddress(link: string | undefined, base: string | undefined): string | null {
   if (!link || link.length > NEWS_LIMITS.addressLength) return null;
-  const url = URL.parse(link.replace(/&(amp|#0?38);/g, '&').trim(), base);
+  const written = link.replace(/&(amp|#0?38);/g, '&').trim();
+  const url = URL.parse(written.replace(/^(?=www\.[\w-]+\.)/i, 'https://'), base);
   if (!url || !/^https?:$/.test(url.protocol)) return null;
   url.username = url.password = '';
   // Parameters are kept as written: encoding them anew would break signed image addresses.
