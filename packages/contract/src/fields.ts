@@ -30,9 +30,16 @@ function sizedText(label: string, { min = 0, max }: Length, tidy: (text: string)
     .meta({ minLength: min, maxLength: max });
 }
 
+/** Control characters, invisible marks that split text or turn it around, and Hangul's blank letters. */
+const UNSEEN = /(?!\s)[^ -~\u00A0-\uFFFF]|[\u00AD\u115F\u1160\u200B\u202A-\u202E\u2060-\u2069\u3164\uFFA0]/g;
+/** These help to spell words and emoji, and show nothing by themselves. */
+const ONLY_JOINERS = /^[\u200C-\u200F ]+$/;
+
 /** A name or title. Pasted line breaks and runs of spaces become one space. */
 export function lineOfText(label: string, length: Length) {
-  return sizedText(label, length, (text) => text.replace(/\s+/g, ' ').trim());
+  return sizedText(label, length, (text) =>
+    text.replace(UNSEEN, '').replace(/\s+/g, ' ').replace(ONLY_JOINERS, '').trim(),
+  );
 }
 
 /** Text of several lines. */

@@ -23,6 +23,15 @@ describe('profiles', () => {
     expect(body.fields.regions).toBe('Choose at least 1 of the regions');
   });
 
+  it('drops what is invisible or turns text around from a name, and keeps the joiners that spell it', async () => {
+    const member = await api.signUp();
+    const rename = (displayName) => member.patch('/me', { displayName });
+    expect((await rename('\u202eAda\u200b \u0007 By\u00adron')).body.displayName).toBe('Ada Byron');
+    for (const name of ['علی\u200cرضا', 'Ada 👩\u200d💻'])
+      expect((await rename(name)).body.displayName).toBe(name);
+    for (const blank of ['\u200b\u200b', '\u200d \u200c', '\u3164\u3164']) await rename(blank).expect(400);
+  });
+
   it('lets nobody set their own standing', async () => {
     const member = await api.signUp();
     const { body } = await member
