@@ -97,21 +97,34 @@ function readingsOf(figure: string, zeros: number): number[] {
   return readings;
 }
 
-/** One spelling for the digits, spaces and apostrophes of other keyboards and of pasted text. */
+/** One spelling for the digits, spaces and apostrophes of other keyboards and of pasted text. `,-` means no cents. */
 function tidied(typed: string): string {
   return typed
     .normalize('NFKC')
     .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/[’‘]/g, "'")
+    .replace(/[.,][-–—]+(?!\d)/, '')
     .replace(/\s+/g, ' ')
     .toLowerCase();
 }
+
+/** How people also write these currencies, besides the code and the symbol. */
+const OTHER_NAMES: Record<string, RegExp> = {
+  USD: /us ?\$|dollars?/,
+  EUR: /euros?/,
+  GBP: /pounds?/,
+  CAD: /\bc\$/,
+  INR: /\brs\.?|rupees?/,
+};
 
 function withoutCurrency(text: string, currency: string): string {
   const symbol = SYMBOLS[currency] ?? currency;
   const bareSign = symbol.replace(/[A-Z]/g, '');
   return [currency, symbol, bareSign]
-    .reduce((rest, mark) => rest.replace(mark.toLowerCase(), ''), text)
+    .reduce(
+      (rest, mark) => rest.replace(mark.toLowerCase(), ''),
+      text.replace(OTHER_NAMES[currency] ?? '', ''),
+    )
     .trim();
 }
 

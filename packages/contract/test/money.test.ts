@@ -33,6 +33,20 @@ describe('reading an amount', () => {
   });
 
   it.each([
+    ['US$ 500k', 'USD'],
+    ['500,000 dollars', 'USD'],
+    ['C$500k', 'CAD'],
+    ['500k euros', 'EUR'],
+    ['500.000,- €', 'EUR'],
+    ['0,5 Mio. Euro', 'EUR'],
+    ['500’000.–', 'CHF'],
+    ['Rs. 5 lakh', 'INR'],
+    ['0.5 million pounds', 'GBP'],
+  ])('takes %j as 500,000 %s', (typed, currency) => {
+    expect(parseAmount(typed, currency)).toEqual({ amount: 500_000 });
+  });
+
+  it.each([
     ['1.500', 1500],
     ['1,500', 1500],
     ['1.1m', 1_100_000],
@@ -49,6 +63,7 @@ describe('reading an amount', () => {
     ['1500.50', 'without cents'],
     ['1,50', 'without cents'],
     ['$750k', 'set to EUR'],
+    ['US$750k', 'set to EUR'],
     ['750k usd', 'set to EUR'],
     ['0', 'more than zero'],
     ['11t', 'at most'],
