@@ -1,4 +1,4 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { placesThatHold } from '../apps/api/test/support/traces';
@@ -114,11 +114,9 @@ test('acceptance 5: two members read each other, the server holds only ciphertex
   });
 
   await test.step('a file, a photo and a video arrive, and one that is too large is refused', async () => {
-    await attach(ada, /^File/, {
-      name: 'huge.bin',
-      mimeType: 'application/zip',
-      buffer: Buffer.alloc(25 * 1024 ** 2 + 1),
-    });
+    const huge = test.info().outputPath('huge.bin');
+    await writeFile(huge, Buffer.alloc(25 * 1024 ** 2 + 1));
+    await attach(ada, /^File/, huge);
     await expect(ada.getByText('A file may be up to 25 MB.')).toBeVisible();
     const photo = await sharp({ create: { width: 800, height: 600, channels: 3, background: 'teal' } })
       .png()

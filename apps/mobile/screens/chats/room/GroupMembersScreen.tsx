@@ -49,7 +49,7 @@ export function GroupMembersScreen({ route }: ScreenProps<'ChatMembers'>) {
             <Intro title={titleOf(chat)}>
               {t('chats.group.size', { count: chat.participants.length + 1 })}
             </Intro>
-            {me.role && (
+            {me.role && me.displayName && (
               <MemberRow
                 member={{
                   ...me,
