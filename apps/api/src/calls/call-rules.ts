@@ -34,7 +34,7 @@ export interface CallDevice {
   deviceId: string;
 }
 
-export const callEnded = () => conflict('This call has ended', CALL_ERRORS.ended);
+const callEnded = () => conflict('This call has ended', CALL_ERRORS.ended);
 export const callElsewhere = () => conflict('You are in a call on another device', CALL_ERRORS.elsewhere);
 
 export const seatsIn = (call: CallRecord, ...states: SeatState[]) =>
@@ -45,6 +45,10 @@ export const seatOf = (call: CallRecord, memberId: string) =>
 
 export const ringsUntil = ({ startedAt }: CallRecord) =>
   new Date(startedAt.getTime() + CALL_LIMITS.ringSeconds * 1000);
+
+/** Whether a member reaches everyone who is in the call already. */
+export const canJoin = (present: Seat[], reachable: { memberId: string }[]) =>
+  present.every((seat) => reachable.some(({ memberId }) => memberId === seat.memberId));
 
 /** Joining again from the same device changes nothing, so a request can be resent. */
 export function join(call: CallRecord, device: CallDevice, now: Date): void {

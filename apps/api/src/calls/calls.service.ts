@@ -11,6 +11,7 @@ import { CallChanges } from './call-changes';
 import { CallReader } from './call-reader';
 import {
   callElsewhere,
+  canJoin,
   join,
   leave,
   ringsUntil,
@@ -91,9 +92,7 @@ export class CallsService {
 
   private async admit(device: CallDevice, call: CallRecord, { others }: Audience): Promise<Admission> {
     const isNew = seatOf(call, device.memberId)?.state !== 'joined';
-    const reachable = idsOf(others);
-    if (isNew && !idsOf(seatsIn(call, 'joined')).every((id) => reachable.includes(id)))
-      throw forbidden('You cannot join this call');
+    if (isNew && !canJoin(seatsIn(call, 'joined'), others)) throw forbidden('You cannot join this call');
     await this.leaveOtherCall(device, call.id);
     await this.changes.apply(call, () => join(call, device, this.clock.now()));
     return this.admissionOf(device, call);

@@ -7,8 +7,9 @@ import { Jobs } from '../common/jobs/jobs';
 import { Broadcast, defineChannel } from '../common/realtime/broadcast';
 import type { Connection } from '../common/realtime/connection';
 import { Sockets } from '../common/realtime/sockets';
+import { MembersService } from '../members/members.service';
 import { CallChanges } from './call-changes';
-import { ringsUntil, seatsIn, type CallRecord, type Seat } from './call-rules';
+import { canJoin, ringsUntil, seatsIn, type CallRecord, type Seat } from './call-rules';
 import { CallStore } from './call-store';
 
 const SECONDS_BETWEEN_ROUNDS = 15;
@@ -34,6 +35,7 @@ export class RollCall implements OnModuleInit {
     private readonly store: CallStore,
     private readonly changes: CallChanges,
     private readonly rooms: ChatRooms,
+    private readonly members: MembersService,
     private readonly sockets: Sockets,
     private readonly broadcast: Broadcast,
     private readonly jobs: Jobs,
@@ -71,13 +73,14 @@ export class RollCall implements OnModuleInit {
     const call = await this.store.find(callId);
     // A job can run twice.
     if (!call || call.endedAt || call.round !== round) return;
-    const gone: Seat[] = [];
-    for (const seat of seatsIn(call, 'joined')) {
+    const present = seatsIn(call, 'joined').sort((a, b) => (a.joinedRevision ?? 0) - (b.joinedRevision ?? 0));
+    const staying: Seat[] = [];
+    for (const seat of present) {
       const isSilent = round - (seat.heardRound ?? 0) >= ROUNDS_OF_GRACE;
-      if (isSilent || !(await this.mayStay(seat, call))) gone.push(seat);
+      if (!isSilent && (await this.mayStay(seat, staying, call))) staying.push(seat);
     }
     await this.changes.apply(call, () => {
-      for (const seat of gone) seat.state = 'left';
+      for (const seat of present) if (!staying.includes(seat)) seat.state = 'left';
       call.round++;
     });
     const memberIds = seatsIn(call, 'joined').map(({ memberId }) => memberId);
@@ -85,11 +88,11 @@ export class RollCall implements OnModuleInit {
     await this.scheduleNext(call);
   }
 
-  /** False after leaving the group, or a block in a chat of two. */
-  private async mayStay({ memberId }: Seat, { roomId }: CallRecord): Promise<boolean> {
+  /** False for one who is hidden or has left the group, and for the later of two with a block between them. */
+  private async mayStay({ memberId }: Seat, earlier: Seat[], { roomId }: CallRecord): Promise<boolean> {
     try {
-      await this.rooms.audienceOf(memberId, roomId);
-      return true;
+      const { others } = await this.rooms.audienceOf(memberId, roomId);
+      return canJoin(earlier, others) && (await this.members.get(memberId)).isVisible;
     } catch (error) {
       if (error instanceof ApiError) return false;
       throw error;

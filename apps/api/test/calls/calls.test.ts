@@ -199,6 +199,26 @@ describe('a group call', () => {
     expect(await currentCallOf(cy)).toBeNull();
     expect((await currentCallOf(ada)).participants).toHaveLength(2);
   });
+
+  it('drops the later of two once there is a block between them', async () => {
+    const [ada, bo, cy] = await newChatters(api.url, 3);
+    const call = await ring(ada, await openGroup(ada, [bo, cy]));
+    for (const device of [bo, cy]) await answer(device, call);
+    await bo.put(`/blocks/${cy.id}`).expect(204);
+    await holdRollCall(api, call, [ada, bo]);
+    expect(await currentCallOf(cy)).toBeNull();
+    expect((await currentCallOf(ada)).participants).toHaveLength(2);
+  });
+
+  it('drops a member who asks for deletion, who would be heard unseen and keep others out', async () => {
+    const [ada, bo, cy, late] = await newChatters(api.url, 4);
+    const call = await ring(ada, await openGroup(ada, [bo, cy, late]));
+    for (const device of [bo, cy]) await answer(device, call);
+    await ada.delete('/me').expect((response) => expect(response.ok).toBe(true));
+    await holdRollCall(api, call, [bo, cy]);
+    expect(await currentCallOf(ada)).toBeNull();
+    expect((await answer(late, call)).participants).toHaveLength(3);
+  });
 });
 
 describe('who may', () => {
