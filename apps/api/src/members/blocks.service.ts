@@ -6,7 +6,7 @@ import { invalid, notFound } from '../common/errors';
 import { positionOf, toPage } from '../common/paging';
 import { Database } from '../database/database';
 import { AccountData } from './account-data';
-import { blockedEitherWaySql, memberSummarySql } from './member-sql';
+import { memberSummarySql } from './member-sql';
 
 @Injectable()
 export class BlocksService implements OnModuleInit {
@@ -42,11 +42,6 @@ export class BlocksService implements OnModuleInit {
       blockerId,
       blockedId,
     ]);
-  }
-
-  async existsBetween(oneId: string, otherId: string): Promise<boolean> {
-    const sql = `SELECT ${blockedEitherWaySql('$1::uuid', '$2::uuid')} AS found`;
-    return (await this.database.one<{ found: boolean }>(sql, [oneId, otherId])).found;
   }
 
   async list(blockerId: string, { cursor, limit }: PageQuery): Promise<Page<MemberSummary>> {
