@@ -66,6 +66,28 @@ test('an invitation from another server opens no conversation until it is accept
   await screen.findByText('Hei');
 });
 
+test('someone on another server is blocked from their invitation', async () => {
+  server.routes[`GET ${ROOM}`] = () => ({ ...CHAT, isInvitation: true });
+  server.routes['POST /chat-blocks'] = () => {};
+  await launchSignedIn(ROOM);
+  await screen.findByRole('button', { name: 'Decline' });
+  await press(/^More/);
+  await press(`Block ${userId}`);
+  await press('Block');
+  await screen.findByText('No chats yet');
+  expect(server.requestsTo('POST /chat-blocks').map(({ body }) => body)).toEqual([{ matrixId: userId }]);
+});
+
+test('someone on another server is unblocked in Settings', async () => {
+  const blocks = [{ id: 'one', matrixId: userId }];
+  server.routes['GET /chat-blocks'] = () => page([...blocks]);
+  server.routes['DELETE /chat-blocks/one'] = () => void blocks.pop();
+  await launchSignedIn('/settings');
+  await press('Blocked on other servers');
+  await press(`Unblock ${userId}`);
+  await screen.findByText('Nobody on another server is blocked');
+});
+
 test('a chat with another server starts from a Matrix id, which is checked first', async () => {
   server.routes['POST /chats/remote'] = () => CHAT;
   await launchSignedIn('/chats/new');

@@ -22,7 +22,7 @@ export const CHAT_LIMITS = {
  * From the server, `message` and `sync` both mean: send a `/sync` request now.
  */
 export const CHAT_EVENTS = {
-  /** `DeviceAttachment` in, `ChatDevice` back. */
+  /** `deviceAttachmentSchema` in, `ChatDevice` back. */
   attach: 'chat.attach',
   /** `MatrixRequest` in, `MatrixResponse` back. */
   request: 'chat.request',
@@ -67,7 +67,6 @@ export const deviceAttachmentSchema = z.object({
   credentials: deviceCredentialsSchema.optional(),
   name: lineOfText('The device name', { min: 1, max: 60 }).default('Device'),
 });
-export type DeviceAttachment = z.input<typeof deviceAttachmentSchema>;
 export type ChatDevice = z.infer<typeof deviceCredentialsSchema> & { userId: string };
 
 /**
@@ -157,6 +156,10 @@ export const directChatFormSchema = z.object({ memberId: idSchema.toLowerCase() 
 
 /** `POST /chats/remote` does the same for someone on another server. */
 export const remoteChatFormSchema = z.object({ matrixId: matrixIdSchema });
+
+/** `POST /chat-blocks` takes that form too, and blocks them. `GET` pages these, and `DELETE /:id` lifts one. */
+export const remoteBlockSchema = z.object({ id: idSchema, matrixId: z.string() });
+export type RemoteBlock = z.infer<typeof remoteBlockSchema>;
 
 /** `POST /chats/groups`. `DELETE /chats/:roomId` leaves a group, or a chat with another server. */
 export const groupFormSchema = z.object({

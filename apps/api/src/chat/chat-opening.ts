@@ -8,7 +8,7 @@ import { Database } from '../database/database';
 import { visibleToSql } from '../members/member-sql';
 import { ChatAccounts } from './chat-accounts';
 import { ChatNudges } from './chat-nudges';
-import { ABANDON_ROOM, ChatRooms } from './chat-rooms';
+import { ABANDON_ROOM, blocksRemoteSql, ChatRooms } from './chat-rooms';
 import { MessagingServer, type Federation } from './messaging/messaging-server';
 
 const NEW_ROOM_RATE = { limit: 60, per: HOUR };
@@ -39,6 +39,8 @@ export class ChatOpening {
   async withMatrixId(memberId: string, matrixId: string): Promise<string> {
     if (!this.server.isLocal(matrixId)) {
       this.requireFederation();
+      if (await this.database.first(`SELECT WHERE ${blocksRemoteSql('$1', '$2')}`, [memberId, matrixId]))
+        throw invalid('You have blocked this person. Unblock them first', 'matrixId');
       return this.withUser(memberId, matrixId);
     }
     const other = await this.database.first<{ id: string }>(

@@ -24,6 +24,12 @@ export interface Membership {
 /** For a room that the member never got to see. */
 export const ABANDON_ROOM = defineJob<{ userId: string; roomId: string }>('chat.abandon-room', 'outbound');
 
+export const chatClosed = () => forbidden('You can no longer reach this person', CHAT_ERRORS.closed);
+
+/** Whether a member has blocked a Matrix id on another server. */
+export const blocksRemoteSql = (memberId: string, userId: string) =>
+  `EXISTS (SELECT FROM chat_remote_blocks b WHERE b.member_id = ${memberId} AND b.user_id = ${userId})`;
+
 /** The rest of a query over the members `m` whom the holder of a `chat_links` row can reach in its room. */
 const reachableSql = (link: string) =>
   `FROM chat_links other JOIN members m ON m.id = other.member_id
@@ -32,7 +38,8 @@ const reachableSql = (link: string) =>
 
 export const canSendSql = (link: string, room: string) =>
   `(NOT ${link}.is_invitation AND (${room}.kind = 'group' OR EXISTS (SELECT ${reachableSql(link)})
-    OR EXISTS (SELECT FROM chat_remote_participants WHERE room_id = ${room}.id)))`;
+    OR EXISTS (SELECT FROM chat_remote_participants p
+      WHERE room_id = ${room}.id AND NOT ${blocksRemoteSql(`${link}.member_id`, 'p.user_id')})))`;
 
 const AUDIENCE = {
   name: 'chat.audience',
@@ -61,7 +68,7 @@ export class ChatRooms implements OnModuleInit {
     const found = await this.database.first<Audience & { canSend: boolean }>(AUDIENCE, [memberId, roomId]);
     if (!found) throw notFound('chat');
     const { canSend, ...audience } = found;
-    if (!canSend) throw forbidden('You can no longer reach this person', CHAT_ERRORS.closed);
+    if (!canSend) throw chatClosed();
     return audience;
   }
 

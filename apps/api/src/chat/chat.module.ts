@@ -23,11 +23,18 @@ import { MessagingServer } from './messaging/messaging-server';
 import { SynapseServer } from './messaging/synapse/synapse-server';
 import { readSynapseSettings } from './messaging/synapse/synapse-settings';
 import { RemoteActivity } from './remote-activity';
+import { RemoteBlocks } from './remote-blocks';
+import { RemoteBlocksController } from './remote-blocks.controller';
 import { SynapseTransactionsController } from './synapse-transactions.controller';
 
 @Module({
   imports: [PushModule],
-  controllers: [ChatsController, ChatDevicesController, SynapseTransactionsController],
+  controllers: [
+    ChatsController,
+    ChatDevicesController,
+    RemoteBlocksController,
+    SynapseTransactionsController,
+  ],
   providers: [
     {
       provide: MessagingServer,
@@ -50,6 +57,7 @@ import { SynapseTransactionsController } from './synapse-transactions.controller
     DeviceRequests,
     HandledEvents,
     RemoteActivity,
+    RemoteBlocks,
   ],
   exports: [ChatDevices, ChatRooms],
 })

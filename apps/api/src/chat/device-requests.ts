@@ -4,9 +4,10 @@ import { MINUTE } from '../common/clock';
 import { forbidden } from '../common/errors';
 import { RateLimits } from '../common/rate-limits';
 import { Database } from '../database/database';
+import { blockedEitherWaySql } from '../members/member-sql';
 import type { AttachedDevice } from './chat-devices';
 import { ChatNudges } from './chat-nudges';
-import { ChatRooms } from './chat-rooms';
+import { chatClosed, ChatRooms } from './chat-rooms';
 import { toCall, type MatrixCall } from './messaging/matrix-routes';
 import { MessagingServer } from './messaging/messaging-server';
 import { timelinesIn } from './messaging/timelines';
@@ -64,7 +65,22 @@ export class DeviceRequests {
         call.body.messages = FOR_OWN_DEVICES.test(call.args.type)
           ? only([device.userId], call.body.messages)
           : await this.withoutStrangers(device, call.body.messages);
+        await this.refuseBlocked(device.memberId, Object.keys(call.body.messages));
     }
+  }
+
+  /**
+   * Refused rather than dropped, so that the sender shares the room's key again once the block is lifted.
+   * A shared group's key goes to everyone in it, since one refusal would silence the sender there.
+   */
+  private async refuseBlocked(memberId: string, userIds: string[]): Promise<void> {
+    const blocked = await this.database.first(
+      `SELECT FROM members m WHERE matrix_user_id = ANY ($2) AND ${blockedEitherWaySql('m.id', '$1')} AND NOT EXISTS (
+         SELECT FROM chat_links mine JOIN chat_links theirs USING (room_id) JOIN chat_rooms r ON r.id = room_id
+         WHERE mine.member_id = $1 AND theirs.member_id = m.id AND (r.kind = 'group' OR r.is_federated))`,
+      [memberId, userIds],
+    );
+    if (blocked) throw chatClosed();
   }
 
   /** Dropped rather than refused: someone who has just left a group must not hold up the keys for the rest. */
@@ -79,14 +95,15 @@ export class DeviceRequests {
     return only([userId, ...known.map(({ id }) => id)], byUser);
   }
 
-  /** In a group, two members with a block between them do not get each other's messages. */
+  /** A block hides messages both ways in a group, and all that someone on another server sends. */
   private async hideBlocked(memberId: string, timelines: ReturnType<typeof timelinesIn>): Promise<void> {
     if (timelines.length === 0) return;
     const hidden = await this.database.rows<{ roomId: string; userIds: string[] }>(
-      `SELECT r.id AS "roomId", array_agg(m.matrix_user_id) AS "userIds" FROM chat_rooms r, members m
-       WHERE r.id = ANY ($2) AND (r.kind = 'group' OR r.is_federated) AND m.id IN (
-         SELECT blocked_id FROM blocks WHERE blocker_id = $1 UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = $1)
-       GROUP BY r.id`,
+      `SELECT r.id AS "roomId", array_agg(blocked.user_id) AS "userIds" FROM chat_rooms r, (
+         SELECT user_id FROM chat_remote_blocks WHERE member_id = $1
+         UNION ALL SELECT matrix_user_id FROM members WHERE id IN (
+           SELECT blocked_id FROM blocks WHERE blocker_id = $1 UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = $1)
+       ) blocked WHERE r.id = ANY ($2) AND (r.kind = 'group' OR r.is_federated) GROUP BY r.id`,
       [memberId, timelines.map(({ roomId }) => roomId)],
     );
     const hiddenIn = new Map(hidden.map(({ roomId, userIds }) => [roomId, userIds]));

@@ -15,7 +15,7 @@ import { Database } from '../database/database';
 import { ChatMessages } from './chat-messages';
 import { ChatNudges } from './chat-nudges';
 import { pairOf } from './chat-opening';
-import { ABANDON_ROOM, ChatRooms } from './chat-rooms';
+import { ABANDON_ROOM, blocksRemoteSql, ChatRooms } from './chat-rooms';
 import { HandledEvents } from './handled-events';
 import { MessagingServer } from './messaging/messaging-server';
 
@@ -65,10 +65,10 @@ export class RemoteActivity {
 
   async follow(event: RemoteEvent): Promise<void> {
     if (this.server.isLocal(event.sender)) return;
-    const { event_id: eventId, room_id: roomId, type, state_key: stateKey } = event;
+    const { event_id: eventId, room_id: roomId, type, sender, state_key: stateKey } = event;
     await this.handled.once({ eventId }, async () => {
       if (type === 'm.room.encrypted')
-        await this.messages.announce({ roomId, eventId, readerIds: await this.membersIn(roomId) });
+        await this.messages.announce({ roomId, eventId, readerIds: await this.readersOf(sender, roomId) });
       else if (type === 'm.room.name' && stateKey === '') await this.rename(roomId, event.content.name);
       else if (type === 'm.room.member' && stateKey) await this.changeMembership(stateKey, event);
     });
@@ -78,15 +78,15 @@ export class RemoteActivity {
   async showTyping(roomId: string, userIds: string[]): Promise<void> {
     for (const userId of userIds.filter((id) => !this.server.isLocal(id))) {
       const notice: TypingNotice = { roomId, userId, isTyping: true };
-      await this.sockets.sendToMembers(await this.membersIn(roomId), CHAT_EVENTS.typing, notice);
+      await this.sockets.sendToMembers(await this.readersOf(userId, roomId), CHAT_EVENTS.typing, notice);
     }
   }
 
-  private async membersIn(roomId: string): Promise<string[]> {
+  private async readersOf(sender: string, roomId: string): Promise<string[]> {
     const links = await this.database.rows<{ id: string }>(
       `SELECT m.id FROM chat_links JOIN members m ON m.id = member_id
-       WHERE room_id = $1 AND NOT is_invitation AND m.is_visible`,
-      [roomId],
+       WHERE room_id = $1 AND NOT is_invitation AND m.is_visible AND NOT ${blocksRemoteSql('m.id', '$2')}`,
+      [roomId, sender],
     );
     return links.map(({ id }) => id);
   }
@@ -128,9 +128,9 @@ export class RemoteActivity {
   ): Promise<void> {
     const stateOf = (type: string) => unsigned.invite_room_state.find((state) => state.type === type);
     const member = await this.database.first<{ id: string }>(
-      `SELECT id FROM members m WHERE matrix_user_id = $1 AND is_visible
+      `SELECT id FROM members m WHERE matrix_user_id = $1 AND is_visible AND NOT ${blocksRemoteSql('m.id', '$2')}
          AND (SELECT count(*) FROM chat_links WHERE member_id = m.id AND is_invitation) < ${OPEN_INVITATIONS} FOR SHARE`,
-      [userId],
+      [userId, sender],
     );
     if (!member || !stateOf('m.room.encryption')) return this.jobs.enqueue(ABANDON_ROOM, { userId, roomId });
 

@@ -163,6 +163,20 @@ describe('blocks and standing', () => {
     await dataOf(ben.say(roomId));
   });
 
+  it('lets a blocked member leave nothing for the other’s devices, unless a group of theirs needs its keys', async () => {
+    const { ada, ben, eve } = await pairAndOutsider();
+    const body = { messages: { [ada.userId]: { '*': { ciphertext: 'AAAA' } } } };
+    const send = (id) => ben.ask('PUT', `/sendToDevice/m.room.encrypted/${id}`, { body });
+    await openGroup(eve, [ada]);
+    await ada.put(`/blocks/${ben.id}`).expect(204);
+    expect(await refusalOf(send('direct'))).toBe('chat_closed');
+    expect((await ada.sync()).to_device.events).toEqual([]);
+
+    await openGroup(eve, [ada, ben]);
+    await dataOf(send('group'));
+    expect((await ada.sync()).to_device.events).toHaveLength(1);
+  });
+
   it('keeps a blocked member’s messages in a shared group from the blocker alone', async () => {
     const [ada, ben, cy] = await newChatters(api.url, 3);
     const roomId = await openGroup(cy, [ada, ben]);

@@ -42,6 +42,12 @@ export const chats = {
     accept: 'Accept',
     decline: 'Decline',
   },
+  blocks: {
+    title: 'Blocked on other servers',
+    effect: 'Their invitations are declined, and their messages no longer reach you. They are not told.',
+    none: 'Nobody on another server is blocked',
+    noneHint: 'Block someone from the menu of their chat or invitation.',
+  },
   group: {
     new: 'New group',
     name: 'Group name',

@@ -1,11 +1,13 @@
 import type { Feature } from '@/navigation/feature';
 import { ChatsBackground } from './ChatsBackground';
 import { ChatsScreen } from './ChatsScreen';
-import { KeysRow, KeysScreen } from './keys/KeysScreen';
+import { KeysScreen } from './keys/KeysScreen';
 import { PassphraseScreen, ResetKeysScreen } from './keys/PassphraseScreens';
 import { RecoveryScreen } from './keys/RecoveryScreen';
 import type { SubjectParams } from './open-chat';
+import { PrivacyRows } from './PrivacyRows';
 import { useUnreadMessages } from './queries';
+import { RemoteBlocksScreen } from './RemoteBlocksScreen';
 import { GroupMembersScreen } from './room/GroupMembersScreen';
 import { RoomScreen } from './room/RoomScreen';
 import { ChatWithScreen, MessageButton } from './start/ChatWithScreen';
@@ -24,6 +26,7 @@ declare module '@/navigation/routes' {
     NewChat: undefined;
     NewGroup: undefined;
     RemoteChat: undefined;
+    ChatBlocks: undefined;
     ChatKeys: undefined;
     ChatPassphrase: undefined;
     ChatRecovery: undefined;
@@ -49,10 +52,11 @@ export const chats: Feature = {
     NewChat: { component: NewChatScreen, path: 'chats/new' },
     NewGroup: { component: NewGroupScreen, path: 'chats/new/group' },
     RemoteChat: { component: RemoteChatScreen, path: 'chats/new/remote' },
+    ChatBlocks: { component: RemoteBlocksScreen, path: 'settings/chat/blocks' },
     ChatKeys: { component: KeysScreen, path: 'settings/chat' },
     ChatPassphrase: { component: PassphraseScreen, path: 'settings/chat/passphrase' },
     ChatRecovery: { component: RecoveryScreen, path: 'settings/chat/recovery' },
     ChatReset: { component: ResetKeysScreen, path: 'settings/chat/reset' },
   },
-  slots: { background: ChatsBackground, memberActions: MessageButton, settingsPrivacy: KeysRow },
+  slots: { background: ChatsBackground, memberActions: MessageButton, settingsPrivacy: PrivacyRows },
 };

@@ -98,11 +98,3 @@ export function KeysScreen() {
     </Screen>
   );
 }
-
-export function KeysRow() {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <SettingsRow icon="key" label={t('chats.keys.row')} onPress={() => navigation.navigate('ChatKeys')} />
-  );
-}

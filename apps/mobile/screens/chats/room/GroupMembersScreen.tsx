@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import type { ChatParticipant } from '@investor-network/contract/chat';
+import type { Chat, ChatParticipant } from '@investor-network/contract/chat';
 import { IconButton } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { Intro } from '@/components/Intro';
@@ -14,11 +14,14 @@ import type { ScreenProps } from '@/navigation/routes';
 import { titleOf } from '../names';
 import { openChatWith } from '../open-chat';
 import { chatQuery } from '../queries';
-import { leaveItem, safetyItemsFor } from './menus';
+import { leaveItem, remoteBlockItem, safetyItemsFor } from './menus';
 
-function Participant({ userId, member }: ChatParticipant) {
+function Participant({ chat, userId, member }: ChatParticipant & { chat: Chat }) {
   const { t } = useTranslation();
-  if (!member) return <SettingsRow icon="public" label={userId} hint={t('chats.otherServer')} />;
+  if (!member) {
+    const offerBlock = () => openMenu({ title: userId, items: [remoteBlockItem(chat, userId)] });
+    return <SettingsRow icon="public" label={userId} hint={t('chats.otherServer')} onPress={offerBlock} />;
+  }
   const name = member.displayName;
   const write = {
     label: t('chats.message'),
@@ -59,7 +62,7 @@ export function GroupMembersScreen({ route }: ScreenProps<'ChatMembers'>) {
               />
             )}
             {chat.participants.map((participant) => (
-              <Participant key={participant.userId} {...participant} />
+              <Participant key={participant.userId} chat={chat} {...participant} />
             ))}
             <SettingsRow {...leaveItem(chat)} trailing={null} />
           </ScrollBody>

@@ -2,7 +2,8 @@ import { t } from 'i18next';
 import { chatPath, type Chat } from '@investor-network/contract/chat';
 import type { MemberSummary } from '@investor-network/contract/members';
 import { confirm, openMenu, type MenuItem } from '@/components/prompts';
-import { safetyMenuItems } from '@/components/safety';
+import { refreshAfterBlockChange, safetyMenuItems } from '@/components/safety';
+import { toast } from '@/components/toast';
 import { changePagedItems } from '@/hooks/use-paged-query';
 import { openPath, openTab } from '@/navigation/open';
 import { api } from '@/services/api';
@@ -33,6 +34,26 @@ export const leaveItem = (chat: Chat): MenuItem => ({
 export const safetyItemsFor = (member: MemberSummary) =>
   safetyMenuItems({ targetType: 'chat', targetId: member.id }, member);
 
+/** The server declines their invitations, so an invitation's screen is left. */
+export const remoteBlockItem = (chat: Chat, matrixId: string): MenuItem => ({
+  label: t('common.safety.blockNamed', { name: matrixId }),
+  icon: 'block',
+  danger: true,
+  onPress: () =>
+    confirm({
+      title: t('common.safety.blockTitle', { name: matrixId }),
+      message: t('chats.blocks.effect'),
+      confirmLabel: t('common.safety.block'),
+      danger: true,
+      async onConfirm() {
+        await api.post('/chat-blocks', { matrixId });
+        toast.success(t('common.safety.blocked', { name: matrixId }));
+        if (chat.isInvitation) openTab('Chats');
+        void refreshAfterBlockChange();
+      },
+    }),
+});
+
 /** The other member's profile, or else everyone in the room. */
 export function detailsItem(chat: Chat): MenuItem {
   const peer = peerOf(chat);
@@ -51,8 +72,10 @@ export function detailsItem(chat: Chat): MenuItem {
 
 export function openRoomMenu(chat: Chat) {
   const peer = peerOf(chat);
+  const [first, second] = chat.participants;
+  const block = first && !first.member && !second && remoteBlockItem(chat, first.userId);
   openMenu({
     title: titleOf(chat),
-    items: [detailsItem(chat), ...(peer ? safetyItemsFor(peer) : [leaveItem(chat)])],
+    items: [detailsItem(chat), ...(peer ? safetyItemsFor(peer) : [leaveItem(chat), block])],
   });
 }
