@@ -81,6 +81,12 @@ test('acceptance 9: a federated post reaches a remote server as a Create, and de
   await button(page.getByRole('dialog', { name: 'Delete this post?' }), 'Delete').click();
   await expect.poll(remote.types).toEqual(['Accept', 'Create', 'Delete']);
   expect(remote.received[2].object.id).toBe(note.id);
+
+  await page.goto('/app/settings/federation');
+  await button(page, 'Close my public profile').click();
+  await button(page, 'Close profile').click();
+  await expect(page.getByText('Nothing about you is public yet')).toBeVisible();
+  await expect.poll(() => remote.received[3]).toMatchObject({ type: 'Delete', object: note.attributedTo });
 });
 
 test('a moderator blocks and unblocks a server', async ({ page, newMember, openAs }) => {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './fields';
 
-export const HANDLE_LENGTH = { min: 3, max: 30 } as const;
+const HANDLE_LENGTH = { min: 3, max: 30 } as const;
 
 const HANDLE_RULE = `A handle has ${HANDLE_LENGTH.min} to ${HANDLE_LENGTH.max} letters from a to z, digits or underscores`;
 const SERVER_RULE = 'Enter a server, such as social.example';
@@ -27,7 +27,7 @@ export function handleFromName(displayName: string): string {
 /** `@ada@network.example` */
 export const fediHandleOf = (handle: string, serverUrl: string) => `@${handle}@${new URL(serverUrl).host}`;
 
-/** `POST /me/federation` makes the member's public profile. Its handle never changes. */
+/** `POST /me/federation` makes the member's public profile, whose handle never changes. `DELETE` closes it. */
 export const newPublicProfileSchema = z.object({ handle: handleSchema });
 
 /** `GET /me/federation`. Until the member has a handle, nothing about them is public. */

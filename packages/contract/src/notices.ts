@@ -3,7 +3,8 @@ import { idSchema, instantSchema } from './fields';
 
 export const noticeSchema = z.object({
   id: idSchema,
-  kind: z.enum(['comment', 'alert', 'listing', 'purchase', 'moderation']),
+  /** A `reply` is from another server, to a project. It can be reported by the notice's id. */
+  kind: z.enum(['comment', 'reply', 'alert', 'listing', 'purchase', 'moderation']),
   title: z.string(),
   body: z.string(),
   /** The screen that it opens, as a path in the app, such as `/posts/<id>`. */

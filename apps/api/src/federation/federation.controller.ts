@@ -12,7 +12,7 @@ import {
 import { pageOf, pageQuerySchema, type Page, type PageQuery } from '@investor-network/contract/paging';
 import { Body, Controller, Delete, Get, Post, Query } from '@nestjs/common';
 import { ContributorOnly, CurrentCaller, IdParam, Returns, type Caller } from '../common/access';
-import { HOUR } from '../common/clock';
+import { DAY, HOUR } from '../common/clock';
 import { RateLimit } from '../common/rate-limits';
 import { Logged } from '../moderation/logged';
 import { ModeratorOnly } from '../moderation/moderator-only';
@@ -20,12 +20,14 @@ import { Addresses } from './addresses';
 import { BlockedServers } from './blocked-servers';
 import { Followers } from './inbound/followers';
 import { LocalActors } from './local-actors';
+import { ProfileClosing } from './profile-closing';
 
 /** The app's side of federation. */
 @Controller()
 export class FederationController {
   constructor(
     private readonly actors: LocalActors,
+    private readonly closing: ProfileClosing,
     private readonly followers: Followers,
     private readonly blocks: BlockedServers,
     private readonly addresses: Addresses,
@@ -53,6 +55,15 @@ export class FederationController {
     @Body({ schema: newPublicProfileSchema }) { handle }: NewPublicProfile,
   ): Promise<FederationStatus> {
     await this.actors.open(caller.id, handle);
+    return this.status(caller);
+  }
+
+  /** Limited, because each closing uses up a handle. */
+  @Delete('me/federation')
+  @RateLimit({ limit: 5, per: DAY })
+  @Returns(federationStatusSchema)
+  async closeProfile(@CurrentCaller() caller: Caller): Promise<FederationStatus> {
+    await this.closing.close(caller.id);
     return this.status(caller);
   }
 

@@ -4,6 +4,7 @@ import { JSON_BODY_KILOBYTES } from '../common/http/error.filter';
 import { NoticesModule } from '../notices/notices.module';
 import { PostsModule } from '../posts/posts.module';
 import { ProjectsModule } from '../projects/projects.module';
+import { ReportsModule } from '../reports/reports.module';
 import { Addresses } from './addresses';
 import { BlockedServers } from './blocked-servers';
 import { ACTIVITY_TYPES, Documents } from './documents';
@@ -22,6 +23,7 @@ import { Deliveries } from './outbound/deliveries';
 import { NotePublisher } from './outbound/note-publisher';
 import { ProfilePublisher } from './outbound/profile-publisher';
 import { Sources } from './outbound/sources';
+import { ProfileClosing } from './profile-closing';
 import { ActorsController } from './public/actors.controller';
 import { DiscoveryController } from './public/discovery.controller';
 import { Pages } from './public/pages';
@@ -29,7 +31,7 @@ import { RemoteHttp } from './remote-http';
 import { SharedNotes } from './shared-notes';
 
 @Module({
-  imports: [NoticesModule, PostsModule, ProjectsModule],
+  imports: [NoticesModule, PostsModule, ProjectsModule, ReportsModule],
   controllers: [ActorsController, DiscoveryController, FederationController, InboxController],
   providers: [
     ActivityHandlers,
@@ -45,6 +47,7 @@ import { SharedNotes } from './shared-notes';
     LocalActors,
     NotePublisher,
     Pages,
+    ProfileClosing,
     ProfilePublisher,
     RemoteActors,
     RemoteHttp,

@@ -131,13 +131,31 @@ describe('replies and likes', () => {
     const { member, fan, news } = await followedMember(api);
     await listFree(member, { federate: true });
     const [{ object: note }] = await news();
-    const replies = async () => (await itemsOf(member, '/notices')).filter(({ kind }) => kind === 'comment');
+    const replies = async () => (await itemsOf(member, '/notices')).filter(({ kind }) => kind === 'reply');
     const reply = await fan.reply(note, '<p>What is the valuation?</p>');
     expect(await replies()).toMatchObject([
       { title: expect.stringContaining(fan.handle), body: 'What is the valuation?' },
     ]);
     await fan.send(note.id, 'Delete', reply.id);
     expect(await replies()).toEqual([]);
+  });
+
+  it('to a project can be reported and removed, and stay removed', async () => {
+    const { member, fan, news } = await followedMember(api);
+    await listFree(member, { federate: true });
+    const [{ object: note }] = await news();
+    const reply = await fan.reply(note, 'Send me a fee first');
+    const [{ id: targetId }] = await itemsOf(member, '/notices');
+    await member.post('/reports', { targetType: 'reply', targetId, reason: 'Fraud' }).expect(204);
+
+    const moderator = await api.signUpModerator();
+    const report = (await itemsOf(moderator, '/moderation/reports')).find(
+      (item) => item.targetId === targetId,
+    );
+    expect(report.content).toMatchObject({ title: expect.stringContaining(fan.handle), text: reply.content });
+    await moderator.post(`/moderation/reports/${report.id}/remove`, { reason: 'It is fraud' }).expect(204);
+    await fan.send(note.id, 'Create', reply);
+    expect(await itemsOf(member, '/notices')).toEqual([]);
   });
 });
 

@@ -58,6 +58,30 @@ describe('a public profile', () => {
     expect((await read(second, '/me')).fediHandle).toMatch(new RegExp(`^@${first.handle}\\d+@`));
   });
 
+  it('can be closed, which deletes all that it shared from other servers and nothing here', async () => {
+    const { member, news, share } = await followedMember(api);
+    const { post, note } = await share();
+    const project = await listFree(member, { federate: true });
+    const [{ object: listing }] = await news();
+    const unpublished = await draft(member, { federate: true });
+
+    expect((await member.delete('/me/federation').expect(200)).body.profile).toBeNull();
+    for (const url of [note.id, listing.id, member.actor.id]) expect(await statusOf(url)).toBe(404);
+    const deleted = summary(await news());
+    expect(deleted.pop()).toEqual(['Delete', member.actor.id]);
+    expect(deleted.sort()).toEqual([note.id, listing.id].map((id) => ['Delete', id]).sort());
+    expect(await placesThatHold(api, [member.handle])).toEqual([]);
+    expect(await read(member, `/posts/${post.id}`)).toMatchObject({ federate: false });
+    expect(await readProject(member, project)).toMatchObject({ state: 'active', federate: false });
+    expect(await readProject(member, unpublished)).toMatchObject({ federate: false });
+
+    await member.delete('/me/federation').expect(200);
+    await member.post('/me/federation', { handle: member.handle }).expect(409);
+    const { body } = await member.post('/me/federation', { handle: `${member.handle}2` }).expect(201);
+    expect(body.profile.followerCount).toBe(0);
+    expect((await fetchDocument(`${body.profile.url}/outbox`)).totalItems).toBe(0);
+  });
+
   it('is counted in NodeInfo, and pages its outbox', async () => {
     const member = await publicMember(api);
     await write(member, { body: 'For members' });

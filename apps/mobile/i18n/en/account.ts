@@ -118,6 +118,7 @@ export const account = {
   notices: {
     title: 'Notices',
     unread: 'New',
+    openProject: 'Open the project',
     none: 'No notices yet',
     noneHint: 'Comments on your posts, alerts and news of your listings arrive here.',
   },

@@ -23,8 +23,14 @@ export const federation = {
     profile: 'Your email address, role, industries, regions and goals',
     rest: 'Everything else that you post, and your deals and chats',
   },
-  copies:
-    'Other servers keep copies. They are asked to delete them when you do, but cannot be made to. The public profile stays until you delete your account.',
+  copies: 'Other servers keep copies. They are asked to delete them when you do, but cannot be made to.',
+  close: {
+    row: 'Close my public profile',
+    title: 'Close your public profile?',
+    message:
+      'Other servers are asked to delete it and all that you shared, and you lose your followers there. Your posts and projects stay here. Nobody, you included, can use {{fediHandle}} again.',
+    confirm: 'Close profile',
+  },
   servers: {
     title: 'Blocked servers',
     hint: 'Other servers that are ignored',

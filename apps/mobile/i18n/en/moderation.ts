@@ -21,7 +21,14 @@ export const moderation = {
   reports: {
     none: 'No open reports',
     noneHint: 'What members report waits here, oldest first.',
-    targets: { post: 'Post', member: 'Profile', project: 'Project', deal: 'Deal', chat: 'Chat' },
+    targets: {
+      post: 'Post',
+      member: 'Profile',
+      project: 'Project',
+      deal: 'Deal',
+      chat: 'Chat',
+      reply: 'Reply from another server',
+    },
     count_one: '{{count}} report',
     count_other: '{{count}} reports',
     earlier_one: 'And {{count}} earlier report',

@@ -13,13 +13,14 @@ import { useApiForm } from '@/components/form/use-api-form';
 import { Header } from '@/components/Header';
 import { layout } from '@/components/layout';
 import { Point } from '@/components/Point';
+import { confirm } from '@/components/prompts';
 import { SettingsRow } from '@/components/rows';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { QueryView } from '@/components/states';
 import { SectionLabel, Text } from '@/components/Text';
 import { useMe } from '@/context/me';
 import { openExternalLink, share } from '@/services/links';
-import { openPublicProfile, useFederationStatus } from './queries';
+import { closePublicProfile, openPublicProfile, useFederationStatus } from './queries';
 
 function WhatIsPublic({ title }: { title: string }) {
   const { t } = useTranslation();
@@ -69,6 +70,14 @@ function Invitation({ server }: { server: string }) {
 
 function PublicProfile({ fediHandle, url, followerCount }: NonNullable<FederationStatus['profile']>) {
   const { t } = useTranslation();
+  const askToClose = () =>
+    confirm({
+      title: t('federation.close.title'),
+      message: t('federation.close.message', { fediHandle }),
+      confirmLabel: t('federation.close.confirm'),
+      danger: true,
+      onConfirm: closePublicProfile,
+    });
   return (
     <ScrollBody>
       <Text tone="supporting">{t('federation.intro')}</Text>
@@ -96,6 +105,13 @@ function PublicProfile({ fediHandle, url, followerCount }: NonNullable<Federatio
         />
       </View>
       <WhatIsPublic title={t('federation.public.title')} />
+      <SettingsRow
+        icon="public-off"
+        label={t('federation.close.row')}
+        danger
+        trailing={null}
+        onPress={askToClose}
+      />
     </ScrollBody>
   );
 }

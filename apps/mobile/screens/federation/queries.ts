@@ -26,6 +26,12 @@ export async function openPublicProfile(form: NewPublicProfile) {
   await refreshMe();
 }
 
+/** It also switches off sharing on the member's posts and projects, wherever those are shown. */
+export async function closePublicProfile() {
+  queryClient.setQueryData(STATUS.key, await api.delete<FederationStatus>(STATUS.path));
+  void queryClient.invalidateQueries();
+}
+
 export const useBlockedServers = () =>
   usePagedQuery<BlockedServer>({ queryKey: SERVERS.key, path: SERVERS.path });
 

@@ -1,5 +1,5 @@
 import { excerpt } from '@investor-network/contract/markdown';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { In } from 'typeorm';
 import { Database } from '../../database/database';
 import { NoticesService } from '../../notices/notices.service';
@@ -7,6 +7,7 @@ import { CommentsService } from '../../posts/comments.service';
 import { PostChanges } from '../../posts/post-changes';
 import { PostRecords } from '../../posts/post-records';
 import { ProjectRecords } from '../../projects/project-records';
+import { Reportables } from '../../reports/reportables';
 import { Addresses } from '../addresses';
 import { Deliveries } from '../outbound/deliveries';
 import { SharedNotes, type SharedNote, type Source } from '../shared-notes';
@@ -24,7 +25,7 @@ export interface Reply {
 
 /** Replies from other servers. Under a post they are comments; a project has none, so its owner gets a notice. */
 @Injectable()
-export class Replies {
+export class Replies implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly addresses: Addresses,
@@ -35,7 +36,26 @@ export class Replies {
     private readonly projects: ProjectRecords,
     private readonly notices: NoticesService,
     private readonly deliveries: Deliveries,
+    private readonly reportables: Reportables,
   ) {}
+
+  onModuleInit(): void {
+    const noticeOf = (id: string) =>
+      this.database.first<{ key: string; title: string; text: string; path: string }>(
+        `SELECT key, title, body AS text, path FROM notices WHERE id = $1 AND kind = 'reply'`,
+        [id],
+      );
+    this.reportables.register('reply', {
+      describe: async (id) => {
+        const notice = await noticeOf(id);
+        return notice && { ...notice, ownerId: null };
+      },
+      remove: async (id) => {
+        const notice = await noticeOf(id);
+        if (notice) await this.notices.withdraw([notice.key]);
+      },
+    });
+  }
 
   /** The public post or project in whose discussion this address lies: itself, a comment or a remote reply. */
   async threadOf(url: string): Promise<SharedNote | undefined> {
@@ -98,7 +118,7 @@ export class Replies {
     if (!project) return;
     await this.notices.send([project.ownerId], {
       key: noticeKeyOf(url),
-      kind: 'comment',
+      kind: 'reply',
       title: `${handle} replied to your project`,
       body: excerpt(body, NOTICE_LENGTH),
       path: `/projects/${id}`,

@@ -64,7 +64,10 @@ export class NotePublisher implements OnModuleInit {
   private async actorFor(source: Source): Promise<string | undefined> {
     const shareable = await this.sources.read(source);
     if (!shareable) return undefined;
-    if (!(await this.actors.ofMember(shareable.memberId))) await this.actors.open(shareable.memberId);
+    const actor = await this.actors.ofMember(shareable.memberId);
+    // Read again: if there is no actor because the profile has just been closed, the switch is now off.
+    if (actor || !(await this.sources.read(source))) return actor?.id;
+    await this.actors.open(shareable.memberId);
     return (await this.actors.ofMember(shareable.memberId))?.id;
   }
 

@@ -90,7 +90,7 @@ export class ProfilePublisher implements OnModuleInit {
   }
 
   /** Each note gets its own Delete: not every server drops an actor's posts with the actor. */
-  private close(actorId: string): Promise<void> {
+  close(actorId: string): Promise<void> {
     return this.actors.inTurn(actorId, async ({ handle }) => {
       const wasOpen = await this.database.first(
         'UPDATE local_actors SET is_closed = true, announced_profile = NULL WHERE id = $1 AND NOT is_closed RETURNING id',
