@@ -1,5 +1,3 @@
-import sharp from 'sharp';
-
 const [WIDTH, HEIGHT, MARGIN] = [1400, 700, 70];
 
 const box = (width: number, height: number, background: string) => ({
@@ -7,7 +5,8 @@ const box = (width: number, height: number, background: string) => ({
 });
 
 /** A bar chart as a PNG. It has no lettering, since a server may have no fonts. */
-export function drawChart(values: number[]): Promise<Buffer> {
+export async function drawChart(values: number[]): Promise<Buffer> {
+  const { default: sharp } = await import('sharp');
   const [highest, lowest] = [Math.max(...values), Math.min(0, ...values)];
   const scale = (HEIGHT - 2 * MARGIN) / (highest - lowest);
   const step = (WIDTH - 2 * MARGIN) / values.length;
