@@ -9,7 +9,7 @@ import { followerCount, publicMember } from '../apps/api/test/federation/scene';
 import { comment, itemsOf, read, upload, write } from '../apps/api/test/posts/writing';
 import { FIELDS, listFree } from '../apps/api/test/projects/founders';
 import { useTestApi } from '../apps/api/test/support/test-api';
-import { freePort } from './support/free-port';
+import { freePort } from '../apps/api/test/support/loopback';
 
 const api = useTestApi(ALLOW_LOOPBACK);
 

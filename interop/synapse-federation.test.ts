@@ -12,7 +12,7 @@ import {
 } from '../apps/api/test/chat/chatter';
 import { deviceKeysOf } from '../apps/api/test/chat/public-keys';
 import { eventually } from '../apps/api/test/support/client';
-import { freePort } from './support/free-port';
+import { freePort } from '../apps/api/test/support/loopback';
 import { startApiOnSynapse, startOtherSynapse, useServer } from './support/synapse';
 
 // The server's side of chats with another homeserver. The content is only shaped like ciphertext.

@@ -8,7 +8,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { afterAll, beforeAll } from 'vitest';
 import { startTestApi } from '../../apps/api/test/support/test-api';
-import { freePort } from './free-port';
+import { freePort } from '../../apps/api/test/support/loopback';
 
 const NOT_INSTALLED =
   'These tests need a program named "synapse" on PATH that takes the arguments of "python -m synapse.app.homeserver". See docs/chat.md.';
@@ -20,12 +20,11 @@ const ALL_BUT_LOOPBACK = Array.from({ length: 32 }, (_, bit) => {
   return `${[24, 16, 8, 0].map((shift) => (network >>> shift) & 255).join('.')}/${32 - bit}`;
 }).concat('::/0');
 
-export const shipped = (name: string) =>
-  fileURLToPath(new URL(`../../infra/synapse/${name}`, import.meta.url));
-export const secret = () => randomBytes(24).toString('hex');
+const shipped = (name: string) => fileURLToPath(new URL(`../../infra/synapse/${name}`, import.meta.url));
+const secret = () => randomBytes(24).toString('hex');
 
 /** Saves a shipped file in `folder` with its variables filled in, and gives its path. */
-export function fillIn(name: string, values: Record<string, string>, folder: string) {
+function fillIn(name: string, values: Record<string, string>, folder: string) {
   const template = readFileSync(shipped(name), 'utf8');
   const path = join(folder, name);
   writeFileSync(
@@ -67,7 +66,7 @@ function loopbackConfig(folder: string, clientPort: number, federationPort: numb
   };
 }
 
-export async function startSynapse(
+async function startSynapse(
   configure: (folder: string, serverName: string, clientPort: number) => object,
   baseFiles: string[] = [],
 ) {

@@ -11,14 +11,14 @@ export const MAILED_LINK_PATHS = {
 } as const;
 
 const EMAIL_RULE = 'Enter a valid email address';
-export const emailSchema = z
+const emailSchema = z
   .string(EMAIL_RULE)
   .trim()
   .toLowerCase()
   .max(254, EMAIL_RULE)
   .regex(z.regexes.html5Email, EMAIL_RULE);
 
-export const newPasswordSchema = z
+const newPasswordSchema = z
   .string('Choose a password')
   .min(PASSWORD_LENGTH.min, `Use at least ${PASSWORD_LENGTH.min} characters`)
   .max(PASSWORD_LENGTH.max, `Use at most ${PASSWORD_LENGTH.max} characters`);

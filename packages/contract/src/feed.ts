@@ -75,7 +75,7 @@ export const feedPostSchema = itemSchema.extend({
   commentCount: z.int(),
 });
 
-export const feedProjectSchema = itemSchema.extend({
+const feedProjectSchema = itemSchema.extend({
   kind: z.literal('project'),
   ...projectCardSchema.shape,
   owner: memberSummarySchema,
@@ -114,7 +114,6 @@ export type QuotedNews = z.infer<typeof quotedNewsSchema>;
 export type Likes = z.infer<typeof likesSchema>;
 export type FeedNews = z.infer<typeof feedNewsSchema>;
 export type FeedPost = z.infer<typeof feedPostSchema>;
-export type FeedProject = z.infer<typeof feedProjectSchema>;
 export type FeedItem = z.infer<typeof feedItemSchema>;
 export type FeedPage = z.infer<typeof feedPageSchema>;
 export type NewCount = z.infer<typeof newCountSchema>;

@@ -1,7 +1,7 @@
 import express from 'express';
-import { serve } from '../stores/support/loopback';
+import { serve } from '../support/loopback';
 
-export const MODEL = 'test-model';
+const MODEL = 'test-model';
 
 /** A reply of `POST /api/chat` with `stream: false`. */
 export const chatReply = (content, rest = {}) => ({

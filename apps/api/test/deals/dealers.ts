@@ -1,3 +1,5 @@
+import { readAll } from '../support/pages';
+
 export const DEAL = {
   type: 'listing',
   title: 'Rooftop solar portfolio',
@@ -21,18 +23,6 @@ export async function listDeal(poster, moderator, fields = {}) {
   const deal = await submit(poster, fields);
   await approve(moderator, deal).expect(204);
   return deal;
-}
-
-/** Every item of a list, read in pages of three. */
-export async function readAll(member, path: string) {
-  const items = [];
-  let cursor = '';
-  do {
-    const { body } = await member.get(path).query({ limit: 3, cursor }).expect(200);
-    items.push(...body.items);
-    cursor = body.nextCursor;
-  } while (cursor);
-  return items;
 }
 
 export const idsIn = async (member, path: string) => (await readAll(member, path)).map(({ id }) => id);

@@ -2,8 +2,9 @@ import { DEAL_LIMITS, DEAL_TYPES, dealSchema } from '@investor-network/contract/
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
 import { beforeAll, expect, test } from 'vitest';
+import { readAll } from '../support/pages';
 import { useTestApi } from '../support/test-api';
-import { approve, DEAL, idsIn, listDeal, readAll, reject, submit } from './dealers';
+import { approve, DEAL, idsIn, listDeal, reject, submit } from './dealers';
 
 const api = useTestApi();
 let moderator, reader;

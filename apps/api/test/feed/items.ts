@@ -3,6 +3,7 @@ import { feedPageSchema } from '@investor-network/contract/feed';
 import { beforeEach, expect } from 'vitest';
 import { DAY } from '../../src/common/clock';
 import { FeedIndex } from '../../src/feed/feed-index';
+import { itemsOfPages } from '../support/pages';
 import { useTestApi } from '../support/test-api';
 
 export const source = (name: string) => ({ id: randomUUID(), name });
@@ -73,15 +74,10 @@ export async function page(member, query = {}) {
 
 export const shown = async (member, query = {}) => idsOf((await page(member, query)).items);
 
-export async function everyPage(member, query = {}, betweenPages = async () => {}) {
-  const items = [];
-  let cursor = '';
-  do {
+export const everyPage = (member, query = {}, betweenPages = async () => {}) =>
+  itemsOfPages(async (cursor = '') => {
     const next = await page(member, { ...query, cursor });
     expect(next.items.length === Number(query.limit ?? 20) || next.nextCursor === null).toBe(true);
-    items.push(...next.items);
-    cursor = next.nextCursor;
     await betweenPages();
-  } while (cursor);
-  return items;
-}
+    return next;
+  });

@@ -12,6 +12,7 @@ import { traitsOf } from '../../src/matches/traits';
 import { BlocksService } from '../../src/members/blocks.service';
 import { MembersService } from '../../src/members/members.service';
 import { PROJECT_CHANGED } from '../../src/projects/project-events';
+import { itemsOfPages } from '../support/pages';
 import { useTestApi } from '../support/test-api';
 import { everyTarget, rankedFor, rounded, scoreOf } from './all-pairs';
 
@@ -65,14 +66,9 @@ async function addProject(ownerId, { industries, regions }, turn) {
 }
 
 async function readAll(memberId, type) {
-  const found = [];
-  let cursor;
-  do {
-    const page = await api.service(MatchReader).forMember(memberId, { type, cursor, limit: 45 });
-    found.push(...page.items.map(({ targetId, score }) => ({ id: targetId, score: rounded(score) })));
-    cursor = page.nextCursor;
-  } while (cursor);
-  return found;
+  const reader = api.service(MatchReader);
+  const found = await itemsOfPages((cursor) => reader.forMember(memberId, { type, cursor, limit: 45 }));
+  return found.map(({ targetId, score }) => ({ id: targetId, score: rounded(score) }));
 }
 
 async function expectStoredListsRight() {

@@ -2,9 +2,10 @@ import { logEntrySchema, reportedItemSchema } from '@investor-network/contract/m
 import { beforeAll, beforeEach, expect, test } from 'vitest';
 import { Jobs } from '../../src/common/jobs/jobs';
 import { SUSPENSION_CHANGED } from '../../src/members/member-events';
-import { idsIn, listDeal, readAll, reject, submit } from '../deals/dealers';
+import { idsIn, listDeal, reject, submit } from '../deals/dealers';
 import { deleteAccount } from '../projects/founders';
 import { PASSWORD } from '../support/client';
+import { readAll } from '../support/pages';
 import { useTestApi } from '../support/test-api';
 import { placesThatHold } from '../support/traces';
 

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { serve } from '../support/loopback';
 import { rss } from './feeds';
 
 /** Settings under which an API can reach the server below, and has no other source to poll. */
@@ -9,24 +8,20 @@ export const LOOPBACK_ONLY = { ALLOWED_PRIVATE_ADDRESSES: '127.0.0.1', NEWS_DEFA
 /** Publishers on loopback. */
 export async function startSourceServer() {
   const pages = new Map();
-  const server = createServer((request, response) => {
+  const server = await serve((request, response) => {
     const page = pages.get(request.url);
     page.requests.push(request.headers);
     if (typeof page.answer === 'function') return page.answer(response, request);
     response.end(Array.isArray(page.answer) ? rss(page.answer) : page.answer);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     /** `answer` is RSS items, a body, or a function of the response. A test may replace it. */
     serve(answer) {
       const path = `/${randomUUID()}`;
-      const page = { url: `http://127.0.0.1:${server.address().port}${path}`, answer, requests: [] };
+      const page = { url: server.url + path, answer, requests: [] };
       pages.set(path, page);
       return page;
     },
-    stop() {
-      server.close();
-      server.closeAllConnections();
-    },
+    stop: server.close,
   };
 }

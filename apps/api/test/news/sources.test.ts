@@ -2,22 +2,14 @@ import { INDUSTRIES, REGIONS, TOPICS } from '@investor-network/contract/vocabula
 import { beforeAll, expect, it } from 'vitest';
 import { DEFAULT_SOURCES } from '../../src/news/sources/default-sources';
 import { Sources } from '../../src/news/sources/sources';
+import { readAll } from '../support/pages';
 import { useTestApi } from '../support/test-api';
 
 const api = useTestApi({ SAMPLE_CONTENT: 'on' });
 let moderator;
 beforeAll(async () => (moderator = await api.signUpModerator()));
 
-async function everything(path) {
-  const items = [];
-  for (let cursor = ''; cursor !== null;) {
-    const { body } = await moderator.get(`${path}&cursor=${cursor}`).expect(200);
-    items.push(...body.items);
-    cursor = body.nextCursor;
-  }
-  return items;
-}
-const allSources = () => everything('/news-sources?limit=25');
+const allSources = () => readAll(moderator, '/news-sources', 25);
 const importOpml = (text) =>
   moderator.post('/news-sources/opml').attach('file', Buffer.from(text), 'feeds.opml');
 
@@ -31,12 +23,14 @@ it('installs the default sources once, so that a removed one stays removed', asy
 });
 
 it('has sample news for every tag, labelled and never polled', async () => {
-  const news = await everything('/feed?kind=news&limit=50');
+  const news = await readAll(moderator, '/feed?kind=news', 50);
   const tags = new Set(news.flatMap((item) => [...item.industries, ...item.regions, ...item.topics]));
   expect([...INDUSTRIES, ...REGIONS, ...TOPICS].filter((tag) => !tags.has(tag))).toEqual([]);
   expect(news.every((item) => item.isSample)).toBe(true);
   expect(news.map((item) => item.alsoInCount).filter(Boolean)).toEqual([2, 1]);
-  expect((await everything('/feed?kind=news&industry=energy&region=europe')).length).toBeGreaterThan(10);
+  expect((await readAll(moderator, '/feed?kind=news&industry=energy&region=europe')).length).toBeGreaterThan(
+    10,
+  );
   await moderator.post(`/news-sources/${news[0].source.id}/poll`).expect(409);
 });
 

@@ -7,8 +7,9 @@ import { CommentsService } from '../../src/posts/comments.service';
 import { POST_CHANGED } from '../../src/posts/post-events';
 import { Reportables } from '../../src/reports/reportables';
 import { deleteAccount } from '../projects/founders';
+import { readAll } from '../support/pages';
 import { useTestApi } from '../support/test-api';
-import { allPages, comment, idsOf, itemsOf, read, upload, write } from './writing';
+import { comment, idsOf, itemsOf, read, upload, write } from './writing';
 
 const api = useTestApi();
 const events = [];
@@ -63,7 +64,7 @@ describe('comments', () => {
     const written = await Promise.all(Array.from({ length: 9 }, () => comment(reader, post)));
     await api.sql('UPDATE posts SET created_at = $2 WHERE in_reply_to = $1', [post.id, api.now()]);
     expect(await rowCount(reader, post)).toBe(9);
-    expect(idsOf(await allPages(reader, `${comments}?limit=4`))).toEqual(idsOf(written).sort().reverse());
+    expect(idsOf(await readAll(reader, comments, 4))).toEqual(idsOf(written).sort().reverse());
   });
 
   test('that race the post’s deletion leave nothing behind', async () => {

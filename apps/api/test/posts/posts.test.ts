@@ -2,8 +2,9 @@ import { postSchema } from '@investor-network/contract/posts';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { Reportables } from '../../src/reports/reportables';
+import { readAll } from '../support/pages';
 import { useTestApi } from '../support/test-api';
-import { allPages, comment, idsOf, itemsOf, read, upload, write } from './writing';
+import { comment, idsOf, itemsOf, read, upload, write } from './writing';
 
 const api = useTestApi({ SAMPLE_CONTENT: 'on' });
 
@@ -125,7 +126,7 @@ describe('writing', () => {
     const posts = [];
     for (let count = 0; count < 5; count++) posts.unshift(await write(author));
     await comment(author, posts[0]);
-    expect(idsOf(await allPages(reader, `/posts?authorId=${author.id}&limit=2`))).toEqual(idsOf(posts));
+    expect(idsOf(await readAll(reader, `/posts?authorId=${author.id}`, 2))).toEqual(idsOf(posts));
   });
 });
 

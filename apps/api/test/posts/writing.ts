@@ -22,13 +22,3 @@ export async function upload(member) {
     .toBuffer();
   return (await member.post('/uploads').attach('file', picture, 'photo.jpg').expect(201)).body;
 }
-
-export async function allPages(member, path) {
-  const items = [];
-  for (let cursor = ''; cursor !== null;) {
-    const page = await read(member, `${path}&cursor=${cursor}`);
-    items.push(...page.items);
-    cursor = page.nextCursor;
-  }
-  return items;
-}

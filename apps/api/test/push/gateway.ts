@@ -1,7 +1,7 @@
 import express from 'express';
 import { randomUUID } from 'node:crypto';
 import { afterAll } from 'vitest';
-import { serve } from '../stores/support/loopback';
+import { serve } from '../support/loopback';
 
 /** Stands in for Sygnal: records each device's notification, and rejects or fails when told to. */
 export function useGateway() {

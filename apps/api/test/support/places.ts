@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import pg from 'pg';
 
-export async function queryAt(url: string, sql: string, values?: unknown[]) {
-  const client = new pg.Client(url);
+export async function queryAt(database: string | pg.ClientConfig, sql: string, values?: unknown[]) {
+  const client = new pg.Client(database);
   await client.connect();
   try {
     return (await client.query(sql, values)).rows;
@@ -35,6 +35,16 @@ export async function makePlace() {
       rmSync(env.DATA_DIR, { recursive: true, force: true });
     },
   };
+}
+
+/** The mail that a server in local mode has written to an address, oldest first. */
+export function outboxMailTo(dataDir: string, email: string) {
+  const outbox = join(dataDir, 'outbox');
+  return (existsSync(outbox) ? readdirSync(outbox) : [])
+    .filter((name) => name.endsWith('.json'))
+    .sort()
+    .map((name) => JSON.parse(readFileSync(join(outbox, name), 'utf8')))
+    .filter((mail) => mail.to === email);
 }
 
 /** Add these for production mode. It needs PostgreSQL, and a server that starts needs `startSmtp` for SMTP_URL. */

@@ -1,5 +1,3 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { afterAll, beforeAll, expect } from 'vitest';
 import { startServer } from '../../src/application';
 import { makeProgram, reportFailure } from '../../src/cli/program';
@@ -9,7 +7,7 @@ import { Jobs } from '../../src/common/jobs/jobs';
 import { Settings } from '../../src/common/settings';
 import { Database } from '../../src/database/database';
 import { clientAt, eventually, openSocketAt, signUpAt } from './client';
-import { makePlace } from './places';
+import { makePlace, outboxMailTo } from './places';
 
 /** The real API in this process, on loopback. Jobs run by themselves; schedules only through `runJob`. */
 export async function startTestApi(overrides = {}) {
@@ -69,11 +67,7 @@ export async function startTestApi(overrides = {}) {
     /** The mail to an address, oldest first. */
     async mailTo(email: string) {
       await settle();
-      const outbox = join(env.DATA_DIR, 'outbox');
-      const names = existsSync(outbox) ? readdirSync(outbox).sort() : [];
-      return names
-        .map((name) => JSON.parse(readFileSync(join(outbox, name), 'utf8')))
-        .filter((mail) => mail.to === email);
+      return outboxMailTo(env.DATA_DIR, email);
     },
 
     /** Runs an operator's command against this API. */

@@ -2,7 +2,7 @@ import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import express from 'express';
 import { jwtVerify } from 'jose';
 import { makeRoot, makeSigner } from './certificates';
-import { serve } from './loopback';
+import { serve } from '../../support/loopback';
 
 const BUNDLE_ID = 'test.investor.network';
 

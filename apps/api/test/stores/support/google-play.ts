@@ -1,7 +1,7 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import express from 'express';
 import { jwtVerify } from 'jose';
-import { serve } from './loopback';
+import { serve } from '../../support/loopback';
 
 const PACKAGE = 'test.investor.network';
 const ACCOUNT = 'billing@accounts.test';

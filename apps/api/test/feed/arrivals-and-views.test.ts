@@ -1,0 +1,143 @@
+import { FEED_ARRIVED, NEW_COUNT_MAX } from '@investor-network/contract/feed';
+import { VIEW_LIMITS } from '@investor-network/contract/feed-views';
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { DAY } from '../../src/common/clock';
+import { FeedIndex } from '../../src/feed/feed-index';
+import { idsOf, page, read, shown, useFeed } from './items';
+
+const { api, news, post, project, put } = useFeed();
+const ago = (time: number) => new Date(api.now().getTime() - time);
+const many = (count: number, make) => Array.from({ length: count }, make);
+let reader, author;
+
+beforeAll(async () => {
+  author = await api.signUp({ displayName: 'Ines Author', role: 'analyst' });
+});
+beforeEach(async () => {
+  reader = await api.signUp();
+});
+
+describe('what is new', () => {
+  it('announces arrivals, and counts those that fit: late ones too, but not edits or one’s own', async () => {
+    const [known] = await put(news());
+    const { marker } = await page(reader);
+    const socket = await api.openSocket(reader);
+    const [late, said] = await put(
+      news({ publishedAt: ago(20 * DAY) }),
+      post(author),
+      post(reader),
+      known,
+      news({ regions: ['africa'] }),
+    );
+    let announced;
+    do announced = (await socket.next(FEED_ARRIVED)).data.marker;
+    while (announced <= marker);
+
+    const query = { region: 'europe', since: marker };
+    expect(await read(reader, '/feed/new', query)).toEqual({ count: 2, marker: announced });
+    expect(await shown(reader, query)).toEqual([said.id, late.id]);
+    expect(await read(reader, `/feed/items/${late.id}`)).toMatchObject({ arrival: announced });
+    expect(await read(reader, `/feed/items/${known.id}`)).toMatchObject({ arrival: marker });
+    expect((await read(reader, '/feed/new', { since: announced })).count).toBe(0);
+    socket.socket.close();
+  });
+
+  it('stops counting at its limit, and after 30 days', async () => {
+    await put(...many(NEW_COUNT_MAX + 1, () => news({ regions: [], topics: [] })));
+    expect((await read(reader, '/feed/new', { since: 0 })).count).toBe(NEW_COUNT_MAX);
+    api.travel(31 * DAY);
+    await put(news());
+    expect((await read(reader, '/feed/new', { since: 0 })).count).toBe(1);
+  });
+});
+
+describe('views', () => {
+  const create = async (member, form) => (await member.post('/feed/views', form).expect(201)).body;
+  const alerts = async (member) => {
+    await api.settle();
+    return (await read(member, '/notices')).items;
+  };
+
+  it('counts what arrived since a view was last seen', async () => {
+    await put(news());
+    const view = await create(reader, {
+      name: ' Nordic\ngrid ',
+      filter: { regions: ['europe'], search: 'grid' },
+    });
+    expect(view).toMatchObject({ name: 'Nordic grid', alert: false, newCount: 0, filter: { topics: [] } });
+    await put(news(), news(), news({ text: 'Ports merge' }), news({ regions: ['africa'] }));
+    expect((await read(reader, '/feed/views')).items).toEqual([{ ...view, newCount: 2 }]);
+
+    const change = async (body) => (await reader.patch(`/feed/views/${view.id}`, body).expect(200)).body;
+    expect(await change({ name: 'Wider', filter: { search: 'grid' } })).toMatchObject({
+      name: 'Wider',
+      newCount: 3,
+    });
+    const { marker } = await page(reader);
+    expect(await change({ seenMarker: marker + 1000 })).toMatchObject({ seenMarker: marker, newCount: 0 });
+    expect(await change({ seenMarker: 0, alert: true })).toMatchObject({ seenMarker: marker, alert: true });
+  });
+
+  it('keeps a view to its member', async () => {
+    const view = await create(reader, { name: 'Private', filter: {} });
+    await author.patch(`/feed/views/${view.id}`, { name: 'Taken' }).expect(404);
+    await author.delete(`/feed/views/${view.id}`).expect(204);
+    expect([await read(reader, '/feed/views'), await read(author, '/feed/views')]).toEqual([
+      { items: [view] },
+      { items: [] },
+    ]);
+    await reader.delete(`/feed/views/${view.id}`).expect(204);
+    expect(await read(reader, '/feed/views')).toEqual({ items: [] });
+  });
+
+  it('refuses a name in use, an unknown tag and one view too many', async () => {
+    await create(reader, { name: 'Grid', filter: {} });
+    const taken = await reader.post('/feed/views', { name: 'grid', filter: {} }).expect(409);
+    expect(taken.body.fields.name).toContain('already');
+    await reader.post('/feed/views', { name: 'Odd', filter: { topics: ['gossip'] } }).expect(400);
+    const answers = await Promise.all(
+      many(VIEW_LIMITS.perMember, (_, number) =>
+        reader.post('/feed/views', { name: `View ${number}`, filter: {} }),
+      ),
+    );
+    expect(answers.filter(({ status }) => status !== 201).map(({ body }) => body.code)).toEqual([
+      'too_many_views',
+    ]);
+  });
+
+  it('alerts once for each listing that fits, and takes that back when the project is removed', async () => {
+    await create(reader, { name: 'Energy', filter: { industries: ['energy'] }, alert: true });
+    await create(reader, { name: 'Heat', filter: { search: 'heat' }, alert: true });
+    const [listed] = await put(project(author, { text: 'Heat storage' }), news(), post(author));
+    const [first, ...others] = await alerts(reader);
+    expect(first).toMatchObject({
+      kind: 'alert',
+      title: 'New project in Energy',
+      body: 'Heat storage',
+      path: `/projects/${listed.id}`,
+    });
+    expect(others).toEqual([]);
+
+    await put({ ...listed, text: 'Edited' });
+    expect(await alerts(reader)).toEqual([first]);
+    await put(project(author, { id: listed.id, text: 'Listed again' }));
+    expect(await alerts(reader)).toMatchObject([{ body: 'Listed again' }]);
+    await api.service(FeedIndex).remove('project', [listed.id]);
+    expect(await alerts(reader)).toEqual([]);
+  });
+
+  it('sends no alert that is off, does not fit, or is about one’s own or a blocked member’s project', async () => {
+    const blocker = await api.signUp();
+    await blocker.put(`/blocks/${reader.id}`).expect(204);
+    await create(reader, { name: 'Quiet', filter: {} });
+    await create(reader, { name: 'Heat', filter: { regions: ['europe'], search: 'heat' }, alert: true });
+    const text = 'Heat storage';
+    await put(
+      project(author),
+      project(author, { text, regions: ['africa'] }),
+      project(reader, { text }),
+      project(blocker, { text }),
+    );
+    expect(await alerts(reader)).toEqual([]);
+  });
+});
