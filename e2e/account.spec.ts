@@ -1,6 +1,5 @@
 import { apiClient, expect, expectAccessible, PASSWORD, test } from './support';
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+import { button } from './support/feed';
 
 test('a member edits their profile, and is asked before losing changes', async ({
   page,

@@ -1,5 +1,6 @@
 import { ALLOW_LOOPBACK, lookUp, startRemote } from '../apps/api/test/federation/remote-server';
 import { expect, expectAccessible, test as base } from './support';
+import { button } from './support/feed';
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to find a fixture's needs.
@@ -12,7 +13,6 @@ const test = base.extend({
 
 test.use({ serverSettings: ALLOW_LOOPBACK });
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const POST_SCREEN = /\/app\/posts\/[\da-f-]{36}$/;
 
 async function writePost(page, text, { federate }) {

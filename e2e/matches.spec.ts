@@ -1,6 +1,6 @@
 import { cutOffApi, expect, expectAccessible, test } from './support';
+import { button } from './support/feed';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const rowOf = (page, text) => page.getByRole('article').filter({ hasText: text });
 const matchesOf = async (member) => (await member.api.get('/matches')).items;
 

@@ -1,9 +1,9 @@
 import sharp from 'sharp';
 import { cutOffApi, expect, expectAccessible, test } from './support';
+import { button } from './support/feed';
 
 test.use({ serverSettings: { SAMPLE_CONTENT: 'on' } });
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const editor = (page) => page.getByRole('textbox', { name: 'Your post' });
 const postsOf = async (member) => (await member.api.get(`/posts?authorId=${member.id}`)).items;
 const POST_SCREEN = /\/app\/posts\/[\da-f-]{36}$/;

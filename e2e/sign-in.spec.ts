@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { apiClient, cutOffApi, expect, expectAccessible, newEmail, PASSWORD, test } from './support';
+import { button } from './support/feed';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 async function signInWithPassword(page, email, password) {

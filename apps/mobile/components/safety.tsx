@@ -57,14 +57,14 @@ function ReportBody({ target }: { target: Target }) {
   );
 }
 
-export function reportContent(target: Target) {
+function reportContent(target: Target) {
   openSheet(t('common.safety.reportTitle'), <ReportBody target={target} />);
 }
 
 /** A block changes what almost every list holds. */
 export const refreshAfterBlockChange = () => queryClient.invalidateQueries();
 
-export function blockMember({ id, displayName: name }: Member, onBlocked?: () => void) {
+function blockMember({ id, displayName: name }: Member, onBlocked?: () => void) {
   confirm({
     title: t('common.safety.blockTitle', { name }),
     message: t('common.safety.blockMessage'),

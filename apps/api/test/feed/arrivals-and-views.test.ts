@@ -3,7 +3,7 @@ import { VIEW_LIMITS } from '@investor-network/contract/feed-views';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { DAY } from '../../src/common/clock';
 import { FeedIndex } from '../../src/feed/feed-index';
-import { idsOf, page, read, shown, useFeed } from './items';
+import { page, read, shown, useFeed } from './items';
 
 const { api, news, post, project, put } = useFeed();
 const ago = (time: number) => new Date(api.now().getTime() - time);

@@ -2,7 +2,9 @@ import { t } from 'i18next';
 import { MAILED_CODE, PASSWORD_LENGTH } from '@investor-network/contract/auth';
 import type { FieldProps } from './Field';
 
-// The label, keypad and autofill of the fields that several account forms have.
+// The label, keypad and autofill of the fields that several forms have.
+
+export const ADDRESS_INPUT = { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false } as const;
 
 export const emailInput = (): FieldProps => ({
   label: t('account.email'),

@@ -14,7 +14,6 @@ export const common = {
   retry: 'Try again',
   sample: 'Sample',
   save: 'Save',
-  search: 'Search',
   clearSearch: 'Clear search',
   share: 'Share',
   linkCopied: 'Link copied',

@@ -7,6 +7,7 @@ import { AD_LIMITS, adFormSchema, type Ad } from '@investor-network/contract/ads
 import { IconButton } from '@/components/Button';
 import { FormField, FormSwitch } from '@/components/form/controls';
 import { FormScreen } from '@/components/form/FormScreen';
+import { ADDRESS_INPUT } from '@/components/form/presets';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Header } from '@/components/Header';
 import { confirm } from '@/components/prompts';
@@ -79,14 +80,7 @@ function AdForm({ ad }: { ad?: Ad }) {
           multiline={name === 'text'}
         />
       ))}
-      <FormField
-        control={control}
-        name="url"
-        label={t('ads.form.url')}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <FormField control={control} name="url" label={t('ads.form.url')} {...ADDRESS_INPUT} />
       <FormSwitch
         control={control}
         name="isRunning"

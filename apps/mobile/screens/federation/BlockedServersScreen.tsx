@@ -5,6 +5,7 @@ import { newServerBlockSchema, type BlockedServer } from '@investor-network/cont
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/form/controls';
+import { ADDRESS_INPUT } from '@/components/form/presets';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Header } from '@/components/Header';
 import { layout } from '@/components/layout';
@@ -36,9 +37,7 @@ function BlockForm() {
         name="domain"
         label={t('federation.servers.field')}
         hint={t('federation.servers.fieldHint')}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...ADDRESS_INPUT}
         autoFocus
       />
       <ErrorBanner error={error} />

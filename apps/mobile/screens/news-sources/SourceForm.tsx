@@ -6,6 +6,7 @@ import { newsSourceFormSchema, type NewsSource } from '@investor-network/contrac
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormField, FormSwitch } from '@/components/form/controls';
+import { ADDRESS_INPUT } from '@/components/form/presets';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Header } from '@/components/Header';
 import { Footer, Screen, ScrollBody } from '@/components/Screen';
@@ -58,9 +59,7 @@ function SourceForm({ source }: { source?: NewsSource }) {
             name="url"
             label={t('newsSources.form.url')}
             hint={t('newsSources.form.urlHint')}
-            inputMode="url"
-            autoCapitalize="none"
-            autoCorrect={false}
+            {...ADDRESS_INPUT}
           />
         )}
         <FormSwitch
