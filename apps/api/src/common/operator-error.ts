@@ -8,5 +8,6 @@ export function hasErrorCode(error: unknown, code: string): boolean {
 export function causeOf(error: unknown): string {
   // Connecting to a name with several addresses fails with an AggregateError that has no message.
   if (error instanceof AggregateError) return causeOf(error.errors[0]);
-  return error instanceof Error ? error.message : String(error);
+  // pg-boss reports a worker's error as a plain copy of it.
+  return String(error instanceof Object && 'message' in error ? error.message : error);
 }
