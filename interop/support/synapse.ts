@@ -69,6 +69,7 @@ function loopbackConfig(folder: string, clientPort: number, federationPort: numb
 async function startSynapse(
   configure: (folder: string, serverName: string, clientPort: number) => object,
   baseFiles: string[] = [],
+  { isSupervised = false } = {},
 ) {
   const folder = mkdtempSync(join(tmpdir(), 'investor-network-synapse-'));
   const clientPort = await freePort();
@@ -80,17 +81,23 @@ async function startSynapse(
   );
 
   const args = [...baseFiles, configFile].flatMap((file) => ['--config-path', file]);
-  const child = spawn('synapse', args, {
-    cwd: folder,
-    env: { PATH: process.env.PATH },
-    stdio: ['ignore', 'ignore', 'pipe'],
-  });
+  let child, ended, restart;
   let log = '';
-  child.stderr.on('data', (text) => (log += text));
-  const ended = new Promise((resolve) => child.once('close', resolve));
+  const launch = () => {
+    child = spawn('synapse', args, {
+      cwd: folder,
+      env: { PATH: process.env.PATH },
+      stdio: ['ignore', 'ignore', 'pipe'],
+    });
+    child.stderr.on('data', (text) => (log += text));
+    ended = new Promise((resolve) => child.once('close', resolve));
+    if (isSupervised) child.once('close', () => (restart = setTimeout(launch, 1000)));
+  };
+  launch();
   const stop = async () => {
     child.kill('SIGKILL');
     await ended;
+    clearTimeout(restart);
     rmSync(folder, { recursive: true, force: true });
   };
 
