@@ -57,7 +57,7 @@ export function GroupMembersScreen({ route }: ScreenProps<'ChatMembers'>) {
                 member={{
                   ...me,
                   role: me.role,
-                  displayName: t('chats.group.self', { name: me.displayName ?? '' }),
+                  displayName: t('chats.group.self', { name: me.displayName }),
                 }}
               />
             )}
