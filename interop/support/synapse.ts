@@ -20,11 +20,12 @@ const ALL_BUT_LOOPBACK = Array.from({ length: 32 }, (_, bit) => {
   return `${[24, 16, 8, 0].map((shift) => (network >>> shift) & 255).join('.')}/${32 - bit}`;
 }).concat('::/0');
 
-const shipped = (name: string) => fileURLToPath(new URL(`../../infra/synapse/${name}`, import.meta.url));
-const secret = () => randomBytes(24).toString('hex');
+export const shipped = (name: string) =>
+  fileURLToPath(new URL(`../../infra/synapse/${name}`, import.meta.url));
+export const secret = () => randomBytes(24).toString('hex');
 
 /** Saves a shipped file in `folder` with its variables filled in, and gives its path. */
-function fillIn(name: string, values: Record<string, string>, folder: string) {
+export function fillIn(name: string, values: Record<string, string>, folder: string) {
   const template = readFileSync(shipped(name), 'utf8');
   const path = join(folder, name);
   writeFileSync(
@@ -66,7 +67,7 @@ function loopbackConfig(folder: string, clientPort: number, federationPort: numb
   };
 }
 
-async function startSynapse(
+export async function startSynapse(
   configure: (folder: string, serverName: string, clientPort: number) => object,
   baseFiles: string[] = [],
   { isSupervised = false } = {},
