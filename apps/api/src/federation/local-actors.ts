@@ -79,7 +79,10 @@ export class LocalActors {
   async open(memberId: string, chosen?: string): Promise<void> {
     const keys = await makeKeys();
     await this.database.transaction(async () => {
-      const { fediHandle, displayName } = await this.members.get(memberId, { lock: true });
+      // The account may have been deleted while the keys were made.
+      if (!(await this.database.first('SELECT FROM members WHERE id = $1 FOR NO KEY UPDATE', [memberId])))
+        return;
+      const { fediHandle, displayName } = await this.members.get(memberId);
       if (fediHandle && chosen && chosen !== fediHandle)
         throw conflict('You already have a handle, and it cannot change', 'handle_fixed');
       if (fediHandle) return;

@@ -1,5 +1,7 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { AccountDeletion } from '../../src/account/account-deletion';
 import { DAY } from '../../src/common/clock';
+import { LocalActors } from '../../src/federation/local-actors';
 import { comment, read, upload, write } from '../posts/writing';
 import { deleteAccount, draft, FIELDS, listFree, pay, read as readProject } from '../projects/founders';
 import { placesThatHold } from '../support/traces';
@@ -56,6 +58,20 @@ describe('a public profile', () => {
     await write(second, { federate: true });
     await api.settle();
     expect((await read(second, '/me')).fediHandle).toMatch(new RegExp(`^@${first.handle}\\d+@`));
+  });
+
+  it('is not opened for a member who is deleted while its keys are made', async () => {
+    const member = await api.signUp();
+    const actors = api.service(LocalActors);
+    const opening = vi.spyOn(actors, 'open').mockImplementationOnce(async (memberId) => {
+      await api.service(AccountDeletion).erase(memberId, true);
+      return actors.open(memberId);
+    });
+    onTestFinished(() => opening.mockRestore());
+    await write(member, { federate: true });
+    await api.settle();
+    expect(opening).toHaveBeenCalled();
+    expect(await placesThatHold(api, [member.id])).toEqual([]);
   });
 
   it('can be closed, which deletes all that it shared from other servers and nothing here', async () => {
