@@ -87,10 +87,10 @@ export class ChatRooms implements OnModuleInit {
   async leave(memberId: string, roomId: string): Promise<void> {
     const { userId, kind, isFederated } = await this.membershipOf(memberId, roomId, { orInvited: true });
     const hasPeer = () =>
-      this.database.first('SELECT FROM chat_links WHERE room_id = $1 AND member_id <> $2', [
-        roomId,
-        memberId,
-      ]);
+      this.database.first(
+        'SELECT FROM chat_links JOIN members m ON m.id = member_id WHERE room_id = $1 AND m.id <> $2 AND m.is_visible',
+        [roomId, memberId],
+      );
     if (kind === 'direct' && !isFederated && (await hasPeer()))
       throw invalid('A chat with one member cannot be left. Block them to end it');
     await this.server.leave(userId, roomId);

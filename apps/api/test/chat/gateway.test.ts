@@ -206,6 +206,7 @@ describe('blocks and standing', () => {
       expect(await refusalOf(ada.say(id))).toBe('chat_closed');
       expect((await chatOf(ada, id)).participants).toEqual([]);
     }
+    await ada.delete(`/chats/${encode(roomId)}`).expect(204);
   });
 });
 
