@@ -1,8 +1,6 @@
-import { randomUUID } from 'expo-crypto';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import type { FileDetails } from '@investor-network/chat-engine/types';
-
-const folder = () => new Directory(Paths.cache, 'chat-files');
+import { clearPrivateFiles, newPrivateFile } from '../private-cache';
 
 /** Files on this device, with their bytes as base64, which is how they cross to the engine. */
 export const localFiles = {
@@ -10,17 +8,13 @@ export const localFiles = {
   read: (uri: string) => new File(uri).base64(),
 
   write({ name }: FileDetails, base64: string) {
-    // The name is the sender's, so it must not lead out of the folder.
-    const file = new File(folder(), randomUUID(), name.replace(/^\.+|[^\w. -]/g, '_').slice(-100));
-    file.create({ intermediates: true });
+    const file = newPrivateFile(name);
     file.write(base64, { encoding: 'base64' });
     return file.uri;
   },
 
   remove: (uri: string) => new File(uri).parentDirectory.delete(),
 
-  /** Removes all that `write` made. */
-  clear() {
-    if (folder().exists) folder().delete();
-  },
+  /** Removes all that `write` made, and on a phone the copies that were handed to the share sheet. */
+  clear: clearPrivateFiles,
 };
