@@ -83,7 +83,7 @@ test('someone on another server is unblocked in Settings', async () => {
   server.routes['GET /chat-blocks'] = () => page([...blocks]);
   server.routes['DELETE /chat-blocks/one'] = () => void blocks.pop();
   await launchSignedIn('/settings');
-  await press('Blocked on other servers');
+  await press('Blocked Matrix ids');
   await press(`Unblock ${userId}`);
   await screen.findByText('Nobody on another server is blocked');
 });

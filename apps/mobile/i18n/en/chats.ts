@@ -43,7 +43,7 @@ export const chats = {
     decline: 'Decline',
   },
   blocks: {
-    title: 'Blocked on other servers',
+    title: 'Blocked Matrix ids',
     effect: 'Their invitations are declined, and their messages no longer reach you. They are not told.',
     none: 'Nobody on another server is blocked',
     noneHint: 'Block someone from the menu of their chat or invitation.',

@@ -1,32 +1,19 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { MemberSummary } from '@investor-network/contract/members';
 import { Avatar } from '@/components/Avatar';
-import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { layout } from '@/components/layout';
 import { PagedList } from '@/components/PagedList';
-import { refreshAfterBlockChange } from '@/components/safety';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/Text';
-import { toast } from '@/components/toast';
+import { UnblockButton } from '@/components/UnblockButton';
 import { usePagedQuery } from '@/hooks/use-paged-query';
 import { labelOf } from '@/i18n/vocabulary';
-import { api } from '@/services/api';
 
 function BlockedRow({ member }: { member: MemberSummary }) {
-  const { t } = useTranslation();
   const name = member.displayName;
-  const unblock = useMutation({
-    mutationFn: () => api.delete(`/blocks/${member.id}`),
-    onSuccess() {
-      toast.success(t('account.blocked.done', { name }));
-      return refreshAfterBlockChange();
-    },
-    onError: toast.error,
-  });
   return (
     <View style={[layout.listRow, layout.row, layout.stack]}>
       <Avatar member={member} size="medium" />
@@ -36,14 +23,7 @@ function BlockedRow({ member }: { member: MemberSummary }) {
           {labelOf('role', member.role)}
         </Text>
       </View>
-      <Button
-        compact
-        kind="outline"
-        label={t('account.blocked.unblock')}
-        aria-label={t('account.blocked.unblockNamed', { name })}
-        busy={unblock.isPending}
-        onPress={() => unblock.mutate()}
-      />
+      <UnblockButton name={name} path={`/blocks/${member.id}`} />
     </View>
   );
 }

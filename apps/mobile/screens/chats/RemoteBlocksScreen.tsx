@@ -1,39 +1,22 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RemoteBlock } from '@investor-network/contract/chat';
-import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { layout } from '@/components/layout';
 import { PagedList } from '@/components/PagedList';
-import { refreshAfterBlockChange } from '@/components/safety';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/Text';
-import { toast } from '@/components/toast';
+import { UnblockButton } from '@/components/UnblockButton';
 import { usePagedQuery } from '@/hooks/use-paged-query';
-import { api } from '@/services/api';
 
 function BlockRow({ id, matrixId: name }: RemoteBlock) {
-  const { t } = useTranslation();
-  const unblock = useMutation({
-    mutationFn: () => api.delete(`/chat-blocks/${id}`),
-    onSuccess: refreshAfterBlockChange,
-    onError: toast.error,
-  });
   return (
     <View style={[layout.listRow, layout.row, layout.stack]}>
       <View style={layout.fill}>
         <Text variant="control">{name}</Text>
       </View>
-      <Button
-        compact
-        kind="outline"
-        label={t('account.blocked.unblock')}
-        aria-label={t('account.blocked.unblockNamed', { name })}
-        busy={unblock.isPending}
-        onPress={() => unblock.mutate()}
-      />
+      <UnblockButton name={name} path={`/chat-blocks/${id}`} />
     </View>
   );
 }
