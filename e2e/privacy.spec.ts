@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { expect, expectAccessible, test } from './support';
+import { expect, expectAccessible, newEmail, PASSWORD, test } from './support';
 
 const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
@@ -31,6 +31,20 @@ test('acceptance 12: a deletion request shows as pending with its date, and can 
   await button(page, 'Keep my account').click();
   await expect(button(page, 'Request deletion')).toBeVisible();
   expect((await member.api.get('/me')).deletionRequestedAt).toBeNull();
+});
+
+test('a newcomer deletes their account without finishing onboarding', async ({ page }) => {
+  await page.goto('/app/register');
+  await page.getByRole('textbox', { name: 'Email' }).fill(newEmail());
+  await page.getByRole('textbox', { name: /password/i }).fill(PASSWORD);
+  await page.keyboard.press('Enter');
+  await button(page, 'More options').click();
+  await button(page, 'Delete my account').click();
+  await button(page, 'Request deletion').click();
+  await button(page, 'Delete account').click();
+  await expect(button(page, 'Keep my account')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Review')).toBeVisible();
 });
 
 test('a member downloads their data', async ({ page, newMember, openAs }) => {

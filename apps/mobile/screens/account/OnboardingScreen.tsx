@@ -3,13 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { profileFormSchema, type Me } from '@investor-network/contract/members';
 import { colors, radii, space } from '@investor-network/design-tokens';
-import { Button } from '@/components/Button';
+import { IconButton } from '@/components/Button';
+import { DeletionBanner } from '@/components/DeletionBanner';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Header } from '@/components/Header';
 import { Intro } from '@/components/Intro';
 import { layout } from '@/components/layout';
+import { openMenu, type MenuItem } from '@/components/prompts';
 import { useMe } from '@/context/me';
+import { openPath } from '@/navigation/open';
 import { PhotoField, ProfileField, profileValuesOf, type ProfileValues } from './profile-fields';
 import { askToSignOut, changeProfile } from './requests';
 
@@ -49,18 +52,36 @@ function Step({ position, onMove }: { position: number; onMove: (position: numbe
         <Header
           onBack={position > 0 ? () => onMove(position - 1) : undefined}
           middle={<Dots position={position} />}
-          actions={
-            position === 0 && (
-              <Button compact kind="quiet" label={t('account.signOut.action')} onPress={askToSignOut} />
-            )
-          }
+          actions={<WaysOut />}
         />
       }
     >
+      <DeletionBanner />
       <Intro title={t(`account.onboarding.${name}.title`)}>{t(`account.onboarding.${name}.intro`)}</Intro>
       {name === 'displayName' && <PhotoField />}
       <ProfileField alone control={step.control} name={name} onSubmit={step.submit} />
     </FormScreen>
+  );
+}
+
+function WaysOut() {
+  const { t } = useTranslation();
+  const { email } = useMe();
+  const items: MenuItem[] = [
+    { label: t('account.signOut.action'), icon: 'logout', onPress: askToSignOut },
+    {
+      label: t('privacy.deletion.title'),
+      icon: 'delete-outline',
+      danger: true,
+      onPress: () => openPath('/settings/delete'),
+    },
+  ];
+  return (
+    <IconButton
+      icon="more-horiz"
+      label={t('common.more')}
+      onPress={() => openMenu({ title: email, items })}
+    />
   );
 }
 
