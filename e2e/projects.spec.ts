@@ -18,6 +18,16 @@ async function publishFree(member, title, fields = {}) {
   return member.api.post(`/projects/${id}/publish`);
 }
 
+/** Spends the free listing, then presses Publish on a second draft. Resolves to that draft's id. */
+async function askToPublishSecond(page, openAs, member) {
+  await publishFree(member, 'The first project');
+  const { id } = await member.api.post('/projects', { ...FIELDS, title: 'The second project' });
+  await openAs(member, `/projects/${id}/edit`);
+  await button(page, 'Preview').click();
+  await button(page, 'Publish').click();
+  return id;
+}
+
 test('acceptance 1: a first project is published free for 30 days', async ({ page, newMember, openAs }) => {
   const member = await newMember({ role: 'founder' });
   await openAs(member, '/projects');
@@ -58,11 +68,7 @@ test('acceptance 2: a second project needs payment, and cancelling leaves a draf
   openAs,
 }) => {
   const member = await newMember();
-  await publishFree(member, 'The first project');
-  const { id } = await member.api.post('/projects', { ...FIELDS, title: 'The second project' });
-  await openAs(member, `/projects/${id}/edit`);
-  await button(page, 'Preview').click();
-  await button(page, 'Publish').click();
+  const id = await askToPublishSecond(page, openAs, member);
   const sheet = page.getByRole('dialog', { name: 'Publish another project' });
   await expect(sheet.getByRole('button', { name: /^Pay .* and publish/ })).toBeVisible();
   await button(sheet, 'Keep as draft').click();
@@ -182,11 +188,7 @@ test('a cancelled, failed or pending payment publishes nothing until it clears',
   openAs,
 }) => {
   const member = await newMember();
-  await publishFree(member, 'The first project');
-  const { id } = await member.api.post('/projects', { ...FIELDS, title: 'The paid project' });
-  await openAs(member, `/projects/${id}/edit`);
-  await button(page, 'Preview').click();
-  await button(page, 'Publish').click();
+  const id = await askToPublishSecond(page, openAs, member);
   await page.getByRole('button', { name: /Test store/ }).click();
   for (const [behaviour, outcome] of [
     ['Cancel', 'Purchase cancelled'],
