@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { isolated } from '@investor-network/contract/isolated';
 import * as en from './en';
 
 declare module 'i18next' {
@@ -12,6 +13,6 @@ declare module 'i18next' {
 void i18next.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: { ...en } } },
-  interpolation: { escapeValue: false },
+  interpolation: { escape: isolated },
   initAsync: false,
 });

@@ -22,6 +22,10 @@
       #root {
         display: flex;
       }
+      /* Each paragraph of a text takes its own direction, as on a phone. */
+      [dir='auto'] {
+        unicode-bidi: plaintext;
+      }
     </style>
   </head>
   <body>

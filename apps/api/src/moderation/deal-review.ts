@@ -1,3 +1,4 @@
+import { isolated } from '@investor-network/contract/isolated';
 import type { Approval, Rejection } from '@investor-network/contract/moderation';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
@@ -62,7 +63,7 @@ export class DealReview {
         key: `deal-decided ${id} ${revision}`,
         kind: 'moderation',
         title: noticeTitle,
-        body: reason ? `“${deal.title}”: ${reason}` : deal.title,
+        body: reason ? `“${isolated(deal.title)}”: ${reason}` : deal.title,
         path: `/deals/${id}`,
       });
       await this.log.record(moderatorId, { action, subject: deal.title, memberId: deal.posterId, reason });

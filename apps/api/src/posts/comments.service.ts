@@ -1,3 +1,4 @@
+import { isolated } from '@investor-network/contract/isolated';
 import { excerpt, plainText } from '@investor-network/contract/markdown';
 import { POST_LIMITS, type NewComment, type RemoteActor } from '@investor-network/contract/posts';
 import { Injectable } from '@nestjs/common';
@@ -68,7 +69,7 @@ export class CommentsService {
       key: noticeKeyOf(comment),
       kind: 'comment',
       aboutMemberId: comment.authorId ?? undefined,
-      title: `${name} commented on your post`,
+      title: `${isolated(name ?? 'A member')} commented on your post`,
       body: excerpt(plainText(comment.body), NOTICE_LENGTH),
       path: `/posts/${post.id}`,
     });

@@ -1,3 +1,4 @@
+import { isolated } from '@investor-network/contract/isolated';
 import { LISTING_DAYS, type OwnProject } from '@investor-network/contract/projects';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock, DAY } from '../common/clock';
@@ -23,7 +24,7 @@ function wordsFor({ title, figures }: OwnProject, days: keyof typeof HEADLINES, 
   const { viewers = 0, saves = 0, contacts = 0 } = figures ?? {};
   const brought = `${counted(viewers, 'viewer')}, ${counted(saves, 'save')} and ${counted(contacts, 'contact')}`;
   return {
-    title: `Your listing “${title}” ${HEADLINES[days]}`,
+    title: `Your listing “${isolated(title)}” ${HEADLINES[days]}`,
     body:
       days === 0
         ? `It brought ${brought}. You can re-list it for another ${LISTING_DAYS} days.`

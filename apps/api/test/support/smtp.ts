@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
-/** A mail server on loopback. Each mail is `{to, raw}`, with quoted-printable line breaks undone. */
+/** A mail server on loopback. Each mail is `{to, sent, raw}`, where `raw` has quoted-printable line breaks undone. */
 export async function startSmtp() {
   const mails = [];
   const smtp = new SMTPServer({
@@ -10,8 +10,9 @@ export async function startSmtp() {
     hideSTARTTLS: true,
     disableReverseLookup: true,
     async onData(stream, { envelope }, done) {
-      const raw = (await text(stream)).replaceAll('=\r\n', '').replaceAll('=3D', '=');
-      mails.push({ to: envelope.rcptTo[0].address, raw });
+      const sent = await text(stream);
+      const raw = sent.replaceAll('=\r\n', '').replaceAll('=3D', '=');
+      mails.push({ to: envelope.rcptTo[0].address, sent, raw });
       done();
     },
   });

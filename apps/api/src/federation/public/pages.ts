@@ -1,4 +1,5 @@
 import { fediHandleOf } from '@investor-network/contract/federation';
+import { isolated } from '@investor-network/contract/isolated';
 import type { Page } from '@investor-network/contract/paging';
 import { PRODUCT_NAME } from '@investor-network/contract/product';
 import { colors, radii, sizes, space } from '@investor-network/design-tokens';
@@ -16,6 +17,7 @@ const STYLE = `
   :root { color-scheme: dark; }
   body { max-width: ${sizes.column}px; margin: auto; padding: ${space.gutter}px; overflow-wrap: anywhere;
     background: ${colors.page}; color: ${colors.main}; font: 16px/1.4 system-ui, sans-serif; }
+  h1, article p, article li { unicode-bidi: plaintext; }
   a { color: ${colors.link}; }
   header { display: flex; align-items: center; gap: ${space.lg}px; padding: ${space.lg}px 0; }
   header img { border-radius: 50%; object-fit: cover; }
@@ -78,11 +80,11 @@ export class Pages {
 <html lang="en">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${name} on ${PRODUCT_NAME}</title>
+<title>${isolated(name)} on ${PRODUCT_NAME}</title>
 <link rel="alternate" type="${ACTIVITY_JSON}" href="${url}">
 <style>${STYLE}</style>
 <header>${picture}<div>
-<h1><a href="${this.addresses.actor(handle)}" dir="auto">${name}</a></h1><small>${fediHandle}</small>
+<h1><a href="${this.addresses.actor(handle)}">${name}</a></h1><small>${fediHandle}</small>
 </div></header>
 <main>${content}</main>
 <footer>
