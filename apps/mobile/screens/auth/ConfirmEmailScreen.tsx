@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import type { MailProof } from '@investor-network/contract/auth';
+import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { Intro } from '@/components/Intro';
 import { Screen } from '@/components/Screen';
+import { EmptyState } from '@/components/states';
 import { toast } from '@/components/toast';
 import { refreshMe, useMe } from '@/context/me';
 import type { ScreenProps } from '@/navigation/routes';
@@ -32,8 +34,12 @@ export function ConfirmEmailScreen({ route, navigation }: ScreenProps<'ConfirmEm
     );
   if (!needsEmailConfirmation) {
     return (
-      <Screen scroll header={<Header />}>
-        <Intro title={t('account.confirm.done')} />
+      <Screen
+        scroll
+        header={<Header />}
+        footer={<Button label={t('common.continue')} onPress={() => navigation.goBack()} />}
+      >
+        <EmptyState icon="mark-email-read" title={t('account.confirm.done')} />
       </Screen>
     );
   }
