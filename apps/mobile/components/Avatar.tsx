@@ -19,7 +19,7 @@ export function Avatar({ member: { displayName, avatarUrl }, size = 'small' }: A
   return (
     <View aria-hidden style={[styles.disc, { width: side, height: side }]}>
       {initial ? (
-        <Text variant={INITIAL_TYPE[size]} tone="accent" allowFontScaling={false}>
+        <Text variant={INITIAL_TYPE[size]} tone="accent" maxFontSizeMultiplier={1}>
           {initial.toUpperCase()}
         </Text>
       ) : (

@@ -6,7 +6,7 @@ import { useIsOnline } from '@/services/connection';
 import { longAge } from '@/services/dates';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
-import { layout } from './layout';
+import { isLargeText, layout } from './layout';
 import { Text } from './Text';
 
 interface BannerProps {
@@ -22,10 +22,12 @@ export function Banner({ message, icon = 'info-outline', tone = 'gold', action, 
   return (
     <View role="alert" style={[styles.banner, inset && styles.inset, action && styles.withAction]}>
       <Icon name={icon} size="medium" tone={tone} />
-      <Text variant="note" style={[layout.fill, styles.message]}>
-        {message}
-      </Text>
-      {action && <Button compact kind="quiet" {...action} />}
+      <View style={[layout.fill, layout.rowOrStack]}>
+        <Text variant="note" style={[!isLargeText && layout.fill, styles.message]}>
+          {message}
+        </Text>
+        {action && <Button compact kind="plain" {...action} style={isLargeText && styles.actionBelow} />}
+      </View>
     </View>
   );
 }
@@ -78,5 +80,6 @@ const styles = StyleSheet.create({
   },
   inset: { borderRadius: radii.box },
   withAction: { paddingRight: space.sm },
+  actionBelow: { alignSelf: 'flex-end', marginTop: -space.md },
   message: { paddingVertical: space.md },
 });

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, sizes, space, type ColorName } from '@investor-network/design-tokens';
 import { Icon, type IconName, type IconProps } from './Icon';
-import { layout } from './layout';
+import { isLargeText, layout } from './layout';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -9,6 +9,7 @@ const KINDS = {
   primary: { tone: 'page', box: { backgroundColor: colors.accent } },
   outline: { tone: 'main', box: { borderWidth: 1, borderColor: colors.edge } },
   danger: { tone: 'page', box: { backgroundColor: colors.danger } },
+  plain: { tone: 'main', box: { paddingHorizontal: space.sm } },
   quiet: { tone: 'supporting', box: { paddingHorizontal: space.sm } },
 } satisfies Record<string, { tone: ColorName; box: ViewStyle }>;
 
@@ -46,7 +47,7 @@ export function Button({
       aria-busy={busy}
       style={[styles.button, compact && styles.compact, box, disabled && styles.disabled, style]}
     >
-      <View style={[layout.row, busy && styles.unseen]}>
+      <View style={[layout.row, styles.content, busy && styles.unseen]}>
         {icon && <Icon name={icon} size="medium" tone={tone} />}
         <Text variant={compact ? 'name' : 'control'} tone={tone} centered style={layout.shrink}>
           {label}
@@ -87,13 +88,14 @@ export function IconButton({ icon, label, size, tone, count, onPress, style, ...
 const styles = StyleSheet.create({
   button: {
     minHeight: sizes.control,
-    paddingHorizontal: space.xl,
+    paddingHorizontal: isLargeText ? space.md : space.xl,
     paddingVertical: space.sm,
     borderRadius: radii.box,
     alignItems: 'center',
     justifyContent: 'center',
   },
   compact: { minHeight: sizes.target, minWidth: sizes.target, borderRadius: radii.pill },
+  content: { maxWidth: '100%' },
   disabled: { opacity: 0.4 },
   unseen: { opacity: 0 },
   iconButton: {

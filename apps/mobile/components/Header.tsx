@@ -11,6 +11,7 @@ import { Avatar } from './Avatar';
 import { IconButton } from './Button';
 import { ConfirmEmailBanner } from './ConfirmEmailBanner';
 import { DeletionBanner } from './DeletionBanner';
+import { isLargeText } from './layout';
 import { ScreenRefresh } from './Screen';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -101,7 +102,12 @@ export function TabHeader({ title, actions }: BarProps) {
 
 const styles = StyleSheet.create({
   bar: { minHeight: sizes.control, paddingHorizontal: 6, flexDirection: 'row', alignItems: 'center' },
-  side: { flex: 1, minWidth: 2 * sizes.target, flexDirection: 'row', alignItems: 'center' },
+  // Equal sides centre the title. With large text it needs whatever they can spare.
+  side: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    ...(isLargeText ? { flexGrow: 1, minWidth: sizes.target } : { flex: 1, minWidth: 2 * sizes.target }),
+  },
   end: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
   avatar: {

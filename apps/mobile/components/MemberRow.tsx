@@ -6,25 +6,25 @@ import { labelOf } from '@/i18n/vocabulary';
 import { openPath } from '@/navigation/open';
 import { Avatar } from './Avatar';
 import { SampleMarker } from './Badge';
-import { layout } from './layout';
+import { isLargeText, layout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** The member behind a project or a deal. It opens their profile; `children` stand at its right. */
 export function MemberRow({ member, children }: { member: MemberSummary; children?: ReactNode }) {
   return (
-    <View style={layout.row}>
+    <View style={layout.rowOrStack}>
       <Touchable
         role="link"
         onPress={() => openPath(`/members/${member.id}`)}
-        style={[layout.fill, layout.row, layout.stack, styles.target]}
+        style={[!isLargeText && layout.fill, layout.row, layout.stack, styles.target]}
       >
         <Avatar member={member} size="medium" />
         <View style={layout.shrink}>
           <Text variant="name" numberOfLines={1}>
             {member.displayName}
           </Text>
-          <View style={layout.row}>
+          <View style={layout.wrap}>
             <Text variant="caption" tone="faint">
               {labelOf('role', member.role)}
             </Text>

@@ -24,7 +24,13 @@ function Frame({ title, action, onClose, children }: FrameProps) {
     <View collapsable={false} style={layout.gutter}>
       <View style={styles.grip} />
       <View style={[layout.row, styles.titleRow]}>
-        <Text variant="headline" heading={2} style={layout.fill}>
+        <Text
+          variant="headline"
+          heading={2}
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.5}
+          style={layout.fill}
+        >
           {title}
         </Text>
         {action && <View style={styles.action}>{action}</View>}

@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 import { Text as NativeText, type TextProps as NativeProps } from 'react-native';
 import { colors, typeScale, type ColorName, type TypeName } from '@investor-network/design-tokens';
+import { enlarged, textScale } from '@/services/text-size';
 
 interface TextProps extends NativeProps {
   /** `body` unless given. Text inside text inherits both the variant and the tone. */
@@ -11,23 +12,43 @@ interface TextProps extends NativeProps {
   heading?: 1 | 2 | 3;
 }
 
+export const MOST_TEXT_SCALE = 2;
+
 const InsideText = createContext(false);
 
-export function Text({ variant, tone, centered, heading, style, children, ...rest }: TextProps) {
+/** Larger text gets more lines, so that an excerpt is cut at about the same word. */
+const linesFor = (lines: number) =>
+  lines === 1 ? 1 : Math.round(lines * Math.min(Math.max(textScale, 1), MOST_TEXT_SCALE));
+
+export function Text({
+  variant,
+  tone,
+  centered,
+  heading,
+  numberOfLines,
+  style,
+  children,
+  ...rest
+}: TextProps) {
   const isInside = use(InsideText);
   const type = variant ?? (isInside ? undefined : 'body');
   const color = tone ?? (isInside ? undefined : 'main');
+  const most = rest.maxFontSizeMultiplier ?? MOST_TEXT_SCALE;
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={most}
       {...(heading && { role: 'heading', 'aria-level': heading })}
+      numberOfLines={numberOfLines && linesFor(numberOfLines)}
       {...rest}
-      style={[
-        type && typeScale[type],
-        color && { color: colors[color] },
-        centered && { textAlign: 'center' },
-        style,
-      ]}
+      style={enlarged(
+        [
+          type && typeScale[type],
+          color && { color: colors[color] },
+          centered && { textAlign: 'center' },
+          style,
+        ],
+        most,
+      )}
     >
       <InsideText value>{children}</InsideText>
     </NativeText>

@@ -1,15 +1,12 @@
-import type { ComponentProps, Ref } from 'react';
-import { Platform, StyleSheet, TextInput, type TextStyle } from 'react-native';
+import type { ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
 import { colors, typeScale } from '@investor-network/design-tokens';
-import { INPUT_LOOK } from './form/Field';
+import { Input } from './Input';
 import { Text } from './Text';
 
 /** An unboxed input that grows with its text. */
-export function WritingArea({
-  style,
-  ...input
-}: ComponentProps<typeof TextInput> & { ref?: Ref<TextInput> }) {
-  return <TextInput {...INPUT_LOOK} multiline {...input} style={[styles.area, style]} />;
+export function WritingArea({ style, ...input }: ComponentProps<typeof Input>) {
+  return <Input multiline {...input} style={[styles.area, style]} />;
 }
 
 export function Counter({ length, limit }: { length: number; limit: number }) {
@@ -27,8 +24,6 @@ const styles = StyleSheet.create({
     textAlignVertical: 'top',
     outlineWidth: 0,
     outlineStyle: 'solid',
-    // Phones grow an input by themselves.
-    ...(Platform.OS === 'web' && ({ fieldSizing: 'content' } as TextStyle)),
   },
   counter: { textAlign: 'right' },
 });

@@ -43,7 +43,9 @@ function ReportBody({ target }: { target: Target }) {
 
   return (
     <SheetBody footer={<Button label={t('common.safety.send')} busy={isSubmitting} onPress={submit} />}>
-      <Text tone="supporting">{t('common.safety.reportIntro')}</Text>
+      <Text tone="supporting">
+        {t(target.targetType === 'chat' ? 'common.safety.chatIntro' : 'common.safety.reportIntro')}
+      </Text>
       <SingleChoice label={t('common.safety.kind')} options={options} value={opening} onChange={openWith} />
       <FormField
         control={control}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CURRENCIES, formatAmount, parseAmount } from '@investor-network/contract/money';
 import { sizes, space } from '@investor-network/design-tokens';
 import { Chip } from '../Chip';
-import { layout } from '../layout';
+import { isLargeText, layout } from '../layout';
 import { closeSheet, openSheet, SheetBody } from '../Sheet';
 import { SingleChoice } from './ChoiceGroup';
 import { Field, SearchField, type FieldProps } from './Field';
@@ -50,8 +50,8 @@ export function AmountField({ currency, onChangeCurrency, ...field }: FieldProps
   const { t } = useTranslation();
   const { amount } = parseAmount(field.value ?? '', currency);
   return (
-    <View style={styles.row}>
-      <View style={layout.fill}>
+    <View style={!isLargeText && styles.row}>
+      <View style={!isLargeText && layout.fill}>
         <Field
           keyboardType="numbers-and-punctuation"
           autoCapitalize="none"
@@ -64,7 +64,7 @@ export function AmountField({ currency, onChangeCurrency, ...field }: FieldProps
           {...field}
         />
       </View>
-      <View style={styles.currency}>
+      <View style={isLargeText ? layout.row : styles.currency}>
         <Chip
           dropdown
           label={currency}

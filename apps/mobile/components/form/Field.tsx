@@ -1,10 +1,12 @@
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 import { characterCount } from '@investor-network/contract/fields';
 import { colors, fonts, radii, sizes, space, typeScale } from '@investor-network/design-tokens';
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
+import { Input } from '../Input';
+import { isLargeText } from '../layout';
 import { Text } from '../Text';
 
 /** The line under an input: its error or else its hint, and its counter. */
@@ -32,7 +34,7 @@ export function FieldNote({
         {error ?? hint}
       </Text>
       {counter && (
-        <Text variant="caption" tone={isOver ? 'danger' : 'faint'}>
+        <Text variant="caption" tone={isOver ? 'danger' : 'faint'} style={styles.counter}>
           {counter}
         </Text>
       )}
@@ -66,8 +68,7 @@ export function Field({ label, hideLabel, hint, error, limit, password, style, .
         </Text>
       )}
       <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.refused]}>
-        <TextInput
-          {...INPUT_LOOK}
+        <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
           {...(password && { secureTextEntry: !isRevealed, autoCapitalize: 'none', autoCorrect: false })}
@@ -114,8 +115,7 @@ export function SearchField({ label, ...input }: SearchFieldProps) {
   return (
     <View style={styles.search}>
       <Icon name="search" size="medium" tone="faint" />
-      <TextInput
-        {...INPUT_LOOK}
+      <Input
         role="searchbox"
         aria-label={label}
         placeholder={label}
@@ -136,13 +136,6 @@ export function SearchField({ label, ...input }: SearchFieldProps) {
     </View>
   );
 }
-
-export const INPUT_LOOK = {
-  placeholderTextColor: colors.faint,
-  selectionColor: colors.accent,
-  keyboardAppearance: 'dark',
-  maxFontSizeMultiplier: 2,
-} as const;
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
@@ -170,8 +163,9 @@ const styles = StyleSheet.create({
   },
   multiline: { minHeight: 140, paddingVertical: space.md, lineHeight: 24, textAlignVertical: 'top' },
   reveal: { marginRight: space.xs },
-  note: { flexDirection: 'row', gap: space.md },
-  noteText: { flex: 1, fontSize: 13 },
+  note: { flexDirection: isLargeText ? 'column-reverse' : 'row', columnGap: space.md },
+  noteText: { ...(!isLargeText && { flex: 1 }), fontSize: 13 },
+  counter: { textAlign: 'right' },
   search: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -52,6 +52,8 @@ export const common = {
     report: 'Report',
     reportTitle: 'Report to the moderators',
     reportIntro: 'The member is not told who reported it.',
+    chatIntro:
+      'Moderators cannot read this chat, so quote what they should see. The member is not told who reported it.',
     kind: 'What is wrong?',
     kinds: { spam: 'Spam', fraud: 'Scam or fraud', abuse: 'Harassment', misleading: 'Misleading' },
     reason: 'Reason',

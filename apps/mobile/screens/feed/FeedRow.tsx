@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, sizes, space, type ColorName } from '@investor-network/design-tokens';
 import { SampleMarker } from '@/components/Badge';
-import { layout } from '@/components/layout';
+import { isLargeText, layout } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 
@@ -48,7 +48,7 @@ export function FeedRow({
       )}
       {attachments}
       <View style={[styles.line, styles.foot]}>
-        <View style={[layout.row, layout.fill]}>{foot}</View>
+        <View style={[layout.row, isLargeText ? styles.wholeLine : layout.fill]}>{foot}</View>
         {footActions && <View style={styles.actions}>{footActions}</View>}
       </View>
     </View>
@@ -64,18 +64,24 @@ interface BylineProps {
   tone?: ColorName;
 }
 
-/** "Sample Wire · 12m · also in 3 sources". A long name gives way to the details. */
+/** "Sample Wire · 12m · also in 3 sources". A long name gives way to the details; large text wraps. */
 export function Byline({ name, details, isSample, tone }: BylineProps) {
+  const shown = details.filter(Boolean).join(' · ');
   return (
-    <>
+    <View style={[layout.fill, isLargeText ? layout.wrap : layout.row]}>
       <Text variant={tone ? 'tag' : 'name'} tone={tone} numberOfLines={1} style={layout.shrink}>
         {name}
       </Text>
       {isSample && <SampleMarker />}
-      <Text variant="caption" tone="faint" numberOfLines={1} style={styles.details}>
-        {details.flatMap((detail) => (detail ? `· ${detail}` : [])).join(' ')}
+      <Text
+        variant="caption"
+        tone="faint"
+        numberOfLines={1}
+        style={isLargeText ? layout.shrink : styles.details}
+      >
+        {isLargeText || shown === '' ? shown : `· ${shown}`}
       </Text>
-    </>
+    </View>
   );
 }
 
@@ -105,8 +111,14 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.rule,
   },
   line: { flexDirection: 'row', alignItems: 'center' },
-  head: { minHeight: sizes.target },
-  foot: { minHeight: space.lg, marginTop: -space.xs },
+  head: { minHeight: sizes.target, paddingVertical: isLargeText ? space.sm : 0 },
+  wholeLine: { width: '100%' },
+  foot: {
+    flexWrap: isLargeText ? 'wrap' : 'nowrap',
+    justifyContent: 'flex-end',
+    minHeight: space.lg,
+    marginTop: -space.xs,
+  },
   actions: { flexDirection: 'row', marginRight: -space.md },
   body: { gap: 6, marginTop: -space.xs },
   details: { maxWidth: '55%', flexShrink: 0 },

@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { COUNTED_DAYS, FACETS, NO_FILTER, type FeedFilter } from '@investor-network/contract/feed-filter';
 import type { FeedView } from '@investor-network/contract/feed-views';
-import { space } from '@investor-network/design-tokens';
+import { ActionPair } from '@/components/ActionPair';
 import { Button } from '@/components/Button';
 import { MultipleChoice } from '@/components/form/ChoiceGroup';
-import { layout } from '@/components/layout';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { useMe } from '@/context/me';
@@ -53,20 +51,13 @@ export function FilterSheet({ selection, onApply, onViewSaved, onClose }: Filter
       action={<Button compact kind="quiet" label={t('common.reset')} onPress={() => setFilter(NO_FILTER)} />}
       footer={
         <>
-          <Text variant="caption" tone="faint">
+          <Text variant="caption" tone="faint" maxFontSizeMultiplier={1.5}>
             {error ? t('feed.filter.uncounted') : counted}
           </Text>
-          <View style={layout.row}>
-            {!isSavedPage && (
-              <Button
-                kind="outline"
-                label={t('feed.views.save')}
-                onPress={() => setIsNaming(true)}
-                style={styles.save}
-              />
-            )}
-            <Button label={t('feed.filter.show')} onPress={() => onApply(filter)} style={styles.show} />
-          </View>
+          <ActionPair
+            main={{ label: t('feed.filter.show'), onPress: () => onApply(filter) }}
+            other={!isSavedPage && { label: t('feed.views.save'), onPress: () => setIsNaming(true) }}
+          />
         </>
       }
     >
@@ -87,8 +78,3 @@ export function FilterSheet({ selection, onApply, onViewSaved, onClose }: Filter
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  save: { flex: 3, paddingHorizontal: space.sm },
-  show: { flex: 5 },
-});

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { FACETS } from '@investor-network/contract/feed-filter';
 import type { Tags } from '@investor-network/contract/vocabulary';
 import { sizes, space } from '@investor-network/design-tokens';
+import { isLargeText } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { openTab } from '@/navigation/open';
@@ -69,6 +70,12 @@ export function TagLine({ tags }: { tags: Tags }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', marginLeft: -space.xs },
+  line: {
+    flexShrink: 1,
+    flexWrap: isLargeText ? 'wrap' : 'nowrap',
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -space.xs,
+  },
   tag: { flexShrink: 1, minHeight: sizes.target, paddingHorizontal: space.xs, justifyContent: 'center' },
 });

@@ -5,7 +5,7 @@ import { sizes, space } from '@investor-network/design-tokens';
 import { Marker } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
-import { layout } from '@/components/layout';
+import { isLargeText, layout } from '@/components/layout';
 import { MemberRow } from '@/components/MemberRow';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -80,8 +80,8 @@ function Target({ match: { member, project, targetId, score } }: { match: ShownM
       onPress={() => openPath(`/projects/${targetId}`)}
       style={[layout.tight, styles.target]}
     >
-      <View style={layout.row}>
-        <View style={[layout.row, layout.fill]}>
+      <View style={layout.rowOrStack}>
+        <View style={[layout.row, !isLargeText && layout.fill]}>
           <Icon name="rocket-launch" size="small" tone="gold" />
           <Byline
             name={t('feed.project.kind')}

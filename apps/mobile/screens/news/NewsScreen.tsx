@@ -2,8 +2,9 @@ import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import type { NewsDetail } from '@investor-network/contract/news';
 import { space } from '@investor-network/design-tokens';
+import { ActionPair } from '@/components/ActionPair';
 import { Banner } from '@/components/Banner';
-import { Button, IconButton } from '@/components/Button';
+import { IconButton } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
@@ -103,20 +104,10 @@ function Story({ story }: { story: NewsDetail }) {
         <TagReasons story={story} />
       </ScrollBody>
       <Footer>
-        <View style={layout.row}>
-          <Button
-            kind="outline"
-            label={t('news.discuss')}
-            onPress={() => discuss(story)}
-            style={styles.discuss}
-          />
-          <Button
-            icon="open-in-new"
-            label={t('news.read')}
-            onPress={() => openExternalLink(story.url)}
-            style={styles.read}
-          />
-        </View>
+        <ActionPair
+          main={{ label: t('news.read'), icon: 'open-in-new', onPress: () => openExternalLink(story.url) }}
+          other={{ label: t('news.discuss'), onPress: () => discuss(story) }}
+        />
       </Footer>
     </>
   );
@@ -139,6 +130,4 @@ export function NewsScreen({ route: { params } }: ScreenProps<'News'>) {
 
 const styles = StyleSheet.create({
   opening: { marginTop: -space.md },
-  discuss: { flex: 3, paddingHorizontal: space.sm },
-  read: { flex: 5 },
 });

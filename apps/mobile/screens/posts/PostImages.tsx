@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { UploadedImage } from '@investor-network/contract/uploads';
 import { colors, radii, space } from '@investor-network/design-tokens';
+import { ImageViewer } from '@/components/ImageViewer';
 import { layout } from '@/components/layout';
 import { Touchable } from '@/components/Touchable';
 import { serverUrl } from '@/services/http';
-import { ImageViewer } from './ImageViewer';
 
 /** One image keeps its shape, within reason. Several share a row, or two rows when there are four. */
 function frameOf({ width, height }: UploadedImage, count: number, isInList: boolean) {

@@ -27,7 +27,7 @@ export function FreeOffer() {
             {t('projects.freeOffer.title', { count: LISTING_DAYS })}
           </Text>
         </View>
-        <View style={layout.wrap}>
+        <View style={[layout.wrap, styles.offer]}>
           <Text variant="note" tone="supporting" style={styles.note}>
             {t('projects.freeOffer.note')}
           </Text>
@@ -38,4 +38,7 @@ export function FreeOffer() {
   );
 }
 
-const styles = StyleSheet.create({ note: { flexGrow: 1, flexBasis: 120, paddingRight: space.xxl } });
+const styles = StyleSheet.create({
+  offer: { rowGap: space.sm },
+  note: { flexGrow: 1, flexBasis: 120, paddingRight: space.xxl },
+});

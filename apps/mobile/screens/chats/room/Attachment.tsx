@@ -9,11 +9,11 @@ import type { ChatMessage, MessageFile } from '@investor-network/chat-engine/typ
 import { colors, radii, space } from '@investor-network/design-tokens';
 import { IconButton } from '@/components/Button';
 import { Icon } from '@/components/Icon';
+import { ImageViewer } from '@/components/ImageViewer';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { Touchable } from '@/components/Touchable';
-import { ImageViewer } from '@/screens/posts/ImageViewer';
 import { messageOf } from '@/services/api-error';
 import { command } from '@/services/chat/engine-link';
 import { openFile } from '@/services/chat/messages';

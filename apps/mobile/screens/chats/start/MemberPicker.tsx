@@ -7,12 +7,12 @@ import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
 import { PagedList } from '@/components/PagedList';
+import { SearchBar } from '@/components/SearchBar';
 import { EmptyState } from '@/components/states';
 import { SectionLabel, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { usePagedQuery, type Paged } from '@/hooks/use-paged-query';
 import { labelOf } from '@/i18n/vocabulary';
-import { SearchBar } from '@/screens/feed/SearchBar';
 import { peerOf } from '../names';
 import { useChatList } from '../queries';
 

@@ -44,7 +44,12 @@ export function ViewersByDay({ figures: { viewersByDay, viewersByRole } }: { fig
     );
   return (
     <View style={layout.stack}>
-      <SectionLabel>{t('projects.figures.byDay')}</SectionLabel>
+      <View style={[layout.wrap, styles.heading]}>
+        <SectionLabel>{t('projects.figures.byDay')}</SectionLabel>
+        <Text variant="caption" tone="faint">
+          {t('projects.figures.most', { count: most })}
+        </Text>
+      </View>
       <View
         accessible
         role="img"
@@ -70,6 +75,7 @@ export function ViewersByDay({ figures: { viewersByDay, viewersByRole } }: { fig
 const styles = StyleSheet.create({
   totals: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   total: { flexGrow: 1, flexBasis: 0, minWidth: 'auto', gap: 0 },
+  heading: { justifyContent: 'space-between' },
   chart: { height: CHART_HEIGHT, flexDirection: 'row', alignItems: 'flex-end', gap: 3 },
   day: { flex: 1, borderRadius: 2, backgroundColor: colors.accent },
   dayToCome: { height: 2, backgroundColor: colors.pressed },

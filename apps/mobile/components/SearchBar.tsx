@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SEARCH_LENGTH } from '@investor-network/contract/feed-filter';
 import { space } from '@investor-network/design-tokens';
-import { SearchField } from '@/components/form/Field';
+import { SearchField } from './form/Field';
 
 const PAUSE_MS = 300;
 

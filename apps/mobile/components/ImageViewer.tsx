@@ -5,10 +5,10 @@ import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { UploadedImage } from '@investor-network/contract/uploads';
 import { colors, sizes, space } from '@investor-network/design-tokens';
-import { IconButton } from '@/components/Button';
-import { layout } from '@/components/layout';
-import { Text } from '@/components/Text';
 import { serverUrl } from '@/services/http';
+import { IconButton } from './Button';
+import { layout } from './layout';
+import { Text } from './Text';
 
 interface ImageViewerProps {
   images: Pick<UploadedImage, 'id' | 'url'>[];
