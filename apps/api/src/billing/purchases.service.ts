@@ -17,7 +17,7 @@ type Row = Omit<Purchase, 'premiumUntil' | 'createdAt'> & { premiumUntil: Date |
 const OF_MEMBER = `
   SELECT id, store, product_id AS "productId", store_transaction_id AS "storeTransactionId", status, kind,
     project_id AS "projectId", premium_until AS "premiumUntil", created_at AS "createdAt",
-    EXISTS (SELECT FROM listing_credits credit WHERE credit.id = purchases.id) AS "isCredit"
+    EXISTS (SELECT FROM listing_credits credit WHERE credit.id = purchases.id AND credit.member_id = $1) AS "isCredit"
   FROM purchases WHERE member_id = $1`;
 
 const SETTLED_STATES = {

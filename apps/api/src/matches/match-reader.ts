@@ -58,18 +58,21 @@ export class MatchReader {
   ) {}
 
   async forMember(memberId: string, { type, ...query }: MatchQuery): Promise<Page<Match>> {
-    const read = () => this.lists.of(memberId, type ? [type] : MATCH_TYPES);
-    const lists = await read();
-    // Straight after onboarding, the job that enrols the member may not have run yet.
-    if (lists.length === 0) await this.candidates.renew([memberId]);
-    return this.page(memberId, lists.length > 0 ? lists : await read(), query);
+    return this.page(memberId, await this.listsOf(memberId, memberId, type ? [type] : MATCH_TYPES), query);
   }
 
   /** The members who match a live project, for its owner. */
   async forProject(ownerId: string, projectId: string, query: PageQuery): Promise<Page<Match>> {
     await this.projects.ownedBy(ownerId, projectId);
-    await this.candidates.renew([ownerId]);
-    return this.page(ownerId, await this.lists.of(projectId, ['user']), query);
+    return this.page(ownerId, await this.listsOf(ownerId, projectId, ['user']), query);
+  }
+
+  /** Straight after onboarding or publishing, the job that enrols the member or the project may not have run yet. */
+  private async listsOf(memberId: string, ...wanted: Parameters<MatchLists['of']>): Promise<MatchList[]> {
+    const lists = await this.lists.of(...wanted);
+    if (lists.length > 0) return lists;
+    await this.candidates.renew([memberId]);
+    return this.lists.of(...wanted);
   }
 
   private async page(memberId: string, lists: MatchList[], query: PageQuery): Promise<Page<Match>> {

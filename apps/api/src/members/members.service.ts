@@ -19,7 +19,7 @@ import { Settings } from '../common/settings';
 import { Database } from '../database/database';
 import { uploadPath, UploadsService } from '../uploads/uploads.service';
 import { ACCESS_CHANGED, PROFILE_CHANGED } from './member-events';
-import { memberSummarySql, visibleToSql } from './member-sql';
+import { hiddenFromSql, memberSummarySql, visibleToSql } from './member-sql';
 import { Member } from './member.entity';
 
 /** A tsquery for the column `name_words`, which has no accents either. */
@@ -30,6 +30,10 @@ function beginningsOf(search: string) {
     .match(/[\p{L}\p{N}\p{M}]+/gu);
   return words?.map((word) => `${word}:*`).join(' & ');
 }
+
+/** So many names begin with a letter or two that the newest members fill a page, and the rest need no sorting. */
+const SHORT_SEARCH = 2;
+const NEWEST_MEMBERS = `(SELECT * FROM members WHERE (created_at, id) < ($3, $4) ORDER BY created_at DESC, id DESC LIMIT 2000)`;
 
 @Injectable()
 export class MembersService {
@@ -120,13 +124,17 @@ export class MembersService {
     const before = positionOf(cursor);
     const beginnings = beginningsOf(q);
     if (!beginnings) return { items: [], nextCursor: null };
-    const rows = await this.database.rows<Position & { member: MemberSummary }>(
-      `SELECT created_at AS at, id, ${memberSummarySql('m')} AS member FROM members m
-       WHERE name_words @@ to_tsquery('simple', $2) AND (created_at, id) < ($3, $4)
-         AND is_onboarded AND NOT is_sample AND id <> $1 AND ${visibleToSql('m', '$1')}
-       ORDER BY created_at DESC, id DESC LIMIT $5`,
-      [viewerId, beginnings, before.at, before.id, limit + 1],
-    );
+    const among = (members: string) =>
+      this.database.rows<Position & { member: MemberSummary }>(
+        `SELECT created_at AS at, id, ${memberSummarySql('m')} AS member FROM (
+           SELECT * FROM ${members} m WHERE name_words @@ to_tsquery('simple', $2) AND (created_at, id) < ($3, $4)
+             AND is_onboarded AND NOT is_sample AND id <> $1 AND id NOT IN (${hiddenFromSql('$1')})
+           ORDER BY created_at DESC, id DESC LIMIT $5
+         ) m ORDER BY created_at DESC, id DESC`,
+        [viewerId, beginnings, before.at, before.id, limit + 1],
+      );
+    const newest = q.length <= SHORT_SEARCH ? await among(NEWEST_MEMBERS) : [];
+    const rows = newest.length > limit ? newest : await among('members');
     return toPage(
       rows,
       limit,

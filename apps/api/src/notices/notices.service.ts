@@ -8,7 +8,7 @@ import { positionOf, toPage } from '../common/paging';
 import { Sockets } from '../common/realtime/sockets';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
-import { visibleToSql } from '../members/member-sql';
+import { hiddenFromSql, visibleToSql } from '../members/member-sql';
 
 export interface NewNotice extends Pick<Notice, 'kind' | 'title' | 'body' | 'path'> {
   /** Names the occasion, such as `comment <id>`. A member gets one notice for it, however often it is sent. */
@@ -22,7 +22,7 @@ export const NOTICES_SENT = defineEvent<{ key: string; memberIds: string[] }>('n
 const NOTICE_LIFE = 180 * DAY;
 const COLUMNS = 'id, kind, title, body, path, created_at AS "createdAt", is_read AS "isRead"';
 const SHOWN = `member_id = $1 AND (about_member_id IS NULL
-  OR EXISTS (SELECT FROM members m WHERE m.id = about_member_id AND ${visibleToSql('m', '$1')}))`;
+  OR about_member_id NOT IN (${hiddenFromSql('$1')}))`;
 
 @Injectable()
 export class NoticesService implements OnModuleInit {

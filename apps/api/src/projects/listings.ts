@@ -37,7 +37,7 @@ export class Listings {
     refuseIfRemoved(project);
     const { members, investors } = await this.database.one<{ members: number; investors: number }>(
       `SELECT count(*) AS members, count(*) FILTER (WHERE role = 'investor') AS investors FROM members
-       WHERE is_visible AND id <> $1 AND $2 = ANY(industries) AND $3 = ANY(regions)`,
+       WHERE is_visible AND id <> $1 AND industries @> ARRAY[$2] AND regions @> ARRAY[$3]`,
       [ownerId, project.industry, project.region],
     );
     const unlessSmall = (count: number) => (count < SMALLEST_AUDIENCE ? null : count);

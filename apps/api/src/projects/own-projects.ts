@@ -103,7 +103,9 @@ export class OwnProjects {
   }
 
   private async presenterOf(projects: Project[]): Promise<(project: Project) => OwnProject> {
-    const rows = await this.database.rows<Activity>(ACTIVITY, [projects.map(({ id }) => id)]);
+    const rows = await this.database.rows<Activity>({ name: 'project-activity', text: ACTIVITY }, [
+      projects.map(({ id }) => id),
+    ]);
     const activity = new Map(rows.map((row) => [row.id, row]));
     return (project) => asOwn(project, activity.get(project.id), this.clock.now());
   }
