@@ -17,7 +17,7 @@ test('acceptance 8: a submitted deal is absent from the list until a moderator a
   const poster = await newMember();
   await openAs(poster, '/deals');
   await button(page, 'Create').click();
-  await sheetButton(page, /^Submit deal/).click();
+  await sheetButton(page, /^Submit a deal/).click();
   await field(page, 'Title').fill(title);
   await field(page, 'Asking amount').fill('lots');
   await button(page, 'Send for review').click();

@@ -16,12 +16,13 @@ test.use({ viewport: { width: 360, height: 740 }, serverSettings: { HOSTILE_TEXT
 
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).last();
 
-/** What reaches past the screen's edges, unless it is in a bar that scrolls sideways or ends in an ellipsis. */
+/** What reaches past the screen's edges, unless it is in a bar that scrolls sideways or a line that ends in an ellipsis. */
 const overflowing = (page) =>
   page.evaluate(() => {
     const isHeld = (element) => {
-      const { overflowX, overflowY, textOverflow } = getComputedStyle(element);
-      const holds = textOverflow === 'ellipsis' || (overflowX === 'auto' && overflowY === 'hidden');
+      const { overflowX, overflowY, textOverflow, whiteSpace } = getComputedStyle(element);
+      const isOneLine = textOverflow === 'ellipsis' && whiteSpace === 'nowrap';
+      const holds = isOneLine || (overflowX === 'auto' && overflowY === 'hidden');
       return holds || (element.parentElement !== null && isHeld(element.parentElement));
     };
     const sticksOut = ({ left, right, width }) => width > 0 && (left < -1 || right > innerWidth + 1);
@@ -92,33 +93,34 @@ test('markup, emoji, right-to-left text and long words stay text and keep the la
   await reader.api.post('/chats/groups', { name: NAME, memberIds: [author.id] });
 
   // Through the history, since loading the app anew for each screen would take most of the time.
-  const visit = async (path, text) => {
+  const visit = async (path, header, text) => {
     await page.evaluate((link) => {
       history.pushState(null, '', link);
       dispatchEvent(new PopStateEvent('popstate'));
     }, `/app${path}`);
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText(header);
     await test.step(path, () => expectHarmless(page, text));
   };
 
   await openAs(reader, '/feed');
   await expectHarmless(page, TITLE);
-  await visit('/projects', TITLE);
-  await visit('/projects?page=matches', TITLE);
-  await visit('/deals', TITLE);
-  await visit('/chats', NAME);
-  await visit('/moderation?page=reports', BODY);
-  await visit(`/members/${author.id}`, NAME);
-  for (const path of [
-    `/posts/${post.id}`,
-    `/posts/${question.id}`,
-    `/projects/${project.id}`,
-    `/deals/${deal.id}`,
+  await visit('/projects', 'Projects', TITLE);
+  await visit('/deals', 'Deals', TITLE);
+  await visit('/projects?page=matches', 'Projects', /^By .*planted/);
+  await visit('/chats', 'Chats', NAME);
+  await visit('/moderation?page=reports', 'Moderation', BODY);
+  await visit(`/members/${author.id}`, 'Member', NAME);
+  for (const [path, header] of [
+    [`/posts/${post.id}`, 'Post'],
+    [`/projects/${project.id}`, 'Project'],
+    [`/posts/${question.id}`, 'Post'],
+    [`/deals/${deal.id}`, 'Deal'],
   ]) {
-    await visit(path, RIGHT_TO_LEFT_LINE);
+    await visit(path, header, RIGHT_TO_LEFT_LINE);
     await expectRightToLeft(page);
   }
 
-  await visit('/notices', 'commented on your post');
+  await visit('/notices', 'Notices', 'commented on your post');
   const notice = shown(page, 'commented on your post');
   await expect(notice).toHaveCSS('direction', 'ltr');
 

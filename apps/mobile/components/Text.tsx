@@ -44,6 +44,8 @@ export function Text({
         [
           type && typeScale[type],
           color && { color: colors[color] },
+          // A right-to-left name stays beside its avatar.
+          numberOfLines === 1 && { textAlign: 'left' },
           centered && { textAlign: 'center' },
           style,
         ],

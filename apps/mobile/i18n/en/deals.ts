@@ -1,7 +1,7 @@
 export const deals = {
   title: 'Deals',
   pages: { browse: 'Browse', mine: 'Mine' },
-  submit: 'Submit deal',
+  submit: 'Submit a deal',
   composeHint: 'A business for sale, a partnership or M&A',
   types: { listing: 'Listing', partnership: 'Partnership', ma: 'M&A' },
   states: { pending: 'In review', verified: 'Verified', rejected: 'Rejected', closed: 'Closed' },

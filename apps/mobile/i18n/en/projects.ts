@@ -2,7 +2,7 @@ export const projects = {
   title: 'Projects',
   pages: { browse: 'Browse', mine: 'Mine', matches: 'Matches' },
   publish: 'Publish project',
-  compose: 'Project',
+  compose: 'Publish a project',
   composeHint: 'Find investors, co-founders and advisors',
   freeOffer: { title: 'Your first project is free for {{count}} days', note: 'No payment details needed.' },
   fields: {

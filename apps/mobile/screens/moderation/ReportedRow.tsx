@@ -18,6 +18,7 @@ import { serverUrl } from '@/services/http';
 import { askForReason, askToSuspend, decide } from './decisions';
 
 function ReportedCopy({ item: { targetType, owner, content } }: { item: ReportedItem }) {
+  const saidAlready = [owner?.displayName, t(`moderation.reports.targets.${targetType}`)];
   return (
     <View style={layout.panel}>
       {owner && (
@@ -25,7 +26,7 @@ function ReportedCopy({ item: { targetType, owner, content } }: { item: Reported
           {owner.isSuspended && <Marker label={t('moderation.reports.suspended')} tone="main" />}
         </MemberRow>
       )}
-      {content && content.title !== owner?.displayName && <Text variant="control">{content.title}</Text>}
+      {content && !saidAlready.includes(content.title) && <Text variant="control">{content.title}</Text>}
       {content && content.text !== '' && (
         <Text variant="excerpt" selectable>
           {content.text}

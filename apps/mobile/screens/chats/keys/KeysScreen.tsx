@@ -7,7 +7,7 @@ import { Header } from '@/components/Header';
 import { confirm } from '@/components/prompts';
 import { SettingsRow, SettingsSection } from '@/components/rows';
 import { Screen, ScrollBody } from '@/components/Screen';
-import { QueryView } from '@/components/states';
+import { QueryView, SkeletonRows } from '@/components/states';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { useChatSession } from '@/services/chat/hooks';
@@ -66,7 +66,7 @@ function DeviceRow({ device: { deviceId, name, lastSeenAt } }: { device: ListedD
 export function KeysScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { keys, device } = useChatSession();
+  const { status, keys, device } = useChatSession();
   const devices = useQuery({ queryKey: [...DEVICES_KEY, device?.deviceId], queryFn: listChatDevices });
   const next = keys !== 'unknown' && NEXT_STEPS[keys];
   return (
@@ -85,6 +85,7 @@ export function KeysScreen() {
               </SettingsSection>
             )}
             <SettingsSection title={t('chats.devices.title')}>
+              {listed.length === 0 && status === 'starting' && <SkeletonRows shape="person" count={1} />}
               {listed.map((each) => (
                 <DeviceRow key={each.deviceId} device={each} />
               ))}
