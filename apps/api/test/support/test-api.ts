@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { afterAll, beforeAll, expect } from 'vitest';
 import { startServer } from '../../src/application';
 import { makeProgram, reportFailure } from '../../src/cli/program';
@@ -8,6 +10,11 @@ import { Settings } from '../../src/common/settings';
 import { Database } from '../../src/database/database';
 import { clientAt, eventually, openSocketAt, signUpAt } from './client';
 import { makePlace, outboxMailTo } from './places';
+
+/** While this is held, V8 gives each file's database the code that it compiled for the first. */
+export const compiledDatabase = await WebAssembly.compile(
+  readFileSync(createRequire(import.meta.url).resolve('@electric-sql/pglite/pglite.wasm')),
+);
 
 /** The real API in this process, on loopback. Jobs run by themselves; schedules only through `runJob`. */
 export async function startTestApi(overrides = {}) {
