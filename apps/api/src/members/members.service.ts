@@ -33,7 +33,7 @@ function beginningsOf(search: string) {
 
 /** So many names begin with a letter or two that the newest members fill a page, and the rest need no sorting. */
 const SHORT_SEARCH = 2;
-const NEWEST_MEMBERS = `(SELECT * FROM members WHERE (created_at, id) < ($3, $4) ORDER BY created_at DESC, id DESC LIMIT 2000)`;
+const NEWEST_MEMBERS = `(SELECT * FROM members WHERE (created_at, id) < ($3, $4) ORDER BY created_at DESC, id DESC LIMIT 400)`;
 
 @Injectable()
 export class MembersService {
