@@ -2,11 +2,16 @@ import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { defineConfig } from '@playwright/test';
 
-const onPath = ['chromium', 'chromium-browser', 'google-chrome']
-  .flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
-  .find(existsSync);
-const executablePath = process.env.CHROMIUM_PATH ?? onPath;
+const onPath = (...names) =>
+  names
+    .flatMap((name) => process.env.PATH.split(delimiter).map((folder) => join(folder, name)))
+    .find(existsSync);
+const executablePath = process.env.CHROMIUM_PATH ?? onPath('chromium', 'chromium-browser', 'google-chrome');
 if (!executablePath) throw new Error('Browser tests need Chromium: put it on PATH, or set CHROMIUM_PATH.');
+
+const args = ['--disable-background-networking', '--disable-component-update'];
+// The same engine without the browser's windows is about a third quicker, but has no microphone to grant.
+const shell = { executablePath: onPath('chromium-headless-shell') ?? executablePath, args };
 
 export default defineConfig({
   testDir: 'e2e',
@@ -22,9 +27,10 @@ export default defineConfig({
     reducedMotion: 'reduce',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath,
-      args: ['--disable-background-networking', '--disable-component-update'],
-    },
+    launchOptions: { executablePath, args },
   },
+  projects: [
+    { name: 'calls', testMatch: 'calls.spec.ts' },
+    { name: 'app', testIgnore: 'calls.spec.ts', use: { launchOptions: shell } },
+  ],
 });
