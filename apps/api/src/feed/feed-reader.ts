@@ -88,7 +88,7 @@ export class FeedReader {
     if (filter.search !== '') {
       const now = this.clock.now();
       const windows = searchWindows(before < now ? before : now);
-      return [PAGE_STATEMENTS.search, { windows, tag_words: searchTags(places) }];
+      return [PAGE_STATEMENTS.search, { ...windows, tag_words: searchTags(places) }];
     }
     const halves = halvesOf(places);
     const lists = halves.upper_halves.length * halves.lower_halves.length;

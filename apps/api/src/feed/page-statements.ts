@@ -43,16 +43,22 @@ const MANY_LISTS = `
   SELECT * FROM tried WHERE (SELECT count(*) FROM tried) = :limit
   UNION ALL SELECT * FROM (${MERGED_LISTS}) merged WHERE (SELECT count(*) FROM tried) < :limit`;
 
-// The windows come newest first and are opened only until the page is full. As a condition of its own,
-// a window lets the index skip the words' matches outside it.
+const SEARCHED = `coalesce(${searchFor()} && :tag_words, ${searchFor()})`;
+
+/** The index steps through what meets its first condition, and tries the second only on that. */
+const hits = (first: string, second: string) => `
+  SELECT hit.published_at, hit.id FROM (
+    SELECT * FROM feed_items WHERE search @@ ${first} AND search @@ ${second} OFFSET 0
+  ) hit
+  WHERE ${onPage('hit')} ${NEWEST_FIRST} LIMIT ${PAGE_SIZE.max + 1}`;
+
+// The windows come newest first and are opened only until the page is full. Words that have not filled it
+// by the last one are rarer than the older items, so there they lead.
 const SEARCH = firstRows(`
-  SELECT found.* FROM unnest(:windows) period, LATERAL (
-    SELECT hit.published_at, hit.id FROM (
-      SELECT * FROM feed_items
-      WHERE search @@ period AND search @@ coalesce(${searchFor()} && :tag_words, ${searchFor()}) OFFSET 0
-    ) hit
-    WHERE ${onPage('hit')} ${NEWEST_FIRST} LIMIT ${PAGE_SIZE.max + 1}
-  ) found
+  SELECT * FROM (
+    SELECT found.* FROM unnest(:windows) period, LATERAL (${hits('period', SEARCHED)}) found
+    UNION ALL (${hits(SEARCHED, ':older')})
+  ) in_turn
   WHERE numnode(${searchFor()}) > 0`);
 
 const SAVED = firstRows(`

@@ -7,6 +7,7 @@ const GROWTH = 4;
 const LONGEST_PERIOD = 1024;
 /** Lengths in days. An item is indexed under the one period of each length that holds its date. */
 const PERIODS = [1, 4, 16, 64, 256, LONGEST_PERIOD];
+const RECENT_WINDOWS = 3;
 
 const dayOf = (instant: Date) => Math.max(0, Math.floor(instant.getTime() / DAY));
 const periodWord = (length: number, day: number) => `#${length}d${Math.floor(day / length)}`;
@@ -38,20 +39,22 @@ export function searchTags(places: Places): string | null {
 }
 
 /**
- * Text-search conditions that cut all time up to `newest` into windows, newest first, each about four times
- * as long as the one before. A common word fills a page from the first; a rare one costs six look-ups.
+ * Text-search conditions that cut all time up to `newest` into a few recent windows, newest first and each about
+ * four times as long as the one before, and all that is older. A common word fills a page from the first.
  */
-export function searchWindows(newest: Date): string[] {
+export function searchWindows(newest: Date): { windows: string[]; older: string | null } {
   // One day more, in case another instance's clock is ahead.
   let end = dayOf(newest) + 2;
-  return PERIODS.flatMap((length) => {
+  const spans = PERIODS.map((length) => {
     const nextLength = length * GROWTH;
     const aligned = Math.floor((end - 2 * length) / nextLength) * nextLength;
     const start = length === LONGEST_PERIOD ? 0 : Math.max(0, aligned);
     const words = [];
     for (; end > start; end -= length) words.push(periodWord(length, end - 1));
-    return words.length > 0 ? [anyOf(words)] : [];
-  });
+    return words;
+  }).filter((words) => words.length > 0);
+  const older = spans.splice(RECENT_WINDOWS).flat();
+  return { windows: spans.map(anyOf), older: older.length > 0 ? anyOf(older) : null };
 }
 
 /** A text-search condition that holds every item dated from `first` to `last`, and little else. */

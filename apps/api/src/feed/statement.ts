@@ -11,6 +11,7 @@ const PARAMETER_TYPES = {
   upper_halves: 'int[]',
   lower_halves: 'int[]',
   windows: 'tsquery[]',
+  older: 'tsquery',
   tag_words: 'tsquery',
   span: 'tsquery',
   tries: 'int',

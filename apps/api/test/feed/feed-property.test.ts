@@ -167,9 +167,8 @@ it('reads and counts exactly what a plain filter and sort would', async () => {
 it('cuts time into search windows that hold each day once, newest first', () => {
   const property = fc.property(fc.nat(40_000), (today) => {
     let end = today + 2;
-    for (const [, length, period] of searchWindows(new Date(today * DAY))
-      .join()
-      .matchAll(/#(\d+)d(\d+)/g)) {
+    const { windows, older } = searchWindows(new Date(today * DAY));
+    for (const [, length, period] of [...windows, older].join().matchAll(/#(\d+)d(\d+)/g)) {
       expect((Number(period) + 1) * Number(length)).toBe(end);
       end -= Number(length);
     }
