@@ -108,13 +108,17 @@ export class Ingestion {
     });
   }
 
+  /** Key by key, because for a long list the planner would sooner read the whole table. */
   private relatedReports(arrivals: KeyedArrival[]): Promise<StoredReport[]> {
     return this.database.rows<StoredReport>(
       `SELECT report.id, source_id AS "sourceId", story_id AS "storyId", guid, url, headline, summary, categories,
          image_url AS "imageUrl", published_at AS "publishedAt",
          (SELECT placed_at FROM news_stories WHERE id = story_id) AS "placedAt"
        FROM news_reports report
-       WHERE report.id = ANY(ARRAY(SELECT report_id FROM news_report_keys WHERE key = ANY($1)))
+       WHERE report.id = ANY(ARRAY(
+         SELECT report_id FROM unnest($1::bigint[]) wanted,
+           LATERAL (SELECT report_id FROM news_report_keys WHERE key = wanted OFFSET 0) found
+       ))
        ORDER BY position DESC`,
       [arrivals.flatMap((arrival) => arrival.keys)],
     );
