@@ -1,4 +1,5 @@
 import { IMAGE_LIMITS } from '@investor-network/contract/uploads';
+import pLimit from 'p-limit';
 import { invalid } from '../common/errors';
 import { causeOf } from '../common/operator-error';
 
@@ -14,21 +15,25 @@ async function loadSharp() {
 }
 
 let loading: ReturnType<typeof loadSharp> | undefined;
+/** A decoded photo takes tens of megabytes. */
+const inTurn = pLimit(1);
 
 /** An upright JPEG within the size limit. Only pixels are kept, so location and other metadata are gone. */
 export async function reencodeImage(original: Buffer) {
   const sharp = await (loading ??= loadSharp());
   const { longestSide, pixels } = IMAGE_LIMITS;
   try {
-    const { data, info } = await sharp(original, {
-      limitInputPixels: pixels,
-      autoOrient: true,
-      failOn: 'error',
-    })
-      .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg({ quality: 82 })
-      .toBuffer({ resolveWithObject: true });
+    const { data, info } = await inTurn(() =>
+      sharp(original, {
+        limitInputPixels: pixels,
+        autoOrient: true,
+        failOn: 'error',
+      })
+        .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
+        .flatten({ background: 'white' })
+        .jpeg({ quality: 82 })
+        .toBuffer({ resolveWithObject: true }),
+    );
     return { content: data, width: info.width, height: info.height };
   } catch (error) {
     const isTooLarge = causeOf(error).includes('pixel limit');
