@@ -159,6 +159,7 @@ test('a three-way video call connects everyone, and goes on as they leave and re
 
   await button(ada, 'Join').click();
   await expectMedia(ada, 'video', 2);
-  await others[0].goto('about:blank');
+  // Within the site, because Chromium gives a page that leaves for another only half a second to say so.
+  await others[0].goto(new URL('/health', others[0].url()).href);
   await expect(tile(ada, names[1])).toBeHidden();
 });
