@@ -31,6 +31,10 @@ function beginningsOf(search: string) {
   return words?.map((word) => `${word}:*`).join(' & ');
 }
 
+/** So many names begin with a letter or two that the newest members fill a page, and the rest need no sorting. */
+const SHORT_SEARCH = 2;
+const NEWEST_MEMBERS = `(SELECT * FROM members WHERE (created_at, id) < ($3, $4) ORDER BY created_at DESC, id DESC LIMIT 400)`;
+
 @Injectable()
 export class MembersService {
   constructor(
@@ -120,14 +124,18 @@ export class MembersService {
     const before = positionOf(cursor);
     const beginnings = beginningsOf(q);
     if (!beginnings) return { items: [], nextCursor: null };
-    const rows = await this.database.rows<Position & { member: MemberSummary }>(
-      `SELECT created_at AS at, id, ${memberSummarySql('m')} AS member FROM (
-           SELECT * FROM members WHERE name_words @@ to_tsquery('simple', $2) AND (created_at, id) < ($3, $4)
+    const among = (members: string, time = 'created_at') =>
+      this.database.rows<Position & { member: MemberSummary }>(
+        `SELECT created_at AS at, id, ${memberSummarySql('m')} AS member FROM (
+           SELECT * FROM ${members} m WHERE name_words @@ to_tsquery('simple', $2) AND (created_at, id) < ($3, $4)
              AND is_onboarded AND NOT is_sample AND id <> $1 AND id NOT IN (${hiddenFromSql('$1')})
-           ORDER BY created_at DESC, id DESC LIMIT $5
+           ORDER BY ${time} DESC, id DESC LIMIT $5
          ) m ORDER BY created_at DESC, id DESC`,
-      [viewerId, beginnings, before.at, before.id, limit + 1],
-    );
+        [viewerId, beginnings, before.at, before.id, limit + 1],
+      );
+    const newest = q.length <= SHORT_SEARCH ? await among(NEWEST_MEMBERS) : [];
+    // PostgreSQL takes every prefix for a common one. An order that no index gives makes it use the word index.
+    const rows = newest.length > limit ? newest : await among('members', `created_at + interval '0'`);
     return toPage(
       rows,
       limit,

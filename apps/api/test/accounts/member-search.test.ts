@@ -30,13 +30,16 @@ it('pages through everyone who can be written to, and nobody else', async () => 
   await api.sql('UPDATE members SET deletion_requested_at = now() WHERE id = $1', [leaving.id]);
   await api.sql('UPDATE members SET is_sample = true WHERE id = $1', [sample.id]);
 
-  const first = await search(viewer, { q: 'quen', limit: 2 });
-  const second = await search(viewer, { q: 'quen', limit: 2, cursor: first.nextCursor });
-  expect([...first.items, ...second.items].map(({ id }) => id).sort()).toEqual(
-    others.map(({ id }) => id).sort(),
-  );
-  expect(second.nextCursor).toBeNull();
-  expect(first.items[0]).not.toHaveProperty('email');
+  // A short search tries the newest members first.
+  for (const q of ['quen', 'qu']) {
+    const first = await search(viewer, { q, limit: 2 });
+    const second = await search(viewer, { q, limit: 2, cursor: first.nextCursor });
+    expect([...first.items, ...second.items].map(({ id }) => id).sort()).toEqual(
+      others.map(({ id }) => id).sort(),
+    );
+    expect(second.nextCursor).toBeNull();
+    expect(first.items[0]).not.toHaveProperty('email');
+  }
 });
 
 it('needs a search, and takes any text as text', async () => {
