@@ -28,6 +28,12 @@ const VIEWS = `SELECT own.member_id AS "viewerId", json_build_object(
       WHERE s.call_id = c.id AND s.state = 'joined' AND ${visibleToSql('m', 'own.member_id')})
   ) AS call FROM calls c JOIN call_seats own ON own.call_id = c.id`;
 
+const HISTORY = {
+  name: 'call-history',
+  text: `${VIEWS} WHERE own.member_id = $1 AND c.room_id = $2 AND (c.started_at, c.id) < ($3, $4)
+    ORDER BY c.started_at DESC, c.id DESC LIMIT $5`,
+};
+
 interface View {
   viewerId: string;
   call: Call;
@@ -64,11 +70,13 @@ export class CallReader implements OnModuleInit {
 
   async list(memberId: string, { roomId, cursor, limit }: CallsQuery): Promise<Page<Call>> {
     const before = positionOf(cursor);
-    const views = await this.select(
-      `own.member_id = $1 AND c.room_id = $2 AND (c.started_at, c.id) < ($3, $4)
-       ORDER BY c.started_at DESC, c.id DESC LIMIT $5`,
-      [memberId, roomId, before.at, before.id, limit + 1],
-    );
+    const views = await this.database.rows<View>(HISTORY, [
+      memberId,
+      roomId,
+      before.at,
+      before.id,
+      limit + 1,
+    ]);
     return toPage(
       views,
       limit,

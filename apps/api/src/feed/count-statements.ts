@@ -22,7 +22,10 @@ export const COUNT_STATEMENTS = {
   ),
   search: tagsOf(
     'count-search',
-    `SELECT * FROM (SELECT * FROM feed_items WHERE search @@ :span AND search @@ ${searchFor()} OFFSET 0) hit
+    `SELECT * FROM (
+       SELECT id, published_at, kind_bits, industry_bits, region_bits, topic_bits, is_shared, origin_id, expires_at
+       FROM feed_items WHERE search @@ :span AND search @@ ${searchFor()} OFFSET 0
+     ) hit
      WHERE published_at > :from AND numnode(${searchFor()}) > 0`,
   ),
   saved: tagsOf(

@@ -9,12 +9,13 @@ import { FeedReader } from '../feed/feed-reader';
 import { memberSummarySql, visibleToSql } from '../members/member-sql';
 import { LiveProjects } from '../projects/live-projects';
 
-/** The records `p` that the member `$1` may see, with their authors `m`. */
-const SHOWN = `posts p LEFT JOIN members m ON m.id = p.author_id
+/** The records `p` that the member `$1` may see, with their authors `m`, who are looked up one by one. */
+const SHOWN = `posts p LEFT JOIN LATERAL (SELECT * FROM members WHERE id = p.author_id LIMIT 1) m ON true
   WHERE p.state = 'visible' AND (m.id IS NULL OR ${visibleToSql('m', '$1')})`;
 const NEXT_PAGE = '(p.created_at, p.id) < ($3, $4) ORDER BY p.created_at DESC, p.id DESC LIMIT $5';
 const COMMENTS = `SELECT p.id, p.in_reply_to AS "postId", p.remote_actor AS "remoteActor", p.body, p.federate,
   p.created_at AS at, CASE WHEN m.id IS NOT NULL THEN ${memberSummarySql('m')} END AS author FROM ${SHOWN}`;
+const PAGE_OF_COMMENTS = { name: 'comments', text: `${COMMENTS} AND p.in_reply_to = $2 AND ${NEXT_PAGE}` };
 
 type CommentRow = Omit<Comment, 'createdAt'> & Position;
 
@@ -76,7 +77,7 @@ export class PostReader {
   async comments(memberId: string, postId: string, { cursor, limit }: PageQuery): Promise<Page<Comment>> {
     await this.row(memberId, postId);
     const before = positionOf(cursor);
-    const rows = await this.database.rows<CommentRow>(`${COMMENTS} AND p.in_reply_to = $2 AND ${NEXT_PAGE}`, [
+    const rows = await this.database.rows<CommentRow>(PAGE_OF_COMMENTS, [
       memberId,
       postId,
       before.at,

@@ -15,13 +15,16 @@ export class LiveProjects {
     private readonly clock: Clock,
   ) {}
 
-  /** Inside a transaction, the project then stays as it is until that ends. */
-  ownedBy(memberId: string, id: string): Promise<CompleteProject & { id: string }> {
-    return this.records.change(memberId, id, (project) => {
-      if (stateAt(project, this.clock.now()) !== 'active')
-        throw conflict('This project is not live. Publish or re-list it first', 'not_live');
-      return Promise.resolve({ ...completeProjectSchema.parse(project), id });
-    });
+  async ownedBy(memberId: string, id: string): Promise<CompleteProject> {
+    const project = await this.records.own(memberId, id);
+    if (stateAt(project, this.clock.now()) !== 'active')
+      throw conflict('This project is not live. Publish or re-list it first', 'not_live');
+    return completeProjectSchema.parse(project);
+  }
+
+  /** The same, and the project then stays as it is until the caller's transaction ends. */
+  hold(memberId: string, id: string): Promise<CompleteProject> {
+    return this.records.inTurn(memberId, () => this.ownedBy(memberId, id));
   }
 
   async assertVisible(memberId: string, id: string): Promise<void> {

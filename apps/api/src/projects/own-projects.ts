@@ -83,12 +83,17 @@ export class OwnProjects {
   }
 
   async list(ownerId: string, { cursor, limit }: PageQuery): Promise<Page<OwnProject>> {
-    const projects = await this.database.manager
-      .createQueryBuilder(Project, 'p')
-      .where('p.ownerId = :ownerId AND (p.created_at, p.id) < (:at, :id)', { ownerId, ...positionOf(cursor) })
-      .orderBy({ 'p.createdAt': 'DESC', 'p.id': 'DESC' })
-      .limit(limit + 1)
-      .getMany();
+    const before = positionOf(cursor);
+    // In plain SQL, because making entities of a page costs more than reading it.
+    const { columns } = this.database.manager.dataSource.getMetadata(Project);
+    const text = `SELECT ${columns.map((column) => `${column.databaseName} AS "${column.propertyName}"`).join()}
+      FROM projects WHERE owner_id = $1 AND (created_at, id) < ($2, $3) ORDER BY created_at DESC, id DESC LIMIT $4`;
+    const projects = await this.database.rows<Project>({ name: 'own-projects', text }, [
+      ownerId,
+      before.at,
+      before.id,
+      limit + 1,
+    ]);
     return toPage(
       projects,
       limit,
