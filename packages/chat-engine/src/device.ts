@@ -77,6 +77,7 @@ export class Device {
         query: since ? { since } : {},
       });
       await this.absorb(batch);
+      await this.around.outbox.remove(({ roomId }) => roomId in (batch.rooms?.leave ?? {}));
       await this.rooms.commit(batch);
       // A batch holds only so many device messages.
       hasMore = Boolean(batch.to_device?.events?.length) && batch.next_batch !== since;

@@ -146,6 +146,20 @@ describe('the outbox', () => {
     expect(await ada.engine.readFile(roomId, ids[1])).toBe(photo);
   });
 
+  it('forgets what was unsent in a room that the member has left', async () => {
+    const [ada, bo] = await Promise.all([writer(), writer()]);
+    const roomId = await groupRoom(ada.member, [bo.member]);
+    await ada.says(roomId, 'Before');
+    ada.disconnect();
+    const deck = randomBytes(500_000).toString('base64');
+    await ada.engine.sendFile(roomId, { name: 'deck.pdf', mimeType: 'application/pdf' }, deck);
+    expect((await storedBy(ada)).length).toBeGreaterThan(500_000);
+
+    await ada.member.delete(chatPath(roomId)).expect(204);
+    await ada.connect();
+    expect((await storedBy(ada)).length).toBeLessThan(500_000);
+  });
+
   it('delivers once and in order, wherever the connection drops', async () => {
     const { ada, bo, roomId } = await pair();
     const notes = numbered(8);
