@@ -1,5 +1,6 @@
 import { afterAll, expect, it } from 'vitest';
 import { DAY } from '../../src/common/clock';
+import { Mailer } from '../../src/common/mail/mailer';
 import { startSmtp } from '../support/smtp';
 import { useTestApi } from '../support/test-api';
 import { listFree } from '../projects/founders';
@@ -53,4 +54,9 @@ it("sends a moderator's reason as plain text", async () => {
   const { headers, raw } = await lastMailTo(member);
   expect(headers['Content-Type']).toBe('text/plain; charset=utf-8');
   expect(raw.replaceAll('\r\n', '\n')).toContain(reason);
+});
+
+it('keeps the address out of a refusal, which is logged', async () => {
+  const sending = api.service(Mailer).deliver({ to: 'unknown@example.com', subject: 'Hello', text: 'Hello' });
+  await expect(sending).rejects.toThrow(/550 <address>: Recipient address rejected$/);
 });

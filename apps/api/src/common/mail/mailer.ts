@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { createTransport } from 'nodemailer';
 import { defineJob } from '../jobs/definitions';
 import { Jobs } from '../jobs/jobs';
+import { causeOf } from '../operator-error';
 import { Settings } from '../settings';
 
 /** Mail is plain text, so nothing that a member wrote can become markup. */
@@ -39,11 +40,16 @@ export class Mailer implements OnModuleInit {
   async deliver(mail: Mail): Promise<void> {
     const { SMTP_URL, MAIL_FROM = 'mail@localhost' } = this.settings.core;
     if (!SMTP_URL) return this.writeToOutbox(mail);
-    await createTransport(SMTP_URL).sendMail({
-      from: MAIL_FROM.includes('<') ? MAIL_FROM : { name: PRODUCT_NAME, address: MAIL_FROM },
-      ...mail,
-      to: { name: '', address: mail.to },
-    });
+    await createTransport(SMTP_URL)
+      .sendMail({
+        from: MAIL_FROM.includes('<') ? MAIL_FROM : { name: PRODUCT_NAME, address: MAIL_FROM },
+        ...mail,
+        to: { name: '', address: mail.to },
+      })
+      .catch((error: unknown) => {
+        // A refusal repeats the recipient, and a job's failure is logged.
+        throw new Error(causeOf(error).replace(/[^\s<>]*@[^\s<>]*/g, 'address'));
+      });
   }
 
   private async writeToOutbox(mail: Mail): Promise<void> {
