@@ -17,8 +17,8 @@ export const MOST_TEXT_SCALE = 2;
 const InsideText = createContext(false);
 
 /** Larger text gets more lines, so that an excerpt is cut at about the same word. */
-const linesFor = (lines: number) =>
-  lines === 1 ? 1 : Math.round(lines * Math.min(Math.max(textScale, 1), MOST_TEXT_SCALE));
+const linesFor = (lines: number, most: number) =>
+  lines === 1 ? 1 : Math.round(lines * Math.min(Math.max(textScale, 1), most));
 
 export function Text({
   variant,
@@ -38,7 +38,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={most}
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      numberOfLines={numberOfLines && linesFor(numberOfLines)}
+      numberOfLines={numberOfLines && linesFor(numberOfLines, most)}
       {...rest}
       style={enlarged(
         [

@@ -38,7 +38,7 @@ function StatusLine({ view: { call, peers, connectedAt } }: { view: CallView }) 
         {connectedAt && !isAlone ? <Elapsed since={connectedAt} /> : t(`calls.status.${status}`)}
       </Text>
       <Icon name="lock-outline" size="small" tone="faint" />
-      <Text variant="caption" tone="faint" style={layout.shrink}>
+      <Text variant="caption" tone="faint" style={layout.shrink} maxFontSizeMultiplier={1.4}>
         {t('calls.encrypted')}
       </Text>
     </View>

@@ -23,7 +23,7 @@ export function IncomingCall({ ring: { callId, name, isVideo } }: { ring: Ring }
         {/* It takes the focus, or a member who was typing would decline with their next space. */}
         <View tabIndex={-1} style={[styles.caller, styles.unoutlined]}>
           <Avatar member={{ displayName: name, avatarUrl: null }} size="large" />
-          <Text variant="title" heading={1} centered numberOfLines={3}>
+          <Text variant="title" heading={1} centered numberOfLines={3} maxFontSizeMultiplier={1.3}>
             {name}
           </Text>
           <Text tone="supporting">{kind}</Text>

@@ -24,7 +24,7 @@ export function RoundButton({ icon, label, onPress, isOn, fill }: RoundButtonPro
       <View style={[styles.disc, { backgroundColor: colors[color] }]}>
         <Icon name={icon} tone={color === 'pressed' ? 'main' : 'page'} />
       </View>
-      <Text variant="tag" tone="supporting" centered>
+      <Text variant="tag" tone="supporting" centered maxFontSizeMultiplier={1.4}>
         {label}
       </Text>
     </Touchable>
