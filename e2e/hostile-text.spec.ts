@@ -1,4 +1,5 @@
-import { expect, test } from './support';
+import { expect } from './support';
+import { bubble, directRoom, say, setPassphrase, SLOWLY, test } from './support/chat';
 import { listDeal } from './support/deals';
 
 const MARKUP = '<img src=x id=planted>';
@@ -50,6 +51,11 @@ const placeOf = (locator, words) =>
     const { left, right } = range.getBoundingClientRect();
     return { left, right };
   }, words);
+
+async function doubleText(page) {
+  const browser = await page.context().newCDPSession(page);
+  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+}
 
 async function expectHarmless(page, text) {
   await expect(shown(page, text)).toBeVisible();
@@ -143,8 +149,7 @@ test("the browser's font size setting enlarges text, and a row keeps its author"
 }) => {
   const member = await newMember({ displayName: 'Margareta Holm', role: 'entrepreneur' });
   await member.api.post('/posts', { body: 'Who funds clinics?', industry: 'healthcare' });
-  const browser = await page.context().newCDPSession(page);
-  await browser.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await doubleText(page);
   await openAs(member, '/feed?industry=healthcare');
 
   await expectHarmless(page, 'Who funds clinics?');
@@ -152,4 +157,18 @@ test("the browser's font size setting enlarges text, and a row keeps its author"
   await expect(shown(page, 'Who funds clinics?')).toHaveCSS('line-height', '48px');
   const cutOff = await shown(page, 'Margareta Holm').evaluate((name) => name.scrollWidth - name.clientWidth);
   expect(cutOff).toBe(0);
+});
+
+test('a chat keeps such text inside its bubbles, at double size too', async ({
+  page,
+  newMember,
+  enterRoom,
+}) => {
+  const [member, other] = await Promise.all([newMember(), newMember({ displayName: NAME })]);
+  await doubleText(page);
+  await enterRoom(member, await directRoom(member, other));
+  await setPassphrase(page);
+  await say(page, BODY);
+  await expect(bubble(page, MARKUP)).toBeVisible(SLOWLY);
+  await expectHarmless(page, RIGHT_TO_LEFT_LINE);
 });

@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { expect, expectAccessible, newEmail, PASSWORD, test } from './support';
-
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+import { button } from './support/feed';
 
 test('acceptance 12: a deletion request shows as pending with its date, and can be cancelled', async ({
   page,

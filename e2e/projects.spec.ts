@@ -1,4 +1,5 @@
 import { cutOffApi, expect, expectAccessible, test } from './support';
+import { button } from './support/feed';
 
 const DAY = 24 * 60 * 60 * 1000;
 const FIELDS = {
@@ -9,7 +10,6 @@ const FIELDS = {
   needs: ['investor'],
 };
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name });
 const mine = async (member) => (await member.api.get('/projects/mine')).items;
 
