@@ -51,6 +51,7 @@ export class FeedIndex implements OnModuleInit {
         rows.push(indexRow({ ...item, publishedAt: place.publishedAt }, place.batchId));
       }
       await this.database.rows(UPSERT_ROWS, [JSON.stringify(rows)]);
+      this.database.afterCommit(() => this.mergePendingWords());
     });
   }
 
@@ -98,6 +99,11 @@ export class FeedIndex implements OnModuleInit {
 
   async savedAmong(ids: string[]): Promise<Set<string>> {
     return new Set((await this.saveCounts(ids)).keys());
+  }
+
+  /** Searches find pending words too, only more slowly, so nothing waits. The next put makes up for a failure. */
+  private mergePendingWords(): void {
+    this.database.rows(`SELECT gin_clean_pending_list('feed_items_by_word')`).catch(() => undefined);
   }
 
   private async storedPlaces(items: IndexItem[]) {
