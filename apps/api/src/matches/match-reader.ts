@@ -63,7 +63,7 @@ export class MatchReader {
 
   /** The members who match a live project, for its owner. */
   async forProject(ownerId: string, projectId: string, query: PageQuery): Promise<Page<Match>> {
-    await this.projects.ownedBy(ownerId, projectId);
+    await this.projects.assertOwnedBy(ownerId, projectId);
     return this.page(ownerId, await this.listsOf(ownerId, projectId, ['user']), query);
   }
 

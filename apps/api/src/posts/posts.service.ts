@@ -54,7 +54,7 @@ export class PostsService {
       return { ...tags, quotedNews: { id, headline, sourceName, url, imageUrl } };
     }
     if (!projectId) return {};
-    const { title, industry, region } = await this.projects.hold(authorId, projectId);
+    const { title, industry, region } = await this.projects.ownedBy(authorId, projectId);
     return { projectId, projectTitle: title, industries: [industry], regions: [region] };
   }
 }

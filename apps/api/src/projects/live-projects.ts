@@ -1,30 +1,42 @@
 import { completeProjectSchema, type CompleteProject } from '@investor-network/contract/projects';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
-import { conflict } from '../common/errors';
+import { conflict, notFound } from '../common/errors';
+import { Database } from '../database/database';
 import { ProjectBrowsing } from './project-browsing';
 import { ProjectRecords } from './project-records';
 import { stateAt } from './project-state';
+
+type Standing = Parameters<typeof stateAt>[0];
+
+const STANDING = {
+  name: 'project-standing',
+  text: 'SELECT state, expires_at AS "expiresAt" FROM projects WHERE id = $1 AND owner_id = $2',
+};
 
 /** What other features may ask about a project. */
 @Injectable()
 export class LiveProjects {
   constructor(
+    private readonly database: Database,
     private readonly records: ProjectRecords,
     private readonly browsing: ProjectBrowsing,
     private readonly clock: Clock,
   ) {}
 
-  async ownedBy(memberId: string, id: string): Promise<CompleteProject> {
-    const project = await this.records.own(memberId, id);
-    if (stateAt(project, this.clock.now()) !== 'active')
-      throw conflict('This project is not live. Publish or re-list it first', 'not_live');
-    return completeProjectSchema.parse(project);
+  /** Inside a transaction, the project then stays as it is until that ends. */
+  ownedBy(memberId: string, id: string): Promise<CompleteProject & { id: string }> {
+    return this.records.change(memberId, id, (project) => {
+      this.refuseUnlessLive(project);
+      return Promise.resolve({ ...completeProjectSchema.parse(project), id });
+    });
   }
 
-  /** The same, and the project then stays as it is until the caller's transaction ends. */
-  hold(memberId: string, id: string): Promise<CompleteProject> {
-    return this.records.inTurn(memberId, () => this.ownedBy(memberId, id));
+  /** The same refusals for a read, which needs neither the lock nor the project. */
+  async assertOwnedBy(memberId: string, id: string): Promise<void> {
+    const project = await this.database.first<Standing>(STANDING, [id, memberId]);
+    if (!project) throw notFound('project');
+    this.refuseUnlessLive(project);
   }
 
   async assertVisible(memberId: string, id: string): Promise<void> {
@@ -34,5 +46,10 @@ export class LiveProjects {
   /** Counts a contact, as the project's Contact button does. */
   async contact(memberId: string, id: string): Promise<void> {
     await this.browsing.contact(memberId, id);
+  }
+
+  private refuseUnlessLive(project: Standing): void {
+    if (stateAt(project, this.clock.now()) !== 'active')
+      throw conflict('This project is not live. Publish or re-list it first', 'not_live');
   }
 }
