@@ -2,7 +2,7 @@ export const EXCERPT_LENGTH = 280;
 
 /** The beginning of a summary, on one line, for a row of a list. */
 export function excerptOf(summary: string): string {
-  // Single spaces are passed over: replacing each of them was a tenth of what Browse cost the server.
+  // Single spaces are passed over, because replacing each one shows in the cost of a page.
   const line = summary.slice(0, EXCERPT_LENGTH).replace(/\s{2,}|[^\S ]/g, ' ');
   if (summary.length <= EXCERPT_LENGTH) return line;
   const lastSpace = line.lastIndexOf(' ');
