@@ -1,14 +1,16 @@
 import type { AxiosRequestConfig } from 'axios';
 import { hasStatus } from './api-error';
 import { send } from './http';
-import { currentAccessToken, renewAccessToken } from './session';
+import { currentAccessToken, renewAccessToken, tokenHolderId } from './session';
 
 async function sendAsMember<Result>(request: AxiosRequestConfig): Promise<Result> {
   const token = currentAccessToken();
+  const senderId = tokenHolderId();
   try {
     return await send<Result>(request, token);
   } catch (error) {
-    const renewed = hasStatus(error, 401) && (await renewAccessToken(token));
+    // Another member may have signed in meanwhile, and must not be made to send it.
+    const renewed = hasStatus(error, 401) && tokenHolderId() === senderId && (await renewAccessToken(token));
     if (!renewed) throw error;
     return send<Result>(request, renewed);
   }

@@ -62,6 +62,8 @@ export function resumeSession() {
 }
 
 export const currentAccessToken = () => current?.accessToken;
+/** Whose that token is. `signedInMemberId` follows only once their saved copy is open. */
+export const tokenHolderId = () => current?.memberId;
 
 export async function signIn({ accessToken, refreshToken }: Tokens) {
   const me = await send<Me>({ url: '/me' }, accessToken);

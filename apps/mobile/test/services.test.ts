@@ -28,6 +28,17 @@ describe('an expired access token', () => {
     expect(server.requestsTo('POST /auth/refresh')).toHaveLength(1);
   });
 
+  test('is not replaced by that of a member who signed in meanwhile', async () => {
+    server.routes['GET /me'] = () => ({ ...ADA, id: 'another' });
+    server.routes['POST /posts'] = async ({ token }) => {
+      if (token === RENEWED.accessToken) return 'posted';
+      await signIn(RENEWED);
+      throw refusal(401, 'Sign in');
+    };
+    await expect(api.post('/posts', { body: 'By Ada' })).rejects.toThrow('Sign in');
+    expect(signedInMemberId.get()).toBe('another');
+  });
+
   test.each([
     ['a network failure', new Error('Network Error'), ADA.id],
     ['a server failure', refusal(500, 'Failed'), ADA.id],
