@@ -1,4 +1,4 @@
-import { BackupDecryptionKey, RoomId } from '@matrix-org/matrix-sdk-crypto-wasm';
+import { BackupDecryptionKey, RoomId, SignatureState } from '@matrix-org/matrix-sdk-crypto-wasm';
 import { failureOf, isPassing } from './errors';
 import { path, type Homeserver } from './homeserver';
 import type { Machine } from './machine';
@@ -35,7 +35,7 @@ export class Backup {
    */
   async join(offered?: string) {
     const { olm } = this.machine;
-    const current = await this.server.find<BackupVersion>('/room_keys/version');
+    const current = await this.findCurrent();
     if (!current) return this.create();
 
     const { decryptionKeyBase64: stored } = await olm.getBackupKeys();
@@ -51,9 +51,18 @@ export class Backup {
     this.active = null;
   }
 
+  /** Whether the server's backup was made under an identity that has since been replaced. */
+  async isOrphaned() {
+    const current = await this.findCurrent();
+    if (!current) return false;
+    // Second, so that the backup of a reset made just now is not judged by the old identity.
+    await this.machine.refresh([this.machine.own.userId]);
+    return (await this.machine.olm.verifyBackup(current)).userState === SignatureState.Missing;
+  }
+
   /** The new one comes first: another device that found no backup would make its own. */
   async replace() {
-    const current = await this.server.find<BackupVersion>('/room_keys/version');
+    const current = await this.findCurrent();
     await this.create();
     if (current) await this.server.request('DELETE', path`/room_keys/version/${current.version}`);
   }
@@ -103,6 +112,10 @@ export class Backup {
   /** Another device may have saved the room's keys since they were asked for. */
   askAgain(roomId: string) {
     this.asked.delete(roomId);
+  }
+
+  private findCurrent() {
+    return this.server.find<BackupVersion>('/room_keys/version');
   }
 
   private async create() {

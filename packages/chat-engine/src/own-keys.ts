@@ -51,14 +51,17 @@ export class OwnKeys {
     const published = await this.machine.refresh([own.userId]);
     if (!published.master_keys?.[own.userId]) await this.makeIdentity();
 
+    const hasPassphrase = await this.storage.exists();
     // The machine drops private keys that no longer match the published identity.
     const { hasMaster, hasSelfSigning, hasUserSigning } = await olm.crossSigningStatus();
     if (hasMaster && hasSelfSigning && hasUserSigning) {
       await this.signThisDevice();
       await this.backup.join(backupSecret);
+      // Of two first devices that start at once, one can make the backup and the other the identity that stands.
+      if (!this.backup.secret && !hasPassphrase && (await this.backup.isOrphaned()))
+        await this.backup.replace();
     } else this.backup.leave();
 
-    const hasPassphrase = await this.storage.exists();
     const keys = !this.backup.secret ? 'needs-recovery' : hasPassphrase ? 'ready' : 'needs-passphrase';
     this.state = { keys, hasPassphrase };
     await this.store.save({ [RECORD]: this.state });

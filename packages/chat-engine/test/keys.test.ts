@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { signUpAt } from '../../../apps/api/test/support/client';
 import { useTestApi } from '../../../apps/api/test/support/test-api';
 import { directRoom, eventually, PASSPHRASE, useDevices } from './support/devices';
 import { compareEmoji, reaches, verify } from './support/verifying';
@@ -7,6 +8,27 @@ import { compareEmoji, reaches, verify } from './support/verifying';
 const api = useTestApi();
 const { deviceOf, newcomer, pair } = useDevices(() => api.url);
 const NEW_PASSPHRASE = 'nine velvet harbours';
+
+describe('two first devices that start at once', () => {
+  it('leave the keys with one of them, which can pass them on', async () => {
+    const member = await signUpAt(api.url);
+    let phone;
+    // The laptop has seen that the account has no keys, and the phone makes its own before the laptop's arrive.
+    const laptop = await deviceOf(member, async (_event, data, send) => {
+      if (data.path === '/keys/device_signing/upload') phone ??= await deviceOf(member);
+      return send();
+    });
+    await eventually(() => expect(phone.session.keys).toBe('needs-recovery'));
+    expect(laptop.session.keys).toBe('needs-passphrase');
+
+    await laptop.engine.setPassphrase(PASSPHRASE);
+    await phone.engine.recover(PASSPHRASE);
+    const bo = await newcomer();
+    const roomId = await directRoom(member, bo.member);
+    await phone.says(roomId, 'Hello');
+    await Promise.all([bo, laptop].map((device) => device.sees(roomId, ['Hello'])));
+  });
+});
 
 describe('the passphrase', () => {
   it('is not needed to read, and is set before the first message leaves', async () => {

@@ -164,8 +164,9 @@ export function useDevices(urlOf: () => string) {
   const made: TestDevice[] = [];
   afterEach(() => Promise.all(made.splice(0).map((device) => device.stop())));
 
-  async function deviceOf(member) {
+  async function deviceOf(member, intercept?) {
     const device = new TestDevice(urlOf(), member);
+    if (intercept) device.intercept = intercept;
     made.push(device);
     await device.start();
     await device.connect();
