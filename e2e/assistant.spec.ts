@@ -69,6 +69,27 @@ test('acceptance 7: request 21 shows the upsell and is not sent', async ({
   expect(ollama.requests).toHaveLength(20);
 });
 
+test('a long conversation opens at its newest prompt, and keeps the place when earlier messages load', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
+  const member = await newMember();
+  let thread;
+  for (let count = 1; count <= 19; count++) {
+    const prompt = { threadId: thread?.id, content: `Question ${count}` };
+    ({ thread } = await member.api.post('/assistant/messages', prompt));
+  }
+  const question = (count) => page.getByText(`Question ${count}`, { exact: true });
+  await openAs(member, `/assistant/${thread.id}`);
+  await expect(question(19)).toBeInViewport();
+
+  await button(page, 'Earlier messages').click();
+  await expect(question(1)).toBeAttached();
+  await expect(question(1)).not.toBeInViewport();
+  await expect(question(10)).toBeInViewport();
+});
+
 test('a starter’s answer links its news, a failure keeps the prompt, and the conversation can be deleted', async ({
   page,
   server,

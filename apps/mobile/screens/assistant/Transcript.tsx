@@ -23,12 +23,23 @@ export function Transcript({ threadId, pending }: { threadId: string; pending?: 
   };
   const newestPrompt = items?.find(({ role }) => role === 'user');
 
+  // Earlier messages go in above the reader's place. The web has no `maintainVisibleContentPosition`.
+  const oldestId = items?.at(-1)?.id;
+  const drawn = useRef({ oldestId, height: 0 });
+  const keepPlace = (_width: number, height: number) => {
+    const before = drawn.current;
+    drawn.current = { oldestId, height };
+    if (before.oldestId !== oldestId && items?.some(({ id }) => id === before.oldestId))
+      scroller.current?.scrollTo({ y: height - before.height, animated: false });
+  };
+
   return (
     <ScrollView
       ref={scroller}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.body}
+      onContentSizeChange={keepPlace}
     >
       {!items && (error ? <ErrorState error={error} onRetry={refresh} /> : <SkeletonRows count={2} />)}
       {hasFailedMore && <ErrorBanner error={error} />}
