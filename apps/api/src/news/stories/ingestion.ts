@@ -39,7 +39,13 @@ interface Changes {
 
 const EDITABLE = ['guid', 'url', 'headline', 'summary', 'imageUrl', 'categories'] as const;
 
-function changesFrom(arrivals: KeyedArrival[], known: StoredReport[], source: Source, now: Date): Changes {
+function changesFrom(
+  arrivals: KeyedArrival[],
+  known: StoredReport[],
+  source: Source,
+  now: Date,
+  assessed: ReturnType<typeof assess>[],
+): Changes {
   const changes: Changes = { newStories: [], added: [], edited: [], stillListed: [], leftOut: 0 };
   const ownReports = known.filter((report) => report.sourceId === source.id);
   const earlier = recognise(arrivals, ownReports);
@@ -55,7 +61,7 @@ function changesFrom(arrivals: KeyedArrival[], known: StoredReport[], source: So
       }
       continue;
     }
-    const { tagging, kept } = assess(arrival, source);
+    const { tagging, kept } = assessed[position] ?? assess(arrival, source);
     if (!kept) {
       changes.leftOut++;
       continue;
@@ -80,21 +86,21 @@ export class Ingestion {
   ) {}
 
   /** `isBacklog` treats a later file as part of the source's first reading. */
-  store(sourceId: string, entries: Entry[], { isBacklog = false } = {}) {
+  async store(sourceId: string, entries: Entry[], { isBacklog = false } = {}) {
     const arrivals = arrivalsOf(entries).map((arrival) => ({
       ...arrival,
       keys: lookupKeys(sourceId, arrival),
     }));
+    // All of a first reading needs tags, so it gets them while other sources hold the lock.
+    const expected = await this.findSource(sourceId, isBacklog);
+    const assessed = expected?.isNew ? arrivals.map((arrival) => assess(arrival, expected)) : [];
     return this.stories.change(async () => {
       const now = this.clock.now();
-      const source = await this.database.first<Source>(
-        `SELECT id, hints, is_mixed AS "isMixed", $2 OR read_at IS NULL AS "isNew"
-         FROM news_sources WHERE id = $1 AND NOT is_removed`,
-        [sourceId, isBacklog],
-      );
+      const source = await this.findSource(sourceId, isBacklog);
       if (!source) return { stories: 0, merged: 0, updated: 0, leftOut: 0, wasBacklog: isBacklog };
 
-      const changes = changesFrom(arrivals, await this.relatedReports(arrivals), source, now);
+      const stillValid = isDeepStrictEqual(source, expected) ? assessed : [];
+      const changes = changesFrom(arrivals, await this.relatedReports(arrivals), source, now, stillValid);
       await this.save(sourceId, changes, now);
       const { newStories, added, edited, leftOut } = changes;
       const merged = added.length - newStories.length;
@@ -106,6 +112,14 @@ export class Ingestion {
         wasBacklog: source.isNew,
       };
     });
+  }
+
+  private findSource(id: string, isBacklog: boolean): Promise<Source | undefined> {
+    return this.database.first<Source>(
+      `SELECT id, hints, is_mixed AS "isMixed", $2 OR read_at IS NULL AS "isNew"
+       FROM news_sources WHERE id = $1 AND NOT is_removed`,
+      [id, isBacklog],
+    );
   }
 
   /** Key by key, because for a long list the planner would sooner read the whole table. */
