@@ -11,7 +11,11 @@ if (!executablePath) throw new Error('Browser tests need Chromium: put it on PAT
 
 const args = ['--disable-background-networking', '--disable-component-update'];
 // The same engine without the browser's windows is about a third quicker, but has no microphone to grant.
-const shell = { executablePath: onPath('chromium-headless-shell') ?? executablePath, args };
+const shell = {
+  executablePath: onPath('chromium-headless-shell') ?? executablePath,
+  // A test's pages close before optimised code would repay its compiling.
+  args: [...args, '--js-flags=--no-turbofan --no-maglev --no-wasm-tier-up --no-wasm-dynamic-tiering'],
+};
 
 export default defineConfig({
   testDir: 'e2e',

@@ -32,7 +32,7 @@ export function apiClient(server, accessToken?) {
 export async function createMember(server, { isModerator = false, ...profile } = {}) {
   const email = newEmail();
   const { accessToken } = await apiClient(server).post('/auth/register', { email, password: PASSWORD });
-  if (isModerator) await server.cli('moderators', 'add', email);
+  if (isModerator) await server.sql('UPDATE members SET is_moderator = true WHERE email = $1', [email]);
   const api = apiClient(server, accessToken);
   const me = await api.patch('/me', {
     displayName: 'Ada Lindqvist',
