@@ -13,7 +13,13 @@ it('polls nothing with polling off; an instance with it on starts at once, and n
 
   const other = await startProcess({ ...room.api.env, NEWS_POLLING: 'on' });
   onTestFinished(() => other.stop());
-  await eventually(() => expect(held).toHaveLength(1));
+  await eventually(async () => {
+    // Either instance may take the job that the start left, and this one does nothing with it.
+    await room.api.sql(
+      `UPDATE pgboss.job SET state = 'created' WHERE state = 'completed' AND data->>'job' = 'news.poll'`,
+    );
+    expect(held).toHaveLength(1);
+  });
   await room.moderator.post(`${source.path}/poll`).expect(409);
 
   expect((await other.stop()).exitCode).toBe(0);
