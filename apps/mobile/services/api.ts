@@ -1,16 +1,14 @@
 import type { AxiosRequestConfig } from 'axios';
 import { hasStatus } from './api-error';
 import { send } from './http';
-import { currentAccessToken, renewAccessToken, tokenHolderId } from './session';
+import { currentAccess, renewAccessToken } from './session';
 
 async function sendAsMember<Result>(request: AxiosRequestConfig): Promise<Result> {
-  const token = currentAccessToken();
-  const senderId = tokenHolderId();
+  const access = currentAccess();
   try {
-    return await send<Result>(request, token);
+    return await send<Result>(request, access?.accessToken);
   } catch (error) {
-    // Another member may have signed in meanwhile, and must not be made to send it.
-    const renewed = hasStatus(error, 401) && tokenHolderId() === senderId && (await renewAccessToken(token));
+    const renewed = hasStatus(error, 401) && (await renewAccessToken(access));
     if (!renewed) throw error;
     return send<Result>(request, renewed);
   }

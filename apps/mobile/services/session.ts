@@ -14,6 +14,7 @@ const KEY = 'sign-in';
 
 const storedSchema = tokensSchema.extend({ memberId: z.string(), server: z.literal(API_URL) });
 type Stored = z.infer<typeof storedSchema>;
+type Access = Pick<Stored, 'accessToken' | 'memberId'>;
 
 /** Who is signed in: null for nobody, undefined until the device's storage has been read. */
 export const signedInMemberId = createStore<string | null | undefined>(undefined);
@@ -61,9 +62,7 @@ export function resumeSession() {
   return vault.watch(KEY, resume);
 }
 
-export const currentAccessToken = () => current?.accessToken;
-/** Whose that token is. `signedInMemberId` follows only once their saved copy is open. */
-export const tokenHolderId = () => current?.memberId;
+export const currentAccess = (): Access | null => current;
 
 export async function signIn({ accessToken, refreshToken }: Tokens) {
   const me = await send<Me>({ url: '/me' }, accessToken);
@@ -73,14 +72,13 @@ export async function signIn({ accessToken, refreshToken }: Tokens) {
 export const forgetSignIn = () => inTurn(() => keep(null));
 
 /**
- * The access token to use in place of a refused one, or undefined when the sign-in has ended.
+ * The access token to use in place of a refused one, or undefined when that member's sign-in has ended.
  * Only the server's refusal ends it: any other failure is thrown.
  */
-export function renewAccessToken(refused: string | undefined) {
-  const memberId = current?.memberId;
+export function renewAccessToken(refused: Access | null) {
   return inTurn(async () => {
     const stored = await readStored();
-    if (!stored || stored.accessToken !== refused) await adopt(stored);
+    if (!stored || stored.accessToken !== refused?.accessToken) await adopt(stored);
     else {
       const data = { refreshToken: stored.refreshToken };
       const tokens = await send<Tokens>({ method: 'POST', url: '/auth/refresh', data }).catch(
@@ -90,13 +88,14 @@ export function renewAccessToken(refused: string | undefined) {
       );
       await keep(tokens ? { ...stored, ...tokens } : null);
     }
-    return current?.memberId === memberId ? currentAccessToken() : undefined;
+    // Another member may have signed in meanwhile, and must not be made to send the request.
+    return current?.memberId === refused?.memberId ? current?.accessToken : undefined;
   });
 }
 
 /** For a request that ends this sign-in and answers with a new one. No refresh runs in between. */
 export async function exchangeTokens(request: (accessToken: string) => Promise<Tokens>) {
-  await renewAccessToken(currentAccessToken());
+  await renewAccessToken(current);
   await inTurn(async () => {
     if (current) await keep({ ...current, ...(await request(current.accessToken)) });
   });

@@ -8,7 +8,7 @@ import {
 import { API_URL } from '@/constants/server';
 import { ApiError, unreachableError } from './api-error';
 import { noteReachability } from './connection';
-import { currentAccessToken, renewAccessToken } from './session';
+import { currentAccess, renewAccessToken } from './session';
 import { createStore } from './store';
 
 const MS = { firstRetry: 500, longestRetry: 30_000, reply: 15_000, ping: 25_000 };
@@ -72,14 +72,14 @@ function receive(frame: ServerFrame) {
 
 function connect() {
   if (!isWanted || wire) return;
-  const token = currentAccessToken();
+  const access = currentAccess();
   wire = new WebSocket(API_URL.replace(/^http/, 'ws') + SOCKET_PATH);
   after(MS.reply, retryLater);
-  wire.onopen = () => write({ event: 'auth', data: { token } });
+  wire.onopen = () => write({ event: 'auth', data: { token: access?.accessToken } });
   wire.onmessage = ({ data }) => receive(JSON.parse(data as string) as ServerFrame);
   wire.onclose = ({ code }) => {
     retryLater();
-    if (code === SOCKET_CLOSE_CODES.unauthorized) renewAccessToken(token).catch(() => {});
+    if (code === SOCKET_CLOSE_CODES.unauthorized) renewAccessToken(access).catch(() => {});
     else noteReachability(false);
   };
 }

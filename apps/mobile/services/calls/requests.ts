@@ -2,13 +2,13 @@ import { t } from 'i18next';
 import type { Call, CurrentCall } from '@investor-network/contract/calls';
 import { api } from '../api';
 import { unreachableError } from '../api-error';
-import { currentAccessToken, renewAccessToken } from '../session';
+import { currentAccess, renewAccessToken } from '../session';
 import { socketIsReady } from '../socket';
 
 const MS_TO_CONNECT = 15_000;
 
 /** A push can start the app's code without its screens, and then nothing has read the stored sign-in. */
-const loadSignIn = async () => currentAccessToken() ?? (await renewAccessToken(undefined));
+const loadSignIn = async () => currentAccess() ?? (await renewAccessToken(null));
 
 export async function fetchCurrentCall() {
   await loadSignIn();
