@@ -1,4 +1,15 @@
-import type { Goal, Industry, Need, Region, Role, Stage, Topic } from './vocabulary';
+import { COUNTRY_TABLE } from './country-table';
+import { ROUNDS, type Round } from './events';
+import { SECTOR_TABLE } from './sector-table';
+import type { Country, Goal, Industry, Need, Region, Role, Sector, Stage, Topic } from './vocabulary';
+
+const namesIn = <Id extends string>(table: Record<string, Record<string, string>>) =>
+  Object.fromEntries(Object.values(table).flatMap((names) => Object.entries(names))) as Record<Id, string>;
+
+const roundName = (round: Round) =>
+  round
+    .replace(/^series-(.)$/, (_, letter: string) => `series ${letter.toUpperCase()}`)
+    .replace(/^./, (first) => first.toUpperCase());
 
 /** English names of the vocabulary, for the app's text, mail and public pages alike. */
 export const LABELS = {
@@ -18,6 +29,9 @@ export const LABELS = {
     education: 'Education',
     'travel-hospitality': 'Travel & hospitality',
   } satisfies Record<Industry, string>,
+  sector: namesIn<Sector>(SECTOR_TABLE),
+  country: namesIn<Country>(COUNTRY_TABLE),
+  round: Object.fromEntries(ROUNDS.map((round) => [round, roundName(round)])) as Record<Round, string>,
   region: {
     europe: 'Europe',
     'north-america': 'North America',

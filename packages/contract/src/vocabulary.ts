@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { COUNTRY_TABLE } from './country-table';
+import { SECTOR_TABLE } from './sector-table';
 
 // Ids are stored and appear in links. Positions are stored too, in the feed's index: only ever append.
 
@@ -59,18 +61,51 @@ export const NEEDS = ['co-founder', 'investor', 'advisor'] as const;
 
 export const STAGES = ['idea', 'mvp', 'revenue', 'growth'] as const;
 
+type ChildOf<Table> = { [Parent in keyof Table]: keyof Table[Parent] & string }[keyof Table];
+export type Sector = ChildOf<typeof SECTOR_TABLE>;
+export type Country = ChildOf<typeof COUNTRY_TABLE>;
+
+function parentsOf<Child extends string, Parent extends string>(table: Record<string, object>) {
+  const pairs = Object.entries(table).flatMap(([parent, children]) =>
+    Object.keys(children).map((child) => [child, parent]),
+  );
+  return Object.fromEntries(pairs) as Record<Child, Parent>;
+}
+
+const INDUSTRY_OF = parentsOf<Sector, Industry>(SECTOR_TABLE);
+const REGION_OF = parentsOf<Country, Region>(COUNTRY_TABLE);
+
+export const SECTORS = Object.keys(INDUSTRY_OF) as readonly Sector[];
+export const COUNTRIES = Object.keys(REGION_OF) as readonly Country[];
+
+export const industryOf = (sector: Sector): Industry => INDUSTRY_OF[sector];
+export const regionOf = (country: Country): Region => REGION_OF[country];
+export const sectorsOf = (industry: Industry) => SECTORS.filter((sector) => industryOf(sector) === industry);
+/** In the order of their English names. `global` has none. */
+export const countriesOf = (region: Region) => COUNTRIES.filter((country) => regionOf(country) === region);
+
 /** One of a fixed list of ids. An unknown id is refused by name. */
-export function oneOf<const Ids extends readonly string[]>(noun: string, ids: Ids) {
+export function oneOf<const Ids extends readonly string[]>(
+  noun: string,
+  ids: Ids,
+  advice = `Use one of: ${ids.join(', ')}`,
+) {
   return z.enum(ids, {
     error: ({ input }) =>
       typeof input === 'string' && input !== ''
-        ? `Unknown ${noun} "${input.slice(0, 40)}". Use one of: ${ids.join(', ')}`
+        ? `Unknown ${noun} "${input.slice(0, 40)}". ${advice}`
         : `Choose ${/^[aeiou]/.test(noun) ? 'an' : 'a'} ${noun}`,
   });
 }
 
 export const industrySchema = oneOf('industry', INDUSTRIES);
 export const regionSchema = oneOf('region', REGIONS);
+export const sectorSchema = oneOf('sector', SECTORS);
+export const countrySchema = oneOf(
+  'country',
+  COUNTRIES,
+  'Use an ISO 3166-1 code in capitals, such as DE or IN',
+);
 export const topicSchema = oneOf('topic', TOPICS);
 export const roleSchema = oneOf('role', ROLES);
 export const goalSchema = oneOf('goal', GOALS);
@@ -91,3 +126,22 @@ export const tagsSchema = z.object({
   topics: z.array(topicSchema),
 });
 export type Tags = z.infer<typeof tagsSchema>;
+
+/** Tags down to sector and country. A sector's industry and a country's region are always among them. */
+export const fineTagsSchema = tagsSchema.extend({
+  sectors: z.array(sectorSchema),
+  countries: z.array(countrySchema),
+});
+export type FineTags = z.infer<typeof fineTagsSchema>;
+
+/** The same tags, with each sector's industry and each country's region added after those given. */
+export function withParents(tags: Partial<FineTags>): FineTags {
+  const { industries = [], sectors = [], regions = [], countries = [], topics = [] } = tags;
+  return {
+    industries: [...new Set([...industries, ...sectors.map(industryOf)])],
+    sectors,
+    regions: [...new Set([...regions, ...countries.map(regionOf)])],
+    countries,
+    topics,
+  };
+}
