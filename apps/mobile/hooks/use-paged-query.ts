@@ -5,7 +5,14 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import type { z } from 'zod';
 import type { Page } from '@investor-network/contract/paging';
+import {
+  fillPath,
+  type Answer,
+  type RouteDefinition,
+  type RouteRequest,
+} from '@investor-network/contract/route';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 
@@ -78,6 +85,25 @@ export function usePagedQuery<Item, Answer extends Page<Item> = Page<Item>>({
       await queryClient.prefetchInfiniteQuery({ ...options, pages: 1, staleTime: 0 });
     },
   };
+}
+
+export type PagedRoute = RouteDefinition & { method: 'GET'; answer: z.ZodType<Page<unknown>> };
+export type ItemOf<Route> = Answer<Route> extends Page<infer Item> ? Item : never;
+
+/** Reads a route that answers `{items, nextCursor}`. Its `query` is appended to `queryKey`. */
+export function usePagedRoute<
+  Route extends PagedRoute,
+  Loaded extends Page<ItemOf<Route>> = Answer<Route> & Page<ItemOf<Route>>,
+>(route: Route, input: RouteRequest<Route> & Omit<Options<Loaded>, 'path' | 'params'>) {
+  const { params, query, ...options } = input as Omit<Options<Loaded>, 'path' | 'params'> & {
+    params?: Record<string, string>;
+    query?: Options<Loaded>['params'];
+  };
+  return usePagedQuery<ItemOf<Route>, Loaded>({
+    ...options,
+    path: fillPath(route.path, params),
+    params: query,
+  });
 }
 
 /** Changes the loaded items of every paged list under a key, without a request. Return null to drop one. */

@@ -1,6 +1,7 @@
 import type { AxiosRequestConfig } from 'axios';
+import type { RouteDefinition } from '@investor-network/contract/route';
 import { hasStatus } from './api-error';
-import { send } from './http';
+import { requestFor, send, type CallArguments, type CallResult } from './http';
 import { currentAccess, renewAccessToken } from './session';
 
 async function sendAsMember<Result>(request: AxiosRequestConfig): Promise<Result> {
@@ -12,6 +13,11 @@ async function sendAsMember<Result>(request: AxiosRequestConfig): Promise<Result
     if (!renewed) throw error;
     return send<Result>(request, renewed);
   }
+}
+
+/** Calls a route as the signed-in member. It resolves to the answer, or throws an ApiError. */
+export function call<Route extends RouteDefinition>(route: Route, ...[input]: CallArguments<Route>) {
+  return sendAsMember<CallResult<Route>>(requestFor(route, input));
 }
 
 const withBody =

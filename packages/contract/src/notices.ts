@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './fields';
+import { pageOf, pageQuerySchema } from './paging';
+import { route } from './route';
 
 export const noticeSchema = z.object({
   id: idSchema,
@@ -14,12 +16,12 @@ export const noticeSchema = z.object({
 });
 export type Notice = z.infer<typeof noticeSchema>;
 
-export const unreadNoticesSchema = z.object({ unread: z.int() });
-export type UnreadNotices = z.infer<typeof unreadNoticesSchema>;
-
-/** Marks as read the notices made up to this instant, so that one which arrives meanwhile stays unread. */
-export const readNoticesSchema = z.object({ upTo: instantSchema });
-export type ReadNotices = z.infer<typeof readNoticesSchema>;
+export const noticeRoutes = {
+  list: route({ method: 'GET', path: '/notices', query: pageQuerySchema, answer: pageOf(noticeSchema) }),
+  countUnread: route({ method: 'GET', path: '/notices/unread', answer: z.object({ unread: z.int() }) }),
+  /** Only the notices made up to this instant, so that one which arrives meanwhile stays unread. */
+  markRead: route({ method: 'POST', path: '/notices/read', body: z.object({ upTo: instantSchema }) }),
+};
 
 /** Socket event, without data: the member's notices changed. */
 export const NOTICES_CHANGED = 'notices.changed';

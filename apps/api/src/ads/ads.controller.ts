@@ -8,8 +8,8 @@ import {
 } from '@investor-network/contract/ads';
 import { Body, Controller, Delete, Get, HttpCode, Post, Put } from '@nestjs/common';
 import { IdParam, Returns } from '../common/access';
-import { Logged } from '../moderation/logged';
-import { ModeratorOnly } from '../moderation/moderator-only';
+import { Logged } from '../common/audit/logged';
+import { ModeratorOnly } from '../common/audit/moderator-only';
 import { AdsService } from './ads.service';
 
 const headlineOf = (ad?: Ad) => ad?.headline;

@@ -1,4 +1,5 @@
 import { idSchema } from '@investor-network/contract/fields';
+import type { Access } from '@investor-network/contract/route';
 import {
   applyDecorators,
   createParamDecorator,
@@ -22,7 +23,7 @@ export interface Caller {
 }
 
 export type CallerRequest = Request & { caller?: Caller };
-export type Access = 'public' | 'member' | 'contributor' | 'moderator';
+export type { Access };
 export const ACCESS = Symbol('access');
 
 export const access = (level: Access) =>

@@ -72,6 +72,14 @@ export class Database {
     return result;
   }
 
+  /** Runs `work` in a transaction that holds the advisory lock `name`, so that all instances take it in order. */
+  lock<Result>(name: string, work: () => Promise<Result>): Promise<Result> {
+    return this.transaction(async () => {
+      await this.rows('SELECT pg_advisory_xact_lock(hashtext($1))', [name]);
+      return work();
+    });
+  }
+
   /** Outside a transaction it runs at once. It is lost in a crash: what must happen is a job. */
   afterCommit(callback: () => void): void {
     if (this.current) this.current.afterCommit.push(callback);

@@ -24,8 +24,8 @@ import { Body, Controller, Delete, Get, HttpCode, Post, Query } from '@nestjs/co
 import { CurrentCaller, IdParam, Returns, type Caller } from '../common/access';
 import { DealReader } from '../deals/deal-reader';
 import { DealReview } from './deal-review';
-import { LogsItself } from './logged';
-import { ModeratorOnly } from './moderator-only';
+import { LogsItself } from '../common/audit/logged';
+import { ModeratorOnly } from '../common/audit/moderator-only';
 import { ModerationLog } from './moderation-log';
 import { ReportDecisions } from './report-decisions';
 import { ReportQueue } from './report-queue';

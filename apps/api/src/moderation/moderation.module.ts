@@ -1,5 +1,6 @@
 import { Global, Module } from '@nestjs/common';
 import { AuthModule } from '../auth/auth.module';
+import { AuditLog } from '../common/audit/audit-log';
 import { DealsModule } from '../deals/deals.module';
 import { NoticesModule } from '../notices/notices.module';
 import { ReportsModule } from '../reports/reports.module';
@@ -15,7 +16,15 @@ import { Suspensions } from './suspensions';
 @Module({
   imports: [AuthModule, DealsModule, NoticesModule, ReportsModule],
   controllers: [ModerationController],
-  providers: [DealReview, ModerationLog, ReportDecisions, ReportQueue, SampleCases, Suspensions],
-  exports: [ModerationLog],
+  providers: [
+    DealReview,
+    ModerationLog,
+    ReportDecisions,
+    ReportQueue,
+    SampleCases,
+    Suspensions,
+    { provide: AuditLog, useExisting: ModerationLog },
+  ],
+  exports: [AuditLog, ModerationLog],
 })
 export class ModerationModule {}

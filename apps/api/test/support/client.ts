@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import supertest from 'supertest';
 import { expect, vi } from 'vitest';
 import { WebSocket } from 'ws';
+import { checkAnswer } from './answers';
 
 export const PASSWORD = 'correct horse battery';
 export const newEmail = () => `${randomUUID()}@members.example`;
@@ -18,7 +19,9 @@ const USUAL_PROFILE = {
 /** Requests as the holder of a token, or as a stranger. Each gives a supertest request. */
 export function clientAt(url: string, accessToken?: string) {
   const send = (method: string) => (path: string, body?: object) => {
-    const request = supertest(url)[method](path);
+    const request = supertest(url)
+      [method](path)
+      .expect((response) => checkAnswer(method, path, response));
     if (accessToken) request.auth(accessToken, { type: 'bearer' });
     return body === undefined ? request : request.send(body);
   };

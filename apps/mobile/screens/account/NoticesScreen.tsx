@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { NOTICES_CHANGED, type Notice } from '@investor-network/contract/notices';
+import { noticeRoutes, NOTICES_CHANGED, type Notice } from '@investor-network/contract/notices';
 import { space } from '@investor-network/design-tokens';
 import { Marker } from '@/components/Badge';
 import { Header } from '@/components/Header';
@@ -16,12 +16,12 @@ import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { usePagedQuery } from '@/hooks/use-paged-query';
+import { usePagedRoute } from '@/hooks/use-paged-query';
 import { useSocketEvent } from '@/hooks/use-socket-event';
 import { NOTICES_KEY } from '@/hooks/use-unread-notices';
 import { openPath } from '@/navigation/open';
 import { NotificationsOffer } from '@/screens/calls/notification-settings';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { shortAge } from '@/services/dates';
 import { queryClient } from '@/services/query-client';
 
@@ -93,7 +93,7 @@ function useNewNotices(notices: readonly Notice[] | undefined) {
   const isFocused = useIsFocused();
   const [newIds, setNewIds] = useState<string[]>([]);
   const { mutate: markRead } = useMutation({
-    mutationFn: (upTo: string) => api.post('/notices/read', { upTo }),
+    mutationFn: (upTo: string) => call(noticeRoutes.markRead, { body: { upTo } }),
     onMutate: () =>
       setNewIds([...newIds, ...(notices ?? []).flatMap(({ id, isRead }) => (isRead ? [] : id))]),
     onSuccess: refreshNotices,
@@ -107,7 +107,7 @@ function useNewNotices(notices: readonly Notice[] | undefined) {
 
 export function NoticesScreen() {
   const { t } = useTranslation();
-  const list = usePagedQuery<Notice>({ queryKey: NOTICES_KEY, path: '/notices', saved: true });
+  const list = usePagedRoute(noticeRoutes.list, { queryKey: NOTICES_KEY, saved: true });
   const newIds = useNewNotices(list.items);
   return (
     <Screen header={<Header title={t('account.notices.title')} />}>

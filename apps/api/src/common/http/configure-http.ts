@@ -1,7 +1,5 @@
-import { errorBodySchema } from '@investor-network/contract/errors';
-import { PRODUCT_NAME, WEB_APP_PATH } from '@investor-network/contract/product';
+import { WEB_APP_PATH } from '@investor-network/contract/product';
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import compression from 'compression';
 import type { NextFunction, Request, Response } from 'express';
 import helmet from 'helmet';
@@ -12,9 +10,8 @@ import { InputPipe } from '../validation';
 import { compressAnswers } from './compress-answers';
 import { ErrorFilter, JSON_BODY_KILOBYTES } from './error.filter';
 import { refusalInLocalMode } from './local-only';
+import { OPEN_API_PATH, serveOpenApi } from './open-api';
 import { serveWebApp } from './web-app';
-
-const OPEN_API_PATH = 'docs';
 
 function securityHeaders(settings: Settings) {
   const isHttps = settings.publicUrl.startsWith('https:');
@@ -33,20 +30,6 @@ function securityHeaders(settings: Settings) {
       },
     },
   });
-}
-
-function serveOpenApi(app: NestExpressApplication): void {
-  const description = new DocumentBuilder()
-    .setTitle(`${PRODUCT_NAME} API`)
-    .addBearerAuth()
-    .addSecurityRequirements('bearer')
-    .addGlobalResponse({
-      status: 'default',
-      description: 'Refused or failed',
-      standardSchema: errorBodySchema,
-    })
-    .build();
-  SwaggerModule.setup(OPEN_API_PATH, app, () => SwaggerModule.createDocument(app, description));
 }
 
 /** Synapse's batches are larger than the limit, so their route reads them itself, once it has checked the token. */

@@ -2,8 +2,8 @@ import { newsDetailSchema, newsTagsFormSchema, type NewsDetail } from '@investor
 import type { Tags } from '@investor-network/contract/vocabulary';
 import { Body, Controller, Get, Put } from '@nestjs/common';
 import { CurrentCaller, IdParam, Returns, type Caller } from '../../common/access';
-import { Logged } from '../../moderation/logged';
-import { ModeratorOnly } from '../../moderation/moderator-only';
+import { Logged } from '../../common/audit/logged';
+import { ModeratorOnly } from '../../common/audit/moderator-only';
 import { NewsStories } from './news-stories';
 
 @Controller('news')

@@ -1,18 +1,18 @@
 import { Injectable, type CallHandler, type ExecutionContext, type NestInterceptor } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
 import { defer, lastValueFrom, type Observable } from 'rxjs';
-import type { CallerRequest } from '../common/access';
-import { Database } from '../database/database';
+import type { CallerRequest } from '../access';
+import { Database } from '../../database/database';
+import { AuditLog } from './audit-log';
 import { LOGGING, type Logging } from './logged';
-import { ModerationLog } from './moderation-log';
 
-/** Logs every successful write to a `@ModeratorOnly()` route, so that a new one cannot be forgotten. */
+/** Logs every successful write to a moderators' route, so that a new one cannot be forgotten. */
 @Injectable()
-export class LogInterceptor implements NestInterceptor {
+export class AuditInterceptor implements NestInterceptor {
   constructor(
     private readonly reflector: Reflector,
     private readonly database: Database,
-    private readonly log: ModerationLog,
+    private readonly log: AuditLog,
   ) {}
 
   intercept(context: ExecutionContext, next: CallHandler<unknown>): Observable<unknown> {
