@@ -1,6 +1,6 @@
-import { useMemo } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { parseMarkdown, type Block, type Span } from '@investor-network/contract/markdown';
+import { useMemo, type ComponentProps } from 'react';
+import { Platform, StyleSheet, View, type StyleProp, type TextStyle } from 'react-native';
+import { linkedSpans, parseMarkdown, type Block, type Span } from '@investor-network/contract/markdown';
 import { colors, fonts, space, type ColorName } from '@investor-network/design-tokens';
 import { openExternalLink } from '@/services/links';
 import { layout } from './layout';
@@ -50,6 +50,17 @@ function BlockView({ block, variant }: { block: Block; variant: Variant }) {
       </View>
     );
   }
+  if (block.kind === 'heading') {
+    return (
+      <Text selectable variant="header" heading={2} style={styles.heading}>
+        {block.spans.map(({ text, href }, position) => (
+          <Text key={position} {...(href && linkTo(href))} style={Boolean(href) && styles.link}>
+            {text}
+          </Text>
+        ))}
+      </Text>
+    );
+  }
   if (block.kind === 'paragraph') return <Spans spans={block.spans} variant={variant} />;
   return (
     <View style={styles.quote}>
@@ -58,9 +69,38 @@ function BlockView({ block, variant }: { block: Block; variant: Variant }) {
   );
 }
 
+interface LinkedTextProps extends Omit<ComponentProps<typeof Text>, 'children'> {
+  text: string;
+  linkStyle?: StyleProp<TextStyle>;
+}
+
+/** Plain text as it was typed, in which web addresses can be tapped. */
+export function LinkedText({ text, linkStyle, ...rest }: LinkedTextProps) {
+  const spans = useMemo(() => linkedSpans(text), [text]);
+  return (
+    <Text selectable {...rest}>
+      {spans.map((span, position) =>
+        span.href ? (
+          <Text key={position} {...linkTo(span.href)} style={[styles.link, linkStyle]}>
+            {span.text}
+          </Text>
+        ) : (
+          span.text
+        ),
+      )}
+    </Text>
+  );
+}
+
+interface RichTextProps {
+  markdown: string;
+  variant?: Variant;
+  headings?: boolean;
+}
+
 /** Shows the Markdown that members write. */
-export function RichText({ markdown, variant = 'reading' }: { markdown: string; variant?: Variant }) {
-  const blocks = useMemo(() => parseMarkdown(markdown), [markdown]);
+export function RichText({ markdown, variant = 'reading', headings }: RichTextProps) {
+  const blocks = useMemo(() => parseMarkdown(markdown, { headings }), [markdown, headings]);
   return (
     <View style={layout.stack}>
       {blocks.map((block, position) => (
@@ -80,6 +120,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.pressed,
   },
   link: { color: colors.link, textDecorationLine: 'underline' },
+  heading: { marginTop: space.xs },
   quote: { paddingLeft: space.md, borderLeftWidth: 3, borderLeftColor: colors.edge },
   item: { flexDirection: 'row', gap: space.sm },
   marker: { minWidth: space.lg, flexShrink: 0, textAlign: 'right' },

@@ -1,6 +1,7 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipulator';
+import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 import { t } from 'i18next';
+import { Platform } from 'react-native';
 import { IMAGE_LIMITS, type UploadedImage } from '@investor-network/contract/uploads';
 import { api } from './api';
 import { ApiError } from './api-error';
@@ -12,17 +13,31 @@ export interface LocalImage {
   height: number;
 }
 
-async function shrink({ uri, width, height }: LocalImage): Promise<LocalImage> {
+type PickedImage = LocalImage & { mimeType: string };
+
+const OPAQUE_TYPES = /^image\/(jpeg|hei[cf])$/;
+
+async function saveAs(image: ImageRef, format: SaveFormat): Promise<PickedImage> {
+  const { uri, width, height } = await image.saveAsync({ format, compress: 0.85 });
+  return { uri, width, height, mimeType: `image/${format}` };
+}
+
+async function shrink({ uri, width, height, mimeType = '' }: ImagePickerAsset): Promise<PickedImage> {
   const { longestSide } = IMAGE_LIMITS;
   const image = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > longestSide) {
     image.resize(width >= height ? { width: longestSide } : { height: longestSide });
   }
-  return (await image.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: 0.85 });
+  const shrunk = await image.renderAsync();
+  if (OPAQUE_TYPES.test(mimeType)) return saveAs(shrunk, SaveFormat.JPEG);
+  // A JPEG turns transparent pixels black. Only the web can paint a ground, so a phone leaves that to the server.
+  if (Platform.OS !== 'web') return saveAs(shrunk, SaveFormat.PNG);
+  image.extent({ width: shrunk.width, height: shrunk.height, backgroundColor: 'white' });
+  return saveAs(await image.renderAsync(), SaveFormat.JPEG);
 }
 
-/** Lets the member choose pictures, and returns them as JPEGs within the size limit. Empty when cancelled. */
-export async function pickImages(limit: number): Promise<LocalImage[]> {
+/** Lets the member choose pictures, and returns them within the size limit. Empty when cancelled. */
+export async function pickImages(limit: number): Promise<PickedImage[]> {
   try {
     const { assets } = await launchImageLibraryAsync({
       allowsMultipleSelection: limit > 1,

@@ -66,6 +66,7 @@ export const commentSchema = z.object({
   postId: idSchema,
   author: memberSummarySchema.nullable(),
   remoteActor: remoteActorSchema.nullable(),
+  /** Markdown from a member, plain text from another server. */
   body: z.string(),
   federate: z.boolean(),
   createdAt: instantSchema,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { excerpt, MAX_MARKS, parseMarkdown, plainText } from '../src/markdown';
+import { excerpt, linkedSpans, MAX_MARKS, parseMarkdown, plainText } from '../src/markdown';
 
 const SEEDED = { seed: 7, numRuns: 1500 };
 const spansOf = (source) =>
@@ -45,6 +45,11 @@ describe('the small set', () => {
     '2027. What a year',
     '~€5m to ~€7m, 2 * 3 * 4, free_cash_flow',
     'write to ada@a.example',
+    '5*3 and 2*4',
+    '12*4*250, 5 *3 and 2* 4',
+    'price*units*margin, (1+r)**n and 2**10, 5%*(a)*$3',
+    String.raw`\\server\share costs \$5`,
+    '[a](https://a.example "a note")',
   ])('leaves %s as typed', (typed) => {
     expect(plainText(typed)).toBe(typed);
     expect(spansOf(typed).filter((span) => Object.keys(span).length > 1)).toEqual([]);
@@ -53,12 +58,38 @@ describe('the small set', () => {
   test.each([
     ['[the filing](https://a.example/q_(3))', 'the filing', 'https://a.example/q_(3)'],
     ['see https://a.example/a_b_c.', 'https://a.example/a_b_c', 'https://a.example/a_b_c'],
+    ['[see https://a.example/5*3]', 'https://a.example/5*3', 'https://a.example/5*3'],
     ['www.a.example', 'www.a.example', 'http://www.a.example'],
     ['[](https://a.example)', 'https://a.example', 'https://a.example'],
     ['[bank.example](https://other.example)', 'https://other.example', 'https://other.example'],
     ['[go to https://bank.example](https://other.example)', 'https://other.example', 'https://other.example'],
   ])('links %s', (typed, text, href) => {
     expect(spansOf(typed).filter((span) => span.href)).toEqual([{ text, href }]);
+  });
+
+  test('reads styles around arithmetic, and inside words', () => {
+    expect(
+      spansOf('**5*3** is *15*, un**real**ly 这是*重点*吗').filter(({ bold, italic }) => bold ?? italic),
+    ).toEqual([
+      { text: '5*3', bold: true },
+      { text: '15', italic: true },
+      { text: 'real', bold: true },
+      { text: '重点', italic: true },
+    ]);
+  });
+
+  test('keeps the words of a link that names another address', () => {
+    expect(plainText('[bank.example](https://other.example)')).toBe('bank.example (https://other.example)');
+  });
+
+  test('reads headings only where asked', () => {
+    const source = '# Problem\n## 1. Cost\n# 1 in Europe\n#energy';
+    expect(plainText(source)).toBe(source);
+    expect(parseMarkdown(source, { headings: true })).toEqual([
+      { kind: 'heading', spans: [{ text: 'Problem' }] },
+      { kind: 'heading', spans: [{ text: '1. Cost' }] },
+      { kind: 'paragraph', spans: [{ text: '# 1 in Europe\n#energy' }] },
+    ]);
   });
 
   test('does not lex a block with too many marks, and still reads the next', () => {
@@ -74,7 +105,42 @@ describe('the small set', () => {
   );
 });
 
+test.each([
+  ['https://a.example/Bond_(finance)', 'https://a.example/Bond_(finance)'],
+  ['(see https://a.example/Bond_(finance)).', 'https://a.example/Bond_(finance)'],
+  ['(https://a.example/b)', 'https://a.example/b'],
+  ['https://a.example/?ids[]', 'https://a.example/?ids[]'],
+  ['[https://a.example/b], *really*', 'https://a.example/b'],
+  ['“https://a.example/café”', 'https://a.example/café'],
+])('plain text links %s', (typed, href) => {
+  expect(linkedSpans(typed).filter((span) => span.href)).toEqual([{ text: href, href }]);
+});
+
 describe('for any input', () => {
+  test('plain text keeps every character, and links only to the web', () => {
+    fc.assert(
+      fc.property(soup(PIECES), (typed) => {
+        const spans = linkedSpans(typed);
+        expect(spans.map(({ text }) => text).join('')).toBe(typed);
+        for (const { href } of spans.filter((span) => span.href)) expect(href).toMatch(/^https?:\/\/\S+$/);
+      }),
+      SEEDED,
+    );
+  });
+
+  test('arithmetic keeps every character, in a sentence and in bold', () => {
+    const operand = fc.constantFrom('5', '2.5', '$3', '40%', '(1+r)', '[12]', '3m', '1,000');
+    const step = fc.tuple(fc.constantFrom('*', '**', ' * ', '/', '+', '^', ' and ', ', '), operand);
+    const sum = fc.tuple(operand, fc.array(step, { maxLength: 8 })).map((parts) => parts.flat(2).join(''));
+    fc.assert(
+      fc.property(sum, (typed) => {
+        expect(plainText(`So ${typed} it is`)).toBe(`So ${typed} it is`);
+        expect(plainText(`So **${typed}** it is`)).toBe(`So ${typed} it is`);
+      }),
+      SEEDED,
+    );
+  });
+
   test('links only to the web', () => {
     fc.assert(
       fc.property(soup(PIECES), (source) =>

@@ -11,8 +11,8 @@ export interface Answer {
 const LONGEST_ANSWER = 12_000;
 
 const CITATION = / ?\[(\d{1,2}(?:, ?\d{1,2})*)\]/g;
-const LINK = /!?\[([^[\]\n]*)\]\([^()\n]*\)/g;
-const HEADING = /^#{1,6} +(.+)$/gm;
+// Only with an address in it: `[12](3 + 4)` is arithmetic.
+const LINK = /!?\[([^[\]\n]*)\]\((?:https?:|www\.)[^()\n]*\)/gi;
 const UNSTORABLE = /[\0\p{Surrogate}]/gu;
 
 /** A model can invent an address, or be talked into one by a story or a project. So none that it writes is a link. */
@@ -21,23 +21,25 @@ function withoutLinks(text: string): string {
   return plain === text ? text : withoutLinks(plain);
 }
 
-/** An earlier answer's numbers would point at other stories in a new list. */
-export const withoutCitations = (text: string) => text.replace(CITATION, '');
+const numbersIn = (list = '') => list.split(',').map(Number);
+
+/** An earlier answer's citations would point at other stories in a new list. Other numbers in brackets stay. */
+export function withoutCitations({ content, sources }: Answer): string {
+  const isCited = (number: number) => sources.some((source) => source.isCited && source.number === number);
+  return content.replace(CITATION, (written, list: string) => (numbersIn(list).some(isCited) ? '' : written));
+}
 
 /** What the model wrote, as the app's Markdown, with the stories that it cites or else all that it was given. */
 export function readAnswer(written: string, news: FeedNews[]): Answer {
-  const cited = new Set<number>();
-  const content = excerpt(written.replace(UNSTORABLE, ''), LONGEST_ANSWER)
-    .replace(HEADING, (_, title: string) => `**${title.replaceAll('*', '').trim()}**`)
-    .replace(LINK, (_, label: string) => (/^\d+$/.test(label) ? `[${label}]` : label))
-    .replace(CITATION, (_, list: string) => {
-      const known = list
-        .split(',')
-        .map(Number)
-        .filter((number) => news[number - 1]);
-      for (const number of known) cited.add(number);
-      return known.map((number) => ` [${number}]`).join('');
-    });
+  const content = excerpt(written.replace(UNSTORABLE, ''), LONGEST_ANSWER).replace(
+    LINK,
+    (_, label: string) => (/^\d+$/.test(label) ? `[${label}]` : label),
+  );
+  const cited = new Set(
+    [...content.matchAll(CITATION)]
+      .flatMap(([, list]) => numbersIn(list))
+      .filter((number) => news[number - 1]),
+  );
 
   const given = news.map(({ id, headline, source, publishedAt, isSample }, position) => ({
     number: position + 1,

@@ -72,10 +72,11 @@ const describeStory = ({ headline, summary, source, publishedAt, isSample }: Fee
 function recentTurns(history: AssistantMessage[]): Message[] {
   const turns: Message[] = [];
   let room: number = HISTORY.characters;
-  for (const { role, content } of history) {
+  for (const message of history) {
+    const { role, content } = message;
     // Only the newest is cut to fit, so that "make it shorter" always has something to work on.
     if (content.length > room && turns.length > 0) break;
-    turns.unshift({ role, content: excerpt(role === 'user' ? content : withoutCitations(content), room) });
+    turns.unshift({ role, content: excerpt(withoutCitations(message), room) });
     room -= content.length;
   }
   return turns;

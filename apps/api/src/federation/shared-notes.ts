@@ -13,7 +13,7 @@ export interface Source {
 }
 
 export interface NoteContent {
-  /** Made by `html.ts`, so safe to put in a page. */
+  /** Made by `common/html.ts`, so safe to put in a page. */
   html: string;
   images: UploadedImage[];
   inReplyTo?: string;

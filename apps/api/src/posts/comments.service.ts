@@ -20,7 +20,7 @@ export const postIsNotPublic = () => invalid('A comment can be public only under
 export interface RemoteComment {
   remoteId: string;
   remoteActor: RemoteActor;
-  /** Markdown. It is cut at the length of a post. */
+  /** Plain text. It is cut at the length of a post. */
   body: string;
 }
 
@@ -70,7 +70,7 @@ export class CommentsService {
       kind: 'comment',
       aboutMemberId: comment.authorId ?? undefined,
       title: `${isolated(name ?? 'A member')} commented on your post`,
-      body: excerpt(plainText(comment.body), NOTICE_LENGTH),
+      body: excerpt(comment.remoteId ? comment.body : plainText(comment.body), NOTICE_LENGTH),
       path: `/posts/${post.id}`,
     });
   }

@@ -50,7 +50,7 @@ export class PostsService {
   private async subjectOf(authorId: string, { newsId, projectId }: NewPost): Promise<Partial<PostRecord>> {
     if (newsId) {
       await this.stories.markDiscussed(newsId);
-      const { id, headline, sourceName, url, imageUrl, tags } = await this.stories.quote(newsId);
+      const { id, headline, sourceName, url, imageUrl, tags } = await this.stories.quote(authorId, newsId);
       return { ...tags, quotedNews: { id, headline, sourceName, url, imageUrl } };
     }
     if (!projectId) return {};

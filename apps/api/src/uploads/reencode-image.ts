@@ -16,14 +16,14 @@ async function loadSharp() {
 
 let loading: ReturnType<typeof loadSharp> | undefined;
 /** A decoded photo takes tens of megabytes. */
-const inTurn = pLimit(1);
+const oneAtATime = pLimit(1);
 
 /** An upright JPEG within the size limit. Only pixels are kept, so location and other metadata are gone. */
 export async function reencodeImage(original: Buffer) {
   const sharp = await (loading ??= loadSharp());
   const { longestSide, pixels } = IMAGE_LIMITS;
   try {
-    const { data, info } = await inTurn(() =>
+    const { data, info } = await oneAtATime(() =>
       sharp(original, {
         limitInputPixels: pixels,
         autoOrient: true,

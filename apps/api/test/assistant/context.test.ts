@@ -1,4 +1,4 @@
-import { parseMarkdown } from '@investor-network/contract/markdown';
+import { parseMarkdown, plainText } from '@investor-network/contract/markdown';
 import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { readAnswer } from '../../src/assistant/answer-text';
@@ -118,13 +118,13 @@ describe('the context', () => {
 
     ollama.say('## Outlook\nGood [2, 9] and bad [7] in [2026]. See [this](https://made.example/up).');
     const { answer, thread } = await ask(member, { content });
-    expect(answer.content).toBe('**Outlook**\nGood [2] and bad in [2026]. See this.');
+    expect(answer.content).toBe('## Outlook\nGood [2, 9] and bad [7] in [2026]. See this.');
     expect(answer.sources).toEqual([{ ...uncited[1], isCited: true }]);
     expect(briefing()).toMatch(new RegExp(`^\\[2\\] .*${answer.sources[0].headline}`, 'm'));
     await member.get(`/news/${answer.sources[0].id}`).expect(200);
 
     await ask(member, { threadId: thread.id });
-    expect(sent()[2].content).toContain('Good and bad');
+    expect(sent()[2].content).toContain('Good and bad [7] in [2026]');
   });
 });
 
@@ -141,5 +141,24 @@ test('whatever a model writes can be stored, and shows no link', () => {
       expect(JSON.stringify(parseMarkdown(content))).not.toContain('"href"');
     }),
     { seed: 7, numRuns: 3000 },
+  );
+});
+
+test('an answer keeps its arithmetic and its numbers in brackets', () => {
+  const figures = fc.constantFrom(
+    '12*4*250',
+    'Hire [12] people',
+    '[1, 2]',
+    '(1+r)**10',
+    '5 * 3',
+    'a*b',
+    '\\(x\\)',
+  );
+  fc.assert(
+    fc.property(fc.array(figures, { minLength: 1 }), fc.constantFrom('', '## '), (parts, start) => {
+      const { content } = readAnswer(start + parts.join(' and '), []);
+      expect(plainText(content, { headings: true })).toBe(parts.join(' and '));
+    }),
+    { seed: 7, numRuns: 300 },
   );
 });

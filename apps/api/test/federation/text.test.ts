@@ -2,7 +2,7 @@ import { handleFromName, handleSchema } from '@investor-network/contract/federat
 import { parseMarkdown } from '@investor-network/contract/markdown';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { markdownHtml } from '../../src/federation/html';
+import { markdownHtml } from '../../src/common/html';
 import { replyText } from '../../src/federation/inbound/reply-text';
 
 const SEEDED = { seed: 7, numRuns: 300 };
@@ -30,9 +30,15 @@ describe('our text as HTML', () => {
     );
   });
 
+  it('keeps numbers that are out of sequence, and has headings where asked', () => {
+    expect(markdownHtml('## <Plan>\n1. a\n5. b', { headings: true })).toBe(
+      '<h2>&#60;Plan&#62;</h2><ol start="1"><li>a</li><li value="5">b</li></ol>',
+    );
+  });
+
   it('never holds markup but our own', () => {
     const own =
-      /<\/?(p|br|em|strong|code|blockquote|ul|ol|li|a)>|<ol start="\d+">|<a href="https?:[^"<>]*" rel="[a-z ]+">/g;
+      /<\/?(p|br|em|strong|code|blockquote|ul|ol|li|a)>|<(ol start|li value)="\d+">|<a href="https?:[^"<>]*" rel="[a-z ]+">/g;
     fc.assert(
       fc.property(tricky, (typed) => void expect(markdownHtml(typed).replace(own, '')).not.toMatch(/[<>"]/)),
       SEEDED,

@@ -52,7 +52,7 @@ export function Answer({ message: { content, sources } }: { message: AssistantMe
   const { t } = useTranslation();
   return (
     <View role="article" style={layout.stack}>
-      <RichText markdown={content} variant="excerpt" />
+      <RichText markdown={content} variant="excerpt" headings />
       {sources[0] && (
         <View style={layout.panel}>
           <SectionLabel>{t(sources[0].isCited ? 'assistant.cited' : 'assistant.given')}</SectionLabel>

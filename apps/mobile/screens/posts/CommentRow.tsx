@@ -4,7 +4,7 @@ import type { Comment, Post } from '@investor-network/contract/posts';
 import { sizes, space } from '@investor-network/design-tokens';
 import { IconButton } from '@/components/Button';
 import { layout } from '@/components/layout';
-import { RichText } from '@/components/RichText';
+import { LinkedText, RichText } from '@/components/RichText';
 import { Text } from '@/components/Text';
 import { useMe } from '@/context/me';
 import { labelOf } from '@/i18n/vocabulary';
@@ -50,7 +50,11 @@ export function CommentRow({ comment, post }: { comment: Comment; post: Post }) 
         />
       </View>
       <View style={styles.text}>
-        <RichText markdown={comment.body} variant="excerpt" />
+        {remoteActor ? (
+          <LinkedText text={comment.body} variant="excerpt" />
+        ) : (
+          <RichText markdown={comment.body} variant="excerpt" />
+        )}
       </View>
     </View>
   );

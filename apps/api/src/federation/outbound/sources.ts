@@ -3,12 +3,12 @@ import { formatAmount } from '@investor-network/contract/money';
 import { completeProjectSchema } from '@investor-network/contract/projects';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../../common/clock';
+import { formatDay, markdownHtml, paragraphHtml } from '../../common/html';
 import { PostRecords } from '../../posts/post-records';
 import { ProjectRecords } from '../../projects/project-records';
 import { stateAt } from '../../projects/project-state';
 import type { Project } from '../../projects/project.entity';
 import { Addresses } from '../addresses';
-import { formatDay, markdownHtml, paragraphHtml } from '../html';
 import { SharedNotes, type NoteContent, type Source } from '../shared-notes';
 
 /** What a post, comment or project should look like from outside, now. */
@@ -30,7 +30,9 @@ function listingHtml(project: Project, expiresAt: Date): string {
     amountSought && `Amount sought: ${formatAmount(amountSought, currency)}`,
     `Listed until ${formatDay(expiresAt)}`,
   ];
-  return paragraphHtml({ text: summary }) + paragraphHtml({ text: facts.filter(Boolean).join('\n') });
+  return (
+    markdownHtml(summary, { headings: true }) + paragraphHtml({ text: facts.filter(Boolean).join('\n') })
+  );
 }
 
 @Injectable()

@@ -5,11 +5,11 @@ import { PRODUCT_NAME } from '@investor-network/contract/product';
 import { colors, radii, sizes, space } from '@investor-network/design-tokens';
 import { Injectable } from '@nestjs/common';
 import { createHash } from 'node:crypto';
+import { escapeHtml, formatDay } from '../../common/html';
 import { Settings } from '../../common/settings';
 import { uploadPath } from '../../uploads/uploads.service';
 import { Addresses } from '../addresses';
 import { ACTIVITY_JSON } from '../documents';
-import { escapeHtml, formatDay } from '../html';
 import type { LocalActor } from '../local-actors';
 import type { SharedNote } from '../shared-notes';
 

@@ -31,9 +31,10 @@ export class NewsStories {
     };
   }
 
-  /** What a post shows and inherits of the story that it discusses. */
-  async quote(id: string) {
-    const { card, industries, regions, topics } = await this.toldWithout(new Set(), id);
+  /** What a post shows and inherits of the story that it discusses: the report that its author sees. */
+  async quote(memberId: string, id: string) {
+    const muted = new Set(await this.mutes.sourceIds(memberId));
+    const { card, industries, regions, topics } = await this.toldWithout(muted, id);
     const { headline, summary, url, imageUrl, source } = card;
     return {
       id,

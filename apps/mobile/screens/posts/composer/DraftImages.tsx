@@ -15,7 +15,7 @@ function Thumbnail({ image: { key }, label }: { image: DraftImage; label: string
     queryFn: () => keptImageUri(key),
     staleTime: Infinity,
   });
-  return <Image source={uri} accessibilityLabel={label} style={layout.fill} />;
+  return <Image source={uri} accessibilityLabel={label} style={styles.image} />;
 }
 
 interface DraftImagesProps {
@@ -60,6 +60,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.raised,
   },
+  // The ground that the server gives a transparent picture.
+  image: { flex: 1, backgroundColor: 'white' },
   remove: {
     position: 'absolute',
     right: 0,

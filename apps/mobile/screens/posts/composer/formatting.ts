@@ -8,13 +8,21 @@ interface Edit {
   selection: Selection;
 }
 
+const WORD_START = /^[\p{L}\p{N}]*/u;
+
+/** Grows each end that lies inside a word to the edge of that word. */
+function wholeWords(text: string, { start, end }: Selection): Selection {
+  const lengthsAround = (position: number) => {
+    const before = WORD_START.exec(Array.from(text.slice(0, position)).reverse().join(''))?.[0].length;
+    const after = WORD_START.exec(text.slice(position))?.[0].length;
+    return before && after ? { before, after } : { before: 0, after: 0 };
+  };
+  return { start: start - lengthsAround(start).before, end: end + lengthsAround(end).after };
+}
+
 /** Spaces inside the marks would stop them working, so they are left out. A cursor within a word takes the word. */
 function wordsAt({ text, selection: { start, end } }: Edit): Selection {
-  if (start === end) {
-    const before = /^[\p{L}\p{N}]*/u.exec(Array.from(text.slice(0, start)).reverse().join(''))?.[0] ?? '';
-    const after = /^[\p{L}\p{N}]*/u.exec(text.slice(end))?.[0] ?? '';
-    return before && after ? { start: start - before.length, end: end + after.length } : { start, end };
-  }
+  if (start === end) return wholeWords(text, { start, end });
   const chosen = text.slice(start, end);
   const from = end - chosen.trimStart().length;
   return { start: from, end: from + chosen.trim().length };
@@ -25,7 +33,10 @@ const LINE_MARK = /^(?:[>*•-]|\d{1,3}[.)]) /;
 const wrap =
   (mark: string) =>
   (edit: Edit): Edit => {
-    const { start, end } = wordsAt(edit);
+    const chosen = wordsAt(edit);
+    // One star inside a Latin word or a figure is read as a multiplication.
+    const needsWholeWords = mark === '*' && /[a-z\d]/i.test(edit.text.slice(chosen.start, chosen.end));
+    const { start, end } = needsWholeWords ? wholeWords(edit.text, chosen) : chosen;
     const [before, words, after] = [
       edit.text.slice(0, start),
       edit.text.slice(start, end),
@@ -35,8 +46,16 @@ const wrap =
     // One star of a bold pair is not an italic mark.
     const isOnlyBold = mark === '*' && before.endsWith('**') && !before.endsWith('***');
     // At the end of marked words, the button steps out of the marks so that typing goes on unmarked.
-    if (!words && after.startsWith(mark) && /[^\s*`]$/.test(before)) {
-      return { text: edit.text, selection: { start: start + size, end: start + size } };
+    const written = before.trimEnd();
+    const isOpen = written.split(mark).length % 2 === 0;
+    if (!words && after.startsWith(mark) && /[^*`]$/.test(written) && (isOpen || written === before)) {
+      // A closing mark works only straight after a word, so the spaces that were typed move behind it.
+      const closing = written === before ? mark : (/^[*`]+/.exec(after)?.[0] ?? mark);
+      const cursor = start + closing.length;
+      return {
+        text: written + closing + before.slice(written.length) + after.slice(closing.length),
+        selection: { start: cursor, end: cursor },
+      };
     }
     if (before.endsWith(mark) && after.startsWith(mark) && !isOnlyBold) {
       return {
