@@ -9,6 +9,7 @@ import { ToastHost } from '@/components/toast';
 import { FeaturesContext } from '@/context/features';
 import { SessionGate } from '@/context/SessionGate';
 import { FEATURES } from '@/navigation/features';
+import { LazyPartsLoader } from '@/navigation/lazy';
 import { Navigation } from '@/navigation/Navigation';
 import { watchForCalls } from '@/services/calls/switchboard';
 import { watchConnection } from '@/services/connection';
@@ -39,6 +40,7 @@ export function App() {
           <FeaturesContext value={FEATURES}>
             <SessionGate>
               <Navigation />
+              <LazyPartsLoader />
             </SessionGate>
           </FeaturesContext>
         </QueryClientProvider>

@@ -4,6 +4,7 @@ import type { Me } from '@investor-network/contract/members';
 import { Screen } from '@/components/Screen';
 import { ErrorState, Spinner } from '@/components/states';
 import { useSocketEvent } from '@/hooks/use-socket-event';
+import { useHasLazyParts } from '@/navigation/lazy';
 import { api } from '@/services/api';
 import { ME_KEY } from '@/services/query-client';
 import { resumeSession, signedInMemberId } from '@/services/session';
@@ -22,7 +23,9 @@ export function SessionGate({ children }: { children: ReactNode }) {
   });
 
   useEffect(() => resumeSession(), []);
-  useEffect(() => (memberId ? holdSocketOpen() : undefined), [memberId]);
+  // The features' listeners are lazy parts, and must not miss the socket's first events.
+  const canListen = useHasLazyParts();
+  useEffect(() => (memberId && canListen ? holdSocketOpen() : undefined), [memberId, canListen]);
   useSocketEvent('me.changed', () => void refreshMe());
   useSocketEvent('ready', () => void refreshMe());
 

@@ -1,11 +1,5 @@
 import type { Feature } from '@/navigation/feature';
-import { BlockedScreen } from './BlockedScreen';
-import { ChangePasswordScreen } from './ChangePasswordScreen';
-import { EditProfileScreen } from './EditProfileScreen';
-import { MemberScreen } from './MemberScreen';
-import { NoticesListener, NoticesScreen } from './NoticesScreen';
-import { OnboardingScreen } from './OnboardingScreen';
-import { ProfileScreen } from './ProfileScreen';
+import { lazyPartsOf } from '@/navigation/lazy';
 
 declare module '@/navigation/routes' {
   interface StackRoutes {
@@ -19,15 +13,17 @@ declare module '@/navigation/routes' {
   }
 }
 
+const lazy = lazyPartsOf('account');
+
 export const account: Feature = {
   screens: {
-    Onboarding: { component: OnboardingScreen, path: 'onboarding', audience: 'newcomer' },
-    Profile: { component: ProfileScreen, path: 'settings' },
-    EditProfile: { component: EditProfileScreen, path: 'settings/profile' },
-    ChangePassword: { component: ChangePasswordScreen, path: 'settings/password' },
-    Blocked: { component: BlockedScreen, path: 'settings/blocked' },
-    Member: { component: MemberScreen, path: 'members/:id' },
-    Notices: { component: NoticesScreen, path: 'notices' },
+    Onboarding: { component: lazy.screen('OnboardingScreen'), path: 'onboarding', audience: 'newcomer' },
+    Profile: { component: lazy.screen('ProfileScreen'), path: 'settings' },
+    EditProfile: { component: lazy.screen('EditProfileScreen'), path: 'settings/profile' },
+    ChangePassword: { component: lazy.screen('ChangePasswordScreen'), path: 'settings/password' },
+    Blocked: { component: lazy.screen('BlockedScreen'), path: 'settings/blocked' },
+    Member: { component: lazy.screen('MemberScreen'), path: 'members/:id' },
+    Notices: { component: lazy.screen('NoticesScreen'), path: 'notices' },
   },
-  slots: { background: NoticesListener },
+  slots: { background: lazy.slot('NoticesListener') },
 };

@@ -1,7 +1,5 @@
 import type { Feature } from '@/navigation/feature';
-import { EditAdScreen, NewAdScreen } from './AdFormScreen';
-import { AdsScreen, AdsTool } from './AdsScreen';
-import { AdsWatcher } from './AdsWatcher';
+import { lazyPartsOf } from '@/navigation/lazy';
 
 declare module '@/navigation/routes' {
   interface StackRoutes {
@@ -11,11 +9,13 @@ declare module '@/navigation/routes' {
   }
 }
 
+const lazy = lazyPartsOf('ads');
+
 export const ads: Feature = {
   screens: {
-    Ads: { component: AdsScreen, path: 'ads' },
-    NewAd: { component: NewAdScreen, path: 'ads/new' },
-    EditAd: { component: EditAdScreen, path: 'ads/:id' },
+    Ads: { component: lazy.screen('AdsScreen'), path: 'ads' },
+    NewAd: { component: lazy.screen('NewAdScreen'), path: 'ads/new' },
+    EditAd: { component: lazy.screen('EditAdScreen'), path: 'ads/:id' },
   },
-  slots: { background: AdsWatcher, moderatorTools: AdsTool },
+  slots: { background: lazy.slot('AdsWatcher'), moderatorTools: lazy.slot('AdsTool') },
 };

@@ -16,13 +16,6 @@ import { shortAge } from '@/services/dates';
 import { deleteThread, useAssistantStatus, useThreads } from './queries';
 import { QuotaNotice } from './QuotaNotice';
 
-export function AssistantButton() {
-  const { t } = useTranslation();
-  return (
-    <IconButton icon="auto-awesome" label={t('assistant.title')} onPress={() => openPath('/assistant')} />
-  );
-}
-
 function ThreadRow({ thread: { id, title, job, updatedAt } }: { thread: Thread }) {
   const { t } = useTranslation();
   const askToDelete = () =>

@@ -1,6 +1,6 @@
 import type { Feature } from '@/navigation/feature';
-import { ConversationScreen } from './ConversationScreen';
-import { AssistantButton, ConversationsScreen } from './ConversationsScreen';
+import { lazyPartsOf } from '@/navigation/lazy';
+import { AssistantButton } from './AssistantButton';
 
 declare module '@/navigation/routes' {
   interface StackRoutes {
@@ -10,10 +10,12 @@ declare module '@/navigation/routes' {
   }
 }
 
+const lazy = lazyPartsOf('assistant');
+
 export const assistant: Feature = {
   screens: {
-    Assistant: { component: ConversationsScreen, path: 'assistant' },
-    AssistantConversation: { component: ConversationScreen, path: 'assistant/:id' },
+    Assistant: { component: lazy.screen('ConversationsScreen'), path: 'assistant' },
+    AssistantConversation: { component: lazy.screen('ConversationScreen'), path: 'assistant/:id' },
   },
   slots: { headerActions: AssistantButton },
 };

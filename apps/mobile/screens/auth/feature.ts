@@ -1,11 +1,6 @@
 import { MAILED_LINK_PATHS } from '@investor-network/contract/auth';
 import type { Feature } from '@/navigation/feature';
-import { ConfirmEmailScreen } from './ConfirmEmailScreen';
-import { MagicLinkScreen } from './MagicLinkScreen';
-import { RegisterScreen } from './RegisterScreen';
-import { ResetPasswordScreen } from './ResetPasswordScreen';
-import { SignInScreen } from './SignInScreen';
-import { WelcomeScreen } from './WelcomeScreen';
+import { lazyPartsOf } from '@/navigation/lazy';
 
 type MailedLink = { token?: string } | undefined;
 
@@ -20,19 +15,25 @@ declare module '@/navigation/routes' {
   }
 }
 
+const lazy = lazyPartsOf('auth');
+
 export const auth: Feature = {
   screens: {
-    Welcome: { component: WelcomeScreen, path: 'welcome', audience: 'guest' },
-    SignIn: { component: SignInScreen, path: 'sign-in', audience: 'guest' },
-    Register: { component: RegisterScreen, path: 'register', audience: 'guest' },
-    MagicLink: { component: MagicLinkScreen, path: MAILED_LINK_PATHS['sign-in'], audience: 'anyone' },
+    Welcome: { component: lazy.screen('WelcomeScreen'), path: 'welcome', audience: 'guest' },
+    SignIn: { component: lazy.screen('SignInScreen'), path: 'sign-in', audience: 'guest' },
+    Register: { component: lazy.screen('RegisterScreen'), path: 'register', audience: 'guest' },
+    MagicLink: {
+      component: lazy.screen('MagicLinkScreen'),
+      path: MAILED_LINK_PATHS['sign-in'],
+      audience: 'anyone',
+    },
     ResetPassword: {
-      component: ResetPasswordScreen,
+      component: lazy.screen('ResetPasswordScreen'),
       path: MAILED_LINK_PATHS['password-reset'],
       audience: 'anyone',
     },
     ConfirmEmail: {
-      component: ConfirmEmailScreen,
+      component: lazy.screen('ConfirmEmailScreen'),
       path: MAILED_LINK_PATHS.confirmation,
       audience: 'signedIn',
     },

@@ -1,7 +1,5 @@
 import type { Feature } from '@/navigation/feature';
-import { PaymentCourier } from './PaymentCourier';
-import { PremiumScreen } from './PremiumScreen';
-import { PremiumSettings } from './PremiumSettings';
+import { lazyPartsOf } from '@/navigation/lazy';
 
 declare module '@/navigation/routes' {
   interface StackRoutes {
@@ -9,7 +7,9 @@ declare module '@/navigation/routes' {
   }
 }
 
+const lazy = lazyPartsOf('billing');
+
 export const billing: Feature = {
-  screens: { Premium: { component: PremiumScreen, path: 'premium' } },
-  slots: { background: PaymentCourier, settingsSections: PremiumSettings },
+  screens: { Premium: { component: lazy.screen('PremiumScreen'), path: 'premium' } },
+  slots: { background: lazy.slot('PaymentCourier'), settingsSections: lazy.slot('PremiumSettings') },
 };

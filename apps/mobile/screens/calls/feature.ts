@@ -1,7 +1,5 @@
 import type { Feature } from '@/navigation/feature';
-import { CallScreen } from './CallScreen';
-import { CallsBackground } from './CallsBackground';
-import { NotificationsRow } from './notification-settings';
+import { lazyPartsOf } from '@/navigation/lazy';
 
 declare module '@/navigation/routes' {
   interface StackRoutes {
@@ -9,7 +7,9 @@ declare module '@/navigation/routes' {
   }
 }
 
+const lazy = lazyPartsOf('calls');
+
 export const calls: Feature = {
-  screens: { Call: { component: CallScreen, path: 'call' } },
-  slots: { background: CallsBackground, settingsAccount: NotificationsRow },
+  screens: { Call: { component: lazy.screen('CallScreen'), path: 'call' } },
+  slots: { background: lazy.slot('CallsBackground'), settingsAccount: lazy.slot('NotificationsRow') },
 };

@@ -1,19 +1,7 @@
 import type { Feature } from '@/navigation/feature';
-import { ChatsBackground } from './ChatsBackground';
-import { ChatsScreen } from './ChatsScreen';
-import { KeysScreen } from './keys/KeysScreen';
-import { PassphraseScreen, ResetKeysScreen } from './keys/PassphraseScreens';
-import { RecoveryScreen } from './keys/RecoveryScreen';
+import { lazyPartsOf } from '@/navigation/lazy';
 import type { SubjectParams } from './open-chat';
-import { PrivacyRows } from './PrivacyRows';
 import { useUnreadMessages } from './queries';
-import { RemoteBlocksScreen } from './RemoteBlocksScreen';
-import { GroupMembersScreen } from './room/GroupMembersScreen';
-import { RoomScreen } from './room/RoomScreen';
-import { ChatWithScreen, MessageButton } from './start/ChatWithScreen';
-import { NewChatScreen } from './start/NewChatScreen';
-import { NewGroupScreen } from './start/NewGroupScreen';
-import { RemoteChatScreen } from './start/RemoteChatScreen';
 
 declare module '@/navigation/routes' {
   interface TabRoutes {
@@ -34,10 +22,12 @@ declare module '@/navigation/routes' {
   }
 }
 
+const lazy = lazyPartsOf('chats');
+
 export const chats: Feature = {
   tabs: {
     Chats: {
-      component: ChatsScreen,
+      component: lazy.screen('ChatsScreen'),
       path: 'chats',
       label: 'chats.title',
       icon: 'chat-bubble-outline',
@@ -46,17 +36,21 @@ export const chats: Feature = {
     },
   },
   screens: {
-    ChatRoom: { component: RoomScreen, path: 'chats/:roomId' },
-    ChatMembers: { component: GroupMembersScreen, path: 'chats/:roomId/members' },
-    ChatWith: { component: ChatWithScreen, path: 'chats/with/:memberId' },
-    NewChat: { component: NewChatScreen, path: 'chats/new' },
-    NewGroup: { component: NewGroupScreen, path: 'chats/new/group' },
-    RemoteChat: { component: RemoteChatScreen, path: 'chats/new/remote' },
-    ChatBlocks: { component: RemoteBlocksScreen, path: 'settings/chat/blocks' },
-    ChatKeys: { component: KeysScreen, path: 'settings/chat' },
-    ChatPassphrase: { component: PassphraseScreen, path: 'settings/chat/passphrase' },
-    ChatRecovery: { component: RecoveryScreen, path: 'settings/chat/recovery' },
-    ChatReset: { component: ResetKeysScreen, path: 'settings/chat/reset' },
+    ChatRoom: { component: lazy.screen('RoomScreen'), path: 'chats/:roomId' },
+    ChatMembers: { component: lazy.screen('GroupMembersScreen'), path: 'chats/:roomId/members' },
+    ChatWith: { component: lazy.screen('ChatWithScreen'), path: 'chats/with/:memberId' },
+    NewChat: { component: lazy.screen('NewChatScreen'), path: 'chats/new' },
+    NewGroup: { component: lazy.screen('NewGroupScreen'), path: 'chats/new/group' },
+    RemoteChat: { component: lazy.screen('RemoteChatScreen'), path: 'chats/new/remote' },
+    ChatBlocks: { component: lazy.screen('RemoteBlocksScreen'), path: 'settings/chat/blocks' },
+    ChatKeys: { component: lazy.screen('KeysScreen'), path: 'settings/chat' },
+    ChatPassphrase: { component: lazy.screen('PassphraseScreen'), path: 'settings/chat/passphrase' },
+    ChatRecovery: { component: lazy.screen('RecoveryScreen'), path: 'settings/chat/recovery' },
+    ChatReset: { component: lazy.screen('ResetKeysScreen'), path: 'settings/chat/reset' },
   },
-  slots: { background: ChatsBackground, memberActions: MessageButton, settingsPrivacy: PrivacyRows },
+  slots: {
+    background: lazy.slot('ChatsBackground'),
+    memberActions: lazy.slot('MessageButton'),
+    settingsPrivacy: lazy.slot('PrivacyRows'),
+  },
 };

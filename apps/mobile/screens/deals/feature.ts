@@ -1,9 +1,6 @@
 import type { Feature } from '@/navigation/feature';
+import { lazyPartsOf } from '@/navigation/lazy';
 import type { DealFilter } from './DealFilters';
-import { EditDealScreen, NewDealScreen } from './DealFormScreen';
-import { DealScreen } from './DealScreen';
-import { DealsScreen } from './DealsScreen';
-import { DealsListener } from './queries';
 
 declare module '@/navigation/routes' {
   interface TabRoutes {
@@ -16,15 +13,23 @@ declare module '@/navigation/routes' {
   }
 }
 
+const lazy = lazyPartsOf('deals');
+
 export const deals: Feature = {
   tabs: {
-    Deals: { component: DealsScreen, path: 'deals', label: 'deals.title', icon: 'handshake', order: 3 },
+    Deals: {
+      component: lazy.screen('DealsScreen'),
+      path: 'deals',
+      label: 'deals.title',
+      icon: 'handshake',
+      order: 3,
+    },
   },
   screens: {
-    NewDeal: { component: NewDealScreen, path: 'deals/new' },
-    Deal: { component: DealScreen, path: 'deals/:id' },
-    EditDeal: { component: EditDealScreen, path: 'deals/:id/edit' },
+    NewDeal: { component: lazy.screen('NewDealScreen'), path: 'deals/new' },
+    Deal: { component: lazy.screen('DealScreen'), path: 'deals/:id' },
+    EditDeal: { component: lazy.screen('EditDealScreen'), path: 'deals/:id/edit' },
   },
   compose: [{ label: 'deals.submit', hint: 'deals.composeHint', icon: 'handshake', path: '/deals/new' }],
-  slots: { background: DealsListener },
+  slots: { background: lazy.slot('DealsListener') },
 };

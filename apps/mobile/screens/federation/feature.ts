@@ -1,7 +1,5 @@
 import type { Feature } from '@/navigation/feature';
-import { BlockedServersScreen } from './BlockedServersScreen';
-import { FederationScreen } from './FederationScreen';
-import { BlockedServersRow, FederationRow } from './rows';
+import { lazyPartsOf } from '@/navigation/lazy';
 
 declare module '@/navigation/routes' {
   interface StackRoutes {
@@ -10,10 +8,12 @@ declare module '@/navigation/routes' {
   }
 }
 
+const lazy = lazyPartsOf('federation');
+
 export const federation: Feature = {
   screens: {
-    Federation: { component: FederationScreen, path: 'settings/federation' },
-    BlockedServers: { component: BlockedServersScreen, path: 'blocked-servers' },
+    Federation: { component: lazy.screen('FederationScreen'), path: 'settings/federation' },
+    BlockedServers: { component: lazy.screen('BlockedServersScreen'), path: 'blocked-servers' },
   },
-  slots: { settingsPrivacy: FederationRow, moderatorTools: BlockedServersRow },
+  slots: { settingsPrivacy: lazy.slot('FederationRow'), moderatorTools: lazy.slot('BlockedServersRow') },
 };

@@ -1,8 +1,6 @@
 import type { Feature } from '@/navigation/feature';
-import { NewsScreen } from '@/screens/news/NewsScreen';
+import { lazyPartsOf } from '@/navigation/lazy';
 import { FeedScreen } from './FeedScreen';
-import { MutedSourcesRow, MutedSourcesScreen } from './MutedSourcesScreen';
-import { NewItemsScreen } from './NewItemsScreen';
 
 declare module '@/navigation/routes' {
   interface StackRoutes {
@@ -13,12 +11,14 @@ declare module '@/navigation/routes' {
   }
 }
 
+const lazy = lazyPartsOf('feed');
+
 export const feed: Feature = {
   tabs: { Feed: { component: FeedScreen, path: 'feed', label: 'feed.title', icon: 'article', order: 1 } },
   screens: {
-    News: { component: NewsScreen, path: 'news/:id' },
-    NewItems: { component: NewItemsScreen, path: 'feed/new' },
-    MutedSources: { component: MutedSourcesScreen, path: 'settings/muted' },
+    News: { component: lazy.screen('NewsScreen'), path: 'news/:id' },
+    NewItems: { component: lazy.screen('NewItemsScreen'), path: 'feed/new' },
+    MutedSources: { component: lazy.screen('MutedSourcesScreen'), path: 'settings/muted' },
   },
-  slots: { settingsPrivacy: MutedSourcesRow },
+  slots: { settingsPrivacy: lazy.slot('MutedSourcesRow') },
 };

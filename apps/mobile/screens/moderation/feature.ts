@@ -1,8 +1,6 @@
 import type { Feature } from '@/navigation/feature';
-import { ModerationScreen } from './ModerationScreen';
-import { QueueListener, useWaitingCount } from './queries';
-import { SuspendButton } from './SuspendButton';
-import { SuspendedScreen } from './SuspendedScreen';
+import { lazyPartsOf } from '@/navigation/lazy';
+import { useWaitingCount } from './queries';
 
 declare module '@/navigation/routes' {
   interface TabRoutes {
@@ -13,10 +11,12 @@ declare module '@/navigation/routes' {
   }
 }
 
+const lazy = lazyPartsOf('moderation');
+
 export const moderation: Feature = {
   tabs: {
     Moderation: {
-      component: ModerationScreen,
+      component: lazy.screen('ModerationScreen'),
       path: 'moderation',
       label: 'moderation.title',
       icon: 'gavel',
@@ -25,6 +25,6 @@ export const moderation: Feature = {
       useBadge: useWaitingCount,
     },
   },
-  screens: { SuspendedMembers: { component: SuspendedScreen, path: 'moderation/suspended' } },
-  slots: { background: QueueListener, memberActions: SuspendButton },
+  screens: { SuspendedMembers: { component: lazy.screen('SuspendedScreen'), path: 'moderation/suspended' } },
+  slots: { background: lazy.slot('QueueListener'), memberActions: lazy.slot('SuspendButton') },
 };

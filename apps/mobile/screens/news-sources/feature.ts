@@ -1,8 +1,5 @@
 import type { Feature } from '@/navigation/feature';
-import { EditSourceScreen, NewSourceScreen } from './SourceForm';
-import { SourceScreen } from './SourceScreen';
-import { SourcesScreen } from './SourcesScreen';
-import { SourcesTool } from './SourcesTool';
+import { lazyPartsOf } from '@/navigation/lazy';
 
 declare module '@/navigation/routes' {
   interface StackRoutes {
@@ -13,12 +10,14 @@ declare module '@/navigation/routes' {
   }
 }
 
+const lazy = lazyPartsOf('newsSources');
+
 export const newsSources: Feature = {
   screens: {
-    NewsSources: { component: SourcesScreen, path: 'news-sources' },
-    NewNewsSource: { component: NewSourceScreen, path: 'news-sources/new' },
-    NewsSource: { component: SourceScreen, path: 'news-sources/:id' },
-    EditNewsSource: { component: EditSourceScreen, path: 'news-sources/:id/edit' },
+    NewsSources: { component: lazy.screen('SourcesScreen'), path: 'news-sources' },
+    NewNewsSource: { component: lazy.screen('NewSourceScreen'), path: 'news-sources/new' },
+    NewsSource: { component: lazy.screen('SourceScreen'), path: 'news-sources/:id' },
+    EditNewsSource: { component: lazy.screen('EditSourceScreen'), path: 'news-sources/:id/edit' },
   },
-  slots: { moderatorTools: SourcesTool },
+  slots: { moderatorTools: lazy.slot('SourcesTool') },
 };

@@ -1,7 +1,5 @@
 import type { Feature } from '@/navigation/feature';
-import { ComposerScreen } from './composer/ComposerScreen';
-import { MemberPosts, MyPostsRow } from './PostList';
-import { PostScreen } from './PostScreen';
+import { lazyPartsOf } from '@/navigation/lazy';
 
 declare module '@/navigation/routes' {
   interface StackRoutes {
@@ -10,13 +8,15 @@ declare module '@/navigation/routes' {
   }
 }
 
+const lazy = lazyPartsOf('posts');
+
 export const posts: Feature = {
   screens: {
-    Composer: { component: ComposerScreen, path: 'posts/new' },
-    Post: { component: PostScreen, path: 'posts/:id' },
+    Composer: { component: lazy.screen('ComposerScreen'), path: 'posts/new' },
+    Post: { component: lazy.screen('PostScreen'), path: 'posts/:id' },
   },
   compose: [
     { label: 'posts.composer.entry', hint: 'posts.composer.entryHint', icon: 'edit', path: '/posts/new' },
   ],
-  slots: { memberSections: MemberPosts, settingsActivity: MyPostsRow },
+  slots: { memberSections: lazy.slot('MemberPosts'), settingsActivity: lazy.slot('MyPostsRow') },
 };

@@ -1,8 +1,6 @@
 import type { LegalName } from '@investor-network/contract/account';
 import type { Feature } from '@/navigation/feature';
-import { DeletionScreen } from './DeletionScreen';
-import { LegalScreen } from './LegalScreen';
-import { PrivacySettings } from './PrivacySettings';
+import { lazyPartsOf } from '@/navigation/lazy';
 
 declare module '@/navigation/routes' {
   interface StackRoutes {
@@ -11,10 +9,12 @@ declare module '@/navigation/routes' {
   }
 }
 
+const lazy = lazyPartsOf('privacy');
+
 export const privacy: Feature = {
   screens: {
-    Deletion: { component: DeletionScreen, path: 'settings/delete', audience: 'signedIn' },
-    Legal: { component: LegalScreen, path: 'legal/:name', audience: 'anyone' },
+    Deletion: { component: lazy.screen('DeletionScreen'), path: 'settings/delete', audience: 'signedIn' },
+    Legal: { component: lazy.screen('LegalScreen'), path: 'legal/:name', audience: 'anyone' },
   },
-  slots: { settingsPrivacy: PrivacySettings },
+  slots: { settingsPrivacy: lazy.slot('PrivacySettings') },
 };

@@ -1,10 +1,6 @@
 import type { Feature } from '@/navigation/feature';
+import { lazyPartsOf } from '@/navigation/lazy';
 import type { BrowseFilter } from './browse/browse-filter';
-import { ProjectScreen } from './detail/ProjectScreen';
-import { EditProjectScreen, NewProjectScreen } from './editor/EditorScreen';
-import { ProjectsListener } from './ProjectsListener';
-import { ProjectsScreen } from './ProjectsScreen';
-import { PublishedScreen } from './PublishedScreen';
 
 declare module '@/navigation/routes' {
   interface TabRoutes {
@@ -18,10 +14,12 @@ declare module '@/navigation/routes' {
   }
 }
 
+const lazy = lazyPartsOf('projects');
+
 export const projects: Feature = {
   tabs: {
     Projects: {
-      component: ProjectsScreen,
+      component: lazy.screen('ProjectsScreen'),
       path: 'projects',
       label: 'projects.title',
       icon: 'rocket-launch',
@@ -29,13 +27,13 @@ export const projects: Feature = {
     },
   },
   screens: {
-    NewProject: { component: NewProjectScreen, path: 'projects/new' },
-    EditProject: { component: EditProjectScreen, path: 'projects/:id/edit' },
-    Project: { component: ProjectScreen, path: 'projects/:id' },
-    ProjectPublished: { component: PublishedScreen, path: 'projects/:id/published' },
+    NewProject: { component: lazy.screen('NewProjectScreen'), path: 'projects/new' },
+    EditProject: { component: lazy.screen('EditProjectScreen'), path: 'projects/:id/edit' },
+    Project: { component: lazy.screen('ProjectScreen'), path: 'projects/:id' },
+    ProjectPublished: { component: lazy.screen('PublishedScreen'), path: 'projects/:id/published' },
   },
   compose: [
     { label: 'projects.compose', hint: 'projects.composeHint', icon: 'rocket-launch', path: '/projects/new' },
   ],
-  slots: { background: ProjectsListener },
+  slots: { background: lazy.slot('ProjectsListener') },
 };

@@ -1,0 +1,7 @@
+export { BlockedScreen } from './BlockedScreen';
+export { ChangePasswordScreen } from './ChangePasswordScreen';
+export { EditProfileScreen } from './EditProfileScreen';
+export { MemberScreen } from './MemberScreen';
+export { NoticesListener, NoticesScreen } from './NoticesScreen';
+export { OnboardingScreen } from './OnboardingScreen';
+export { ProfileScreen } from './ProfileScreen';

@@ -1,0 +1,3 @@
+export { EditAdScreen, NewAdScreen } from './AdFormScreen';
+export { AdsScreen, AdsTool } from './AdsScreen';
+export { AdsWatcher } from './AdsWatcher';

@@ -1,0 +1,2 @@
+export { ConversationScreen } from './ConversationScreen';
+export { ConversationsScreen } from './ConversationsScreen';

@@ -1,0 +1,3 @@
+export { PaymentCourier } from './PaymentCourier';
+export { PremiumScreen } from './PremiumScreen';
+export { PremiumSettings } from './PremiumSettings';

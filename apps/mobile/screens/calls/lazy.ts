@@ -1,0 +1,3 @@
+export { CallScreen } from './CallScreen';
+export { CallsBackground } from './CallsBackground';
+export { NotificationsRow } from './notification-settings';

@@ -1,0 +1,13 @@
+export { ChatsBackground } from './ChatsBackground';
+export { ChatsScreen } from './ChatsScreen';
+export { KeysScreen } from './keys/KeysScreen';
+export { PassphraseScreen, ResetKeysScreen } from './keys/PassphraseScreens';
+export { RecoveryScreen } from './keys/RecoveryScreen';
+export { PrivacyRows } from './PrivacyRows';
+export { RemoteBlocksScreen } from './RemoteBlocksScreen';
+export { GroupMembersScreen } from './room/GroupMembersScreen';
+export { RoomScreen } from './room/RoomScreen';
+export { ChatWithScreen, MessageButton } from './start/ChatWithScreen';
+export { NewChatScreen } from './start/NewChatScreen';
+export { NewGroupScreen } from './start/NewGroupScreen';
+export { RemoteChatScreen } from './start/RemoteChatScreen';

@@ -1,0 +1,3 @@
+export { BlockedServersScreen } from './BlockedServersScreen';
+export { FederationScreen } from './FederationScreen';
+export { BlockedServersRow, FederationRow } from './rows';

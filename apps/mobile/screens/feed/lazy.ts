@@ -1,0 +1,3 @@
+export { NewsScreen } from '@/screens/news/NewsScreen';
+export { MutedSourcesRow, MutedSourcesScreen } from './MutedSourcesScreen';
+export { NewItemsScreen } from './NewItemsScreen';

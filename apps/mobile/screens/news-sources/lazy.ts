@@ -1,0 +1,4 @@
+export { EditSourceScreen, NewSourceScreen } from './SourceForm';
+export { SourceScreen } from './SourceScreen';
+export { SourcesScreen } from './SourcesScreen';
+export { SourcesTool } from './SourcesTool';

@@ -1,0 +1,3 @@
+export { ComposerScreen } from './composer/ComposerScreen';
+export { MemberPosts, MyPostsRow } from './PostList';
+export { PostScreen } from './PostScreen';

@@ -1,0 +1,3 @@
+export { DeletionScreen } from './DeletionScreen';
+export { LegalScreen } from './LegalScreen';
+export { PrivacySettings } from './PrivacySettings';
