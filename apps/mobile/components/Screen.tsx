@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { createContext, use, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '@investor-network/design-tokens';
 import { createStore, type Store } from '@/services/store';
+import { FormScrollView } from './form/reveal-error';
 import { layout } from './layout';
 
 /** How to refresh the screen's list. The web has no pull gesture, so the header offers it as a button. */
@@ -47,11 +48,7 @@ export function Screen({ header, footer, scroll, children }: ScreenProps) {
 
 /** Scrolling content within the gutters, with even gaps between its children. */
 export function ScrollBody({ children }: { children: ReactNode }) {
-  return (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-      {children}
-    </ScrollView>
-  );
+  return <FormScrollView contentContainerStyle={styles.body}>{children}</FormScrollView>;
 }
 
 export function Footer({ children }: { children: ReactNode }) {

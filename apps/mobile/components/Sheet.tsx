@@ -1,9 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, space } from '@investor-network/design-tokens';
 import { createStore, useStore } from '@/services/store';
+import { FormScrollView } from './form/reveal-error';
 import { layout } from './layout';
 import { Footer } from './Screen';
 import { SheetMotion } from './SheetMotion';
@@ -73,14 +74,9 @@ interface BodyProps {
 export function SheetBody({ footer, children }: BodyProps) {
   return (
     <>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
-        contentContainerStyle={styles.body}
-      >
+      <FormScrollView style={styles.scroller} contentContainerStyle={styles.body}>
         {children}
-      </ScrollView>
+      </FormScrollView>
       {footer ? <Footer>{footer}</Footer> : <View style={styles.end} />}
     </>
   );

@@ -8,6 +8,7 @@ import { Icon } from '../Icon';
 import { Input } from '../Input';
 import { isLargeText } from '../layout';
 import { Text } from '../Text';
+import { useRevealableError } from './reveal-error';
 
 /** The line under an input: its error or else its hint, and its counter. */
 export function FieldNote({
@@ -21,9 +22,10 @@ export function FieldNote({
   counter?: string;
   isOver?: boolean;
 }) {
+  const ref = useRevealableError(Boolean(error));
   if (!error && !hint && !counter) return null;
   return (
-    <View style={styles.note}>
+    <View ref={ref} collapsable={false} style={styles.note}>
       <Text
         key={error ? 'error' : 'hint'}
         variant="caption"

@@ -3,6 +3,7 @@ import { ErrorBanner } from '../Banner';
 import { Button } from '../Button';
 import { Header } from '../Header';
 import { Screen } from '../Screen';
+import { revealFirstError } from './reveal-error';
 
 interface FormScreenProps {
   /** What `useApiForm` returned. */
@@ -23,14 +24,18 @@ export function FormScreen({
   otherAction,
   children,
 }: FormScreenProps) {
+  const submit = () => {
+    form.submit();
+    revealFirstError();
+  };
   return (
     <Screen
       scroll
       header={header}
       footer={
         <>
-          <ErrorBanner error={form.error} onRetry={form.submit} />
-          <Button label={submitLabel} busy={form.isSubmitting} onPress={form.submit} />
+          <ErrorBanner error={form.error} onRetry={submit} />
+          <Button label={submitLabel} busy={form.isSubmitting} onPress={submit} />
           {otherAction}
         </>
       }

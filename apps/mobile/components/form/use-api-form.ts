@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldPath, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { ApiError } from '@/services/api-error';
+import { revealFirstError } from './reveal-error';
 
 interface Options<Input, Output> {
   schema: z.ZodType<Output, Input>;
@@ -38,7 +39,10 @@ export function useApiForm<Input extends FieldValues, Output extends FieldValues
     setError(null);
     void form
       .handleSubmit((values) => onSubmit(values).catch(show))()
-      .finally(() => (isSending.current = false));
+      .finally(() => {
+        isSending.current = false;
+        revealFirstError();
+      });
   }
 
   return { form, control: form.control, submit, error, isSubmitting: form.formState.isSubmitting };

@@ -7,6 +7,7 @@ export { chatEngine } from './chat-engine';
 export { chats } from './chats';
 export { common } from './common';
 export { deals } from './deals';
+export { drafts } from './drafts';
 export { federation } from './federation';
 export { feed } from './feed';
 export { matches } from './matches';

@@ -1,6 +1,6 @@
 import { PROMPT_LENGTH, type AssistantJob, type ThreadDetail } from '@investor-network/contract/assistant';
 import { characterCount } from '@investor-network/contract/fields';
-import { useSendableDraft } from '@/screens/posts/use-sendable-draft';
+import { useSendableDraft } from '@/hooks/use-sendable-draft';
 import { sendPrompt, useAssistantStatus } from './queries';
 import { explainSpentQuota } from './QuotaNotice';
 

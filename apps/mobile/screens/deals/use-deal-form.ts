@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { dealFormSchema, type Deal, type DealForm } from '@investor-network/contract/deals';
 import { parseAmount } from '@investor-network/contract/money';
-import { useSendableDraft } from '@/screens/posts/use-sendable-draft';
+import { useSendableDraft } from '@/hooks/use-sendable-draft';
 import { api } from '@/services/api';
 import { homeCurrency } from '@/services/home-currency';
 import { showChangedDeal } from './queries';

@@ -7,7 +7,7 @@ import { SendBox } from '@/components/SendBox';
 import { api } from '@/services/api';
 import { haptics } from '@/services/haptics';
 import { postPath, refreshDiscussion } from './queries';
-import { useSendableDraft } from './use-sendable-draft';
+import { useSendableDraft } from '@/hooks/use-sendable-draft';
 
 const BLANK = { body: '', federate: false };
 const isEmpty = ({ body }: typeof BLANK) => body.trim() === '';

@@ -7,7 +7,7 @@ import { ApiError, hasStatus } from '@/services/api-error';
 import { pickImages, uploadImage } from '@/services/images';
 import { queryClient } from '@/services/query-client';
 import { POST_LISTS_KEY, postKey } from '../queries';
-import type { ChangeDraft } from '../use-sendable-draft';
+import type { ChangeDraft } from '@/hooks/use-sendable-draft';
 import { dropImage, keepImage, keptImageUri } from './kept-images';
 
 export interface DraftImage {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { newPostSchema, POST_LIMITS, type Post, type SuggestedTags } from '@investor-network/contract/posts';
 import { toast } from '@/components/toast';
-import { useSendableDraft } from '../use-sendable-draft';
+import { useSendableDraft } from '@/hooks/use-sendable-draft';
 import {
   BLANK_POST,
   chooseImages,

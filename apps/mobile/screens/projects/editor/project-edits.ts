@@ -33,7 +33,7 @@ class ProjectEdits {
   /** Null until they are read from the device. */
   readonly store = createStore<Edits | null>(null);
   readonly loaded: Promise<void>;
-  private readonly device;
+  readonly device;
   private readonly inTurnOnDevice = oneAtATime();
   private readonly inTurnOnServer = oneAtATime();
 
@@ -146,6 +146,7 @@ class ProjectEdits {
 let current: { memberId: string; edits: ProjectEdits } | undefined;
 
 export function projectEditsOf(memberId: string): ProjectEdits {
-  if (current?.memberId !== memberId) current = { memberId, edits: new ProjectEdits(memberId) };
+  if (current?.memberId !== memberId || current.edits.device.wereRemoved())
+    current = { memberId, edits: new ProjectEdits(memberId) };
   return current.edits;
 }
