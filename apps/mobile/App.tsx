@@ -11,7 +11,7 @@ import { SessionGate } from '@/context/SessionGate';
 import { FEATURES } from '@/navigation/features';
 import { LazyPartsLoader } from '@/navigation/lazy';
 import { Navigation } from '@/navigation/Navigation';
-import { watchForCalls } from '@/services/calls/switchboard';
+import { watchForCalls } from '@/services/calls/call-manager';
 import { watchConnection } from '@/services/connection';
 import { loadFonts } from '@/services/fonts';
 import { queryClient } from '@/services/query-client';

@@ -1,5 +1,5 @@
 import { BackupDecryptionKey, RoomId, SignatureState } from '@matrix-org/matrix-sdk-crypto-wasm';
-import { failureOf, isPassing } from './errors';
+import { failureOf, isTransient } from './errors';
 import { path, type Homeserver } from './homeserver';
 import type { Machine } from './machine';
 
@@ -103,7 +103,7 @@ export class Backup {
       this.machine.knowledge++;
       return true;
     } catch (error) {
-      if (!isPassing(error)) return false;
+      if (!isTransient(error)) return false;
       asked.delete(sessionId);
       throw error;
     }

@@ -2,7 +2,7 @@ import { DeviceLists } from '@matrix-org/matrix-sdk-crypto-wasm';
 import type { ChatDevice } from '@investor-network/contract/chat';
 import { Backup } from './backup';
 import { CallSealer } from './call-sealer';
-import { Courier } from './courier';
+import { OutboxWorker } from './outbox-worker';
 import { DeviceVerifier } from './device-verifier';
 import { Homeserver, type SyncResponse } from './homeserver';
 import { Machine, userIds } from './machine';
@@ -14,7 +14,7 @@ import { Rooms } from './rooms';
 import type { SealedStore } from './sealed-store';
 import type { EngineHost } from './types';
 
-export interface Surroundings {
+export interface DeviceContext {
   host: EngineHost;
   store: SealedStore;
   outbox: Outbox;
@@ -29,7 +29,7 @@ export class Device {
   readonly verifier: DeviceVerifier;
   readonly rooms: Rooms;
   readonly recipients: Recipients;
-  readonly courier: Courier;
+  readonly outboxWorker: OutboxWorker;
   readonly calls: CallSealer;
   /** The account's keys may have changed since they were last compared with the server. */
   keysNeedReview = true;
@@ -39,26 +39,26 @@ export class Device {
     readonly credentials: ChatDevice,
     readonly machine: Machine,
     private readonly server: Homeserver,
-    private readonly around: Surroundings,
+    private readonly context: DeviceContext,
   ) {
-    const { host, store, outbox, watched, afterUpload } = around;
+    const { host, store, outbox, watched, afterUpload } = context;
     this.backup = new Backup(machine, server);
     this.keys = new OwnKeys(machine, server, this.backup, store);
     this.verifier = new DeviceVerifier(machine, this.keys);
     this.rooms = new Rooms(server, store, watched);
     this.reader = new Reader(machine, this.backup);
     this.recipients = new Recipients(machine, server, store);
-    this.courier = new Courier(host, outbox, this.recipients, this.keys, afterUpload);
+    this.outboxWorker = new OutboxWorker(host, outbox, this.recipients, this.keys, afterUpload);
     this.calls = new CallSealer(machine, server, this.keys);
   }
 
-  static async open(credentials: ChatDevice, around: Surroundings) {
-    const server = new Homeserver(around.host);
+  static async open(credentials: ChatDevice, context: DeviceContext) {
+    const server = new Homeserver(context.host);
     const device = new Device(
       credentials,
-      await Machine.open(around.store, credentials, server),
+      await Machine.open(context.store, credentials, server),
       server,
-      around,
+      context,
     );
     await device.machine.noteIdentities(device.rooms.participants);
     return device;
@@ -77,7 +77,7 @@ export class Device {
         query: since ? { since } : {},
       });
       await this.absorb(batch);
-      await this.around.outbox.remove(({ roomId }) => roomId in (batch.rooms?.leave ?? {}));
+      await this.context.outbox.remove(({ roomId }) => roomId in (batch.rooms?.leave ?? {}));
       await this.rooms.commit(batch);
       // A batch holds only so many device messages.
       hasMore = Boolean(batch.to_device?.events?.length) && batch.next_batch !== since;
@@ -91,7 +91,7 @@ export class Device {
   /** Decrypts what is on show: all of each watched room, and the last message of the others. */
   async read({ mayFetch }: { mayFetch: boolean }) {
     for (const room of this.rooms.all.values()) {
-      const isWhole = this.around.watched.has(room.id);
+      const isWhole = this.context.watched.has(room.id);
       // A batch may hold nothing but people joining.
       if (mayFetch && isWhole && room.rows.length === 0) await this.rooms.loadEarlier(room.id);
       await this.reader.read(room, { isWhole, mayFetch });
@@ -132,7 +132,7 @@ export class Device {
 
   /** The sync has brought back whatever the server accepted before it, and perhaps one whose answer was lost. */
   private async dropDelivered() {
-    const { outbox } = this.around;
+    const { outbox } = this.context;
     if (outbox.entries.length === 0) return;
     await this.read({ mayFetch: false });
     await outbox.remove(

@@ -75,8 +75,8 @@ export function createEngine(host: EngineHost): EngineCommands {
       await enqueue(roomId, fileContent(details, ciphertext.length, file), ciphertext);
     },
     sendWithoutWaiting: (roomId) =>
-      local(async ({ courier, recipients }) => {
-        const hold = courier.holds.get(roomId);
+      local(async ({ outboxWorker, recipients }) => {
+        const hold = outboxWorker.holds.get(roomId);
         if (hold?.reason === 'no-keys') await recipients.stopWaitingFor(roomId, hold.userIds);
       }),
     retryMessage: (messageId) => thenSync(runner().outbox.change(messageId, { failure: undefined })),

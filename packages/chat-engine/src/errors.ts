@@ -43,7 +43,7 @@ export const isDetached = (error: unknown) =>
   [CHAT_ERRORS.notAttached, CHAT_ERRORS.deviceRemoved].some((code) => code === failureOf(error).code);
 
 /** Whether the same request may succeed later. */
-export function isPassing(error: unknown) {
+export function isTransient(error: unknown) {
   const { status } = failureOf(error);
   return status !== null && ([0, 401, 429].includes(status) || status >= 500 || isDetached(error));
 }

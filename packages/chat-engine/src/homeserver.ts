@@ -78,6 +78,6 @@ export class Homeserver {
       { query: { from, limit: String(limit) } },
     );
     const isFirst = end === from || chunk.some(({ type }) => type === 'm.room.create');
-    return { events: chunk.toReversed(), earlier: isFirst ? null : (end ?? null) };
+    return { events: chunk.reverse(), earlier: isFirst ? null : (end ?? null) };
   }
 }

@@ -9,7 +9,7 @@ import {
   UserId,
   type OutgoingRequest,
 } from '@matrix-org/matrix-sdk-crypto-wasm';
-import { isPassing } from './errors';
+import { isTransient } from './errors';
 import { path, type Homeserver } from './homeserver';
 import type { SealedStore } from './sealed-store';
 import type { DeviceAddress } from './types';
@@ -84,12 +84,12 @@ export class Machine {
     return answer;
   }
 
-  /** One refused request must not hold up all that follows it, so only a passing failure is thrown. */
+  /** One refused request must not hold up all that follows it, so only a transient failure is thrown. */
   async offer(request: OutgoingRequest) {
     try {
       await this.send(request);
     } catch (error) {
-      if (isPassing(error)) throw error;
+      if (isTransient(error)) throw error;
       if (request instanceof ToDeviceRequest)
         await this.olm.markRequestAsSent(request.id, request.type, '{}');
     }

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { MatrixContent } from './content';
 import { refusal } from './errors';
 import type { SealedStore } from './sealed-store';
@@ -27,7 +28,7 @@ export class Outbox {
   /** An entry is replaced, never changed. */
   entries: readonly Unsent[];
   private lastOrder: number;
-  private adding: Promise<unknown> = Promise.resolve();
+  private readonly additions = pLimit(1);
 
   constructor(private readonly store: SealedStore) {
     this.entries = store.loaded<Unsent>(UNSENT_RECORDS).sort((a, b) => a.order - b.order);
@@ -38,9 +39,9 @@ export class Outbox {
     return this.entries.find((entry) => entry.id === id);
   }
 
-  /** Additions take turns, so that a short text does not overtake a large file that is still being stored. */
+  /** Additions are queued, so that a short text does not overtake a large file that is still being stored. */
   add(roomId: string, content: MatrixContent, ciphertext?: Uint8Array) {
-    const added = this.adding.then(async () => {
+    return this.additions(async () => {
       if (this.entries.length >= ENGINE_LIMITS.outbox) throw refusal('outbox-full');
       const entry = {
         id: crypto.randomUUID(),
@@ -53,8 +54,6 @@ export class Outbox {
       await this.store.save({ [recordOf(entry.id)]: entry });
       this.entries = [...this.entries, entry];
     });
-    this.adding = added.catch(() => {});
-    return added;
   }
 
   async change(id: string, change: Partial<Unsent>) {

@@ -53,7 +53,7 @@ export class Publisher {
     const known = [...(device?.rooms.all.keys() ?? []), ...unsent.map(({ roomId }) => roomId), ...watched];
     for (const roomId of new Set(known)) {
       const room = device?.rooms.all.get(roomId);
-      const hold = device?.courier.holds.get(roomId) ?? null;
+      const hold = device?.outboxWorker.holds.get(roomId) ?? null;
       const pending = unsent
         .filter((entry) => entry.roomId === roomId)
         .map((entry) => unsentMessage(entry, device?.machine.own.userId ?? '', hold));

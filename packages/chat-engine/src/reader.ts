@@ -26,7 +26,7 @@ export class Reader {
 
   /** Reads every row, or only back to the last message. `mayFetch` lets it ask the backup for missing keys. */
   async read(room: Room, { isWhole, mayFetch }: { isWhole: boolean; mayFetch: boolean }) {
-    for (const row of room.rows.toReversed()) {
+    for (const row of [...room.rows].reverse()) {
       const { reading } = row;
       if (!reading || (reading.retryAfter ?? Infinity) < this.machine.knowledge)
         await this.decrypt(room.id, row);

@@ -1,4 +1,5 @@
 import { CHAT_ERRORS, CHAT_EVENTS, type ChatDevice } from '@investor-network/contract/chat';
+import pLimit from 'p-limit';
 import { Device } from './device';
 import { failureOf, isDetached, refusal } from './errors';
 import { deleteKeyStores } from './machine';
@@ -16,7 +17,7 @@ export class Runner {
   readonly watched = new Set<string>();
   device: Device | null = null;
   private readonly publisher: Publisher;
-  private lock: Promise<unknown> = Promise.resolve();
+  private readonly lock = pLimit(1);
   private nextRound: Promise<void> | null = null;
   private isAttached = false;
   private isStopped = false;
@@ -48,13 +49,14 @@ export class Runner {
   }
 
   locked<Result>(task: () => Promise<Result> | Result) {
-    const turn = this.lock.then(() => {
+    return this.lock(async () => {
       if (this.isStopped) throw refusal('not-ready');
-      return task();
+      try {
+        return await task();
+      } finally {
+        this.publish();
+      }
     });
-    const published = turn.finally(() => this.publish());
-    this.lock = published.catch(() => {});
-    return published;
   }
 
   /** Runs a task that needs the server, under the lock, on an attached device that has caught up. */
@@ -100,7 +102,7 @@ export class Runner {
     await device.read({ mayFetch: false });
     this.publish();
     try {
-      await device.courier.deliver(written, () => this.publish());
+      await device.outboxWorker.deliver(written, () => this.publish());
     } finally {
       await device.backUp();
       await device.read({ mayFetch: true });
@@ -108,7 +110,8 @@ export class Runner {
     if (!this.outbox.entries.some(isDue)) this.retryMs = RETRY_MS.first;
     if (this.outbox.entries.some(({ eventId }) => eventId)) void this.round();
     // Another server sends no news of keys for someone who is only invited.
-    else if ([...device.courier.holds.values()].some(({ reason }) => reason === 'no-keys')) this.retryLater();
+    else if ([...device.outboxWorker.holds.values()].some(({ reason }) => reason === 'no-keys'))
+      this.retryLater();
   }
 
   private retryLater() {

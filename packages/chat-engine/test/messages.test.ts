@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { useTestApi } from '../../../apps/api/test/support/test-api';
 import { chatPath } from '../../contract/src/chat';
 import { ENGINE_LIMITS } from '../src/types';
-import { directRoom, eventually, groupRoom, storedBy, useDevices } from './support/devices';
+import { directRoom, eventually, groupRoom, storedBy, unreachable, useDevices } from './support/devices';
 
 const api = useTestApi();
 const { deviceOf, newcomer, writer, pair } = useDevices(() => api.url);
@@ -188,8 +188,18 @@ describe('the outbox', () => {
 
   it('sends again under the same id when an answer is lost', async () => {
     const { ada, bo, roomId } = await pair();
-    ada.intercept = async (event, _data, send) => (event === 'message' ? send().then(send) : send());
+    const sentIds = [];
+    ada.intercept = async (event, data, send) => {
+      // A sync that brought the message back would spare the engine its retry.
+      if (data.path === '/sync' && sentIds.length === 1) {
+        return { status: 200, body: { next_batch: data.query.since } };
+      }
+      const answer = await send();
+      if (event === 'message' && sentIds.push(data.transactionId) === 1) throw unreachable();
+      return answer;
+    };
     await ada.says(roomId, 'Once');
+    expect(sentIds).toEqual([sentIds[0], sentIds[0]]);
     await ada.says(roomId, 'Only');
     await bo.sees(roomId, ['Once', 'Only']);
   });

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { deviceIdSchema, roomIdSchema } from './chat';
 import { idSchema, instantSchema } from './fields';
 import { memberSummarySchema } from './members';
-import { pageQuerySchema } from './paging';
+import { pageOf, pageQuerySchema } from './paging';
+import { route } from './route';
 
 export const CALL_LIMITS = {
   participants: 8,
@@ -105,10 +106,18 @@ export interface Admission {
   iceServers: IceServer[];
 }
 
-/** `GET /calls/current`: the call that rings the member, or that they are in. */
-export const currentCallSchema = z.object({ call: callSchema.nullable() });
-export type CurrentCall = z.infer<typeof currentCallSchema>;
-
-/** `GET /calls`: the member's calls in a room, newest first. */
-export const callsQuerySchema = pageQuerySchema.extend({ roomId: roomIdSchema });
+const callsQuerySchema = pageQuerySchema.extend({ roomId: roomIdSchema });
 export type CallsQuery = z.infer<typeof callsQuerySchema>;
+
+export const callRoutes = {
+  /** The member's calls in a room, newest first. */
+  list: route({ method: 'GET', path: '/calls', query: callsQuerySchema, answer: pageOf(callSchema) }),
+  /** The call that rings the member, or that they are in. */
+  current: route({
+    method: 'GET',
+    path: '/calls/current',
+    answer: z.object({ call: callSchema.nullable() }),
+  }),
+  /** For a phone that a push has woken, which may have no socket yet. */
+  decline: route({ method: 'POST', path: '/calls/:id/decline' }),
+};

@@ -130,7 +130,6 @@ export interface RoomNotice {
 const participantSchema = z.object({ userId: z.string(), member: memberSummarySchema.nullable() });
 export type ChatParticipant = z.infer<typeof participantSchema>;
 
-/** `GET /chats` (paged, latest activity first) and `GET /chats/:roomId`. */
 export const chatSchema = z.object({
   roomId: z.string(),
   kind: z.enum(['direct', 'group']),
@@ -138,7 +137,7 @@ export const chatSchema = z.object({
   name: z.string().nullable(),
   /** The others, joined or invited, without members who are suspended or deleting their account. It can be empty. */
   participants: z.array(participantSchema),
-  /** From another server, and not yet answered: `POST /chats/:roomId/join`, or `DELETE /chats/:roomId`. */
+  /** From another server, and not yet joined or declined. */
   isInvitation: z.boolean(),
   /** False when the other member is blocked, suspended or gone. The history stays readable. */
   canSend: z.boolean(),
@@ -147,31 +146,26 @@ export const chatSchema = z.object({
 });
 export type Chat = z.infer<typeof chatSchema>;
 
-/** `GET /chats/summary`. `federates` tells whether Matrix ids on other servers can be reached. */
+/** `federates` tells whether Matrix ids on other servers can be reached. */
 export const chatSummarySchema = z.object({ unreadCount: z.int(), federates: z.boolean() });
 export type ChatSummary = z.infer<typeof chatSummarySchema>;
 
-/** `POST /chats/direct` gives the pair's one `Chat`, new or not. Members are joined at once. */
 export const directChatFormSchema = z.object({ memberId: idSchema.toLowerCase() });
 
-/** `POST /chats/remote` does the same for someone on another server. */
 export const remoteChatFormSchema = z.object({ matrixId: matrixIdSchema });
 
-/** `POST /chat-blocks` takes that form too, and blocks them. `GET` pages these, and `DELETE /:id` lifts one. */
 export const remoteBlockSchema = z.object({ id: idSchema, matrixId: z.string() });
 export type RemoteBlock = z.infer<typeof remoteBlockSchema>;
 
-/** `POST /chats/groups`. `DELETE /chats/:roomId` leaves a group, or a chat with another server. */
 export const groupFormSchema = z.object({
   name: lineOfText('The group name', CHAT_LIMITS.groupName),
   memberIds: choices(idSchema.toLowerCase(), 'members', { min: 1, max: CHAT_LIMITS.groupSize - 1 }),
 });
 export type GroupForm = z.infer<typeof groupFormSchema>;
 
-/** `POST /chats/:roomId/read`, with the newest message that was shown. */
+/** The newest message that was shown. */
 export const readMarkerSchema = z.object({ eventId: eventIdSchema });
 
-/** The answer to `POST /chats/:roomId/attachments`, whose multipart field `file` holds ciphertext. */
 export const attachmentSchema = z.object({
   uri: z
     .string()
@@ -179,13 +173,13 @@ export const attachmentSchema = z.object({
 });
 export type Attachment = z.infer<typeof attachmentSchema>;
 
+/** A room's link in the app. */
 export const chatPath = (roomId: string) => `/chats/${encodeURIComponent(roomId)}`;
 
 /** Where a participant downloads an attachment, with their token. */
 export const attachmentPath = (roomId: string, uri: string) =>
   `${chatPath(roomId)}/attachments?uri=${encodeURIComponent(uri)}`;
 
-/** `GET /chat-devices` lists the member's own. `DELETE /chat-devices/:deviceId` removes one with its keys. */
 export const listedDeviceSchema = z.object({
   deviceId: z.string(),
   name: z.string(),

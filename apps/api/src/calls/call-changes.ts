@@ -11,7 +11,7 @@ import { CallStore } from './call-store';
 
 const CHANGED = defineChannel<{ callId: string; memberIds: string[] }>('calls.changed');
 
-/** Every change to a call passes here, to be settled, stored and told. Use it inside `CallStore.inTurn`. */
+/** Every change to a call passes here, to be settled, stored and broadcast. Use it inside `CallStore.lock`. */
 @Injectable()
 export class CallChanges implements OnModuleInit {
   constructor(

@@ -1,14 +1,14 @@
 import { CALL_ERRORS, CALL_LIMITS, type Call, type SeatState } from '@investor-network/contract/calls';
 import { conflict } from '../common/errors';
 
-/** A member's place in a call. The fields after `state` are set when they join. */
+/** A member's state in a call. The fields after `state` are set when they join. */
 export interface Seat {
   memberId: string;
   state: SeatState;
   userId?: string | null;
   deviceId?: string | null;
   joinedRevision?: number | null;
-  /** The last roll call that their socket answered. */
+  /** The last heartbeat that their socket answered. */
   heardRound?: number | null;
 }
 
@@ -19,7 +19,7 @@ export interface CallRecord {
   callerId: string | null;
   isVideo: boolean;
   revision: number;
-  /** How many roll calls there have been. */
+  /** How many heartbeats there have been. */
   round: number;
   startedAt: Date;
   answeredAt: Date | null;

@@ -15,15 +15,9 @@ export const ENGAGED = `state IN ('ringing', 'joined')`;
 export class CallStore {
   constructor(private readonly database: Database) {}
 
-  /**
-   * Changes to calls take turns across all instances. One lock, because who is busy spans calls: two
-   * members who ring each other at once must end up in one call.
-   */
-  inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    return this.database.transaction(async () => {
-      await this.database.rows(`SELECT pg_advisory_xact_lock(hashtext('calls'))`);
-      return work();
-    });
+  /** One lock for all calls, because two members who ring each other at once must end up in one call. */
+  lock<Result>(work: () => Promise<Result>): Promise<Result> {
+    return this.database.lock('calls', work);
   }
 
   find(id: string): Promise<CallRecord | undefined> {

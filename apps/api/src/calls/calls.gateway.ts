@@ -14,7 +14,7 @@ import { Sockets } from '../common/realtime/sockets';
 import { parseInput } from '../common/validation';
 import type { CallDevice } from './call-rules';
 import { CallsService } from './calls.service';
-import { RollCall } from './roll-call';
+import { CallHeartbeat } from './call-heartbeat';
 import { SignalRelay } from './signal-relay';
 
 @Injectable()
@@ -24,7 +24,7 @@ export class CallsGateway implements OnModuleInit {
     private readonly devices: ChatDevices,
     private readonly calls: CallsService,
     private readonly signals: SignalRelay,
-    private readonly rollCall: RollCall,
+    private readonly heartbeat: CallHeartbeat,
   ) {}
 
   onModuleInit(): void {
@@ -50,7 +50,7 @@ export class CallsGateway implements OnModuleInit {
       const device = this.devices.attachedTo(connection);
       if ('payload' in data) return this.signals.relay(event, device, parseInput(signalSchema, data));
       const admission = await enter(device, parseInput(entrySchema, data));
-      this.rollCall.enter(connection, admission.call.id);
+      this.heartbeat.enter(connection, admission.call.id);
       return admission;
     });
   }

@@ -7,13 +7,22 @@ import { CallStore } from './call-store';
 import { CallsController } from './calls.controller';
 import { CallsGateway } from './calls.gateway';
 import { CallsService } from './calls.service';
-import { RollCall } from './roll-call';
+import { CallHeartbeat } from './call-heartbeat';
 import { SignalRelay } from './signal-relay';
 import { Turn } from './turn';
 
 @Module({
   imports: [ChatModule, PushModule],
   controllers: [CallsController],
-  providers: [CallChanges, CallReader, CallStore, CallsGateway, CallsService, RollCall, SignalRelay, Turn],
+  providers: [
+    CallChanges,
+    CallReader,
+    CallStore,
+    CallsGateway,
+    CallsService,
+    CallHeartbeat,
+    SignalRelay,
+    Turn,
+  ],
 })
 export class CallsModule {}

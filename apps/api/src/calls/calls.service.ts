@@ -21,7 +21,7 @@ import {
   type CallRecord,
 } from './call-rules';
 import { CallStore } from './call-store';
-import { RollCall } from './roll-call';
+import { CallHeartbeat } from './call-heartbeat';
 import { Turn } from './turn';
 
 type Audience = Awaited<ReturnType<ChatRooms['audienceOf']>>;
@@ -34,7 +34,7 @@ export class CallsService {
     private readonly store: CallStore,
     private readonly changes: CallChanges,
     private readonly reader: CallReader,
-    private readonly rollCall: RollCall,
+    private readonly heartbeat: CallHeartbeat,
     private readonly rooms: ChatRooms,
     private readonly members: MembersService,
     private readonly pushes: Pushes,
@@ -55,7 +55,7 @@ export class CallsService {
         'There is nobody to call here. Calls reach members of this server only',
         'nobody_to_call',
       );
-    return this.store.inTurn(async () => {
+    return this.store.lock(async () => {
       const underWay = await this.store.underWayIn(request.roomId);
       if (underWay) await this.changes.apply(underWay);
       return underWay && !underWay.endedAt
@@ -82,7 +82,7 @@ export class CallsService {
     work: (call: CallRecord) => Promise<Result>,
   ): Promise<Result> {
     await this.limits.spend(`call reply ${memberId}`, { limit: CALL_LIMITS.repliesPerMinute, per: MINUTE });
-    return this.store.inTurn(async () => {
+    return this.store.lock(async () => {
       const call = await this.store.find(callId);
       if (!call || !seatOf(call, memberId)) throw notFound('call');
       await this.changes.apply(call);
@@ -120,7 +120,7 @@ export class CallsService {
       call.seats = invited.map((memberId) => ({ memberId, state: busy.has(memberId) ? 'busy' : 'ringing' }));
       join(call, device, call.startedAt);
     });
-    await this.rollCall.scheduleNext(call);
+    await this.heartbeat.scheduleNext(call);
     await this.pushes.signalCall(idsOf(seatsIn(call, 'ringing')), {
       kind: 'ring',
       callId: call.id,

@@ -7,7 +7,7 @@ import { Broadcast, defineChannel } from '../common/realtime/broadcast';
 import { Database } from '../database/database';
 import { blockedEitherWaySql } from '../members/member-sql';
 import type { CallDevice } from './call-rules';
-import { RollCall } from './roll-call';
+import { CallHeartbeat } from './call-heartbeat';
 
 const SIGNAL_WAITS = defineChannel<{ id: string; callId: string; memberId: string }>('calls.signal');
 
@@ -17,12 +17,12 @@ export class SignalRelay implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly broadcast: Broadcast,
-    private readonly rollCall: RollCall,
+    private readonly heartbeat: CallHeartbeat,
   ) {}
 
   onModuleInit(): void {
     this.broadcast.on(SIGNAL_WAITS, async ({ id, callId, memberId }) => {
-      const connections = this.rollCall.connectionsIn(callId, memberId);
+      const connections = this.heartbeat.connectionsIn(callId, memberId);
       if (connections.length === 0) return;
       const signal = await this.database.first<{ frame: ServerFrame }>(
         'SELECT frame FROM call_signals WHERE id = $1',

@@ -41,10 +41,11 @@ export class ChatAccounts implements OnModuleInit {
     if (matrixUserId) return matrixUserId;
     const userId = `@member_${randomBytes(10).toString('hex')}:${this.server.serverName}`;
     await this.server.createUser(userId, displayName ?? '');
-    const isFirst = await this.database.first(
-      'UPDATE members SET matrix_user_id = $2 WHERE id = $1 AND matrix_user_id IS NULL RETURNING id',
-      [memberId, userId],
-    );
+    const isFirst = await this.database.lock(`chat user ${memberId}`, async () => {
+      if ((await this.members.get(memberId)).matrixUserId) return false;
+      await this.members.update(memberId, { matrixUserId: userId });
+      return true;
+    });
     if (isFirst) return userId;
     await this.jobs.enqueue(DELETE_USER, { userId });
     return this.userIdOf(memberId);

@@ -1,24 +1,19 @@
-import { deviceIdSchema, listedDeviceSchema, type ListedDevice } from '@investor-network/contract/chat';
-import { Controller, Delete, Get, HttpCode, Param } from '@nestjs/common';
-import { CurrentCaller, Returns, type Caller } from '../common/access';
+import { chatDeviceRoutes } from '@investor-network/contract/chat-routes';
+import { Controller } from '@nestjs/common';
+import { Route, type Input } from '../common/route';
 import { ChatDevices } from './chat-devices';
 
-@Controller('chat-devices')
+@Controller()
 export class ChatDevicesController {
   constructor(private readonly devices: ChatDevices) {}
 
-  @Get()
-  @Returns(listedDeviceSchema.array())
-  list(@CurrentCaller() caller: Caller): Promise<ListedDevice[]> {
+  @Route(chatDeviceRoutes.list)
+  list({ caller }: Input<typeof chatDeviceRoutes.list>) {
     return this.devices.list(caller.id);
   }
 
-  @Delete(':deviceId')
-  @HttpCode(204)
-  remove(
-    @CurrentCaller() caller: Caller,
-    @Param('deviceId', { schema: deviceIdSchema }) deviceId: string,
-  ): Promise<void> {
-    return this.devices.remove(caller.id, deviceId);
+  @Route(chatDeviceRoutes.remove)
+  remove({ caller, params }: Input<typeof chatDeviceRoutes.remove>) {
+    return this.devices.remove(caller.id, params.deviceId);
   }
 }

@@ -6,6 +6,7 @@ import {
   typingChangeSchema,
 } from '@investor-network/contract/chat';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { requireContributor } from '../common/access';
 import type { Connection } from '../common/realtime/connection';
 import { Sockets } from '../common/realtime/sockets';
@@ -16,7 +17,7 @@ import { DeviceRequests } from './device-requests';
 /** Chat's socket events. The member and the device always come from the socket, never from a frame. */
 @Injectable()
 export class ChatGateway implements OnModuleInit {
-  private readonly lastSend = new WeakMap<Connection, Promise<unknown>>();
+  private readonly sendQueues = new WeakMap<Connection, LimitFunction>();
 
   constructor(
     private readonly sockets: Sockets,
@@ -33,7 +34,7 @@ export class ChatGateway implements OnModuleInit {
       this.requests.answer(this.devices.attachedTo(connection), request),
     );
     this.sockets.on(CHAT_EVENTS.message, outgoingMessageSchema, (message, connection) =>
-      this.inTurn(connection, async () => ({
+      this.sendQueueOf(connection)(async () => ({
         eventId: await this.messages.send(this.senderOn(connection), message),
       })),
     );
@@ -48,9 +49,9 @@ export class ChatGateway implements OnModuleInit {
   }
 
   /** A socket's messages are stored in the order in which it sent them. */
-  private inTurn<Result>(connection: Connection, send: () => Promise<Result>): Promise<Result> {
-    const turn = (this.lastSend.get(connection) ?? Promise.resolve()).then(send, send);
-    this.lastSend.set(connection, turn);
-    return turn;
+  private sendQueueOf(connection: Connection): LimitFunction {
+    const queue = this.sendQueues.get(connection) ?? pLimit(1);
+    this.sendQueues.set(connection, queue);
+    return queue;
   }
 }

@@ -1,37 +1,27 @@
-import { remoteBlockSchema, remoteChatFormSchema, type RemoteBlock } from '@investor-network/contract/chat';
-import { pageOf, pageQuerySchema, type Page, type PageQuery } from '@investor-network/contract/paging';
-import { Body, Controller, Delete, Get, HttpCode, Post, Query } from '@nestjs/common';
-import { CurrentCaller, IdParam, Returns, type Caller } from '../common/access';
+import { chatBlockRoutes } from '@investor-network/contract/chat-routes';
+import { Controller } from '@nestjs/common';
 import { HOUR } from '../common/clock';
 import { RateLimit } from '../common/rate-limits';
+import { Route, type Input } from '../common/route';
 import { RemoteBlocks } from './remote-blocks';
 
-@Controller('chat-blocks')
+@Controller()
 export class RemoteBlocksController {
   constructor(private readonly blocks: RemoteBlocks) {}
 
-  @Get()
-  @Returns(pageOf(remoteBlockSchema))
-  list(
-    @CurrentCaller() caller: Caller,
-    @Query({ schema: pageQuerySchema }) query: PageQuery,
-  ): Promise<Page<RemoteBlock>> {
+  @Route(chatBlockRoutes.list)
+  list({ caller, query }: Input<typeof chatBlockRoutes.list>) {
     return this.blocks.list(caller.id, query);
   }
 
-  @Post()
-  @HttpCode(204)
+  @Route(chatBlockRoutes.block)
   @RateLimit({ limit: 120, per: HOUR })
-  block(
-    @CurrentCaller() caller: Caller,
-    @Body({ schema: remoteChatFormSchema }) { matrixId }: { matrixId: string },
-  ): Promise<void> {
-    return this.blocks.block(caller.id, matrixId);
+  block({ caller, body }: Input<typeof chatBlockRoutes.block>) {
+    return this.blocks.block(caller.id, body.matrixId);
   }
 
-  @Delete(':id')
-  @HttpCode(204)
-  unblock(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<void> {
-    return this.blocks.unblock(caller.id, id);
+  @Route(chatBlockRoutes.unblock)
+  unblock({ caller, params }: Input<typeof chatBlockRoutes.unblock>) {
+    return this.blocks.unblock(caller.id, params.id);
   }
 }

@@ -26,8 +26,8 @@ export const hears = (device, { id }, state: object) =>
 
 export const currentCallOf = async (member) => (await member.get('/calls/current').expect(200)).body.call;
 
-/** Runs the call's next roll call now, and waits for the answers of the devices that are still there. */
-export async function holdRollCall(api, { id }, present) {
+/** Runs the call's next heartbeat now, and waits for the answers of the devices that are still there. */
+export async function runHeartbeat(api, { id }, present) {
   await api.retryJobs();
   await eventually(async () => {
     const silent = await api.sql(

@@ -22,7 +22,7 @@ import {
   currentCallOf,
   end,
   hears,
-  holdRollCall,
+  runHeartbeat,
   invite,
   refusalOf,
   ring,
@@ -84,7 +84,7 @@ describe('a call of two', () => {
     const { pushToken, voipToken } = await addDevice(bo, 'ios');
     const call = await ring(ada, roomId);
     api.travel(30_000);
-    await holdRollCall(api, call, [ada]);
+    await runHeartbeat(api, call, [ada]);
     expect(await currentCallOf(bo)).toMatchObject({ ownState: 'ringing' });
 
     api.travel(15_000);
@@ -150,14 +150,14 @@ describe('a device that goes quiet', () => {
   it('keeps its place if it comes back, and frees both members if it does not', async () => {
     const { ada, bo, call } = await talking();
     bo.socket.terminate();
-    await holdRollCall(api, call, [ada]);
+    await runHeartbeat(api, call, [ada]);
     const again = await attachDevice(api.url, bo, bo.credentials);
     await answer(again, call);
-    for (let round = 0; round < 3; round++) await holdRollCall(api, call, [ada, again]);
+    for (let round = 0; round < 3; round++) await runHeartbeat(api, call, [ada, again]);
     expect(await currentCallOf(ada)).toMatchObject({ id: call.id });
 
     again.socket.terminate();
-    for (let round = 0; round < 4; round++) await holdRollCall(api, call, [ada]);
+    for (let round = 0; round < 4; round++) await runHeartbeat(api, call, [ada]);
     await hears(ada, call, { outcome: 'completed' });
     expect([await currentCallOf(ada), await currentCallOf(bo)]).toEqual([null, null]);
   });
@@ -195,7 +195,7 @@ describe('a group call', () => {
 
     await Promise.all([answer(bo, call), answer(cy, call)]);
     await cy.delete(`/chats/${encode(roomId)}`).expect(204);
-    await holdRollCall(api, call, [ada, bo]);
+    await runHeartbeat(api, call, [ada, bo]);
     expect(await currentCallOf(cy)).toBeNull();
     expect((await currentCallOf(ada)).participants).toHaveLength(2);
   });
@@ -205,7 +205,7 @@ describe('a group call', () => {
     const call = await ring(ada, await openGroup(ada, [bo, cy]));
     for (const device of [bo, cy]) await answer(device, call);
     await bo.put(`/blocks/${cy.id}`).expect(204);
-    await holdRollCall(api, call, [ada, bo]);
+    await runHeartbeat(api, call, [ada, bo]);
     expect(await currentCallOf(cy)).toBeNull();
     expect((await currentCallOf(ada)).participants).toHaveLength(2);
   });
@@ -215,7 +215,7 @@ describe('a group call', () => {
     const call = await ring(ada, await openGroup(ada, [bo, cy, late]));
     for (const device of [bo, cy]) await answer(device, call);
     await ada.delete('/me').expect((response) => expect(response.ok).toBe(true));
-    await holdRollCall(api, call, [bo, cy]);
+    await runHeartbeat(api, call, [bo, cy]);
     expect(await currentCallOf(ada)).toBeNull();
     expect((await answer(late, call)).participants).toHaveLength(3);
   });

@@ -3,7 +3,7 @@ import { attachDevice, dataOf, newChatter, openDirect } from '../chat/chatter';
 import { addDevice } from '../push/gateway';
 import { startProcess } from '../support/processes';
 import { useTestApi } from '../support/test-api';
-import { answer, currentCallOf, hears, holdRollCall, ring, signal } from './callers';
+import { answer, currentCallOf, hears, runHeartbeat, ring, signal } from './callers';
 
 const api = useTestApi();
 
@@ -26,11 +26,11 @@ it('connects members on two processes, and frees them when the one that started 
   await dataOf(signal(ada, 'call.accept', call, bo, payload));
   expect((await bo.next('call.accept')).data.payload).toBe(payload);
 
-  for (let round = 0; round < 3; round++) await holdRollCall(api, call, [ada, bo]);
+  for (let round = 0; round < 3; round++) await runHeartbeat(api, call, [ada, bo]);
   expect(await currentCallOf(bo)).toMatchObject({ id: call.id });
 
   await other.stop('SIGKILL');
-  for (let round = 0; round < 4; round++) await holdRollCall(api, call, [bo]);
+  for (let round = 0; round < 4; round++) await runHeartbeat(api, call, [bo]);
   await hears(bo, call, { outcome: 'completed' });
   expect(await currentCallOf(ada)).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Chat } from '@investor-network/contract/chat';
 import { IconButton } from '@/components/Button';
-import { joinCall } from '@/services/calls/switchboard';
+import { joinCall } from '@/services/calls/call-manager';
 
 /** For a room's header. Calls reach members of this server only. */
 export function CallButtons({ chat: { roomId, canSend, isInvitation, participants } }: { chat: Chat }) {

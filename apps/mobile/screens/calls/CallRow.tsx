@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/Text';
-import { joinCall } from '@/services/calls/switchboard';
+import { joinCall } from '@/services/calls/call-manager';
 import { formatTime } from '@/services/dates';
 import { formatDuration } from './duration';
 

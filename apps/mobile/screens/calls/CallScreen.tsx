@@ -12,7 +12,7 @@ import { EmptyState } from '@/components/states';
 import { Text } from '@/components/Text';
 import type { CallSession, CallView } from '@/services/calls/call-session';
 import { titleOf } from '@/services/calls/requests';
-import { currentSession, joinCall } from '@/services/calls/switchboard';
+import { currentSession, joinCall } from '@/services/calls/call-manager';
 import { useStore } from '@/services/store';
 import { CallFailure, CameraProblem } from './CallProblems';
 import { formatDuration } from './duration';

@@ -6,7 +6,7 @@ import { sizes, space } from '@investor-network/design-tokens';
 import { Button } from '@/components/Button';
 import { navigationRef } from '@/navigation/open';
 import type { CallSession } from '@/services/calls/call-session';
-import { currentRing, currentSession } from '@/services/calls/switchboard';
+import { currentRing, currentSession } from '@/services/calls/call-manager';
 import { useStore } from '@/services/store';
 import { IncomingCall } from './IncomingCall';
 import { usePush } from './use-push';

@@ -7,7 +7,7 @@ import { layout } from '@/components/layout';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { sound } from '@/services/calls/sound';
-import { answerCall, declineCall, type Ring } from '@/services/calls/switchboard';
+import { answerCall, declineCall, type Ring } from '@/services/calls/call-manager';
 import { RoundButton } from './RoundButton';
 
 /** The full-screen ring, where the system has none: in a browser, or on Android without the calling account. */

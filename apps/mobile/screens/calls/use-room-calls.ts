@@ -1,5 +1,5 @@
-import { CALL_EVENTS, type Call } from '@investor-network/contract/calls';
-import { usePagedQuery } from '@/hooks/use-paged-query';
+import { CALL_EVENTS, callRoutes, type Call } from '@investor-network/contract/calls';
+import { usePagedRoute } from '@/hooks/use-paged-query';
 import { useSocketEvent } from '@/hooks/use-socket-event';
 import { queryClient } from '@/services/query-client';
 
@@ -9,5 +9,5 @@ export function useRoomCalls(roomId: string) {
   const reload = () => void queryClient.invalidateQueries({ queryKey });
   useSocketEvent<Call>(CALL_EVENTS.changed, (call) => call.roomId === roomId && reload());
   useSocketEvent('ready', reload);
-  return usePagedQuery<Call>({ queryKey, path: '/calls', params: { roomId, limit: 50 }, staleTime: 0 });
+  return usePagedRoute(callRoutes.list, { queryKey, query: { roomId, limit: 50 }, staleTime: 0 });
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { RemoteBlock } from '@investor-network/contract/chat';
+import { chatBlockRoutes } from '@investor-network/contract/chat-routes';
 import { Header } from '@/components/Header';
 import { layout } from '@/components/layout';
 import { PagedList } from '@/components/PagedList';
@@ -8,7 +9,7 @@ import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/Text';
 import { UnblockButton } from '@/components/UnblockButton';
-import { usePagedQuery } from '@/hooks/use-paged-query';
+import { usePagedRoute } from '@/hooks/use-paged-query';
 
 function BlockRow({ id, matrixId: name }: RemoteBlock) {
   return (
@@ -23,7 +24,7 @@ function BlockRow({ id, matrixId: name }: RemoteBlock) {
 
 export function RemoteBlocksScreen() {
   const { t } = useTranslation();
-  const list = usePagedQuery<RemoteBlock>({ queryKey: ['chat-blocks'], path: '/chat-blocks' });
+  const list = usePagedRoute(chatBlockRoutes.list, { queryKey: ['chat-blocks'] });
   return (
     <Screen header={<Header title={t('chats.blocks.title')} />}>
       <PagedList

@@ -1,20 +1,20 @@
 import { queryOptions, useQuery, type InfiniteData } from '@tanstack/react-query';
-import { chatPath, type Chat, type ChatSummary } from '@investor-network/contract/chat';
+import type { Chat } from '@investor-network/contract/chat';
+import { chatRoutes } from '@investor-network/contract/chat-routes';
 import type { Page } from '@investor-network/contract/paging';
-import { usePagedQuery } from '@/hooks/use-paged-query';
-import { api } from '@/services/api';
+import { usePagedRoute } from '@/hooks/use-paged-query';
+import { call } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 
 const CHATS_KEY = ['chats'];
 export const CHAT_LIST_KEY = [...CHATS_KEY, 'list'];
 
-export const useChatList = () =>
-  usePagedQuery<Chat>({ queryKey: CHAT_LIST_KEY, path: '/chats', saved: true });
+export const useChatList = () => usePagedRoute(chatRoutes.list, { queryKey: CHAT_LIST_KEY, saved: true });
 
 export const useChatSummary = () =>
   useQuery({
     queryKey: [...CHATS_KEY, 'summary'],
-    queryFn: ({ signal }) => api.get<ChatSummary>('/chats/summary', { signal }),
+    queryFn: ({ signal }) => call(chatRoutes.summary, { signal }),
     // The socket says when it changes.
     staleTime: Infinity,
   }).data;
@@ -30,7 +30,7 @@ const listedChats = () =>
 export const chatQuery = (roomId: string) =>
   queryOptions({
     queryKey: [...CHATS_KEY, 'detail', roomId],
-    queryFn: ({ signal }) => api.get<Chat>(chatPath(roomId), { signal }),
+    queryFn: ({ signal }) => call(chatRoutes.read, { params: { roomId }, signal }),
     initialData: () => listedChats().find((chat) => chat.roomId === roomId),
     initialDataUpdatedAt: 0,
     meta: { saved: true },
@@ -43,4 +43,4 @@ export function showChangedChat(chat: Chat) {
   void queryClient.invalidateQueries({ queryKey: CHAT_LIST_KEY });
 }
 
-export const openDirectChat = (memberId: string) => api.post<Chat>('/chats/direct', { memberId });
+export const openDirectChat = (memberId: string) => call(chatRoutes.openDirect, { body: { memberId } });

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
-import type { Call, CurrentCall } from '@investor-network/contract/calls';
-import { api } from '../api';
+import { callRoutes, type Call } from '@investor-network/contract/calls';
+import { call } from '../api';
 import { unreachableError } from '../api-error';
 import { currentAccess, renewAccessToken } from '../session';
 import { socketIsReady } from '../socket';
@@ -12,12 +12,12 @@ const loadSignIn = async () => currentAccess() ?? (await renewAccessToken(null))
 
 export async function fetchCurrentCall() {
   await loadSignIn();
-  return (await api.get<CurrentCall>('/calls/current')).call;
+  return (await call(callRoutes.current)).call;
 }
 
 export async function postDecline(callId: string) {
   await loadSignIn();
-  await api.post(`/calls/${callId}/decline`);
+  await call(callRoutes.decline, { params: { id: callId } });
 }
 
 /** A call answered on the lock screen starts before the socket has connected. */

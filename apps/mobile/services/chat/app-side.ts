@@ -1,6 +1,6 @@
 import type { EngineHost } from '@investor-network/chat-engine/types';
-import { attachmentPath, chatPath, type Attachment } from '@investor-network/contract/chat';
-import { api } from '../api';
+import { chatRoutes } from '@investor-network/contract/chat-routes';
+import { call } from '../api';
 import { formFile } from '../form-file';
 import { socket } from '../socket';
 import { localFiles } from './local-files';
@@ -18,17 +18,16 @@ export const appSide: EngineHost = {
     try {
       const body = new FormData();
       body.append('file', await formFile(uri));
-      const options = { headers: { 'Content-Type': 'multipart/form-data' }, timeout: TRANSFER_MS };
-      return (await api.post<Attachment>(`${chatPath(roomId)}/attachments`, body, options)).uri;
+      return (await call(chatRoutes.upload, { params: { roomId }, body, timeout: TRANSFER_MS })).uri;
     } finally {
       localFiles.remove(uri);
     }
   },
 
-  download: async (roomId, uri) =>
-    base64Of(
-      await api.get<Blob>(attachmentPath(roomId, uri), { responseType: 'blob', timeout: TRANSFER_MS }),
-    ),
+  async download(roomId, uri) {
+    const request = { params: { roomId }, query: { uri }, timeout: TRANSFER_MS };
+    return base64Of((await call(chatRoutes.download, { ...request, responseType: 'blob' })) as Blob);
+  },
 
   update: (update) => Promise.resolve(applyUpdate(update)),
 };

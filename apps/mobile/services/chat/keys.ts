@@ -1,5 +1,5 @@
-import type { ListedDevice } from '@investor-network/contract/chat';
-import { api } from '../api';
+import { chatDeviceRoutes } from '@investor-network/contract/chat-routes';
+import { call } from '../api';
 import { command } from './engine-link';
 
 export const setPassphrase = command('setPassphrase');
@@ -12,10 +12,10 @@ export const acceptVerification = command('acceptVerification');
 export const confirmVerification = command('confirmVerification');
 export const closeVerification = command('closeVerification');
 
-export const listChatDevices = () => api.get<ListedDevice[]>('/chat-devices');
+export const listChatDevices = () => call(chatDeviceRoutes.list);
 
 /** Removing this very device erases its keys, and it starts again as a new one. */
 export async function removeChatDevice(deviceId: string) {
-  await api.delete(`/chat-devices/${deviceId}`);
+  await call(chatDeviceRoutes.remove, { params: { deviceId } });
   await command('connected')();
 }

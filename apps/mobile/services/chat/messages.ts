@@ -1,6 +1,7 @@
 import type { ChatMessage, FileDetails } from '@investor-network/chat-engine/types';
-import { CHAT_LIMITS, chatPath } from '@investor-network/contract/chat';
-import { api } from '../api';
+import { CHAT_LIMITS } from '@investor-network/contract/chat';
+import { chatRoutes } from '@investor-network/contract/chat-routes';
+import { call } from '../api';
 import { command, refusalError } from './engine-link';
 import { localFiles } from './local-files';
 
@@ -24,4 +25,4 @@ export async function openFile(roomId: string, { id, content }: ChatMessage) {
 
 /** `eventId` is that of the newest message shown. */
 export const markRead = (roomId: string, eventId: string) =>
-  api.post(`${chatPath(roomId)}/read`, { eventId });
+  call(chatRoutes.markRead, { params: { roomId }, body: { eventId } });

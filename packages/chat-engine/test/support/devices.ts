@@ -11,7 +11,7 @@ export { eventually };
 export const PASSPHRASE = 'seven amber lighthouses';
 
 const NEWS = ['message', 'chat.sync', 'chat.changed'];
-const unreachable = () => new ChatError({ status: 0, code: 'unreachable', message: 'Offline' });
+export const unreachable = () => new ChatError({ status: 0, code: 'unreachable', message: 'Offline' });
 const refused = ({ statusCode, code, message }) => new ChatError({ status: statusCode, code, message });
 
 /** The engine as the app hosts it: on the real socket and routes, showing what its updates say. */

@@ -1,17 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { chatPath, type Chat } from '@investor-network/contract/chat';
+import { chatRoutes } from '@investor-network/contract/chat-routes';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/states';
 import { toast } from '@/components/toast';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { showChangedChat } from '../queries';
 import { leaveChat } from './menus';
 
 export function Invitation({ roomId }: { roomId: string }) {
   const { t } = useTranslation();
   const accepting = useMutation({
-    mutationFn: () => api.post<Chat>(`${chatPath(roomId)}/join`),
+    mutationFn: () => call(chatRoutes.join, { params: { roomId } }),
     onSuccess: showChangedChat,
     onError: toast.error,
   });

@@ -1,17 +1,18 @@
 import { t } from 'i18next';
 import { chatPath, type Chat } from '@investor-network/contract/chat';
+import { chatBlockRoutes, chatRoutes } from '@investor-network/contract/chat-routes';
 import type { MemberSummary } from '@investor-network/contract/members';
 import { confirm, openMenu, type MenuItem } from '@/components/prompts';
 import { refreshAfterBlockChange, safetyMenuItems } from '@/components/safety';
 import { toast } from '@/components/toast';
 import { changePagedItems } from '@/hooks/use-paged-query';
 import { openPath, openTab } from '@/navigation/open';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { peerOf, titleOf } from '../names';
 import { CHAT_LIST_KEY } from '../queries';
 
 export async function leaveChat(roomId: string) {
-  await api.delete(chatPath(roomId));
+  await call(chatRoutes.leave, { params: { roomId } });
   changePagedItems<Chat>(CHAT_LIST_KEY, (chat) => (chat.roomId === roomId ? null : chat));
   openTab('Chats');
 }
@@ -46,7 +47,7 @@ export const remoteBlockItem = (chat: Chat, matrixId: string): MenuItem => ({
       confirmLabel: t('common.safety.block'),
       danger: true,
       async onConfirm() {
-        await api.post('/chat-blocks', { matrixId });
+        await call(chatBlockRoutes.block, { body: { matrixId } });
         toast.success(t('common.safety.blocked', { name: matrixId }));
         if (chat.isInvitation) openTab('Chats');
         void refreshAfterBlockChange();

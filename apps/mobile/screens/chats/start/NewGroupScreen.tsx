@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CHAT_LIMITS, groupFormSchema, type Chat } from '@investor-network/contract/chat';
+import { chatRoutes } from '@investor-network/contract/chat-routes';
 import type { MemberSummary } from '@investor-network/contract/members';
 import { Button } from '@/components/Button';
 import { Chip, ChipBar } from '@/components/Chip';
@@ -15,7 +16,7 @@ import { layout } from '@/components/layout';
 import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/Text';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { enterNewRoom } from '../open-chat';
 import { MemberPicker } from './MemberPicker';
 
@@ -27,7 +28,7 @@ export function NewGroupScreen() {
   const { control, submit, error, isSubmitting } = useApiForm({
     schema: groupFormSchema,
     defaultValues: { name: '', memberIds: [] },
-    onSubmit: (group) => api.post<Chat>('/chats/groups', group).then(setCreated),
+    onSubmit: (body) => call(chatRoutes.createGroup, { body }).then(setCreated),
   });
   const { field, fieldState } = useController({ control, name: 'memberIds' });
 

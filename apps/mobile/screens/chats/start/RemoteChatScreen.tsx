@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { remoteChatFormSchema, type Chat } from '@investor-network/contract/chat';
+import { remoteChatFormSchema } from '@investor-network/contract/chat';
+import { chatRoutes } from '@investor-network/contract/chat-routes';
 import { FormField } from '@/components/form/controls';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Header } from '@/components/Header';
 import { layout } from '@/components/layout';
 import { SectionLabel, Text } from '@/components/Text';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { useChatSession } from '@/services/chat/hooks';
 import { enterNewRoom } from '../open-chat';
 
@@ -17,7 +18,7 @@ export function RemoteChatScreen() {
   const form = useApiForm({
     schema: remoteChatFormSchema,
     defaultValues: { matrixId: '' },
-    onSubmit: (values) => api.post<Chat>('/chats/remote', values).then(enterNewRoom),
+    onSubmit: (body) => call(chatRoutes.openRemote, { body }).then(enterNewRoom),
   });
   return (
     <FormScreen

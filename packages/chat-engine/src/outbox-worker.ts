@@ -1,13 +1,13 @@
 import { CHAT_EVENTS } from '@investor-network/contract/chat';
 import { toBase64 } from './base64';
-import { failureOf, isPassing, refusal } from './errors';
+import { failureOf, isTransient, refusal } from './errors';
 import { isDue, type Outbox, type Unsent } from './outbox';
 import type { OwnKeys } from './own-keys';
 import type { Recipients } from './recipients';
 import type { EngineHost, Hold } from './types';
 
-/** Takes the outbox to the server: each room's messages one after another, and rooms apart from each other. */
-export class Courier {
+/** Sends the outbox. A room's messages go in order, and one room's failure does not hold up another. */
+export class OutboxWorker {
   readonly holds = new Map<string, Hold>();
   private readonly uploading = new Set<string>();
 
@@ -16,22 +16,22 @@ export class Courier {
     private readonly outbox: Outbox,
     private readonly recipients: Recipients,
     private readonly keys: OwnKeys,
-    /** Told when an upload ends. `isPassing` errors are its to retry. */
+    /** Given each upload, which rejects only with an error that is worth retrying. */
     private readonly afterUpload: (upload: Promise<void>) => void,
   ) {}
 
-  /** Throws the first passing failure, after it has tried every room. */
+  /** Throws the first transient failure, after it has tried every room. */
   async deliver(entries: readonly Unsent[], onProgress: () => void) {
     const due = entries.flatMap(({ id }) => this.outbox.find(id) ?? []).filter(isDue);
-    const setbacks: unknown[] = [];
+    const failures: unknown[] = [];
     for (const roomId of new Set([...this.holds.keys(), ...due.map(({ roomId }) => roomId)])) {
       const queue = due.filter((entry) => entry.roomId === roomId);
       await this.deliverRoom(roomId, queue, onProgress).catch(async (error: unknown) => {
-        if (isPassing(error)) setbacks.push(error);
+        if (isTransient(error)) failures.push(error);
         else for (const { id } of queue) await this.fail(id, error);
       });
     }
-    if (setbacks.length > 0) throw setbacks[0];
+    if (failures.length > 0) throw failures[0];
   }
 
   private async deliverRoom(roomId: string, queue: Unsent[], onProgress: () => void) {
@@ -51,7 +51,7 @@ export class Courier {
         const { eventId } = (await this.host.request(CHAT_EVENTS.message, message)) as { eventId: string };
         await this.outbox.change(id, { eventId });
       } catch (error) {
-        if (isPassing(error)) throw error;
+        if (isTransient(error)) throw error;
         await this.fail(id, error);
       }
       onProgress();
@@ -69,7 +69,7 @@ export class Courier {
         const url = await this.host.upload(roomId, toBase64(ciphertext));
         await this.outbox.change(id, { content: { ...content, file: { ...content.file, url } } });
       } catch (error) {
-        if (isPassing(error)) throw error;
+        if (isTransient(error)) throw error;
         await this.fail(id, error);
       } finally {
         this.uploading.delete(id);

@@ -20,15 +20,16 @@ interface Round {
   round: number;
 }
 
+// Stored jobs carry this name, so it stays.
 const NEXT_ROUND = defineJob<Round>('calls.roll-call');
-const WHO_IS_THERE = defineChannel<Round & { memberIds: string[] }>('calls.roll-call');
+const WHO_IS_THERE = defineChannel<Round & { memberIds: string[] }>('calls.heartbeat');
 
 /**
- * A call's clock. While it lasts, a job asks every instance which participants still have a socket in it, and
+ * While a call lasts, a job asks every instance which participants still have a socket in it, and
  * stops the ringing on time. Being a stored job, it outlives the process that started the call.
  */
 @Injectable()
-export class RollCall implements OnModuleInit {
+export class CallHeartbeat implements OnModuleInit {
   private readonly callOf = new WeakMap<Connection, string>();
 
   constructor(
@@ -43,7 +44,7 @@ export class RollCall implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.handle(NEXT_ROUND, (round) => this.store.inTurn(() => this.hold(round)));
+    this.jobs.handle(NEXT_ROUND, (round) => this.store.lock(() => this.runRound(round)));
     this.broadcast.on(WHO_IS_THERE, async ({ callId, round, memberIds }) => {
       for (const memberId of memberIds)
         if (this.connectionsIn(callId, memberId).length > 0)
@@ -69,7 +70,7 @@ export class RollCall implements OnModuleInit {
     await this.jobs.enqueue(NEXT_ROUND, { callId: call.id, round: call.round }, { delaySeconds });
   }
 
-  private async hold({ callId, round }: Round): Promise<void> {
+  private async runRound({ callId, round }: Round): Promise<void> {
     const call = await this.store.find(callId);
     // A job can run twice.
     if (!call || call.endedAt || call.round !== round) return;
