@@ -39,6 +39,7 @@ export const typeScale = {
   control: { fontFamily: fonts.sansStrong, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.sans, fontSize: 16, lineHeight: 22 },
   tab: { fontFamily: fonts.sansStrong, fontSize: 15, lineHeight: 20 },
+  item: { fontFamily: fonts.sansMedium, fontSize: 15, lineHeight: 20 },
   name: { fontFamily: fonts.sansStrong, fontSize: 14, lineHeight: 20 },
   label: { fontFamily: fonts.sansMedium, fontSize: 14, lineHeight: 20 },
   note: { fontFamily: fonts.sans, fontSize: 14, lineHeight: 20 },

@@ -1,0 +1,123 @@
+import { t } from 'i18next';
+import { foldForSearch } from '@investor-network/contract/feed-filter';
+import {
+  countriesOf,
+  INDUSTRIES,
+  industryOf,
+  regionOf,
+  REGIONS,
+  sectorsOf,
+  type Country,
+  type Industry,
+  type Region,
+  type Sector,
+} from '@investor-network/contract/vocabulary';
+import { labelOf } from '@/i18n/vocabulary';
+
+interface Levels {
+  industry: { parent: Industry; child: Sector };
+  region: { parent: Region; child: Country };
+}
+
+export type FamilyName = keyof Levels;
+export type Parent<Name extends FamilyName> = Levels[Name]['parent'];
+export type Child<Name extends FamilyName> = Levels[Name]['child'];
+
+/** Chosen industries and sectors, or regions and countries. A child narrows its parent, which is listed too. */
+export interface TagChoice<Name extends FamilyName> {
+  parents: Parent<Name>[];
+  children: Child<Name>[];
+}
+
+export interface Family<Name extends FamilyName> {
+  parents: readonly Parent<Name>[];
+  childrenOf: (parent: Parent<Name>) => Child<Name>[];
+  parentOf: (child: Child<Name>) => Parent<Name>;
+  parentLabel: (parent: Parent<Name>) => string;
+  childLabel: (child: Child<Name>) => string;
+}
+
+export const FAMILIES: { [Name in FamilyName]: Family<Name> } = {
+  industry: {
+    parents: INDUSTRIES,
+    childrenOf: sectorsOf,
+    parentOf: industryOf,
+    parentLabel: (id) => labelOf('industry', id),
+    childLabel: (id) => labelOf('sector', id),
+  },
+  region: {
+    parents: REGIONS,
+    childrenOf: countriesOf,
+    parentOf: regionOf,
+    parentLabel: (id) => labelOf('region', id),
+    childLabel: (id) => labelOf('country', id),
+  },
+};
+
+/** The chosen parents that no child narrows. */
+export function wholeParents<Name extends FamilyName>(name: Name, { parents, children }: TagChoice<Name>) {
+  const narrowed = children.map(FAMILIES[name].parentOf);
+  return parents.filter((parent) => !narrowed.includes(parent));
+}
+
+export function choiceLabels<Name extends FamilyName>(name: Name, choice: TagChoice<Name>) {
+  const { parentLabel, childLabel } = FAMILIES[name];
+  return [...wholeParents(name, choice).map(parentLabel), ...choice.children.map(childLabel)];
+}
+
+/** A whole parent goes. One that is narrowed or not chosen becomes whole. */
+export function toggleParent<Name extends FamilyName>(name: Name, choice: TagChoice<Name>, id: Parent<Name>) {
+  const others = choice.parents.filter((parent) => parent !== id);
+  return {
+    parents: wholeParents(name, choice).includes(id) ? others : [...new Set([...choice.parents, id])],
+    children: choice.children.filter((child) => FAMILIES[name].parentOf(child) !== id),
+  };
+}
+
+/** A parent goes with its last child. */
+export function toggleChild<Name extends FamilyName>(name: Name, choice: TagChoice<Name>, id: Child<Name>) {
+  const { parentOf } = FAMILIES[name];
+  const parent = parentOf(id);
+  if (!choice.children.includes(id)) {
+    return { parents: [...new Set([...choice.parents, parent])], children: [...choice.children, id] };
+  }
+  const children = choice.children.filter((child) => child !== id);
+  const hasSiblings = children.some((child) => parentOf(child) === parent);
+  return { parents: choice.parents.filter((other) => other !== parent || hasSiblings), children };
+}
+
+/** "e-commerce" gives "e", "commerce", and "U.S." gives "us". */
+export const wordsOfName = (name: string) =>
+  foldForSearch(name)
+    .replace(/[.'’]/g, '')
+    .split(/[\s&,/()"“”-]+/)
+    .filter((word) => word !== '' && word !== 'and');
+
+/** A tag's label, then the other names that people type for it. */
+export function namesOf(id: string, label: string) {
+  const others: Partial<Record<string, readonly string[]>> = t('feed.tags.otherNames', {
+    returnObjects: true,
+  });
+  return [label, ...(others[id] ?? [])];
+}
+
+/** Whether what was typed begins one of a tag's names, or any word of it. */
+export function isFoundBy(typed: string, id: string, label: string) {
+  const wanted = wordsOfName(typed).join('');
+  return namesOf(id, label)
+    .map(wordsOfName)
+    .some((words) => words.some((_, first) => words.slice(first).join('').startsWith(wanted)));
+}
+
+/** The parents to list for what was typed, each with the children to list under it. */
+export function findBranches<Name extends FamilyName>(name: Name, typed: string) {
+  const { parents, childrenOf, parentLabel, childLabel } = FAMILIES[name];
+  return parents.flatMap((parent) => {
+    const all = childrenOf(parent);
+    const found = typed.trim() === '' ? [] : all.filter((id) => isFoundBy(typed, id, childLabel(id)));
+    if (found.length > 0) return [{ parent, children: found, hasFoundChildren: true }];
+    return isFoundBy(typed, parent, parentLabel(parent))
+      ? [{ parent, children: all, hasFoundChildren: false }]
+      : [];
+  });
+}
