@@ -1,28 +1,20 @@
 import { z } from 'zod';
 import { idSchema, lineOfText } from './fields';
+import { webLinkSchema } from './links';
+import { route } from './route';
 
 export const AD_LIMITS = {
   advertiser: { min: 2, max: 40 },
   headline: { min: 5, max: 80 },
   text: { max: 160 },
-  addressLength: 2000,
   count: 100,
 } as const;
 
-const ADDRESS_RULE = 'Enter the web address that the ad opens, such as https://example.com/offer';
-
-/** `POST /ads` and `PUT /ads/:id`. */
 export const adFormSchema = z.object({
   advertiser: lineOfText('The advertiser', AD_LIMITS.advertiser),
   headline: lineOfText('The headline', AD_LIMITS.headline),
   text: lineOfText('The text', AD_LIMITS.text).default(''),
-  url: z
-    .string(ADDRESS_RULE)
-    .trim()
-    .overwrite((typed) => (/^[a-z][\w+.-]*:\/\//i.test(typed) ? typed : `https://${typed}`))
-    .max(AD_LIMITS.addressLength, 'This address is too long')
-    .pipe(z.httpUrl({ normalize: true, error: ADDRESS_RULE, abort: true }))
-    .refine((address) => !/^https?:\/\/[^/]*@/.test(address), 'Leave the user name and password out'),
+  url: webLinkSchema,
   isRunning: z.boolean().default(true),
 });
 
@@ -36,12 +28,28 @@ export const adSchema = z.object({
   isSample: z.boolean(),
 });
 
-/** `GET /ads` has those that run, and `GET /ads/all` the paused ones too. Newest first. */
-export const adsSchema = z.object({ items: z.array(adSchema) });
+const newAdSchema = adFormSchema.extend({
+  /** Becomes the ad's id, so that a repeated request changes that ad and adds no second one. */
+  clientId: idSchema.optional(),
+});
 
+/** Newest first. */
+const adsSchema = z.object({ items: z.array(adSchema) });
+
+const access = 'moderator';
+
+export const adRoutes = {
+  listRunning: route({ method: 'GET', path: '/ads', answer: adsSchema }),
+  listAll: route({ method: 'GET', path: '/ads/all', access, answer: adsSchema }),
+  find: route({ method: 'GET', path: '/ads/:id', access, answer: adSchema }),
+  create: route({ method: 'POST', path: '/ads', access, body: newAdSchema, answer: adSchema, status: 201 }),
+  update: route({ method: 'PUT', path: '/ads/:id', access, body: adFormSchema, answer: adSchema }),
+  delete: route({ method: 'DELETE', path: '/ads/:id', access }),
+};
+
+export type NewAd = z.infer<typeof newAdSchema>;
 export type AdForm = z.infer<typeof adFormSchema>;
 export type Ad = z.infer<typeof adSchema>;
-export type Ads = z.infer<typeof adsSchema>;
 
 /** Socket event to everyone, without data. */
 export const ADS_CHANGED = 'ads.changed';

@@ -1,64 +1,45 @@
-import {
-  adFormSchema,
-  adSchema,
-  adsSchema,
-  type Ad,
-  type AdForm,
-  type Ads,
-} from '@investor-network/contract/ads';
-import { Body, Controller, Delete, Get, HttpCode, Post, Put } from '@nestjs/common';
-import { IdParam, Returns } from '../common/access';
+import { adRoutes, type Ad } from '@investor-network/contract/ads';
+import { Controller } from '@nestjs/common';
 import { Logged } from '../common/audit/logged';
-import { ModeratorOnly } from '../common/audit/moderator-only';
+import { Route, type Input } from '../common/route';
 import { AdsService } from './ads.service';
 
 const headlineOf = (ad?: Ad) => ad?.headline;
 
-@Controller('ads')
+@Controller()
 export class AdsController {
   constructor(private readonly ads: AdsService) {}
 
-  @Get()
-  @Returns(adsSchema)
-  async listRunning(): Promise<Ads> {
+  @Route(adRoutes.listRunning)
+  async listRunning() {
     return { items: await this.ads.list({ withPaused: false }) };
   }
 
-  @Get('all')
-  @ModeratorOnly()
-  @Returns(adsSchema)
-  async listAll(): Promise<Ads> {
+  @Route(adRoutes.listAll)
+  async listAll() {
     return { items: await this.ads.list({ withPaused: true }) };
   }
 
-  @Get(':id')
-  @ModeratorOnly()
-  @Returns(adSchema)
-  find(@IdParam() id: string): Promise<Ad> {
-    return this.ads.find(id);
+  @Route(adRoutes.find)
+  find({ params }: Input<typeof adRoutes.find>) {
+    return this.ads.find(params.id);
   }
 
-  @Post()
-  @ModeratorOnly()
+  @Route(adRoutes.create)
   @Logged('Added an ad', headlineOf)
-  @Returns(adSchema, 201)
-  create(@Body({ schema: adFormSchema }) form: AdForm): Promise<Ad> {
-    return this.ads.create(form);
+  create({ body }: Input<typeof adRoutes.create>) {
+    return this.ads.create(body);
   }
 
-  @Put(':id')
-  @ModeratorOnly()
+  @Route(adRoutes.update)
   @Logged('Changed an ad', headlineOf)
-  @Returns(adSchema)
-  update(@IdParam() id: string, @Body({ schema: adFormSchema }) form: AdForm): Promise<Ad> {
-    return this.ads.update(id, form);
+  update({ params, body }: Input<typeof adRoutes.update>) {
+    return this.ads.update(params.id, body);
   }
 
-  @Delete(':id')
-  @ModeratorOnly()
+  @Route(adRoutes.delete)
   @Logged('Deleted an ad', headlineOf)
-  @HttpCode(204)
-  delete(@IdParam() id: string): Promise<Ad | undefined> {
-    return this.ads.delete(id);
+  delete({ params }: Input<typeof adRoutes.delete>) {
+    return this.ads.delete(params.id);
   }
 }

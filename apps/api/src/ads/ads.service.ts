@@ -1,4 +1,5 @@
-import { AD_LIMITS, ADS_CHANGED, type Ad, type AdForm } from '@investor-network/contract/ads';
+import { randomUUID } from 'node:crypto';
+import { AD_LIMITS, ADS_CHANGED, type Ad, type AdForm, type NewAd } from '@investor-network/contract/ads';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { conflict, notFound } from '../common/errors';
 import { Broadcast, defineChannel } from '../common/realtime/broadcast';
@@ -53,18 +54,21 @@ export class AdsService implements OnModuleInit {
     return ad;
   }
 
-  create(form: AdForm, { isSample = false } = {}): Promise<Ad> {
-    return this.change(async () => {
-      // Writers take turns, so that they cannot pass the limit together.
-      await this.database.rows('LOCK TABLE ads IN EXCLUSIVE MODE');
-      const ad = await this.database.first<Ad>(
-        `INSERT INTO ads (advertiser, headline, text, url, is_running, is_sample)
-         SELECT $1, $2, $3, $4, $5, $6 WHERE (SELECT count(*) FROM ads) < $7 RETURNING ${COLUMNS}`,
-        [...valuesOf(form), isSample, AD_LIMITS.count],
-      );
-      if (!ad) throw conflict(`There can be ${AD_LIMITS.count} ads. Delete one first`, 'too_many_ads');
-      return ad;
-    });
+  create({ clientId = randomUUID(), ...form }: NewAd, { isSample = false } = {}): Promise<Ad> {
+    // The lock keeps concurrent requests from passing the limit together.
+    return this.database.lock('ads', () =>
+      this.change(async () => {
+        const ad = await this.database.first<Ad>(
+          `INSERT INTO ads (advertiser, headline, text, url, is_running, is_sample, id)
+           SELECT $1, $2, $3, $4, $5, $6, $7 WHERE (SELECT count(*) FROM ads WHERE id <> $7) < $8
+           ON CONFLICT (id) DO UPDATE SET (advertiser, headline, text, url, is_running) = ($1, $2, $3, $4, $5)
+           RETURNING ${COLUMNS}`,
+          [...valuesOf(form), isSample, clientId, AD_LIMITS.count],
+        );
+        if (!ad) throw conflict(`There can be ${AD_LIMITS.count} ads. Delete one first`, 'too_many_ads');
+        return ad;
+      }),
+    );
   }
 
   update(id: string, form: AdForm): Promise<Ad> {

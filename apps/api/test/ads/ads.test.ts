@@ -43,6 +43,14 @@ it('shows members the running ads, and tells open apps of a change', async () =>
   socket.socket.close();
 });
 
+it('makes one ad of a repeated request, with its last wording', async () => {
+  const clientId = crypto.randomUUID();
+  await Promise.all([add({ clientId }), add({ clientId })]);
+  const corrected = await add({ clientId, headline: 'Close your books in an hour' });
+  expect(await listed(member, '/ads')).toEqual([corrected]);
+  expect(corrected.headline).toBe('Close your books in an hour');
+});
+
 it('lets only moderators manage them', async () => {
   const { id } = await add();
   await api.stranger.get('/ads').expect(401);

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AD_LIMITS, adFormSchema, type Ad } from '@investor-network/contract/ads';
+import { AD_LIMITS, adFormSchema, adRoutes, type Ad } from '@investor-network/contract/ads';
 import { IconButton } from '@/components/Button';
 import { FormField, FormSwitch } from '@/components/form/controls';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -17,13 +18,14 @@ import { SectionLabel } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { ScreenProps } from '@/navigation/routes';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { AdCard, hostOf } from './AdRow';
 import { refreshAds } from './queries';
 
 function AdForm({ ad }: { ad?: Ad }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [clientId] = useState(randomUUID);
   const [isDone, setIsDone] = useState(false);
   async function finish(request: Promise<unknown>) {
     await request;
@@ -35,7 +37,7 @@ function AdForm({ ad }: { ad?: Ad }) {
     schema: adFormSchema,
     defaultValues: { advertiser: '', headline: '', text: '', url: '', isRunning: true, ...ad },
     async onSubmit(values) {
-      await finish(ad ? api.put(`/ads/${ad.id}`, values) : api.post('/ads', values));
+      await finish(ad ? call(adRoutes.update, { params: ad, body: values }) : call(adRoutes.create, { body: { ...values, clientId } }));
       toast.success(t('ads.saved'));
     },
   });
@@ -54,7 +56,7 @@ function AdForm({ ad }: { ad?: Ad }) {
       message: t('ads.deleteMessage'),
       confirmLabel: t('common.delete'),
       danger: true,
-      onConfirm: () => finish(api.delete(`/ads/${id}`)),
+      onConfirm: () => finish(call(adRoutes.delete, { params: { id } })),
     });
 
   return (
@@ -104,7 +106,7 @@ export function EditAdScreen({ route: { params } }: ScreenProps<'EditAd'>) {
   // Read afresh each time: the form takes its values only once.
   const query = useQuery({
     queryKey: ['ad', params.id],
-    queryFn: ({ signal }) => api.get<Ad>(`/ads/${encodeURIComponent(params.id)}`, { signal }),
+    queryFn: ({ signal }) => call(adRoutes.find, { params, signal }),
     gcTime: 0,
   });
   if (query.data) return <AdForm key={params.id} ad={query.data} />;

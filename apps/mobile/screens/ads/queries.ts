@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import type { Ads } from '@investor-network/contract/ads';
-import { api } from '@/services/api';
+import { adRoutes } from '@investor-network/contract/ads';
+import { call } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 
 const ADS_KEY = ['ads'];
@@ -8,7 +8,7 @@ const ADS_KEY = ['ads'];
 export function useRunningAds(enabled = true) {
   const { data } = useQuery({
     queryKey: [...ADS_KEY, 'running'],
-    queryFn: ({ signal }) => api.get<Ads>('/ads', { signal }),
+    queryFn: ({ signal }) => call(adRoutes.listRunning, { signal }),
     enabled,
     // The socket says when they change.
     staleTime: Infinity,
@@ -20,7 +20,7 @@ export function useRunningAds(enabled = true) {
 export function useAllAds() {
   return useQuery({
     queryKey: [...ADS_KEY, 'all'],
-    queryFn: async ({ signal }) => (await api.get<Ads>('/ads/all', { signal })).items,
+    queryFn: async ({ signal }) => (await call(adRoutes.listAll, { signal })).items,
   });
 }
 
