@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View, type DimensionValue } from 'react-native';
 import { colors, radii, space, type ColorName } from '@investor-network/design-tokens';
-import { hasStatus, isUnreachable, messageOf } from '@/services/api-error';
+import { isGone, isUnreachable, messageOf } from '@/services/api-error';
 import { StaleBanner } from './Banner';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -37,8 +37,6 @@ export function EmptyState({ icon, tone = 'accent', title, message, children }: 
     </View>
   );
 }
-
-export const isGone = (error: unknown) => [403, 404, 410].some((status) => hasStatus(error, status));
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
   const { t } = useTranslation();

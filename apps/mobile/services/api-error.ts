@@ -22,6 +22,9 @@ export const unreachableError = () =>
 export const hasStatus = (error: unknown, status: number): error is ApiError =>
   error instanceof ApiError && error.status === status;
 
+/** The thing was deleted, or is no longer this member's to see. */
+export const isGone = (error: unknown) => [403, 404, 410].some((status) => hasStatus(error, status));
+
 export const isUnreachable = (error: unknown): boolean => hasStatus(error, 0);
 
 /** What to tell the member. Only an ApiError's message is written for them. */

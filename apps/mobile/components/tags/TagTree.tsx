@@ -34,7 +34,16 @@ export interface TagTreeProps<Name extends FamilyName> {
 
 /** Industries that open into sectors, or regions that open into countries. */
 export function TagTree<Name extends FamilyName>(props: TagTreeProps<Name>) {
-  const { family, value, onChange, single, search = '', counts, maxParents = Infinity, collapseAfter } = props;
+  const {
+    family,
+    value,
+    onChange,
+    single,
+    search = '',
+    counts,
+    maxParents = Infinity,
+    collapseAfter,
+  } = props;
   const { t } = useTranslation();
   const { parentLabel, childLabel, parentOf } = FAMILIES[family];
   const [chosenAtFirst] = useState(collapseAfter ? value.parents : []);

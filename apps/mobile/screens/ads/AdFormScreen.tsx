@@ -37,7 +37,11 @@ function AdForm({ ad }: { ad?: Ad }) {
     schema: adFormSchema,
     defaultValues: { advertiser: '', headline: '', text: '', url: '', isRunning: true, ...ad },
     async onSubmit(values) {
-      await finish(ad ? call(adRoutes.update, { params: ad, body: values }) : call(adRoutes.create, { body: { ...values, clientId } }));
+      await finish(
+        ad
+          ? call(adRoutes.update, { params: ad, body: values })
+          : call(adRoutes.create, { body: { ...values, clientId } }),
+      );
       toast.success(t('ads.saved'));
     },
   });

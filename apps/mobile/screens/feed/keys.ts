@@ -4,6 +4,9 @@ export const FEED_KEY = ['feed'];
 /** Every loaded list. `changePagedItems(FEED_LISTS_KEY, …)` edits their rows without moving the rest. */
 export const FEED_LISTS_KEY = [...FEED_KEY, 'list'];
 
+/** Saved keeps a project that has ended: `dropRow(id, { keepIn: [SAVED_LISTS_KEY] })`. */
+export const SAVED_LISTS_KEY = [...FEED_LISTS_KEY, { scope: 'saved' }];
+
 export const FEED_COUNTS_KEY = [...FEED_KEY, 'counts'];
 export const FEED_NEW_KEY = [...FEED_KEY, 'new'];
 export const FEED_VIEWS_KEY = [...FEED_KEY, 'views'];

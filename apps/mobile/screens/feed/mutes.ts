@@ -5,9 +5,9 @@ import type { MenuItem } from '@/components/prompts';
 import { toast } from '@/components/toast';
 import { changePagedItems } from '@/hooks/use-paged-query';
 import { api } from '@/services/api';
+import { patchCached } from '@/services/cached-rows';
 import { queryClient } from '@/services/query-client';
 import { FEED_KEY, FEED_LISTS_KEY, STORIES_KEY } from './keys';
-import { patchCached } from './patch-cached';
 
 type Source = FeedNews['source'];
 

@@ -1,10 +1,10 @@
 import type { Likes } from '@investor-network/contract/feed';
 import { toast } from '@/components/toast';
 import { api } from '@/services/api';
+import { patchCached } from '@/services/cached-rows';
 import { haptics } from '@/services/haptics';
 import { queryClient } from '@/services/query-client';
 import { FEED_COUNTS_KEY, FEED_LISTS_KEY } from './keys';
-import { patchCached } from './patch-cached';
 
 type Fields = Record<string, unknown>;
 

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import type { FeedPage } from '@investor-network/contract/feed';
 import type { NewsDetail } from '@investor-network/contract/news';
 import { FEED_COUNTS_KEY, FEED_LISTS_KEY, STORIES_KEY } from '@/screens/feed/keys';
-import { patchCached } from '@/screens/feed/patch-cached';
 import { api } from '@/services/api';
+import { patchCached } from '@/services/cached-rows';
 import { queryClient } from '@/services/query-client';
 
 /** A loaded row holds most of its story, so the screen opens at once, and also offline. */

@@ -2,8 +2,8 @@ import { useQuery, type InfiniteData } from '@tanstack/react-query';
 import type { FeedPage } from '@investor-network/contract/feed';
 import type { Post } from '@investor-network/contract/posts';
 import { FEED_LISTS_KEY } from '@/screens/feed/keys';
-import { patchCached } from '@/screens/feed/patch-cached';
 import { api } from '@/services/api';
+import { patchCached } from '@/services/cached-rows';
 import { queryClient } from '@/services/query-client';
 
 export const POST_LISTS_KEY = ['posts', 'list'];
