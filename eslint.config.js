@@ -9,6 +9,7 @@ const UNTYPED = [
   'drills/**',
   'e2e/**',
   'interop/**',
+  'upgrade/**',
   'bench/**',
   '**/*.config.*',
   '**/*.{js,mjs,cjs}',

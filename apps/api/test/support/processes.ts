@@ -4,9 +4,9 @@ import { fileURLToPath } from 'node:url';
 
 const MAIN = fileURLToPath(new URL('../../dist/main.js', import.meta.url));
 
-/** `program` is an installed command, in place of the checkout's build. */
-function launch(args: string[], env, { program = undefined, cwd = undefined } = {}) {
-  const child = spawn(program ?? process.execPath, program ? args : [MAIN, ...args], {
+/** In place of the checkout's build, `program` is an installed command and `main` another build. */
+function launch(args: string[], env, { program = undefined, main = MAIN, cwd = undefined } = {}) {
+  const child = spawn(program ?? process.execPath, program ? args : [main, ...args], {
     cwd,
     env: { PATH: process.env.PATH, ...env },
   });
