@@ -8,7 +8,7 @@ import { MembersService } from '../members/members.service';
 import { ListingPayments } from './listing-payments';
 import { Premium } from './premium';
 import { LedgerEntry } from './purchase.entity';
-import type { StorePurchase } from './stores/store-verifier';
+import type { PurchaseClaim, StorePurchase } from './stores/store-verifier';
 import { Stores } from './stores/stores';
 
 const ledgerIdOf = (fact: StorePurchase) => fact.subscription?.id ?? fact.transactionId;
@@ -25,6 +25,16 @@ function statusAfter({ state, store, productId }: StorePurchase, known: LedgerEn
 function premiumUntilOf({ state, subscription, checkedAt }: StorePurchase): Date | null {
   const end = subscription?.expiresAt ?? null;
   return state === 'expired' && end && end > checkedAt ? checkedAt : end;
+}
+
+/** An entry as its store would describe it in a new state. */
+export function factOf(
+  entry: Pick<LedgerEntry, 'store' | 'storeTransactionId' | 'productId' | 'premiumUntil'>,
+  change: Pick<StorePurchase, 'state' | 'checkedAt'>,
+): StorePurchase {
+  const { store, storeTransactionId: id, productId, premiumUntil: expiresAt } = entry;
+  const subscription = productId === 'listing' ? null : { id, expiresAt, replacesId: null };
+  return { store, transactionId: id, productId, subscription, intentId: null, memberId: null, isTest: false, ...change };
 }
 
 /** The one way in for what stores say, whether it comes by receipt, notification or polling. */
@@ -87,6 +97,15 @@ export class Ledger {
       await this.stores.recorded(fact, memberId);
       return entry.id;
     });
+  }
+
+  /** For a payment that its store no longer knows. Left pending, it would block paying again for good. */
+  async cancelIfPending({ store, storeTransactionId }: PurchaseClaim): Promise<void> {
+    const known = await this.find(store, storeTransactionId);
+    if (known?.status !== 'pending' || !known.memberId) return;
+    // Dated just after the store's last answer, so that any later answer wins.
+    const checkedAt = new Date(known.checkedAt.getTime() + 1);
+    await this.apply(factOf(known, { state: 'cancelled', checkedAt }), known.memberId);
   }
 
   private record(fact: StorePurchase, memberId: string, known: LedgerEntry | null) {

@@ -6,7 +6,7 @@ import { startGooglePlay } from './support/google-play';
 
 const google = await startGooglePlay();
 const api = useTestApi({ ...google.settings, LOG_LEVEL: 'silent' });
-afterEach(() => void Object.assign(google, { down: false, refusesToFinish: false }));
+afterEach(() => void Object.assign(google, { down: false, refusesToFinish: false, statusForUnknown: 400 }));
 afterAll(google.close);
 
 const [PURCHASED, CANCELLED, PENDING] = [0, 1, 2];
@@ -105,6 +105,22 @@ describe('a listing bought from Google', () => {
     purchase.purchaseState = CANCELLED;
     await wait(api, 11 * MINUTE);
     expect(await buyer.project()).toMatchObject({ state: 'draft', paymentPending: false });
+  });
+
+  it.each([404, 410])('can be paid for again when Google answers %i for a pending token', async (status) => {
+    const { buyer, token, purchase } = await sellListing({ purchaseState: PENDING });
+    const intend = () => buyer.post('/purchases/intents', { productId: 'listing', projectId: buyer.projectId });
+    await buyer.send(token);
+    await intend().expect(409);
+    google.products.delete(token);
+    google.statusForUnknown = status;
+    await wait(api, 11 * MINUTE);
+    expect(await buyer.purchases()).toMatchObject([{ status: 'cancelled' }]);
+    await intend().expect(201);
+
+    google.products.set(token, { ...purchase, purchaseState: PURCHASED });
+    await wait(api, 7 * HOUR);
+    expect(await buyer.purchases()).toMatchObject([{ status: 'granted' }]);
   });
 
   it('waits while Google is down, and is then granted without the app', async () => {

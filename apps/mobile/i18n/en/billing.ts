@@ -18,7 +18,7 @@ export const billing = {
     cancelled: 'Purchase cancelled. You were not charged.',
     refunded: 'The store refunded this payment.',
     fellThrough: 'The pending payment did not clear. You were not charged.',
-    failed: 'The payment did not go through. Check your payment method and try again.',
+    failed: 'The payment did not go through. The store says: {{message}}',
   },
   listing: {
     days: '{{count}} days',
@@ -75,6 +75,7 @@ export const billing = {
     busy: 'Restoring…',
     done: 'Purchases restored',
     nothing: 'There is nothing to restore',
+    alreadyActive: 'Your Premium is already active on this account',
     later: 'We could not confirm your purchases yet. They are saved, and we will try again.',
   },
   test: {

@@ -19,10 +19,9 @@ const LOOKS = {
   cancelled: NEUTRAL,
   refunded: NEUTRAL,
   fellThrough: PROBLEM,
-  failed: PROBLEM,
 } satisfies Record<string, { icon: IconName; tone: IconProps['tone'] }>;
 
-function nameOf(outcome: Exclude<Outcome, { kind: 'refused' }>): keyof typeof LOOKS {
+function nameOf(outcome: Exclude<Outcome, { message: string }>): keyof typeof LOOKS {
   if (outcome.kind !== 'recorded') return outcome.kind;
   const { status, isCredit } = outcome.purchase;
   if (isCredit) return 'credit';
@@ -34,7 +33,10 @@ export function OrderStatus({ order: { outcome, error, products, price, isBusy }
   const { t } = useTranslation();
   if (isBusy) return null;
   if (error) return <ErrorBanner error={error} />;
-  if (outcome?.kind === 'refused') return <Banner inset {...PROBLEM} message={outcome.message} />;
+  if (outcome && 'message' in outcome) {
+    const { kind, message } = outcome;
+    return <Banner inset {...PROBLEM} message={kind === 'failed' ? t('billing.outcome.failed', { message }) : message} />;
+  }
   if (outcome) {
     const name = nameOf(outcome);
     return <Banner inset {...LOOKS[name]} message={t(`billing.outcome.${name}`)} />;

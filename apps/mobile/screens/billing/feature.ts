@@ -11,5 +11,5 @@ const lazy = lazyPartsOf('billing');
 
 export const billing: Feature = {
   screens: { Premium: { component: lazy.screen('PremiumScreen'), path: 'premium' } },
-  slots: { background: lazy.slot('PaymentCourier'), settingsSections: lazy.slot('PremiumSettings') },
+  slots: { background: lazy.slot('PaymentSync'), settingsSections: lazy.slot('PremiumSettings') },
 };

@@ -1,3 +1,3 @@
-export { PaymentCourier } from './PaymentCourier';
+export { PaymentSync } from './PaymentSync';
 export { PremiumScreen } from './PremiumScreen';
 export { PremiumSettings } from './PremiumSettings';

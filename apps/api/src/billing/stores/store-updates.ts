@@ -95,6 +95,8 @@ export class StoreUpdates implements OnModuleInit {
     } catch (error) {
       this.logger.warn(`Could not update a purchase from ${watch.store}: ${causeOf(error)}`);
       const isRefusal = error instanceof ApiError && error.statusCode < 500;
+      if (isRefusal && error.code === 'purchase_unknown') await this.ledger.cancelIfPending(watch);
+      // The watch outlives that, so a payment that the store only mislaid is still granted when it clears.
       await (isRefusal ? this.watches.relax(watch) : this.watches.retry(watch));
     }
   }

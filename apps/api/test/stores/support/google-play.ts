@@ -16,6 +16,7 @@ export async function startGooglePlay() {
   const store = {
     down: false,
     refusesToFinish: false,
+    statusForUnknown: 400,
     accessTokens: [],
     products: new Map(),
     subscriptions: new Map(),
@@ -54,7 +55,7 @@ export async function startGooglePlay() {
     ['/subscriptionsv2/tokens/:token', store.subscriptions],
   ]) {
     purchases.get(path, ({ params }, response) =>
-      held.has(params.token) ? response.json(held.get(params.token)) : refuse(response, 400, 'invalid'),
+      held.has(params.token) ? response.json(held.get(params.token)) : refuse(response, store.statusForUnknown, 'invalid'),
     );
   }
   purchases.post('/products/listing/tokens/:token\\:consume', ({ params }, response) => {

@@ -8,7 +8,7 @@ import { socket } from '@/services/socket';
 import { refreshAfterPayment, refreshPayments, useCheckout } from './queries';
 
 /** Sends payments that the server does not have yet: at the start, on reconnecting, and as the store reports them. */
-export function PaymentCourier() {
+export function PaymentSync() {
   const { t } = useTranslation();
   const checkout = useCheckout();
 
