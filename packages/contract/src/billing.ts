@@ -1,21 +1,28 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './fields';
+import { pageOf, pageQuerySchema } from './paging';
+import { route } from './route';
 import { oneOf } from './vocabulary';
 
 export const storeSchema = oneOf('store', ['local', 'apple', 'google']);
 export const productIdSchema = oneOf('product', ['listing', 'premium_monthly', 'premium_yearly']);
 
+const orderSchema = z.object({ productId: productIdSchema, projectId: idSchema.nullish() });
+
 /**
  * `POST /purchases/intents`, before the store opens. It refuses a project that cannot or need not be paid for.
  * The store carries the intent's id, so that a payment finds its member and project with the app closed.
  */
-export const newIntentSchema = z.object({ productId: productIdSchema, projectId: idSchema.nullish() });
+export const newIntentSchema = orderSchema.extend({
+  /** The project's revision that was previewed: if another is stored, 409 `edit_conflict`. */
+  revision: z.int32('Send the revision that you previewed').optional(),
+});
 export const intentSchema = z.object({ id: idSchema });
 
 const TRANSACTION_RULE = 'Send the id that the store gave this purchase';
 
 /** `POST /purchases`. Safe to send any number of times. Google's id is the purchase token. */
-export const receiptSchema = newIntentSchema.extend({
+export const receiptSchema = orderSchema.extend({
   store: storeSchema,
   storeTransactionId: z
     .string(TRANSACTION_RULE)
@@ -44,6 +51,32 @@ export const purchaseSchema = z.object({
 export const settlementSchema = z.object({
   outcome: oneOf('outcome', ['paid', 'cancelled', 'refunded', 'lapsed']),
 });
+
+export const purchaseRoutes = {
+  list: route({ method: 'GET', path: '/purchases', query: pageQuerySchema, answer: pageOf(purchaseSchema) }),
+  intend: route({
+    method: 'POST',
+    path: '/purchases/intents',
+    access: 'contributor',
+    body: newIntentSchema,
+    answer: intentSchema,
+    status: 201,
+  }),
+  // Open to any member: by now the money has moved.
+  receive: route({
+    method: 'POST',
+    path: '/purchases',
+    body: receiptSchema,
+    answer: purchaseSchema,
+    status: 201,
+  }),
+  settleLocal: route({
+    method: 'POST',
+    path: '/purchases/:id/settle',
+    body: settlementSchema,
+    answer: purchaseSchema,
+  }),
+};
 
 export type Store = z.infer<typeof storeSchema>;
 export type ProductId = z.infer<typeof productIdSchema>;

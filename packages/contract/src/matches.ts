@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { blankable, idSchema } from './fields';
 import { memberSummarySchema } from './members';
-import { pageQuerySchema } from './paging';
+import { pageOf, pageQuerySchema } from './paging';
+import { route } from './route';
 import { industrySchema, oneOf, regionSchema, roleSchema, stageSchema } from './vocabulary';
 
 export const MATCH_RULES = { lowestScore: 0.35, dismissalDays: 90 } as const;
@@ -32,6 +33,17 @@ export const matchSchema = z.object({
   member: memberSummarySchema,
   project: z.object({ title: z.string(), stage: stageSchema }).nullable(),
 });
+
+const matchPage = { method: 'GET', answer: pageOf(matchSchema) } as const;
+const params = { type: matchTypeSchema };
+
+export const matchRoutes = {
+  list: route({ ...matchPage, path: '/matches', query: matchQuerySchema }),
+  listForProject: route({ ...matchPage, path: '/projects/:id/matches', query: pageQuerySchema }),
+  connect: route({ method: 'POST', path: '/matches/:type/:id/connect', params, access: 'contributor' }),
+  dismiss: route({ method: 'PUT', path: '/matches/:type/:id/dismissal', params }),
+  undoDismissal: route({ method: 'DELETE', path: '/matches/:type/:id/dismissal', params }),
+};
 
 export type MatchType = z.infer<typeof matchTypeSchema>;
 export type MatchQuery = z.infer<typeof matchQuerySchema>;

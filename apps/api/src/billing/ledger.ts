@@ -34,7 +34,16 @@ export function factOf(
 ): StorePurchase {
   const { store, storeTransactionId: id, productId, premiumUntil: expiresAt } = entry;
   const subscription = productId === 'listing' ? null : { id, expiresAt, replacesId: null };
-  return { store, transactionId: id, productId, subscription, intentId: null, memberId: null, isTest: false, ...change };
+  return {
+    store,
+    transactionId: id,
+    productId,
+    subscription,
+    intentId: null,
+    memberId: null,
+    isTest: false,
+    ...change,
+  };
 }
 
 /** The one way in for what stores say, whether it comes by receipt, notification or polling. */
@@ -63,11 +72,7 @@ export class Ledger {
    * A fact that is no later than the recorded one changes nothing.
    */
   apply(fact: StorePurchase, memberId: string, claimedProjectId?: string | null): Promise<string> {
-    return this.database.transaction(async () => {
-      await this.database.rows('SELECT pg_advisory_xact_lock(hashtext($1), hashtext($2))', [
-        fact.store,
-        ledgerIdOf(fact),
-      ]);
+    return this.database.lock(`purchase ${fact.store} ${ledgerIdOf(fact)}`, async () => {
       const known = await this.find(fact.store, ledgerIdOf(fact));
       const owner = await this.ownerOf(fact);
       const isStale = known !== null && fact.checkedAt <= known.checkedAt;

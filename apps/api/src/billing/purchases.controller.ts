@@ -1,65 +1,33 @@
-import {
-  intentSchema,
-  newIntentSchema,
-  purchaseSchema,
-  receiptSchema,
-  settlementSchema,
-  type Intent,
-  type NewIntent,
-  type Purchase,
-  type Receipt,
-  type Settlement,
-} from '@investor-network/contract/billing';
-import { pageOf, pageQuerySchema, type Page, type PageQuery } from '@investor-network/contract/paging';
-import { Body, Controller, Get, HttpCode, Post, Query } from '@nestjs/common';
-import { ContributorOnly, CurrentCaller, IdParam, Returns, type Caller } from '../common/access';
+import { purchaseRoutes } from '@investor-network/contract/billing';
+import { Controller } from '@nestjs/common';
 import { HOUR, MINUTE } from '../common/clock';
 import { RateLimit } from '../common/rate-limits';
+import { Route, type Input } from '../common/route';
 import { PurchasesService } from './purchases.service';
 
-@Controller('purchases')
+@Controller()
 export class PurchasesController {
   constructor(private readonly purchases: PurchasesService) {}
 
-  @Get()
-  @Returns(pageOf(purchaseSchema))
-  list(
-    @CurrentCaller() caller: Caller,
-    @Query({ schema: pageQuerySchema }) query: PageQuery,
-  ): Promise<Page<Purchase>> {
+  @Route(purchaseRoutes.list)
+  list({ caller, query }: Input<typeof purchaseRoutes.list>) {
     return this.purchases.list(caller.id, query);
   }
 
-  @Post('intents')
-  @ContributorOnly()
+  @Route(purchaseRoutes.intend)
   @RateLimit({ limit: 60, per: HOUR })
-  @Returns(intentSchema, 201)
-  intend(
-    @CurrentCaller() caller: Caller,
-    @Body({ schema: newIntentSchema }) intent: NewIntent,
-  ): Promise<Intent> {
-    return this.purchases.intend(caller.id, intent);
+  intend({ caller, body }: Input<typeof purchaseRoutes.intend>) {
+    return this.purchases.intend(caller.id, body);
   }
 
-  // Open to any member: by now the money has moved.
-  @Post()
+  @Route(purchaseRoutes.receive)
   @RateLimit({ limit: 60, per: MINUTE })
-  @Returns(purchaseSchema, 201)
-  receive(
-    @CurrentCaller() caller: Caller,
-    @Body({ schema: receiptSchema }) receipt: Receipt,
-  ): Promise<Purchase> {
-    return this.purchases.receive(caller.id, receipt);
+  receive({ caller, body }: Input<typeof purchaseRoutes.receive>) {
+    return this.purchases.receive(caller.id, body);
   }
 
-  @Post(':id/settle')
-  @HttpCode(200)
-  @Returns(purchaseSchema)
-  settleLocal(
-    @CurrentCaller() caller: Caller,
-    @IdParam() id: string,
-    @Body({ schema: settlementSchema }) settlement: Settlement,
-  ): Promise<Purchase> {
-    return this.purchases.settleLocal(caller.id, id, settlement);
+  @Route(purchaseRoutes.settleLocal)
+  settleLocal({ caller, params, body }: Input<typeof purchaseRoutes.settleLocal>) {
+    return this.purchases.settleLocal(caller.id, params.id, body);
   }
 }

@@ -27,9 +27,8 @@ export class Candidates {
     const found = await this.differences(memberIds);
     if (found.outdated.length + found.missing.length === 0) return;
 
-    await this.database.transaction(async () => {
-      // Numbers must be committed in order: whoever sees one takes it that all lower ones are there.
-      await this.database.rows(`SELECT pg_advisory_xact_lock(hashtext('match_candidates'))`);
+    // Numbers must be committed in order: whoever sees one takes it that all lower ones are there.
+    await this.database.lock('match_candidates', async () => {
       // Projects change and go while their owner's row is locked, so they now stand still too.
       await this.database.rows('SELECT FROM members WHERE id = ANY($1) FOR SHARE', [memberIds]);
       const { outdated, missing } = await this.differences(memberIds);

@@ -109,7 +109,8 @@ describe('a listing bought from Google', () => {
 
   it.each([404, 410])('can be paid for again when Google answers %i for a pending token', async (status) => {
     const { buyer, token, purchase } = await sellListing({ purchaseState: PENDING });
-    const intend = () => buyer.post('/purchases/intents', { productId: 'listing', projectId: buyer.projectId });
+    const intend = () =>
+      buyer.post('/purchases/intents', { productId: 'listing', projectId: buyer.projectId });
     await buyer.send(token);
     await intend().expect(409);
     google.products.delete(token);

@@ -35,7 +35,13 @@ export function OrderStatus({ order: { outcome, error, products, price, isBusy }
   if (error) return <ErrorBanner error={error} />;
   if (outcome && 'message' in outcome) {
     const { kind, message } = outcome;
-    return <Banner inset {...PROBLEM} message={kind === 'failed' ? t('billing.outcome.failed', { message }) : message} />;
+    return (
+      <Banner
+        inset
+        {...PROBLEM}
+        message={kind === 'failed' ? t('billing.outcome.failed', { message }) : message}
+      />
+    );
   }
   if (outcome) {
     const name = nameOf(outcome);

@@ -1,8 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import type { Purchase } from '@investor-network/contract/billing';
-import type { Page } from '@investor-network/contract/paging';
+import { purchaseRoutes } from '@investor-network/contract/billing';
 import { refreshMe, useMe } from '@/context/me';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { openStore } from '@/services/billing/open-store';
 import { queryClient } from '@/services/query-client';
 
@@ -38,5 +37,5 @@ export function useUnsentReceipts() {
 export const useRecentPurchases = () =>
   useQuery({
     queryKey: [PAYMENTS_KEY, 'recent'],
-    queryFn: ({ signal }) => api.get<Page<Purchase>>('/purchases', { signal }),
+    queryFn: ({ signal }) => call(purchaseRoutes.list, { signal }),
   }).data?.items ?? [];

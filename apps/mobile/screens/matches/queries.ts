@@ -1,5 +1,5 @@
-import type { Match, MatchType } from '@investor-network/contract/matches';
-import { changePagedItems, usePagedQuery } from '@/hooks/use-paged-query';
+import { matchRoutes, type Match, type MatchType } from '@investor-network/contract/matches';
+import { changePagedItems, usePagedRoute } from '@/hooks/use-paged-query';
 import { queryClient } from '@/services/query-client';
 
 /** A dismissed match keeps its row until the list is loaded again, to offer Undo. */
@@ -9,13 +9,13 @@ const MATCHES_KEY = ['matches'];
 const SUGGESTIONS = 3;
 
 export const useMatches = (type: MatchType | undefined) =>
-  usePagedQuery<ShownMatch>({ queryKey: MATCHES_KEY, path: '/matches', params: { type }, saved: true });
+  usePagedRoute(matchRoutes.list, { queryKey: MATCHES_KEY, query: { type }, saved: true });
 
 export const useSuggestions = (projectId: string) =>
-  usePagedQuery<ShownMatch>({
+  usePagedRoute(matchRoutes.listForProject, {
     queryKey: [...MATCHES_KEY, projectId],
-    path: `/projects/${projectId}/matches`,
-    params: { limit: SUGGESTIONS },
+    params: { id: projectId },
+    query: { limit: SUGGESTIONS },
   });
 
 export const refreshMatches = () => queryClient.invalidateQueries({ queryKey: MATCHES_KEY });

@@ -1,6 +1,11 @@
 import { differenceInDays } from 'date-fns/differenceInDays';
-import type { Intent, NewIntent, Purchase, Receipt } from '@investor-network/contract/billing';
-import { api } from '../api';
+import {
+  purchaseRoutes,
+  type NewIntent,
+  type Purchase,
+  type Receipt,
+} from '@investor-network/contract/billing';
+import { call } from '../api';
 import { ApiError, messageOf } from '../api-error';
 import { signedInMemberId } from '../session';
 import type { Billing, PurchaseResult, StoreTransaction } from './billing';
@@ -26,7 +31,8 @@ const REFUSALS = [400, 403, 409, 422];
 const DAYS_TO_KEEP_REFUSED = 30;
 
 /** Either plan is the same order: nobody wants both. */
-const keyOf = ({ productId, projectId }: NewIntent) => (productId === 'listing' ? `listing ${projectId}` : 'premium');
+const keyOf = ({ productId, projectId }: NewIntent) =>
+  productId === 'listing' ? `listing ${projectId}` : 'premium';
 
 export const isSameOrder = (one: NewIntent, other: NewIntent) => keyOf(one) === keyOf(other);
 
@@ -81,7 +87,7 @@ export class Checkout {
     const alreadyPaid = (await this.unsent()).find((receipt) => isSameOrder(receipt, order));
     if (alreadyPaid) return this.send(alreadyPaid);
 
-    const intent = await api.post<Intent>('/purchases/intents', order);
+    const intent = await call(purchaseRoutes.intend, { body: order });
     let result: PurchaseResult;
     try {
       result = await this.billing.purchase(order.productId, intent.id);
@@ -97,7 +103,7 @@ export class Checkout {
     const id = receipt.storeTransactionId;
     let purchase: Purchase;
     try {
-      purchase = await api.post<Purchase>('/purchases', receipt);
+      purchase = await call(purchaseRoutes.receive, { body: receipt });
     } catch (error) {
       if (!(error instanceof ApiError && REFUSALS.includes(error.status))) return { kind: 'unsent' };
       if (!refusedAt) await this.kept.put({ ...receipt, refusedAt: Date.now() });

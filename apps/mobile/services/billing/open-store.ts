@@ -1,5 +1,5 @@
-import type { Health } from '@investor-network/contract/server';
-import { api } from '../api';
+import { serverRoutes } from '@investor-network/contract/server';
+import { call } from '../api';
 import { Checkout } from './checkout';
 import { localBilling } from './local-billing';
 import { storeAdapter } from './store-adapter';
@@ -11,7 +11,7 @@ interface OpenStore {
 
 /** The store that suits the server. Null when this build has none that a production server would believe. */
 export async function openStore(memberId: string): Promise<OpenStore | null> {
-  const isLocal = (await api.get<Health>('/health')).mode === 'local';
+  const isLocal = (await call(serverRoutes.health)).mode === 'local';
   const billing = isLocal ? localBilling(memberId) : storeAdapter?.(memberId);
   return billing ? { checkout: new Checkout(memberId, billing), isLocal } : null;
 }

@@ -55,7 +55,9 @@ export async function startGooglePlay() {
     ['/subscriptionsv2/tokens/:token', store.subscriptions],
   ]) {
     purchases.get(path, ({ params }, response) =>
-      held.has(params.token) ? response.json(held.get(params.token)) : refuse(response, store.statusForUnknown, 'invalid'),
+      held.has(params.token)
+        ? response.json(held.get(params.token))
+        : refuse(response, store.statusForUnknown, 'invalid'),
     );
   }
   purchases.post('/products/listing/tokens/:token\\:consume', ({ params }, response) => {

@@ -32,7 +32,10 @@ export async function openSignedPayload(jws: string, roots: X509Certificate[]): 
   const root = roots.find((candidate) => issuedBy(intermediate, candidate));
   if (!root || !issuedBy(leaf, intermediate))
     throw new Error('The certificates do not lead to a trusted root.');
-  if (!(await hasExtension(leaf, RECEIPT_SIGNING_OID)) || !(await hasExtension(intermediate, DEVELOPER_RELATIONS_OID))) {
+  if (
+    !(await hasExtension(leaf, RECEIPT_SIGNING_OID)) ||
+    !(await hasExtension(intermediate, DEVELOPER_RELATIONS_OID))
+  ) {
     throw new Error('The certificates are not those that the App Store signs with.');
   }
   await compactVerify(jws, leaf.publicKey, { algorithms: ['ES256'] });
