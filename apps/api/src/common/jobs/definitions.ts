@@ -4,7 +4,10 @@ const RETRIED = { retryBackoff: true, heartbeatSeconds: 30, deleteAfterSeconds: 
 
 /** Jobs share a few queues, so that idle polling stays cheap and slow servers never delay local work. */
 export const LANES = {
+  /** What a member is waiting for, such as a notice. Each job must end within moments. */
   quick: { workers: 2, queue: { ...RETRIED, retryLimit: 8, retryDelay: 2 } },
+  /** Work that grows with the data, such as tagging a source again or telling thousands of members. */
+  bulk: { workers: 2, queue: { ...RETRIED, retryLimit: 8, retryDelay: 2, expireInSeconds: 4 * 3600 } },
   /** Calls to other servers, retried for about two days. */
   outbound: { workers: 6, queue: { ...RETRIED, retryLimit: 18, retryDelay: 5, retryDelayMax: 6 * 3600 } },
   /** Deliveries to followers' servers, which come by the hundred and must not hold up mail or push. */

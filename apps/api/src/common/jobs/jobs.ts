@@ -51,8 +51,8 @@ export class Jobs implements OnModuleDestroy {
     this.database.afterCommit(() => this.wake(job.lane));
   }
 
-  subscribe<Data>({ event }: JobEvent<Data>, subscriber: string, handler: Handler<Data>): void {
-    const job = defineJob<Data>(`${event}>${subscriber}`);
+  subscribe<Data>({ event }: JobEvent<Data>, subscriber: string, handler: Handler<Data>, lane?: Lane): void {
+    const job = defineJob<Data>(`${event}>${subscriber}`, lane);
     this.handle(job, handler);
     this.subscribers.set(event, [...(this.subscribers.get(event) ?? []), job]);
   }
