@@ -1,5 +1,13 @@
 import { uploadPath } from '../uploads/uploads.service';
 
+/**
+ * What other features may read of members: `JOIN ${memberRowsSql} m`. It lacks the address and the password's hash,
+ * and PostgreSQL plans it as the table itself.
+ */
+export const memberRowsSql = `(SELECT id, display_name, role, industries, regions, goals, avatar_id, fedi_handle,
+  matrix_user_id, is_moderator, is_sample, free_slot_used, premium_until, suspended_at, deletion_requested_at,
+  created_at, is_onboarded, is_visible FROM members)`;
+
 // Each takes SQL (an alias, a column or a placeholder), never a member's input.
 
 /** A `MemberSummary` as JSON, from a row of `members`. */
