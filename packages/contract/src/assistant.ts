@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { blockOfText, idSchema, instantSchema } from './fields';
+import { pageOf, pageQuerySchema } from './paging';
+import { route } from './route';
 import { oneOf } from './vocabulary';
 
 export const PROMPT_LENGTH = { min: 1, max: 4000 } as const;
@@ -15,7 +17,6 @@ export const ANSWER_FOOTER =
 const jobSchema = oneOf('job', ASSISTANT_JOBS);
 const givenIdSchema = idSchema.toLowerCase();
 
-/** `POST /assistant/messages`. Refusals: 429 `quota_spent`, 503 `assistant_unavailable`, 409 `still_answering`. */
 export const newPromptSchema = z.object({
   content: blockOfText('The prompt', PROMPT_LENGTH),
   /** Without it, a conversation is started. */
@@ -30,10 +31,9 @@ export const newPromptSchema = z.object({
 
 export const quotaSchema = z.object({ limit: z.int(), remaining: z.int(), resetsAt: instantSchema });
 
-/** `GET /assistant`. It is available when the operator has named a model. */
+/** The assistant is available when the operator has named a model. */
 export const assistantStatusSchema = quotaSchema.extend({ isAvailable: z.boolean() });
 
-/** A row of `GET /assistant/threads`, the last used first. */
 export const threadSchema = z.object({
   id: idSchema,
   title: z.string(),
@@ -41,7 +41,7 @@ export const threadSchema = z.object({
   updatedAt: instantSchema,
 });
 
-/** `GET /assistant/threads/:id`. `project` is also null once the member may no longer see it. */
+/** `project` is also null once the member may no longer see it. */
 export const threadDetailSchema = threadSchema.extend({
   project: z.object({ id: idSchema, title: z.string() }).nullable(),
 });
@@ -57,7 +57,7 @@ const answerSourceSchema = z.object({
   isCited: z.boolean(),
 });
 
-/** A row of `GET /assistant/threads/:id/messages`, newest first. An answer is Markdown, a prompt plain text. */
+/** An answer is Markdown with headings, a prompt plain text. */
 export const assistantMessageSchema = z.object({
   id: idSchema,
   role: z.enum(['user', 'assistant']),
@@ -73,6 +73,21 @@ export const assistantReplySchema = quotaSchema.extend({
   /** To be shown under the answer. */
   footer: z.string(),
 });
+
+export const assistantRoutes = {
+  status: route({ method: 'GET', path: '/assistant', answer: assistantStatusSchema }),
+  /**
+   * Refusals: 429 `quota_spent`, 503 `assistant_unavailable`, 409 `still_answering`.
+   * It needs a confirmed address, or each made-up one would bring a new quota.
+   */
+  ask: route({ method: 'POST', path: '/assistant/messages', access: 'contributor', body: newPromptSchema, answer: assistantReplySchema, status: 201 }),
+  /** The last used first. */
+  listThreads: route({ method: 'GET', path: '/assistant/threads', query: pageQuerySchema, answer: pageOf(threadSchema) }),
+  readThread: route({ method: 'GET', path: '/assistant/threads/:id', answer: threadDetailSchema }),
+  /** Newest first. */
+  listMessages: route({ method: 'GET', path: '/assistant/threads/:id/messages', query: pageQuerySchema, answer: pageOf(assistantMessageSchema) }),
+  deleteThread: route({ method: 'DELETE', path: '/assistant/threads/:id' }),
+};
 
 export type AssistantJob = (typeof ASSISTANT_JOBS)[number];
 export type NewPrompt = z.infer<typeof newPromptSchema>;

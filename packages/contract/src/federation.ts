@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './fields';
+import { pageOf, pageQuerySchema } from './paging';
+import { route } from './route';
 
 const HANDLE_LENGTH = { min: 3, max: 30 } as const;
 
@@ -27,10 +29,9 @@ export function handleFromName(displayName: string): string {
 /** `@ada@network.example` */
 export const fediHandleOf = (handle: string, serverUrl: string) => `@${handle}@${new URL(serverUrl).host}`;
 
-/** `POST /me/federation` makes the member's public profile, whose handle never changes. `DELETE` closes it. */
 export const newPublicProfileSchema = z.object({ handle: handleSchema });
 
-/** `GET /me/federation`. Until the member has a handle, nothing about them is public. */
+/** Until the member has a handle, nothing about them is public. */
 export const federationStatusSchema = z.object({
   /** What follows the second `@` of every handle here. */
   server: z.string(),
@@ -58,6 +59,19 @@ export const newServerBlockSchema = z.object({
 });
 
 export const blockedServerSchema = z.object({ id: idSchema, domain: z.string(), createdAt: instantSchema });
+
+export const federationRoutes = {
+  status: route({ method: 'GET', path: '/me/federation', answer: federationStatusSchema }),
+  /** Makes the member's public profile, whose handle never changes. */
+  openProfile: route({ method: 'POST', path: '/me/federation', access: 'contributor', body: newPublicProfileSchema, answer: federationStatusSchema, status: 201 }),
+  closeProfile: route({ method: 'DELETE', path: '/me/federation', answer: federationStatusSchema }),
+};
+
+export const blockedServerRoutes = {
+  list: route({ method: 'GET', path: '/blocked-servers', access: 'moderator', query: pageQuerySchema, answer: pageOf(blockedServerSchema) }),
+  block: route({ method: 'POST', path: '/blocked-servers', access: 'moderator', body: newServerBlockSchema, answer: blockedServerSchema, status: 201 }),
+  unblock: route({ method: 'DELETE', path: '/blocked-servers/:id', access: 'moderator', answer: blockedServerSchema }),
+};
 
 export type NewPublicProfile = z.infer<typeof newPublicProfileSchema>;
 export type FederationStatus = z.infer<typeof federationStatusSchema>;

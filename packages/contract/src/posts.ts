@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { feedPostSchema } from './feed';
 import { blankable, blockOfText, choices, idSchema, instantSchema } from './fields';
 import { memberSummarySchema } from './members';
-import { pageQuerySchema } from './paging';
+import { pageOf, pageQuerySchema } from './paging';
+import { route } from './route';
 import { industrySchema, regionSchema, topicSchema } from './vocabulary';
 
 export const POST_LIMITS = {
@@ -44,13 +45,9 @@ export const ALREADY_SENT = 'already_sent';
 /** A post's row in the feed, with its whole text. */
 export const postSchema = feedPostSchema.extend({ federate: z.boolean() });
 
-/** `GET /posts` */
 export const postListQuerySchema = pageQuerySchema
   .extend({ authorId: blankable(idSchema), projectId: blankable(idSchema) })
   .refine(({ authorId, projectId }) => !authorId !== !projectId, 'Give either authorId or projectId');
-
-/** `PATCH /posts/:id`, for a post or a comment. */
-export const federateChangeSchema = z.object({ federate: federateFlag });
 
 export const newCommentSchema = z.object({
   ...sendingShape,
@@ -58,9 +55,9 @@ export const newCommentSchema = z.object({
 });
 
 /** Someone on another server, such as `@ada@social.example`. */
-const remoteActorSchema = z.object({ handle: z.string(), url: z.string() });
+export const remoteActorSchema = z.object({ handle: z.string(), url: z.string() });
 
-/** With neither `author` nor `remoteActor`, its author's account was deleted. `DELETE /posts/:id` deletes it. */
+/** With neither `author` nor `remoteActor`, its author's account was deleted. */
 export const commentSchema = z.object({
   id: idSchema,
   postId: idSchema,
@@ -72,23 +69,31 @@ export const commentSchema = z.object({
   createdAt: instantSchema,
 });
 
-/** `POST /posts/suggestions`. The text is not stored. */
-export const suggestionRequestSchema = z.object({
-  body: blockOfText('The text', { max: POST_LIMITS.body.max }),
-});
-
 export const suggestedTagsSchema = z.object({
   industry: industrySchema.nullable(),
   region: regionSchema.nullable(),
   topic: topicSchema.nullable(),
 });
 
+export const postRoutes = {
+  create: route({ method: 'POST', path: '/posts', access: 'contributor', body: newPostSchema, answer: postSchema, status: 201 }),
+  list: route({ method: 'GET', path: '/posts', query: postListQuerySchema, answer: pageOf(feedPostSchema) }),
+  /** The text is not stored. */
+  suggestTags: route({ method: 'POST', path: '/posts/suggestions', body: z.object({ body: blockOfText('The text', { max: POST_LIMITS.body.max }) }), answer: suggestedTagsSchema }),
+  read: route({ method: 'GET', path: '/posts/:id', answer: postSchema }),
+  /** For a post or a comment. */
+  setFederate: route({ method: 'PATCH', path: '/posts/:id', body: z.object({ federate: federateFlag }) }),
+  /** For a post or a comment. */
+  delete: route({ method: 'DELETE', path: '/posts/:id' }),
+  /** Newest first. */
+  listComments: route({ method: 'GET', path: '/posts/:id/comments', query: pageQuerySchema, answer: pageOf(commentSchema) }),
+  comment: route({ method: 'POST', path: '/posts/:id/comments', access: 'contributor', body: newCommentSchema, answer: commentSchema, status: 201 }),
+};
+
 export type NewPost = z.infer<typeof newPostSchema>;
 export type Post = z.infer<typeof postSchema>;
 export type PostListQuery = z.infer<typeof postListQuerySchema>;
-export type FederateChange = z.infer<typeof federateChangeSchema>;
 export type NewComment = z.infer<typeof newCommentSchema>;
 export type RemoteActor = z.infer<typeof remoteActorSchema>;
 export type Comment = z.infer<typeof commentSchema>;
-export type SuggestionRequest = z.infer<typeof suggestionRequestSchema>;
 export type SuggestedTags = z.infer<typeof suggestedTagsSchema>;

@@ -53,8 +53,8 @@ export class AssistantService {
   async ask(memberId: string, request: NewPrompt): Promise<AssistantReply> {
     if (!this.model.isSetUp) throw assistantUnavailable();
     const requestKey = keyOf(memberId, request);
-    // Looked up in turn, so that a retry finds either the first attempt's hold or its answer.
-    const started = await this.quota.inTurn(
+    // Looked up under the lock, so that a retry finds either the first attempt's hold or its answer.
+    const started = await this.quota.lock(
       memberId,
       async () =>
         (await this.threads.exchangeOf(requestKey)) ?? {
@@ -83,7 +83,7 @@ export class AssistantService {
       const answer = readAnswer(await this.model.answer(briefingFor(material)), material.news);
       if (!answer.content) throw assistantUnavailable();
       const { job, project, prompt } = material;
-      return await this.quota.inTurn(memberId, async () => {
+      return await this.quota.lock(memberId, async () => {
         if (!(await this.quota.spend(holdId))) throw assistantUnavailable();
         const { threadId } = request;
         return this.threads.add(memberId, {

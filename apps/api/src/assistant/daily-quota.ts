@@ -57,7 +57,7 @@ export class DailyQuota implements OnModuleInit {
   }
 
   /** A transaction that none of the member's other requests overlaps. `hold` and `spend` need one. */
-  inTurn<Result>(memberId: string, work: () => Promise<Result>): Promise<Result> {
+  lock<Result>(memberId: string, work: () => Promise<Result>): Promise<Result> {
     return this.database.transaction(async () => {
       await this.members.get(memberId, { lock: true });
       return work();
@@ -88,7 +88,7 @@ export class DailyQuota implements OnModuleInit {
     return id;
   }
 
-  /** False if the hold has ended, since another request may have taken its place. */
+  /** False if the hold has ended, since another request may have used that part of the quota. */
   async spend(holdId: string): Promise<boolean> {
     const spent = await this.database.first(
       'UPDATE assistant_requests SET held_until = NULL WHERE id = $1 AND held_until > $2 RETURNING id',

@@ -66,8 +66,8 @@ export class LocalActors {
     );
   }
 
-  /** Everything that an actor sends takes turns on its row, which fixes the order of its activities. */
-  inTurn<Result>(id: string, work: (actor: LocalActor) => Promise<Result>): Promise<Result | undefined> {
+  /** Runs `work` with the actor's row locked, which fixes the order of its activities. */
+  lock<Result>(id: string, work: (actor: LocalActor) => Promise<Result>): Promise<Result | undefined> {
     return this.database.transaction(async () => {
       await this.database.rows('SELECT FROM local_actors WHERE id = $1 FOR NO KEY UPDATE', [id]);
       const actor = await this.database.first<LocalActor>(`${ACTORS} WHERE a.id = $1`, [id]);

@@ -3,6 +3,7 @@ import type { UploadedImage } from '@investor-network/contract/uploads';
 import { Injectable } from '@nestjs/common';
 import { positionOf, toPage } from '../common/paging';
 import { Database } from '../database/database';
+import { isFederatedPostSql } from '../posts/post-sql';
 
 const PAGE_LENGTH = 20;
 
@@ -35,7 +36,7 @@ const NOTES = `SELECT n.id, n.actor_id AS "actorId", a.handle, n.kind, n.source_
 
 // The source is asked each time, so that outsiders lose sight of it before any job has run.
 const PUBLIC_NOTES = `${NOTES} JOIN members m ON m.fedi_handle = a.handle WHERE m.is_visible AND CASE n.kind
-    WHEN 'post' THEN (SELECT federate AND state = 'visible' FROM posts WHERE id = n.source_id)
+    WHEN 'post' THEN ${isFederatedPostSql('n.source_id')}
     ELSE (SELECT federate AND state <> 'removed' FROM projects WHERE id = n.source_id) END`;
 
 @Injectable()

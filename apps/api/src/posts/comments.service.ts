@@ -1,6 +1,6 @@
 import { isolated } from '@investor-network/contract/isolated';
 import { excerpt, plainText } from '@investor-network/contract/markdown';
-import { POST_LIMITS, type NewComment, type RemoteActor } from '@investor-network/contract/posts';
+import { POST_LIMITS, type Comment, type NewComment, type RemoteActor } from '@investor-network/contract/posts';
 import { Injectable } from '@nestjs/common';
 import { IsNull } from 'typeorm';
 import { invalid, notFound } from '../common/errors';
@@ -33,9 +33,9 @@ export class CommentsService {
     private readonly notices: NoticesService,
   ) {}
 
-  create(authorId: string, postId: string, { clientId, body, federate }: NewComment): Promise<PostRecord> {
+  create(authorId: string, postId: string, { clientId, body, federate }: NewComment): Promise<Comment> {
     const form = { clientId, postId, body, federate };
-    return this.records.writeOnce(authorId, form, async (sender) => {
+    const write = async (sender: Partial<PostRecord>) => {
       await this.reader.row(authorId, postId);
       const [post] = await this.records.lock({ id: postId });
       if (!post) throw notFound('post');
@@ -44,7 +44,8 @@ export class CommentsService {
       const { displayName } = await this.database.manager.findOneByOrFail(Member, { id: authorId });
       await this.tellAuthor(post, comment, displayName);
       return comment;
-    });
+    };
+    return this.records.writeOnce(authorId, form, write, (id) => this.reader.comment(authorId, id));
   }
 
   /** Stores a reply from another server once. Gives nothing if it is known, or if its post is not public. */

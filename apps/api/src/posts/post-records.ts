@@ -1,5 +1,5 @@
 import { excerpt, plainText } from '@investor-network/contract/markdown';
-import { ALREADY_SENT } from '@investor-network/contract/posts';
+import { ALREADY_SENT, type RemoteActor } from '@investor-network/contract/posts';
 import { Injectable } from '@nestjs/common';
 import { createHash, randomUUID } from 'node:crypto';
 import { Any, type FindOptionsWhere } from 'typeorm';
@@ -65,18 +65,21 @@ export class PostRecords {
     return this.find(visible);
   }
 
-  /** Runs `write` in a transaction, unless this very form was sent before. Gives the record either way. */
-  writeOnce(
+  /**
+   * Runs `write`, unless this very form was sent before. The answer is read in the same transaction, so that
+   * nothing is stored for a request that fails.
+   */
+  writeOnce<Answer>(
     authorId: string,
     { clientId, ...form }: { clientId?: string },
     write: (sender: Partial<PostRecord>) => Promise<PostRecord>,
-  ): Promise<PostRecord> {
-    return this.database.transaction(async () => {
-      if (!clientId) return write({ authorId });
-      const fingerprint = createHash('sha256').update(JSON.stringify(form)).digest('base64');
-      await this.database.rows('SELECT pg_advisory_xact_lock(hashtext($1::uuid::text))', [clientId]);
+    read: (id: string) => Promise<Answer>,
+  ): Promise<Answer> {
+    if (!clientId) return this.database.transaction(async () => read((await write({ authorId })).id));
+    const fingerprint = createHash('sha256').update(JSON.stringify(form)).digest('base64');
+    return this.database.lock(`post ${clientId.toLowerCase()}`, async () => {
       const [earlier] = await this.find({ authorId, clientId });
-      if (!earlier) return write({ authorId, clientId, fingerprint });
+      if (!earlier) return read((await write({ authorId, clientId, fingerprint })).id);
       if (earlier.state !== 'visible')
         throw conflict('This was already posted, and has since been deleted', ALREADY_SENT);
       if (earlier.fingerprint !== fingerprint)
@@ -84,7 +87,7 @@ export class PostRecords {
           'An earlier version of this was already posted. Send it again to post both',
           ALREADY_SENT,
         );
-      return earlier;
+      return read(earlier.id);
     });
   }
 
@@ -109,6 +112,14 @@ export class PostRecords {
     await this.index.remove(
       'post',
       posts.filter(({ state }) => state !== 'visible').map(({ id }) => id),
+    );
+  }
+
+  /** The comments of someone on another server then show this handle. */
+  async renameRemoteAuthor(remoteActor: RemoteActor): Promise<void> {
+    await this.database.rows(
+      `UPDATE posts SET remote_actor = $2 WHERE remote_actor IS NOT NULL AND remote_actor ->> 'url' = $1`,
+      [remoteActor.url, remoteActor],
     );
   }
 

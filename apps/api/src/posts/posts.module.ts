@@ -1,4 +1,5 @@
-import { Module } from '@nestjs/common';
+import { postRoutes } from '@investor-network/contract/posts';
+import { Module, RequestMethod, type MiddlewareConsumer, type NestModule } from '@nestjs/common';
 import { FeedModule } from '../feed/feed.module';
 import { NewsModule } from '../news/news.module';
 import { NoticesModule } from '../notices/notices.module';
@@ -7,6 +8,7 @@ import { ReportsModule } from '../reports/reports.module';
 import { UploadsModule } from '../uploads/uploads.module';
 import { CommentsService } from './comments.service';
 import { PostChanges } from './post-changes';
+import { PostQueueMiddleware } from './post-queue.middleware';
 import { PostReader } from './post-reader';
 import { PostRecords } from './post-records';
 import { PostUpkeep } from './post-upkeep';
@@ -28,4 +30,13 @@ import { SampleDiscussions } from './sample/sample-discussions';
   ],
   exports: [CommentsService, PostChanges, PostRecords],
 })
-export class PostsModule {}
+export class PostsModule implements NestModule {
+  configure(consumer: MiddlewareConsumer): void {
+    consumer
+      .apply(PostQueueMiddleware)
+      .forRoutes(
+        { method: RequestMethod.POST, path: postRoutes.comment.path },
+        { method: RequestMethod.ALL, path: '/feed/likes/:id' },
+      );
+  }
+}

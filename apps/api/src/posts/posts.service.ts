@@ -1,5 +1,5 @@
 import { plainText } from '@investor-network/contract/markdown';
-import type { NewPost, SuggestedTags } from '@investor-network/contract/posts';
+import type { NewPost, Post, SuggestedTags } from '@investor-network/contract/posts';
 import { MAX_TAGS_PER_FACET } from '@investor-network/contract/tagging';
 import { Injectable } from '@nestjs/common';
 import { invalid } from '../common/errors';
@@ -7,6 +7,7 @@ import { NewsStories } from '../news/stories/news-stories';
 import { LiveProjects } from '../projects/live-projects';
 import { tagText } from '../tagging/tag-text';
 import { UploadsService } from '../uploads/uploads.service';
+import { PostReader } from './post-reader';
 import { PostRecords } from './post-records';
 import type { PostRecord } from './post.entity';
 
@@ -23,26 +24,34 @@ export function suggestTags(body: string): SuggestedTags {
 export class PostsService {
   constructor(
     private readonly records: PostRecords,
+    private readonly reader: PostReader,
     private readonly uploads: UploadsService,
     private readonly stories: NewsStories,
     private readonly projects: LiveProjects,
   ) {}
 
-  create(authorId: string, form: NewPost): Promise<PostRecord> {
-    return this.records.writeOnce(authorId, form, async (sender) => {
-      const subject = await this.subjectOf(authorId, form);
-      const industries = combined(form.industry, subject.industries);
-      if (industries.length === 0) throw invalid('Choose an industry', 'industry');
-      return this.records.add({
-        ...sender,
-        ...subject,
-        industries,
-        regions: combined(form.region, subject.regions),
-        topics: combined(form.topic, subject.topics),
-        body: form.body,
-        federate: form.federate,
-        images: await this.uploads.claim(authorId, form.imageIds),
-      });
+  create(authorId: string, form: NewPost): Promise<Post> {
+    return this.records.writeOnce(
+      authorId,
+      form,
+      (sender) => this.add(authorId, form, sender),
+      (id) => this.reader.post(authorId, id),
+    );
+  }
+
+  private async add(authorId: string, form: NewPost, sender: Partial<PostRecord>): Promise<PostRecord> {
+    const subject = await this.subjectOf(authorId, form);
+    const industries = combined(form.industry, subject.industries);
+    if (industries.length === 0) throw invalid('Choose an industry', 'industry');
+    return this.records.add({
+      ...sender,
+      ...subject,
+      industries,
+      regions: combined(form.region, subject.regions),
+      topics: combined(form.topic, subject.topics),
+      body: form.body,
+      federate: form.federate,
+      images: await this.uploads.claim(authorId, form.imageIds),
     });
   }
 

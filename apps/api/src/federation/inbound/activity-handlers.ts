@@ -43,7 +43,7 @@ export class ActivityHandlers {
     const { id, actor } = activity;
     const change = await this.changeFor(activity);
     if (!change) return;
-    await this.senders.inTurn(actor, async () => {
+    await this.senders.lock(actor, async () => {
       if (id && (await this.memory.recall('handled', [actor, id]))) return;
       await change();
       if (id) await this.memory.remember('handled', [actor, id], true);

@@ -2,6 +2,7 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock, DAY } from '../../common/clock';
 import { Jobs } from '../../common/jobs/jobs';
 import { Database } from '../../database/database';
+import { isRemoteCommentSql } from '../../posts/post-sql';
 import { SERVER_BLOCKED } from '../blocked-servers';
 import { RemoteActors } from './remote-actors';
 import { Replies } from './replies';
@@ -24,7 +25,7 @@ export class Departures implements OnModuleInit {
 
   /** Foreign keys take its follows and likes. */
   deleteActor(url: string): Promise<void> {
-    return this.senders.inTurn(url, async () => {
+    return this.senders.lock(url, async () => {
       await this.replies.delete(url);
       await this.database.rows('DELETE FROM remote_actors WHERE url = $1', [url]);
     });
@@ -33,7 +34,7 @@ export class Departures implements OnModuleInit {
   private async silence(domain: string): Promise<void> {
     const sql = 'SELECT url FROM remote_actors WHERE $1 = ANY(domains)';
     for (const { url } of await this.database.rows<{ url: string }>(sql, [domain])) {
-      await this.senders.inTurn(url, async () => {
+      await this.senders.lock(url, async () => {
         await this.replies.delete(url);
         await this.database.rows('DELETE FROM remote_likes WHERE remote_url = $1', [url]);
       });
@@ -42,7 +43,7 @@ export class Departures implements OnModuleInit {
 
   private async prune(): Promise<void> {
     await this.database.rows(
-      `DELETE FROM remote_replies WHERE NOT EXISTS (SELECT FROM posts WHERE remote_id = url AND state = 'visible')
+      `DELETE FROM remote_replies WHERE NOT ${isRemoteCommentSql('url')}
          AND NOT EXISTS (SELECT FROM projects WHERE id = thread_id)`,
     );
     const unused = ['remote_followers', 'remote_likes', 'remote_replies'].map(

@@ -29,7 +29,7 @@ export class Followers {
   }
 
   add(actorId: string, sender: Sender, followUrl: string): Promise<void> {
-    return this.actors.inTurn(actorId, async ({ handle, profile }) => {
+    return this.actors.lock(actorId, async ({ handle, profile }) => {
       if (!profile) return;
       await this.database.rows(
         `INSERT INTO remote_followers VALUES ($1, $2, $3)

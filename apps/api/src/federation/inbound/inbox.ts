@@ -24,7 +24,7 @@ export class Inbox {
   async receive(request: Request, activity: Activity): Promise<void> {
     const { type, actor, object } = activity;
     if (await this.blocks.covers(actor)) return;
-    if (type === 'Delete' && urlOf(object) === actor) return this.receiveFarewell(request, actor);
+    if (type === 'Delete' && urlOf(object) === actor) return this.receiveActorDeletion(request, actor);
     const signer = await this.signerOf(request);
     if (!signer) throw unauthorized('The HTTP signature could not be verified');
     // Servers also pass on what others wrote. That proves nothing, and its author sends us what concerns us.
@@ -32,7 +32,7 @@ export class Inbox {
   }
 
   /** Servers announce each deleted account to everyone, by when its key can no longer be fetched. */
-  private async receiveFarewell(request: Request, actor: string): Promise<void> {
+  private async receiveActorDeletion(request: Request, actor: string): Promise<void> {
     if (!(await this.senders.isKnown(actor))) return;
     if ((await this.signerOf(request)) !== actor && !(await this.senders.isGone(actor)))
       throw unauthorized('Only an actor itself can announce its deletion');

@@ -59,11 +59,8 @@ export class RemoteActors {
     );
   }
 
-  /** One sender's activities take turns, so that a Delete cannot slip past the Create that it undoes. */
-  inTurn<Result>(url: string, work: () => Promise<Result>): Promise<Result> {
-    return this.database.transaction(async () => {
-      await this.database.rows('SELECT pg_advisory_xact_lock(hashtext($1))', [url]);
-      return work();
-    });
+  /** Handles one sender's activities one at a time, so that a Delete cannot overtake the Create that it undoes. */
+  lock<Result>(url: string, work: () => Promise<Result>): Promise<Result> {
+    return this.database.lock(`remote actor ${url}`, work);
   }
 }

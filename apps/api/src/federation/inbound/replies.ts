@@ -106,11 +106,8 @@ export class Replies implements OnModuleInit {
   }
 
   /** The comments show the new handle. */
-  async rename({ url, handle }: Sender): Promise<void> {
-    await this.database.rows(
-      `UPDATE posts SET remote_actor = $2 WHERE remote_actor IS NOT NULL AND remote_actor ->> 'url' = $1`,
-      [url, { handle, url }],
-    );
+  rename({ url, handle }: Sender): Promise<void> {
+    return this.posts.renameRemoteAuthor({ handle, url });
   }
 
   private async tellOwner(id: string, { handle }: Sender, url: string, body: string): Promise<void> {

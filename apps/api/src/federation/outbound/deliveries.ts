@@ -25,7 +25,7 @@ interface Delivery extends Signer {
 }
 
 /**
- * What an actor sends to an inbox waits in one line, and only the head of the line has a job. So nothing
+ * What an actor sends to an inbox waits in one queue, and only its head has a job. So nothing
  * overtakes, and a server that is down costs one attempt at a time and delays no other.
  */
 @Injectable()
@@ -44,7 +44,7 @@ export class Deliveries implements OnModuleInit {
     this.jobs.handle(DELIVER, ({ id, failures }) => this.deliver(id, failures));
   }
 
-  /** In the actor's turn. */
+  /** Under the actor's lock. */
   async send(actorId: string, inboxes: string[], activity: object): Promise<void> {
     await this.noteReached(actorId, inboxes);
     const heads = await this.database.rows<{ id: number }>(
@@ -77,7 +77,7 @@ export class Deliveries implements OnModuleInit {
     );
   }
 
-  /** In the actor's turn. A deleted member's handle and keys go with their last delivery. */
+  /** Under the actor's lock. A deleted member's handle and keys go with their last delivery. */
   async dropIfFinished(actorId: string): Promise<void> {
     await this.database.rows(
       'DELETE FROM local_actors WHERE id = $1 AND is_closed AND NOT EXISTS (SELECT FROM deliveries WHERE actor_id = $1)',
@@ -96,7 +96,7 @@ export class Deliveries implements OnModuleInit {
     if (!delivery) return;
     const isSettled = await this.attempt(delivery);
     const isOverdue = delivery.createdAt < this.clock.fromNow(-PATIENCE);
-    await this.actors.inTurn(delivery.actorId, () =>
+    await this.actors.lock(delivery.actorId, () =>
       isSettled || isOverdue ? this.advance(delivery) : this.postpone(delivery),
     );
   }

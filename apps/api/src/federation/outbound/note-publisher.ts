@@ -46,15 +46,14 @@ export class NotePublisher implements OnModuleInit {
 
   async publish(source: Source): Promise<void> {
     const sharerId = await this.actorFor(source);
-    await this.database.transaction(async () => {
-      // Without it, a deletion would not see the note that is being created for the same thing.
-      await this.database.rows('SELECT pg_advisory_xact_lock(hashtext($1))', [`share ${source.sourceId}`]);
+    // Without the lock, a deletion would not see the note that is being created for the same thing.
+    await this.database.lock(`share ${source.sourceId}`, async () => {
       const actorId = sharerId ?? (await this.notes.of(source))?.actorId;
-      if (actorId) await this.actors.inTurn(actorId, (actor) => this.sendDifference(actor, source));
+      if (actorId) await this.actors.lock(actorId, (actor) => this.sendDifference(actor, source));
     });
   }
 
-  /** In its actor's turn. */
+  /** Under its actor's lock. */
   async withdraw(note: SharedNote): Promise<void> {
     await this.database.rows('DELETE FROM shared_notes WHERE id = $1', [note.id]);
     await this.deliveries.sendToReached(note.actorId, this.documents.deleteNote(note));

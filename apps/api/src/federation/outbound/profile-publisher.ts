@@ -4,6 +4,7 @@ import { Jobs } from '../../common/jobs/jobs';
 import { Database } from '../../database/database';
 import { AccountData } from '../../members/account-data';
 import { PROFILE_CHANGED, SUSPENSION_CHANGED } from '../../members/member-events';
+import { federatedPostsSql } from '../../posts/post-sql';
 import { Addresses } from '../addresses';
 import { Documents } from '../documents';
 import { Followers } from '../inbound/followers';
@@ -48,7 +49,7 @@ export class ProfilePublisher implements OnModuleInit {
   }
 
   private async announce(actorId: string): Promise<void> {
-    await this.actors.inTurn(actorId, async (actor) => {
+    await this.actors.lock(actorId, async (actor) => {
       const hasChanged = await this.database.first(
         `UPDATE local_actors SET announced_profile = $2
          WHERE id = $1 AND NOT is_closed AND announced_profile IS DISTINCT FROM $2 RETURNING id`,
@@ -62,9 +63,8 @@ export class ProfilePublisher implements OnModuleInit {
   /** Nothing new goes out for a hidden member, so on their return their things catch up. */
   private async catchUp(memberId: string): Promise<void> {
     const sources = await this.database.rows<Source>(
-      `SELECT 'post' AS kind, id AS "sourceId", created_at FROM posts
-       WHERE author_id = $1 AND federate AND state = 'visible'
-         AND NOT EXISTS (SELECT FROM shared_notes WHERE source_id = posts.id)
+      `SELECT 'post' AS kind, id AS "sourceId", created_at FROM (${federatedPostsSql('$1')}) post
+       WHERE NOT EXISTS (SELECT FROM shared_notes WHERE source_id = post.id)
        UNION ALL SELECT 'project', id, created_at FROM projects WHERE owner_id = $1 AND federate
        ORDER BY created_at`,
       [memberId],
@@ -91,15 +91,15 @@ export class ProfilePublisher implements OnModuleInit {
 
   /** Each note gets its own Delete: not every server drops an actor's posts with the actor. */
   close(actorId: string): Promise<void> {
-    return this.actors.inTurn(actorId, async ({ handle }) => {
+    return this.actors.lock(actorId, async ({ handle }) => {
       const wasOpen = await this.database.first(
         'UPDATE local_actors SET is_closed = true, announced_profile = NULL WHERE id = $1 AND NOT is_closed RETURNING id',
         [actorId],
       );
       if (!wasOpen) return;
       for (const note of await this.notes.allBy(actorId)) await this.publisher.withdraw(note);
-      const farewell = this.documents.activity('Delete', handle, this.addresses.actor(handle));
-      await this.deliveries.sendToReached(actorId, farewell);
+      const deletion = this.documents.activity('Delete', handle, this.addresses.actor(handle));
+      await this.deliveries.sendToReached(actorId, deletion);
       await this.deliveries.dropIfFinished(actorId);
     });
   }
