@@ -80,12 +80,29 @@ export const assistantRoutes = {
    * Refusals: 429 `quota_spent`, 503 `assistant_unavailable`, 409 `still_answering`.
    * It needs a confirmed address, or each made-up one would bring a new quota.
    */
-  ask: route({ method: 'POST', path: '/assistant/messages', access: 'contributor', body: newPromptSchema, answer: assistantReplySchema, status: 201 }),
+  ask: route({
+    method: 'POST',
+    path: '/assistant/messages',
+    access: 'contributor',
+    body: newPromptSchema,
+    answer: assistantReplySchema,
+    status: 201,
+  }),
   /** The last used first. */
-  listThreads: route({ method: 'GET', path: '/assistant/threads', query: pageQuerySchema, answer: pageOf(threadSchema) }),
+  listThreads: route({
+    method: 'GET',
+    path: '/assistant/threads',
+    query: pageQuerySchema,
+    answer: pageOf(threadSchema),
+  }),
   readThread: route({ method: 'GET', path: '/assistant/threads/:id', answer: threadDetailSchema }),
   /** Newest first. */
-  listMessages: route({ method: 'GET', path: '/assistant/threads/:id/messages', query: pageQuerySchema, answer: pageOf(assistantMessageSchema) }),
+  listMessages: route({
+    method: 'GET',
+    path: '/assistant/threads/:id/messages',
+    query: pageQuerySchema,
+    answer: pageOf(assistantMessageSchema),
+  }),
   deleteThread: route({ method: 'DELETE', path: '/assistant/threads/:id' }),
 };
 

@@ -63,14 +63,39 @@ export const blockedServerSchema = z.object({ id: idSchema, domain: z.string(), 
 export const federationRoutes = {
   status: route({ method: 'GET', path: '/me/federation', answer: federationStatusSchema }),
   /** Makes the member's public profile, whose handle never changes. */
-  openProfile: route({ method: 'POST', path: '/me/federation', access: 'contributor', body: newPublicProfileSchema, answer: federationStatusSchema, status: 201 }),
+  openProfile: route({
+    method: 'POST',
+    path: '/me/federation',
+    access: 'contributor',
+    body: newPublicProfileSchema,
+    answer: federationStatusSchema,
+    status: 201,
+  }),
   closeProfile: route({ method: 'DELETE', path: '/me/federation', answer: federationStatusSchema }),
 };
 
 export const blockedServerRoutes = {
-  list: route({ method: 'GET', path: '/blocked-servers', access: 'moderator', query: pageQuerySchema, answer: pageOf(blockedServerSchema) }),
-  block: route({ method: 'POST', path: '/blocked-servers', access: 'moderator', body: newServerBlockSchema, answer: blockedServerSchema, status: 201 }),
-  unblock: route({ method: 'DELETE', path: '/blocked-servers/:id', access: 'moderator', answer: blockedServerSchema }),
+  list: route({
+    method: 'GET',
+    path: '/blocked-servers',
+    access: 'moderator',
+    query: pageQuerySchema,
+    answer: pageOf(blockedServerSchema),
+  }),
+  block: route({
+    method: 'POST',
+    path: '/blocked-servers',
+    access: 'moderator',
+    body: newServerBlockSchema,
+    answer: blockedServerSchema,
+    status: 201,
+  }),
+  unblock: route({
+    method: 'DELETE',
+    path: '/blocked-servers/:id',
+    access: 'moderator',
+    answer: blockedServerSchema,
+  }),
 };
 
 export type NewPublicProfile = z.infer<typeof newPublicProfileSchema>;

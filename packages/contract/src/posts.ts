@@ -76,18 +76,42 @@ export const suggestedTagsSchema = z.object({
 });
 
 export const postRoutes = {
-  create: route({ method: 'POST', path: '/posts', access: 'contributor', body: newPostSchema, answer: postSchema, status: 201 }),
+  create: route({
+    method: 'POST',
+    path: '/posts',
+    access: 'contributor',
+    body: newPostSchema,
+    answer: postSchema,
+    status: 201,
+  }),
   list: route({ method: 'GET', path: '/posts', query: postListQuerySchema, answer: pageOf(feedPostSchema) }),
   /** The text is not stored. */
-  suggestTags: route({ method: 'POST', path: '/posts/suggestions', body: z.object({ body: blockOfText('The text', { max: POST_LIMITS.body.max }) }), answer: suggestedTagsSchema }),
+  suggestTags: route({
+    method: 'POST',
+    path: '/posts/suggestions',
+    body: z.object({ body: blockOfText('The text', { max: POST_LIMITS.body.max }) }),
+    answer: suggestedTagsSchema,
+  }),
   read: route({ method: 'GET', path: '/posts/:id', answer: postSchema }),
   /** For a post or a comment. */
   setFederate: route({ method: 'PATCH', path: '/posts/:id', body: z.object({ federate: federateFlag }) }),
   /** For a post or a comment. */
   delete: route({ method: 'DELETE', path: '/posts/:id' }),
   /** Newest first. */
-  listComments: route({ method: 'GET', path: '/posts/:id/comments', query: pageQuerySchema, answer: pageOf(commentSchema) }),
-  comment: route({ method: 'POST', path: '/posts/:id/comments', access: 'contributor', body: newCommentSchema, answer: commentSchema, status: 201 }),
+  listComments: route({
+    method: 'GET',
+    path: '/posts/:id/comments',
+    query: pageQuerySchema,
+    answer: pageOf(commentSchema),
+  }),
+  comment: route({
+    method: 'POST',
+    path: '/posts/:id/comments',
+    access: 'contributor',
+    body: newCommentSchema,
+    answer: commentSchema,
+    status: 201,
+  }),
 };
 
 export type NewPost = z.infer<typeof newPostSchema>;

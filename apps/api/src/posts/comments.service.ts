@@ -1,6 +1,11 @@
 import { isolated } from '@investor-network/contract/isolated';
 import { excerpt, plainText } from '@investor-network/contract/markdown';
-import { POST_LIMITS, type Comment, type NewComment, type RemoteActor } from '@investor-network/contract/posts';
+import {
+  POST_LIMITS,
+  type Comment,
+  type NewComment,
+  type RemoteActor,
+} from '@investor-network/contract/posts';
 import { Injectable } from '@nestjs/common';
 import { IsNull } from 'typeorm';
 import { invalid, notFound } from '../common/errors';

@@ -7,6 +7,8 @@ export const posts = {
   deleteTitle: 'Delete this post?',
   deleteMessage: 'Its comments, likes and images go with it. This cannot be undone.',
   deleted: 'Post deleted',
+  onlyStart: 'The rest has not loaded yet.',
+  onlyStartOffline: 'This is the start of the post. The rest loads when you are back online.',
   federate: {
     label: 'Share to the open social web',
     hint: 'Makes this post public, with your name, picture and handle. Other servers keep copies.',

@@ -20,7 +20,7 @@ interface ConversationProps {
 
 function Conversation({ threadId, project, onStarted }: ConversationProps) {
   const prompt = usePrompt(threadId, project, onStarted);
-  const pending = prompt.isSending ? prompt.content : undefined;
+  const { pending } = prompt;
   const opening = pending ? (
     <ScrollBody>
       <PendingExchange prompt={pending} />

@@ -1,17 +1,17 @@
 import { queryOptions, useQuery, type InfiniteData } from '@tanstack/react-query';
 import {
+  assistantRoutes,
   LONGEST_ANSWER_SECONDS,
   type AssistantMessage,
   type AssistantReply,
   type AssistantStatus,
   type NewPrompt,
   type Thread,
-  type ThreadDetail,
 } from '@investor-network/contract/assistant';
 import type { Page } from '@investor-network/contract/paging';
 import { useMe } from '@/context/me';
-import { changePagedItems, usePagedQuery } from '@/hooks/use-paged-query';
-import { api } from '@/services/api';
+import { changePagedItems, usePagedRoute } from '@/hooks/use-paged-query';
+import { call } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 
 const MINUTE = 60_000;
@@ -19,28 +19,27 @@ const STATUS_KEY = ['assistant', 'status'];
 const LIST_KEY = ['assistant', 'list'];
 const threadKey = (id: string) => ['assistant', 'thread', id];
 const messagesKey = (id: string) => [...threadKey(id), 'messages'];
-const threadPath = (id: string) => `/assistant/threads/${id}`;
 
 export function useAssistantStatus() {
   const { isPremium } = useMe();
   return useQuery({
     queryKey: [...STATUS_KEY, { isPremium }],
-    queryFn: ({ signal }) => api.get<AssistantStatus>('/assistant', { signal }),
+    queryFn: ({ signal }) => call(assistantRoutes.status, { signal }),
     // A spent quota comes back by itself.
     refetchInterval: ({ state }) => state.data?.remaining === 0 && MINUTE,
   }).data;
 }
 
-export const useThreads = () => usePagedQuery<Thread>({ queryKey: LIST_KEY, path: '/assistant/threads' });
+export const useThreads = () => usePagedRoute(assistantRoutes.listThreads, { queryKey: LIST_KEY });
 
 export const threadQuery = (id: string) =>
   queryOptions({
     queryKey: threadKey(id),
-    queryFn: ({ signal }) => api.get<ThreadDetail>(threadPath(id), { signal }),
+    queryFn: ({ signal }) => call(assistantRoutes.readThread, { params: { id }, signal }),
   });
 
 export const useMessages = (id: string) =>
-  usePagedQuery<AssistantMessage>({ queryKey: messagesKey(id), path: `${threadPath(id)}/messages` });
+  usePagedRoute(assistantRoutes.listMessages, { queryKey: messagesKey(id), params: { id } });
 
 function showReply({ thread, prompt, answer, limit, remaining, resetsAt }: AssistantReply) {
   queryClient.setQueriesData<AssistantStatus>(
@@ -65,7 +64,7 @@ function showReply({ thread, prompt, answer, limit, remaining, resetsAt }: Assis
 export async function sendPrompt(prompt: NewPrompt): Promise<AssistantReply> {
   try {
     const timeout = LONGEST_ANSWER_SECONDS * 1000 + MINUTE;
-    const reply = await api.post<AssistantReply>('/assistant/messages', prompt, { timeout });
+    const reply = await call(assistantRoutes.ask, { body: prompt, timeout });
     showReply(reply);
     return reply;
   } catch (error) {
@@ -77,7 +76,7 @@ export async function sendPrompt(prompt: NewPrompt): Promise<AssistantReply> {
 }
 
 export async function deleteThread(id: string) {
-  await api.delete(threadPath(id));
+  await call(assistantRoutes.deleteThread, { params: { id } });
   changePagedItems<Thread>(LIST_KEY, (thread) => (thread.id === id ? null : thread));
   queryClient.removeQueries({ queryKey: threadKey(id) });
 }

@@ -1,4 +1,10 @@
-import { PROMPT_LENGTH, type AssistantJob, type ThreadDetail } from '@investor-network/contract/assistant';
+import { useEffect, useEffectEvent } from 'react';
+import {
+  PROMPT_LENGTH,
+  type AssistantJob,
+  type AssistantReply,
+  type ThreadDetail,
+} from '@investor-network/contract/assistant';
 import { characterCount } from '@investor-network/contract/fields';
 import { useSendableDraft } from '@/hooks/use-sendable-draft';
 import { sendPrompt, useAssistantStatus } from './queries';
@@ -17,6 +23,9 @@ interface Draft {
 const BLANK: Draft = { content: '' };
 const isEmpty = ({ content }: Draft) => content.trim() === '';
 
+/** By draft name. A screen that opens while a question is being answered waits for the same reply. */
+const latestReplies = new Map<string, Promise<AssistantReply>>();
+
 /** The prompt being written. It stays on the device until it has been answered. */
 export function usePrompt(
   threadId: string | undefined,
@@ -24,13 +33,32 @@ export function usePrompt(
   onAnswered?: (threadId: string) => void,
 ) {
   const status = useAssistantStatus();
-  const { isLoaded, draft, change, sending } = useSendableDraft({
-    name: `assistant ${threadId ?? current?.id ?? 'new'}`,
+  const name = `assistant ${threadId ?? current?.id ?? 'new'}`;
+  const { isLoaded, draft, sentEarlier, change, sending } = useSendableDraft({
+    name,
     blank: BLANK,
     isEmpty,
-    deliver: ({ project = current, ...prompt }) =>
-      sendPrompt({ ...prompt, threadId, projectId: project?.id ?? null }),
+    deliver({ project = current, ...prompt }) {
+      const reply = sendPrompt({ ...prompt, threadId, projectId: project?.id ?? null });
+      latestReplies.set(name, reply);
+      return reply;
+    },
   });
+
+  // The conversation opens with its answer, unless the member has begun to write another question.
+  const openAnswered = useEffectEvent(
+    ({ thread }: AssistantReply) => isEmpty(draft) && onAnswered?.(thread.id),
+  );
+  useEffect(() => {
+    let isOpen = true;
+    if (sentEarlier)
+      latestReplies.get(name)?.then(
+        (reply) => isOpen && openAnswered(reply),
+        () => undefined,
+      );
+    return () => void (isOpen = false);
+  }, [name, sentEarlier]);
+
   const { content, job, project = current } = draft;
   const canEdit = isLoaded && !sending.isPending && status?.isAvailable !== false;
   const canSend = canEdit && !isEmpty(draft) && characterCount(content) <= PROMPT_LENGTH.max;
@@ -43,6 +71,8 @@ export function usePrompt(
     canEdit,
     canSend,
     isSending: sending.isPending,
+    /** The question that is being answered, also if it was sent from a screen that has since closed. */
+    pending: sending.isPending ? content : sentEarlier?.content,
     error: sending.error,
     change,
     send: () => {

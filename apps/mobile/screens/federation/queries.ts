@@ -1,46 +1,48 @@
 import { useQuery } from '@tanstack/react-query';
-import type {
-  BlockedServer,
-  FederationStatus,
-  NewPublicProfile,
-  NewServerBlock,
+import {
+  blockedServerRoutes,
+  federationRoutes,
+  type BlockedServer,
+  type NewPublicProfile,
+  type NewServerBlock,
 } from '@investor-network/contract/federation';
 import { refreshMe } from '@/context/me';
-import { usePagedQuery } from '@/hooks/use-paged-query';
-import { api } from '@/services/api';
+import { usePagedRoute } from '@/hooks/use-paged-query';
+import { call } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 
-const STATUS = { key: ['federation'], path: '/me/federation' };
-const SERVERS = { key: ['blocked-servers'], path: '/blocked-servers' };
+const STATUS_KEY = ['federation'];
+const SERVERS_KEY = ['blocked-servers'];
 
 export const useFederationStatus = () =>
   useQuery({
-    queryKey: STATUS.key,
-    queryFn: ({ signal }) => api.get<FederationStatus>(STATUS.path, { signal }),
+    queryKey: STATUS_KEY,
+    queryFn: ({ signal }) => call(federationRoutes.status, { signal }),
     // Sharing a first post opens the profile, and followers come without notice.
     refetchOnMount: 'always',
   });
 
 export async function openPublicProfile(form: NewPublicProfile) {
-  queryClient.setQueryData(STATUS.key, await api.post<FederationStatus>(STATUS.path, form));
+  queryClient.setQueryData(STATUS_KEY, await call(federationRoutes.openProfile, { body: form }));
   await refreshMe();
 }
 
 /** It also switches off sharing on the member's posts and projects, wherever those are shown. */
 export async function closePublicProfile() {
-  queryClient.setQueryData(STATUS.key, await api.delete<FederationStatus>(STATUS.path));
+  queryClient.setQueryData(STATUS_KEY, await call(federationRoutes.closeProfile));
   void queryClient.invalidateQueries();
 }
 
-export const useBlockedServers = () =>
-  usePagedQuery<BlockedServer>({ queryKey: SERVERS.key, path: SERVERS.path });
+export const useBlockedServers = () => usePagedRoute(blockedServerRoutes.list, { queryKey: SERVERS_KEY });
 
 async function thenRefreshServers(request: Promise<BlockedServer>) {
   const server = await request;
-  await queryClient.invalidateQueries({ queryKey: SERVERS.key });
+  await queryClient.invalidateQueries({ queryKey: SERVERS_KEY });
   return server;
 }
 
-export const blockServer = (form: NewServerBlock) => thenRefreshServers(api.post(SERVERS.path, form));
+export const blockServer = (form: NewServerBlock) =>
+  thenRefreshServers(call(blockedServerRoutes.block, { body: form }));
 
-export const unblockServer = (id: string) => thenRefreshServers(api.delete(`${SERVERS.path}/${id}`));
+export const unblockServer = (id: string) =>
+  thenRefreshServers(call(blockedServerRoutes.unblock, { params: { id } }));

@@ -24,11 +24,12 @@ function fromLoadedRow(id: string) {
   }
 }
 
-export function useStory(id: string) {
+export function useStory(id = '') {
   const [start] = useState(() => fromLoadedRow(id));
   return useQuery<NewsDetail>({
     queryKey: [...STORIES_KEY, id],
     queryFn: ({ signal }) => api.get<NewsDetail>(`/news/${encodeURIComponent(id)}`, { signal }),
+    enabled: id !== '',
     meta: { saved: true },
     ...start,
   });

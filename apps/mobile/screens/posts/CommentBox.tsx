@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { characterCount } from '@investor-network/contract/fields';
-import { POST_LIMITS, type Post } from '@investor-network/contract/posts';
+import { POST_LIMITS, postRoutes, type Post } from '@investor-network/contract/posts';
 import { ErrorBanner } from '@/components/Banner';
 import { SwitchRow } from '@/components/rows';
 import { SendBox } from '@/components/SendBox';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
+import { dropRowIfGone } from '@/services/cached-rows';
 import { haptics } from '@/services/haptics';
-import { postPath, refreshDiscussion } from './queries';
+import { refreshDiscussion } from './queries';
 import { useSendableDraft } from '@/hooks/use-sendable-draft';
 
 const BLANK = { body: '', federate: false };
@@ -20,10 +21,10 @@ export function CommentBox({ post, onSent }: { post: Post; onSent: () => void })
     blank: BLANK,
     isEmpty,
     async deliver(comment) {
-      await api.post(`${postPath(post.id)}/comments`, {
-        ...comment,
-        federate: comment.federate && post.federate,
-      });
+      await call(postRoutes.comment, {
+        params: { id: post.id },
+        body: { ...comment, federate: comment.federate && post.federate },
+      }).catch(dropRowIfGone(post.id));
       await refreshDiscussion(post.id);
       haptics.light();
     },

@@ -5,16 +5,30 @@ import { colors, space } from '@investor-network/design-tokens';
 import { Marker, SampleMarker } from '@/components/Badge';
 import { IconButton } from '@/components/Button';
 import { layout } from '@/components/layout';
-import { RichText } from '@/components/RichText';
+import { LinkedText, RichText } from '@/components/RichText';
 import { SectionLabel, Text } from '@/components/Text';
 import { labelOf } from '@/i18n/vocabulary';
 import { LikeButton } from '@/screens/feed/ReactionButtons';
 import { TagLine } from '@/screens/feed/TagLine';
+import { useIsOnline } from '@/services/connection';
 import { formatDayAndTime } from '@/services/dates';
 import { Author, authorName } from './Author';
 import { sharePost } from './menus';
 import { PostImages } from './PostImages';
 import { PostSubject } from './Subject';
+
+function PostStart({ text }: { text: string }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <>
+      <LinkedText text={text} variant="reading" />
+      <Text variant="note" tone="faint">
+        {t(isOnline ? 'posts.onlyStart' : 'posts.onlyStartOffline')}
+      </Text>
+    </>
+  );
+}
 
 /** The whole post, above its comments. */
 export function PostArticle({ post }: { post: Post }) {
@@ -40,7 +54,7 @@ export function PostArticle({ post }: { post: Post }) {
           </Author>
           {post.federate && <Marker label={t('posts.public')} />}
         </View>
-        <RichText markdown={post.body} />
+        {post.isExcerpt ? <PostStart text={post.body} /> : <RichText markdown={post.body} />}
         <PostImages images={post.images} />
         <PostSubject quotedNews={post.quotedNews} project={post.project} />
         <View style={styles.foot}>

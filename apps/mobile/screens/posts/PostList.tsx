@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { FeedPost } from '@investor-network/contract/feed';
 import type { Profile } from '@investor-network/contract/members';
+import { postRoutes } from '@investor-network/contract/posts';
 import { colors, space } from '@investor-network/design-tokens';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -11,7 +11,7 @@ import { SettingsRow } from '@/components/rows';
 import { SkeletonRows } from '@/components/states';
 import { SectionLabel, Text } from '@/components/Text';
 import { useMe } from '@/context/me';
-import { usePagedQuery } from '@/hooks/use-paged-query';
+import { usePagedRoute } from '@/hooks/use-paged-query';
 import { openPath } from '@/navigation/open';
 import { PostRow } from './PostRow';
 import { POST_LISTS_KEY } from './queries';
@@ -26,10 +26,9 @@ interface PostListProps {
 /** A section of a screen that scrolls, so it grows only when asked to. */
 function PostList({ title, none, of, action }: PostListProps) {
   const { t } = useTranslation();
-  const { items, error, hasMore, hasFailedMore, loadMore, refresh } = usePagedQuery<FeedPost>({
+  const { items, error, hasMore, hasFailedMore, loadMore, refresh } = usePagedRoute(postRoutes.list, {
     queryKey: POST_LISTS_KEY,
-    path: '/posts',
-    params: { ...of, limit: 5 },
+    query: { ...of, limit: 5 },
   });
   return (
     <View style={styles.section}>

@@ -16,7 +16,7 @@ import { shortAge } from '@/services/dates';
 import { Author, authorName } from './Author';
 import { openPostMenu } from './menus';
 import { PostImages } from './PostImages';
-import { postPath } from './queries';
+import { postPath, usePrefetchWholePost } from './queries';
 import { PostSubject } from './Subject';
 
 export function PostRow({ post }: { post: FeedPost }) {
@@ -24,6 +24,7 @@ export function PostRow({ post }: { post: FeedPost }) {
   const me = useMe();
   const { author, body, isExcerpt, images, quotedNews, project, commentCount } = post;
   const text = useMemo(() => (isExcerpt ? body : plainText(body)), [body, isExcerpt]);
+  usePrefetchWholePost(post);
   const open = () => openPath(postPath(post.id));
   return (
     <FeedRow

@@ -1,12 +1,11 @@
 import { t } from 'i18next';
 import type { FeedPost } from '@investor-network/contract/feed';
-import type { Comment, Post } from '@investor-network/contract/posts';
+import { postRoutes, type Comment, type Post } from '@investor-network/contract/posts';
 import { confirm, openMenu, type MenuItem } from '@/components/prompts';
 import { safetyMenuItems } from '@/components/safety';
 import { toast } from '@/components/toast';
-import { changePagedItems } from '@/hooks/use-paged-query';
-import { FEED_LISTS_KEY } from '@/screens/feed/keys';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
+import { dropRow, dropRowIfGone } from '@/services/cached-rows';
 import { share } from '@/services/links';
 import { queryClient } from '@/services/query-client';
 import { authorName } from './Author';
@@ -24,7 +23,9 @@ function federateItem({ id, federate }: Post | Comment, postId: string): MenuIte
         message: t(`posts.federate.${step}Message`),
         confirmLabel: label,
         async onConfirm() {
-          await api.patch(postPath(id), { federate: !federate });
+          await call(postRoutes.setFederate, { params: { id }, body: { federate: !federate } }).catch(
+            dropRowIfGone(id),
+          );
           await refreshDiscussion(postId);
         },
       }),
@@ -43,10 +44,8 @@ function deleteItem(id: string, wording: 'posts' | 'posts.comments', onDeleted: 
         confirmLabel: t('common.delete'),
         danger: true,
         async onConfirm() {
-          await api.delete(postPath(id));
-          for (const lists of [FEED_LISTS_KEY, ['posts']]) {
-            changePagedItems<{ id: string }>(lists, (item) => (item.id === id ? null : item));
-          }
+          await call(postRoutes.delete, { params: { id } });
+          dropRow(id);
           toast.success(t(`${wording}.deleted`));
           onDeleted();
         },

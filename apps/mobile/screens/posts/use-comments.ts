@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 import { NOTICES_CHANGED } from '@investor-network/contract/notices';
-import type { Comment } from '@investor-network/contract/posts';
-import { usePagedQuery, type Paged } from '@/hooks/use-paged-query';
+import { postRoutes, type Comment } from '@investor-network/contract/posts';
+import { usePagedRoute, type Paged } from '@/hooks/use-paged-query';
 import { useSocketEvent } from '@/hooks/use-socket-event';
-import { commentsKey, postPath, refreshDiscussion } from './queries';
+import { commentsKey, refreshDiscussion } from './queries';
 
 /** The latest comments, in the order in which they were written. Earlier ones are added above on request. */
 export function useComments(postId: string) {
-  const paged = usePagedQuery<Comment>({
+  const paged = usePagedRoute(postRoutes.listComments, {
     queryKey: commentsKey(postId),
-    path: `${postPath(postId)}/comments`,
+    params: { id: postId },
     saved: true,
   });
   const refresh = () => refreshDiscussion(postId);

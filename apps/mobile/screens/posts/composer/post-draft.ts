@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
-import type { NewPost, Post, SuggestedTags } from '@investor-network/contract/posts';
+import { postRoutes, type NewPost, type Post, type SuggestedTags } from '@investor-network/contract/posts';
 import { FEED_KEY } from '@/screens/feed/keys';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { ApiError, hasStatus } from '@/services/api-error';
 import { pickImages, uploadImage } from '@/services/images';
 import { queryClient } from '@/services/query-client';
@@ -24,6 +24,8 @@ export interface PostDraft {
   images: DraftImage[];
   /** The member's own choices. A facet that is left out follows the suggestion; null is a choice of none. */
   tags: Partial<SuggestedTags>;
+  /** The server's latest suggestion, kept so that the draft has its tags offline too. */
+  suggested?: SuggestedTags;
   federate: boolean;
 }
 
@@ -59,14 +61,16 @@ async function uploadIdOf(image: DraftImage, change: ChangeDraft<PostDraft>) {
 }
 
 export async function sendPost(
-  { images, tags, ...draft }: PostDraft,
+  { clientId, body, federate, images, tags }: PostDraft & { clientId: string },
   about: About,
   change: ChangeDraft<PostDraft>,
 ): Promise<Post> {
   const imageIds: string[] = [];
   for (const image of images) imageIds.push(await uploadIdOf(image, change));
   try {
-    const post = await api.post<Post>('/posts', { ...draft, ...tags, ...about, imageIds });
+    const post = await call(postRoutes.create, {
+      body: { clientId, body, federate, ...tags, ...about, imageIds },
+    });
     dropImages(images);
     queryClient.setQueryData(postKey(post.id), post);
     for (const queryKey of [FEED_KEY, POST_LISTS_KEY]) void queryClient.invalidateQueries({ queryKey });

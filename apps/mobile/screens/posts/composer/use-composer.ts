@@ -16,7 +16,9 @@ import {
 } from './post-draft';
 import { ownTags } from './TagChips';
 import { useSubject } from './use-subject';
-import { useSuggestedTags } from './use-suggested-tags';
+import { useTagSuggestions } from './use-tag-suggestions';
+
+const NO_TAGS: SuggestedTags = { industry: null, region: null, topic: null };
 
 /** A new post, each discussed story and each project has a draft of its own. */
 export const draftNameOf = ({ newsId, projectId }: About) => `post ${newsId ?? projectId ?? 'new'}`;
@@ -31,8 +33,9 @@ export function useComposer(about: About, onPosted: (post: Post) => void) {
   });
   const subject = useSubject(about);
   const inherited = subject.data?.tags;
-  const suggested = useSuggestedTags(draft.body);
-  const tags = ownTags({ ...suggested, ...draft.tags }, inherited);
+  useTagSuggestions(draft.body, (suggested) => change({ suggested }));
+  const suggested = draft.body.trim() === '' ? undefined : draft.suggested;
+  const tags = ownTags({ ...NO_TAGS, ...suggested, ...draft.tags }, inherited);
 
   const [hasTried, setHasTried] = useState(false);
   const problems = {

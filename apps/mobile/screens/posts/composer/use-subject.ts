@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import type { NewsDetail } from '@investor-network/contract/news';
-import type { ProjectDetail } from '@investor-network/contract/projects';
 import type { Tags } from '@investor-network/contract/vocabulary';
-import { api } from '@/services/api';
+import { useStory } from '@/screens/news/use-story';
+import { projectQuery } from '@/screens/projects/queries';
 import type { About } from './post-draft';
 
 interface Subject {
@@ -11,28 +10,23 @@ interface Subject {
   tags: Tags;
 }
 
-async function fetchSubject({ newsId, projectId = '' }: About): Promise<Subject> {
-  if (newsId) {
-    const { headline, source, industries, regions, topics } = await api.get<NewsDetail>(
-      `/news/${encodeURIComponent(newsId)}`,
-    );
-    return { title: headline, sourceName: source.name, tags: { industries, regions, topics } };
+/**
+ * The story or project that a post is about, with the tags that it will inherit. It shares the queries of their own
+ * screens, so what the member has seen there is here offline too.
+ */
+export function useSubject({ newsId, projectId }: About) {
+  const story = useStory(newsId);
+  const project = useQuery({ ...projectQuery(projectId ?? ''), enabled: projectId !== undefined });
+  const { error, refetch } = newsId ? story : project;
+  let data: Subject | undefined;
+  if (story.data) {
+    data = { title: story.data.headline, sourceName: story.data.source.name, tags: story.data };
+  } else if (project.data) {
+    const { title, industry, region } = project.data;
+    data = {
+      title,
+      tags: { industries: industry ? [industry] : [], regions: region ? [region] : [], topics: [] },
+    };
   }
-  const { title, industry, region } = await api.get<ProjectDetail>(
-    `/projects/${encodeURIComponent(projectId)}`,
-  );
-  return {
-    title,
-    tags: { industries: industry ? [industry] : [], regions: region ? [region] : [], topics: [] },
-  };
-}
-
-/** The story or project that a post is about, with the tags that it will inherit. */
-export function useSubject(about: About) {
-  return useQuery({
-    queryKey: ['posts', 'subject', about],
-    queryFn: () => fetchSubject(about),
-    enabled: Boolean(about.newsId ?? about.projectId),
-    meta: { saved: true },
-  });
+  return { data, error, refetch };
 }
