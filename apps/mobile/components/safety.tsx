@@ -1,9 +1,9 @@
 import { t } from 'i18next';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import type { MemberSummary } from '@investor-network/contract/members';
-import { REASON_LENGTH, reasonSchema, type ReportForm } from '@investor-network/contract/safety';
-import { api } from '@/services/api';
+import { blockRoutes, type MemberSummary } from '@investor-network/contract/members';
+import { REASON_LENGTH, reasonSchema, reportRoutes, type ReportForm } from '@investor-network/contract/safety';
+import { call } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 import { ErrorBanner } from './Banner';
 import { Button } from './Button';
@@ -25,7 +25,7 @@ function ReportBody({ target }: { target: Target }) {
     schema: z.object({ reason: reasonSchema }),
     defaultValues: { reason: '' },
     async onSubmit({ reason }) {
-      await api.post('/reports', { ...target, reason });
+      await call(reportRoutes.file, { body: { ...target, reason } });
       closeSheet();
       toast.success(t('common.safety.sent'));
     },
@@ -73,7 +73,7 @@ function blockMember({ id, displayName: name }: Member, onBlocked?: () => void) 
     confirmLabel: t('common.safety.block'),
     danger: true,
     async onConfirm() {
-      await api.put(`/blocks/${id}`);
+      await call(blockRoutes.block, { params: { id } });
       toast.success(t('common.safety.blocked', { name }));
       onBlocked?.();
       void refreshAfterBlockChange();

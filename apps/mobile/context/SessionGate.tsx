@@ -1,11 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
-import type { Me } from '@investor-network/contract/members';
+import { memberRoutes } from '@investor-network/contract/members';
 import { Screen } from '@/components/Screen';
 import { ErrorState, Spinner } from '@/components/states';
 import { useSocketEvent } from '@/hooks/use-socket-event';
 import { useHasLazyParts } from '@/navigation/lazy';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { ME_KEY } from '@/services/query-client';
 import { resumeSession, signedInMemberId } from '@/services/session';
 import { holdSocketOpen } from '@/services/socket';
@@ -17,7 +17,7 @@ export function SessionGate({ children }: { children: ReactNode }) {
   const memberId = useStore(signedInMemberId);
   const me = useQuery({
     queryKey: memberId ? ME_KEY : ['nobody'],
-    queryFn: ({ signal }) => api.get<Me>('/me', { signal }),
+    queryFn: ({ signal }) => call(memberRoutes.me, { signal }),
     enabled: Boolean(memberId),
     meta: { saved: true },
   });

@@ -59,6 +59,15 @@ export async function send<Result>(request: AxiosRequestConfig, accessToken?: st
   throw new ApiError({ statusCode: status, code: 'unexpected', message: t('common.error.unexpected') });
 }
 
+/** Calls a route with this very token, and does not renew it. */
+export function callWithToken<Route extends RouteDefinition>(
+  accessToken: string,
+  route: Route,
+  ...[input]: CallArguments<Route>
+) {
+  return send<CallResult<Route>>(requestFor(route, input), accessToken);
+}
+
 /** Calls a route with no access token, as signing in does. */
 export function callPublic<Route extends RouteDefinition>(route: Route, ...[input]: CallArguments<Route>) {
   return send<CallResult<Route>>(requestFor(route, input));

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { tokensSchema, type Tokens } from '@investor-network/contract/auth';
-import type { Me } from '@investor-network/contract/members';
+import { authRoutes, tokensSchema, type Tokens } from '@investor-network/contract/auth';
+import { memberRoutes, type Me } from '@investor-network/contract/members';
 import { API_URL } from '@/constants/server';
 import { hasStatus } from './api-error';
-import { send } from './http';
+import { callPublic, callWithToken } from './http';
 import { ME_KEY, queryClient } from './query-client';
 import { openSavedCopy, wipeSavedCopy } from './saved-copy';
 import { createStore } from './store';
@@ -22,8 +22,8 @@ export const signedInMemberId = createStore<string | null | undefined>(undefined
 let current: Stored | null = null;
 const takeTurn = oneAtATime();
 
-/** A refresh token works once, so changes to the sign-in take turns, also across browser tabs. */
-function inTurn<Result>(task: () => Promise<Result>) {
+/** A refresh token works once, so the sign-in is changed under a lock, also across browser tabs. */
+function withSignInLock<Result>(task: () => Promise<Result>) {
   return takeTurn(() => vault.lock(KEY, task));
 }
 
@@ -57,7 +57,7 @@ async function keep(next: Stored | null, me?: Me) {
 
 /** Resumes the stored sign-in, and follows what other browser tabs do to it. */
 export function resumeSession() {
-  const resume = () => void inTurn(async () => adopt(await readStored()));
+  const resume = () => void withSignInLock(async () => adopt(await readStored()));
   resume();
   return vault.watch(KEY, resume);
 }
@@ -65,23 +65,23 @@ export function resumeSession() {
 export const currentAccess = (): Access | null => current;
 
 export async function signIn({ accessToken, refreshToken }: Tokens) {
-  const me = await send<Me>({ url: '/me' }, accessToken);
-  await inTurn(() => keep({ accessToken, refreshToken, memberId: me.id, server: API_URL }, me));
+  const me = await callWithToken(accessToken, memberRoutes.me);
+  await withSignInLock(() => keep({ accessToken, refreshToken, memberId: me.id, server: API_URL }, me));
 }
 
-export const forgetSignIn = () => inTurn(() => keep(null));
+export const forgetSignIn = () => withSignInLock(() => keep(null));
 
 /**
  * The access token to use in place of a refused one, or undefined when that member's sign-in has ended.
  * Only the server's refusal ends it: any other failure is thrown.
  */
 export function renewAccessToken(refused: Access | null) {
-  return inTurn(async () => {
+  return withSignInLock(async () => {
     const stored = await readStored();
     if (!stored || stored.accessToken !== refused?.accessToken) await adopt(stored);
     else {
-      const data = { refreshToken: stored.refreshToken };
-      const tokens = await send<Tokens>({ method: 'POST', url: '/auth/refresh', data }).catch(
+      const body = { refreshToken: stored.refreshToken };
+      const tokens = await callPublic(authRoutes.refresh, { body }).catch(
         (error: unknown) => {
           if (!hasStatus(error, 401)) throw error;
         },
@@ -96,7 +96,7 @@ export function renewAccessToken(refused: Access | null) {
 /** For a request that ends this sign-in and answers with a new one. No refresh runs in between. */
 export async function exchangeTokens(request: (accessToken: string) => Promise<Tokens>) {
   await renewAccessToken(current);
-  await inTurn(async () => {
+  await withSignInLock(async () => {
     if (current) await keep({ ...current, ...(await request(current.accessToken)) });
   });
 }

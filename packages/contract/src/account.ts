@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { meSchema } from './members';
+import { route } from './route';
 import { oneOf } from './vocabulary';
 
 /** How long a member can take back a request for deletion. */
@@ -8,7 +10,6 @@ export const deletionQuerySchema = z.object({
   /** Posts and comments otherwise stay, without a name. */
   erasePosts: z.stringbool({ error: 'erasePosts must be true or false' }).optional(),
 });
-export type DeletionQuery = z.infer<typeof deletionQuerySchema>;
 
 export const LEGAL_TEXTS = ['terms', 'privacy'] as const;
 export const legalNameSchema = oneOf('text', LEGAL_TEXTS);
@@ -18,3 +19,10 @@ export const legalTextSchema = z.object({
   sections: z.array(z.object({ heading: z.string().nullable(), markdown: z.string() })),
 });
 export type LegalText = z.infer<typeof legalTextSchema>;
+
+export const accountRoutes = {
+  requestDeletion: route({ method: 'DELETE', path: '/me', query: deletionQuerySchema, answer: meSchema }),
+  cancelDeletion: route({ method: 'DELETE', path: '/me/deletion', answer: meSchema }),
+  download: route({ method: 'GET', path: '/me/data', answer: z.record(z.string(), z.unknown()) }),
+  legalText: route({ method: 'GET', path: '/legal/:name', access: 'public', params: { name: legalNameSchema }, answer: legalTextSchema }),
+};

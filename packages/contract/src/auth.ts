@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { route } from './route';
 
 export const PASSWORD_LENGTH = { min: 8, max: 200 } as const;
 export const MAILED_CODE = { digits: 6, minutes: 15, attempts: 5 } as const;
@@ -65,10 +66,24 @@ export const magicLinkSignInSchema = tokensSchema.extend({
 });
 
 export type Credentials = z.infer<typeof loginSchema>;
-export type MailRequest = z.infer<typeof mailRequestSchema>;
 export type MailProof = z.infer<typeof mailProofSchema>;
-export type Refresh = z.infer<typeof refreshSchema>;
 export type ResetPassword = z.infer<typeof resetPasswordSchema>;
 export type ChangePassword = z.infer<typeof changePasswordSchema>;
 export type Tokens = z.infer<typeof tokensSchema>;
 export type MagicLinkSignIn = z.infer<typeof magicLinkSignInSchema>;
+
+const asGuest = { method: 'POST', access: 'public' } as const;
+
+export const authRoutes = {
+  register: route({ ...asGuest, path: '/auth/register', body: registerSchema, answer: tokensSchema, status: 201 }),
+  login: route({ ...asGuest, path: '/auth/login', body: loginSchema, answer: tokensSchema }),
+  requestMagicLink: route({ ...asGuest, path: '/auth/magic-link', body: mailRequestSchema, status: 202 }),
+  redeemMagicLink: route({ ...asGuest, path: '/auth/magic-link/redeem', body: mailProofSchema, answer: magicLinkSignInSchema }),
+  requestPasswordReset: route({ ...asGuest, path: '/auth/password-reset', body: mailRequestSchema, status: 202 }),
+  resetPassword: route({ ...asGuest, path: '/auth/password-reset/redeem', body: resetPasswordSchema, answer: tokensSchema }),
+  refresh: route({ ...asGuest, path: '/auth/refresh', body: refreshSchema, answer: tokensSchema }),
+  logout: route({ method: 'POST', path: '/auth/logout' }),
+  requestConfirmation: route({ method: 'POST', path: '/auth/confirmation', status: 202 }),
+  confirm: route({ method: 'POST', path: '/auth/confirmation/redeem', body: mailProofSchema }),
+  changePassword: route({ method: 'PUT', path: '/me/password', body: changePasswordSchema, answer: tokensSchema }),
+};

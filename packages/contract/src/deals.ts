@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { blockOfText, commaList, idSchema, instantSchema, lineOfText } from './fields';
 import { memberSummarySchema } from './members';
 import { amountSchema, currencySchema, DEFAULT_CURRENCY } from './money';
-import { pageQuerySchema } from './paging';
+import { pageOf, pageQuerySchema } from './paging';
+import { route } from './route';
 import { industrySchema, oneOf, regionSchema } from './vocabulary';
 
 export const DEAL_TYPES = ['listing', 'partnership', 'ma'] as const;
@@ -15,7 +16,6 @@ export const DEAL_LIMITS = {
 
 const dealTypeSchema = oneOf('deal type', DEAL_TYPES);
 
-/** `PUT /deals/:id` */
 export const dealFormSchema = z.object({
   type: dealTypeSchema,
   title: lineOfText('Title', DEAL_LIMITS.title),
@@ -26,10 +26,10 @@ export const dealFormSchema = z.object({
   currency: currencySchema.default(DEFAULT_CURRENCY),
 });
 
-/** `POST /deals`. Sent again with the same `clientId`, it returns the stored deal. */
+/** Sent again with the same `clientId`, it returns the stored deal. */
 export const newDealSchema = dealFormSchema.extend({ clientId: idSchema.optional() });
 
-/** `GET /deals`: any value within a filter, both filters together. */
+/** Any value within a filter, both filters together. */
 export const dealQuerySchema = pageQuerySchema.extend({
   type: commaList(dealTypeSchema),
   industry: commaList(industrySchema),
@@ -55,6 +55,16 @@ export type DealForm = z.infer<typeof dealFormSchema>;
 export type NewDeal = z.infer<typeof newDealSchema>;
 export type DealQuery = z.infer<typeof dealQuerySchema>;
 export type Deal = z.infer<typeof dealSchema>;
+
+export const dealRoutes = {
+  listVerified: route({ method: 'GET', path: '/deals', query: dealQuerySchema, answer: pageOf(dealSchema) }),
+  listOwn: route({ method: 'GET', path: '/deals/mine', query: pageQuerySchema, answer: pageOf(dealSchema) }),
+  find: route({ method: 'GET', path: '/deals/:id', answer: dealSchema }),
+  submit: route({ method: 'POST', path: '/deals', access: 'contributor', body: newDealSchema, answer: dealSchema, status: 201 }),
+  edit: route({ method: 'PUT', path: '/deals/:id', access: 'contributor', body: dealFormSchema, answer: dealSchema }),
+  close: route({ method: 'POST', path: '/deals/:id/close', answer: dealSchema }),
+  delete: route({ method: 'DELETE', path: '/deals/:id' }),
+};
 
 /** Socket event, without data: one of the member's own deals changed. */
 export const DEALS_CHANGED = 'deals.changed';

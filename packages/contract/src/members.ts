@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { choices, idSchema, instantSchema, lineOfText } from './fields';
-import { pageQuerySchema } from './paging';
+import { pageOf, pageQuerySchema } from './paging';
+import { route } from './route';
 import { GOALS, goalSchema, industrySchema, regionSchema, roleSchema } from './vocabulary';
 
 export const PROFILE_LIMITS = {
@@ -70,6 +71,19 @@ export type MemberSummary = z.infer<typeof memberSummarySchema>;
 export type MemberSearch = z.infer<typeof memberSearchSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type Me = z.infer<typeof meSchema>;
+
+export const memberRoutes = {
+  me: route({ method: 'GET', path: '/me', answer: meSchema }),
+  changeProfile: route({ method: 'PATCH', path: '/me', body: profileChangeSchema, answer: meSchema }),
+  search: route({ method: 'GET', path: '/members', query: memberSearchSchema, answer: pageOf(memberSummarySchema) }),
+  profile: route({ method: 'GET', path: '/members/:id', answer: profileSchema }),
+};
+
+export const blockRoutes = {
+  list: route({ method: 'GET', path: '/blocks', query: pageQuerySchema, answer: pageOf(memberSummarySchema) }),
+  block: route({ method: 'PUT', path: '/blocks/:id' }),
+  unblock: route({ method: 'DELETE', path: '/blocks/:id' }),
+};
 
 /** Socket event, without data: something in `GET /me` changed. */
 export const ME_CHANGED = 'me.changed';

@@ -1,9 +1,12 @@
 import { z } from 'zod';
+import { dealSchema } from './deals';
 import { idSchema, instantSchema } from './fields';
 import { memberSummarySchema } from './members';
+import { pageOf, pageQuerySchema } from './paging';
+import { route } from './route';
 import { reasonSchema, REPORT_TARGETS } from './safety';
 
-/** `GET /moderation/waiting`: what the caller may decide, so nothing of their own. */
+/** What the caller may decide, so nothing of their own. */
 export const waitingSchema = z.object({ deals: z.int(), reports: z.int() });
 
 /** `revision` is the one that the moderator read: if another is stored, 409. */
@@ -62,10 +65,26 @@ export type Approval = z.infer<typeof approvalSchema>;
 export type Rejection = z.infer<typeof rejectionSchema>;
 export type ReportedItem = z.infer<typeof reportedItemSchema>;
 export type Dismissal = z.infer<typeof dismissalSchema>;
-export type SuspensionForm = z.infer<typeof suspensionFormSchema>;
 export type Removal = z.infer<typeof removalSchema>;
 export type Suspension = z.infer<typeof suspensionSchema>;
 export type LogEntry = z.infer<typeof logEntrySchema>;
+
+const list = { method: 'GET', access: 'moderator', query: pageQuerySchema } as const;
+const decision = { method: 'POST', access: 'moderator' } as const;
+
+export const moderationRoutes = {
+  countWaiting: route({ method: 'GET', path: '/moderation/waiting', access: 'moderator', answer: waitingSchema }),
+  listDeals: route({ ...list, path: '/moderation/deals', answer: pageOf(dealSchema) }),
+  approve: route({ ...decision, path: '/moderation/deals/:id/approve', body: approvalSchema }),
+  reject: route({ ...decision, path: '/moderation/deals/:id/reject', body: rejectionSchema }),
+  listReports: route({ ...list, path: '/moderation/reports', answer: pageOf(reportedItemSchema) }),
+  dismiss: route({ ...decision, path: '/moderation/reports/:id/dismiss', body: dismissalSchema }),
+  remove: route({ ...decision, path: '/moderation/reports/:id/remove', body: removalSchema }),
+  listSuspensions: route({ ...list, path: '/moderation/suspensions', answer: pageOf(suspensionSchema) }),
+  suspend: route({ ...decision, path: '/moderation/suspensions/:memberId', body: suspensionFormSchema }),
+  lift: route({ method: 'DELETE', path: '/moderation/suspensions/:memberId', access: 'moderator' }),
+  listLog: route({ ...list, path: '/moderation/log', answer: pageOf(logEntrySchema) }),
+};
 
 /** Socket event to moderators, without data. */
 export const QUEUE_CHANGED = 'moderation.queue-changed';

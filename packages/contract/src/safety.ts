@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { blockOfText, idSchema } from './fields';
+import { route } from './route';
 import { oneOf } from './vocabulary';
 
 export const REPORT_TARGETS = ['post', 'member', 'project', 'deal', 'chat', 'reply'] as const;
@@ -15,3 +16,5 @@ export const reportFormSchema = z.object({
 });
 export type ReportForm = z.infer<typeof reportFormSchema>;
 export type ReportTarget = ReportForm['targetType'];
+
+export const reportRoutes = { file: route({ method: 'POST', path: '/reports', body: reportFormSchema }) };

@@ -1,17 +1,8 @@
-import {
-  deletionQuerySchema,
-  legalNameSchema,
-  legalTextSchema,
-  type DeletionQuery,
-  type LegalName,
-  type LegalText,
-} from '@investor-network/contract/account';
-import { meSchema, type Me } from '@investor-network/contract/members';
-import { Controller, Delete, Get, Param, Query } from '@nestjs/common';
-import { z } from 'zod';
-import { CurrentCaller, Public, Returns, type Caller } from '../common/access';
+import { accountRoutes } from '@investor-network/contract/account';
+import { Controller } from '@nestjs/common';
 import { HOUR } from '../common/clock';
 import { RateLimit } from '../common/rate-limits';
+import { Route, type Input } from '../common/route';
 import { MembersService } from '../members/members.service';
 import { AccountDeletion } from './account-deletion';
 import { AccountDownload } from './account-download';
@@ -19,42 +10,29 @@ import { LegalTexts } from './legal-texts';
 
 @Controller()
 export class AccountController {
-  constructor(
-    private readonly members: MembersService,
-    private readonly deletion: AccountDeletion,
-    private readonly download: AccountDownload,
-    private readonly legalTexts: LegalTexts,
-  ) {}
+  constructor(private readonly members: MembersService, private readonly deletion: AccountDeletion, private readonly downloads: AccountDownload, private readonly legalTexts: LegalTexts) {}
 
-  @Delete('me')
+  @Route(accountRoutes.requestDeletion)
   @RateLimit({ limit: 10, per: HOUR })
-  @Returns(meSchema)
-  async requestDeletion(
-    @CurrentCaller() caller: Caller,
-    @Query({ schema: deletionQuerySchema }) { erasePosts }: DeletionQuery,
-  ): Promise<Me> {
-    await this.deletion.request(caller.id, erasePosts);
-    return this.members.me(caller.id);
+  async requestDeletion({ caller, query }: Input<typeof accountRoutes.requestDeletion>) {
+ await this.deletion.request(caller.id, query.erasePosts);
+return this.members.me(caller.id);
   }
 
-  @Delete('me/deletion')
-  @Returns(meSchema)
-  async cancelDeletion(@CurrentCaller() caller: Caller): Promise<Me> {
-    if (caller.isLeaving) await this.deletion.cancel(caller.id);
-    return this.members.me(caller.id);
+  @Route(accountRoutes.cancelDeletion)
+  async cancelDeletion({ caller }: Input<typeof accountRoutes.cancelDeletion>) {
+ if (caller.isLeaving) await this.deletion.cancel(caller.id);
+return this.members.me(caller.id);
   }
 
-  @Get('me/data')
+  @Route(accountRoutes.download)
   @RateLimit({ limit: 10, per: HOUR })
-  @Returns(z.record(z.string(), z.unknown()))
-  myData(@CurrentCaller() caller: Caller): Promise<Record<string, unknown>> {
-    return this.download.of(caller.id);
+  download({ caller }: Input<typeof accountRoutes.download>) {
+ return this.downloads.of(caller.id);
   }
 
-  @Public()
-  @Get('legal/:name')
-  @Returns(legalTextSchema)
-  legalText(@Param('name', { schema: legalNameSchema }) name: LegalName): LegalText {
-    return this.legalTexts.byName[name];
+  @Route(accountRoutes.legalText)
+  legalText({ params }: Input<typeof accountRoutes.legalText>) {
+ return this.legalTexts.byName[params.name];
   }
 }

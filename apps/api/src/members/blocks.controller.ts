@@ -1,31 +1,24 @@
-import { memberSummarySchema, type MemberSummary } from '@investor-network/contract/members';
-import { pageOf, pageQuerySchema, type Page, type PageQuery } from '@investor-network/contract/paging';
-import { Controller, Delete, Get, HttpCode, Put, Query } from '@nestjs/common';
-import { CurrentCaller, IdParam, Returns, type Caller } from '../common/access';
+import { blockRoutes } from '@investor-network/contract/members';
+import { Controller } from '@nestjs/common';
+import { Route, type Input } from '../common/route';
 import { BlocksService } from './blocks.service';
 
-@Controller('blocks')
+@Controller()
 export class BlocksController {
   constructor(private readonly blocks: BlocksService) {}
 
-  @Get()
-  @Returns(pageOf(memberSummarySchema))
-  list(
-    @CurrentCaller() caller: Caller,
-    @Query({ schema: pageQuerySchema }) query: PageQuery,
-  ): Promise<Page<MemberSummary>> {
-    return this.blocks.list(caller.id, query);
+  @Route(blockRoutes.list)
+  list({ caller, query }: Input<typeof blockRoutes.list>) {
+ return this.blocks.list(caller.id, query);
   }
 
-  @Put(':id')
-  @HttpCode(204)
-  block(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<void> {
-    return this.blocks.block(caller.id, id);
+  @Route(blockRoutes.block)
+  block({ caller, params }: Input<typeof blockRoutes.block>) {
+ return this.blocks.block(caller.id, params.id);
   }
 
-  @Delete(':id')
-  @HttpCode(204)
-  unblock(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<void> {
-    return this.blocks.unblock(caller.id, id);
+  @Route(blockRoutes.unblock)
+  unblock({ caller, params }: Input<typeof blockRoutes.unblock>) {
+ return this.blocks.unblock(caller.id, params.id);
   }
 }

@@ -1,52 +1,30 @@
-import {
-  memberSearchSchema,
-  memberSummarySchema,
-  meSchema,
-  profileChangeSchema,
-  profileSchema,
-  type Me,
-  type MemberSearch,
-  type MemberSummary,
-  type Profile,
-  type ProfileChange,
-} from '@investor-network/contract/members';
-import { pageOf, type Page } from '@investor-network/contract/paging';
-import { Body, Controller, Get, Patch, Query } from '@nestjs/common';
-import { CurrentCaller, IdParam, Returns, type Caller } from '../common/access';
+import { memberRoutes } from '@investor-network/contract/members';
+import { Controller } from '@nestjs/common';
+import { Route, type Input } from '../common/route';
 import { MembersService } from './members.service';
 
 @Controller()
 export class MembersController {
   constructor(private readonly members: MembersService) {}
 
-  @Get('me')
-  @Returns(meSchema)
-  me(@CurrentCaller() caller: Caller): Promise<Me> {
-    return this.members.me(caller.id);
+  @Route(memberRoutes.me)
+  me({ caller }: Input<typeof memberRoutes.me>) {
+ return this.members.me(caller.id);
   }
 
-  @Patch('me')
-  @Returns(meSchema)
-  async changeProfile(
-    @CurrentCaller() caller: Caller,
-    @Body({ schema: profileChangeSchema }) change: ProfileChange,
-  ): Promise<Me> {
-    await this.members.changeProfile(caller.id, change);
-    return this.members.me(caller.id);
+  @Route(memberRoutes.changeProfile)
+  async changeProfile({ caller, body }: Input<typeof memberRoutes.changeProfile>) {
+ await this.members.changeProfile(caller.id, body);
+return this.members.me(caller.id);
   }
 
-  @Get('members')
-  @Returns(pageOf(memberSummarySchema))
-  search(
-    @CurrentCaller() caller: Caller,
-    @Query({ schema: memberSearchSchema }) search: MemberSearch,
-  ): Promise<Page<MemberSummary>> {
-    return this.members.search(caller.id, search);
+  @Route(memberRoutes.search)
+  search({ caller, query }: Input<typeof memberRoutes.search>) {
+ return this.members.search(caller.id, query);
   }
 
-  @Get('members/:id')
-  @Returns(profileSchema)
-  profile(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<Profile> {
-    return this.members.profile(id, caller.id);
+  @Route(memberRoutes.profile)
+  profile({ caller, params }: Input<typeof memberRoutes.profile>) {
+ return this.members.profile(params.id, caller.id);
   }
 }

@@ -1,21 +1,17 @@
-import { reportFormSchema, type ReportForm } from '@investor-network/contract/safety';
-import { Body, Controller, HttpCode, Post } from '@nestjs/common';
-import { CurrentCaller, type Caller } from '../common/access';
+import { reportRoutes } from '@investor-network/contract/safety';
+import { Controller } from '@nestjs/common';
 import { HOUR } from '../common/clock';
 import { RateLimit } from '../common/rate-limits';
+import { Route, type Input } from '../common/route';
 import { ReportsService } from './reports.service';
 
-@Controller('reports')
+@Controller()
 export class ReportsController {
   constructor(private readonly reports: ReportsService) {}
 
-  @Post()
-  @HttpCode(204)
+  @Route(reportRoutes.file)
   @RateLimit({ limit: 60, per: HOUR })
-  file(
-    @CurrentCaller() caller: Caller,
-    @Body({ schema: reportFormSchema }) report: ReportForm,
-  ): Promise<void> {
-    return this.reports.file(caller.id, report);
+  file({ caller, body }: Input<typeof reportRoutes.file>) {
+ return this.reports.file(caller.id, body);
   }
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { MemberSummary } from '@investor-network/contract/members';
+import { blockRoutes, type MemberSummary } from '@investor-network/contract/members';
 import { Avatar } from '@/components/Avatar';
 import { Header } from '@/components/Header';
 import { layout } from '@/components/layout';
@@ -9,7 +9,7 @@ import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/Text';
 import { UnblockButton } from '@/components/UnblockButton';
-import { usePagedQuery } from '@/hooks/use-paged-query';
+import { usePagedRoute } from '@/hooks/use-paged-query';
 import { labelOf } from '@/i18n/vocabulary';
 
 function BlockedRow({ member }: { member: MemberSummary }) {
@@ -30,7 +30,7 @@ function BlockedRow({ member }: { member: MemberSummary }) {
 
 export function BlockedScreen() {
   const { t } = useTranslation();
-  const list = usePagedQuery<MemberSummary>({ queryKey: ['blocks'], path: '/blocks' });
+  const list = usePagedRoute(blockRoutes.list, { queryKey: ['blocks'] });
   return (
     <Screen header={<Header title={t('account.blocked.title')} />}>
       <PagedList

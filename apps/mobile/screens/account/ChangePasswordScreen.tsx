@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { changePasswordSchema } from '@investor-network/contract/auth';
+import { authRoutes, changePasswordSchema } from '@investor-network/contract/auth';
 import { FormField } from '@/components/form/controls';
 import { FormScreen } from '@/components/form/FormScreen';
 import { newPasswordInput } from '@/components/form/presets';
@@ -9,7 +9,7 @@ import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { refreshMe, useMe } from '@/context/me';
 import type { ScreenProps } from '@/navigation/routes';
-import { send } from '@/services/http';
+import { callWithToken } from '@/services/http';
 import { exchangeTokens } from '@/services/session';
 
 export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword'>) {
@@ -18,8 +18,8 @@ export function ChangePasswordScreen({ navigation }: ScreenProps<'ChangePassword
   const change = useApiForm({
     schema: changePasswordSchema,
     defaultValues: { currentPassword: hasPassword ? '' : undefined, newPassword: '' },
-    async onSubmit(data) {
-      await exchangeTokens((token) => send({ method: 'PUT', url: '/me/password', data }, token));
+    async onSubmit(body) {
+      await exchangeTokens((token) => callWithToken(token, authRoutes.changePassword, { body }));
       toast.success(t('account.changePassword.done'));
       navigation.goBack();
       await refreshMe();

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { Profile } from '@investor-network/contract/members';
+import { memberRoutes, type Profile } from '@investor-network/contract/members';
 import { colors, space } from '@investor-network/design-tokens';
 import { IconButton } from '@/components/Button';
 import { Header } from '@/components/Header';
@@ -14,7 +14,7 @@ import { Slot } from '@/context/features';
 import { useMe } from '@/context/me';
 import { labelOf } from '@/i18n/vocabulary';
 import type { ScreenProps } from '@/navigation/routes';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { formatDay } from '@/services/dates';
 import { share } from '@/services/links';
 import { Identity } from './Identity';
@@ -39,7 +39,7 @@ export function MemberScreen({
   const isMe = useMe().id === id;
   const query = useQuery({
     queryKey: ['members', id],
-    queryFn: ({ signal }) => api.get<Profile>(`/members/${encodeURIComponent(id)}`, { signal }),
+    queryFn: ({ signal }) => call(memberRoutes.profile, { params: { id }, signal }),
   });
   const showMenu = (member: Profile) =>
     openMenu({

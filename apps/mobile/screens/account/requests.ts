@@ -1,12 +1,13 @@
 import { t } from 'i18next';
-import type { Me, ProfileChange } from '@investor-network/contract/members';
+import { authRoutes } from '@investor-network/contract/auth';
+import { memberRoutes, type ProfileChange } from '@investor-network/contract/members';
 import { confirm } from '@/components/prompts';
 import { adoptMe } from '@/context/me';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { forgetSignIn } from '@/services/session';
 
 export async function changeProfile(change: ProfileChange) {
-  await adoptMe(await api.patch<Me>('/me', change));
+  await adoptMe(await call(memberRoutes.changeProfile, { body: change }));
 }
 
 export function askToSignOut() {
@@ -16,7 +17,7 @@ export function askToSignOut() {
     confirmLabel: t('account.signOut.action'),
     async onConfirm() {
       // Signing out of this device must work offline too.
-      await api.post('/auth/logout', undefined, { timeout: 5000 }).catch(() => {});
+      await call(authRoutes.logout, { timeout: 5000 }).catch(() => {});
       await forgetSignIn();
     },
   });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { MailProof } from '@investor-network/contract/auth';
+import { authRoutes, type MailProof } from '@investor-network/contract/auth';
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { Intro } from '@/components/Intro';
@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/states';
 import { toast } from '@/components/toast';
 import { refreshMe, useMe } from '@/context/me';
 import type { ScreenProps } from '@/navigation/routes';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { CodeForm } from './CodeForm';
 import { RedeemLink } from './mail-steps';
 
@@ -18,7 +18,7 @@ export function ConfirmEmailScreen({ route, navigation }: ScreenProps<'ConfirmEm
   const token = route.params?.token;
 
   async function redeem(proof: MailProof) {
-    await api.post('/auth/confirmation/redeem', proof);
+    await call(authRoutes.confirm, { body: proof });
     toast.success(t('account.confirm.done'));
     navigation.goBack();
     await refreshMe();
@@ -47,7 +47,7 @@ export function ConfirmEmailScreen({ route, navigation }: ScreenProps<'ConfirmEm
     <CodeForm
       submitLabel={t('account.confirm.action')}
       redeem={(code) => redeem({ email, code })}
-      resend={() => api.post('/auth/confirmation')}
+      resend={() => call(authRoutes.requestConfirmation)}
     >
       <Intro title={t('account.confirm.title')}>{t('account.confirm.intro', { email })}</Intro>
     </CodeForm>

@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { use, useState } from 'react';
-import type { MagicLinkSignIn, MailProof } from '@investor-network/contract/auth';
+import { authRoutes, type MailProof } from '@investor-network/contract/auth';
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { Intro } from '@/components/Intro';
@@ -8,14 +8,15 @@ import { Screen } from '@/components/Screen';
 import { toast } from '@/components/toast';
 import { MeContext } from '@/context/me';
 import type { ScreenProps } from '@/navigation/routes';
+import { callPublic } from '@/services/http';
 import { CodeForm } from './CodeForm';
 import { AskForMail, MailSentIntro, RedeemLink } from './mail-steps';
-import { postAsGuest, signInAt } from './requests';
+import { signInBy } from './requests';
 
-const ROUTE = '/auth/magic-link';
+const sendMail = (email: string) => callPublic(authRoutes.requestMagicLink, { body: { email } });
 
 async function redeem(proof: MailProof) {
-  const { earlierAccessEnded } = await signInAt<MagicLinkSignIn>(`${ROUTE}/redeem`, proof);
+  const { earlierAccessEnded } = await signInBy(callPublic(authRoutes.redeemMagicLink, { body: proof }));
   if (earlierAccessEnded) toast.info(t('account.magicLink.earlierAccessEnded'));
 }
 
@@ -47,13 +48,13 @@ export function MagicLinkScreen({ route, navigation }: ScreenProps<'MagicLink'>)
         onGiveUp={() => navigation.setParams({ token: undefined })}
       />
     );
-  if (!email) return <AskForMail words="magicLink" url={ROUTE} onSent={setEmail} />;
+  if (!email) return <AskForMail words="magicLink" send={sendMail} onSent={setEmail} />;
   return (
     <CodeForm
       header={<Header onBack={() => setEmail(undefined)} />}
       submitLabel={t('account.signIn.action')}
       redeem={(code) => redeem({ email, code })}
-      resend={() => postAsGuest(ROUTE, { email })}
+      resend={() => sendMail(email)}
     >
       <MailSentIntro words="magicLink" email={email} />
     </CodeForm>

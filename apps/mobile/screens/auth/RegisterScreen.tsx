@@ -1,19 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { registerSchema } from '@investor-network/contract/auth';
+import { authRoutes, registerSchema } from '@investor-network/contract/auth';
 import { FormField } from '@/components/form/controls';
 import { FormScreen } from '@/components/form/FormScreen';
 import { emailInput, newPasswordInput } from '@/components/form/presets';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Intro } from '@/components/Intro';
 import { LegalLinks } from '@/components/LegalLinks';
-import { signInAt } from './requests';
+import { callPublic } from '@/services/http';
+import { signInBy } from './requests';
 
 export function RegisterScreen() {
   const { t } = useTranslation();
   const registration = useApiForm({
     schema: registerSchema,
     defaultValues: { email: '', password: '' },
-    onSubmit: (credentials) => signInAt('/auth/register', credentials),
+    onSubmit: (body) => signInBy(callPublic(authRoutes.register, { body })),
   });
   const { control, form, submit } = registration;
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { resetPasswordSchema } from '@investor-network/contract/auth';
+import { authRoutes, resetPasswordSchema } from '@investor-network/contract/auth';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/form/controls';
 import { FormScreen } from '@/components/form/FormScreen';
@@ -10,10 +10,11 @@ import { Header } from '@/components/Header';
 import { Intro } from '@/components/Intro';
 import { toast } from '@/components/toast';
 import type { ScreenProps } from '@/navigation/routes';
+import { callPublic } from '@/services/http';
 import { AskForMail, MailSentIntro, ResendButton } from './mail-steps';
-import { postAsGuest, signInAt } from './requests';
+import { signInBy } from './requests';
 
-const ROUTE = '/auth/password-reset';
+const sendMail = (email: string) => callPublic(authRoutes.requestPasswordReset, { body: { email } });
 
 /** With the link's token, or else with the address that the code went to. */
 function ChoosePassword({
@@ -29,8 +30,8 @@ function ChoosePassword({
   const reset = useApiForm({
     schema: resetPasswordSchema,
     defaultValues: email ? { email, code: '', password: '' } : { token, password: '' },
-    async onSubmit(values) {
-      await signInAt(`${ROUTE}/redeem`, values);
+    async onSubmit(body) {
+      await signInBy(callPublic(authRoutes.resetPassword, { body }));
       toast.success(t('account.changePassword.done'));
     },
   });
@@ -41,7 +42,7 @@ function ChoosePassword({
       submitLabel={t('account.reset.action')}
       otherAction={
         email ? (
-          <ResendButton resend={() => postAsGuest(ROUTE, { email })} />
+          <ResendButton resend={() => sendMail(email)} />
         ) : (
           <Button kind="outline" label={t('account.mail.newLink')} onPress={onRestart} />
         )
@@ -74,6 +75,6 @@ export function ResetPasswordScreen({ route, navigation }: ScreenProps<'ResetPas
   return email ? (
     <ChoosePassword email={email} onRestart={restart} />
   ) : (
-    <AskForMail words="reset" url={ROUTE} onSent={setEmail} />
+    <AskForMail words="reset" send={sendMail} onSent={setEmail} />
   );
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { loginSchema } from '@investor-network/contract/auth';
+import { authRoutes, loginSchema } from '@investor-network/contract/auth';
 import { space } from '@investor-network/design-tokens';
 import { Button } from '@/components/Button';
 import { FormField } from '@/components/form/controls';
@@ -9,14 +9,15 @@ import { emailInput } from '@/components/form/presets';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Intro } from '@/components/Intro';
 import type { ScreenProps } from '@/navigation/routes';
-import { signInAt, typedEmail } from './requests';
+import { callPublic } from '@/services/http';
+import { signInBy, typedEmail } from './requests';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
   const login = useApiForm({
     schema: loginSchema,
     defaultValues: { email: '', password: '' },
-    onSubmit: (credentials) => signInAt('/auth/login', credentials),
+    onSubmit: (body) => signInBy(callPublic(authRoutes.login, { body })),
   });
   const continueByMail = (screen: 'MagicLink' | 'ResetPassword') => {
     typedEmail.set(login.form.getValues('email'));

@@ -13,23 +13,23 @@ import { Screen } from '@/components/Screen';
 import { EmptyState, ErrorState, Spinner } from '@/components/states';
 import { toast } from '@/components/toast';
 import { isUnreachable, messageOf } from '@/services/api-error';
-import { postAsGuest, typedEmail } from './requests';
+import { typedEmail } from './requests';
 
 type Purpose = 'magicLink' | 'reset';
 
 interface AskForMailProps {
   words: Purpose;
-  url: string;
+  send: (email: string) => Promise<void>;
   onSent: (email: string) => void;
 }
 
-export function AskForMail({ words, url, onSent }: AskForMailProps) {
+export function AskForMail({ words, send, onSent }: AskForMailProps) {
   const { t } = useTranslation();
   const request = useApiForm({
     schema: mailRequestSchema,
     defaultValues: { email: typedEmail.get() },
     async onSubmit({ email }) {
-      await postAsGuest(url, { email });
+      await send(email);
       typedEmail.set(email);
       onSent(email);
     },

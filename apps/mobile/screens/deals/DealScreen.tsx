@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { View } from 'react-native';
-import type { Deal } from '@investor-network/contract/deals';
+import { dealRoutes, type Deal } from '@investor-network/contract/deals';
 import { Button, IconButton } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { Icon } from '@/components/Icon';
@@ -16,7 +16,7 @@ import { useMe } from '@/context/me';
 import { openPath, openTab } from '@/navigation/open';
 import type { ScreenProps } from '@/navigation/routes';
 import { openChatWith } from '@/screens/chats/open-chat';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { formatDay } from '@/services/dates';
 import { share } from '@/services/links';
 import { DealText, STATE_LOOKS } from './DealText';
@@ -72,7 +72,7 @@ function ownMenuItems({ id, state }: Deal): (MenuItem | false)[] {
       title: t('deals.detail.closeTitle'),
       message: t('deals.detail.closeMessage'),
       confirmLabel: t('deals.detail.close'),
-      onConfirm: async () => showChangedDeal(await api.post<Deal>(`/deals/${id}/close`)),
+      onConfirm: async () => showChangedDeal(await call(dealRoutes.close, { params: { id } })),
     });
   const askToDelete = () =>
     confirm({
@@ -81,7 +81,7 @@ function ownMenuItems({ id, state }: Deal): (MenuItem | false)[] {
       confirmLabel: t('common.delete'),
       danger: true,
       async onConfirm() {
-        await api.delete(`/deals/${id}`);
+        await call(dealRoutes.delete, { params: { id } });
         void refreshDealLists();
         openTab('Deals', { page: 'mine' });
       },

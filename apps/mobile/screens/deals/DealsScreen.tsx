@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import type { Deal } from '@investor-network/contract/deals';
+import { dealRoutes } from '@investor-network/contract/deals';
 import { Button, IconButton } from '@/components/Button';
 import { TabHeader } from '@/components/Header';
 import { PagedList } from '@/components/PagedList';
 import { PageTabs } from '@/components/PageTabs';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/states';
-import { usePagedQuery } from '@/hooks/use-paged-query';
+import { usePagedRoute } from '@/hooks/use-paged-query';
 import type { TabProps } from '@/navigation/routes';
 import { listParam } from '@/screens/projects/browse/browse-filter';
 import { chosenIn, DealFilters } from './DealFilters';
@@ -20,13 +20,13 @@ export function DealsScreen({ route, navigation }: TabProps<'Deals'>) {
   const { page, ...filter } = route.params ?? {};
   const isMine = page === 'mine';
   const { types, industries } = chosenIn(isMine ? {} : filter);
-  const params = { type: listParam(types), industry: listParam(industries) };
-  const path = isMine ? '/deals/mine' : '/deals';
-  const list = usePagedQuery<Deal>({ queryKey: [...DEAL_LISTS_KEY, path], path, params, saved: true });
+  const query = { type: listParam(types), industry: listParam(industries) };
+  const source = isMine ? dealRoutes.listOwn : dealRoutes.listVerified;
+  const list = usePagedRoute(source, { queryKey: [...DEAL_LISTS_KEY, source.path], query, saved: true });
   const submit = { label: t('deals.submit'), onPress: () => navigation.navigate('NewDeal') };
 
   const empty =
-    params.type || params.industry ? (
+    query.type || query.industry ? (
       <EmptyState icon="filter-alt-off" title={t('deals.list.noMatch')}>
         <Button
           compact
@@ -54,7 +54,7 @@ export function DealsScreen({ route, navigation }: TabProps<'Deals'>) {
       />
       {!isMine && <DealFilters filter={filter} onChange={(change) => navigation.setParams(change)} />}
       <PagedList
-        key={JSON.stringify([path, params])}
+        key={JSON.stringify([source.path, query])}
         list={list}
         keyOf={(deal) => deal.id}
         renderItem={(deal) => <DealRow deal={deal} />}

@@ -1,8 +1,8 @@
 import { queryOptions, type InfiniteData } from '@tanstack/react-query';
-import { DEALS_CHANGED, type Deal } from '@investor-network/contract/deals';
+import { dealRoutes, DEALS_CHANGED, type Deal } from '@investor-network/contract/deals';
 import type { Page } from '@investor-network/contract/paging';
 import { useSocketEvent } from '@/hooks/use-socket-event';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 
 const DEALS_KEY = ['deals'];
@@ -21,7 +21,7 @@ function findInLists(id: string) {
 export const dealQuery = (id: string) =>
   queryOptions({
     queryKey: [...DEALS_KEY, 'detail', id],
-    queryFn: ({ signal }) => api.get<Deal>(`/deals/${encodeURIComponent(id)}`, { signal }),
+    queryFn: ({ signal }) => call(dealRoutes.find, { params: { id }, signal }),
     initialData: () => findInLists(id)?.deal,
     initialDataUpdatedAt: () => findInLists(id)?.updatedAt,
     meta: { saved: true },

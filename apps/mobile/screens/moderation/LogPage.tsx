@@ -1,11 +1,11 @@
 import { t } from 'i18next';
 import { View } from 'react-native';
-import type { LogEntry } from '@investor-network/contract/moderation';
+import { moderationRoutes, type LogEntry } from '@investor-network/contract/moderation';
 import { layout } from '@/components/layout';
 import { PagedList } from '@/components/PagedList';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/Text';
-import { usePagedQuery } from '@/hooks/use-paged-query';
+import { usePagedRoute } from '@/hooks/use-paged-query';
 import { formatDayAndTime } from '@/services/dates';
 import { MODERATION_KEY } from './queries';
 
@@ -34,7 +34,7 @@ function LogRow({ entry }: { entry: LogEntry }) {
 }
 
 export function LogPage() {
-  const list = usePagedQuery<LogEntry>({ queryKey: [MODERATION_KEY, 'log'], path: '/moderation/log' });
+  const list = usePagedRoute(moderationRoutes.listLog, { queryKey: [MODERATION_KEY, 'log'] });
   return (
     <PagedList
       list={list}

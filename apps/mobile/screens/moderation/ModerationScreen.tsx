@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Deal } from '@investor-network/contract/deals';
-import type { ReportedItem } from '@investor-network/contract/moderation';
 import { TabHeader } from '@/components/Header';
 import { PageTabs } from '@/components/PageTabs';
 import { SettingsRow } from '@/components/rows';
@@ -9,10 +7,8 @@ import { Screen, ScrollBody } from '@/components/Screen';
 import { Slot } from '@/context/features';
 import type { TabProps } from '@/navigation/routes';
 import { LogPage } from './LogPage';
-import { PendingDealRow } from './PendingDealRow';
 import { useWaiting } from './queries';
-import { Queue } from './Queue';
-import { ReportedRow } from './ReportedRow';
+import { DealQueue, ReportQueue } from './Queue';
 
 const PAGES = ['deals', 'reports', 'log', 'tools'] as const;
 
@@ -27,10 +23,8 @@ export function ModerationScreen({ route, navigation }: TabProps<'Moderation'>) 
         value={page}
         onChange={(chosen) => navigation.setParams({ page: chosen })}
       />
-      {page === 'deals' && <Queue<Deal> name="deals" renderItem={(deal) => <PendingDealRow deal={deal} />} />}
-      {page === 'reports' && (
-        <Queue<ReportedItem> name="reports" renderItem={(item) => <ReportedRow item={item} />} />
-      )}
+{page === 'deals' && <DealQueue />}
+{page === 'reports' && <ReportQueue />}
       {page === 'log' && <LogPage />}
       {page === 'tools' && (
         <ScrollBody>

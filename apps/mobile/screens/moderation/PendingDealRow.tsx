@@ -1,13 +1,14 @@
 import { t } from 'i18next';
 import { View } from 'react-native';
 import type { Deal } from '@investor-network/contract/deals';
+import { moderationRoutes } from '@investor-network/contract/moderation';
 import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
 import { MemberRow } from '@/components/MemberRow';
 import { confirm } from '@/components/prompts';
 import { Text } from '@/components/Text';
 import { DealText } from '@/screens/deals/DealText';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { longAge } from '@/services/dates';
 import { askForReason, decide } from './decisions';
 
@@ -19,7 +20,7 @@ export function PendingDealRow({ deal }: { deal: Deal }) {
       message: t('moderation.deals.approveMessage', { title }),
       confirmLabel: t('moderation.deals.approve'),
       onConfirm: () =>
-        decide(api.post(`/moderation/deals/${id}/approve`, { revision }), t('moderation.deals.approved')),
+        decide(call(moderationRoutes.approve, { params: { id }, body: { revision } }), t('moderation.deals.approved')),
     });
   const askToReject = () =>
     askForReason({
@@ -28,7 +29,7 @@ export function PendingDealRow({ deal }: { deal: Deal }) {
       confirmLabel: t('moderation.deals.reject'),
       onConfirm: ({ reason }) =>
         decide(
-          api.post(`/moderation/deals/${id}/reject`, { revision, reason }),
+          call(moderationRoutes.reject, { params: { id }, body: { revision, reason } }),
           t('moderation.deals.rejected'),
         ),
     });

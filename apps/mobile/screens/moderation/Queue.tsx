@@ -2,26 +2,24 @@ import { useIsFocused } from '@react-navigation/native';
 import { useIsFetching } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Waiting } from '@investor-network/contract/moderation';
+import { moderationRoutes, type Waiting } from '@investor-network/contract/moderation';
 import { Banner } from '@/components/Banner';
 import { PagedList } from '@/components/PagedList';
 import { EmptyState } from '@/components/states';
-import { usePagedQuery } from '@/hooks/use-paged-query';
+import { usePagedRoute, type Paged } from '@/hooks/use-paged-query';
+import { PendingDealRow } from './PendingDealRow';
 import { MODERATION_KEY, useWaiting } from './queries';
+import { ReportedRow } from './ReportedRow';
 
 interface QueueProps<Item> {
   name: keyof Waiting;
+  list: Paged<Item>;
   renderItem: (item: Item) => ReactElement;
 }
 
 /** It never changes by itself while it has rows, so a press cannot land on a text that was not read. */
-export function Queue<Item extends { id: string }>({ name, renderItem }: QueueProps<Item>) {
+function Queue<Item extends { id: string }>({ name, list, renderItem }: QueueProps<Item>) {
   const { t } = useTranslation();
-  const list = usePagedQuery<Item>({
-    queryKey: [MODERATION_KEY, name],
-    path: `/moderation/${name}`,
-    manual: true,
-  });
   const isFetching = useIsFetching({ queryKey: [MODERATION_KEY] }) > 0;
   const { data: waiting, dataUpdatedAt: countedAt } = useWaiting();
   const count = waiting?.[name];
@@ -60,4 +58,14 @@ export function Queue<Item extends { id: string }>({ name, renderItem }: QueuePr
       )}
     </>
   );
+}
+
+export function DealQueue() {
+  const list = usePagedRoute(moderationRoutes.listDeals, { queryKey: [MODERATION_KEY, 'deals'], manual: true });
+  return <Queue name="deals" list={list} renderItem={(deal) => <PendingDealRow deal={deal} />} />;
+}
+
+export function ReportQueue() {
+  const list = usePagedRoute(moderationRoutes.listReports, { queryKey: [MODERATION_KEY, 'reports'], manual: true });
+  return <Queue name="reports" list={list} renderItem={(item) => <ReportedRow item={item} />} />;
 }

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ReportedItem } from '@investor-network/contract/moderation';
+import { moderationRoutes, type ReportedItem } from '@investor-network/contract/moderation';
 import { radii, space } from '@investor-network/design-tokens';
 import { Marker } from '@/components/Badge';
 import { Button } from '@/components/Button';
@@ -12,7 +12,7 @@ import { confirm } from '@/components/prompts';
 import { Text } from '@/components/Text';
 import { openPath } from '@/navigation/open';
 import { Byline } from '@/screens/feed/FeedRow';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { shortAge } from '@/services/dates';
 import { serverUrl } from '@/services/http';
 import { askForReason, askToSuspend, decide } from './decisions';
@@ -59,7 +59,7 @@ function Decisions({ item: { id, owner, isRemovable, lastReportedAt } }: { item:
       confirmLabel: t('moderation.reports.dismiss'),
       onConfirm: () =>
         decide(
-          api.post(`/moderation/reports/${id}/dismiss`, { upTo: lastReportedAt }),
+          call(moderationRoutes.dismiss, { params: { id }, body: { upTo: lastReportedAt } }),
           t('moderation.reports.dismissed'),
         ),
     });
@@ -70,7 +70,7 @@ function Decisions({ item: { id, owner, isRemovable, lastReportedAt } }: { item:
       confirmLabel: t('moderation.reports.remove'),
       suspendLabel: suspendable && t('moderation.reports.alsoSuspend', { name: suspendable.displayName }),
       onConfirm: (removal) =>
-        decide(api.post(`/moderation/reports/${id}/remove`, removal), t('moderation.reports.removed')),
+        decide(call(moderationRoutes.remove, { params: { id }, body: removal }), t('moderation.reports.removed')),
     });
   const sanction = isRemovable
     ? { label: t('moderation.reports.remove'), onPress: askToRemove }

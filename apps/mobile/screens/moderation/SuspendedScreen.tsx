@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import { View } from 'react-native';
-import type { Suspension } from '@investor-network/contract/moderation';
+import { moderationRoutes, type Suspension } from '@investor-network/contract/moderation';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
@@ -10,8 +10,8 @@ import { confirm } from '@/components/prompts';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/Text';
-import { usePagedQuery } from '@/hooks/use-paged-query';
-import { api } from '@/services/api';
+import { usePagedRoute } from '@/hooks/use-paged-query';
+import { call } from '@/services/api';
 import { formatDay } from '@/services/dates';
 import { decide } from './decisions';
 import { MODERATION_KEY } from './queries';
@@ -25,7 +25,7 @@ function SuspensionRow({ suspension: { member, reason, suspendedAt } }: { suspen
       confirmLabel: t('moderation.suspension.lift'),
       onConfirm: () =>
         decide(
-          api.delete(`/moderation/suspensions/${member.id}`),
+          call(moderationRoutes.lift, { params: { memberId: member.id } }),
           t('moderation.suspension.lifted', { name }),
         ),
     });
@@ -55,9 +55,8 @@ function SuspensionRow({ suspension: { member, reason, suspendedAt } }: { suspen
 }
 
 export function SuspendedScreen() {
-  const list = usePagedQuery<Suspension>({
+  const list = usePagedRoute(moderationRoutes.listSuspensions, {
     queryKey: [MODERATION_KEY, 'suspensions'],
-    path: '/moderation/suspensions',
   });
   return (
     <Screen header={<Header title={t('moderation.suspension.list')} />}>

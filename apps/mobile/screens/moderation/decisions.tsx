@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 import type { MemberSummary } from '@investor-network/contract/members';
-import { removalSchema, type Removal } from '@investor-network/contract/moderation';
+import { moderationRoutes, removalSchema, type Removal } from '@investor-network/contract/moderation';
 import { REASON_LENGTH } from '@investor-network/contract/safety';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -9,7 +9,7 @@ import { useApiForm } from '@/components/form/use-api-form';
 import { closeSheet, openSheet, SheetBody } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { isUnreachable } from '@/services/api-error';
 import { queryClient } from '@/services/query-client';
 
@@ -72,7 +72,7 @@ export function askToSuspend({ id, displayName: name }: MemberSummary, onSuspend
     confirmLabel: t('moderation.suspension.suspend'),
     async onConfirm({ reason }) {
       await decide(
-        api.post(`/moderation/suspensions/${id}`, { reason }),
+        call(moderationRoutes.suspend, { params: { memberId: id }, body: { reason } }),
         t('moderation.suspension.done', { name }),
       );
       onSuspended?.();

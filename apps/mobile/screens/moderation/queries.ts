@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
-import { QUEUE_CHANGED, type Waiting } from '@investor-network/contract/moderation';
+import { moderationRoutes, QUEUE_CHANGED } from '@investor-network/contract/moderation';
 import { useMe } from '@/context/me';
 import { useSocketEvent } from '@/hooks/use-socket-event';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 
 export const MODERATION_KEY = 'moderation';
@@ -11,7 +11,7 @@ const WAITING_KEY = [MODERATION_KEY, 'waiting'];
 export function useWaiting() {
   return useQuery({
     queryKey: WAITING_KEY,
-    queryFn: ({ signal }) => api.get<Waiting>('/moderation/waiting', { signal }),
+    queryFn: ({ signal }) => call(moderationRoutes.countWaiting, { signal }),
     enabled: useMe().isModerator,
   });
 }

@@ -3,8 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { DELETION_WAIT_DAYS } from '@investor-network/contract/account';
-import type { Me } from '@investor-network/contract/members';
+import { accountRoutes, DELETION_WAIT_DAYS } from '@investor-network/contract/account';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
@@ -16,7 +15,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { adoptMe, useMe } from '@/context/me';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { formatDay } from '@/services/dates';
 import { DownloadRow } from './DownloadRow';
 
@@ -46,7 +45,7 @@ function Request() {
       message: t('privacy.deletion.hidden', { days }),
       confirmLabel: t('privacy.deletion.confirm'),
       danger: true,
-      onConfirm: async () => adoptMe(await api.delete<Me>(`/me?erasePosts=${erasePosts}`)),
+      onConfirm: async () => adoptMe(await call(accountRoutes.requestDeletion, { query: { erasePosts: String(erasePosts) } })),
     });
   return (
     <Screen
@@ -72,7 +71,7 @@ function Request() {
 function Pending({ requestedAt }: { requestedAt: string }) {
   const { t } = useTranslation();
   const cancel = useMutation({
-    mutationFn: async () => adoptMe(await api.delete<Me>('/me/deletion')),
+    mutationFn: async () => adoptMe(await call(accountRoutes.cancelDeletion)),
     onSuccess: () => toast.success(t('privacy.deletion.cancelled')),
   });
   const deletedAt = addHours(requestedAt, 24 * days).toISOString();

@@ -1,15 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { accountRoutes } from '@investor-network/contract/account';
 import { SettingsRow } from '@/components/rows';
 import { toast } from '@/components/toast';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { saveFile } from '@/services/save-file';
 
 export function DownloadRow() {
   const { t } = useTranslation();
   const download = useMutation({
     mutationFn: async () =>
-      saveFile('my-data.json', JSON.stringify(await api.get('/me/data'), null, 2), 'application/json'),
+      saveFile('my-data.json', JSON.stringify(await call(accountRoutes.download), null, 2), 'application/json'),
     onError: (error) => toast.error(error),
   });
   return (

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { LegalText } from '@investor-network/contract/account';
+import { accountRoutes } from '@investor-network/contract/account';
 import { Header } from '@/components/Header';
 import { layout } from '@/components/layout';
 import { RichText } from '@/components/RichText';
@@ -9,14 +9,14 @@ import { Screen, ScrollBody } from '@/components/Screen';
 import { QueryView } from '@/components/states';
 import { Text } from '@/components/Text';
 import type { ScreenProps } from '@/navigation/routes';
-import { send } from '@/services/http';
+import { callPublic } from '@/services/http';
 
 export function LegalScreen({ route }: ScreenProps<'Legal'>) {
   const { t } = useTranslation();
   const name = route.params.name === 'privacy' ? 'privacy' : 'terms';
   const text = useQuery({
     queryKey: ['legal', name],
-    queryFn: ({ signal }) => send<LegalText>({ url: `/legal/${name}`, signal }),
+    queryFn: ({ signal }) => callPublic(accountRoutes.legalText, { params: { name }, signal }),
   });
   return (
     <Screen header={<Header title={t(`privacy.${name}`)} />}>
