@@ -4,7 +4,7 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import { Logger } from 'nestjs-pino';
 import type { AddressInfo } from 'node:net';
 import { AppModule } from './app.module';
-import { SocketDoor } from './auth/socket-door';
+import { SocketGateway } from './auth/socket.gateway';
 import { CommonModule } from './common/common.module';
 import { configureHttp } from './common/http/configure-http';
 import { StableShapeAdapter } from './common/http/express-adapter';
@@ -60,7 +60,7 @@ async function closeGently(nest: NestExpressApplication): Promise<void> {
 async function listen(nest: NestExpressApplication, settings: Settings): Promise<void> {
   const { PORT, HOST } = settings.core;
   const http = nest.getHttpServer();
-  nest.get(SocketDoor).attachTo(http);
+  nest.get(SocketGateway).attachTo(http);
   await new Promise<void>((resolve, reject) => http.once('error', reject).listen(PORT, HOST, resolve)).catch(
     (error: unknown) => {
       throw new OperatorError(

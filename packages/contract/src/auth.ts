@@ -50,6 +50,9 @@ export const mailProofSchema = z
     'Send the token from the link, or the email address and the code',
   );
 
+/** Whose a mailed link is. Asking does not use it up. */
+export const linkOwnerSchema = z.object({ email: z.string() });
+
 export const resetPasswordSchema = mailProofSchema.safeExtend({ password: newPasswordSchema });
 
 export const changePasswordSchema = z.object({
@@ -81,6 +84,7 @@ export const authRoutes = {
   redeemMagicLink: route({ ...asGuest, path: '/auth/magic-link/redeem', body: mailProofSchema, answer: magicLinkSignInSchema }),
   requestPasswordReset: route({ ...asGuest, path: '/auth/password-reset', body: mailRequestSchema, status: 202 }),
   resetPassword: route({ ...asGuest, path: '/auth/password-reset/redeem', body: resetPasswordSchema, answer: tokensSchema }),
+  inspectLink: route({ ...asGuest, path: '/auth/links/inspect', body: z.object({ token: tokenSchema }), answer: linkOwnerSchema }),
   refresh: route({ ...asGuest, path: '/auth/refresh', body: refreshSchema, answer: tokensSchema }),
   logout: route({ method: 'POST', path: '/auth/logout' }),
   requestConfirmation: route({ method: 'POST', path: '/auth/confirmation', status: 202 }),

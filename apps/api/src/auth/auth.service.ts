@@ -7,10 +7,9 @@ import type {
   Tokens,
 } from '@investor-network/contract/auth';
 import { Injectable } from '@nestjs/common';
-import { Clock, MINUTE } from '../common/clock';
+import { Clock } from '../common/clock';
 import { ApiError, forbidden, invalid, notFound } from '../common/errors';
 import { Jobs } from '../common/jobs/jobs';
-import { RateLimits, type Rate } from '../common/rate-limits';
 import { Settings } from '../common/settings';
 import { Database } from '../database/database';
 import { ACCOUNT_RECLAIMED } from '../members/member-events';
@@ -19,8 +18,6 @@ import { MembersService } from '../members/members.service';
 import { hashPassword, passwordMatches } from '../members/passwords';
 import { MailedCodesService } from './mailed-codes.service';
 import { SignInsService } from './sign-ins.service';
-
-const PASSWORDS_FOR_A_MAILBOX: Rate = { limit: 10, per: 10 * MINUTE };
 
 const wrongCredentials = () =>
   new ApiError(401, 'wrong_credentials', 'The email address or the password is wrong');
@@ -32,7 +29,6 @@ export class AuthService {
     private readonly members: MembersService,
     private readonly signIns: SignInsService,
     private readonly codes: MailedCodesService,
-    private readonly limits: RateLimits,
     private readonly jobs: Jobs,
     private readonly settings: Settings,
     private readonly clock: Clock,
@@ -52,7 +48,6 @@ export class AuthService {
   }
 
   async login({ email, password }: Credentials): Promise<Tokens> {
-    await this.limits.spend(`password ${email}`, PASSWORDS_FOR_A_MAILBOX);
     const member = await this.members.findByEmail(email);
     if (!(await passwordMatches(member?.passwordHash, password)) || !member) throw wrongCredentials();
     return this.whilePasswordHolds(member, () => this.signIn(member));
@@ -63,7 +58,7 @@ export class AuthService {
     return this.codes.redeem(proof, 'sign-in', async (email) => {
       const isNew = Boolean(await this.members.create(email, null));
       const member = await this.lockByEmail(email);
-      const earlierAccessEnded = !isNew && !member.emailConfirmedAt;
+      const earlierAccessEnded = !isNew && this.members.needsEmailConfirmation(member);
       if (earlierAccessEnded) await this.replacePassword(member.id, null);
       await this.handToMailboxOwner(member);
       return { ...(await this.signIn(member)), earlierAccessEnded };
@@ -135,9 +130,10 @@ export class AuthService {
   }
 
   /** Whoever registered an unconfirmed address may not own it. */
-  private async handToMailboxOwner({ id, emailConfirmedAt, passwordHash }: Member): Promise<void> {
-    if (emailConfirmedAt) return;
-    await this.members.update(id, { emailConfirmedAt: this.clock.now() });
-    if (passwordHash) await this.jobs.publish(ACCOUNT_RECLAIMED, { memberId: id });
+  private async handToMailboxOwner(member: Member): Promise<void> {
+    if (member.emailConfirmedAt) return;
+    await this.members.update(member.id, { emailConfirmedAt: this.clock.now() });
+    if (member.passwordHash && this.members.needsEmailConfirmation(member))
+      await this.jobs.publish(ACCOUNT_RECLAIMED, { memberId: member.id });
   }
 }

@@ -22,7 +22,7 @@ interface CodeRequest {
 
 const MAILS_TO_A_MAILBOX: Rate = { limit: 10, per: HOUR };
 // Bounds guessing across fresh codes. The link still works past it, so nobody can be locked out this way.
-const CODES_TYPED_FOR_A_MAILBOX: Rate = { limit: 30, per: DAY };
+const WRONG_CODES_FOR_A_MAILBOX: Rate = { limit: 30, per: DAY };
 
 const ACTIONS: Record<Purpose, string> = {
   'sign-in': `Sign in to ${PRODUCT_NAME}`,
@@ -32,6 +32,11 @@ const ACTIONS: Record<Purpose, string> = {
 
 // The job makes the code, so the queue holds no secret and the answer is alike for any address.
 const MAIL_CODE = defineJob<CodeRequest>('auth.mail-code', 'outbound');
+
+function invalidProof({ token }: MailProof): ApiError {
+  const problem = token ? 'This link has expired or was already used' : 'This code is wrong or has expired';
+  return new ApiError(400, 'invalid_code', `${problem}. Use the newest email, or ask for a new one`);
+}
 
 /** One-use proofs that someone reads a mailbox: a link, and a code to type on another device. */
 @Injectable()
@@ -72,21 +77,29 @@ export class MailedCodesService implements OnModuleInit {
         [tokenHash, purpose, this.clock.now()],
       );
       if (spent) return work(spent.email);
-      const problem = proof.token
-        ? 'This link has expired or was already used'
-        : 'This code is wrong or has expired';
-      throw new ApiError(400, 'invalid_code', `${problem}. Use the newest email, or ask for a new one`);
+      throw invalidProof(proof);
     });
   }
 
+  async ownerOfLink(token: string): Promise<{ email: string }> {
+    const owner = await this.database.first<{ email: string }>(
+      'SELECT email FROM mailed_codes WHERE token_hash = $1 AND expires_at > $2',
+      [this.hashOf(token), this.clock.now()],
+    );
+    if (!owner) throw invalidProof({ token });
+    return owner;
+  }
+
   private async tokenHashForCode({ email, code }: MailProof, purpose: Purpose): Promise<string | null> {
-    await this.limits.spend(`code ${email}`, CODES_TYPED_FOR_A_MAILBOX);
+    await this.limits.check(`code ${email}`, WRONG_CODES_FOR_A_MAILBOX);
     const attempt = await this.database.first<{ tokenHash: string; isRight: boolean }>(
       `UPDATE mailed_codes SET attempts = attempts + 1 WHERE email = $1 AND purpose = $2 AND attempts < $3
        RETURNING token_hash AS "tokenHash", code_hash = $4 AS "isRight"`,
       [email, purpose, MAILED_CODE.attempts, this.hashOf(`${email} ${code}`)],
     );
-    return attempt?.isRight ? attempt.tokenHash : null;
+    if (attempt?.isRight) return attempt.tokenHash;
+    await this.limits.spend(`code ${email}`, WRONG_CODES_FOR_A_MAILBOX);
+    return null;
   }
 
   private async mail({ email, purpose }: CodeRequest): Promise<void> {

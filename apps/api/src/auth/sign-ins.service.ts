@@ -86,13 +86,17 @@ export class SignInsService implements OnModuleInit {
     return this.database.first<Caller>(FIND_CALLER, [signInId, this.settings.isProduction]);
   }
 
-  async end({ id, signInId }: Caller): Promise<void> {
+  async end({ id, signInId }: Pick<Caller, 'id' | 'signInId'>): Promise<void> {
     await this.database.rows('DELETE FROM sign_ins WHERE id = $1', [signInId]);
     await this.broadcast.send(ACCESS_CHANGED, { memberId: id });
   }
 
-  async endAllOf(memberId: string): Promise<void> {
-    await this.database.rows('DELETE FROM sign_ins WHERE member_id = $1', [memberId]);
+  endAllOf(memberId: string): Promise<void> {
+    return this.endAllBut(memberId, []);
+  }
+
+  async endAllBut(memberId: string, keptIds: string[]): Promise<void> {
+    await this.database.rows('DELETE FROM sign_ins WHERE member_id = $1 AND id <> ALL ($2)', [memberId, keptIds]);
     await this.broadcast.send(ACCESS_CHANGED, { memberId });
   }
 

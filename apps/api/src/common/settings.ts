@@ -38,7 +38,7 @@ const coreSettings = z.object({
   SECRET: z.string().min(32, 'must have at least 32 characters').optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' }).optional(),
   MAIL_FROM: z.string().optional(),
-  TRUSTED_PROXIES: wholeNumberSetting(0, 10).default(0),
+  TRUSTED_PROXIES: wholeNumberSetting(0, 10).optional(),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'], 'must be silent, error, warn, info or debug')
     .default('info'),

@@ -23,7 +23,7 @@ export class DealPosting {
   ) {}
 
   submit(posterId: string, { clientId, ...form }: NewDeal): Promise<string> {
-    return this.inTurn(posterId, async () => {
+    return this.withPosterLock(posterId, async () => {
       const sent = clientId && (await this.database.manager.findOneBy(DealRecord, { posterId, clientId }));
       if (sent && says(sent, form)) return sent.id;
       if (sent)
@@ -47,7 +47,7 @@ export class DealPosting {
 
   /** Any change sends it to the back of the queue. */
   edit(posterId: string, id: string, form: DealForm): Promise<void> {
-    return this.inTurn(posterId, async () => {
+    return this.withPosterLock(posterId, async () => {
       const deal = await this.records.lock({ id, posterId });
       if (deal.state === 'closed') throw conflict('This deal is closed. Submit a new one', 'closed');
       if (says(deal, form)) {
@@ -66,13 +66,13 @@ export class DealPosting {
   }
 
   close(posterId: string, id: string): Promise<void> {
-    return this.inTurn(posterId, async () =>
+    return this.withPosterLock(posterId, async () =>
       this.records.save(await this.records.lock({ id, posterId }), { state: 'closed' }),
     );
   }
 
   delete(posterId: string, id: string): Promise<void> {
-    return this.inTurn(posterId, async () => {
+    return this.withPosterLock(posterId, async () => {
       await this.records.lock({ id, posterId });
       await this.database.manager.delete(DealRecord, id);
       await this.records.announce(posterId);
@@ -80,7 +80,7 @@ export class DealPosting {
   }
 
   /** One write at a time for each poster, so that requests cannot repeat a deal or pass the limit together. */
-  private inTurn<Result>(posterId: string, work: () => Promise<Result>): Promise<Result> {
+  private withPosterLock<Result>(posterId: string, work: () => Promise<Result>): Promise<Result> {
     return this.database.transaction(async () => {
       await this.members.get(posterId, { lock: true });
       return work();

@@ -17,7 +17,7 @@ export class DealRecords {
     private readonly watchers: QueueWatchers,
   ) {}
 
-  /** An edit and a decision take turns, so each sees what the other stored. */
+  /** Locks the row, so that an edit and a decision each see what the other stored. */
   async lock(where: { id: string; posterId?: string }): Promise<DealRecord> {
     const deal = await this.database.manager.findOne(DealRecord, {
       where,

@@ -3,7 +3,7 @@ import { defineChannel } from '../common/realtime/broadcast';
 
 export const PROFILE_CHANGED = defineEvent<{ memberId: string }>('member.profile-changed');
 
-/** The mailbox's owner took over an account that someone else may have registered. Drop its devices. */
+/** The mailbox's owner took over an unconfirmed account, which someone else may have registered. Never in local mode. */
 export const ACCOUNT_RECLAIMED = defineEvent<{ memberId: string }>('member.account-reclaimed');
 
 /** A member's sign-ins or standing changed, so open sockets must be checked again. */

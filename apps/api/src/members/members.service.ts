@@ -81,6 +81,11 @@ export class MembersService {
     return premiumUntil !== null && premiumUntil > this.clock.now();
   }
 
+  /** In local mode every address counts as confirmed. */
+  needsEmailConfirmation({ emailConfirmedAt }: Pick<Member, 'emailConfirmedAt'>): boolean {
+    return this.settings.isProduction && !emailConfirmedAt;
+  }
+
   async me(id: string): Promise<Me> {
     const member = await this.get(id);
     return {
@@ -97,7 +102,7 @@ export class MembersService {
       freeSlotUsed: member.freeSlotUsed,
       avatarUrl: member.avatarId && uploadPath(member.avatarId),
       fediHandle: member.fediHandle && fediHandleOf(member.fediHandle, this.settings.publicUrl),
-      needsEmailConfirmation: this.settings.isProduction && !member.emailConfirmedAt,
+      needsEmailConfirmation: this.needsEmailConfirmation(member),
       hasPassword: member.passwordHash !== null,
       matrixUserId: member.matrixUserId,
       isPremium: this.isPremium(member),

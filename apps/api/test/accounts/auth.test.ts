@@ -1,5 +1,7 @@
 import { describe, expect, it, vi } from 'vitest';
 import { DAY, MINUTE } from '../../src/common/clock';
+import { Jobs } from '../../src/common/jobs/jobs';
+import { ACCOUNT_RECLAIMED } from '../../src/members/member-events';
 import { newEmail, openSocketAt, PASSWORD } from '../support/client';
 import { useTestApi } from '../support/test-api';
 
@@ -103,16 +105,28 @@ describe('magic links', () => {
     await redeem({ token }).expect(400);
   });
 
-  it('takes an unconfirmed account away from whoever registered the address', async () => {
-    const squatter = await api.signUp();
-    const { body } = await redeem({ token: (await askFor('magic-link', squatter.email)).token }).expect(200);
-    expect(body.earlierAccessEnded).toBe(true);
-    await squatter.get('/me').expect(401);
-    await login(squatter.email).expect(401);
+  it('tells whose a link is without using it up', async () => {
+    const email = newEmail();
+    const { token } = await askFor('magic-link', email);
+    const inspect = () => api.stranger.post('/auth/links/inspect', { token });
+    await inspect().expect(200, { email });
+    await redeem({ token }).expect(200);
+    expect((await inspect().expect(400)).body.message).toContain('already used');
+  });
 
-    const again = await redeem({ token: (await askFor('magic-link', squatter.email)).token }).expect(200);
-    expect(again.body.earlierAccessEnded).toBe(false);
-    await api.as(body.accessToken).get('/me').expect(200);
+  it('takes nothing from an account in local mode, by a link or a reset', async () => {
+    const reclaimed = vi.fn();
+    api.service(Jobs).subscribe(ACCOUNT_RECLAIMED, 'test', reclaimed);
+    const [linked, forgetful] = [await api.signUp(), await api.signUp()];
+    const { body } = await redeem({ token: (await askFor('magic-link', linked.email)).token }).expect(200);
+    expect(body.earlierAccessEnded).toBe(false);
+    await linked.get('/me').expect(200);
+    await login(linked.email).expect(200);
+
+    const { token } = await askFor('password-reset', forgetful.email);
+    await api.stranger.post('/auth/password-reset/redeem', { token, password: 'a new password' }).expect(200);
+    await api.settle();
+    expect(reclaimed).not.toHaveBeenCalled();
   });
 });
 

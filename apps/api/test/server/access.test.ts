@@ -23,6 +23,7 @@ const OPEN_TO_STRANGERS = [
   'GET /users/{handle}/followers',
   'GET /users/{handle}/notes/{id}',
   'GET /users/{handle}/outbox',
+  'POST /auth/links/inspect',
   'POST /auth/login',
   'POST /auth/magic-link',
   'POST /auth/magic-link/redeem',

@@ -1,4 +1,5 @@
 import { afterAll, expect, it } from 'vitest';
+import { newEmail, PASSWORD } from '../support/client';
 import { PRODUCTION } from '../support/places';
 import { runCommand } from '../support/processes';
 import { startSmtp } from '../support/smtp';
@@ -25,6 +26,31 @@ it('lets a member publish only once the address is confirmed, by that member, th
   await member.post('/auth/confirmation/redeem', { token }).expect(204);
   await post().expect(201);
 });
+
+it('takes an unconfirmed account away from whoever registered the address', async () => {
+  const squatter = await api.signUp();
+  const signInByLink = async () => {
+    await api.stranger.post('/auth/magic-link', { email: squatter.email }).expect(202);
+    await api.settle();
+    const { raw } = smtp.mails.findLast(({ to, raw }) => to === squatter.email && raw.includes('magic-link'));
+    const token = /token=([\w-]+)/.exec(raw)[1];
+    return (await api.stranger.post('/auth/magic-link/redeem', { token }).expect(200)).body;
+  };
+  const owner = await signInByLink();
+  expect(owner.earlierAccessEnded).toBe(true);
+  await squatter.get('/me').expect(401);
+  await api.stranger.post('/auth/login', { email: squatter.email, password: PASSWORD }).expect(401);
+
+  expect((await signInByLink()).earlierAccessEnded).toBe(false);
+  await api.as(owner.accessToken).get('/me').expect(200);
+});
+
+it('gives the site no shared limit behind a proxy that names no client', async () => {
+  const login = (email, password) => api.stranger.post('/auth/login', { email, password });
+  const { email } = await api.signUp();
+  for (let tries = 0; tries < 101; tries++) await login(tries < 11 ? email : newEmail(), 'guess').expect(401);
+  await login(email, PASSWORD).expect(200);
+}, 120_000);
 
 it('refuses to open its database in local mode', async () => {
   const { stderr } = await runCommand(['start'], { ...api.env, PUBLIC_URL: '' });

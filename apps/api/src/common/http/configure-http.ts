@@ -7,6 +7,7 @@ import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import type { Settings } from '../settings';
 import { InputPipe } from '../validation';
+import { trustedProxies } from './client-address';
 import { compressAnswers } from './compress-answers';
 import { ErrorFilter, JSON_BODY_KILOBYTES } from './error.filter';
 import { refusalInLocalMode } from './local-only';
@@ -37,7 +38,7 @@ const isJsonToParse = (request: IncomingMessage) =>
   !request.url?.startsWith('/_matrix/app/') && (request as Request).is('json');
 
 export function configureHttp(app: NestExpressApplication, settings: Settings): void {
-  app.set('trust proxy', settings.core.TRUSTED_PROXIES);
+  app.set('trust proxy', trustedProxies(settings));
   app.disable('etag');
   app.disable('x-powered-by');
   app.use((request: Request, response: Response, next: NextFunction) => {

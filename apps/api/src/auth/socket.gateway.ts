@@ -33,9 +33,9 @@ function readFrame(raw: RawData): ClientFrame | undefined {
   }
 }
 
-/** Lets a socket in on the API's own token, sent in the first frame so that no log of addresses holds it. */
+/** Authenticates a socket by the API's access token. That comes in the first frame, since URLs get logged. */
 @Injectable()
-export class SocketDoor implements BeforeApplicationShutdown {
+export class SocketGateway implements BeforeApplicationShutdown {
   private readonly server = new WebSocketServer({
     noServer: true,
     path: SOCKET_PATH,
@@ -54,7 +54,7 @@ export class SocketDoor implements BeforeApplicationShutdown {
   attachTo(http: Server): void {
     http.on('upgrade', (request, stream, head) => {
       if (!this.settings.isProduction && refusalInLocalMode(request)) return void stream.destroy();
-      this.server.handleUpgrade(request, stream, head, (socket) => this.greet(socket));
+      this.server.handleUpgrade(request, stream, head, (socket) => this.awaitToken(socket));
     });
     this.heartbeat = setInterval(() => this.dropSilent(), HEARTBEAT);
     this.broadcast.on(ACCESS_CHANGED, ({ memberId }) =>
@@ -70,7 +70,7 @@ export class SocketDoor implements BeforeApplicationShutdown {
     this.server.clients.forEach((socket) => socket.terminate());
   }
 
-  private greet(socket: WebSocket): void {
+  private awaitToken(socket: WebSocket): void {
     const deadline = setTimeout(
       () => socket.close(SOCKET_CLOSE_CODES.unauthorized),
       SOCKET_LIMITS.secondsToSignIn * 1000,
@@ -80,13 +80,13 @@ export class SocketDoor implements BeforeApplicationShutdown {
     socket.once('close', () => clearTimeout(deadline));
     socket.once('message', (raw) => {
       clearTimeout(deadline);
-      this.admit(socket, raw).catch((error: unknown) =>
+      this.authenticate(socket, raw).catch((error: unknown) =>
         socket.close(error instanceof ApiError ? SOCKET_CLOSE_CODES.unauthorized : TRY_AGAIN_LATER),
       );
     });
   }
 
-  private async admit(socket: WebSocket, firstFrame: RawData): Promise<void> {
+  private async authenticate(socket: WebSocket, firstFrame: RawData): Promise<void> {
     const { token } = parseInput(firstFrameSchema, readFrame(firstFrame)).data;
     const connection = new Connection(socket, await this.signIns.identify(token));
     if (socket.readyState !== socket.OPEN) return;
@@ -95,7 +95,7 @@ export class SocketDoor implements BeforeApplicationShutdown {
       .at(-SOCKETS_PER_MEMBER)
       ?.close(SOCKET_CLOSE_CODES.tooFast);
     this.sockets.add(connection);
-    // The sign-in may have ended before this socket could be found to be closed.
+    // The sign-in may have ended just before the socket was added.
     await this.recheck(connection);
     socket.on('message', (raw) => {
       if (socket.readyState !== socket.OPEN) return;
