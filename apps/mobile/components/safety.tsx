@@ -2,7 +2,12 @@ import { t } from 'i18next';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { blockRoutes, type MemberSummary } from '@investor-network/contract/members';
-import { REASON_LENGTH, reasonSchema, reportRoutes, type ReportForm } from '@investor-network/contract/safety';
+import {
+  REASON_LENGTH,
+  reasonSchema,
+  reportRoutes,
+  type ReportForm,
+} from '@investor-network/contract/safety';
 import { call } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 import { ErrorBanner } from './Banner';

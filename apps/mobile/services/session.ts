@@ -81,11 +81,9 @@ export function renewAccessToken(refused: Access | null) {
     if (!stored || stored.accessToken !== refused?.accessToken) await adopt(stored);
     else {
       const body = { refreshToken: stored.refreshToken };
-      const tokens = await callPublic(authRoutes.refresh, { body }).catch(
-        (error: unknown) => {
-          if (!hasStatus(error, 401)) throw error;
-        },
-      );
+      const tokens = await callPublic(authRoutes.refresh, { body }).catch((error: unknown) => {
+        if (!hasStatus(error, 401)) throw error;
+      });
       await keep(tokens ? { ...stored, ...tokens } : null);
     }
     // Another member may have signed in meanwhile, and must not be made to send the request.

@@ -24,5 +24,11 @@ export const accountRoutes = {
   requestDeletion: route({ method: 'DELETE', path: '/me', query: deletionQuerySchema, answer: meSchema }),
   cancelDeletion: route({ method: 'DELETE', path: '/me/deletion', answer: meSchema }),
   download: route({ method: 'GET', path: '/me/data', answer: z.record(z.string(), z.unknown()) }),
-  legalText: route({ method: 'GET', path: '/legal/:name', access: 'public', params: { name: legalNameSchema }, answer: legalTextSchema }),
+  legalText: route({
+    method: 'GET',
+    path: '/legal/:name',
+    access: 'public',
+    params: { name: legalNameSchema },
+    answer: legalTextSchema,
+  }),
 };

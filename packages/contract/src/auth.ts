@@ -78,16 +78,47 @@ export type MagicLinkSignIn = z.infer<typeof magicLinkSignInSchema>;
 const asGuest = { method: 'POST', access: 'public' } as const;
 
 export const authRoutes = {
-  register: route({ ...asGuest, path: '/auth/register', body: registerSchema, answer: tokensSchema, status: 201 }),
+  register: route({
+    ...asGuest,
+    path: '/auth/register',
+    body: registerSchema,
+    answer: tokensSchema,
+    status: 201,
+  }),
   login: route({ ...asGuest, path: '/auth/login', body: loginSchema, answer: tokensSchema }),
   requestMagicLink: route({ ...asGuest, path: '/auth/magic-link', body: mailRequestSchema, status: 202 }),
-  redeemMagicLink: route({ ...asGuest, path: '/auth/magic-link/redeem', body: mailProofSchema, answer: magicLinkSignInSchema }),
-  requestPasswordReset: route({ ...asGuest, path: '/auth/password-reset', body: mailRequestSchema, status: 202 }),
-  resetPassword: route({ ...asGuest, path: '/auth/password-reset/redeem', body: resetPasswordSchema, answer: tokensSchema }),
-  inspectLink: route({ ...asGuest, path: '/auth/links/inspect', body: z.object({ token: tokenSchema }), answer: linkOwnerSchema }),
+  redeemMagicLink: route({
+    ...asGuest,
+    path: '/auth/magic-link/redeem',
+    body: mailProofSchema,
+    answer: magicLinkSignInSchema,
+  }),
+  requestPasswordReset: route({
+    ...asGuest,
+    path: '/auth/password-reset',
+    body: mailRequestSchema,
+    status: 202,
+  }),
+  resetPassword: route({
+    ...asGuest,
+    path: '/auth/password-reset/redeem',
+    body: resetPasswordSchema,
+    answer: tokensSchema,
+  }),
+  inspectLink: route({
+    ...asGuest,
+    path: '/auth/links/inspect',
+    body: z.object({ token: tokenSchema }),
+    answer: linkOwnerSchema,
+  }),
   refresh: route({ ...asGuest, path: '/auth/refresh', body: refreshSchema, answer: tokensSchema }),
   logout: route({ method: 'POST', path: '/auth/logout' }),
   requestConfirmation: route({ method: 'POST', path: '/auth/confirmation', status: 202 }),
   confirm: route({ method: 'POST', path: '/auth/confirmation/redeem', body: mailProofSchema }),
-  changePassword: route({ method: 'PUT', path: '/me/password', body: changePasswordSchema, answer: tokensSchema }),
+  changePassword: route({
+    method: 'PUT',
+    path: '/me/password',
+    body: changePasswordSchema,
+    answer: tokensSchema,
+  }),
 };

@@ -60,8 +60,21 @@ export const dealRoutes = {
   listVerified: route({ method: 'GET', path: '/deals', query: dealQuerySchema, answer: pageOf(dealSchema) }),
   listOwn: route({ method: 'GET', path: '/deals/mine', query: pageQuerySchema, answer: pageOf(dealSchema) }),
   find: route({ method: 'GET', path: '/deals/:id', answer: dealSchema }),
-  submit: route({ method: 'POST', path: '/deals', access: 'contributor', body: newDealSchema, answer: dealSchema, status: 201 }),
-  edit: route({ method: 'PUT', path: '/deals/:id', access: 'contributor', body: dealFormSchema, answer: dealSchema }),
+  submit: route({
+    method: 'POST',
+    path: '/deals',
+    access: 'contributor',
+    body: newDealSchema,
+    answer: dealSchema,
+    status: 201,
+  }),
+  edit: route({
+    method: 'PUT',
+    path: '/deals/:id',
+    access: 'contributor',
+    body: dealFormSchema,
+    answer: dealSchema,
+  }),
   close: route({ method: 'POST', path: '/deals/:id/close', answer: dealSchema }),
   delete: route({ method: 'DELETE', path: '/deals/:id' }),
 };

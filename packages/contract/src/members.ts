@@ -75,12 +75,22 @@ export type Me = z.infer<typeof meSchema>;
 export const memberRoutes = {
   me: route({ method: 'GET', path: '/me', answer: meSchema }),
   changeProfile: route({ method: 'PATCH', path: '/me', body: profileChangeSchema, answer: meSchema }),
-  search: route({ method: 'GET', path: '/members', query: memberSearchSchema, answer: pageOf(memberSummarySchema) }),
+  search: route({
+    method: 'GET',
+    path: '/members',
+    query: memberSearchSchema,
+    answer: pageOf(memberSummarySchema),
+  }),
   profile: route({ method: 'GET', path: '/members/:id', answer: profileSchema }),
 };
 
 export const blockRoutes = {
-  list: route({ method: 'GET', path: '/blocks', query: pageQuerySchema, answer: pageOf(memberSummarySchema) }),
+  list: route({
+    method: 'GET',
+    path: '/blocks',
+    query: pageQuerySchema,
+    answer: pageOf(memberSummarySchema),
+  }),
   block: route({ method: 'PUT', path: '/blocks/:id' }),
   unblock: route({ method: 'DELETE', path: '/blocks/:id' }),
 };

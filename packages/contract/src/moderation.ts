@@ -73,7 +73,12 @@ const list = { method: 'GET', access: 'moderator', query: pageQuerySchema } as c
 const decision = { method: 'POST', access: 'moderator' } as const;
 
 export const moderationRoutes = {
-  countWaiting: route({ method: 'GET', path: '/moderation/waiting', access: 'moderator', answer: waitingSchema }),
+  countWaiting: route({
+    method: 'GET',
+    path: '/moderation/waiting',
+    access: 'moderator',
+    answer: waitingSchema,
+  }),
   listDeals: route({ ...list, path: '/moderation/deals', answer: pageOf(dealSchema) }),
   approve: route({ ...decision, path: '/moderation/deals/:id/approve', body: approvalSchema }),
   reject: route({ ...decision, path: '/moderation/deals/:id/reject', body: rejectionSchema }),

@@ -78,23 +78,23 @@ export class AuthController {
 
   @Route(authRoutes.logout)
   logout({ caller }: Input<typeof authRoutes.logout>) {
- return this.signIns.end(caller);
+    return this.signIns.end(caller);
   }
 
   @Route(authRoutes.requestConfirmation)
   requestConfirmation({ caller }: Input<typeof authRoutes.requestConfirmation>) {
- return this.auth.requestConfirmation(caller.id);
+    return this.auth.requestConfirmation(caller.id);
   }
 
   @Route(authRoutes.confirm)
   confirm({ caller, body }: Input<typeof authRoutes.confirm>) {
- return this.auth.confirm(caller.id, body);
+    return this.auth.confirm(caller.id, body);
   }
 
   @Route(authRoutes.changePassword)
   @RateLimit({ limit: 10, per: 10 * MINUTE })
   changePassword({ caller, body }: Input<typeof authRoutes.changePassword>) {
- return this.auth.changePassword(caller.id, body);
+    return this.auth.changePassword(caller.id, body);
   }
 
   private guesserOf(request: Request, email: string) {

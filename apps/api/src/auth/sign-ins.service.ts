@@ -96,7 +96,10 @@ export class SignInsService implements OnModuleInit {
   }
 
   async endAllBut(memberId: string, keptIds: string[]): Promise<void> {
-    await this.database.rows('DELETE FROM sign_ins WHERE member_id = $1 AND id <> ALL ($2)', [memberId, keptIds]);
+    await this.database.rows('DELETE FROM sign_ins WHERE member_id = $1 AND id <> ALL ($2)', [
+      memberId,
+      keptIds,
+    ]);
     await this.broadcast.send(ACCESS_CHANGED, { memberId });
   }
 

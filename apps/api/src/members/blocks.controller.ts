@@ -9,16 +9,16 @@ export class BlocksController {
 
   @Route(blockRoutes.list)
   list({ caller, query }: Input<typeof blockRoutes.list>) {
- return this.blocks.list(caller.id, query);
+    return this.blocks.list(caller.id, query);
   }
 
   @Route(blockRoutes.block)
   block({ caller, params }: Input<typeof blockRoutes.block>) {
- return this.blocks.block(caller.id, params.id);
+    return this.blocks.block(caller.id, params.id);
   }
 
   @Route(blockRoutes.unblock)
   unblock({ caller, params }: Input<typeof blockRoutes.unblock>) {
- return this.blocks.unblock(caller.id, params.id);
+    return this.blocks.unblock(caller.id, params.id);
   }
 }

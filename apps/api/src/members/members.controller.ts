@@ -9,22 +9,22 @@ export class MembersController {
 
   @Route(memberRoutes.me)
   me({ caller }: Input<typeof memberRoutes.me>) {
- return this.members.me(caller.id);
+    return this.members.me(caller.id);
   }
 
   @Route(memberRoutes.changeProfile)
   async changeProfile({ caller, body }: Input<typeof memberRoutes.changeProfile>) {
- await this.members.changeProfile(caller.id, body);
-return this.members.me(caller.id);
+    await this.members.changeProfile(caller.id, body);
+    return this.members.me(caller.id);
   }
 
   @Route(memberRoutes.search)
   search({ caller, query }: Input<typeof memberRoutes.search>) {
- return this.members.search(caller.id, query);
+    return this.members.search(caller.id, query);
   }
 
   @Route(memberRoutes.profile)
   profile({ caller, params }: Input<typeof memberRoutes.profile>) {
- return this.members.profile(params.id, caller.id);
+    return this.members.profile(params.id, caller.id);
   }
 }

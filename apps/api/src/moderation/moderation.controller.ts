@@ -11,66 +11,73 @@ import { Suspensions } from './suspensions';
 
 @Controller()
 export class ModerationController {
-  constructor(private readonly deals: DealReader, private readonly review: DealReview, private readonly queue: ReportQueue, private readonly decisions: ReportDecisions, private readonly suspensions: Suspensions, private readonly log: ModerationLog) {}
+  constructor(
+    private readonly deals: DealReader,
+    private readonly review: DealReview,
+    private readonly queue: ReportQueue,
+    private readonly decisions: ReportDecisions,
+    private readonly suspensions: Suspensions,
+    private readonly log: ModerationLog,
+  ) {}
 
   @Route(moderationRoutes.countWaiting)
   countWaiting({ caller }: Input<typeof moderationRoutes.countWaiting>) {
- return this.queue.countWaiting(caller.id);
+    return this.queue.countWaiting(caller.id);
   }
 
   @Route(moderationRoutes.listDeals)
   async listDeals({ caller, query }: Input<typeof moderationRoutes.listDeals>) {
- return this.deals.awaitingReview(caller.id, query);
+    return this.deals.awaitingReview(caller.id, query);
   }
 
   @Route(moderationRoutes.approve)
   @LogsItself()
   approve({ caller, params, body }: Input<typeof moderationRoutes.approve>) {
- return this.review.approve(caller.id, params.id, body);
+    return this.review.approve(caller.id, params.id, body);
   }
 
   @Route(moderationRoutes.reject)
   @LogsItself()
   reject({ caller, params, body }: Input<typeof moderationRoutes.reject>) {
- return this.review.reject(caller.id, params.id, body);
+    return this.review.reject(caller.id, params.id, body);
   }
 
   @Route(moderationRoutes.listReports)
   listReports({ caller, query }: Input<typeof moderationRoutes.listReports>) {
- return this.queue.list(caller.id, query);
+    return this.queue.list(caller.id, query);
   }
 
   @Route(moderationRoutes.dismiss)
   @LogsItself()
   dismiss({ caller, params, body }: Input<typeof moderationRoutes.dismiss>) {
- return this.decisions.dismiss(caller.id, params.id, body);
+    return this.decisions.dismiss(caller.id, params.id, body);
   }
 
   @Route(moderationRoutes.remove)
   @LogsItself()
   remove({ caller, params, body }: Input<typeof moderationRoutes.remove>) {
- return this.decisions.remove(caller.id, params.id, body);
+    return this.decisions.remove(caller.id, params.id, body);
   }
 
   @Route(moderationRoutes.listSuspensions)
   listSuspensions({ query }: Input<typeof moderationRoutes.listSuspensions>) {
- return this.suspensions.list(query);
+    return this.suspensions.list(query);
   }
 
   @Route(moderationRoutes.suspend)
   @LogsItself()
   suspend({ caller, params, body }: Input<typeof moderationRoutes.suspend>) {
- return this.suspensions.suspend(caller.id, params.memberId, body.reason);
+    return this.suspensions.suspend(caller.id, params.memberId, body.reason);
   }
 
   @Route(moderationRoutes.lift)
   @LogsItself()
   lift({ caller, params }: Input<typeof moderationRoutes.lift>) {
- return this.suspensions.lift(caller.id, params.memberId);
+    return this.suspensions.lift(caller.id, params.memberId);
   }
 
   @Route(moderationRoutes.listLog)
   listLog({ query }: Input<typeof moderationRoutes.listLog>) {
- return this.log.list(query);
+    return this.log.list(query);
   }
 }

@@ -12,6 +12,6 @@ export class ReportsController {
   @Route(reportRoutes.file)
   @RateLimit({ limit: 60, per: HOUR })
   file({ caller, body }: Input<typeof reportRoutes.file>) {
- return this.reports.file(caller.id, body);
+    return this.reports.file(caller.id, body);
   }
 }

@@ -260,11 +260,12 @@ describe('devices', () => {
     return attachDevice(api.url, { ...api.as(tokens.accessToken), ...tokens });
   }
 
-  it('in local mode, ends the devices but keeps the chats of a member who first uses a mailed link', async () => {
+  it('in local mode, keeps the devices and chats of a member who first uses a mailed link', async () => {
     const { ada, roomId } = await pairAndOutsider();
     await dataOf(ada.say(roomId));
     const again = await byMagicLink(ada);
-    expect((await again.get('/chat-devices')).body).toMatchObject([{ deviceId: again.deviceId }]);
+    const { body: devices } = await again.get('/chat-devices');
+    expect(devices.map(({ deviceId }) => deviceId).sort()).toEqual([ada.deviceId, again.deviceId].sort());
     expect(await again.history(roomId)).toHaveLength(1);
   });
 

@@ -57,16 +57,16 @@ describe('devices', () => {
     expect(await devicesOf(second)).toHaveLength(1);
   });
 
-  it('drops a device at its own sign-out, and all of them when the account is reclaimed', async () => {
+  it('drops a device at its own sign-out, and all of them when the password is reset', async () => {
     const member = await api.signUp();
     const kept = await addDevice(await signInAgain(member), 'android');
     await addDevice(member, 'ios');
     await member.post('/auth/logout').expect(204);
     expect(await devicesOf(member)).toMatchObject([{ push_token: kept.pushToken }]);
 
-    await api.stranger.post('/auth/magic-link', { email: member.email });
+    await api.stranger.post('/auth/password-reset', { email: member.email });
     const [token] = (await api.mailTo(member.email)).at(-1).text.match(/(?<=token=)[\w-]+/);
-    await api.stranger.post('/auth/magic-link/redeem', { token }).expect(200);
+    await api.stranger.post('/auth/password-reset/redeem', { token, password: 'a new password' }).expect(200);
     expect(await devicesOf(member)).toEqual([]);
   });
 

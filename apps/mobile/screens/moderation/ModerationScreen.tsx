@@ -23,8 +23,8 @@ export function ModerationScreen({ route, navigation }: TabProps<'Moderation'>) 
         value={page}
         onChange={(chosen) => navigation.setParams({ page: chosen })}
       />
-{page === 'deals' && <DealQueue />}
-{page === 'reports' && <ReportQueue />}
+      {page === 'deals' && <DealQueue />}
+      {page === 'reports' && <ReportQueue />}
       {page === 'log' && <LogPage />}
       {page === 'tools' && (
         <ScrollBody>

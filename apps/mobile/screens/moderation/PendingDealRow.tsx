@@ -20,7 +20,10 @@ export function PendingDealRow({ deal }: { deal: Deal }) {
       message: t('moderation.deals.approveMessage', { title }),
       confirmLabel: t('moderation.deals.approve'),
       onConfirm: () =>
-        decide(call(moderationRoutes.approve, { params: { id }, body: { revision } }), t('moderation.deals.approved')),
+        decide(
+          call(moderationRoutes.approve, { params: { id }, body: { revision } }),
+          t('moderation.deals.approved'),
+        ),
     });
   const askToReject = () =>
     askForReason({

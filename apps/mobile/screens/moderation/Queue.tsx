@@ -61,11 +61,17 @@ function Queue<Item extends { id: string }>({ name, list, renderItem }: QueuePro
 }
 
 export function DealQueue() {
-  const list = usePagedRoute(moderationRoutes.listDeals, { queryKey: [MODERATION_KEY, 'deals'], manual: true });
+  const list = usePagedRoute(moderationRoutes.listDeals, {
+    queryKey: [MODERATION_KEY, 'deals'],
+    manual: true,
+  });
   return <Queue name="deals" list={list} renderItem={(deal) => <PendingDealRow deal={deal} />} />;
 }
 
 export function ReportQueue() {
-  const list = usePagedRoute(moderationRoutes.listReports, { queryKey: [MODERATION_KEY, 'reports'], manual: true });
+  const list = usePagedRoute(moderationRoutes.listReports, {
+    queryKey: [MODERATION_KEY, 'reports'],
+    manual: true,
+  });
   return <Queue name="reports" list={list} renderItem={(item) => <ReportedRow item={item} />} />;
 }

@@ -70,7 +70,10 @@ function Decisions({ item: { id, owner, isRemovable, lastReportedAt } }: { item:
       confirmLabel: t('moderation.reports.remove'),
       suspendLabel: suspendable && t('moderation.reports.alsoSuspend', { name: suspendable.displayName }),
       onConfirm: (removal) =>
-        decide(call(moderationRoutes.remove, { params: { id }, body: removal }), t('moderation.reports.removed')),
+        decide(
+          call(moderationRoutes.remove, { params: { id }, body: removal }),
+          t('moderation.reports.removed'),
+        ),
     });
   const sanction = isRemovable
     ? { label: t('moderation.reports.remove'), onPress: askToRemove }

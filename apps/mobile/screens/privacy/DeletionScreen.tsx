@@ -45,7 +45,8 @@ function Request() {
       message: t('privacy.deletion.hidden', { days }),
       confirmLabel: t('privacy.deletion.confirm'),
       danger: true,
-      onConfirm: async () => adoptMe(await call(accountRoutes.requestDeletion, { query: { erasePosts: String(erasePosts) } })),
+      onConfirm: async () =>
+        adoptMe(await call(accountRoutes.requestDeletion, { query: { erasePosts: String(erasePosts) } })),
     });
   return (
     <Screen

@@ -10,7 +10,11 @@ export function DownloadRow() {
   const { t } = useTranslation();
   const download = useMutation({
     mutationFn: async () =>
-      saveFile('my-data.json', JSON.stringify(await call(accountRoutes.download), null, 2), 'application/json'),
+      saveFile(
+        'my-data.json',
+        JSON.stringify(await call(accountRoutes.download), null, 2),
+        'application/json',
+      ),
     onError: (error) => toast.error(error),
   });
   return (
