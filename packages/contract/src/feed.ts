@@ -1,9 +1,13 @@
 import { z } from 'zod';
+import { companyMentionSchema, newsEventSchema } from './events';
+import { feedCountsSchema, feedQuerySchema, filterQuerySchema, newCountQuerySchema } from './feed-filter';
 import { idSchema, instantSchema } from './fields';
 import { memberSummarySchema } from './members';
 import { pageOf } from './paging';
+import { endedProjectCardSchema, projectCardSchema } from './project-card';
+import { route } from './route';
 import { uploadedImageSchema } from './uploads';
-import { needSchema, stageSchema, tagsSchema } from './vocabulary';
+import { fineTagsSchema } from './vocabulary';
 
 /**
  * A point in the order in which items reached the feed, whatever their dates.
@@ -21,8 +25,6 @@ const newsCardSchema = z.object({
   summary: z.string(),
   url: z.string(),
   imageUrl: z.string().nullable(),
-  /** How many other sources carry the story. */
-  alsoInCount: z.int(),
   isSample: z.boolean(),
 });
 
@@ -44,27 +46,31 @@ const postCardSchema = z.object({
   project: z.object({ id: idSchema, title: z.string() }).nullable(),
 });
 
-const projectCardSchema = z.object({
-  title: z.string(),
-  /** The beginning of the project's summary. */
-  summary: z.string(),
-  stage: stageSchema,
-  needs: z.array(needSchema),
-  amountSought: z.int().nullable(),
-  currency: z.string().nullable(),
-});
-
-const itemSchema = tagsSchema.extend({
+const itemSchema = fineTagsSchema.extend({
   /** The id of the news item, post or project itself. */
   id: idSchema,
   publishedAt: instantSchema,
   arrival: markerSchema,
   saved: z.boolean(),
+  /** On the Following page: the names of the member's follows that it matches. */
+  followed: z.array(z.string()).optional(),
 });
 
 export const likesSchema = z.object({ liked: z.boolean(), likeCount: z.int() });
 
-export const feedNewsSchema = itemSchema.extend({ kind: z.literal('news'), ...newsCardSchema.shape });
+/** `key` is the same for every spelling of a name, and is what a follow holds. */
+export const feedCompanySchema = companyMentionSchema.extend({ key: z.string() });
+
+export const feedNewsSchema = itemSchema.extend({
+  kind: z.literal('news'),
+  ...newsCardSchema.shape,
+  /** How many other sources carry the story. */
+  alsoInCount: z.int(),
+  companies: z.array(feedCompanySchema),
+  event: newsEventSchema.nullable(),
+  /** Only there when all its sources are muted, as for a saved story. */
+  isSourceMuted: z.boolean().optional(),
+});
 
 export const feedPostSchema = itemSchema.extend({
   kind: z.literal('post'),
@@ -75,27 +81,33 @@ export const feedPostSchema = itemSchema.extend({
   commentCount: z.int(),
 });
 
-const feedProjectSchema = itemSchema.extend({
+const projectItemSchema = itemSchema.extend({
   kind: z.literal('project'),
-  ...projectCardSchema.shape,
   owner: memberSummarySchema,
   expiresAt: instantSchema,
 });
 
-/** `GET /feed/items/:id`. `PUT` and `DELETE` on `/feed/saves/:id` answer 204, on `/feed/likes/:id` with `Likes`. */
+const feedProjectSchema = projectItemSchema.extend({ ended: z.literal(false), ...projectCardSchema.shape });
+
+/** Only in Saved. Its lists of tags are empty. */
+const endedProjectSchema = projectItemSchema.extend({
+  ended: z.literal(true),
+  ...endedProjectCardSchema.shape,
+});
+
 export const feedItemSchema = z.discriminatedUnion('kind', [
   feedNewsSchema,
   feedPostSchema,
-  feedProjectSchema,
+  z.discriminatedUnion('ended', [feedProjectSchema, endedProjectSchema]),
 ]);
 
-/** `GET /feed`. Keep the first page's `marker` to ask what has arrived since. */
+/** Keep the first page's `marker` to ask what has arrived since. */
 export const feedPageSchema = pageOf(feedItemSchema).extend({ marker: markerSchema });
 
 /** Counts of new items stop here. */
 export const NEW_COUNT_MAX = 999;
 
-/** `GET /feed/new`. The member's own posts and projects are not counted. */
+/** The member's own posts and projects are not counted. */
 export const newCountSchema = z.object({ count: z.int(), marker: markerSchema });
 
 /** Socket event to everyone, with `FeedArrived`: items came in. Ask `GET /feed/new` how many fit the filter. */
@@ -104,16 +116,31 @@ export interface FeedArrived {
   marker: number;
 }
 
-/** `GET /feed/mutes`. `PUT` and `DELETE` on `/feed/mutes/:sourceId` answer 204. */
 export const mutedSourcesSchema = z.object({ items: z.array(sourceSchema) });
+
+export const feedRoutes = {
+  page: route({ method: 'GET', path: '/feed', query: feedQuerySchema, answer: feedPageSchema }),
+  counts: route({ method: 'GET', path: '/feed/counts', query: filterQuerySchema, answer: feedCountsSchema }),
+  newCount: route({ method: 'GET', path: '/feed/new', query: newCountQuerySchema, answer: newCountSchema }),
+  item: route({ method: 'GET', path: '/feed/items/:id', answer: feedItemSchema }),
+  save: route({ method: 'PUT', path: '/feed/saves/:id' }),
+  unsave: route({ method: 'DELETE', path: '/feed/saves/:id' }),
+  like: route({ method: 'PUT', path: '/feed/likes/:id', answer: likesSchema }),
+  unlike: route({ method: 'DELETE', path: '/feed/likes/:id', answer: likesSchema }),
+  mutes: route({ method: 'GET', path: '/feed/mutes', answer: mutedSourcesSchema }),
+  mute: route({ method: 'PUT', path: '/feed/mutes/:sourceId' }),
+  unmute: route({ method: 'DELETE', path: '/feed/mutes/:sourceId' }),
+};
 
 export type NewsCard = z.infer<typeof newsCardSchema>;
 export type PostCard = z.infer<typeof postCardSchema>;
-export type ProjectCard = z.infer<typeof projectCardSchema>;
+export type FeedCompany = z.infer<typeof feedCompanySchema>;
 export type QuotedNews = z.infer<typeof quotedNewsSchema>;
 export type Likes = z.infer<typeof likesSchema>;
 export type FeedNews = z.infer<typeof feedNewsSchema>;
 export type FeedPost = z.infer<typeof feedPostSchema>;
+export type FeedProject = z.infer<typeof feedProjectSchema>;
+export type EndedProject = z.infer<typeof endedProjectSchema>;
 export type FeedItem = z.infer<typeof feedItemSchema>;
 export type FeedPage = z.infer<typeof feedPageSchema>;
 export type NewCount = z.infer<typeof newCountSchema>;

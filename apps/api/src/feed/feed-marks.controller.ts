@@ -1,60 +1,48 @@
-import {
-  type Likes,
-  likesSchema,
-  type MutedSources,
-  mutedSourcesSchema,
-} from '@investor-network/contract/feed';
-import { Controller, Delete, Get, HttpCode, Put } from '@nestjs/common';
-import { type Caller, CurrentCaller, IdParam, Returns } from '../common/access';
+import { feedRoutes } from '@investor-network/contract/feed';
+import { Controller } from '@nestjs/common';
+import { Route, type Input } from '../common/route';
 import { FeedMarks } from './feed-marks';
 import { FeedMutes } from './feed-mutes';
 
-@Controller('feed')
+@Controller()
 export class FeedMarksController {
   constructor(
     private readonly marks: FeedMarks,
     private readonly mutes: FeedMutes,
   ) {}
 
-  @Put('saves/:id')
-  @HttpCode(204)
-  save(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<void> {
-    return this.marks.save(caller.id, id);
+  @Route(feedRoutes.save)
+  save({ caller, params }: Input<typeof feedRoutes.save>) {
+    return this.marks.save(caller.id, params.id);
   }
 
-  @Delete('saves/:id')
-  @HttpCode(204)
-  unsave(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<void> {
-    return this.marks.unsave(caller.id, id);
+  @Route(feedRoutes.unsave)
+  unsave({ caller, params }: Input<typeof feedRoutes.unsave>) {
+    return this.marks.unsave(caller.id, params.id);
   }
 
-  @Put('likes/:id')
-  @Returns(likesSchema)
-  like(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<Likes> {
-    return this.marks.like(caller.id, id);
+  @Route(feedRoutes.like)
+  like({ caller, params }: Input<typeof feedRoutes.like>) {
+    return this.marks.like(caller.id, params.id);
   }
 
-  @Delete('likes/:id')
-  @Returns(likesSchema)
-  unlike(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<Likes> {
-    return this.marks.unlike(caller.id, id);
+  @Route(feedRoutes.unlike)
+  unlike({ caller, params }: Input<typeof feedRoutes.unlike>) {
+    return this.marks.unlike(caller.id, params.id);
   }
 
-  @Get('mutes')
-  @Returns(mutedSourcesSchema)
-  async muted(@CurrentCaller() caller: Caller): Promise<MutedSources> {
+  @Route(feedRoutes.mutes)
+  async muted({ caller }: Input<typeof feedRoutes.mutes>) {
     return { items: await this.mutes.list(caller.id) };
   }
 
-  @Put('mutes/:sourceId')
-  @HttpCode(204)
-  mute(@CurrentCaller() caller: Caller, @IdParam('sourceId') sourceId: string): Promise<void> {
-    return this.mutes.mute(caller.id, sourceId);
+  @Route(feedRoutes.mute)
+  mute({ caller, params }: Input<typeof feedRoutes.mute>) {
+    return this.mutes.mute(caller.id, params.sourceId);
   }
 
-  @Delete('mutes/:sourceId')
-  @HttpCode(204)
-  unmute(@CurrentCaller() caller: Caller, @IdParam('sourceId') sourceId: string): Promise<void> {
-    return this.mutes.unmute(caller.id, sourceId);
+  @Route(feedRoutes.unmute)
+  unmute({ caller, params }: Input<typeof feedRoutes.unmute>) {
+    return this.mutes.unmute(caller.id, params.sourceId);
   }
 }

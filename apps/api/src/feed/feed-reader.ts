@@ -3,6 +3,7 @@ import type { FeedFilter, FeedQuery } from '@investor-network/contract/feed-filt
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { positionOf, toPage } from '../common/paging';
+import type { JsonText } from '../common/route';
 import { FeedQueries, filterParameters } from './feed-queries';
 import { PAGE_STATEMENTS } from './page-statements';
 import { searchTags, searchWindows } from './search-terms';
@@ -51,7 +52,7 @@ export class FeedReader {
   ) {}
 
   /** A `FeedPage`, as JSON text. */
-  async page(memberId: string, query: FeedQuery): Promise<string> {
+  async page(memberId: string, query: FeedQuery): Promise<JsonText> {
     const before = positionOf(query.cursor);
     const filter = await this.queries.filterOf(memberId, query);
     const [statement, particulars] = this.route(filter, query, before.at);
@@ -68,7 +69,7 @@ export class FeedReader {
       ({ time, id }) => ({ at: new Date(time), id }),
       itemJson,
     );
-    return `{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)},"marker":${rows[0]?.marker}}`;
+    return `{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)},"marker":${rows[0]?.marker}}` as JsonText;
   }
 
   /** Those that the member may open, newest first. */

@@ -1,48 +1,29 @@
-import {
-  type FeedView,
-  feedViewSchema,
-  feedViewsSchema,
-  type ViewChange,
-  viewChangeSchema,
-  type ViewForm,
-  viewFormSchema,
-} from '@investor-network/contract/feed-views';
-import { Body, Controller, Delete, Get, HttpCode, Patch, Post } from '@nestjs/common';
-import { type Caller, CurrentCaller, IdParam, Returns } from '../common/access';
+import { viewRoutes } from '@investor-network/contract/feed-views';
+import { Controller } from '@nestjs/common';
+import { Route, type Input } from '../common/route';
 import { FeedViews } from './feed-views';
 
-@Controller('feed/views')
+@Controller()
 export class FeedViewsController {
   constructor(private readonly views: FeedViews) {}
 
-  @Get()
-  @Returns(feedViewsSchema)
-  async list(@CurrentCaller() caller: Caller): Promise<{ items: FeedView[] }> {
+  @Route(viewRoutes.list)
+  async list({ caller }: Input<typeof viewRoutes.list>) {
     return { items: await this.views.list(caller.id) };
   }
 
-  @Post()
-  @Returns(feedViewSchema, 201)
-  create(
-    @CurrentCaller() caller: Caller,
-    @Body({ schema: viewFormSchema }) form: ViewForm,
-  ): Promise<FeedView> {
-    return this.views.create(caller.id, form);
+  @Route(viewRoutes.create)
+  create({ caller, body }: Input<typeof viewRoutes.create>) {
+    return this.views.create(caller.id, body);
   }
 
-  @Patch(':id')
-  @Returns(feedViewSchema)
-  change(
-    @CurrentCaller() caller: Caller,
-    @IdParam() id: string,
-    @Body({ schema: viewChangeSchema }) change: ViewChange,
-  ): Promise<FeedView> {
-    return this.views.change(caller.id, id, change);
+  @Route(viewRoutes.change)
+  change({ caller, params, body }: Input<typeof viewRoutes.change>) {
+    return this.views.change(caller.id, params.id, body);
   }
 
-  @Delete(':id')
-  @HttpCode(204)
-  delete(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<void> {
-    return this.views.delete(caller.id, id);
+  @Route(viewRoutes.delete)
+  delete({ caller, params }: Input<typeof viewRoutes.delete>) {
+    return this.views.delete(caller.id, params.id);
   }
 }

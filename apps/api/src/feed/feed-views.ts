@@ -17,7 +17,7 @@ import { statement } from './statement';
 
 const VIEWS = statement(
   'views',
-  `SELECT id, name, filter, alert, seen_marker AS "seenMarker", ${countOfNew('view.seen_marker', 'view.')} AS "newCount"
+  `SELECT id, name, filter, alert, false AS "alertOnNews", seen_marker AS "seenMarker", ${countOfNew('view.seen_marker', 'view.')} AS "newCount"
    FROM feed_views view WHERE member_id = :member AND id = coalesce(:view, id) ORDER BY position`,
 );
 

@@ -1,65 +1,35 @@
-import {
-  type FeedItem,
-  feedItemSchema,
-  feedPageSchema,
-  type NewCount,
-  newCountSchema,
-} from '@investor-network/contract/feed';
-import {
-  type FeedCounts,
-  feedCountsSchema,
-  type FeedQuery,
-  feedQuerySchema,
-  type FilterQuery,
-  filterQuerySchema,
-  type NewCountQuery,
-  newCountQuerySchema,
-} from '@investor-network/contract/feed-filter';
-import { Controller, Get, Header, Query } from '@nestjs/common';
-import { type Caller, CurrentCaller, IdParam, Returns } from '../common/access';
+import { feedRoutes } from '@investor-network/contract/feed';
+import { Controller } from '@nestjs/common';
 import { notFound } from '../common/errors';
+import { Route, type Input } from '../common/route';
 import { FeedCounter } from './feed-counter';
 import { FeedReader } from './feed-reader';
 
-@Controller('feed')
+@Controller()
 export class FeedController {
   constructor(
     private readonly reader: FeedReader,
     private readonly counter: FeedCounter,
   ) {}
 
-  @Get()
-  @Header('Content-Type', 'application/json')
-  @Returns(feedPageSchema)
-  page(
-    @CurrentCaller() caller: Caller,
-    @Query({ schema: feedQuerySchema }) query: FeedQuery,
-  ): Promise<string> {
+  @Route(feedRoutes.page)
+  page({ caller, query }: Input<typeof feedRoutes.page>) {
     return this.reader.page(caller.id, query);
   }
 
-  @Get('counts')
-  @Returns(feedCountsSchema)
-  counts(
-    @CurrentCaller() caller: Caller,
-    @Query({ schema: filterQuerySchema }) query: FilterQuery,
-  ): Promise<FeedCounts> {
+  @Route(feedRoutes.counts)
+  counts({ caller, query }: Input<typeof feedRoutes.counts>) {
     return this.counter.facets(caller.id, query);
   }
 
-  @Get('new')
-  @Returns(newCountSchema)
-  arrivals(
-    @CurrentCaller() caller: Caller,
-    @Query({ schema: newCountQuerySchema }) query: NewCountQuery,
-  ): Promise<NewCount> {
+  @Route(feedRoutes.newCount)
+  newCount({ caller, query }: Input<typeof feedRoutes.newCount>) {
     return this.counter.arrivals(caller.id, query);
   }
 
-  @Get('items/:id')
-  @Returns(feedItemSchema)
-  async item(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<FeedItem> {
-    const item = await this.reader.item(caller.id, id);
+  @Route(feedRoutes.item)
+  async item({ caller, params }: Input<typeof feedRoutes.item>) {
+    const item = await this.reader.item(caller.id, params.id);
     if (!item) throw notFound('item');
     return item;
   }

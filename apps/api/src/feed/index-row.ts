@@ -1,16 +1,22 @@
+import { withParents } from '@investor-network/contract/vocabulary';
 import type { IndexItem } from './index-item';
 import { markWords, plainWords } from './search-terms';
 import { bitsOf, combinationsOf, placesOfItem } from './tag-bits';
 
 function cardsOf(item: IndexItem): object[] {
   if (item.kind === 'news')
-    return item.cards.map((card) => ({ ...card, alsoInCount: item.cards.length - 1 }));
-  return [item.kind === 'project' ? { ...item.card, expiresAt: item.expiresAt } : item.card];
+    return item.cards.map((card) => ({
+      ...card,
+      alsoInCount: item.cards.length - 1,
+      companies: item.companies ?? [],
+      event: item.event ?? null,
+    }));
+  return [item.kind === 'project' ? { ...item.card, ended: false, expiresAt: item.expiresAt } : item.card];
 }
 
 /** An item as `UPSERT_ROWS` takes it. Its JSON is written here once, so that no read has to build it. */
 export function indexRow(item: IndexItem, batchId: number) {
-  const { id, kind, industries, regions, topics, publishedAt } = item;
+  const { id, kind, publishedAt } = item;
   const places = placesOfItem(item);
   return {
     id,
@@ -23,7 +29,7 @@ export function indexRow(item: IndexItem, batchId: number) {
     ...bitsOf(places),
     combinations: combinationsOf(places),
     cards: cardsOf(item).map((card) =>
-      JSON.stringify({ id, kind, industries, regions, topics, publishedAt, ...card }),
+      JSON.stringify({ id, kind, ...withParents(item), publishedAt, ...card }),
     ),
     words: plainWords(item.text),
     marks: markWords(places, publishedAt),

@@ -1,4 +1,4 @@
-import { foldForSearch } from '@investor-network/contract/feed-filter';
+import { foldForSearch } from '@investor-network/contract/search-words';
 import { DAY } from '../common/clock';
 import { combinationWordsOf, kindWordsOf, type Places } from './tag-bits';
 

@@ -1,5 +1,5 @@
 import { FEED_KINDS, type FeedFilter, type FeedKind } from '@investor-network/contract/feed-filter';
-import { INDUSTRIES, REGIONS, TOPICS } from '@investor-network/contract/vocabulary';
+import { INDUSTRIES, REGIONS, TOPICS, withParents } from '@investor-network/contract/vocabulary';
 import type { IndexItem } from './index-item';
 
 /**
@@ -18,8 +18,8 @@ function placesOf(lists: Record<List, string[]>, complete: (places: number[]) =>
   return { kinds: of('kinds'), industries: of('industries'), regions: of('regions'), topics: of('topics') };
 }
 
-export const placesOfItem = ({ kind, industries, regions, topics }: IndexItem) =>
-  placesOf({ kinds: [kind], industries, regions, topics }, (places) => [...new Set([ANY, ...places])]);
+export const placesOfItem = (item: IndexItem) =>
+  placesOf({ kinds: [item.kind], ...withParents(item) }, (places) => [...new Set([ANY, ...places])]);
 
 export const placesOfFilter = (filter: FeedFilter) =>
   placesOf(filter, (places) => (places.length > 0 ? places : [ANY]));

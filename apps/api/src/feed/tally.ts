@@ -1,4 +1,4 @@
-import { type FeedCounts, type FeedFilter } from '@investor-network/contract/feed-filter';
+import { TAG_LISTS, type FeedCounts, type FeedFilter } from '@investor-network/contract/feed-filter';
 import { INDUSTRIES, REGIONS, TOPICS } from '@investor-network/contract/vocabulary';
 import { bitsOf, placesOfFilter } from './tag-bits';
 
@@ -45,6 +45,9 @@ export function tally(packed: Buffer, filter: FeedFilter) {
   }
   const counts: Omit<FeedCounts, 'bestRemoval'> = {
     total,
+    sectors: new FacetTally().byId(TAG_LISTS.sectors),
+    countries: new FacetTally().byId(TAG_LISTS.countries),
+    rounds: new FacetTally().byId(TAG_LISTS.rounds),
     industries: facets.industries.byId(INDUSTRIES),
     regions: facets.regions.byId(REGIONS),
     topics: facets.topics.byId(TOPICS),

@@ -1,4 +1,5 @@
-import { FEED_KINDS, filterToParams, matchesFilter } from '@investor-network/contract/feed-filter';
+import { FEED_KINDS, filterToParams, NO_FILTER } from '@investor-network/contract/feed-filter';
+import { filterTest } from '@investor-network/contract/feed-terms';
 import { INDUSTRIES, REGIONS, TOPICS } from '@investor-network/contract/vocabulary';
 import fc from 'fast-check';
 import { beforeAll, expect, it } from 'vitest';
@@ -148,7 +149,7 @@ it('reads and counts exactly what a plain filter and sort would', async () => {
       const expected = idsOf(fitting(visible, filter));
       matched += expected.length;
       expect(await listed()).toEqual(expected);
-      expect(idsOf(everything.filter((item) => matchesFilter(item, filter)))).toEqual(expected);
+      expect(idsOf(everything.filter(filterTest({ ...NO_FILTER, ...filter })))).toEqual(expected);
       expect(await listed({ scope: 'saved' })).toEqual(idsOf(fitting(saved, filter)));
       expect(await listed({ since: marker })).toEqual(idsOf(fitting(late, filter)));
       expect(await read(reader, '/feed/new', { ...query, since: marker })).toMatchObject({

@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import { foldForSearch } from '@investor-network/contract/feed-filter';
+import { foldForSearch } from '@investor-network/contract/search-words';
 import {
   countriesOf,
   INDUSTRIES,

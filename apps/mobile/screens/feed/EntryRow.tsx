@@ -14,7 +14,8 @@ import type { Entry } from './entries';
 
 export const ItemRow = memo(function ItemRow({ item }: { item: FeedItem }) {
   if (item.kind === 'news') return <NewsRow story={item} />;
-  return item.kind === 'post' ? <PostRow post={item} /> : <ProjectRow project={item} tags={item} />;
+  if (item.kind === 'post') return <PostRow post={item} />;
+  return item.ended ? null : <ProjectRow project={item} tags={item} />;
 });
 
 export function EntryRow({ entry, onShowNew }: { entry: Entry; onShowNew: () => void }) {

@@ -1,6 +1,7 @@
 import type { InfiniteData } from '@tanstack/react-query';
 import type { FeedItem, FeedPage, NewCount } from '@investor-network/contract/feed';
-import { matchesFilter, type FeedFilter } from '@investor-network/contract/feed-filter';
+import type { FeedFilter } from '@investor-network/contract/feed-filter';
+import { filterTest } from '@investor-network/contract/feed-terms';
 import { PAGE_SIZE } from '@investor-network/contract/paging';
 import { api } from '@/services/api';
 import { queryClient } from '@/services/query-client';
@@ -65,7 +66,8 @@ export async function readAgain(
 
 /** The items of every list on this device that fit a filter, and the age of the oldest list that gave one. */
 export function filterOnDevice(filter: FeedFilter, onlySaved: boolean) {
-  const fits = (item: FeedItem) => matchesFilter(item, filter) && (item.saved || !onlySaved);
+  const fitsFilter = filterTest(filter);
+  const fits = (item: FeedItem) => fitsFilter(item) && (item.saved || !onlySaved);
   const lists = queryClient
     .getQueryCache()
     .findAll({ queryKey: FEED_LISTS_KEY })

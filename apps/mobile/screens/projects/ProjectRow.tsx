@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import type { ProjectCard } from '@investor-network/contract/feed';
+import type { ProjectCard } from '@investor-network/contract/project-card';
 import { formatCompactAmount } from '@investor-network/contract/money';
 import type { Tags } from '@investor-network/contract/vocabulary';
 import { Icon } from '@/components/Icon';

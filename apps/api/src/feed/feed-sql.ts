@@ -1,0 +1,13 @@
+// How other features read the feed's tables. Each takes SQL (a column or a placeholder), never a member's input.
+
+/** Every save, as `member_id`, `item_id` and `saved_at`. It is indexed by member and by item. */
+export const SAVES_SQL = '(SELECT member_id, item_id, saved_at FROM feed_saves)';
+
+export const savedBySql = (memberId: string, itemId: string) =>
+  `EXISTS (SELECT FROM feed_saves WHERE member_id = ${memberId} AND item_id = ${itemId})`;
+
+/** The item's `id` if it is in the feed. Its removal then waits for the current transaction. */
+export const lockedItemSql = (itemId: string) =>
+  `(SELECT id FROM feed_items WHERE id = ${itemId} FOR KEY SHARE)`;
+
+export const isInFeedSql = (itemId: string) => `EXISTS (SELECT FROM feed_items WHERE id = ${itemId})`;
