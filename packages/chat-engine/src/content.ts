@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { attachmentSchema } from '@investor-network/contract/chat';
+import { attachmentSchema, chatSubjectSchema } from '@investor-network/contract/chat';
 import type { FileDetails, MessageContent, Subject } from './types';
 
 // Messages are ordinary `m.room.message` events, so other Matrix clients show them.
@@ -22,9 +22,7 @@ const contentSchema = z.object({
   filename: detail(z.string()),
   file: detail(z.looseObject({ url: attachmentSchema.shape.uri.optional() })),
   info: detail(z.object({ mimetype: detail(z.string()), size: measure, w: measure, h: measure })),
-  [SUBJECT]: detail(
-    z.object({ kind: z.enum(['project', 'deal']), id: z.uuid(), title: z.string().max(200) }),
-  ),
+  [SUBJECT]: detail(chatSubjectSchema.extend({ title: z.string().max(200) })),
 });
 
 export type MatrixContent = z.input<typeof contentSchema>;
@@ -36,6 +34,9 @@ export const textContent = (body: string, about?: Subject): MatrixContent => ({
   body,
   [SUBJECT]: about,
 });
+
+/** Without the title, which the server has no use for. */
+export const subjectOf = (content: MatrixContent) => chatSubjectSchema.safeParse(content[SUBJECT]).data;
 
 export function fileContent(details: FileDetails, size: number, file: EncryptedFile): MatrixContent {
   const { name, mimeType, width, height } = details;

@@ -1,5 +1,6 @@
 import { CHAT_EVENTS } from '@investor-network/contract/chat';
 import { toBase64 } from './base64';
+import { subjectOf } from './content';
 import { failureOf, isTransient, refusal } from './errors';
 import { isDue, type Outbox, type Unsent } from './outbox';
 import type { OwnKeys } from './own-keys';
@@ -36,7 +37,7 @@ export class OutboxWorker {
 
   private async deliverRoom(roomId: string, queue: Unsent[], onProgress: () => void) {
     if (queue.length === 0) return void this.holds.delete(roomId);
-    if (this.keys.state.keys !== 'ready') return void this.holds.set(roomId, { reason: 'own-keys' });
+    if (!this.keys.areHere) return void this.holds.set(roomId, { reason: 'own-keys' });
     const { everyone, hold } = await this.recipients.survey(roomId);
     if (hold) return void this.holds.set(roomId, hold);
     this.holds.delete(roomId);
@@ -47,7 +48,7 @@ export class OutboxWorker {
       try {
         // Encrypted anew for each try, so that it is for those who are in the room by then.
         const encrypted = await this.recipients.encrypt(roomId, everyone, content);
-        const message = { roomId, transactionId: id, content: encrypted };
+        const message = { roomId, transactionId: id, content: encrypted, about: subjectOf(content) };
         const { eventId } = (await this.host.request(CHAT_EVENTS.message, message)) as { eventId: string };
         await this.outbox.change(id, { eventId });
       } catch (error) {

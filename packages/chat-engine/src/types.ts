@@ -14,7 +14,7 @@ export interface DeviceAddress {
 
 /**
  * - `unknown`: this device has not reached the server yet.
- * - `needs-passphrase`: it reads and calls, and sends once the recovery passphrase is set.
+ * - `needs-passphrase`: it has the keys, which are lost with it until the recovery passphrase is set.
  * - `needs-recovery`: the keys are on another device. Recover, verify or reset.
  */
 export type KeyStatus = 'unknown' | 'needs-passphrase' | 'needs-recovery' | 'ready';
@@ -77,7 +77,7 @@ export interface ChatMessage {
 
 /** Why a room's messages wait on this device. */
 export type Hold =
-  /** This device's `KeyStatus` is not `ready`. */
+  /** This device does not have the member's keys. */
   | { reason: 'own-keys' }
   /** These participants have not opened the app since they got or lost their keys. */
   | { reason: 'no-keys'; userIds: string[] }

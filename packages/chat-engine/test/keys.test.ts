@@ -31,18 +31,23 @@ describe('two first devices that start at once', () => {
 });
 
 describe('the passphrase', () => {
-  it('is not needed to read, and is set before the first message leaves', async () => {
+  it('is not needed to read or write, and once set opens what was written before', async () => {
     const { ada, bo, roomId } = await pair();
     expect(bo.session).toMatchObject({ keys: 'needs-passphrase', hasPassphrase: false });
     await ada.says(roomId, 'Hello');
-    await bo.engine.sendText(roomId, 'Hello back');
-    await bo.sees(roomId, ['Hello', 'Hello back']);
-    await eventually(() => expect(bo.rooms.get(roomId).hold).toEqual({ reason: 'own-keys' }));
+    await bo.says(roomId, 'Hello back');
+    await ada.sees(roomId, ['Hello', 'Hello back']);
 
     await expect(bo.engine.setPassphrase('too short')).rejects.toMatchObject({ code: 'passphrase-length' });
     await bo.engine.setPassphrase(PASSPHRASE);
     expect(bo.session).toMatchObject({ keys: 'ready', hasPassphrase: true });
-    await ada.sees(roomId, ['Hello', 'Hello back']);
+    await bo.stop();
+
+    const tablet = await deviceOf(bo.member);
+    await tablet.engine.sendText(roomId, 'From the tablet');
+    await eventually(() => expect(tablet.rooms.get(roomId).hold).toEqual({ reason: 'own-keys' }));
+    await tablet.engine.recover(PASSPHRASE);
+    for (const device of [tablet, ada]) await device.sees(roomId, ['Hello', 'Hello back', 'From the tablet']);
   });
 
   it('opens the history on a new device, which reads nothing without it', async () => {

@@ -1,5 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { SUBJECT_MENTIONED } from '../../../apps/api/src/chat/chat-events';
+import { Jobs } from '../../../apps/api/src/common/jobs/jobs';
 import { useTestApi } from '../../../apps/api/test/support/test-api';
 import { chatPath } from '../../contract/src/chat';
 import { ENGINE_LIMITS } from '../src/types';
@@ -13,6 +15,7 @@ describe('a room', () => {
   it('carries a subject, shows its last message unopened, and refuses empty or overlong text', async () => {
     const { ada, bo, roomId } = await pair();
     const about = { kind: 'project', id: randomUUID(), title: 'Tidal storage' };
+    const publish = vi.spyOn(api.service(Jobs), 'publish');
     await ada.engine.sendText(roomId, 'Is the round open? 💶', about);
     await eventually(() =>
       expect(bo.rooms.get(roomId).lastMessage).toMatchObject({
@@ -27,6 +30,13 @@ describe('a room', () => {
       await expect(ada.engine.sendText(roomId, text)).rejects.toMatchObject({ code: 'text-length' });
     }
     await ada.says(roomId, '語'.repeat(ENGINE_LIMITS.textLength));
+    expect(publish.mock.calls.filter(([event]) => event === SUBJECT_MENTIONED)).toEqual([
+      [
+        SUBJECT_MENTIONED,
+        { kind: 'project', id: about.id, senderId: ada.member.id, recipientId: bo.member.id },
+      ],
+    ]);
+    expect(ada.frames.join()).not.toContain(about.title);
   });
 
   it('closes a gap in an open room, pages back after a restart, and reads offline', async () => {

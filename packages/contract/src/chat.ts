@@ -110,11 +110,16 @@ const encryptedContentSchema = z.strictObject(
   ENCRYPTED_ONLY,
 );
 
+export const chatSubjectSchema = z.object({ kind: z.enum(['project', 'deal']), id: idSchema.toLowerCase() });
+export type ChatSubject = z.infer<typeof chatSubjectSchema>;
+
 /** A resend keeps its `transactionId`. The sender's device finds it again in the event's `unsigned.transaction_id`. */
 export const outgoingMessageSchema = z.object({
   roomId: roomIdSchema,
   transactionId: z.string().regex(/^[\w-]{1,64}$/, 'This is not a valid transaction id'),
   content: encryptedContentSchema,
+  /** What the message names, unencrypted, so that its owner's contacts can be counted. */
+  about: chatSubjectSchema.optional(),
 });
 export type OutgoingMessage = z.infer<typeof outgoingMessageSchema>;
 

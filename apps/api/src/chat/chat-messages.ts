@@ -9,12 +9,14 @@ import {
 } from '@investor-network/contract/chat';
 import { Injectable } from '@nestjs/common';
 import { Clock, MINUTE } from '../common/clock';
+import { Jobs } from '../common/jobs/jobs';
 import { RateLimits } from '../common/rate-limits';
 import { Sockets } from '../common/realtime/sockets';
 import { Secrets } from '../common/secrets';
 import { Database } from '../database/database';
 import { Pushes } from '../push/pushes';
 import type { AttachedDevice } from './chat-devices';
+import { SUBJECT_MENTIONED } from './chat-events';
 import { ChatRooms } from './chat-rooms';
 import { HandledEvents } from './handled-events';
 import { MessagingServer } from './messaging/messaging-server';
@@ -41,11 +43,14 @@ export class ChatMessages {
     private readonly pushes: Pushes,
     private readonly limits: RateLimits,
     private readonly secrets: Secrets,
+    private readonly jobs: Jobs,
     private readonly clock: Clock,
   ) {}
 
   /** Gives the event's id. */
-  async send(device: AttachedDevice, { roomId, transactionId, content }: OutgoingMessage): Promise<string> {
+  async send(device: AttachedDevice, message: OutgoingMessage): Promise<string> {
+    const { roomId, transactionId, content, about } = message;
+    const senderId = device.memberId;
     const transactionKey = this.secrets.keyedHash(
       'chat-message',
       `${device.deviceId} ${roomId} ${transactionId}`,
@@ -53,12 +58,15 @@ export class ChatMessages {
     const sentBefore = await this.handled.eventIdOf(transactionKey);
     if (sentBefore) return sentBefore;
     await this.limits.spend(`chat.message ${device.memberId}`, MESSAGE_RATE);
-    const { others } = await this.rooms.audienceOf(device.memberId, roomId);
+    const { kind, others } = await this.rooms.audienceOf(device.memberId, roomId);
     const eventId = await this.server.send(device, roomId, transactionId, content);
     const readerIds = others.map(({ memberId }) => memberId);
-    await this.handled.once({ eventId, transactionKey }, () =>
-      this.announce({ roomId, eventId, readerIds, senderId: device.memberId }),
-    );
+    await this.handled.once({ eventId, transactionKey }, async () => {
+      await this.announce({ roomId, eventId, readerIds, senderId });
+      const [recipientId] = readerIds;
+      if (about && kind === 'direct' && recipientId)
+        await this.jobs.publish(SUBJECT_MENTIONED, { ...about, senderId, recipientId });
+    });
     return eventId;
   }
 
