@@ -6,7 +6,7 @@ import { uploadPath } from '../uploads/uploads.service';
  */
 export const memberRowsSql = `(SELECT id, display_name, role, industries, regions, goals, avatar_id, fedi_handle,
   matrix_user_id, is_moderator, is_sample, free_slot_used, premium_until, suspended_at, deletion_requested_at,
-  created_at, is_onboarded, is_visible FROM members)`;
+  created_at, is_onboarded, is_visible, sectors, countries, firm, about, links, time_zone, email_confirmed_at FROM members)`;
 
 // Each takes SQL (an alias, a column or a placeholder), never a member's input.
 

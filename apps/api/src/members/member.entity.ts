@@ -1,4 +1,4 @@
-import type { Goal, Industry, Region, Role } from '@investor-network/contract/vocabulary';
+import type { Country, Goal, Industry, Region, Role, Sector } from '@investor-network/contract/vocabulary';
 import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
 
 const DERIVED = { type: 'boolean', insert: false, update: false } as const;
@@ -14,6 +14,15 @@ export class Member {
   @Column('text', { array: true }) industries!: Industry[];
   @Column('text', { array: true }) regions!: Region[];
   @Column('text', { array: true }) goals!: Goal[];
+  /** Each narrows one of `industries`. */
+  @Column('text', { array: true }) sectors!: Sector[];
+  /** Each narrows one of `regions`. */
+  @Column('text', { array: true }) countries!: Country[];
+  @Column('text', { nullable: true }) firm!: string | null;
+  @Column('text', { nullable: true }) about!: string | null;
+  @Column('text', { array: true }) links!: string[];
+  /** An IANA name, from the device used last. Null counts as UTC. */
+  @Column('text', { nullable: true }) timeZone!: string | null;
   @Column('uuid', { nullable: true }) avatarId!: string | null;
   /** The member's own part of it. Null until something of theirs is public. */
   @Column('text', { nullable: true }) fediHandle!: string | null;

@@ -18,6 +18,7 @@ import { Sockets } from '../common/realtime/sockets';
 import { Settings } from '../common/settings';
 import { Database } from '../database/database';
 import { uploadPath, UploadsService } from '../uploads/uploads.service';
+import { changeInterests } from './interests';
 import { ACCESS_CHANGED, PROFILE_CHANGED } from './member-events';
 import { hiddenFromSql, memberSummarySql, visibleToSql } from './member-sql';
 import { Member } from './member.entity';
@@ -96,6 +97,12 @@ export class MembersService {
       industries: member.industries,
       regions: member.regions,
       goals: member.goals,
+      sectors: member.sectors,
+      countries: member.countries,
+      firm: member.firm,
+      about: member.about,
+      links: member.links,
+      timeZone: member.timeZone,
       isSample: member.isSample,
       isOnboarded: member.isOnboarded,
       isModerator: member.isModerator,
@@ -114,14 +121,17 @@ export class MembersService {
 
   /** Refuses, as not found, a member whom the viewer may not see: hidden, blocked or without a profile. */
   async profile(id: string, viewerId: string): Promise<Profile> {
-    const found = await this.database.first<Member & { summary: Profile }>(
-      `SELECT ${memberSummarySql('m')} AS summary, industries, regions, goals, created_at AS "createdAt"
+    const found = await this.database.first<
+      Omit<Profile, 'createdAt'> & { summary: MemberSummary; createdAt: Date }
+    >(
+      `SELECT ${memberSummarySql('m')} AS summary, industries, regions, goals, sectors, countries, firm, about, links,
+         created_at AS "createdAt"
        FROM members m WHERE id = $1 AND is_onboarded AND (id = $2 OR ${visibleToSql('m', '$2')})`,
       [id, viewerId],
     );
     if (!found) throw notFound('member');
-    const { summary, industries, regions, goals, createdAt } = found;
-    return { ...summary, industries, regions, goals, createdAt: createdAt.toISOString() };
+    const { summary, createdAt, ...details } = found;
+    return { ...details, ...summary, createdAt: createdAt.toISOString() };
   }
 
   /** Those whom the viewer can write to, so neither the viewer nor a sample member. */
@@ -152,13 +162,16 @@ export class MembersService {
   changeProfile(id: string, change: ProfileChange): Promise<void> {
     return this.database.transaction(async () => {
       if (Object.keys(change).length === 0) return;
-      const { avatarId } = await this.get(id, { lock: true });
+      const stored = await this.get(id, { lock: true });
+      const { avatarId } = stored;
       if (change.avatarId !== undefined && change.avatarId !== avatarId) {
         if (change.avatarId) await this.uploads.claim(id, [change.avatarId]);
         if (avatarId) await this.uploads.discard([avatarId]);
       }
-      await this.update(id, change);
-      await this.jobs.publish(PROFILE_CHANGED, { memberId: id });
+      await this.update(id, { ...change, ...changeInterests(stored, change) });
+      // A traveller's time zone is nothing to match again on, or to tell other servers.
+      if (Object.keys(change).some((name) => name !== 'timeZone'))
+        await this.jobs.publish(PROFILE_CHANGED, { memberId: id });
     });
   }
 }

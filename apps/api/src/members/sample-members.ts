@@ -1,4 +1,4 @@
-import type { ProfileForm } from '@investor-network/contract/members';
+import type { ProfileChange, ProfileForm } from '@investor-network/contract/members';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DAY } from '../common/clock';
 import { SampleContent } from '../common/sample-content';
@@ -37,6 +37,15 @@ const PEOPLE = {
 /** `member` and `moderator` are the two that a newcomer signs in as. */
 export type SamplePerson = keyof typeof PEOPLE;
 export const SAMPLE_PEOPLE = Object.keys(PEOPLE) as SamplePerson[];
+
+// prettier-ignore
+const DETAILS: Partial<Record<SamplePerson, ProfileChange>> = {
+  member: { firm: 'Vinterhamn Capital', about: 'I write first cheques into grid and storage companies.' },
+  ingrid: { about: 'Process engineer turned founder. Twelve years in industrial heat.', links: ['https://ingrid.example/'] },
+  priya: { firm: 'Kaveri Lane Partners', about: 'Seed investor in payments, software and clean power.' },
+  claire: { firm: 'Dumont Family Office', about: 'Patient capital for energy and buildings.' },
+  tomas: { firm: 'Ferreira Research', about: 'I cover power markets in Iberia and Brazil.' },
+};
 
 const WITH_SIGN_IN: SamplePerson[] = ['member', 'moderator'];
 const emailOf = (person: SamplePerson) => `${person}@sample.example`;
@@ -83,7 +92,14 @@ export class SampleMembers implements OnModuleInit {
       const id = await this.members.create(emailOf(person), password ? await hashPassword(password) : null);
       if (!id) continue;
       await this.members.update(id, { isSample: true, isModerator: person === 'moderator' });
-      await this.members.changeProfile(id, { displayName, role, industries, regions, goals });
+      await this.members.changeProfile(id, {
+        displayName,
+        role,
+        industries,
+        regions,
+        goals,
+        ...DETAILS[person],
+      });
     }
   }
 }

@@ -71,7 +71,7 @@ export class ReportsService implements OnModuleInit {
     return {
       ownerId: member.id,
       title: member.displayName,
-      text: '',
+      text: [member.firm, member.about, ...member.links].filter(Boolean).join('\n'),
       imageUrls,
       path: `/members/${member.id}`,
     };

@@ -8,14 +8,20 @@ import { toast } from '@/components/toast';
 import { useMe } from '@/context/me';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { ScreenProps } from '@/navigation/routes';
-import { PhotoField, ProfileField, profileValuesOf, type ProfileValues } from './profile-fields';
+import {
+  BASIC_FIELDS,
+  PhotoField,
+  ProfileField,
+  profileValuesOf,
+  type ProfileValues,
+} from './profile-fields';
 import { changeProfile } from './requests';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const { t } = useTranslation();
   const [isSaved, setIsSaved] = useState(false);
   const profile = useApiForm<ProfileValues, ProfileValues>({
-    schema: profileFormSchema,
+    schema: profileFormSchema.partial(),
     defaultValues: profileValuesOf(useMe()),
     async onSubmit(values) {
       await changeProfile(values);
@@ -37,7 +43,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
       submitLabel={t('common.save')}
     >
       <PhotoField />
-      {profileFormSchema.keyof().options.map((name) => (
+      {BASIC_FIELDS.map((name) => (
         <ProfileField key={name} control={profile.control} name={name} />
       ))}
     </FormScreen>

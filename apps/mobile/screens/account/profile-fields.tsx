@@ -15,6 +15,8 @@ import { optionsOf } from '@/i18n/vocabulary';
 import { pickImages, uploadImage } from '@/services/images';
 import { changeProfile } from './requests';
 
+export const BASIC_FIELDS = ['displayName', 'role', 'industries', 'regions', 'goals'] as const;
+
 export type ProfileValues = Partial<ProfileForm>;
 
 export const profileValuesOf = ({ displayName, role, goals, industries, regions }: Me): ProfileValues => ({
@@ -34,7 +36,7 @@ const ROLE_ICONS = {
 
 interface ProfileFieldProps {
   control: Control<ProfileValues>;
-  name: keyof ProfileForm;
+  name: (typeof BASIC_FIELDS)[number];
   /** The only question on its screen, which its title already asks. */
   alone?: boolean;
   onSubmit?: () => void;
