@@ -2,7 +2,7 @@ import type { MatchType } from '@investor-network/contract/matches';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import type { Group } from './ranking';
-import { industryBits, traitsOf, type Interests, type Traits } from './traits';
+import { parseSet, parseTraits, traitsKeyOf, type IdSet, type Interests, type SetKey, type TraitsKey } from './traits';
 
 interface Target extends Interests {
   id: string;
@@ -10,9 +10,24 @@ interface Target extends Interests {
   projectId: string | null;
 }
 
-/** Makes a `Group` of rows of `match_candidates`. */
+/** Makes a `StoredGroup` of rows of `match_candidates`. */
 export const GROUP_COLUMNS = `json_agg(number ORDER BY number DESC) AS numbers,
   json_agg(traits ORDER BY number DESC) AS traits`;
+
+export interface StoredGroup {
+  numbers: number[];
+  traits: TraitsKey[];
+}
+
+export const parseGroup = ({ numbers, traits }: StoredGroup): Group => ({ numbers, traits: traits.map(parseTraits) });
+
+/** Steps through the index from one set to the next, where DISTINCT would read every candidate. */
+const INDUSTRY_SETS = `WITH RECURSIVE sets (key) AS (
+    SELECT min(industries) FROM match_candidates WHERE target_type = $1
+    UNION ALL
+    SELECT (SELECT min(industries) FROM match_candidates WHERE target_type = $1 AND industries > key)
+    FROM sets WHERE key IS NOT NULL
+  ) SELECT key FROM sets WHERE key IS NOT NULL`;
 
 /**
  * Every member with a profile and every active project, numbered in the order in which they got their traits.
@@ -34,13 +49,12 @@ export class Candidates {
       const { outdated, missing } = await this.differences(memberIds);
       await this.database.rows('DELETE FROM match_candidates WHERE number = ANY($1)', [outdated]);
       await this.database.rows(
-        `INSERT INTO match_candidates (member_id, project_id, traits, industries)
-         SELECT * FROM unnest($1::uuid[], $2::uuid[], $3::integer[], $4::integer[])`,
+        `INSERT INTO match_candidates (member_id, project_id, traits)
+         SELECT * FROM unnest($1::uuid[], $2::uuid[], $3::text[])`,
         [
           missing.map(({ memberId }) => memberId),
           missing.map(({ projectId }) => projectId),
-          missing.map(traitsOf),
-          missing.map(traitsOf).map(industryBits),
+          missing.map(traitsKeyOf),
         ],
       );
     });
@@ -51,14 +65,21 @@ export class Candidates {
     return (await this.database.one<{ number: number }>(sql)).number;
   }
 
+  /** The sets of industries that candidates have. */
+  async industrySets(type: MatchType): Promise<{ key: SetKey; industries: IdSet }[]> {
+    const rows = await this.database.rows<{ key: SetKey }>(INDUSTRY_SETS, [type]);
+    return rows.map(({ key }) => ({ key, industries: parseSet(key) }));
+  }
+
   /** Those up to a number: all of them, or those with one of some sets of industries. A group for each set. */
-  groups(type: MatchType, through: number, industrySets?: number[]) {
-    return this.database.rows<Group & { industries: number }>(
+  async groups(type: MatchType, through: number, sets?: { key: SetKey }[]) {
+    const rows = await this.database.rows<StoredGroup & { industries: SetKey }>(
       `SELECT industries, ${GROUP_COLUMNS} FROM match_candidates
-       WHERE target_type = $1 AND number <= $2 AND ($3::integer[] IS NULL OR industries = ANY($3))
+       WHERE target_type = $1 AND number <= $2 AND ($3::text[] IS NULL OR industries = ANY($3))
        GROUP BY industries`,
-      [type, through, industrySets],
+      [type, through, sets?.map(({ key }) => key)],
     );
+    return rows.map((row) => ({ ...parseGroup(row), industries: parseSet(row.industries) }));
   }
 
   private async differences(memberIds: string[]) {
@@ -71,11 +92,11 @@ export class Candidates {
        WHERE p.owner_id = ANY($1) AND p.state = 'active' AND m.is_onboarded`,
       [memberIds],
     );
-    const stored = await this.database.rows<{ id: string; number: number; traits: Traits }>(
+    const stored = await this.database.rows<{ id: string; number: number; traits: TraitsKey }>(
       'SELECT target_id AS id, number, traits FROM match_candidates WHERE member_id = ANY($1)',
       [memberIds],
     );
-    const present = new Map(targets.map((target) => [target.id, traitsOf(target)]));
+    const present = new Map(targets.map((target) => [target.id, traitsKeyOf(target)]));
     const kept = new Map(stored.map(({ id, traits }) => [id, traits]));
     return {
       outdated: stored.filter(({ id, traits }) => present.get(id) !== traits).map(({ number }) => number),

@@ -1,10 +1,10 @@
 import type { MatchType } from '@investor-network/contract/matches';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
-import { Candidates, GROUP_COLUMNS } from './candidates';
-import { Ranking, tiersFor, type Group } from './ranking';
+import { Candidates, GROUP_COLUMNS, parseGroup, type StoredGroup } from './candidates';
+import { Ranking, tiersFor } from './ranking';
 import { packRanks, unpackRanks, type Rank } from './ranks';
-import { industryBits, type Traits } from './traits';
+import { parseTraits, type Traits, type TraitsKey } from './traits';
 
 /** The best candidates of one type, shared by all who have the same traits. */
 export interface MatchList {
@@ -27,8 +27,8 @@ const FEW_CANDIDATES = 2000;
 /** Scoring fewer newcomers again at each read costs less than writing the list. */
 const WORTH_SAVING = 50;
 
-type Row = { viewer: Traits; type: MatchType } & (
-  { ranks: null } | { ranks: Buffer; depth: number; seenThrough: number; newcomers: Group | null }
+type Row = { viewer: TraitsKey; type: MatchType } & (
+  { ranks: null } | { ranks: Buffer; depth: number; seenThrough: number; newcomers: StoredGroup | null }
 );
 
 const READ = {
@@ -71,9 +71,9 @@ export class MatchLists {
     if (seenThrough <= FEW_CANDIDATES) {
       for (const group of await this.candidates.groups(type, seenThrough)) ranking.offer(group);
     } else {
-      for (const { ceiling, industrySets } of tiersFor(industryBits(traits), type)) {
+      for (const { ceiling, entries } of tiersFor(traits.industries, await this.candidates.industrySets(type))) {
         if (ranking.isClosedTo(ceiling)) break;
-        for (const group of await this.candidates.groups(type, seenThrough, industrySets))
+        for (const group of await this.candidates.groups(type, seenThrough, entries))
           ranking.offer(group, ceiling);
       }
     }
@@ -85,17 +85,17 @@ export class MatchLists {
   async save(lists: MatchList[]): Promise<void> {
     const packed = lists.map(({ ranks }) => packRanks(ranks));
     let next = 1;
-    // One binary value and a place in it for each list: an array of them would travel as hexadecimal text.
-    const rows = lists.map(({ traits, type, depth, seenThrough }, place) => {
-      const [start, size] = [next, packed[place]?.length ?? 0];
+    // One binary value and an offset into it for each list: an array of them would travel as hexadecimal text.
+    const rows = lists.map(({ traits, type, depth, seenThrough }, index) => {
+      const [start, size] = [next, packed[index]?.length ?? 0];
       next += size;
-      return { traits, type, depth, seenThrough, start, size };
+      return { traits: traits.key, type, depth, seenThrough, start, size };
     });
     await this.database.rows(
       `INSERT INTO match_lists (traits, target_type, depth, seen_through, ranks)
        SELECT traits, type, depth, "seenThrough", substring($2::bytea FROM start FOR size)
        FROM json_to_recordset($1)
-         AS l (traits integer, type text, depth integer, "seenThrough" integer, start integer, size integer)
+         AS l (traits text, type text, depth integer, "seenThrough" integer, start integer, size integer)
        ON CONFLICT (traits, target_type)
        DO UPDATE SET depth = excluded.depth, seen_through = excluded.seen_through, ranks = excluded.ranks`,
       [JSON.stringify(rows), Buffer.concat(packed)],
@@ -103,7 +103,7 @@ export class MatchLists {
   }
 
   private async caughtUp(row: Row): Promise<MatchList> {
-    const { viewer: traits, type } = row;
+    const [traits, type] = [parseTraits(row.viewer), row.type];
     if (!row.ranks) return this.search(traits, type, USUAL_DEPTH);
     const { depth, seenThrough, newcomers } = row;
     const stored = { traits, type, depth, seenThrough, ranks: unpackRanks(row.ranks) };
@@ -111,7 +111,7 @@ export class MatchLists {
     if (newcomers.numbers.length === FEW_CANDIDATES) return this.search(traits, type, depth);
 
     const ranking = new Ranking(traits, depth, stored.ranks);
-    ranking.offer(newcomers);
+    ranking.offer(parseGroup(newcomers));
     const list = { ...stored, ranks: ranking.best(), seenThrough: Math.max(...newcomers.numbers) };
     if (newcomers.numbers.length >= WORTH_SAVING) await this.save([list]);
     return list;

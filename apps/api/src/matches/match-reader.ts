@@ -10,16 +10,16 @@ import { Candidates } from './candidates';
 import { FULL_POINTS, pointsOf, reasonsOf } from './formula';
 import { MatchLists, PROMISED_MATCHES, type MatchList } from './match-lists';
 import { numberIn, rankOf, type Rank } from './ranks';
-import type { Traits } from './traits';
+import { parseTraits, type TraitsKey } from './traits';
 
-type Row = Omit<Match, 'score' | 'reasons'> & { number: number; traits: Traits };
+type Row = Omit<Match, 'score' | 'reasons'> & { number: number; traits: TraitsKey };
 
 /**
  * The first `$4` of the candidates `$2` that the member `$1` may see at the time `$3`.
  * The inner limit makes it look them up one by one, and so stop when it has enough.
  */
 const shownSql = (columns: string) =>
-  `SELECT shown.* FROM unnest($2::integer[]) WITH ORDINALITY ranked (number, place), LATERAL (
+  `SELECT shown.* FROM unnest($2::integer[]) WITH ORDINALITY ranked (number, position), LATERAL (
      SELECT ${columns} FROM match_candidates c
      JOIN members m ON m.id = c.member_id
      LEFT JOIN projects p ON p.id = c.project_id
@@ -28,7 +28,7 @@ const shownSql = (columns: string) =>
        AND (c.project_id IS NULL OR p.state = 'active' AND p.expires_at > $3)
        AND (mark.dismissed_until IS NULL OR mark.dismissed_until <= $3)
      LIMIT 1
-   ) shown ORDER BY place LIMIT $4`;
+   ) shown ORDER BY position LIMIT $4`;
 
 const PAGE = {
   name: 'match-page',
@@ -39,7 +39,7 @@ const PAGE = {
 const COUNT = `SELECT count(*) FROM (${shownSql('c.number')}) shown`;
 
 /** A cursor holds the last rank given, and how many matches were given in all. */
-function placeOf(cursor: string | undefined): { before: Rank; given: number } {
+function parseCursor(cursor: string | undefined): { before: Rank; given: number } {
   if (cursor === undefined) return { before: Infinity, given: 0 };
   const [, rank, given] = /^(\d{1,15})_(\d{1,9})$/.exec(cursor) ?? [];
   if (!rank || !given) throw invalidCursor();
@@ -77,13 +77,14 @@ export class MatchReader {
 
   private async page(memberId: string, lists: MatchList[], query: PageQuery): Promise<Page<Match>> {
     const { cursor, limit } = query;
-    const { before, given } = placeOf(cursor);
+    const { before, given } = parseCursor(cursor);
     const viewer = lists[0]?.traits;
     if (viewer === undefined) return { items: [], nextCursor: null };
 
     const ranks = lists.flatMap((list) => list.ranks.filter((rank) => rank < before)).sort((a, b) => b - a);
-    const rows = await this.database.rows<Row>(PAGE, this.valuesFor(memberId, ranks, limit + 1));
-    const rankOfRow = ({ traits, number }: Row) => rankOf(pointsOf(viewer, traits), number);
+    const stored = await this.database.rows<Row>(PAGE, this.valuesFor(memberId, ranks, limit + 1));
+    const rows = stored.map((row) => ({ ...row, traits: parseTraits(row.traits) }));
+    const rankOfRow = ({ traits, number }: (typeof rows)[number]) => rankOf(pointsOf(viewer, traits), number);
     const beyond = rows[limit];
 
     // A list that is cut off within this page, before the promised number was given, may be too short.

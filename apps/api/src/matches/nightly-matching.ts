@@ -4,32 +4,30 @@ import { Database } from '../database/database';
 import { Candidates } from './candidates';
 import { MatchLists, USUAL_DEPTH, type MatchList } from './match-lists';
 import { Ranking, tiersFor, type Group } from './ranking';
-import { industryBits, type Traits } from './traits';
+import { type IdSet, type Traits, type TraitsKey } from './traits';
 
 // Small steps, between which requests get the event loop and the embedded database's one connection.
 const MEMBERS_A_STEP = 500;
 const SETS_A_STEP = 20;
 const VIEWERS_A_STEP = 100;
 
+const AFTER_EVERY_KEY = '~';
 const NO_ID = '00000000-0000-0000-0000-000000000000';
 
-type GroupsBySet = Map<number, Group>;
+type IndustryGroup = Group & { industries: IdSet };
 
 function* inSteps<Item>(items: Item[], size: number): Generator<Item[]> {
   for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
 }
 
 /** Gives a function that ranks these candidates for any viewer with these industries. */
-function rankerFor(industries: number, type: MatchType, candidates: GroupsBySet) {
-  const tiers = tiersFor(industries, type).map(({ ceiling, industrySets }) => ({
-    ceiling,
-    groups: industrySets.map((set) => candidates.get(set)).filter((group) => group !== undefined),
-  }));
+function rankerFor(industries: IdSet, candidates: IndustryGroup[]) {
+  const tiers = tiersFor(industries, candidates);
   return (viewer: Traits) => {
     const ranking = new Ranking(viewer, USUAL_DEPTH);
-    for (const { ceiling, groups } of tiers) {
+    for (const { ceiling, entries } of tiers) {
       if (ranking.isClosedTo(ceiling)) break;
-      for (const group of groups) ranking.offer(group, ceiling);
+      for (const group of entries) ranking.offer(group, ceiling);
     }
     return ranking.best();
   };
@@ -52,20 +50,20 @@ export class NightlyMatching {
       project: await this.load('project', seenThrough),
     };
     // Members with the same traits share a list. In order of traits, those with the same industries are together.
-    const viewers = [...new Set([...candidates.user.values()].flatMap(({ traits }) => traits))];
-    viewers.sort((a, b) => a - b);
+    const byKey = new Map(candidates.user.flatMap(({ traits }) => traits.map((each) => [each.key, each] as const)));
+    const viewers = [...byKey.values()].sort((a, b) => (a.key < b.key ? -1 : 1));
 
     for (const type of MATCH_TYPES) {
-      let ranker: { industries: number; rank: ReturnType<typeof rankerFor> } | undefined;
+      let ranker: { industries: IdSet; rank: ReturnType<typeof rankerFor> } | undefined;
       const listFor = (traits: Traits): MatchList => {
-        const industries = industryBits(traits);
+        const { industries } = traits;
         if (ranker?.industries !== industries)
-          ranker = { industries, rank: rankerFor(industries, type, candidates[type]) };
+          ranker = { industries, rank: rankerFor(industries, candidates[type]) };
         return { traits, type, depth: USUAL_DEPTH, seenThrough, ranks: ranker.rank(traits) };
       };
       for (const step of inSteps(viewers, VIEWERS_A_STEP)) await this.lists.save(step.map(listFor));
     }
-    await this.dropListsExcept(viewers);
+    await this.dropListsExcept(viewers.map(({ key }) => key));
   }
 
   private async renewCandidates(): Promise<void> {
@@ -79,24 +77,17 @@ export class NightlyMatching {
     }
   }
 
-  private async load(type: MatchType, through: number): Promise<GroupsBySet> {
-    const sets = await this.database.rows<{ industries: number }>(
-      'SELECT DISTINCT industries FROM match_candidates WHERE target_type = $1',
-      [type],
-    );
-    const groups: GroupsBySet = new Map();
-    for (const step of inSteps(sets, SETS_A_STEP)) {
-      const industrySets = step.map(({ industries }) => industries);
-      for (const group of await this.candidates.groups(type, through, industrySets))
-        groups.set(group.industries, group);
-    }
+  private async load(type: MatchType, through: number): Promise<IndustryGroup[]> {
+    const groups: IndustryGroup[] = [];
+    for (const sets of inSteps(await this.candidates.industrySets(type), SETS_A_STEP))
+      groups.push(...(await this.candidates.groups(type, through, sets)));
     return groups;
   }
 
   /** A list that was made meanwhile may go too. It is made again when it is read. */
-  private async dropListsExcept(viewers: Traits[]): Promise<void> {
-    let after = 0;
-    for (const step of inSteps([...viewers, 2 ** 31 - 1], MEMBERS_A_STEP)) {
+  private async dropListsExcept(viewers: TraitsKey[]): Promise<void> {
+    let after = '';
+    for (const step of inSteps([...viewers, AFTER_EVERY_KEY], MEMBERS_A_STEP)) {
       const last = step.at(-1) ?? after;
       await this.database.rows(
         'DELETE FROM match_lists WHERE traits > $1 AND traits <= $2 AND traits <> ALL($3)',

@@ -1,9 +1,6 @@
-import type { MatchType } from '@investor-network/contract/matches';
-import { PROFILE_LIMITS } from '@investor-network/contract/members';
-import { INDUSTRIES } from '@investor-network/contract/vocabulary';
 import { ceilingOf, FULL_POINTS, LOWEST_POINTS, pointsOf } from './formula';
 import { pointsIn, rankOf, type Rank } from './ranks';
-import { countBits, type Traits } from './traits';
+import { type IdSet, type Traits } from './traits';
 
 /** Candidates as two lists of one length, the highest number first. */
 export interface Group {
@@ -11,34 +8,27 @@ export interface Group {
   traits: Traits[];
 }
 
-/** The sets of industries whose candidates can score `ceiling` at best. */
-export interface Tier {
+/** Sets of industries, or groups with one set each, whose candidates can score `ceiling` at best. */
+export interface Tier<Entry> {
   ceiling: number;
-  industrySets: number[];
+  entries: Entry[];
 }
 
-const setsOfUpTo = (size: number) =>
-  Array.from({ length: 2 ** INDUSTRIES.length - 1 }, (_, place) => place + 1).filter(
-    (set) => countBits(set) <= size,
-  );
-
-const INDUSTRY_SETS = { user: setsOfUpTo(PROFILE_LIMITS.industries.max), project: setsOfUpTo(1) };
-
 /** The order in which to search for a viewer with these industries: the highest ceiling first. */
-export function tiersFor(industries: number, type: MatchType): Tier[] {
-  const tiers = new Map<number, Tier>();
-  for (const set of INDUSTRY_SETS[type]) {
-    const ceiling = ceilingOf(industries, set);
+export function tiersFor<Entry extends { industries: IdSet }>(industries: IdSet, entries: Entry[]): Tier<Entry>[] {
+  const tiers = new Map<number, Tier<Entry>>();
+  for (const entry of entries) {
+    const ceiling = ceilingOf(industries, entry.industries);
     const tier = tiers.get(ceiling);
-    if (tier) tier.industrySets.push(set);
-    else tiers.set(ceiling, { ceiling, industrySets: [set] });
+    if (tier) tier.entries.push(entry);
+    else tiers.set(ceiling, { ceiling, entries: [entry] });
   }
   return [...tiers.values()].sort((a, b) => b.ceiling - a.ceiling);
 }
 
 /** Keeps a viewer's `depth` best matches among the candidates that it is offered. */
 export class Ranking {
-  /** Twice the depth, so that sorting once in a while replaces a heap. */
+  /** Twice the depth, so that sorting once in a while reindexs a heap. */
   private readonly kept: Float64Array;
   private count = 0;
   private floor = rankOf(LOWEST_POINTS, 0);
@@ -54,10 +44,10 @@ export class Ranking {
 
   /** Stops at the first candidate that is too old to get in even if it scored `ceiling`. */
   offer({ numbers, traits }: Group, ceiling = FULL_POINTS): void {
-    for (let place = 0; place < numbers.length; place++) {
-      const number = numbers[place] as number;
+    for (let index = 0; index < numbers.length; index++) {
+      const number = numbers[index] as number;
       if (rankOf(ceiling, number) < this.floor) return;
-      this.keep(rankOf(pointsOf(this.viewer, traits[place] as Traits), number));
+      this.keep(rankOf(pointsOf(this.viewer, traits[index] as Traits), number));
     }
   }
 
@@ -71,7 +61,7 @@ export class Ranking {
   best(): Rank[] {
     this.trim();
     const ranks: Rank[] = [];
-    for (let place = this.count - 1; place >= 0; place--) ranks.push(this.kept[place] as Rank);
+    for (let index = this.count - 1; index >= 0; index--) ranks.push(this.kept[index] as Rank);
     return ranks;
   }
 

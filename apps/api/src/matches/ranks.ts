@@ -10,7 +10,7 @@ export const numberIn = (rank: Rank) => rank % NUMBERS;
 
 export function packRanks(ranks: Rank[]): Buffer {
   const packed = Buffer.allocUnsafe(ranks.length * RANK_BYTES);
-  ranks.forEach((rank, place) => packed.writeUIntBE(rank, place * RANK_BYTES, RANK_BYTES));
+  ranks.forEach((rank, index) => packed.writeUIntBE(rank, index * RANK_BYTES, RANK_BYTES));
   return packed;
 }
 

@@ -1,19 +1,24 @@
-import {
-  INDUSTRIES,
-  REGIONS,
-  ROLES,
-  type Goal,
-  type Industry,
-  type Need,
-  type Region,
-  type Role,
-} from '@investor-network/contract/vocabulary';
+import type { Goal, Industry, Need, Region, Role } from '@investor-network/contract/vocabulary';
 
 /**
- * All that the score reads of a member or a project, as the bits of one 31-bit integer.
- * From the top: industries, regions, the roles sought, its own role.
+ * All that the score reads of a member or a project, as it is stored: industries, regions, its role and the
+ * roles that it seeks, such as `climate,energy|europe|investor|entrepreneur,founder`. Equal traits give equal keys.
  */
-export type Traits = number;
+export type TraitsKey = string;
+
+/** A set of ids, sorted and joined by commas. */
+export type SetKey = string;
+
+/** A set of ids, as numbers that hold only in this process. Numbers compare several times faster than text. */
+export type IdSet = readonly number[];
+
+export interface Traits {
+  key: TraitsKey;
+  industries: IdSet;
+  regions: IdSet;
+  role: IdSet;
+  sought: IdSet;
+}
 
 export interface Interests {
   industries: Industry[];
@@ -38,36 +43,44 @@ const ROLES_THAT_MEET: Record<Goal | Need, Role[]> = {
   research: [],
 };
 
-const SOUGHT_AT = ROLES.length;
-const REGIONS_AT = SOUGHT_AT + ROLES.length;
-const INDUSTRIES_AT = REGIONS_AT + REGIONS.length;
-const ALL_ROLES = (1 << ROLES.length) - 1;
-const ALL_REGIONS = (1 << REGIONS.length) - 1;
+const setKeyOf = (ids: string[]): SetKey => [...new Set(ids)].sort().join();
 
-const bitsOf = <Id>(vocabulary: readonly Id[], ids: Id[]) =>
-  ids.reduce((bits, id) => bits | (1 << vocabulary.indexOf(id)), 0);
-
-export const idsIn = <Id>(vocabulary: readonly Id[], bits: number) =>
-  vocabulary.filter((_, place) => bits & (1 << place));
-
-export function traitsOf({ industries, regions, role, needs }: Interests): Traits {
+export function traitsKeyOf({ industries, regions, role, needs }: Interests): TraitsKey {
   const sought = needs.flatMap((need) => ROLES_THAT_MEET[need]);
-  return (
-    (bitsOf(INDUSTRIES, industries) << INDUSTRIES_AT) |
-    (bitsOf(REGIONS, regions) << REGIONS_AT) |
-    (bitsOf(ROLES, sought) << SOUGHT_AT) |
-    bitsOf(ROLES, [role])
-  );
+  return [industries, regions, [role], sought].map(setKeyOf).join('|');
 }
 
-export const industryBits = (traits: Traits) => traits >> INDUSTRIES_AT;
-export const regionBits = (traits: Traits) => (traits >> REGIONS_AT) & ALL_REGIONS;
+const knownIds: string[] = [];
+const knownSets = new Map<SetKey, IdSet>();
 
-/** The bit of the other's role if the seeker is looking for it, else 0. */
-export const soughtRoleBit = (seeker: Traits, other: Traits) => (seeker >> SOUGHT_AT) & other & ALL_ROLES;
+const numberOf = (id: string) => (knownIds.includes(id) ? knownIds.indexOf(id) : knownIds.push(id) - 1);
 
-export function countBits(bits: number): number {
-  const pairs = bits - ((bits >> 1) & 0x55555555);
-  const nibbles = (pairs & 0x33333333) + ((pairs >> 2) & 0x33333333);
-  return Math.imul((nibbles + (nibbles >> 4)) & 0x0f0f0f0f, 0x01010101) >> 24;
+/** Equal sets are one array, so a hundred thousand candidates share a few thousand. */
+export function parseSet(key: SetKey): IdSet {
+  let set = knownSets.get(key);
+  if (!set) knownSets.set(key, (set = key.split(',').filter(Boolean).map(numberOf)));
+  return set;
+}
+
+export function parseTraits(key: TraitsKey): Traits {
+  const [industries = '', regions = '', role = '', sought = ''] = key.split('|');
+  return {
+    key,
+    industries: parseSet(industries),
+    regions: parseSet(regions),
+    role: parseSet(role),
+    sought: parseSet(sought),
+  };
+}
+
+export function countShared(one: IdSet, other: IdSet): number {
+  let count = 0;
+  for (let i = 0; i < one.length; i++) for (let j = 0; j < other.length; j++) if (one[i] === other[j]) count++;
+  return count;
+}
+
+/** The ids that both sets hold, in the vocabulary's order. */
+export function sharedIds<Id extends string>(vocabulary: readonly Id[], one: IdSet, other: IdSet): Id[] {
+  const shared = one.filter((number) => other.includes(number)).map((number) => knownIds[number]);
+  return vocabulary.filter((id) => shared.includes(id));
 }

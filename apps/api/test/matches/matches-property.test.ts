@@ -8,7 +8,7 @@ import { FULL_POINTS, pointsOf } from '../../src/matches/formula';
 import { MatchMarks } from '../../src/matches/match-marks';
 import { MatchReader } from '../../src/matches/match-reader';
 import { numberIn, pointsIn, unpackRanks } from '../../src/matches/ranks';
-import { traitsOf } from '../../src/matches/traits';
+import { parseTraits, traitsKeyOf } from '../../src/matches/traits';
 import { BlocksService } from '../../src/members/blocks.service';
 import { MembersService } from '../../src/members/members.service';
 import { PROJECT_CHANGED } from '../../src/projects/project-events';
@@ -17,6 +17,9 @@ import { useTestApi } from '../support/test-api';
 import { everyTarget, rankedFor, rounded, scoreOf } from './all-pairs';
 
 const api = useTestApi();
+
+const traitsOf = (interests) => parseTraits(traitsKeyOf(interests));
+const MANY_INDUSTRIES = [...INDUSTRIES, ...Array.from({ length: 60 }, (_, n) => `added-${n}`)];
 
 const interestsIn = (industries, regions, needs = GOALS) =>
   fc.record({
@@ -27,7 +30,7 @@ const interestsIn = (industries, regions, needs = GOALS) =>
   });
 
 it('scores any pair as the formula does, in whole points', () => {
-  const anyone = interestsIn(INDUSTRIES, REGIONS, [...GOALS, ...NEEDS]);
+  const anyone = fc.oneof(...[INDUSTRIES, MANY_INDUSTRIES.slice(-8)].map((industries) => interestsIn(industries, REGIONS, [...GOALS, ...NEEDS])));
   fc.assert(
     fc.property(anyone, anyone, (one, other) => {
       const points = pointsOf(traitsOf(one), traitsOf(other));
@@ -36,6 +39,12 @@ it('scores any pair as the formula does, in whole points', () => {
     }),
     { seed: 1, numRuns: 5000 },
   );
+});
+
+it('stores traits as ids, whatever their order', () => {
+  const interests = { role: 'investor', industries: ['energy', 'climate'], regions: ['europe'], needs: ['invest', 'advise'] };
+  expect(traitsKeyOf(interests)).toBe('climate,energy|europe|investor|entrepreneur,founder');
+  expect(traitsKeyOf({ ...interests, industries: ['climate', 'energy'] })).toBe(traitsKeyOf(interests));
 });
 
 const addMembers = (profiles) =>
@@ -59,7 +68,7 @@ async function addProject(ownerId, { industries, regions }, turn) {
       new Date(api.now().getTime() + (turn % 4 ? 400 : 30) * DAY),
       industries[0],
       regions[0],
-      NEEDS.filter((_, place) => turn & (1 << place)),
+      NEEDS.filter((_, index) => turn & (1 << index)),
     ],
   );
   return id;
@@ -122,7 +131,7 @@ const WORLDS = [
     interests: [INDUSTRIES.slice(-3), REGIONS.slice(-2)],
   },
   // With numbers this high, a single list is searched by tiers, as on a large server.
-  { name: 'all interests', seed: 3, firstNumber: 1_000_000, interests: [INDUSTRIES, REGIONS] },
+  { name: '60 added industries', seed: 3, firstNumber: 1_000_000, interests: [MANY_INDUSTRIES, REGIONS] },
   {
     name: 'some interests',
     seed: 4,
