@@ -4,6 +4,7 @@ import { AdsModule } from './ads/ads.module';
 import { AssistantModule } from './assistant/assistant.module';
 import { AuthModule } from './auth/auth.module';
 import { BillingModule } from './billing/billing.module';
+import { GrantsModule } from './billing/grants/grants.module';
 import { StoreUpdatesModule } from './billing/stores/store-updates.module';
 import { CallsModule } from './calls/calls.module';
 import { ChatModule } from './chat/chat.module';
@@ -34,6 +35,7 @@ import { UploadsModule } from './uploads/uploads.module';
     DealsModule,
     FederationModule,
     FeedModule,
+    GrantsModule,
     MatchesModule,
     MembersModule,
     ModerationModule,

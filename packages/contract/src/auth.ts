@@ -12,7 +12,7 @@ export const MAILED_LINK_PATHS = {
 } as const;
 
 const EMAIL_RULE = 'Enter a valid email address';
-const emailSchema = z
+export const emailSchema = z
   .string(EMAIL_RULE)
   .trim()
   .toLowerCase()

@@ -7,6 +7,8 @@ import { oneOf } from './vocabulary';
 export const storeSchema = oneOf('store', ['local', 'apple', 'google']);
 export const productIdSchema = oneOf('product', ['listing', 'premium_monthly', 'premium_yearly']);
 
+export const PREMIUM_DAYS = { premium_monthly: 30, premium_yearly: 365 } as const;
+
 const orderSchema = z.object({ productId: productIdSchema, projectId: idSchema.nullish() });
 
 /**
@@ -33,7 +35,8 @@ export const receiptSchema = orderSchema.extend({
 /** A row of `GET /purchases`, and the answer to a receipt. */
 export const purchaseSchema = z.object({
   id: idSchema,
-  store: storeSchema,
+  /** `operator` is a grant, for a payment made outside the stores. */
+  store: z.enum([...storeSchema.options, 'operator']),
   productId: productIdSchema,
   storeTransactionId: z.string(),
   /** `cancelled` is a pending payment that never cleared. */
@@ -84,5 +87,6 @@ export type NewIntent = z.infer<typeof newIntentSchema>;
 export type Intent = z.infer<typeof intentSchema>;
 export type Receipt = z.infer<typeof receiptSchema>;
 export type Purchase = z.infer<typeof purchaseSchema>;
+export type PurchaseSource = Purchase['store'];
 export type PurchaseStatus = Purchase['status'];
 export type Settlement = z.infer<typeof settlementSchema>;

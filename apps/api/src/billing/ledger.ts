@@ -1,9 +1,10 @@
-import type { PurchaseStatus, Store } from '@investor-network/contract/billing';
+import type { PurchaseSource, PurchaseStatus } from '@investor-network/contract/billing';
 import { idSchema } from '@investor-network/contract/fields';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { conflict } from '../common/errors';
 import { Database } from '../database/database';
+import { memberRowsSql } from '../members/member-sql';
 import { MembersService } from '../members/members.service';
 import { ListingPayments } from './listing-payments';
 import { Premium } from './premium';
@@ -130,7 +131,7 @@ export class Ledger {
     });
   }
 
-  private find(store: Store, storeTransactionId: string): Promise<LedgerEntry | null> {
+  private find(store: PurchaseSource, storeTransactionId: string): Promise<LedgerEntry | null> {
     return this.database.manager.findOneBy(LedgerEntry, { store, storeTransactionId });
   }
 
@@ -142,7 +143,7 @@ export class Ledger {
   private namedBy({ intentId, memberId }: StorePurchase) {
     return this.database.first<{ memberId: string; projectId: string | null }>(
       `SELECT member_id AS "memberId", project_id AS "projectId" FROM purchase_intents WHERE id = $1
-       UNION ALL SELECT id, NULL FROM members WHERE id = $2`,
+       UNION ALL SELECT id, NULL FROM ${memberRowsSql} m WHERE id = $2`,
       [intentId, memberId].map((id) => idSchema.safeParse(id).data),
     );
   }

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { conflict } from '../common/errors';
 import { Database } from '../database/database';
 import { MembersService } from '../members/members.service';
 
@@ -9,6 +10,17 @@ export class Premium {
     private readonly database: Database,
     private readonly members: MembersService,
   ) {}
+
+  /** Refuses before the store opens. Plans are changed in the store's own settings, which need no intent. */
+  async checkPayable(memberId: string): Promise<void> {
+    if (this.members.isPremium(await this.members.get(memberId)))
+      throw conflict('You already have Premium', 'already_premium');
+    const pending = await this.database.first(
+      `SELECT FROM purchases WHERE member_id = $1 AND product_id <> 'listing' AND status = 'pending'`,
+      [memberId],
+    );
+    if (pending) throw conflict('A payment for Premium is still waiting at the store', 'payment_pending');
+  }
 
   async recompute(memberId: string): Promise<void> {
     const { premiumUntil } = await this.database.one<{ premiumUntil: Date | null }>(

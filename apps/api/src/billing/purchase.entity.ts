@@ -1,11 +1,11 @@
-import type { ProductId, Purchase, PurchaseStatus, Store } from '@investor-network/contract/billing';
+import type { ProductId, Purchase, PurchaseSource, PurchaseStatus } from '@investor-network/contract/billing';
 import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
 
 /** One payment for a listing, or one subscription through all its renewals. Rows are never deleted. */
 @Entity('purchases')
 export class LedgerEntry {
   @PrimaryGeneratedColumn('uuid') id!: string;
-  @Column('text') store!: Store;
+  @Column('text') store!: PurchaseSource;
   @Column('text') storeTransactionId!: string;
   @Column('text') productId!: ProductId;
   /** Null once the account is deleted. */

@@ -1,14 +1,16 @@
 import type { Intent, NewIntent, Purchase, Receipt, Settlement } from '@investor-network/contract/billing';
 import type { Page, PageQuery } from '@investor-network/contract/paging';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { Clock } from '../common/clock';
+import { Clock, DAY } from '../common/clock';
 import { invalid, notFound } from '../common/errors';
+import { Jobs } from '../common/jobs/jobs';
 import { positionOf, toPage } from '../common/paging';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
 import { ProjectRecords } from '../projects/project-records';
 import { Ledger } from './ledger';
 import { ListingPayments } from './listing-payments';
+import { Premium } from './premium';
 import { LedgerEntry } from './purchase.entity';
 import { Stores } from './stores/stores';
 
@@ -19,6 +21,9 @@ const OF_MEMBER = `
     project_id AS "projectId", premium_until AS "premiumUntil", created_at AS "createdAt",
     EXISTS (SELECT FROM listing_credits credit WHERE credit.id = purchases.id AND credit.member_id = $1) AS "isCredit"
   FROM purchases WHERE member_id = $1`;
+
+/** Longer than a store is asked about a payment. After that, the ledger's entry knows the buyer. */
+const INTENT_LIFE = 180 * DAY;
 
 const SETTLED_STATES = {
   paid: 'purchased',
@@ -40,6 +45,8 @@ export class PurchasesService implements OnModuleInit {
     private readonly ledger: Ledger,
     private readonly stores: Stores,
     private readonly listingPayments: ListingPayments,
+    private readonly premium: Premium,
+    private readonly jobs: Jobs,
     private readonly projects: ProjectRecords,
     private readonly accountData: AccountData,
     private readonly clock: Clock,
@@ -50,6 +57,11 @@ export class PurchasesService implements OnModuleInit {
       name: 'purchases',
       download: (memberId) => this.database.rows(OF_MEMBER, [memberId]),
     });
+    this.jobs.schedule('purchases.prune-intents', '52 3 * * *', () =>
+      this.database.rows('DELETE FROM purchase_intents WHERE created_at < $1', [
+        this.clock.fromNow(-INTENT_LIFE),
+      ]),
+    );
   }
 
   intend(memberId: string, { productId, projectId }: NewIntent): Promise<Intent> {
@@ -57,6 +69,7 @@ export class PurchasesService implements OnModuleInit {
       throw invalid('Only a listing is bought for a project', 'projectId');
     return this.projects.inTurn(memberId, async () => {
       if (projectId) await this.listingPayments.checkPayable(await this.projects.own(memberId, projectId));
+      if (productId !== 'listing') await this.premium.checkPayable(memberId);
       return this.database.one<Intent>(
         'INSERT INTO purchase_intents (member_id, product_id, project_id, created_at) VALUES ($1, $2, $3, $4) RETURNING id',
         [memberId, productId, projectId, this.clock.now()],
@@ -77,7 +90,7 @@ export class PurchasesService implements OnModuleInit {
     if (!entry) throw notFound('local purchase');
     if (outcome === 'lapsed' && entry.productId === 'listing')
       throw invalid('Only a subscription can lapse', 'outcome');
-    const fact = await this.stores.verify(entry, { id: memberId });
+    const fact = await this.stores.verify({ ...entry, store: 'local' }, { id: memberId });
     await this.ledger.apply({ ...fact, state: SETTLED_STATES[outcome] }, memberId);
     return this.get(memberId, id);
   }

@@ -1,8 +1,18 @@
 import type { MatchType } from '@investor-network/contract/matches';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
+import { memberRowsSql } from '../members/member-sql';
+import { listingRowsSql } from '../projects/listing-sql';
 import type { Group } from './ranking';
-import { parseSet, parseTraits, traitsKeyOf, type IdSet, type Interests, type SetKey, type TraitsKey } from './traits';
+import {
+  parseSet,
+  parseTraits,
+  traitsKeyOf,
+  type IdSet,
+  type Interests,
+  type SetKey,
+  type TraitsKey,
+} from './traits';
 
 interface Target extends Interests {
   id: string;
@@ -19,7 +29,10 @@ export interface StoredGroup {
   traits: TraitsKey[];
 }
 
-export const parseGroup = ({ numbers, traits }: StoredGroup): Group => ({ numbers, traits: traits.map(parseTraits) });
+export const parseGroup = ({ numbers, traits }: StoredGroup): Group => ({
+  numbers,
+  traits: traits.map(parseTraits),
+});
 
 /** Steps through the index from one set to the next, where DISTINCT would read every candidate. */
 const INDUSTRY_SETS = `WITH RECURSIVE sets (key) AS (
@@ -45,7 +58,7 @@ export class Candidates {
     // Numbers must be committed in order: whoever sees one takes it that all lower ones are there.
     await this.database.lock('match_candidates', async () => {
       // Projects change and go while their owner's row is locked, so they now stand still too.
-      await this.database.rows('SELECT FROM members WHERE id = ANY($1) FOR SHARE', [memberIds]);
+      await this.database.rows(`SELECT FROM ${memberRowsSql} m WHERE id = ANY($1) FOR SHARE`, [memberIds]);
       const { outdated, missing } = await this.differences(memberIds);
       await this.database.rows('DELETE FROM match_candidates WHERE number = ANY($1)', [outdated]);
       await this.database.rows(
@@ -85,10 +98,10 @@ export class Candidates {
   private async differences(memberIds: string[]) {
     const targets = await this.database.rows<Target>(
       `SELECT id, id AS "memberId", NULL::uuid AS "projectId", role, industries, regions, goals AS needs
-       FROM members WHERE id = ANY($1) AND is_onboarded
+       FROM ${memberRowsSql} m WHERE id = ANY($1) AND is_onboarded
        UNION ALL
        SELECT p.id, m.id, p.id, m.role, ARRAY[p.industry], ARRAY[p.region], p.needs
-       FROM projects p JOIN members m ON m.id = p.owner_id
+       FROM ${listingRowsSql} p JOIN ${memberRowsSql} m ON m.id = p.owner_id
        WHERE p.owner_id = ANY($1) AND p.state = 'active' AND m.is_onboarded`,
       [memberIds],
     );

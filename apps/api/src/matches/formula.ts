@@ -30,7 +30,8 @@ export const pointsOf = (viewer: Traits, target: Traits) =>
   (seeks(viewer, target) || seeks(target, viewer) ? GOAL_POINTS : 0);
 
 /** The most that a pair with these two sets of industries can score. */
-export const ceilingOf = (one: IdSet, other: IdSet) => industryPoints(one, other) + REGION_POINTS + GOAL_POINTS;
+export const ceilingOf = (one: IdSet, other: IdSet) =>
+  industryPoints(one, other) + REGION_POINTS + GOAL_POINTS;
 
 export function reasonsOf(viewer: Traits, target: Traits): MatchReason[] {
   const industries = sharedIds(INDUSTRIES, viewer.industries, target.industries);

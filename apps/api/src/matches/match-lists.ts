@@ -71,7 +71,10 @@ export class MatchLists {
     if (seenThrough <= FEW_CANDIDATES) {
       for (const group of await this.candidates.groups(type, seenThrough)) ranking.offer(group);
     } else {
-      for (const { ceiling, entries } of tiersFor(traits.industries, await this.candidates.industrySets(type))) {
+      for (const { ceiling, entries } of tiersFor(
+        traits.industries,
+        await this.candidates.industrySets(type),
+      )) {
         if (ranking.isClosedTo(ceiling)) break;
         for (const group of await this.candidates.groups(type, seenThrough, entries))
           ranking.offer(group, ceiling);

@@ -4,7 +4,8 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { invalidCursor } from '../common/paging';
 import { Database } from '../database/database';
-import { memberSummarySql, visibleToSql } from '../members/member-sql';
+import { memberRowsSql, memberSummarySql, visibleToSql } from '../members/member-sql';
+import { listingRowsSql } from '../projects/listing-sql';
 import { LiveProjects } from '../projects/live-projects';
 import { Candidates } from './candidates';
 import { FULL_POINTS, pointsOf, reasonsOf } from './formula';
@@ -21,8 +22,8 @@ type Row = Omit<Match, 'score' | 'reasons'> & { number: number; traits: TraitsKe
 const shownSql = (columns: string) =>
   `SELECT shown.* FROM unnest($2::integer[]) WITH ORDINALITY ranked (number, position), LATERAL (
      SELECT ${columns} FROM match_candidates c
-     JOIN members m ON m.id = c.member_id
-     LEFT JOIN projects p ON p.id = c.project_id
+     JOIN ${memberRowsSql} m ON m.id = c.member_id
+     LEFT JOIN ${listingRowsSql} p ON p.id = c.project_id
      LEFT JOIN match_marks mark ON mark.member_id = $1 AND mark.target_id = c.target_id
      WHERE c.number = ranked.number AND m.id <> $1 AND ${visibleToSql('m', '$1')}
        AND (c.project_id IS NULL OR p.state = 'active' AND p.expires_at > $3)

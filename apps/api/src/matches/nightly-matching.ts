@@ -1,6 +1,7 @@
 import { MATCH_TYPES, type MatchType } from '@investor-network/contract/matches';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
+import { memberRowsSql } from '../members/member-sql';
 import { Candidates } from './candidates';
 import { MatchLists, USUAL_DEPTH, type MatchList } from './match-lists';
 import { Ranking, tiersFor, type Group } from './ranking';
@@ -50,7 +51,9 @@ export class NightlyMatching {
       project: await this.load('project', seenThrough),
     };
     // Members with the same traits share a list. In order of traits, those with the same industries are together.
-    const byKey = new Map(candidates.user.flatMap(({ traits }) => traits.map((each) => [each.key, each] as const)));
+    const byKey = new Map(
+      candidates.user.flatMap(({ traits }) => traits.map((each) => [each.key, each] as const)),
+    );
     const viewers = [...byKey.values()].sort((a, b) => (a.key < b.key ? -1 : 1));
 
     for (const type of MATCH_TYPES) {
@@ -69,7 +72,7 @@ export class NightlyMatching {
   private async renewCandidates(): Promise<void> {
     for (let after: string | undefined = NO_ID; after;) {
       const members: { id: string }[] = await this.database.rows(
-        'SELECT id FROM members WHERE id > $1 ORDER BY id LIMIT $2',
+        `SELECT id FROM ${memberRowsSql} m WHERE id > $1 ORDER BY id LIMIT $2`,
         [after, MEMBERS_A_STEP],
       );
       await this.candidates.renew(members.map(({ id }) => id));

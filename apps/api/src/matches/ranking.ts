@@ -15,7 +15,10 @@ export interface Tier<Entry> {
 }
 
 /** The order in which to search for a viewer with these industries: the highest ceiling first. */
-export function tiersFor<Entry extends { industries: IdSet }>(industries: IdSet, entries: Entry[]): Tier<Entry>[] {
+export function tiersFor<Entry extends { industries: IdSet }>(
+  industries: IdSet,
+  entries: Entry[],
+): Tier<Entry>[] {
   const tiers = new Map<number, Tier<Entry>>();
   for (const entry of entries) {
     const ceiling = ceilingOf(industries, entry.industries);

@@ -75,7 +75,8 @@ export function parseTraits(key: TraitsKey): Traits {
 
 export function countShared(one: IdSet, other: IdSet): number {
   let count = 0;
-  for (let i = 0; i < one.length; i++) for (let j = 0; j < other.length; j++) if (one[i] === other[j]) count++;
+  for (let i = 0; i < one.length; i++)
+    for (let j = 0; j < other.length; j++) if (one[i] === other[j]) count++;
   return count;
 }
 

@@ -44,10 +44,10 @@ export class ModerationLog implements OnModuleInit {
     });
   }
 
-  async record(moderatorId: string, { action, subject, memberId, reason }: NewEntry): Promise<void> {
+  async record(moderatorId: string | null, { action, subject, memberId, reason }: NewEntry): Promise<void> {
     await this.database.rows(
-      `INSERT INTO moderation_log (created_at, moderator_id, action, subject, member_id, reason)
-       VALUES ($1, $2, $3, $4, $5, $6)`,
+      `INSERT INTO moderation_log (created_at, moderator_id, action, subject, member_id, reason, is_by_operator)
+       VALUES ($1, $2, $3, $4, $5, $6, $2::uuid IS NULL)`,
       [this.clock.now(), moderatorId, action, subject, memberId, reason],
     );
   }
@@ -56,7 +56,8 @@ export class ModerationLog implements OnModuleInit {
     const before = positionOf(cursor);
     const rows = await this.database.rows<Omit<LogEntry, 'at'> & { at: Date }>(
       `SELECT id, created_at AS at, action, subject, reason, is_member_deleted AS "isMemberDeleted",
-         (SELECT coalesce(display_name, '') FROM members WHERE id = moderator_id) AS "moderatorName",
+         CASE WHEN is_by_operator THEN 'The operator'
+           ELSE (SELECT coalesce(display_name, '') FROM members WHERE id = moderator_id) END AS "moderatorName",
          (SELECT display_name FROM members WHERE id = member_id) AS "memberName"
        FROM moderation_log WHERE (created_at, id) < ($1, $2) ORDER BY created_at DESC, id DESC LIMIT $3`,
       [before.at, before.id, limit + 1],

@@ -30,7 +30,11 @@ const interestsIn = (industries, regions, needs = GOALS) =>
   });
 
 it('scores any pair as the formula does, in whole points', () => {
-  const anyone = fc.oneof(...[INDUSTRIES, MANY_INDUSTRIES.slice(-8)].map((industries) => interestsIn(industries, REGIONS, [...GOALS, ...NEEDS])));
+  const anyone = fc.oneof(
+    ...[INDUSTRIES, MANY_INDUSTRIES.slice(-8)].map((industries) =>
+      interestsIn(industries, REGIONS, [...GOALS, ...NEEDS]),
+    ),
+  );
   fc.assert(
     fc.property(anyone, anyone, (one, other) => {
       const points = pointsOf(traitsOf(one), traitsOf(other));
@@ -42,7 +46,12 @@ it('scores any pair as the formula does, in whole points', () => {
 });
 
 it('stores traits as ids, whatever their order', () => {
-  const interests = { role: 'investor', industries: ['energy', 'climate'], regions: ['europe'], needs: ['invest', 'advise'] };
+  const interests = {
+    role: 'investor',
+    industries: ['energy', 'climate'],
+    regions: ['europe'],
+    needs: ['invest', 'advise'],
+  };
   expect(traitsKeyOf(interests)).toBe('climate,energy|europe|investor|entrepreneur,founder');
   expect(traitsKeyOf({ ...interests, industries: ['climate', 'energy'] })).toBe(traitsKeyOf(interests));
 });

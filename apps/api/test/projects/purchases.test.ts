@@ -146,6 +146,36 @@ describe('premium', () => {
     expect(await isPremium(owner)).toBe(false);
   });
 
+  it('is not sold to a member who has it or is waiting for it', async () => {
+    const member = await api.signUp();
+    const order = (productId) => member.post('/purchases/intents', { productId });
+    const monthly = { ...receipt(undefined, `pending-${randomUUID()}`), productId: 'premium_monthly' };
+    const purchase = await bodyOf(member.post('/purchases', monthly), 201);
+    expect((await bodyOf(order('premium_yearly'), 409)).code).toBe('payment_pending');
+    await settle(member, purchase, 'paid');
+    expect((await bodyOf(order('premium_yearly'), 409)).code).toBe('already_premium');
+    await order('listing').expect(201);
+    await settle(member, purchase, 'lapsed');
+    await order('premium_yearly').expect(201);
+  });
+
+  it('renews for its buyer after the intent is forgotten, at 180 days', async () => {
+    const [member, ledger] = [await api.signUp(), api.service(Ledger)];
+    const intent = await bodyOf(member.post('/purchases/intents', { productId: 'premium_monthly' }), 201);
+    const subscription = { id: randomUUID(), expiresAt: api.now(), replacesId: null };
+    const fact = storeSays({ productId: 'premium_monthly', subscription, intentId: intent.id });
+    await ledger.apply(fact, member.id);
+    for (const [days, kept] of [
+      [179, 1],
+      [2, 0],
+    ]) {
+      api.travel(days * DAY);
+      await api.runJob('purchases.prune-intents');
+      expect(await api.sql('SELECT FROM purchase_intents WHERE id = $1', [intent.id])).toHaveLength(kept);
+    }
+    expect(await ledger.ownerOf(fact)).toBe(member.id);
+  });
+
   it.each(['lapsed', 'refunded'])('ends at once when %s, and returns on renewal', async (outcome) => {
     const member = await api.signUp();
     const purchase = await bodyOf(

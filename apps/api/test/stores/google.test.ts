@@ -24,7 +24,7 @@ async function sellListing(fields = {}) {
 
 async function subscribe(fields = {}, knownBuyer?) {
   const buyer = knownBuyer ?? (await newBuyer(api, 'google'));
-  const externalAccountIdentifiers = idsOf(buyer, await buyer.intendPremium());
+  const externalAccountIdentifiers = idsOf(buyer, knownBuyer ? undefined : await buyer.intendPremium());
   const { token, purchase } = google.sellSubscription({
     until: inDays(30),
     externalAccountIdentifiers,

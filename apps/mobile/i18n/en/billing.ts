@@ -56,6 +56,7 @@ export const billing = {
     plan: 'Plan',
     manage:
       'It renews unless you cancel. To cancel or change plan, open your subscriptions in the App Store or Google Play.',
+    granted: 'It was granted to you, and does not renew.',
     premium_monthly: {
       name: 'Monthly',
       price: '{{price}} a month',
@@ -77,6 +78,30 @@ export const billing = {
     nothing: 'There is nothing to restore',
     alreadyActive: 'Your Premium is already active on this account',
     later: 'We could not confirm your purchases yet. They are saved, and we will try again.',
+  },
+  grants: {
+    title: 'Grants',
+    hint: 'Listing credits and Premium that were paid for outside the stores',
+    none: 'Nothing granted yet',
+    add: 'New grant',
+    email: 'The member’s email',
+    what: 'What to grant',
+    products: {
+      listing: 'Listing credit',
+      premium_monthly: 'A month of Premium',
+      premium_yearly: 'A year of Premium',
+    },
+    reference: 'Reference (optional)',
+    referenceHint: 'For the log, such as an invoice number',
+    grant: 'Grant',
+    done: 'Granted to {{email}}',
+    noName: 'A member without a profile',
+    until: 'Until {{day}}',
+    states: { unspent: 'Not used yet', spent: 'Used', revoked: 'Revoked' },
+    revoke: 'Revoke',
+    revokeNamed: 'Revoke the grant to {{name}}',
+    revokeListing: 'The credit is taken back. If it pays for a running listing, that listing ends now.',
+    revokePremium: 'The days of this period that are left are taken back.',
   },
   test: {
     title: 'Test store',

@@ -33,6 +33,7 @@ export function PremiumScreen() {
     (purchase) => purchase.status === 'granted' && purchase.premiumUntil === premiumUntil,
   );
 
+  const isOperatorGrant = isPremium && subscription?.store === 'operator';
   const store = opening.data;
   const plans = PLANS.flatMap((value) => {
     const price = order.products.data?.find(({ id }) => id === value)?.price;
@@ -40,7 +41,7 @@ export function PremiumScreen() {
     return price ? [{ value, label: t(`${wording}.name`), hint: t(`${wording}.price`, { price }) }] : [];
   });
   const terms = isPremium
-    ? t('billing.premium.manage')
+    ? t(isOperatorGrant ? 'billing.premium.granted' : 'billing.premium.manage')
     : order.price && t(`billing.premium.${plan}.terms`, { price: order.price });
   // Once premium has come and gone, the payment that brought it is no news.
   const isOver = isGranted(order.outcome);
@@ -93,7 +94,9 @@ export function PremiumScreen() {
         </Text>
       )}
       <LegalLinks />
-      {store?.isLocal && <TestStore purchase={isPremium ? subscription : order.pending} />}
+      {store?.isLocal && !isOperatorGrant && (
+        <TestStore purchase={isPremium ? subscription : order.pending} />
+      )}
     </Screen>
   );
 }

@@ -13,6 +13,10 @@ export const refreshPayments = () => queryClient.invalidateQueries({ queryKey: [
 export const refreshAfterPayment = () =>
   Promise.all([refreshPayments(), refreshMe(), queryClient.invalidateQueries({ queryKey: ['projects'] })]);
 
+export const GRANTS_KEY = ['grants'];
+
+export const refreshGrants = () => queryClient.invalidateQueries({ queryKey: GRANTS_KEY });
+
 export function useOpenStore() {
   const { id } = useMe();
   return useQuery({ queryKey: ['store', id], queryFn: () => openStore(id), staleTime: Infinity });

@@ -1,7 +1,6 @@
+import { PREMIUM_DAYS } from '@investor-network/contract/billing';
 import { DAY, type Clock } from '../../common/clock';
 import type { PurchaseClaim, StorePurchase, StoreVerifier } from './store-verifier';
-
-const PERIOD_DAYS = { premium_monthly: 30, premium_yearly: 365 };
 
 /** Grants every purchase, except that an id beginning `pending-` waits. */
 export class LocalVerifier implements StoreVerifier {
@@ -16,7 +15,7 @@ export class LocalVerifier implements StoreVerifier {
       subscription:
         productId === 'listing'
           ? null
-          : { id, expiresAt: this.clock.fromNow(PERIOD_DAYS[productId] * DAY), replacesId: null },
+          : { id, expiresAt: this.clock.fromNow(PREMIUM_DAYS[productId] * DAY), replacesId: null },
       intentId: null,
       memberId: null,
       isTest: true,

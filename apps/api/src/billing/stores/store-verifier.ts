@@ -1,4 +1,4 @@
-import type { ProductId, Receipt, Store } from '@investor-network/contract/billing';
+import type { ProductId, PurchaseSource, Receipt } from '@investor-network/contract/billing';
 
 /** What the app says it bought. Nothing in it is believed until the store confirms it. */
 export type PurchaseClaim = Pick<Receipt, 'store' | 'productId' | 'storeTransactionId'>;
@@ -7,7 +7,7 @@ type StorePurchaseState = 'purchased' | 'pending' | 'cancelled' | 'refunded' | '
 
 /** What a store says of a purchase now. It is a state, not an event: applying it twice changes nothing. */
 export interface StorePurchase {
-  store: Store;
+  store: PurchaseSource;
   /** The store's own id. For a subscription it names the latest period, so it may differ from the claim's. */
   transactionId: string;
   productId: ProductId;

@@ -5,8 +5,7 @@ import { defineJob } from '../../common/jobs/definitions';
 import { Jobs } from '../../common/jobs/jobs';
 import { causeOf } from '../../common/operator-error';
 import { Settings } from '../../common/settings';
-import { Database } from '../../database/database';
-import { Member } from '../../members/member.entity';
+import { MembersService } from '../../members/members.service';
 import { AppleVerifier } from './apple/apple-verifier';
 import { GoogleVerifier } from './google/google-verifier';
 import { PlayApi } from './google/play-api';
@@ -33,7 +32,7 @@ export class Stores implements OnModuleInit {
 
   constructor(
     private readonly settings: Settings,
-    private readonly database: Database,
+    private readonly members: MembersService,
     private readonly jobs: Jobs,
     private readonly watches: Watches,
     voided: VoidedOrders,
@@ -65,7 +64,7 @@ export class Stores implements OnModuleInit {
   /** Call it in the transaction that records a purchase, so that Google hears of a delivery only once it commits. */
   async recorded(purchase: StorePurchase, memberId: string): Promise<void> {
     const { store, productId, transactionId, state, awaitsDelivery } = purchase;
-    if (store === 'local') return;
+    if (store === 'local' || store === 'operator') return;
     await this.watches.follow(purchase, memberId);
     if (state === 'purchased' && awaitsDelivery) {
       await this.jobs.enqueue(CONFIRM_DELIVERY, { store, productId, storeTransactionId: transactionId });
@@ -85,7 +84,7 @@ export class Stores implements OnModuleInit {
   /** Test purchases cost nothing, so production gives their goods only to listed accounts. */
   async admit({ isTest, state }: StorePurchase, memberId: string): Promise<void> {
     if (!isTest || !this.settings.isProduction || (state !== 'purchased' && state !== 'pending')) return;
-    const { email, emailConfirmedAt } = await this.database.manager.findOneByOrFail(Member, { id: memberId });
+    const { email, emailConfirmedAt } = await this.members.get(memberId);
     if (!emailConfirmedAt || !this.testAccounts.includes(email)) throw new PurchaseRefused('test');
   }
 }
