@@ -14,6 +14,18 @@ module.exports = {
       from: { path: '^apps/api/src/(common|database)/' },
       to: { path: '^apps/api/src/(?!common/|database/)' },
     },
+    {
+      name: 'database-knows-nothing-else',
+      severity: 'error',
+      from: { path: '^apps/api/src/database/', pathNot: '/migrations/' },
+      to: { path: '^apps/api/src/(?!database/)' },
+    },
+    {
+      name: 'news-and-ads-know-no-moderation',
+      severity: 'error',
+      from: { path: '^apps/api/src/(news|ads)/' },
+      to: { path: '^apps/api/src/moderation/' },
+    },
     { name: 'packages-know-no-app', severity: 'error', from: { path: '^packages/' }, to: { path: '^apps/' } },
     {
       name: 'app-reaches-api-over-http',

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { chownSync } from 'node:fs';
+import { chownSync, readFileSync } from 'node:fs';
 import { queryAt } from '../../apps/api/test/support/places';
 import { freePort } from '../../apps/api/test/support/loopback';
 import { secret } from '../../interop/support/synapse';
@@ -48,6 +48,11 @@ export async function startPostgres() {
     /** With no checkpoint: the next start recovers from the write-ahead log. */
     crash: () => server.stop('SIGQUIT'),
     shutDown: () => server.stop('SIGINT'),
+    /** SIGSTOP freezes the server and each of its connections' processes, and SIGCONT lets them go on. */
+    signalAll(signal: string) {
+      const children = readFileSync(`/proc/${server.pid}/task/${server.pid}/children`, 'utf8').split(' ');
+      for (const pid of [server.pid, ...children.filter(Boolean).map(Number)]) process.kill(pid, signal);
+    },
     startAgain: async () => void (server = await start()),
   };
 }

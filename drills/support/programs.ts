@@ -50,5 +50,5 @@ export async function startProgram([name, ...args]: string[], { env = {}, ...opt
       throw new Error(`${name} did not start:\n${log.slice(-3000)}`);
     await sleep(200);
   }
-  return { log: () => log, stop };
+  return { pid: child.pid, log: () => log, stop };
 }

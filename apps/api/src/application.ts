@@ -6,16 +6,16 @@ import type { AddressInfo } from 'node:net';
 import { AppModule } from './app.module';
 import { SocketGateway } from './auth/socket.gateway';
 import { CommonModule } from './common/common.module';
+import { claimDataFolder } from './common/data-folder';
 import { configureHttp } from './common/http/configure-http';
 import { StableShapeAdapter } from './common/http/express-adapter';
 import { networkAddresses } from './common/http/local-only';
 import { Jobs } from './common/jobs/jobs';
+import { openDatabase } from './common/open-database';
 import { causeOf, hasErrorCode, OperatorError } from './common/operator-error';
 import { Broadcast } from './common/realtime/broadcast';
 import { SampleContent } from './common/sample-content';
 import type { Settings } from './common/settings';
-import { claimDataFolder } from './database/data-folder';
-import { openDatabase } from './database/open-database';
 
 const SHUTDOWN_GRACE = 10_000;
 

@@ -8,6 +8,9 @@ import { SampleMembers } from '../members/sample-members';
 import type { CommandContext } from './command-context';
 import { acceptCommands } from './remote-commands';
 
+/** Longer than the time that requests and jobs get to finish. */
+const STOP_DEADLINE = 20_000;
+
 /** Serves until the process is asked to stop. */
 export async function start(settings: Settings, context: CommandContext): Promise<void> {
   const application = await startServer(settings);
@@ -35,6 +38,10 @@ export async function start(settings: Settings, context: CommandContext): Promis
   context.print(lines.join('\n'));
 
   await stopping;
+  setTimeout(() => {
+    context.printError('The server did not stop in time, most likely because the database does not answer.');
+    process.exit(1);
+  }, STOP_DEADLINE).unref();
   stopCommands?.();
   await application.close();
 }

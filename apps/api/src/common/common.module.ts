@@ -1,6 +1,5 @@
 import { Module, type DynamicModule } from '@nestjs/common';
 import { Database } from '../database/database';
-import { Upkeep } from '../database/upkeep';
 import { Clock } from './clock';
 import { FileStore } from './file-store';
 import { HealthController } from './http/health.controller';
@@ -33,7 +32,6 @@ export class CommonModule {
       Mailer,
       RateLimits,
       SampleContent,
-      Upkeep,
     ];
     return {
       module: CommonModule,

@@ -16,6 +16,9 @@ export function isDatabaseUnreachable(error: unknown): boolean {
   );
 }
 
+export const isDatabaseDiskFull = (error: unknown) =>
+  error instanceof Error && 'code' in error && error.code === '53100';
+
 /** Whether a write broke the named constraint. The transaction that it was in is lost. */
 export function violates(error: unknown, constraint: string): boolean {
   return error instanceof Error && 'constraint' in error && error.constraint === constraint;

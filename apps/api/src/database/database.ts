@@ -94,6 +94,12 @@ export class Database {
     });
   }
 
+  /** Records `mode` in a new database, and gives the mode that created this one. */
+  async claimMode(mode: string): Promise<string> {
+    await this.rows('INSERT INTO installation (mode) VALUES ($1) ON CONFLICT DO NOTHING', [mode]);
+    return (await this.one<{ mode: string }>('SELECT mode FROM installation')).mode;
+  }
+
   /** For SQL that brings its own BEGIN and COMMIT, as pg-boss's does. It never joins a transaction. */
   async script(sql: string, values?: unknown[]): Promise<{ rows: unknown[] }> {
     const client = await this.pool.connect();

@@ -1,10 +1,10 @@
 import { existsSync } from 'node:fs';
 import { cp, rename, rm } from 'node:fs/promises';
 import pg from 'pg';
+import { claimDataFolder } from '../common/data-folder';
 import { openFileStore } from '../common/open-file-store';
 import { causeOf, OperatorError } from '../common/operator-error';
 import type { Settings } from '../common/settings';
-import { claimDataFolder } from '../database/data-folder';
 import { copyFiles, partsOf, readManifest } from './backup-folder';
 import { runPostgresTool } from './postgres-tools';
 

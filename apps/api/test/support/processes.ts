@@ -33,6 +33,7 @@ export async function startProcess(env, installed?) {
   return {
     url,
     output,
+    ended,
     pid: child.pid,
     stop(signal = 'SIGTERM') {
       child.kill(signal);

@@ -4,8 +4,9 @@ import { IMAGE_LIMITS } from '@investor-network/contract/uploads';
 import { Catch, HttpException, Logger, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { Request, Response } from 'express';
 import { STATUS_CODES } from 'node:http';
-import { isDatabaseUnreachable } from '../../database/database-errors';
+import { isDatabaseDiskFull, isDatabaseUnreachable } from '../../database/database-errors';
 import { ApiError, RateLimitError } from '../errors';
+import { hasErrorCode } from '../operator-error';
 
 export const JSON_BODY_KILOBYTES = 512;
 const TOO_LARGE = `The request is too large. JSON can have ${JSON_BODY_KILOBYTES} KB, an image ${IMAGE_LIMITS.bytes / 2 ** 20} MB, and a chat attachment ${CHAT_LIMITS.attachmentBytes / 2 ** 20} MB`;
@@ -32,6 +33,8 @@ export function describeError(error: unknown): Omit<ErrorBody, 'requestId'> {
     return { statusCode, code: code.toLowerCase().replaceAll(' ', '_'), message };
   }
   logger.error(error);
+  if (isDatabaseDiskFull(error) || hasErrorCode(error, 'ENOSPC'))
+    return { statusCode: 507, code: 'disk_full', message: 'The server has no storage left. Try again later' };
   return isDatabaseUnreachable(error)
     ? { statusCode: 503, code: 'unavailable', message: 'The server is unavailable for a moment. Try again' }
     : { statusCode: 500, code: 'internal_error', message: 'Something went wrong on our side. Try again' };

@@ -1,10 +1,10 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Jobs } from '../common/jobs/jobs';
-import { Database } from './database';
+import { Database } from '../database/database';
 
 /** The embedded database has no background processes, so nothing else would vacuum it. */
 @Injectable()
-export class Upkeep implements OnModuleInit {
+export class DatabaseUpkeep implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly jobs: Jobs,

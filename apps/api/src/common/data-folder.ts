@@ -1,8 +1,8 @@
 import { tryLock } from 'fs-native-extensions';
 import { closeSync, mkdirSync, openSync } from 'node:fs';
 import { join } from 'node:path';
-import { causeOf, OperatorError } from '../common/operator-error';
-import type { Settings } from '../common/settings';
+import { causeOf, OperatorError } from './operator-error';
+import type { Settings } from './settings';
 
 /**
  * Makes the data folder, and locks it if it holds the embedded database: two processes there would lose
