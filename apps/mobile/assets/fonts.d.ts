@@ -3,3 +3,8 @@ declare module '*.woff2' {
   const url: string;
   export default url;
 }
+
+declare module '@/assets/dist/icons.json' {
+  const codePoints: Record<string, number>;
+  export default codePoints;
+}

@@ -1,7 +1,7 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { colors, sizes, type ColorName } from '@investor-network/design-tokens';
+import { Glyph } from './Glyph';
 
-export type IconName = keyof typeof MaterialIcons.glyphMap;
+export type IconName = keyof typeof Glyph.glyphMap;
 
 export interface IconProps {
   name: IconName;
@@ -13,7 +13,7 @@ export interface IconProps {
 export function Icon({ name, size = 'large', tone = 'main' }: IconProps) {
   const side = sizes.icon[size];
   return (
-    <MaterialIcons
+    <Glyph
       aria-hidden
       name={name}
       size={side}

@@ -26,6 +26,8 @@ export const fonts = {
   serifStrong: 'IBMPlexSerif-SemiBold',
   serifItalic: 'IBMPlexSerif-Italic',
   serifStrongItalic: 'IBMPlexSerif-SemiBoldItalic',
+  /** On the web. */
+  icons: 'Icons',
 } as const;
 
 export const typeScale = {
