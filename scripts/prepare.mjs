@@ -28,7 +28,7 @@ const STEPS = {
     inputs: ['package-lock.json', 'apps/mobile', 'packages'],
     output: 'apps/mobile/dist',
     folder: 'apps/mobile',
-    command: 'npx expo export --platform web',
+    command: 'npx expo export --platform web && node scripts/compress-web.mjs',
   },
 };
 

@@ -22,7 +22,7 @@ const addLatin = (family: string, url: string) =>
  * text that needs it, and redraws text as its face arrives, so nothing waits.
  */
 export function loadFonts(): Promise<unknown> {
-  for (const [family, url] of Object.entries(FONT_FILES)) addFace(family, url, { display: 'swap' });
+  for (const [family, url] of Object.entries(FONT_FILES)) addFace(family, String(url), { display: 'swap' });
   addLatin(fonts.serifStrong, serifStrong);
   const faces = [
     addLatin(fonts.sans, sans),
