@@ -63,7 +63,7 @@ test('a moderator adds, pauses and deletes an ad, and an open feed follows', asy
   await page.getByLabel('Advertiser').fill('Ledgerly');
   await page.getByLabel('Headline').fill('Close your books in a day');
   await button(page, 'Save').click();
-  await expect(page.getByText(/Enter the web address that the ad opens/)).toBeVisible();
+  await expect(page.getByText(/Enter a web address/)).toBeVisible();
   await page.getByLabel('Link').fill(' www.ledgerly.example/offer ');
   await expectAccessible(page);
   await button(page, 'Save').click();

@@ -13,12 +13,6 @@ export interface IconProps {
 export function Icon({ name, size = 'large', tone = 'main' }: IconProps) {
   const side = sizes.icon[size];
   return (
-    <Glyph
-      aria-hidden
-      name={name}
-      size={side}
-      color={colors[tone]}
-      style={{ width: side, height: side }}
-    />
+    <Glyph aria-hidden name={name} size={side} color={colors[tone]} style={{ width: side, height: side }} />
   );
 }

@@ -12,7 +12,9 @@ function quotedWords() {
   return SOURCE_FOLDERS.flatMap((folder) =>
     readdirSync(join(APP, folder), { recursive: true })
       .filter((path) => /\.tsx?$/.test(path))
-      .flatMap((path) => readFileSync(join(APP, folder, path), 'utf8').match(/(?<=['"])[\w-]+(?=['"])/g) ?? []),
+      .flatMap(
+        (path) => readFileSync(join(APP, folder, path), 'utf8').match(/(?<=['"])[\w-]+(?=['"])/g) ?? [],
+      ),
   );
 }
 

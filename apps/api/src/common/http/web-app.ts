@@ -14,15 +14,16 @@ export function serveWebApp(app: NestExpressApplication): void {
     enableBrotli: true,
     orderPreference: ['br'],
     serveStatic: {
-    setHeaders(response, path) {
-      response.setHeader(
-        'Cache-Control',
-        HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
-      );
-      // The page brings its own policy, which allows its one script and no network. Only a header can limit framing.
-      if (CHAT_ENGINE_PAGE.test(path))
-        response.setHeader('Content-Security-Policy', "frame-ancestors 'self'");
-    },},
+      setHeaders(response, path) {
+        response.setHeader(
+          'Cache-Control',
+          HASHED_NAME.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+        );
+        // The page brings its own policy, which allows its one script and no network. Only a header can limit framing.
+        if (CHAT_ENGINE_PAGE.test(path))
+          response.setHeader('Content-Security-Policy', "frame-ancestors 'self'");
+      },
+    },
   });
   const page = express.Router().get('/{*screen}', (request, response, next) => {
     if (/^\/(_expo|assets)\//.test(request.path)) return next(notFound('file'));
