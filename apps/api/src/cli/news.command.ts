@@ -40,26 +40,28 @@ async function download(url: string) {
 
 async function preview(inputs: string[], baseUrl: string | undefined, context: CommandContext) {
   const { readFeedFile } = await import('../news/reading/read-file');
-  const { assess, NO_HINTS } = await import('../news/stories/tags');
-  let failures = 0;
+  const { previewFeeds } = await import('../news/stories/preview');
+  const readings = [];
   for (const file of inputs) {
     try {
       const entries = await (/^https?:\/\//i.test(file)
         ? download(file)
         : readFeedFile(context.resolvePath(file), baseUrl));
       if (entries.length === 0) context.printError(`${file} lists no items.`);
-      for (const entry of entries) {
-        const { url, headline, summary, publishedAt } = entry;
-        const { tagging, kept } = assess(entry, { hints: NO_HINTS, isMixed: true });
-        const { reasons, ...tags } = tagging;
-        context.print(JSON.stringify({ file, url, headline, summary, publishedAt, ...tags, kept }));
-      }
+      readings.push({ file, entries });
     } catch (error) {
-      failures++;
-      context.print(JSON.stringify({ file, error: causeOf(error) }));
+      readings.push({ file, entries: [], error: causeOf(error) });
     }
   }
-  failIfAny(failures, inputs);
+  const previews = previewFeeds(
+    readings.map(({ entries }) => entries),
+    new Date(),
+  );
+  readings.forEach(({ file, error }, position) => {
+    if (error) context.print(JSON.stringify({ file, error }));
+    for (const item of previews[position] ?? []) context.print(JSON.stringify({ file, ...item }));
+  });
+  failIfAny(readings.filter(({ error }) => error).length, inputs);
 }
 
 async function importFiles(

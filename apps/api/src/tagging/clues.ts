@@ -12,7 +12,7 @@ export interface Clue {
   points: number;
 }
 
-const POINTS: Record<Strength, number> = { strong: 4, companies: 3, medium: 2, weak: 1, not: 0 };
+const POINTS: Record<Strength, number> = { strong: 4, companies: 3, listed: 2, medium: 2, weak: 1, not: 0 };
 const FIELD_WEIGHTS: Record<Field, number> = { headline: 1.5, category: 1.5, summary: 1 };
 const LEAD_WORDS = 5;
 const LEAD_EMPHASIS = 1.25;
@@ -28,11 +28,15 @@ function buildIndex(): PhraseIndex<Term> {
   return built;
 }
 
-/** "South America" hides "America" from every region; `[not] turkey prices` hides "turkey" from its own tag. */
+/**
+ * "South America" hides "America" from every region. `[not] turkey prices` hides "turkey" only from its own file,
+ * and an industry's `[not]` also covers its sectors.
+ */
 function hides(outer: PhraseMatch<Term>, inner: PhraseMatch<Term>): boolean {
   if (outer.value.group !== inner.value.group || outer.first > inner.first || outer.last < inner.last)
     return false;
-  if (outer.value.strength === 'not') return outer.value.tag === inner.value.tag;
+  const { strength, tag, sector = inner.value.sector } = outer.value;
+  if (strength === 'not') return tag === inner.value.tag && sector === inner.value.sector;
   return !outer.hasGap && outer.last - outer.first > inner.last - inner.first;
 }
 
@@ -40,6 +44,10 @@ function hides(outer: PhraseMatch<Term>, inner: PhraseMatch<Term>): boolean {
 function headlineEmphasis(term: Term, position: number, isHashtag: boolean): number {
   if (isHashtag) return HASHTAG_EMPHASIS;
   return position < LEAD_WORDS && term.group !== 'regions' ? LEAD_EMPHASIS : 1;
+}
+
+export function toClue(term: Term, field: Field, written: string, emphasis = 1): Clue {
+  return { term, field, written, points: POINTS[term.strength] * FIELD_WEIGHTS[field] * emphasis };
 }
 
 export function findClues(text: string, field: Field): Clue[] {
@@ -54,8 +62,7 @@ export function findClues(text: string, field: Field): Clue[] {
     .map(({ value: term, first, last }) => {
       const start = words[first]?.start ?? 0;
       const emphasis = field === 'headline' ? headlineEmphasis(term, first, text[start - 1] === '#') : 1;
-      const points = POINTS[term.strength] * FIELD_WEIGHTS[field] * emphasis;
-      return { term, field, written: text.slice(start, words[last]?.end), points };
+      return toClue(term, field, text.slice(start, words[last]?.end), emphasis);
     });
 }
 

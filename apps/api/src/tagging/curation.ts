@@ -5,13 +5,21 @@ const MIN_BUSINESS_POINTS = 3;
 /** Courts, launches and resignations fill general news too; these topics are about money wherever they appear. */
 const MONEY_TOPICS = new Set(['funding', 'mergers-acquisitions', 'ipo', 'earnings', 'markets', 'economy']);
 
-function isAboutMoney({ tag, strength }: Term): boolean {
-  return tag === 'business' || strength === 'companies' || (strength === 'strong' && MONEY_TOPICS.has(tag));
+/** Reviews and gossip name studios, shows and games all the time. */
+const isEntertainment = ({ tag, sector }: Term) =>
+  tag === 'media-telecom' && sector !== 'telecom' && sector !== 'advertising';
+const MAX_ENTERTAINMENT_POINTS = 1.5;
+
+function isAboutMoney(term: Term): boolean {
+  const { tag, strength } = term;
+  const isCompany = (strength === 'companies' || strength === 'listed') && !isEntertainment(term);
+  return tag === 'business' || isCompany || (strength === 'strong' && MONEY_TOPICS.has(tag));
 }
 
-/** A film, a vaccine or a lawsuit may be business news, but does not show that it is. */
+/** A harvest, a vaccine or a lawsuit may be business news, but does not show that it is. */
 function isBusinessSubject(term: Term): boolean {
-  if (isAboutMoney(term) || term.group === 'regions' || term.group === 'curation') return false;
+  if (isAboutMoney(term) || isEntertainment(term) || term.group === 'regions' || term.group === 'curation')
+    return false;
   return term.strength === 'strong' || (term.strength === 'medium' && MONEY_TOPICS.has(term.tag));
 }
 
@@ -25,6 +33,9 @@ function isInUnknownScript(headline: string): boolean {
 export function readsAsBusiness(headline: string, clues: Clue[]): boolean {
   if (isInUnknownScript(headline)) return true;
   const points = (counts: (term: Term) => boolean) => totalPoints(clues.filter(({ term }) => counts(term)));
-  const business = points(isAboutMoney) + Math.min(points(isBusinessSubject) / 2, MIN_BUSINESS_POINTS);
+  const business =
+    points(isAboutMoney) +
+    Math.min(points(isBusinessSubject) / 2, MIN_BUSINESS_POINTS) +
+    Math.min(points(isEntertainment) / 2, MAX_ENTERTAINMENT_POINTS);
   return business >= MIN_BUSINESS_POINTS && business > points(({ tag }) => tag === 'off-topic');
 }

@@ -1,9 +1,20 @@
 import { createHash } from 'node:crypto';
-import { MAX_TAGS_PER_FACET, type TagReason } from '@investor-network/contract/tagging';
-import { INDUSTRIES, REGIONS, TOPICS, type Region, type Tags } from '@investor-network/contract/vocabulary';
-import { distinct, findClues, totalPoints, type Clue } from './clues';
+import type { TagReason } from '@investor-network/contract/tagging';
+import {
+  industryOf,
+  regionOf,
+  type Country,
+  type FineTags,
+  type Industry,
+  type Region,
+  type Sector,
+  type Tags,
+  type Topic,
+} from '@investor-network/contract/vocabulary';
+import { fromSource, passing, rank, topUp, type Bar, type Choice } from './choices';
+import { findClues, type Clue } from './clues';
 import { readsAsBusiness } from './curation';
-import { VOCABULARY_FILES } from './vocabulary';
+import { VOCABULARY_FILES, type Term } from './vocabulary';
 
 export interface TextToTag {
   /** Empty for a member's post, whose body goes in `summary`. */
@@ -11,19 +22,14 @@ export interface TextToTag {
   summary?: string | null;
   categories?: readonly string[];
   /** What the source says it covers. */
-  hints?: Tags;
+  hints?: Tags & Partial<FineTags>;
 }
 
-export type Tagging = Tags & { reasons: TagReason[]; isBusiness: boolean };
-
-/** A tag with the clues behind it. It has none when it comes from the source. */
-interface Choice<Tag> {
-  tag: Tag;
-  clues: Clue[];
-}
+/** `isBusiness` is the text's own verdict, whatever the source's hints. */
+export type Tagging = FineTags & { reasons: TagReason[]; isBusiness: boolean };
 
 /** Raise this with any change to the code that can change an item's tags. */
-const RULES_REVISION = 1;
+const RULES_REVISION = 2;
 
 /** Changes whenever the same text could get other tags. */
 export const TAGGER_VERSION = createHash('sha256')
@@ -35,88 +41,108 @@ const MAX_TEXT_LENGTH = 6000;
 const MAX_CATEGORIES = 20;
 const MAX_EVIDENCE = 5;
 
-/** One weak word in the headline is enough for a facet's first tag, unless the source's hint is a better guess. */
-const FIRST_TAG_POINTS = 1.5;
-const FIRST_TAG_POINTS_AGAINST_HINT = 2;
-/** A further tag needs these points, and this share of the first one's. */
-const FURTHER_TAG_POINTS = 3;
-const FURTHER_TAG_SHARE: Record<keyof Tags, number> = { industries: 0.5, regions: 0.5, topics: 0.6 };
+export const BARS = {
+  industries: { first: 2, further: 3, share: 0.5 },
+  sectors: { first: 3, further: 3, share: 0.25 },
+  regions: { first: 2, further: 3, share: 0.5 },
+  countries: { first: 2, further: 3, share: 0.3 },
+  topics: { first: 2, further: 3, share: 0.6 },
+} satisfies Record<keyof FineTags, Bar>;
 
-function chooseByText<Tag>(
-  facet: keyof Tags,
-  tags: readonly Tag[],
-  clues: Clue[],
-  hints?: Tags,
-): Choice<Tag>[] {
-  const ranked = tags
-    .map((tag) => ({ tag, clues: clues.filter(({ term }) => term.tag === tag) }))
-    .filter((choice) => choice.clues.length > 0)
-    .map((choice) => ({ ...choice, points: totalPoints(choice.clues) }))
-    .sort((a, b) => b.points - a.points);
-  const firstBar = hints?.[facet].length ? FIRST_TAG_POINTS_AGAINST_HINT : FIRST_TAG_POINTS;
-  const furtherBar = Math.max(FURTHER_TAG_POINTS, FURTHER_TAG_SHARE[facet] * (ranked[0]?.points ?? 0));
-  return ranked.filter(({ points }, rank) => points >= (rank === 0 ? firstBar : furtherBar));
+const tagIn = (facet: keyof Tags) => (term: Term) => term.group === facet && term.tag;
+
+/** Narrows chosen tags to their children: those that the text names, or else those that the source covers. */
+function childrenOf<Child extends string, Parent extends string>(
+  parents: Choice<Parent>[],
+  parentOf: (child: Child) => Parent,
+  named: Choice<Child>[],
+  bar: Bar,
+  hinted: readonly Child[] = [],
+): Choice<Child>[] {
+  const hasParent = (child: Child) => parents.some(({ tag }) => tag === parentOf(child));
+  const chosen = passing(
+    named.filter(({ tag }) => hasParent(tag)),
+    bar,
+  );
+  return chosen.length > 0 ? chosen : fromSource(hinted.filter(hasParent));
 }
 
-function fromSource<Tag>(hinted: readonly Tag[] = []): Choice<Tag>[] {
-  return [...new Set(hinted)].map((tag) => ({ tag, clues: [] }));
+function chooseIndustries(clues: Clue[], hints: TextToTag['hints']) {
+  const named = passing(rank<Industry>(clues, tagIn('industries')), BARS.industries);
+  // A trade paper's stories belong to its industry whatever else they touch, but not to its place or usual topic.
+  const industries = topUp(named, fromSource(hints?.industries));
+  const ranked = rank<Sector>(clues, (term) => term.sector);
+  return { industries, sectors: childrenOf(industries, industryOf, ranked, BARS.sectors, hints?.sectors) };
 }
 
-function companyHomes(clues: Clue[]): Choice<Region>[] {
-  const homes = new Set(clues.flatMap(({ term }) => term.home ?? []));
-  return [...homes].map((tag) => ({ tag, clues: clues.filter(({ term }) => term.home === tag) }));
+const homeOf = (term: Term) => term.group !== 'regions' && term.country;
+
+/** A named place comes first, then the home of a company in the headline, the source's hint, and any company's home. */
+function choosePlaces(clues: Clue[], hints: TextToTag['hints']) {
+  const withCountries = (regions: Choice<Region>[], named: Choice<Country>[]) => ({
+    regions,
+    countries: childrenOf(regions, regionOf, named, BARS.countries, hints?.countries),
+  });
+
+  const regions = passing(rank<Region>(clues, tagIn('regions')), BARS.regions);
+  if (regions.length > 0) {
+    return withCountries(
+      regions,
+      rank(clues, (term) => term.group === 'regions' && term.country),
+    );
+  }
+
+  const companies = clues.filter(({ term }) => homeOf(term));
+  const inHeadline = companies.filter(({ field }) => field === 'headline');
+  if (inHeadline.length === 0 && hints?.regions.length) return withCountries(fromSource(hints.regions), []);
+  const telling = inHeadline.length > 0 ? inHeadline : companies.slice(0, 1);
+  const homes = rank<Region>(telling, ({ country }) => country && regionOf(country));
+  return withCountries(topUp([], homes), rank(telling, homeOf));
 }
 
-function firstWithAny<Tag>(...options: Choice<Tag>[][]): Choice<Tag>[] {
-  return (options.find((choices) => choices.length > 0) ?? []).slice(0, MAX_TAGS_PER_FACET);
-}
-
-function explain(facet: keyof Tags, choices: Choice<TagReason['tag']>[]): TagReason[] {
+function explain(facet: keyof FineTags, choices: Choice<TagReason['tag']>[]): TagReason[] {
   return choices.map(({ tag, clues }) => {
     if (clues.length === 0) return { facet, tag, basis: 'source', evidence: [] };
     const inText = clues.filter(({ field }) => field !== 'category');
-    const shown = distinct(inText.length > 0 ? inText : clues).slice(0, MAX_EVIDENCE);
     return {
       facet,
       tag,
       basis: inText.length > 0 ? 'text' : 'category',
-      evidence: shown.map(({ written }) => written),
+      evidence: (inText.length > 0 ? inText : clues).slice(0, MAX_EVIDENCE).map(({ written }) => written),
     };
   });
 }
 
-/** Tags a story or a post, best tags first, and says why. */
-export function tagText({ headline, summary, categories = [], hints }: TextToTag): Tagging {
+/** Tags a story or a post, best tags first, and says why. A sector or country always comes with its parent. */
+export function tagText(
+  { headline, summary, categories = [], hints }: TextToTag,
+  otherClues: Clue[] = [],
+): Tagging {
   const read = (text: string, field: Clue['field']) => findClues(text.slice(0, MAX_TEXT_LENGTH), field);
-  const headlineClues = read(headline, 'headline');
   const clues = [
-    ...headlineClues,
+    ...read(headline, 'headline'),
     ...read(summary ?? '', 'summary'),
     ...read(categories.slice(0, MAX_CATEGORIES).join('\n'), 'category'),
+    ...otherClues,
   ];
 
-  // A trade paper's stories belong to its industry whatever else they touch, but not to its place or usual topic.
-  const named = chooseByText('industries', INDUSTRIES, clues, hints);
-  const unnamed = hints?.industries.filter((hint) => !named.some(({ tag }) => tag === hint));
-  const industries = [...named, ...fromSource(unnamed)].slice(0, MAX_TAGS_PER_FACET);
-  const regions = firstWithAny(
-    chooseByText('regions', REGIONS, clues, hints),
-    companyHomes(headlineClues),
-    fromSource(hints?.regions),
-    companyHomes(clues).slice(0, 1),
-  );
-  const topics = firstWithAny(chooseByText('topics', TOPICS, clues, hints), fromSource(hints?.topics));
-
-  const isMixedSource = !hints?.industries.length && !hints?.topics.length;
+  const { industries, sectors } = chooseIndustries(clues, hints);
+  const { regions, countries } = choosePlaces(clues, hints);
+  const named = passing(rank<Topic>(clues, tagIn('topics')), BARS.topics);
+  const topics = named.length > 0 ? named : fromSource(hints?.topics);
   return {
     industries: industries.map(({ tag }) => tag),
+    sectors: sectors.map(({ tag }) => tag),
     regions: regions.map(({ tag }) => tag),
+    countries: countries.map(({ tag }) => tag),
     topics: topics.map(({ tag }) => tag),
     reasons: [
       ...explain('industries', industries),
+      ...explain('sectors', sectors),
       ...explain('regions', regions),
+      ...explain('countries', countries),
       ...explain('topics', topics),
     ],
-    isBusiness: !isMixedSource || readsAsBusiness(headline, clues),
+    isBusiness: readsAsBusiness(headline, clues),
   };
 }

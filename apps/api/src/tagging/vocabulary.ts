@@ -1,17 +1,25 @@
-import { REGIONS, type Region } from '@investor-network/contract/vocabulary';
+import {
+  COUNTRIES,
+  SECTORS,
+  industryOf,
+  type Country,
+  type Sector,
+} from '@investor-network/contract/vocabulary';
 
 const STRENGTHS = ['strong', 'medium', 'weak', 'companies', 'not'] as const;
-export type Strength = (typeof STRENGTHS)[number];
+/** `listed` is no heading: it marks a company that was found in the text and is not in the vocabulary. */
+export type Strength = (typeof STRENGTHS)[number] | 'listed';
 
 export interface Term {
   text: string;
-  /** The folder: a facet, or `curation`. */
+  /** A facet, or `curation`. */
   group: string;
-  /** The file's name. */
+  /** The file's name, or for a sector's file its industry. */
   tag: string;
+  sector?: Sector;
   strength: Strength;
-  /** Where a company is based. */
-  home?: Region;
+  /** The country that a region's term names, or where a company is based. */
+  country?: Country;
 }
 
 export const VOCABULARY_FILES = import.meta.glob<string>('./vocabulary/*/*.txt', {
@@ -24,31 +32,34 @@ const CHOICE = String.raw`(?:<(?:money|percent|number|ticker|[€£¥₹₦])>|[
 const SLOT = String.raw`${CHOICE}(?:\|${CHOICE})*`;
 const TERM = new RegExp(String.raw`^${SLOT}(?: (?:\.\. )?${SLOT})*$`, 'u');
 
-function parseHeading(heading: string): Pick<Term, 'strength' | 'home'> | undefined {
-  const [name, place] = heading.split(' ');
-  const strength = STRENGTHS.find((known) => known === name);
-  const home = REGIONS.find((known) => known === place);
-  const isValid = strength === 'companies' ? home !== undefined : place === undefined;
-  return strength && isValid ? { strength, home } : undefined;
+function ownerOf(path: string): Pick<Term, 'group' | 'tag' | 'sector'> {
+  const [group = '', tag = ''] = path.replace('.txt', '').split('/').slice(-2);
+  if (group !== 'sectors') return { group, tag };
+  const sector = SECTORS.find((known) => known === tag);
+  if (!sector) throw new Error(`${path}: the contract has no sector "${tag}"`);
+  return { group: 'industries', tag: industryOf(sector), sector };
 }
 
 /** Reads one file of the vocabulary. docs/tagging.md describes the format. */
 export function parseTerms(path: string, content: string): Term[] {
-  const [group = '', tag = ''] = path.replace('.txt', '').split('/').slice(-2);
-  let section: ReturnType<typeof parseHeading>;
+  const { group, tag, sector } = ownerOf(path);
+  let strength: Strength | undefined;
   return content.split('\n').flatMap((rawLine, index) => {
     const refuse = (problem: string) => new Error(`${path}, line ${index + 1}: ${problem}`);
     const line = rawLine.trim();
     if (line === '' || line.startsWith('#')) return [];
     if (line.startsWith('[')) {
-      section = parseHeading(line.slice(1, -1));
-      if (!section) throw refuse(`unknown heading ${line}`);
+      strength = STRENGTHS.find((known) => line === `[${known}]`);
+      if (!strength) throw refuse(`unknown heading ${line}`);
       return [];
     }
-    return line.split(/, */).map((text) => {
-      if (!section) throw refuse('terms need a heading above them, such as [strong]');
+    const [, code, terms = line] = /^([A-Z]{2}): (.*)/.exec(line) ?? [];
+    const country = COUNTRIES.find((known) => known === code);
+    if (code && !country) throw refuse(`unknown country ${code}`);
+    return terms.split(/, */).map((text) => {
+      if (!strength) throw refuse('terms need a heading above them, such as [strong]');
       if (!TERM.test(text)) throw refuse(`cannot read the term "${text}"`);
-      return { text, group, tag, ...section };
+      return { text, group, tag, sector, strength, country };
     });
   });
 }

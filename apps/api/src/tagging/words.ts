@@ -27,7 +27,7 @@ const BEFORE_ACRONYM = /^(?:THE|IN)$/;
 const ARABIC_ARTICLE = /^(?:[وب]?ال|لل)(?=...)/;
 
 /** Drops accents and the Arabic article, which writers and grammar add at will. */
-function fold(word: string): string {
+export function fold(word: string): string {
   if (word === '&') return 'and';
   if (!/\P{ASCII}/u.test(word)) return word;
   return word.normalize('NFKD').replace(/\p{M}/gu, '').replace(ARABIC_ARTICLE, '');

@@ -1,5 +1,5 @@
 import { MAX_TAGS_PER_FACET, tagReasonSchema } from '@investor-network/contract/tagging';
-import { INDUSTRIES, REGIONS, TOPICS, tagsSchema } from '@investor-network/contract/vocabulary';
+import { INDUSTRIES, REGIONS, TOPICS, fineTagsSchema } from '@investor-network/contract/vocabulary';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { tagText } from '../../src/tagging/tag-text';
@@ -27,7 +27,7 @@ it('gives at most three distinct tags a facet, each with one reason', () => {
   fc.assert(
     fc.property(item, (input) => {
       const result = tagText(input);
-      for (const [facet, tags] of Object.entries(tagsSchema.parse(result))) {
+      for (const [facet, tags] of Object.entries(fineTagsSchema.parse(result))) {
         expect(tags.length).toBeLessThanOrEqual(MAX_TAGS_PER_FACET);
         expect(new Set(tags).size).toBe(tags.length);
         expect(result.reasons.filter((reason) => reason.facet === facet).map(({ tag }) => tag)).toEqual(tags);

@@ -1,10 +1,10 @@
-import { INDUSTRIES, REGIONS, TOPICS } from '@investor-network/contract/vocabulary';
+import { INDUSTRIES, REGIONS, SECTORS, TOPICS } from '@investor-network/contract/vocabulary';
 import { describe, expect, it } from 'vitest';
 import { findClues } from '../../src/tagging/clues';
 import { parseTerms, readVocabulary } from '../../src/tagging/vocabulary';
 
 const terms = readVocabulary();
-const nameOf = ({ group, tag, text }) => `${group}/${tag}: ${text}`;
+const nameOf = ({ group, tag, sector, text }) => `${group}/${sector ?? tag}: ${text}`;
 const EXAMPLES = { '<money>': '$5m', '<percent>': '5%', '<number>': '5', '<ticker>': '$ABC', '..': 'some' };
 
 /** Each choice of each word, as a text would have it, beside the first choice of the other words. */
@@ -23,10 +23,12 @@ function examplesOf(term) {
 describe('the vocabulary', () => {
   it('has one file with strong terms for each tag, and no other', () => {
     const files = new Set(
-      terms.filter((term) => term.strength === 'strong').map(({ group, tag }) => `${group}/${tag}`),
+      terms
+        .filter((term) => term.strength === 'strong')
+        .map(({ group, tag, sector }) => `${group}/${sector ?? tag}`),
     );
     const expected = Object.entries({
-      industries: INDUSTRIES,
+      industries: [...INDUSTRIES, ...SECTORS],
       regions: REGIONS,
       topics: TOPICS,
       curation: ['business', 'off-topic'],
@@ -53,7 +55,7 @@ describe('the vocabulary', () => {
   it.each([
     ['oil', 'line 1: terms need a heading above them'],
     ['[strongest]', 'line 1: unknown heading [strongest]'],
-    ['[companies atlantis]', 'line 1: unknown heading'],
+    ['[companies]\nXX: sunco', 'line 2: unknown country XX'],
     ['[weak]\noil,, gas', 'line 2: cannot read the term ""'],
     ['[weak]\n\noil ..', 'line 3: cannot read the term "oil .."'],
   ])('refuses %j, naming the file and line', (content, problem) => {
@@ -61,9 +63,9 @@ describe('the vocabulary', () => {
   });
 
   it('reads a file saved with Windows line ends', () => {
-    expect(parseTerms('industries/energy.txt', '# Note\r\n[companies africa]\r\nsunco, windco\r\n')).toEqual([
-      { text: 'sunco', group: 'industries', tag: 'energy', strength: 'companies', home: 'africa' },
-      { text: 'windco', group: 'industries', tag: 'energy', strength: 'companies', home: 'africa' },
+    expect(parseTerms('industries/energy.txt', '# Note\r\n[companies]\r\nKE: sunco, windco\r\n')).toEqual([
+      { text: 'sunco', group: 'industries', tag: 'energy', strength: 'companies', country: 'KE' },
+      { text: 'windco', group: 'industries', tag: 'energy', strength: 'companies', country: 'KE' },
     ]);
   });
 });

@@ -7,6 +7,8 @@ export interface RawEntry {
   guid: string | undefined;
   /** The entry's `xml:base`. */
   base?: string;
+  /** The name in its `source` element. */
+  publisher?: string;
   titles: Candidates;
   links: Candidates;
   bodies: Candidates;
@@ -55,6 +57,7 @@ function fromRss(item: RssFeed.Item<string> & Pick<RdfFeed.Item<string>, 'rdf'>)
   return {
     guid,
     base: item.xml?.base,
+    publisher: item.source?.title,
     titles: [item.title, dc?.titles?.[0], media?.title?.value],
     links: [
       item.feedburner?.origLink,
@@ -78,6 +81,7 @@ function fromAtom(entry: AtomFeed.Entry<string>): RawEntry {
   return {
     guid: entry.id,
     base: entry.xml?.base,
+    publisher: entry.source?.title?.value,
     titles: [entry.title?.value],
     links: [entry.feedburner?.origLink, pageLink(links), ifAddress(entry.id), enclosures[0]?.url],
     bodies: [entry.summary?.value, entry.content?.value, (media?.groups?.[0] ?? media)?.description?.value],

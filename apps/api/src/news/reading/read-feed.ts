@@ -10,12 +10,17 @@ const FEED_LIMITS = {
   headline: 400,
   summary: 500,
   categories: 20,
+  publisher: 80,
 } as const;
 
 export interface Entry {
   guid: string | null;
   url: string;
   headline: string;
+  /** Whose item it is, when the feed passes on other publishers' items. */
+  publisher?: string;
+  /** The headline as the feed lists it, when the publisher's name was cut from its end. */
+  listedHeadline?: string;
   summary: string;
   imageUrl: string | null;
   categories: string[];
@@ -44,9 +49,21 @@ function summaryOf(body: string, headline: string): string {
   const summary = plainText(body, FEED_LIMITS.summary)
     .replace(/ ?The post .* (appeared first|first appeared) on .*$| ?(Continue reading|Read more)\W*$/, '')
     .replace(/ ?\[(…|\.\.\.)\]$/, '…');
-  const repeatsHeadline = summary.startsWith(headline.replace(/ - [^-]+$/, ''));
+  const repeatsHeadline = summary.startsWith(headline.replace(/ [|–—-] (?:(?! [|–—-] ).)+$/, ''));
   const saysNoMore = summary.length <= headline.length + 3 || body.startsWith('<ol>');
   return repeatsHeadline && saysNoMore ? '' : summary;
+}
+
+/** An aggregator names an item's publisher in `source`, and often again at the end of the headline. */
+function creditPublisher(
+  listedHeadline: string,
+  publisher: string,
+): Pick<Entry, 'headline' | 'publisher' | 'listedHeadline'> {
+  if (!publisher) return { headline: listedHeadline };
+  const [, headline] = listedHeadline.endsWith(publisher)
+    ? (/^(.+) [|–—-] $/.exec(listedHeadline.slice(0, -publisher.length)) ?? [])
+    : [];
+  return headline ? { headline, publisher, listedHeadline } : { headline: listedHeadline, publisher };
 }
 
 function cleanEntry(raw: RawEntry, feedBase: string | undefined): Entry | null {
@@ -57,13 +74,14 @@ function cleanEntry(raw: RawEntry, feedBase: string | undefined): Entry | null {
     firstOf(raw.bodies, (body) => plainText(body, 120));
   if (!url || !headline) return null;
   const categories = raw.categories.slice(0, FEED_LIMITS.categories).map((name) => plainText(name, 80));
+  const credited = creditPublisher(headline, plainText(raw.publisher, FEED_LIMITS.publisher));
   return {
     guid: plainText(raw.guid, 500) || null,
     url,
-    headline,
+    ...credited,
     summary: firstOf(raw.bodies, (body) => summaryOf(body, headline)) ?? '',
     imageUrl: firstOf([...raw.images, ...raw.bodies.flatMap(picturesIn)], (image) => webAddress(image, url)),
-    categories: [...new Set(categories.filter(Boolean))],
+    categories: [...new Set(categories.filter((name) => name && name !== credited.publisher))],
     publishedAt: firstOf(raw.dates, readDate),
   };
 }

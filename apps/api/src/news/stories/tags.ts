@@ -1,6 +1,7 @@
 import type { TagReason } from '@investor-network/contract/tagging';
 import type { Tags } from '@investor-network/contract/vocabulary';
-import { tagText } from '../../tagging/tag-text';
+import type { Facts } from '../../facts/read-facts';
+import { readItem } from '../../facts/read-item';
 import type { Entry } from '../reading/read-feed';
 
 export const NO_HINTS: Tags = { industries: [], regions: [], topics: [] };
@@ -8,13 +9,16 @@ const FACETS = ['industries', 'regions', 'topics'] as const;
 
 export type ExplainedTags = Tags & { reasons: TagReason[] };
 
-/** An entry's tags, and whether curation lets it in. */
+/** An entry's tags and facts, and whether curation lets it in. */
 export function assess(
   { headline, summary, categories }: Pick<Entry, 'headline' | 'summary' | 'categories'>,
   { hints, isMixed }: { hints: Tags; isMixed: boolean },
-): { tagging: ExplainedTags; kept: boolean } {
-  const { isBusiness, ...tagging } = tagText({ headline, summary, categories, hints });
-  return { tagging, kept: isBusiness || !isMixed };
+): { tagging: ExplainedTags; facts: Facts; kept: boolean } {
+  const {
+    tagging: { isBusiness, ...tagging },
+    ...facts
+  } = readItem({ headline, summary, categories, hints });
+  return { tagging, facts, kept: isBusiness || !isMixed };
 }
 
 /** Each facet comes from the first report whose own words settle it, or else from the first with a hint for it. */

@@ -1,0 +1,30 @@
+import { foldForSearch } from '@investor-network/contract/search-words';
+import { isDictionaryWord, places, WORDS } from './lexicon';
+
+const ALWAYS_OPTIONAL = /^(?:group|holdings?|and)$/;
+
+/** Whether these words alone still name one company, as "Cisco" does and "General" does not. */
+const standAlone = (words: string[]) => words.some((word) => !isDictionaryWord(word) && !places().has(word));
+
+/**
+ * What two spellings of a company's name have in common. Capitals, accents, spaces, punctuation, legal forms and
+ * endings such as "Technologies" make no difference. Empty when the name has no letter or digit.
+ */
+export function companyKey(name: string): string {
+  const words =
+    foldForSearch(name)
+      .replace(/['’]|(?<=\b\p{L})[./](?=\p{L}\b)/gu, '')
+      .replaceAll('&', ' and ')
+      .match(/[\p{L}\p{N}]+/gu) ?? [];
+  if (words.length > 1 && words[0] === 'the') words.shift();
+  while (words.length > 1) {
+    const last = words.at(-1) ?? '';
+    const isOptional =
+      WORDS['legal-form'].has(last) ||
+      ALWAYS_OPTIONAL.test(last) ||
+      (WORDS['optional-ending'].has(last) && standAlone(words.slice(0, -1)));
+    if (!isOptional) break;
+    words.pop();
+  }
+  return words.join('');
+}

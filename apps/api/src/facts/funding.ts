@@ -1,0 +1,101 @@
+import { ROUNDS, type Round } from '@investor-network/contract/events';
+import { amountIn } from './figures';
+import { matchParts, objectParty, partyEnding, subjectParty, type Party } from './parties';
+import { lineOf, type Passage, type Token } from './tokens';
+
+const RAISES = 'raises|raised';
+/** These also take an order or a loan, so something else must say that the money is an investment. */
+const GETS =
+  'secure[sd]|land(?:s|ed)|bag(?:s|ged)|nab(?:s|bed)|snag(?:s|ged)|close[sd](?: on)?|complete[sd]|score[sd]|gets|got|receive[sd]|attract(?:s|ed)|announce[sd]|banks|nets|grabs|collects|draws|wins|obtain(?:s|ed)|clinches|garners|adds|extends|(?:picks|picked|mops|scoops|snaps|wraps|racks) up|scoops|(?:pulls|pulled|locks|hauls|rakes|reels|brings|takes) in';
+const ROUND = String.raw`(?:pre[- ]?)?(?:seed|series[- ][a-m]\d?\+?(?:-\d)?)`;
+const FUNDING = `(?:${ROUND}|funding|financing|fundraise|fundraising|round|investment|backing|raise)`;
+const FILLER =
+  '(?:(?:an?|its|their|the|of|another|additional|further|fresh|new|first|over|nearly|almost|about|around|approx(?:imately)?|more than|up to|close to|total|record|massive|huge|whopping|oversubscribed|undisclosed|strategic|growth|equity|venture|bridge|angel|in|amount|sum|closing|close|completion|\\.|~) )*';
+const WHAT = `${FILLER}(?:<money>|${FUNDING}|capital|funds)(?: .*)?`;
+
+const pattern = (source: string) => new RegExp(`^${source}$`, 'd');
+
+/** In each, `subject`, `object` or `owner` names the company, and `deal` says what it got. */
+const PATTERNS = [
+  pattern(
+    `(?<subject>.+?) (?:has |have |says it (?:has )?)?(?:just |quietly |now )?(?<verb>${RAISES}|${GETS}) (?<deal>${WHAT})`,
+  ),
+  pattern(
+    `(?<subject>.+?) (?:(?:emerges|launches|comes out) (?:from|of|out of) stealth|exits stealth|launches|debuts) with (?<deal>${WHAT})`,
+  ),
+  pattern(
+    `(?<subject>.+?) (?:is |now )?(?:valued|hits|reaches|becomes|turns|doubles|triples) .*?(?:after|with|in|on|following) (?<verb>raising )?(?<deal>${WHAT})`,
+  ),
+  pattern(
+    `.+ (?:co-)?(?:leads?|led|joins?|backs?) (?<deal>${FILLER}(?:<money> )?(?:\\S+ )?(?:${FUNDING} )+)(?:in|into|for|at|of) (?<object>.+)`,
+  ),
+  pattern(`.+ (?:co-)?(?:leads?|led|joins?|backs?) (?<owner>.+) 's (?<deal>${WHAT})`),
+  pattern(`.+ backs? (?<object>.+?) (?:with|in) (?<deal>${WHAT})`),
+  pattern(
+    `.+ (?<invests>invests?|invested|pours?|puts?|injects?|pumps?) (?<deal>${FILLER}<money>) (?:in|into) (?<object>.+)`,
+  ),
+  pattern(`(?<deal><money> (?:${FUNDING} )+)for (?<object>.+)`),
+];
+
+const IS_INVESTMENT = new RegExp(
+  String.raw`\b(?:${FUNDING}|led by|valuation|investors?|equity|stealth|from (?:\S+ ){0,3}(?:capital|ventures|partners|vc))\b`,
+);
+/** "Lands €5M to expand" is a round. "Gets $5m to build a bridge" may be a subsidy. */
+const GETS_FOR_A_PURPOSE =
+  /^(?:secure|land|bag|nab|snag|score|pick|pull|haul|close|grab|scoop)\w*(?: \w+)? (?:\S+ ){0,2}<money>(?: (?:to|for|as|from) .*)?$/;
+/** Money that is no round: a listing, a bond, a loan, an order, a gift, or an investor's own fund. */
+const OTHER_MONEY =
+  /\b(?:ipo|listing|public offering|share sale|stake sale|qip|rights issue|bonds?|sukuk|ncds?|notes|debentures|loans?|debt|credit (?:line|facility)|facility|contracts?|orders?|grants?|subsid(?:y|ies)|bailout|aid|fines?|settlement|refund|damages|tax|charity|donations?|relief|campaign|auction|buyback|dividend|acquisition|takeover|sale|selling|purchase|fund|spac|government|federal|state|taxpayer|box office|plan|program(?:me)?|expansion|plant|factory|anchor)\b/;
+const PURPOSE = / (?:to|as|amid|after|ahead of|led by|,) .*/;
+
+export function roundIn(line: string): Round | null {
+  if (/\bpre[- ]?seed\b/.test(line)) return 'pre-seed';
+  // A "pre-Series A" comes before that round, and has no name in the list.
+  const [, letter] = /(?<!pre[- ]?)\bseries[- ]([a-m])\d?\b/.exec(line) ?? [];
+  return ROUNDS.find((round) => round === `series-${letter}`) ?? (/\bseed\b/.test(line) ? 'seed' : null);
+}
+
+function companyOf(passage: Passage, { subject, object, owner }: Record<string, Token[]>): Party | undefined {
+  if (subject) return subjectParty(passage, subject);
+  return object ? objectParty(passage, object) : partyEnding(passage, owner ?? []);
+}
+
+export function readFunding(passage: Passage, clause: Token[]) {
+  const line = lineOf(clause);
+  for (const candidate of PATTERNS) {
+    const parts = matchParts(clause, line, candidate);
+    if (!parts?.deal) continue;
+    const [verb, deal] = [lineOf(parts.verb ?? []), lineOf(parts.deal)];
+    const terms = deal.replace(PURPOSE, '');
+    const round =
+      roundIn(terms.replace(/ for .*/, '')) ??
+      roundIn(
+        /\b(?:in|with) (?:an? )?(?:pre-)?(?:seed|series \S+)(?: round| funding|$)/.exec(deal)?.[0] ?? '',
+      );
+    const isNamedRound = round !== null || /\b(?:round|equity)\b/.test(terms);
+    // What a company makes may be anything: "raises $5m for its loan platform".
+    const isOtherMoney = OTHER_MONEY.test(terms.replace(/ for (?:its|an?|ai) (?!.*\bfund\b).*/, ''));
+    if (isOtherMoney && !isNamedRound) continue;
+    if (/^announce/.test(verb) && /\binvestment (?:in|to|for|at)\b/.test(deal)) continue;
+
+    const party = companyOf(passage, parts);
+    const isRaised = verb.startsWith('rais');
+    const isStated = isRaised || IS_INVESTMENT.test(deal) || line.includes('stealth');
+    const isImplied =
+      GETS_FOR_A_PURPOSE.test(`${verb} ${deal}`) ||
+      (parts.invests && party && isInvestee(parts.object ?? [], party));
+    if (!party || !(isStated ? party.isSure || isRaised || isNamedRound : isImplied && party.isSure))
+      continue;
+
+    const figures = amountIn(parts.deal);
+    if (figures.amount === null && !IS_INVESTMENT.test(terms) && !/\b(?:funds|capital) from\b/.test(terms))
+      continue;
+    return { event: { type: 'funding' as const, company: party.name, ...figures, round }, parties: [party] };
+  }
+  return undefined;
+}
+
+/** "Invests $1bn in Kosha" is a round, and "in its Pune plant" or "in Dahej" is not. */
+function isInvestee(object: Token[], party: Party): boolean {
+  return party.isDescribed && object[0]?.form !== 'its';
+}

@@ -1,0 +1,68 @@
+import {
+  COUNTRIES,
+  INDUSTRIES,
+  SECTORS,
+  type Country,
+  type Industry,
+  type Sector,
+} from '@investor-network/contract/vocabulary';
+import { readVocabulary } from '../tagging/vocabulary';
+import { companyKey } from './company-key';
+import { isDictionaryWord, lazily, phrasesOf, places, WORDS } from './lexicon';
+import LISTED from './listed-companies.tsv?raw';
+
+export interface KnownCompany {
+  /** Large, or in the tagger's vocabulary: readers know it without being told what it is. */
+  isFamous: boolean;
+  /** For a listed company that the tagger's vocabulary lacks. */
+  country?: Country;
+  trade?: Sector | Industry;
+}
+
+const TRADES = [...SECTORS, ...INDUSTRIES];
+const IN_VOCABULARY: KnownCompany = { isFamous: true };
+
+const tables = lazily(() => {
+  const byKey = new Map<string, KnownCompany>();
+  const byTicker = new Map<string, string>();
+  const firstWords = new Set<string>();
+  const pairs = new Set<string>();
+  const add = (name: string, company: KnownCompany) => {
+    const key = companyKey(name);
+    if (company.isFamous || !byKey.has(key)) byKey.set(key, company);
+    const [first = '', second] = name
+      .toLowerCase()
+      .replace(/['’]s\b|\./g, '')
+      .split(' ');
+    if (second) pairs.add(`${first} ${second === '&' ? 'and' : second}`);
+    const isTelling = first.length > 2 && !isDictionaryWord(first) && !places().has(first);
+    if (isTelling && !WORDS['first-name'].has(first)) firstWords.add(first);
+  };
+
+  for (const row of LISTED.split('\n')) {
+    const [name, code, size, id, ticker] = row.split('\t');
+    if (!name || name.startsWith('#')) continue;
+    const [country, trade] = [
+      COUNTRIES.find((known) => known === code),
+      TRADES.find((known) => known === id),
+    ];
+    add(name, { isFamous: size === 'large', country, trade });
+    if (ticker) byTicker.set(`$${ticker}`, name);
+  }
+  for (const term of readVocabulary()) {
+    if (term.strength === 'companies') for (const name of phrasesOf(term)) add(name, IN_VOCABULARY);
+  }
+  return { byKey, byTicker, firstWords, pairs };
+});
+
+export const knownCompany = (key: string) => tables().byKey.get(key);
+
+/** The name behind a cashtag such as `$TSLA`. */
+export const nameOfTicker = (cashtag: string) => tables().byTicker.get(cashtag);
+
+/** Whether a known company's name starts with this word, which is no ordinary word, place or first name. */
+export const startsKnownName = (word: string) => tables().firstWords.has(word);
+
+/** Whether a known company's name starts with these two words. */
+export const startKnownName = (first: string, second: string) =>
+  tables().pairs.has(`${first} ${second === '&' ? 'and' : second}`);

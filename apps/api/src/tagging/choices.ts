@@ -1,0 +1,53 @@
+import { MAX_TAGS_PER_FACET } from '@investor-network/contract/tagging';
+import { distinct, totalPoints, type Clue } from './clues';
+import type { Term } from './vocabulary';
+
+/** A tag with the clues behind it. It has none when it comes from the source. */
+export interface Choice<Tag extends string> {
+  tag: Tag;
+  clues: Clue[];
+  points: number;
+}
+
+/** The points that the best tag needs, and the points and the share of the best one's that a further tag needs. */
+export interface Bar {
+  first: number;
+  further: number;
+  share: number;
+}
+
+/** Every tag that the clues speak for, best first. One weak word speaks for none. */
+export function rank<Tag extends string>(
+  clues: Clue[],
+  tagOf: (term: Term) => string | false | undefined,
+): Choice<Tag>[] {
+  const byTag = new Map<string, Clue[]>();
+  for (const clue of clues) {
+    const tag = tagOf(clue.term);
+    if (!tag) continue;
+    const known = byTag.get(tag);
+    if (known) known.push(clue);
+    else byTag.set(tag, [clue]);
+  }
+  return [...byTag]
+    .map(([tag, all]) => ({ tag: tag as Tag, clues: distinct(all), points: totalPoints(all) }))
+    .filter((choice) => choice.clues.length > 1 || choice.clues[0]?.term.strength !== 'weak')
+    .sort((a, b) => b.points - a.points);
+}
+
+export function passing<Tag extends string>(ranked: Choice<Tag>[], bar: Bar): Choice<Tag>[] {
+  const further = Math.max(bar.further, bar.share * (ranked[0]?.points ?? 0));
+  return ranked
+    .filter(({ points }, position) => points >= (position === 0 ? bar.first : further))
+    .slice(0, MAX_TAGS_PER_FACET);
+}
+
+export function fromSource<Tag extends string>(hinted: readonly Tag[] = []): Choice<Tag>[] {
+  return [...new Set(hinted)].slice(0, MAX_TAGS_PER_FACET).map((tag) => ({ tag, clues: [], points: 0 }));
+}
+
+/** The first list, then what the second adds while there is room. */
+export function topUp<Tag extends string>(chosen: Choice<Tag>[], more: Choice<Tag>[]): Choice<Tag>[] {
+  const added = more.filter((choice) => !chosen.some(({ tag }) => tag === choice.tag));
+  return [...chosen, ...added].slice(0, MAX_TAGS_PER_FACET);
+}
