@@ -1,25 +1,74 @@
 import { z } from 'zod';
-import { CLOSE_REASONS } from './projects';
+import { excerpt, plainText } from './markdown';
+import type { PublishableFields } from './project-fields';
+import { uploadPath } from './uploads';
 import { needSchema, stageSchema } from './vocabulary';
 
-/** A live project in the feed. */
+const EXCERPT_LENGTH = 280;
+
+/** A live project in a list: the feed, Browse, Matches and the shortlist. Every member may see all of it. */
 export const projectCardSchema = z.object({
   title: z.string(),
-  /** The beginning of the project's summary. */
+  /** The beginning of the summary, as plain text. */
   summary: z.string(),
   stage: stageSchema,
   needs: z.array(needSchema),
   amountSought: z.int().nullable(),
   currency: z.string().nullable(),
+  // Cards in the feed's index and on devices may be older than these fields.
+  oneLiner: z.string().nullish(),
+  logoUrl: z.string().nullish(),
+  amountCommitted: z.int().nullish(),
 });
 
-/** All that others see of a project once its listing has ended. */
+export const CLOSE_REASONS = ['funded', 'found-people', 'paused', 'other'] as const;
+
+/** All that others see of a project once its listing has ended, besides its owner. */
 export const endedProjectCardSchema = z.object({
   title: z.string(),
   logoUrl: z.string().nullable(),
-  /** Null when its month ran out. */
+  /** Why the owner closed it early, if they did. */
   closeReason: z.enum(CLOSE_REASONS).nullable(),
 });
 
+/** For lists that keep a project after its listing has ended. */
+export const shownCardSchema = z.discriminatedUnion('ended', [
+  projectCardSchema.extend({ ended: z.literal(false) }),
+  endedProjectCardSchema.extend({ ended: z.literal(true) }),
+]);
+
 export type ProjectCard = z.infer<typeof projectCardSchema>;
 export type EndedProjectCard = z.infer<typeof endedProjectCardSchema>;
+export type ShownCard = z.infer<typeof shownCardSchema>;
+export type CloseReason = (typeof CLOSE_REASONS)[number];
+
+/** A summary is Markdown with headings. */
+export const SUMMARY_FORMAT = { headings: true } as const;
+
+/** The summary's first words on one line. Headings are left out: run together they read as nonsense. */
+export function summaryExcerpt(summary: string): string {
+  const text = plainText(summary.replace(/^#{1,6} (?!\d+ ).*$/gm, '')) || plainText(summary, SUMMARY_FORMAT);
+  return excerpt(text.replace(/\s+/g, ' '), EXCERPT_LENGTH);
+}
+
+export function cardOf(project: PublishableFields): ProjectCard {
+  const { title, oneLiner, logoId, stage, needs, amountSought, amountCommitted, currency } = project;
+  const [logoUrl, summary] = [logoId && uploadPath(logoId), summaryExcerpt(project.summary)];
+  return { title, oneLiner, logoUrl, summary, stage, needs, amountSought, amountCommitted, currency };
+}
+
+export const endedCardOf = (
+  project: Pick<PublishableFields, 'title' | 'logoId'> & { endReason: string | null },
+): EndedProjectCard => ({
+  title: project.title,
+  logoUrl: project.logoId && uploadPath(project.logoId),
+  closeReason: CLOSE_REASONS.find((reason) => reason === project.endReason) ?? null,
+});
+
+const TILE_COLORS = ['gold', 'link', 'accent', 'supporting', 'danger'] as const;
+
+/** What stands in for a missing logo: the title's first letter, on a colour that follows from the id. */
+export const monogramOf = ({ id, title }: { id: string; title: string }) => ({
+  letter: /[\p{L}\p{N}]/u.exec(title)?.[0].toUpperCase() ?? '',
+  color: TILE_COLORS[parseInt(id.slice(0, 4), 16) % TILE_COLORS.length] ?? 'gold',
+});

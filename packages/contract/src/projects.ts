@@ -1,105 +1,154 @@
 import { z } from 'zod';
-import { blankable, blockOfText, choices, commaList, idSchema, instantSchema, lineOfText } from './fields';
+import { offeredDeckSchema, ownDeckSchema } from './decks';
+import { blankable, commaList, idSchema, instantSchema, lineOfText } from './fields';
+import { periodFiguresSchema, publishOfferSchema } from './listing-figures';
 import { memberSummarySchema } from './members';
 import { amountSchema, currencySchema } from './money';
-import { pageQuerySchema } from './paging';
+import { pageOf, pageQuerySchema } from './paging';
+import { CLOSE_REASONS, endedProjectCardSchema, projectCardSchema } from './project-card';
 import {
+  draftFieldsSchema,
+  figureSchema,
+  instrumentSchema,
+  personSchema,
+  PROJECT_LIMITS,
+  type DraftFields,
+} from './project-fields';
+import { route } from './route';
+import { uploadPath } from './uploads';
+import {
+  countrySchema,
   industrySchema,
-  NEEDS,
   needSchema,
   oneOf,
   regionSchema,
-  roleSchema,
+  sectorSchema,
   stageSchema,
 } from './vocabulary';
 
-export const PROJECT_LIMITS = {
-  title: { min: 5, max: 100 },
-  summary: { min: 1, max: 3000 },
-  search: { max: 100 },
-  draftsPerMember: 100,
-} as const;
-
 /** A listing runs this many times 24 hours. */
 export const LISTING_DAYS = 30;
-/** Counts of followers below this are hidden. */
-export const SMALLEST_AUDIENCE = 5;
 
 export const PROJECT_STATES = ['draft', 'active', 'expired', 'removed'] as const;
-export const CLOSE_REASONS = ['funded', 'found-people', 'paused', 'other'] as const;
 const END_REASONS = ['ran-out', 'refunded', 'removed', 'deleted', ...CLOSE_REASONS] as const;
 
-/** What a project needs before it is published or paid for, and for as long as it is not a draft. */
-export const completeProjectSchema = z.object({
-  title: lineOfText('Title', PROJECT_LIMITS.title),
-  summary: blockOfText('Summary', PROJECT_LIMITS.summary),
-  industry: industrySchema,
-  region: regionSchema,
-  stage: stageSchema,
-  needs: choices(needSchema, 'needs', { max: NEEDS.length }),
-  amountSought: amountSchema.nullable(),
-  currency: currencySchema,
-  federate: z.boolean('federate must be true or false'),
-});
+/** The 409 for an edit, a publish or a payment that names another revision than the stored one. */
+export const EDIT_CONFLICT = 'edit_conflict';
 
-/** The same fields, unfinished. */
-export const draftFieldsSchema = completeProjectSchema.extend({
-  title: lineOfText('Title', { max: PROJECT_LIMITS.title.max }),
-  summary: blockOfText('Summary', { max: PROJECT_LIMITS.summary.max }),
-  industry: industrySchema.nullable(),
-  region: regionSchema.nullable(),
-  stage: stageSchema.nullable(),
-});
+export const revisionSchema = z.int('Send the revision that you saw, as a whole number');
 
-/** `POST /projects`. Sent again with the same `id`, it returns the stored project and changes nothing. */
-export const newProjectSchema = draftFieldsSchema.partial().extend({ id: idSchema.toLowerCase().optional() });
+/** Sent again with the same `id`, it returns the stored project and changes nothing. */
+const newProjectSchema = draftFieldsSchema.partial().extend({ id: idSchema.toLowerCase().optional() });
 
-/** `PATCH /projects/:id`. `revision` is the one that was edited: if another is stored, 409 `edit_conflict`. */
-export const projectChangeSchema = draftFieldsSchema.partial().extend({
+const projectChangeSchema = draftFieldsSchema.partial().extend({
   revision: z.int('Send the revision that you edited'),
   /** For saving unasked: a project that has been published meanwhile answers 409 `not_draft`. */
   onlyIfDraft: z.boolean().optional(),
+  /** Forgets the project's `laterChanges`. */
+  laterChanges: z.null('laterChanges can only be set to null').optional(),
 });
 
-/** `POST /projects/:id/close` */
-export const closeProjectSchema = z
-  .object({ reason: oneOf('reason', CLOSE_REASONS).default('other') })
-  .prefault({});
+/** Any value within a filter, all filters together. Sectors join the industries, and countries the regions. */
+const browseQuerySchema = pageQuerySchema
+  .extend({
+    industry: commaList(industrySchema),
+    sector: commaList(sectorSchema),
+    region: commaList(regionSchema),
+    country: commaList(z.string().toUpperCase().pipe(countrySchema)),
+    stage: commaList(stageSchema),
+    need: commaList(needSchema),
+    /** Leaves out the projects whose minimum ticket, in this `currency`, is higher. */
+    ticket: blankable(z.coerce.number('The ticket must be a number').pipe(amountSchema)),
+    currency: blankable(currencySchema),
+    q: blankable(lineOfText('The search', PROJECT_LIMITS.search)),
+    ownerId: blankable(idSchema),
+  })
+  .refine(({ ticket, currency }) => !ticket || currency, {
+    error: 'Send the currency of the ticket too',
+    path: ['currency'],
+  });
 
-/** `GET /projects`: any value within a filter, all filters together. */
-export const browseQuerySchema = pageQuerySchema.extend({
-  industry: commaList(industrySchema),
-  region: commaList(regionSchema),
-  stage: commaList(stageSchema),
-  need: commaList(needSchema),
-  q: blankable(lineOfText('The search', PROJECT_LIMITS.search)),
-  ownerId: blankable(idSchema),
+const filingSchema = z.object({
+  industry: industrySchema.nullable(),
+  sector: sectorSchema.nullable(),
+  region: regionSchema.nullable(),
+  country: countrySchema.nullable(),
 });
 
-/** A row of Browse, whose `summary` is cut short. The dates are those of the latest listing period. */
-export const listedProjectSchema = completeProjectSchema.omit({ federate: true }).extend({
+/** What members see of a live project. A field reaches them only by being named here and in `listingOf`. */
+const listingSchema = projectCardSchema.required().extend({
+  ...filingSchema.shape,
+  /** In full, as Markdown. */
+  summary: z.string(),
+  stage: stageSchema.nullable(),
+  currency: z.string(),
+  imageUrls: z.array(z.string()),
+  instrument: instrumentSchema.nullable(),
+  minimumTicket: z.int().nullable(),
+  traction: z.array(figureSchema),
+  team: z.array(personSchema),
+  website: z.string().nullable(),
+  links: z.array(z.string()),
+});
+
+/** The server answers with it and the editor previews it, so the two cannot differ. */
+export const listingOf = (project: DraftFields): Listing => ({
+  title: project.title,
+  oneLiner: project.oneLiner,
+  summary: project.summary,
+  logoUrl: project.logoId && uploadPath(project.logoId),
+  imageUrls: project.imageIds.map(uploadPath),
+  industry: project.industry,
+  sector: project.sector,
+  region: project.region,
+  country: project.country,
+  stage: project.stage,
+  needs: project.needs,
+  amountSought: project.amountSought,
+  currency: project.currency,
+  instrument: project.instrument,
+  minimumTicket: project.minimumTicket,
+  amountCommitted: project.amountCommitted,
+  traction: project.traction,
+  team: project.team,
+  website: project.website,
+  links: project.links,
+});
+
+/** `expiresAt` is the end of the latest listing period. */
+const othersProjectSchema = z.object({
   id: idSchema,
   ownerId: idSchema,
   owner: memberSummarySchema,
-  state: z.enum(PROJECT_STATES),
-  publishedAt: instantSchema,
   expiresAt: instantSchema,
   saved: z.boolean(),
 });
 
-const totalsSchema = z.object({ viewers: z.int(), saves: z.int(), contacts: z.int() });
-
-/** One listing period and what it brought. The owner is never counted, and nobody is named. */
-export const periodFiguresSchema = totalsSchema.extend({
-  funding: z.enum(['free', 'paid']),
-  startedAt: instantSchema,
-  endsAt: instantSchema,
-  /** Unique viewers in each 24 hours since the start, up to the present or the end. */
-  viewersByDay: z.array(z.int()),
-  viewersByRole: z.record(roleSchema, z.int()),
+/** A row of Browse. */
+const listedProjectSchema = othersProjectSchema.extend({
+  ...projectCardSchema.shape,
+  ...filingSchema.shape,
+  state: z.literal('active'),
+  publishedAt: instantSchema,
 });
 
-/** The answer to every change, and a row of `GET /projects/mine`. */
+/** Fetching it counts as viewing it. */
+const liveProjectSchema = othersProjectSchema.extend({
+  ...listingSchema.shape,
+  isOwn: z.literal(false),
+  state: z.literal('active'),
+  publishedAt: instantSchema,
+  deck: offeredDeckSchema.nullable(),
+  publicUrl: z.string().nullable(),
+});
+
+const endedProjectSchema = othersProjectSchema.extend({
+  isOwn: z.literal(false),
+  state: z.literal('expired'),
+  ...endedProjectCardSchema.shape,
+});
+
+/** The answer to every change, and a row of Mine. */
 export const ownProjectSchema = draftFieldsSchema.extend({
   isOwn: z.literal(true),
   id: idSchema,
@@ -115,6 +164,11 @@ export const ownProjectSchema = draftFieldsSchema.extend({
   freeSlotUsed: z.boolean(),
   /** The store has not cleared a payment for it yet. It is published when that clears. */
   paymentPending: z.boolean(),
+  /** What was changed between approving a payment and its clearing. It was not published. */
+  laterChanges: draftFieldsSchema.partial().nullable(),
+  /** Its public page, once it is published with `isPublic` or `federate` on. */
+  publicUrl: z.string().nullable(),
+  deck: ownDeckSchema.nullable(),
   /** The running period, or else the last one. */
   figures: periodFiguresSchema.nullable(),
   revision: z.int(),
@@ -122,44 +176,79 @@ export const ownProjectSchema = draftFieldsSchema.extend({
   updatedAt: instantSchema,
 });
 
-/** Another member's project, `active` or `expired`. Fetching a live one counts as viewing it. */
-export const visitedProjectSchema = listedProjectSchema.extend({
-  isOwn: z.literal(false),
-  /** Why the owner closed it early, if they did. */
-  closeReason: z.enum(CLOSE_REASONS).nullable(),
-});
+export const projectDetailSchema = z.discriminatedUnion('isOwn', [
+  ownProjectSchema,
+  z.discriminatedUnion('state', [liveProjectSchema, endedProjectSchema]),
+]);
 
-/** `GET /projects/:id` */
-export const projectDetailSchema = z.discriminatedUnion('isOwn', [ownProjectSchema, visitedProjectSchema]);
-
-/** `GET /projects/:id/offer`: what `POST /projects/:id/publish` would do now. It also re-lists. */
-export const publishOfferSchema = z.object({
-  /** With `payment`, publishing answers 402: buy a listing instead. */
-  funding: z.enum(['free', 'credit', 'payment']),
-  endsAt: instantSchema,
-  /** Other members who follow its industry and region. `null` stands for a small count. */
-  followers: z.object({ members: z.int().nullable(), investors: z.int().nullable() }),
-});
-
-/** `POST /projects/:id/contact` counts the contact and says whom to open a chat with. */
-export const projectContactSchema = z.object({ ownerId: idSchema });
+export const projectRoutes = {
+  browse: route({
+    method: 'GET',
+    path: '/projects',
+    query: browseQuerySchema,
+    answer: pageOf(listedProjectSchema),
+  }),
+  mine: route({
+    method: 'GET',
+    path: '/projects/mine',
+    query: pageQuerySchema,
+    answer: pageOf(ownProjectSchema),
+  }),
+  create: route({
+    method: 'POST',
+    path: '/projects',
+    body: newProjectSchema,
+    answer: ownProjectSchema,
+    status: 201,
+  }),
+  read: route({ method: 'GET', path: '/projects/:id', answer: projectDetailSchema }),
+  edit: route({
+    method: 'PATCH',
+    path: '/projects/:id',
+    body: projectChangeSchema,
+    answer: ownProjectSchema,
+  }),
+  delete: route({ method: 'DELETE', path: '/projects/:id' }),
+  offer: route({ method: 'GET', path: '/projects/:id/offer', answer: publishOfferSchema }),
+  /** Also re-lists. `revision` is the one that was previewed. */
+  publish: route({
+    method: 'POST',
+    path: '/projects/:id/publish',
+    access: 'contributor',
+    body: z.object({ revision: revisionSchema.optional() }).prefault({}),
+    answer: ownProjectSchema,
+  }),
+  close: route({
+    method: 'POST',
+    path: '/projects/:id/close',
+    body: z.object({ reason: oneOf('reason', CLOSE_REASONS).default('other') }).prefault({}),
+    answer: ownProjectSchema,
+  }),
+  /** Counts the contact, and says whom to open a chat with. */
+  contact: route({
+    method: 'POST',
+    path: '/projects/:id/contact',
+    access: 'contributor',
+    answer: z.object({ ownerId: idSchema }),
+  }),
+};
 
 export type ProjectState = (typeof PROJECT_STATES)[number];
-export type CloseReason = (typeof CLOSE_REASONS)[number];
 export type EndReason = (typeof END_REASONS)[number];
-export type CompleteProject = z.infer<typeof completeProjectSchema>;
-export type DraftFields = z.infer<typeof draftFieldsSchema>;
 export type NewProject = z.infer<typeof newProjectSchema>;
 export type ProjectChange = z.infer<typeof projectChangeSchema>;
-export type CloseProject = z.infer<typeof closeProjectSchema>;
 export type BrowseQuery = z.infer<typeof browseQuerySchema>;
+export type Listing = z.infer<typeof listingSchema>;
 export type ListedProject = z.infer<typeof listedProjectSchema>;
-export type PeriodFigures = z.infer<typeof periodFiguresSchema>;
 export type OwnProject = z.infer<typeof ownProjectSchema>;
-export type VisitedProject = z.infer<typeof visitedProjectSchema>;
+export type LiveProject = z.infer<typeof liveProjectSchema>;
+export type EndedProject = z.infer<typeof endedProjectSchema>;
+export type VisitedProject = LiveProject | EndedProject;
 export type ProjectDetail = z.infer<typeof projectDetailSchema>;
-export type PublishOffer = z.infer<typeof publishOfferSchema>;
-export type ProjectContact = z.infer<typeof projectContactSchema>;
 
-/** Socket event, without data: a payment, a refund, the clock or a moderator changed one's own projects. */
+/** Socket event, without data: a payment, the clock, a moderator or a deck's reader changed one's projects. */
 export const PROJECTS_CHANGED = 'projects.changed';
+
+/** Socket event to the owner, with `ProjectEdited`, so that their other devices follow an edit. */
+export const PROJECT_EDITED = 'projects.edited';
+export type ProjectEdited = Pick<OwnProject, 'id' | 'revision'>;

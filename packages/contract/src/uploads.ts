@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { idSchema } from './fields';
+import { route } from './route';
 
 export const IMAGE_LIMITS = { longestSide: 1600, bytes: 15 * 1024 * 1024, pixels: 60_000_000 } as const;
 
-/** The answer to `POST /uploads`, whose multipart field is `file`. `url` is a path on the API. */
+/** `url` is a path on the API. */
 export const uploadedImageSchema = z.object({
   id: idSchema,
   url: z.string(),
@@ -11,3 +12,11 @@ export const uploadedImageSchema = z.object({
   height: z.int(),
 });
 export type UploadedImage = z.infer<typeof uploadedImageSchema>;
+
+export const uploadPath = (id: string) => `/uploads/${id}`;
+
+export const uploadRoutes = {
+  upload: route({ method: 'POST', path: '/uploads', upload: true, answer: uploadedImageSchema, status: 201 }),
+  /** Public because an image tag cannot send a token. The id cannot be guessed. */
+  read: route({ method: 'GET', path: '/uploads/:id', access: 'public', produces: 'image/jpeg' }),
+};

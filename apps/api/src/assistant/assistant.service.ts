@@ -10,7 +10,6 @@ import { createHash, randomUUID } from 'node:crypto';
 import { Clock } from '../common/clock';
 import { ApiError, invalid } from '../common/errors';
 import { LiveProjects } from '../projects/live-projects';
-import { ProjectRecords } from '../projects/project-records';
 import type { Project } from '../projects/project.entity';
 import { readAnswer } from './answer-text';
 import { briefingFor, HISTORY } from './briefing';
@@ -36,7 +35,6 @@ export class AssistantService {
     private readonly threads: Threads,
     private readonly newsFinder: NewsFinder,
     private readonly liveProjects: LiveProjects,
-    private readonly projects: ProjectRecords,
     private readonly clock: Clock,
   ) {}
 
@@ -125,11 +123,10 @@ export class AssistantService {
 
   private async visibleProject(memberId: string, id: string): Promise<Project | undefined> {
     try {
-      await this.liveProjects.assertVisible(memberId, id);
+      return await this.liveProjects.readableBy(memberId, id);
     } catch (error) {
       if (error instanceof ApiError) return undefined;
       throw error;
     }
-    return (await this.projects.find({ id })) ?? undefined;
   }
 }

@@ -1,16 +1,18 @@
 import type { PurchaseStatus } from '@investor-network/contract/billing';
-import { completeProjectSchema, LISTING_DAYS, PROJECTS_CHANGED } from '@investor-network/contract/projects';
-import { Injectable } from '@nestjs/common';
+import { publishableSchema } from '@investor-network/contract/project-fields';
+import { LISTING_DAYS, PROJECTS_CHANGED } from '@investor-network/contract/projects';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { conflict } from '../common/errors';
 import { Sockets } from '../common/realtime/sockets';
 import { parseInput } from '../common/validation';
 import { Database } from '../database/database';
 import { MembersService } from '../members/members.service';
 import { NoticesService } from '../notices/notices.service';
-import { Listings, refuseIfRemoved } from '../projects/listings';
+import { ListingFunds, type Payments } from '../projects/listing-funds';
+import { Listings } from '../projects/listings';
 import { ProjectRecords } from '../projects/project-records';
+import { refuseIfRemoved } from '../projects/project-state';
 import type { Project } from '../projects/project.entity';
-import { LedgerEntry } from './purchase.entity';
 
 interface Payment {
   id: string;
@@ -37,33 +39,64 @@ type Outcome = keyof typeof NEWS | undefined;
 
 /** What a payment for a listing does to projects. A granted payment that starts no period is a credit. */
 @Injectable()
-export class ListingPayments {
+export class ListingPayments implements Payments, OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly records: ProjectRecords,
     private readonly listings: Listings,
+    private readonly funds: ListingFunds,
     private readonly members: MembersService,
     private readonly notices: NoticesService,
     private readonly sockets: Sockets,
   ) {}
 
-  /** Refuses before the store opens, while refusing still costs nothing. */
-  async checkPayable(project: Project): Promise<void> {
+  onModuleInit(): void {
+    this.funds.register(this);
+  }
+
+  async creditOf(memberId: string): Promise<string | undefined> {
+    const sql = 'SELECT id FROM listing_credits WHERE member_id = $1 ORDER BY created_at, id LIMIT 1';
+    return (await this.database.first<{ id: string }>(sql, [memberId]))?.id;
+  }
+
+  async assign(purchaseId: string, { id, state }: Pick<Project, 'id' | 'state'>): Promise<void> {
+    const kind = state === 'draft' ? 'new' : 'relist';
+    await this.database.rows('UPDATE purchases SET project_id = $2, kind = $3 WHERE id = $1', [
+      purchaseId,
+      id,
+      kind,
+    ]);
+  }
+
+  async pendingAmong(projectIds: string[]): Promise<string[]> {
+    const text = `SELECT project_id AS id FROM purchases WHERE project_id = ANY($1) AND status = 'pending'`;
+    const rows = await this.database.rows<{ id: string }>({ name: 'pending-payments', text }, [projectIds]);
+    return rows.map(({ id }) => id);
+  }
+
+  /** Refuses before the store opens, while refusing still costs nothing. Otherwise the text counts as approved. */
+  async approve(project: Project, revision?: number): Promise<void> {
     refuseIfRemoved(project);
     if (!this.listings.isUnlisted(project))
       throw conflict('This project is already live', 'payment_not_needed');
-    parseInput(completeProjectSchema, project);
+    parseInput(publishableSchema, project);
     if ((await this.listings.fundingFor(project)).source !== 'payment')
       throw conflict('You can publish this project without paying', 'payment_not_needed');
-    if (await this.database.manager.existsBy(LedgerEntry, { projectId: project.id, status: 'pending' }))
+    if ((await this.pendingAmong([project.id])).length > 0)
       throw conflict('A payment for this project is still waiting at the store', 'payment_pending');
+    await this.listings.approve(project, revision);
   }
 
-  /** Call it in the member's turn, when a payment is new or its status has changed. */
+  /** Call it with the member's lock, when a payment is new or its status has changed. */
   async follow(payment: Payment): Promise<void> {
     const { id, memberId, projectId, status, checkedAt } = payment;
     const project = projectId ? await this.records.find({ id: projectId, ownerId: memberId }) : null;
-    if (project && status === 'pending') await this.listings.assignPurchase(id, project);
+    if (project && status === 'pending') {
+      await this.assign(id, project);
+      // A receipt that came without an intent approves the text as it is now.
+      if (!project.approved) await this.listings.approve(project);
+    }
+    if (project && status === 'cancelled') await this.listings.forgetApproval(project);
     await this.sockets.sendToMembers([memberId], PROJECTS_CHANGED);
 
     const outcome = await this.carryOut(payment, project);
@@ -81,7 +114,8 @@ export class ListingPayments {
 
   private async carryOut(payment: Payment, project: Project | null): Promise<Outcome> {
     if (payment.status === 'granted') return this.spend(payment, project);
-    if (payment.status === 'refunded') return this.takeBack(payment);
+    if (payment.status === 'refunded')
+      return (await this.listings.endPaidBy(payment.memberId, payment.id)) ? 'ended' : 'refunded';
     return payment.status === 'cancelled' ? 'cancelled' : undefined;
   }
 
@@ -89,27 +123,13 @@ export class ListingPayments {
     // After a reversed refund, a payment whose period had run its course has nothing left to give.
     if (!(await this.database.first('SELECT FROM listing_credits WHERE id = $1', [id]))) return undefined;
     const isAwaited = project && (!wasGranted || project.endReason === 'refunded');
-    if (!isAwaited || !(await this.canGoLive(project))) return 'credited';
-    await this.listings.start(project, id);
-    return 'published';
+    if (!isAwaited || !(await this.mayPublish(project.ownerId))) return 'credited';
+    return (await this.listings.startPaid(project, id)) ? 'published' : 'credited';
   }
 
-  private async takeBack({ id, memberId }: Payment): Promise<Outcome> {
-    const running = await this.database.first<{ projectId: string }>(
-      'SELECT project_id AS "projectId" FROM listing_periods WHERE member_id = $1 AND purchase_id = $2 AND end_reason IS NULL',
-      [memberId, id],
-    );
-    if (!running) return 'refunded';
-    await this.listings.end(await this.records.own(memberId, running.projectId), 'refunded');
-    return 'ended';
-  }
-
-  private async canGoLive(project: Project): Promise<boolean> {
-    const { isOnboarded, needsEmailConfirmation } = await this.members.me(project.ownerId);
-    const { isVisible } = await this.members.get(project.ownerId);
-    const mayPublish = isOnboarded && isVisible && !needsEmailConfirmation;
-    return (
-      mayPublish && this.listings.isUnlisted(project) && completeProjectSchema.safeParse(project).success
-    );
+  private async mayPublish(memberId: string): Promise<boolean> {
+    const { isOnboarded, needsEmailConfirmation } = await this.members.me(memberId);
+    const { isVisible } = await this.members.get(memberId);
+    return isOnboarded && isVisible && !needsEmailConfirmation;
   }
 }

@@ -64,11 +64,12 @@ export class PurchasesService implements OnModuleInit {
     );
   }
 
-  intend(memberId: string, { productId, projectId }: NewIntent): Promise<Intent> {
+  intend(memberId: string, { productId, projectId, revision }: NewIntent): Promise<Intent> {
     if (projectId && productId !== 'listing')
       throw invalid('Only a listing is bought for a project', 'projectId');
-    return this.projects.inTurn(memberId, async () => {
-      if (projectId) await this.listingPayments.checkPayable(await this.projects.own(memberId, projectId));
+    return this.projects.withOwnerLock(memberId, async () => {
+      if (projectId)
+        await this.listingPayments.approve(await this.projects.own(memberId, projectId), revision);
       if (productId !== 'listing') await this.premium.checkPayable(memberId);
       return this.database.one<Intent>(
         'INSERT INTO purchase_intents (member_id, product_id, project_id, created_at) VALUES ($1, $2, $3, $4) RETURNING id',

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, open, opendir, rm, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, open, opendir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { hasErrorCode } from './operator-error';
@@ -7,6 +7,8 @@ import { hasErrorCode } from './operator-error';
 /** Keys are made by the server, never by a member: `images/<id>.jpg`. */
 export abstract class FileStore {
   abstract put(key: string, content: Buffer): Promise<void>;
+  /** Stores a copy of a local file, without holding it in memory. */
+  abstract putFile(key: string, source: string): Promise<void>;
   abstract read(key: string): Promise<Readable | undefined>;
   abstract remove(key: string): Promise<void>;
   abstract keys(): AsyncIterable<string>;
@@ -18,9 +20,14 @@ export class DiskFileStore extends FileStore {
   }
 
   async put(key: string, content: Buffer): Promise<void> {
-    const path = join(this.folder, key);
-    await mkdir(dirname(path), { recursive: true });
-    await writeFile(path, content, { flush: true });
+    await writeFile(await this.pathToWrite(key), content, { flush: true });
+  }
+
+  async putFile(key: string, source: string): Promise<void> {
+    const path = await this.pathToWrite(key);
+    await copyFile(source, path);
+    const copy = await open(path, 'r+');
+    await copy.sync().finally(() => copy.close());
   }
 
   async read(key: string): Promise<Readable | undefined> {
@@ -42,5 +49,11 @@ export class DiskFileStore extends FileStore {
       if (entry.isDirectory()) yield* this.keys(`${within}${entry.name}/`);
       else yield within + entry.name;
     }
+  }
+
+  private async pathToWrite(key: string): Promise<string> {
+    const path = join(this.folder, key);
+    await mkdir(dirname(path), { recursive: true });
+    return path;
   }
 }

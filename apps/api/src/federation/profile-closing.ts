@@ -21,7 +21,7 @@ export class ProfileClosing {
 
   /** Other servers refuse a deleted actor for good, so a later profile needs another handle. */
   close(memberId: string): Promise<void> {
-    return this.projects.inTurn(memberId, async () => {
+    return this.projects.withOwnerLock(memberId, async () => {
       const actor = await this.actors.ofMember(memberId);
       if (!actor) return;
       // Anything left switched on would open a new profile.

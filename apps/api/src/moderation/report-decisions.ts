@@ -1,10 +1,10 @@
+import { excerpt } from '@investor-network/contract/markdown';
 import type { Dismissal, Removal } from '@investor-network/contract/moderation';
 import type { ReportTarget } from '@investor-network/contract/safety';
 import { Injectable } from '@nestjs/common';
 import { conflict, forbidden, notFound } from '../common/errors';
 import { Database } from '../database/database';
 import { NoticesService } from '../notices/notices.service';
-import { excerptOf } from '../projects/project-text';
 import { Reportables, type ReportedContent } from '../reports/reportables';
 import { ReportsService } from '../reports/reports.service';
 import { ModerationLog } from './moderation-log';
@@ -23,7 +23,9 @@ const alreadyDecided = () => conflict('Another moderator has already decided thi
 /** A post has no title of its own, and a profile's or a chat's is a member's name, which the log must not store. */
 function subjectOf({ targetType, content }: Report): string | undefined {
   if (!content || targetType === 'member' || targetType === 'chat') return undefined;
-  return targetType === 'post' ? excerptOf(content.text) || content.title : content.title;
+  return targetType === 'post'
+    ? excerpt(content.text.replace(/\s+/g, ' '), 280) || content.title
+    : content.title;
 }
 
 @Injectable()

@@ -4,6 +4,7 @@ import { Jobs } from '../common/jobs/jobs';
 import { Secrets } from '../common/secrets';
 import { Database } from '../database/database';
 import { PROFILE_CHANGED } from '../members/member-events';
+import { memberRowsSql } from '../members/member-sql';
 import { MembersService } from '../members/members.service';
 
 const KEPT_FOR = `interval '24 months'`;
@@ -16,7 +17,7 @@ function mailboxOf(email: string): string {
     : `${name}@${domain}`;
 }
 
-/** A member's one free listing, which a new account on a deleted one's mailbox does not get again. */
+/** A mailbox's one free listing, which another account on it does not get again, even after the first is deleted. */
 @Injectable()
 export class FreeSlots implements OnModuleInit {
   constructor(
@@ -28,14 +29,7 @@ export class FreeSlots implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    // A returning member learns it while onboarding, before any screen promises a free listing.
-    this.jobs.subscribe(PROFILE_CHANGED, 'free-slot', async ({ memberId }) => {
-      const member = await this.database.first<{ email: string }>(
-        'SELECT email FROM members WHERE id = $1 AND NOT free_slot_used',
-        [memberId],
-      );
-      if (member && (await this.wasSpentBefore(member.email))) await this.spend(memberId);
-    });
+    this.jobs.subscribe(PROFILE_CHANGED, 'free-slot', ({ memberId }) => this.noteSpentMailbox(memberId));
     this.jobs.schedule('projects.forget-mailboxes', '50 3 * * *', () =>
       this.database.rows(`DELETE FROM spent_free_slots WHERE kept_since + ${KEPT_FOR} <= $1`, [
         this.clock.now(),
@@ -45,11 +39,26 @@ export class FreeSlots implements OnModuleInit {
 
   async isUnspent(memberId: string): Promise<boolean> {
     const { freeSlotUsed, email } = await this.members.get(memberId);
-    return !freeSlotUsed && !(await this.wasSpentBefore(email));
+    return !freeSlotUsed && !(await this.isMailboxSpent(email));
   }
 
-  spend(memberId: string): Promise<void> {
-    return this.members.update(memberId, { freeSlotUsed: true });
+  /** Accounts on one mailbox then decide one after the other, and the later is asked to pay. */
+  async withMailboxLock<Result>(memberId: string, work: () => Promise<Result>): Promise<Result> {
+    const { email } = await this.members.get(memberId);
+    return this.database.lock(`free listing ${mailboxOf(email)}`, work);
+  }
+
+  /** Gives the mailbox, which the free period holds under a unique index. */
+  async spend(memberId: string): Promise<string> {
+    await this.members.update(memberId, { freeSlotUsed: true });
+    return mailboxOf((await this.members.get(memberId)).email);
+  }
+
+  /** Marks the slot as used if another account spent it, so that no screen promises a free listing. */
+  async noteSpentMailbox(memberId: string): Promise<void> {
+    const sql = `SELECT FROM ${memberRowsSql} m WHERE id = $1 AND NOT free_slot_used`;
+    if ((await this.database.first(sql, [memberId])) && !(await this.isUnspent(memberId)))
+      await this.spend(memberId);
   }
 
   async rememberMailbox(memberId: string): Promise<void> {
@@ -61,9 +70,13 @@ export class FreeSlots implements OnModuleInit {
     ]);
   }
 
-  private async wasSpentBefore(email: string): Promise<boolean> {
-    const sql = 'SELECT FROM spent_free_slots WHERE mailbox_hash = $1';
-    return (await this.database.first(sql, [this.hashOf(email)])) !== undefined;
+  private async isMailboxSpent(email: string): Promise<boolean> {
+    const spent = await this.database.first(
+      `SELECT FROM listing_periods WHERE free_mailbox = $1
+       UNION ALL SELECT FROM spent_free_slots WHERE mailbox_hash = $2`,
+      [mailboxOf(email), this.hashOf(email)],
+    );
+    return spent !== undefined;
   }
 
   private hashOf(email: string): string {

@@ -57,7 +57,7 @@ export class ListingReminders implements OnModuleInit {
     for (const days of NOTICE_DAYS.toReversed()) due.push(await this.dueWithin(days));
     await tryEach(
       due.flat(),
-      ({ id, ownerId }) => this.records.inTurn(ownerId, () => this.attend(id)),
+      ({ id, ownerId }) => this.records.withOwnerLock(ownerId, () => this.attend(id)),
       'listings were not attended to',
     );
   }

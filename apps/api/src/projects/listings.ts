@@ -1,67 +1,84 @@
-import {
-  completeProjectSchema,
-  LISTING_DAYS,
-  SMALLEST_AUDIENCE,
-  type CloseReason,
-  type EndReason,
-  type PublishOffer,
-} from '@investor-network/contract/projects';
+import type { CloseReason } from '@investor-network/contract/project-card';
+import { draftFieldsOf, publishableSchema } from '@investor-network/contract/project-fields';
+import { LISTING_DAYS, type EndReason } from '@investor-network/contract/projects';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { ApiError, conflict } from '../common/errors';
 import { parseInput } from '../common/validation';
 import { Database } from '../database/database';
+import { approvedVersionOf } from './approved-version';
 import { FreeSlots } from './free-slots';
+import { ListingFunds } from './listing-funds';
 import { ProjectRecords } from './project-records';
-import { listingEnd, NOTICE_DAYS, stateAfter, stateAt } from './project-state';
+import {
+  listingEnd,
+  NOTICE_DAYS,
+  refuseIfOutdated,
+  refuseIfRemoved,
+  stateAfter,
+  stateAt,
+} from './project-state';
 import type { Project } from './project.entity';
 
 type Funding = { source: 'free' | 'payment'; purchaseId: null } | { source: 'credit'; purchaseId: string };
 
-export function refuseIfRemoved({ state }: Project): void {
-  if (state === 'removed') throw conflict('A moderator removed this project', 'project_removed');
-}
-
-/** Starts and ends listing periods. Methods that take a `Project` run in its owner's turn. */
+/** Starts and ends listing periods. Methods that take a `Project` need its owner's lock. */
 @Injectable()
 export class Listings {
   constructor(
     private readonly database: Database,
     private readonly records: ProjectRecords,
     private readonly freeSlots: FreeSlots,
+    private readonly funds: ListingFunds,
     private readonly clock: Clock,
   ) {}
 
-  async offer(ownerId: string, id: string): Promise<PublishOffer> {
-    const project = await this.records.own(ownerId, id);
-    refuseIfRemoved(project);
-    const { members, investors } = await this.database.one<{ members: number; investors: number }>(
-      `SELECT count(*) AS members, count(*) FILTER (WHERE role = 'investor') AS investors FROM members
-       WHERE is_visible AND id <> $1 AND industries @> ARRAY[$2] AND regions @> ARRAY[$3]`,
-      [ownerId, project.industry, project.region],
-    );
-    const unlessSmall = (count: number) => (count < SMALLEST_AUDIENCE ? null : count);
-    return {
-      funding: (await this.fundingFor(project)).source,
-      endsAt: listingEnd(this.clock.now()).toISOString(),
-      followers: { members: unlessSmall(members), investors: unlessSmall(investors) },
-    };
-  }
-
-  publish(ownerId: string, id: string): Promise<void> {
+  publish(ownerId: string, id: string, revision?: number): Promise<void> {
     return this.records.change(ownerId, id, async (project) => {
       refuseIfRemoved(project);
+      refuseIfOutdated(project, revision);
       if (!this.isUnlisted(project)) return;
-      parseInput(completeProjectSchema, project);
-      const { source, purchaseId } = await this.fundingFor(project);
-      if (source === 'payment')
-        throw new ApiError(
-          402,
-          'payment_required',
-          `Listing this project for ${LISTING_DAYS} days needs a one-time payment`,
-        );
-      await this.start(project, purchaseId);
+      parseInput(publishableSchema, project);
+      await this.freeSlots.withMailboxLock(ownerId, async () => {
+        const { source, purchaseId } = await this.fundingFor(project);
+        if (source === 'payment')
+          throw new ApiError(
+            402,
+            'payment_required',
+            `Listing this project for ${LISTING_DAYS} days needs a one-time payment`,
+          );
+        await this.start(project, purchaseId);
+      });
     });
+  }
+
+  /** Keeps the text that the owner agrees to pay for, so that a payment which clears later publishes just that. */
+  async approve(project: Project, revision?: number): Promise<void> {
+    refuseIfOutdated(project, revision);
+    await this.records.write(project, { approved: draftFieldsOf(project) });
+  }
+
+  forgetApproval(project: Project): Promise<void> {
+    return this.records.write(project, { approved: null });
+  }
+
+  /** Publishes the approved text, or else the present one. False if the project cannot go live. */
+  async startPaid(project: Project, purchaseId: string): Promise<boolean> {
+    const { fields, laterChanges } = approvedVersionOf(project);
+    if (!this.isUnlisted(project) || !publishableSchema.safeParse(fields).success) return false;
+    const putBack = laterChanges && { ...fields, laterChanges, revision: project.revision + 1 };
+    await this.start(project, purchaseId, { ...putBack });
+    return true;
+  }
+
+  /** Ends the running period that a refunded payment paid for. False if there is none. */
+  async endPaidBy(memberId: string, purchaseId: string): Promise<boolean> {
+    const running = await this.database.first<{ projectId: string }>(
+      'SELECT project_id AS "projectId" FROM listing_periods WHERE member_id = $1 AND purchase_id = $2 AND end_reason IS NULL',
+      [memberId, purchaseId],
+    );
+    if (running) await this.end(await this.records.own(memberId, running.projectId), 'refunded');
+    return running !== undefined;
   }
 
   close(ownerId: string, id: string, reason: CloseReason): Promise<void> {
@@ -92,15 +109,12 @@ export class Listings {
   async fundingFor({ ownerId, state }: Project): Promise<Funding> {
     if (state === 'draft' && (await this.freeSlots.isUnspent(ownerId)))
       return { source: 'free', purchaseId: null };
-    const credit = await this.database.first<{ id: string }>(
-      'SELECT id FROM listing_credits WHERE member_id = $1 ORDER BY created_at, id LIMIT 1',
-      [ownerId],
-    );
-    return credit ? { source: 'credit', purchaseId: credit.id } : { source: 'payment', purchaseId: null };
+    const purchaseId = await this.funds.payments.creditOf(ownerId);
+    return purchaseId ? { source: 'credit', purchaseId } : { source: 'payment', purchaseId: null };
   }
 
   /** Without a purchase it spends the free slot. Unique indexes refuse a second use of either. */
-  async start(project: Project, purchaseId: string | null): Promise<void> {
+  private async start(project: Project, purchaseId: string | null, fields?: Partial<Project>): Promise<void> {
     const { id, ownerId } = project;
     await this.endPeriod(project, 'ran-out');
     const publishedAt = this.clock.now();
@@ -109,27 +123,26 @@ export class Listings {
       expiresAt: listingEnd(publishedAt),
       periodNumber: project.periodNumber + 1,
     };
+    if (purchaseId) await this.funds.payments.assign(purchaseId, project);
+    const freeMailbox = purchaseId ? null : await this.freeSlots.spend(ownerId);
     await this.database.rows(
-      `INSERT INTO listing_periods (member_id, project_id, number, purchase_id, started_at, ends_at)
-       VALUES ($1, $2, $3, $4, $5, $6)`,
-      [ownerId, id, period.periodNumber, purchaseId, publishedAt, period.expiresAt],
+      `INSERT INTO listing_periods (member_id, project_id, number, purchase_id, free_mailbox, started_at, ends_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+      [ownerId, id, period.periodNumber, purchaseId, freeMailbox, publishedAt, period.expiresAt],
     );
-    if (purchaseId) await this.assignPurchase(purchaseId, project);
-    else await this.freeSlots.spend(ownerId);
-    const freeSlotUsed = project.freeSlotUsed || !purchaseId;
     await this.records.save(
       project,
-      { ...period, state: 'active', endReason: null, nextNoticeDays: NOTICE_DAYS[0], freeSlotUsed },
+      {
+        ...fields,
+        ...period,
+        state: 'active',
+        approved: null,
+        endReason: null,
+        nextNoticeDays: NOTICE_DAYS[0],
+        freeSlotUsed: project.freeSlotUsed || !purchaseId,
+      },
       'published',
     );
-  }
-
-  async assignPurchase(purchaseId: string, { id, state }: Project): Promise<void> {
-    await this.database.rows('UPDATE purchases SET project_id = $2, kind = $3 WHERE id = $1', [
-      purchaseId,
-      id,
-      state === 'draft' ? 'new' : 'relist',
-    ]);
   }
 
   async end(project: Project, reason: EndReason): Promise<void> {

@@ -1,11 +1,12 @@
-import { completeProjectSchema, type CompleteProject } from '@investor-network/contract/projects';
+import { publishableSchema, type PublishableFields } from '@investor-network/contract/project-fields';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { conflict, notFound } from '../common/errors';
 import { Database } from '../database/database';
-import { ProjectBrowsing } from './project-browsing';
 import { ProjectRecords } from './project-records';
 import { stateAt } from './project-state';
+import type { Project } from './project.entity';
+import { VisitedProjects } from './visited-projects';
 
 type Standing = Parameters<typeof stateAt>[0];
 
@@ -20,15 +21,15 @@ export class LiveProjects {
   constructor(
     private readonly database: Database,
     private readonly records: ProjectRecords,
-    private readonly browsing: ProjectBrowsing,
+    private readonly visited: VisitedProjects,
     private readonly clock: Clock,
   ) {}
 
   /** Inside a transaction, the project then stays as it is until that ends. */
-  ownedBy(memberId: string, id: string): Promise<CompleteProject & { id: string }> {
+  ownedBy(memberId: string, id: string): Promise<PublishableFields & { id: string }> {
     return this.records.change(memberId, id, (project) => {
       this.refuseUnlessLive(project);
-      return Promise.resolve({ ...completeProjectSchema.parse(project), id });
+      return Promise.resolve({ ...publishableSchema.parse(project), id });
     });
   }
 
@@ -40,12 +41,20 @@ export class LiveProjects {
   }
 
   async assertVisible(memberId: string, id: string): Promise<void> {
-    if (!(await this.records.find({ id, ownerId: memberId }))) await this.browsing.find(memberId, id);
+    if (!(await this.records.find({ id, ownerId: memberId }))) await this.visited.find(memberId, id);
+  }
+
+  /** The whole project, for its owner or while it is live. An ended one is refused, like a hidden one. */
+  async readableBy(memberId: string, id: string): Promise<Project> {
+    const project = await this.records.find({ id });
+    if (!project) throw notFound('project');
+    if (project.ownerId !== memberId) await this.visited.findLive(memberId, id);
+    return project;
   }
 
   /** Counts a contact, as the project's Contact button does. */
   async contact(memberId: string, id: string): Promise<void> {
-    await this.browsing.contact(memberId, id);
+    await this.visited.contact(memberId, id);
   }
 
   private refuseUnlessLive(project: Standing): void {

@@ -1,4 +1,6 @@
-import { completeProjectSchema, PROJECTS_CHANGED } from '@investor-network/contract/projects';
+import { cardOf, endedCardOf } from '@investor-network/contract/project-card';
+import { publishableSchema, type DraftFields } from '@investor-network/contract/project-fields';
+import { PROJECT_EDITED, PROJECTS_CHANGED, type ProjectEdited } from '@investor-network/contract/projects';
 import { Injectable } from '@nestjs/common';
 import { notFound } from '../common/errors';
 import { Jobs } from '../common/jobs/jobs';
@@ -7,20 +9,36 @@ import { Database } from '../database/database';
 import { FeedIndex } from '../feed/feed-index';
 import { plainWords } from '../feed/search-terms';
 import { MembersService } from '../members/members.service';
+import { UploadsService } from '../uploads/uploads.service';
 import { PROJECT_CHANGED, type ProjectChanged } from './project-events';
-import { excerptOf, wordsSql } from './project-text';
+import { searchedTextOf, wordsSql } from './project-text';
 import { Project } from './project.entity';
 
-/** Reads and writes a project's row, and keeps the feed, the search and subscribers in step with it. */
+export const picturesIn = (fields: Partial<DraftFields> | null | undefined): string[] =>
+  [fields?.logoId ?? [], fields?.imageIds ?? []].flat();
+
+/** A picture is kept while any version of the project shows it. */
+const picturesOf = (project: Partial<Project>) => [
+  ...new Set([project, project.approved, project.laterChanges].flatMap(picturesIn)),
+];
+
+/** Reads and writes a project's row, and keeps its pictures, the feed, the search and subscribers in step with it. */
 @Injectable()
 export class ProjectRecords {
   constructor(
     private readonly database: Database,
     private readonly members: MembersService,
+    private readonly uploads: UploadsService,
     private readonly feed: FeedIndex,
     private readonly jobs: Jobs,
     private readonly sockets: Sockets,
   ) {}
+
+  /** Every column, for plain SQL on a busy path: making entities costs more than reading the rows. */
+  columnsSql(project: string): string {
+    const { columns } = this.database.manager.dataSource.getMetadata(Project);
+    return columns.map((column) => `${project}.${column.databaseName} AS "${column.propertyName}"`).join();
+  }
 
   find(where: { id: string; ownerId?: string }): Promise<Project | null> {
     return this.database.manager.findOneBy(Project, where);
@@ -33,10 +51,10 @@ export class ProjectRecords {
   }
 
   /**
-   * Every change to a member's projects, free slot or payments takes turns on that member's row.
+   * Every change to a member's projects, free slot or payments locks that member's row.
    * One lock for all three leaves no order of locks to get wrong.
    */
-  inTurn<Result>(ownerId: string, work: () => Promise<Result>): Promise<Result> {
+  withOwnerLock<Result>(ownerId: string, work: () => Promise<Result>): Promise<Result> {
     return this.database.transaction(async () => {
       await this.members.get(ownerId, { lock: true });
       return work();
@@ -44,29 +62,60 @@ export class ProjectRecords {
   }
 
   change<Result>(ownerId: string, id: string, work: (project: Project) => Promise<Result>): Promise<Result> {
-    return this.inTurn(ownerId, async () => work(await this.own(ownerId, id)));
+    return this.withOwnerLock(ownerId, async () => work(await this.own(ownerId, id)));
+  }
+
+  async insert(draft: Partial<Project> & Pick<Project, 'id' | 'ownerId'>): Promise<void> {
+    await this.uploads.claim(draft.ownerId, picturesOf(draft));
+    await this.database.manager.insert(Project, draft);
+    await this.tellOfEdit({ ...draft, revision: 1 });
+  }
+
+  /** For what nobody else sees. Otherwise use `save`. */
+  async write(project: Project, values: Partial<Project>): Promise<void> {
+    const [before, after] = [picturesOf(project), picturesOf({ ...project, ...values })];
+    const [added, dropped] = [
+      after.filter((id) => !before.includes(id)),
+      before.filter((id) => !after.includes(id)),
+    ];
+    await this.uploads.claim(project.ownerId, added);
+    if (dropped.length > 0) await this.uploads.discard(dropped);
+    await this.database.manager.update(Project, project.id, values);
   }
 
   async save(project: Project, values: Partial<Project>, change: ProjectChanged['change']): Promise<void> {
-    await this.database.manager.update(Project, project.id, values);
+    await this.write(project, values);
     await this.announce({ ...project, ...values }, change);
   }
 
-  async announce(project: Project, change: ProjectChanged['change']): Promise<void> {
+  async delete(project: Project): Promise<void> {
+    await this.uploads.discard(picturesOf(project));
+    await this.database.manager.delete(Project, project.id);
+    await this.announce(project, 'deleted');
+  }
+
+  private async announce(project: Project, change: ProjectChanged['change']): Promise<void> {
     const { id, ownerId, federate, publishedAt, expiresAt } = project;
+    if (change === 'edited') await this.tellOfEdit(project);
+    else await this.sockets.sendToMembers([ownerId], PROJECTS_CHANGED);
     if (!publishedAt || !expiresAt) return;
     if (change === 'removed' || change === 'deleted') await this.feed.remove('project', [id]);
     else await this.index(project, publishedAt, expiresAt);
     await this.jobs.publish(PROJECT_CHANGED, { projectId: id, ownerId, change, federate });
-    await this.sockets.sendToMembers([ownerId], PROJECTS_CHANGED);
+  }
+
+  private tellOfEdit({ id, ownerId, revision }: ProjectEdited & { ownerId: string }): Promise<void> {
+    return this.sockets.sendToMembers([ownerId], PROJECT_EDITED, { id, revision } satisfies ProjectEdited);
   }
 
   private async index(project: Project, publishedAt: Date, expiresAt: Date): Promise<void> {
     const { id, ownerId } = project;
-    const { industry, region, federate, ...card } = completeProjectSchema.parse(project);
-    const text = `${card.title}\n${card.summary}`;
-    await this.database.rows(`UPDATE projects SET words = ${wordsSql('$2')} WHERE id = $1`, [
+    const fields = publishableSchema.parse(project);
+    const { industry, sector, region, country, needs } = fields;
+    const [card, text] = [cardOf(fields), searchedTextOf(fields)];
+    await this.database.rows(`UPDATE projects SET excerpt = $2, words = ${wordsSql('$3')} WHERE id = $1`, [
       id,
+      card.summary,
       plainWords(text),
     ]);
     await this.feed.put([
@@ -76,11 +125,14 @@ export class ProjectRecords {
         ownerId,
         publishedAt,
         expiresAt,
-        industries: [industry],
-        regions: [region],
-        topics: [card.needs.includes('investor') ? 'funding' : 'partnerships'],
         text,
-        card: { ...card, summary: excerptOf(card.summary) },
+        card,
+        endedCard: endedCardOf(project),
+        industries: [industry],
+        sectors: sector ? [sector] : [],
+        regions: [region],
+        countries: country ? [country] : [],
+        topics: [needs.includes('investor') ? 'funding' : 'partnerships'],
       },
     ]);
   }

@@ -1,3 +1,4 @@
+import { uploadPath } from '@investor-network/contract/uploads';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
@@ -6,8 +7,9 @@ import { FreeSlots } from './free-slots';
 import { Listings } from './listings';
 import { OwnProjects } from './own-projects';
 import { ProjectEditing } from './project-editing';
-import { ProjectRecords } from './project-records';
+import { picturesIn, ProjectRecords } from './project-records';
 import { stateAfter } from './project-state';
+import { writtenTextOf } from './project-text';
 
 /** Projects' part in moderation, and in downloading and deleting an account. */
 @Injectable()
@@ -31,7 +33,8 @@ export class ProjectRegistrations implements OnModuleInit {
         return {
           ownerId: project.ownerId,
           title: project.title,
-          text: project.summary,
+          text: writtenTextOf(project),
+          imageUrls: picturesIn(project).map(uploadPath),
           path: `/projects/${id}`,
         };
       },

@@ -1,5 +1,6 @@
-import { LISTING_DAYS, type ProjectState } from '@investor-network/contract/projects';
+import { EDIT_CONFLICT, LISTING_DAYS, type ProjectState } from '@investor-network/contract/projects';
 import { DAY } from '../common/clock';
+import { conflict } from '../common/errors';
 
 const MOVES = {
   publish: { from: ['draft', 'expired'], to: 'active' },
@@ -17,6 +18,16 @@ export function stateAfter(move: keyof typeof MOVES, state: ProjectState): Proje
 export function stateAt(project: { state: ProjectState; expiresAt: Date | null }, now: Date): ProjectState {
   const hasRunOut = project.state === 'active' && project.expiresAt !== null && project.expiresAt <= now;
   return hasRunOut ? 'expired' : project.state;
+}
+
+export function refuseIfRemoved({ state }: { state: ProjectState }): void {
+  if (state === 'removed') throw conflict('A moderator removed this project', 'project_removed');
+}
+
+/** Refuses a request that names another revision than the stored one. */
+export function refuseIfOutdated(project: { revision: number }, revision = project.revision): void {
+  if (revision !== project.revision)
+    throw conflict('This project was changed on another device. Review that version first', EDIT_CONFLICT);
 }
 
 export function listingEnd(start: Date): Date {

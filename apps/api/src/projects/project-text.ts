@@ -1,12 +1,34 @@
-export const EXCERPT_LENGTH = 280;
+import { plainText } from '@investor-network/contract/markdown';
+import { formatAmount } from '@investor-network/contract/money';
+import { SUMMARY_FORMAT } from '@investor-network/contract/project-card';
+import type { DraftFields } from '@investor-network/contract/project-fields';
 
-/** The beginning of a summary, on one line, for a row of a list. */
-export function excerptOf(summary: string): string {
-  // Single spaces are passed over, because replacing each one shows in the cost of a page.
-  const line = summary.slice(0, EXCERPT_LENGTH).replace(/\s{2,}|[^\S ]/g, ' ');
-  if (summary.length <= EXCERPT_LENGTH) return line;
-  const lastSpace = line.lastIndexOf(' ');
-  return `${lastSpace < 0 ? line.replace(/\p{Surrogate}$/u, '') : line.slice(0, lastSpace)}…`;
+/** What a search finds a project by, a field to a line. */
+export const searchedTextOf = ({ title, oneLiner, summary, team }: DraftFields) =>
+  [title, oneLiner, plainText(summary, SUMMARY_FORMAT), ...team.map(({ name }) => name)]
+    .filter(Boolean)
+    .join('\n');
+
+/** Everything that the owner wrote besides the title, for a moderator. */
+export function writtenTextOf(project: DraftFields): string {
+  const { oneLiner, summary, traction, team, website, links, currency } = project;
+  const amounts = {
+    Sought: project.amountSought,
+    Committed: project.amountCommitted,
+    'Minimum ticket': project.minimumTicket,
+  };
+  const parts = [
+    [oneLiner],
+    [summary],
+    Object.entries(amounts).map(([name, amount]) => amount && `${name}: ${formatAmount(amount, currency)}`),
+    traction.map(({ value, label }) => `${label}: ${value}`),
+    team.map(({ name, role }) => [name, role].filter(Boolean).join(', ')),
+    [website, ...links],
+  ];
+  return parts
+    .map((lines) => lines.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
 }
 
 /** Words as written, for a search that is half typed, and their stems, so that "battery" finds "batteries". */

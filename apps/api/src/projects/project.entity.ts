@@ -1,21 +1,45 @@
+import type { DraftFields, Instrument } from '@investor-network/contract/project-fields';
 import type { EndReason, ProjectState } from '@investor-network/contract/projects';
-import type { Industry, Need, Region, Stage } from '@investor-network/contract/vocabulary';
+import type { Country, Industry, Need, Region, Sector, Stage } from '@investor-network/contract/vocabulary';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
+// Declared as `bigint`, TypeORM would hand an amount over as text.
+const AmountColumn = () => Column('double precision', { nullable: true });
+
 @Entity('projects')
-export class Project {
+export class Project implements DraftFields {
   @PrimaryColumn('uuid') id!: string;
   @Column('uuid') ownerId!: string;
+
   @Column('text') title!: string;
+  @Column('text', { nullable: true }) oneLiner!: string | null;
   @Column('text') summary!: string;
+  @Column('uuid', { nullable: true }) logoId!: string | null;
+  @Column('uuid', { array: true }) imageIds!: string[];
   @Column('text', { nullable: true }) industry!: Industry | null;
+  @Column('text', { nullable: true }) sector!: Sector | null;
   @Column('text', { nullable: true }) region!: Region | null;
+  @Column('text', { nullable: true }) country!: Country | null;
   @Column('text', { nullable: true }) stage!: Stage | null;
   @Column('text', { array: true }) needs!: Need[];
-  // Declared as `bigint`, TypeORM would hand it over as text.
-  @Column('double precision', { nullable: true }) amountSought!: number | null;
+  @AmountColumn() amountSought!: number | null;
+  @AmountColumn() minimumTicket!: number | null;
+  @AmountColumn() amountCommitted!: number | null;
   @Column('text') currency!: string;
+  @Column('text', { nullable: true }) instrument!: Instrument | null;
+  @Column('jsonb') traction!: DraftFields['traction'];
+  @Column('jsonb') team!: DraftFields['team'];
+  @Column('text', { nullable: true }) website!: string | null;
+  @Column('text', { array: true }) links!: string[];
+  @Column('text') deckAccess!: DraftFields['deckAccess'];
+  @Column('boolean') isPublic!: boolean;
   @Column('boolean') federate!: boolean;
+
+  /** The fields as they were when the owner agreed to pay, until a listing starts. */
+  @Column('jsonb', { nullable: true }) approved!: DraftFields | null;
+  /** What the owner changed after that, and so was not published. */
+  @Column('jsonb', { nullable: true }) laterChanges!: Partial<DraftFields> | null;
+
   /** As last recorded. `stateAt` gives the present one. */
   @Column('text') state!: ProjectState;
   @Column('timestamptz', { nullable: true }) publishedAt!: Date | null;
@@ -27,7 +51,7 @@ export class Project {
   @Column('integer', { nullable: true }) nextNoticeDays!: number | null;
   @Column('text', { nullable: true }) endReason!: EndReason | null;
   @Column('text', { nullable: true }) removalReason!: string | null;
-  /** Counts the owner's edits only, so that a change of state never makes an edit conflict. */
+  /** Counts changes to the owner's fields only, so that a change of state never makes an edit conflict. */
   @Column('integer') revision!: number;
   @Column('timestamptz') createdAt!: Date;
   @Column('timestamptz') updatedAt!: Date;

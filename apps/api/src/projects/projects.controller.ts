@@ -1,128 +1,80 @@
-import { pageOf, pageQuerySchema, type Page, type PageQuery } from '@investor-network/contract/paging';
-import {
-  browseQuerySchema,
-  closeProjectSchema,
-  listedProjectSchema,
-  newProjectSchema,
-  ownProjectSchema,
-  projectChangeSchema,
-  projectContactSchema,
-  projectDetailSchema,
-  publishOfferSchema,
-  type BrowseQuery,
-  type CloseProject,
-  type ListedProject,
-  type NewProject,
-  type OwnProject,
-  type ProjectChange,
-  type ProjectContact,
-  type ProjectDetail,
-  type PublishOffer,
-} from '@investor-network/contract/projects';
-import { Body, Controller, Delete, Get, HttpCode, Patch, Post, Query } from '@nestjs/common';
-import { ContributorOnly, CurrentCaller, IdParam, Returns, type Caller } from '../common/access';
+import { projectRoutes } from '@investor-network/contract/projects';
+import { Controller } from '@nestjs/common';
+import { Route, type Input } from '../common/route';
 import { Listings } from './listings';
 import { OwnProjects } from './own-projects';
 import { ProjectBrowsing } from './project-browsing';
 import { ProjectEditing } from './project-editing';
 import { ProjectRecords } from './project-records';
+import { PublishOffers } from './publish-offers';
+import { VisitedProjects } from './visited-projects';
 
-@Controller('projects')
+@Controller()
 export class ProjectsController {
   constructor(
     private readonly records: ProjectRecords,
     private readonly editing: ProjectEditing,
     private readonly listings: Listings,
+    private readonly offers: PublishOffers,
     private readonly ownProjects: OwnProjects,
     private readonly browsing: ProjectBrowsing,
+    private readonly visited: VisitedProjects,
   ) {}
 
-  @Get()
-  @Returns(pageOf(listedProjectSchema))
-  browse(
-    @CurrentCaller() caller: Caller,
-    @Query({ schema: browseQuerySchema }) query: BrowseQuery,
-  ): Promise<Page<ListedProject>> {
+  @Route(projectRoutes.browse)
+  browse({ caller, query }: Input<typeof projectRoutes.browse>) {
     return this.browsing.list(caller.id, query);
   }
 
-  @Get('mine')
-  @Returns(pageOf(ownProjectSchema))
-  mine(
-    @CurrentCaller() caller: Caller,
-    @Query({ schema: pageQuerySchema }) query: PageQuery,
-  ): Promise<Page<OwnProject>> {
+  @Route(projectRoutes.mine)
+  mine({ caller, query }: Input<typeof projectRoutes.mine>) {
     return this.ownProjects.list(caller.id, query);
   }
 
-  @Post()
-  @Returns(ownProjectSchema, 201)
-  async create(
-    @CurrentCaller() caller: Caller,
-    @Body({ schema: newProjectSchema }) draft: NewProject,
-  ): Promise<OwnProject> {
-    return this.ownProjects.get(caller.id, await this.editing.create(caller.id, draft));
+  @Route(projectRoutes.create)
+  async create({ caller, body }: Input<typeof projectRoutes.create>) {
+    return this.ownProjects.get(caller.id, await this.editing.create(caller.id, body));
   }
 
-  @Get(':id')
-  @Returns(projectDetailSchema)
-  async detail(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<ProjectDetail> {
+  @Route(projectRoutes.read)
+  async read({ caller, params: { id } }: Input<typeof projectRoutes.read>) {
     const isOwn = await this.records.find({ id, ownerId: caller.id });
-    return isOwn ? this.ownProjects.get(caller.id, id) : this.browsing.view(caller.id, id);
+    return isOwn ? this.ownProjects.get(caller.id, id) : this.visited.view(caller.id, id);
   }
 
-  @Patch(':id')
-  @Returns(ownProjectSchema)
-  edit(
-    @CurrentCaller() caller: Caller,
-    @IdParam() id: string,
-    @Body({ schema: projectChangeSchema }) change: ProjectChange,
-  ): Promise<OwnProject> {
+  @Route(projectRoutes.edit)
+  edit({ caller, params: { id }, body }: Input<typeof projectRoutes.edit>) {
     // In one transaction, so that the answer never holds another device's later edit.
-    return this.records.inTurn(caller.id, async () => {
-      await this.editing.edit(caller.id, id, change);
+    return this.records.withOwnerLock(caller.id, async () => {
+      await this.editing.edit(caller.id, id, body);
       return this.ownProjects.get(caller.id, id);
     });
   }
 
-  @Delete(':id')
-  @HttpCode(204)
-  delete(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<void> {
-    return this.editing.delete(caller.id, id);
+  @Route(projectRoutes.delete)
+  delete({ caller, params }: Input<typeof projectRoutes.delete>) {
+    return this.editing.delete(caller.id, params.id);
   }
 
-  @Get(':id/offer')
-  @Returns(publishOfferSchema)
-  offer(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<PublishOffer> {
-    return this.listings.offer(caller.id, id);
+  @Route(projectRoutes.offer)
+  offer({ caller, params }: Input<typeof projectRoutes.offer>) {
+    return this.offers.of(caller.id, params.id);
   }
 
-  @Post(':id/publish')
-  @HttpCode(200)
-  @ContributorOnly()
-  @Returns(ownProjectSchema)
-  async publish(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<OwnProject> {
-    await this.listings.publish(caller.id, id);
+  @Route(projectRoutes.publish)
+  async publish({ caller, params: { id }, body }: Input<typeof projectRoutes.publish>) {
+    await this.listings.publish(caller.id, id, body.revision);
     return this.ownProjects.get(caller.id, id);
   }
 
-  @Post(':id/close')
-  @HttpCode(200)
-  @Returns(ownProjectSchema)
-  async close(
-    @CurrentCaller() caller: Caller,
-    @IdParam() id: string,
-    @Body({ schema: closeProjectSchema }) { reason }: CloseProject,
-  ): Promise<OwnProject> {
-    await this.listings.close(caller.id, id, reason);
+  @Route(projectRoutes.close)
+  async close({ caller, params: { id }, body }: Input<typeof projectRoutes.close>) {
+    await this.listings.close(caller.id, id, body.reason);
     return this.ownProjects.get(caller.id, id);
   }
 
-  @Post(':id/contact')
-  @HttpCode(200)
-  @ContributorOnly()
-  @Returns(projectContactSchema)
-  contact(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<ProjectContact> {
-    return this.browsing.contact(caller.id, id);
+  @Route(projectRoutes.contact)
+  contact({ caller, params }: Input<typeof projectRoutes.contact>) {
+    return this.visited.contact(caller.id, params.id);
   }
 }

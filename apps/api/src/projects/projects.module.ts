@@ -2,7 +2,14 @@ import { Module } from '@nestjs/common';
 import { FeedModule } from '../feed/feed.module';
 import { NoticesModule } from '../notices/notices.module';
 import { ReportsModule } from '../reports/reports.module';
+import { UploadsModule } from '../uploads/uploads.module';
+import { DeckFiles } from './decks/deck-files';
+import { DeckReaders } from './decks/deck-readers';
+import { DeckReceiver } from './decks/deck-receiver';
+import { DecksController } from './decks/decks.controller';
 import { FreeSlots } from './free-slots';
+import { ListingFigures } from './listing-figures';
+import { ListingFunds } from './listing-funds';
 import { ListingReminders } from './listing-reminders';
 import { Listings } from './listings';
 import { LiveProjects } from './live-projects';
@@ -12,13 +19,20 @@ import { ProjectEditing } from './project-editing';
 import { ProjectRecords } from './project-records';
 import { ProjectRegistrations } from './project-registrations';
 import { ProjectsController } from './projects.controller';
+import { PublishOffers } from './publish-offers';
 import { SampleListings } from './sample-listings';
+import { VisitedProjects } from './visited-projects';
 
 @Module({
-  imports: [FeedModule, NoticesModule, ReportsModule],
-  controllers: [ProjectsController],
+  imports: [FeedModule, NoticesModule, ReportsModule, UploadsModule],
+  controllers: [ProjectsController, DecksController],
   providers: [
+    DeckFiles,
+    DeckReaders,
+    DeckReceiver,
     FreeSlots,
+    ListingFigures,
+    ListingFunds,
     ListingReminders,
     Listings,
     LiveProjects,
@@ -27,8 +41,10 @@ import { SampleListings } from './sample-listings';
     ProjectEditing,
     ProjectRecords,
     ProjectRegistrations,
+    PublishOffers,
     SampleListings,
+    VisitedProjects,
   ],
-  exports: [Listings, LiveProjects, ProjectRecords],
+  exports: [ListingFunds, Listings, LiveProjects, ProjectEditing, ProjectRecords, VisitedProjects],
 })
 export class ProjectsModule {}

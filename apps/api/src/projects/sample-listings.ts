@@ -3,9 +3,9 @@ import { DAY } from '../common/clock';
 import { SampleContent } from '../common/sample-content';
 import { SAMPLE_PEOPLE, SampleMembers } from '../members/sample-members';
 import { Listings } from './listings';
-import { ProjectBrowsing } from './project-browsing';
 import { ProjectEditing } from './project-editing';
 import { SAMPLE_PROJECTS } from './sample-projects';
+import { VisitedProjects } from './visited-projects';
 
 const VISITORS = 5;
 
@@ -17,7 +17,7 @@ export class SampleListings implements OnModuleInit {
     private readonly people: SampleMembers,
     private readonly editing: ProjectEditing,
     private readonly listings: Listings,
-    private readonly browsing: ProjectBrowsing,
+    private readonly visited: VisitedProjects,
   ) {}
 
   onModuleInit(): void {
@@ -33,7 +33,7 @@ export class SampleListings implements OnModuleInit {
       const visitors = SAMPLE_PEOPLE.filter((person) => person !== owner).slice(-VISITORS);
       for (const [turn, visitor] of visitors.entries()) {
         const visitorId = await this.people.idOf(visitor);
-        const visit = () => this.browsing[turn === 0 ? 'contact' : 'view'](visitorId, id);
+        const visit = () => this.visited[turn === 0 ? 'contact' : 'view'](visitorId, id);
         await this.samples.inThePast<unknown>((daysAgo * DAY * turn) / VISITORS, visit);
       }
     }

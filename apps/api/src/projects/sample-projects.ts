@@ -1,7 +1,7 @@
-import type { CompleteProject } from '@investor-network/contract/projects';
+import type { DraftFields } from '@investor-network/contract/project-fields';
 import type { SamplePerson } from '../members/sample-members';
 
-type SampleProject = Omit<CompleteProject, 'federate'> & { owner: SamplePerson; daysAgo: number };
+type SampleProject = Partial<DraftFields> & { owner: SamplePerson; daysAgo: number };
 
 /** Invented ventures, oldest first. */
 export const SAMPLE_PROJECTS: SampleProject[] = [

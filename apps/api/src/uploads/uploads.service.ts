@@ -1,4 +1,4 @@
-import type { UploadedImage } from '@investor-network/contract/uploads';
+import { uploadPath, type UploadedImage } from '@investor-network/contract/uploads';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
@@ -16,7 +16,7 @@ const UNCLAIMED_LIFE = 30 * DAY;
 const REMOVE_FILES = defineJob<string[]>('uploads.remove-files', 'outbound');
 
 const fileKey = (id: string) => `images/${id}.jpg`;
-export const uploadPath = (id: string) => `/uploads/${id}`;
+export { uploadPath };
 
 const toImage = ({ id, width, height }: Pick<Upload, 'id' | 'width' | 'height'>): UploadedImage => ({
   id,

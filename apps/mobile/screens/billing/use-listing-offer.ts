@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import type { OwnProject, PublishOffer } from '@investor-network/contract/projects';
+import type { PublishOffer } from '@investor-network/contract/listing-figures';
+import type { OwnProject } from '@investor-network/contract/projects';
 import { api } from '@/services/api';
 import { PAYMENTS_KEY } from './queries';
 

@@ -1,14 +1,17 @@
 import { t } from 'i18next';
 import { View } from 'react-native';
 import { formatAmount } from '@investor-network/contract/money';
-import type { DraftFields } from '@investor-network/contract/projects';
+import type { Listing } from '@investor-network/contract/projects';
 import type { Tags } from '@investor-network/contract/vocabulary';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { labelOf } from '@/i18n/vocabulary';
 import { seekingOf } from './ProjectRow';
 
-type Shown = Omit<DraftFields, 'federate'>;
+type Shown = Pick<
+  Listing,
+  'title' | 'summary' | 'industry' | 'region' | 'stage' | 'needs' | 'amountSought'
+> & { currency: string | null };
 
 export const tagsOf = ({ industry, region }: Shown): Tags => ({
   industries: industry ? [industry] : [],
@@ -34,7 +37,9 @@ export function ProjectHeading({ project: { title, industry, region, stage } }: 
 }
 
 export function ProjectPitch({ project: { summary, needs, amountSought, currency } }: { project: Shown }) {
-  const terms = [seekingOf(needs), amountSought && formatAmount(amountSought, currency)].filter(Boolean);
+  const terms = [seekingOf(needs), amountSought && currency && formatAmount(amountSought, currency)].filter(
+    Boolean,
+  );
   return (
     <>
       <Text variant="reading" selectable>

@@ -1,6 +1,6 @@
 import { LABELS } from '@investor-network/contract/labels';
 import { formatAmount } from '@investor-network/contract/money';
-import { completeProjectSchema } from '@investor-network/contract/projects';
+import { publishableSchema } from '@investor-network/contract/project-fields';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../../common/clock';
 import { formatDay, markdownHtml, paragraphHtml } from '../../common/html';
@@ -23,7 +23,7 @@ export interface Shareable {
 
 function listingHtml(project: Project, expiresAt: Date): string {
   const { summary, industry, region, stage, needs, amountSought, currency } =
-    completeProjectSchema.parse(project);
+    publishableSchema.parse(project);
   const facts = [
     [LABELS.industry[industry], LABELS.region[region], LABELS.stage[stage]].join(' · '),
     needs.length > 0 && `Looking for: ${needs.map((need) => LABELS.need[need]).join(', ')}`,

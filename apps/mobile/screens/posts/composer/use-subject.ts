@@ -21,7 +21,7 @@ export function useSubject({ newsId, projectId }: About) {
   let data: Subject | undefined;
   if (story.data) {
     data = { title: story.data.headline, sourceName: story.data.source.name, tags: story.data };
-  } else if (project.data) {
+  } else if (project.data?.isOwn) {
     const { title, industry, region } = project.data;
     data = {
       title,

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CLOSE_REASONS, type CloseReason, type OwnProject } from '@investor-network/contract/projects';
+import { CLOSE_REASONS, type CloseReason } from '@investor-network/contract/project-card';
+import type { OwnProject } from '@investor-network/contract/projects';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { SingleChoice } from '@/components/form/ChoiceGroup';

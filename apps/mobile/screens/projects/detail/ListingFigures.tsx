@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LISTING_DAYS, type PeriodFigures } from '@investor-network/contract/projects';
+import type { PeriodFigures } from '@investor-network/contract/listing-figures';
+import { LISTING_DAYS } from '@investor-network/contract/projects';
 import { ROLES } from '@investor-network/contract/vocabulary';
 import { colors, space } from '@investor-network/design-tokens';
 import { layout } from '@/components/layout';

@@ -1,7 +1,9 @@
 import { t } from 'i18next';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CLOSE_REASONS, type OwnProject, type PeriodFigures } from '@investor-network/contract/projects';
+import type { PeriodFigures } from '@investor-network/contract/listing-figures';
+import { CLOSE_REASONS } from '@investor-network/contract/project-card';
+import type { OwnProject } from '@investor-network/contract/projects';
 import { colors, radii } from '@investor-network/design-tokens';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/Text';

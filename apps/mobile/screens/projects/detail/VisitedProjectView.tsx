@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { ProjectContact, VisitedProject } from '@investor-network/contract/projects';
+import { projectRoutes, type VisitedProject } from '@investor-network/contract/projects';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
@@ -10,7 +10,7 @@ import { Footer, ScrollBody } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { openChatWith } from '@/screens/chats/open-chat';
 import { ProjectUpdates } from '@/screens/posts/PostList';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { formatDay } from '@/services/dates';
 import { share } from '@/services/links';
 import { ProjectHeading, ProjectPitch } from '../ProjectPage';
@@ -18,10 +18,11 @@ import { timeLeft } from '../ProjectRow';
 
 export function VisitedProjectView({ project }: { project: VisitedProject }) {
   const { t } = useTranslation();
-  const { id, closeReason, expiresAt } = project;
+  const { id, expiresAt } = project;
+  const closeReason = project.state === 'expired' && project.closeReason;
   const isLive = project.state === 'active';
   const contact = useMutation({
-    mutationFn: () => api.post<ProjectContact>(`/projects/${id}/contact`),
+    mutationFn: () => call(projectRoutes.contact, { params: { id } }),
     onSuccess: ({ ownerId }) => openChatWith(ownerId, { kind: 'project', id }),
   });
 
@@ -35,7 +36,13 @@ export function VisitedProjectView({ project }: { project: VisitedProject }) {
     <>
       {!isLive && <Banner icon="history" message={ending} />}
       <ScrollBody>
-        <ProjectHeading project={project} />
+        {isLive ? (
+          <ProjectHeading project={project} />
+        ) : (
+          <Text variant="title" heading={2}>
+            {project.title}
+          </Text>
+        )}
         <MemberRow member={project.owner}>
           {isLive && (
             <Text variant="tag" tone="gold">
@@ -43,7 +50,7 @@ export function VisitedProjectView({ project }: { project: VisitedProject }) {
             </Text>
           )}
         </MemberRow>
-        <ProjectPitch project={project} />
+        {isLive && <ProjectPitch project={project} />}
         <ProjectUpdates projectId={id} canPost={false} />
       </ScrollBody>
       {isLive && (

@@ -1,12 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  LISTING_DAYS,
-  type CompleteProject,
-  type OwnProject,
-  type PublishOffer,
-} from '@investor-network/contract/projects';
+import type { PublishOffer } from '@investor-network/contract/listing-figures';
+import { LISTING_DAYS, type OwnProject } from '@investor-network/contract/projects';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
@@ -18,6 +14,7 @@ import { Point } from '@/components/Point';
 import { api } from '@/services/api';
 import { hasStatus } from '@/services/api-error';
 import { formatDayAndTime } from '@/services/dates';
+import type { CompleteProject } from './project-form';
 
 interface FreeListingProps {
   id: string;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PROJECT_LIMITS } from '@investor-network/contract/projects';
+import { PROJECT_LIMITS } from '@investor-network/contract/project-fields';
 import { INDUSTRIES, NEEDS, REGIONS, STAGES } from '@investor-network/contract/vocabulary';
 import { AmountField } from '@/components/form/AmountField';
 import { MultipleChoice, SingleChoice } from '@/components/form/ChoiceGroup';

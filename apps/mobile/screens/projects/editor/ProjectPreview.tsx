@@ -3,7 +3,8 @@ import { addHours } from 'date-fns/addHours';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LISTING_DAYS, type CompleteProject, type PublishOffer } from '@investor-network/contract/projects';
+import type { PublishOffer } from '@investor-network/contract/listing-figures';
+import { LISTING_DAYS } from '@investor-network/contract/projects';
 import { space } from '@investor-network/design-tokens';
 import { ErrorBanner } from '@/components/Banner';
 import { Button, IconButton } from '@/components/Button';
@@ -16,6 +17,7 @@ import { ProjectHeading, ProjectPitch, tagsOf } from '../ProjectPage';
 import { ProjectRow } from '../ProjectRow';
 import { showPublished } from '../show-published';
 import { FreeListingSheet } from './FreeListingSheet';
+import type { CompleteProject } from './project-form';
 
 interface PreviewProps {
   id: string;

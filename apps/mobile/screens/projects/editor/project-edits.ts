@@ -1,11 +1,11 @@
-import type { DraftFields, OwnProject } from '@investor-network/contract/projects';
+import type { OwnProject } from '@investor-network/contract/projects';
 import { api } from '@/services/api';
 import { hasStatus } from '@/services/api-error';
 import { draftsOf } from '@/services/drafts';
 import { oneAtATime } from '@/services/one-at-a-time';
 import { createStore } from '@/services/store';
 import { showChanged } from '../queries';
-import { checkDraft, differingFields, type ProjectForm } from './project-form';
+import { checkDraft, differingFields, type DraftFields, type ProjectForm } from './project-form';
 
 /** What was typed into a project on this device. */
 export interface Edit {

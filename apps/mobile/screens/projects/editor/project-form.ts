@@ -1,11 +1,22 @@
 import type { z } from 'zod';
 import { parseAmount } from '@investor-network/contract/money';
-import {
-  completeProjectSchema,
-  draftFieldsSchema,
-  type CompleteProject,
-  type DraftFields,
-} from '@investor-network/contract/projects';
+import * as fields from '@investor-network/contract/project-fields';
+
+const EDITED = {
+  title: true,
+  summary: true,
+  industry: true,
+  region: true,
+  stage: true,
+  needs: true,
+  amountSought: true,
+  currency: true,
+  federate: true,
+} as const;
+const draftFieldsSchema = fields.draftFieldsSchema.pick(EDITED);
+const completeProjectSchema = fields.publishableSchema.pick(EDITED);
+export type DraftFields = z.infer<typeof draftFieldsSchema>;
+export type CompleteProject = z.infer<typeof completeProjectSchema>;
 
 /** The editor's fields. The amount stays as it was typed. */
 export type ProjectForm = Omit<DraftFields, 'amountSought'> & { amountSought: string };

@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { instantSchema } from './fields';
+import { roleSchema } from './vocabulary';
+
+/** Counts of followers below this are hidden. */
+export const SMALLEST_AUDIENCE = 5;
+
+/** One listing period and what it brought. The owner is never counted, and nobody is named. */
+export const periodFiguresSchema = z.object({
+  viewers: z.int(),
+  saves: z.int(),
+  contacts: z.int(),
+  funding: z.enum(['free', 'paid']),
+  startedAt: instantSchema,
+  endsAt: instantSchema,
+  /** Unique viewers in each 24 hours since the start, up to the present or the end. */
+  viewersByDay: z.array(z.int()),
+  viewersByRole: z.record(roleSchema, z.int()),
+});
+
+/** What publishing or re-listing would do now. */
+export const publishOfferSchema = z.object({
+  /** With `payment`, publishing answers 402: buy a listing instead. */
+  funding: z.enum(['free', 'credit', 'payment']),
+  endsAt: instantSchema,
+  /** Other members who follow its industry and region. `null` stands for a small count. */
+  followers: z.object({ members: z.int().nullable(), investors: z.int().nullable() }),
+});
+
+export type PeriodFigures = z.infer<typeof periodFiguresSchema>;
+export type PublishOffer = z.infer<typeof publishOfferSchema>;
