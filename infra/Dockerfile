@@ -16,8 +16,6 @@ RUN --mount=from=package,source=/package,target=/package \
 
 USER node
 WORKDIR /data
-# Without a fixed threshold, glibc keeps the buffers of re-encoded photos in every thread's arena.
-ENV MALLOC_MMAP_THRESHOLD_=131072
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000 DATA_DIR=/data
 EXPOSE 3000
 HEALTHCHECK --interval=15s --start-period=2m \

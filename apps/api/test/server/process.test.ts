@@ -1,7 +1,8 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import manifest from '../../../../package.json';
 import { clientAt, PASSWORD, signUpAt } from '../support/client';
 import { makePlace, PRODUCTION } from '../support/places';
-import { runCommand, startProcess } from '../support/processes';
+import { nodeOptionsOf, runCommand, startProcess } from '../support/processes';
 
 const oneLine = (text) => ({
   exitCode: 1,
@@ -76,4 +77,10 @@ describe('a bad setting', () => {
   ])('gets one line: %j', async (env, line) => {
     expect(await runCommand(['start'], env)).toEqual(oneLine(line));
   });
+});
+
+it('runs with the same Node options under `npm start` as when installed', () => {
+  const options = nodeOptionsOf(new URL('../../dist/main.js', import.meta.url));
+  expect(options).not.toEqual([]);
+  expect(manifest.scripts.start).toContain(`node ${options.join(' ')} scripts/`);
 });

@@ -1,12 +1,17 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 
 const MAIN = fileURLToPath(new URL('../../dist/main.js', import.meta.url));
 
+/** The options in a script's `#!` line, with which the installed command runs. */
+export const nodeOptionsOf = (script) =>
+  /^#!.* node (.+)/.exec(readFileSync(script, 'utf8'))?.[1].split(' ') ?? [];
+
 /** In place of the checkout's build, `program` is an installed command and `main` another build. */
 function launch(args: string[], env, { program = undefined, main = MAIN, cwd = undefined } = {}) {
-  const child = spawn(program ?? process.execPath, program ? args : [main, ...args], {
+  const child = spawn(program ?? process.execPath, program ? args : [...nodeOptionsOf(main), main, ...args], {
     cwd,
     env: { PATH: process.env.PATH, ...env },
   });
