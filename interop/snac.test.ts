@@ -41,8 +41,9 @@ async function startSnac() {
   });
 
   const admin = `http://${host}/grace/admin`;
-  const timeline = async () =>
-    (await fetch(`${admin}?skip=0&show=50`, { headers: { authorization } })).text();
+  const page = async (name) =>
+    (await fetch(`http://${host}/grace/${name}`, { headers: { authorization } })).text();
+  const timeline = () => page('admin?skip=0&show=50');
   async function submit(form, fields) {
     const body = new URLSearchParams(fields);
     const headers = { authorization, 'content-type': 'application/x-www-form-urlencoded' };
@@ -50,10 +51,10 @@ async function startSnac() {
     expect(answer.status).toBe(303);
   }
   await soon(timeline);
-  return { handle: `@grace@${host}`, timeline, submit };
+  return { handle: `@grace@${host}`, page, timeline, submit };
 }
 
-it('snac follows a member, gets a post and a project, replies, and drops a deleted post', async () => {
+it('snac follows a member, gets a post and a project, replies, is told of answers, and drops a deleted post', async () => {
   const snac = await startSnac();
   const member = await publicMember(api);
   const shows = (text) => soon(async () => expect(await snac.timeline()).toContain(text));
@@ -85,6 +86,17 @@ it('snac follows a member, gets a post and a project, replies, and drops a delet
   });
   await comment(member, post, { body: 'Give it a year', federate: true });
   await shows('Give it a year');
+  await soon(async () => expect(await snac.page('notifications')).toContain('Give it a year'));
+
+  const listing = orderedItems.find(({ object }) => object.content.includes(FIELDS.title)).object;
+  await snac.submit('note', { content: 'What is the valuation?', in_reply_to: listing.id });
+  const { path } = await soon(async () => {
+    const [notice] = await itemsOf(member, '/notices');
+    expect(notice.kind).toBe('reply');
+    return notice;
+  });
+  await member.post(`${path}/answers`, { body: 'Four million' }).expect(201);
+  await soon(async () => expect(await snac.page('notifications')).toContain('Four million'));
 
   await member.delete(`/posts/${post.id}`).expect(204);
   await soon(async () => expect(await snac.timeline()).not.toMatch(/Storage is|Give it a year/));

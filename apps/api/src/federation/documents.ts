@@ -1,3 +1,4 @@
+import type { RemoteActor } from '@investor-network/contract/posts';
 import { PRODUCT_NAME } from '@investor-network/contract/product';
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
@@ -56,14 +57,16 @@ export class Documents {
 
   note(note: SharedNote) {
     const id = this.addresses.note(note);
-    const { html, images, inReplyTo } = note.content;
+    const { html, images, inReplyTo, answersUrl, mentions } = note.content;
     return {
       id,
       url: id,
       type: 'Note',
       attributedTo: this.addresses.actor(note.handle),
-      ...this.audience(note.handle),
-      inReplyTo,
+      ...this.audience(note.handle, mentions),
+      inReplyTo: answersUrl ?? inReplyTo,
+      // Mastodon notifies those who have a Mention. Being in `cc` alone only gives them access.
+      tag: mentions?.map(({ url, handle }) => ({ type: 'Mention', href: url, name: handle })),
       content: html,
       attachment: images.map(({ url, width, height }) => ({ ...this.image(url), width, height })),
       published: note.publishedAt,
@@ -73,33 +76,52 @@ export class Documents {
 
   create(note: SharedNote) {
     return {
-      ...this.activity('Create', note.handle, this.note(note)),
+      ...this.carrying('Create', note),
       id: `${this.addresses.note(note)}#create`,
       published: note.publishedAt,
     };
+  }
+
+  update(note: SharedNote) {
+    return this.carrying('Update', note);
   }
 
   deleteNote(note: SharedNote) {
     return this.activity('Delete', note.handle, { id: this.addresses.note(note), type: 'Tombstone' });
   }
 
-  accept(handle: string, follow: { id: string; actor: string }) {
+  /** A Reject also ends a follow that was accepted. */
+  answerFollow(type: 'Accept' | 'Reject', handle: string, follow: { id: string; actor: string }) {
     const object = {
       id: follow.id,
       type: 'Follow',
       actor: follow.actor,
       object: this.addresses.actor(handle),
     };
-    return { ...this.activity('Accept', handle, object), to: [follow.actor], cc: undefined };
+    return { ...this.activity(type, handle, object), to: [follow.actor], cc: undefined };
   }
 
-  activity(type: 'Create' | 'Update' | 'Delete' | 'Accept', handle: string, object: object | string) {
+  activity(
+    type: 'Create' | 'Update' | 'Delete' | 'Accept' | 'Reject',
+    handle: string,
+    object: object | string,
+  ) {
     const actor = this.addresses.actor(handle);
     return { id: `${actor}#${randomUUID()}`, type, actor, ...this.audience(handle), object };
   }
 
-  private audience(handle: string) {
-    return { to: [EVERYONE], cc: [`${this.addresses.actor(handle)}/followers`] };
+  private carrying(type: 'Create' | 'Update', note: SharedNote) {
+    return {
+      ...this.activity(type, note.handle, this.note(note)),
+      ...this.audience(note.handle, note.content.mentions),
+    };
+  }
+
+  private audience(handle: string, mentions: RemoteActor[] = []) {
+    return {
+      to: [EVERYONE],
+      cc: [`${this.addresses.actor(handle)}/followers`, ...mentions.map(({ url }) => url)],
+    };
   }
 
   private image(path: string) {

@@ -72,6 +72,7 @@ export class FederationController {
       url: this.addresses.actor(actor.handle),
       followerCount: await this.followers.count(actor.id),
     };
-    return { server: new URL(origin).host, profile: profile ?? null };
+    const suggestedHandle = actor ? null : await this.actors.suggestHandle(memberId);
+    return { server: new URL(origin).host, profile: profile ?? null, suggestedHandle };
   }
 }

@@ -23,16 +23,27 @@ import { Deliveries } from './outbound/deliveries';
 import { NotePublisher } from './outbound/note-publisher';
 import { ProfilePublisher } from './outbound/profile-publisher';
 import { Sources } from './outbound/sources';
+import { PersonBlocking } from './person-blocking';
 import { ProfileClosing } from './profile-closing';
+import { ProjectAnswers } from './project-answers';
+import { ProjectReplies } from './project-replies';
 import { ActorsController } from './public/actors.controller';
 import { DiscoveryController } from './public/discovery.controller';
 import { Pages } from './public/pages';
 import { RemoteHttp } from './remote-http';
+import { RemotePeopleController } from './remote-people.controller';
 import { SharedNotes } from './shared-notes';
+import { SigningKeys } from './signing-keys';
 
 @Module({
   imports: [NoticesModule, PostsModule, ProjectsModule, ReportsModule],
-  controllers: [ActorsController, DiscoveryController, FederationController, InboxController],
+  controllers: [
+    ActorsController,
+    DiscoveryController,
+    FederationController,
+    InboxController,
+    RemotePeopleController,
+  ],
   providers: [
     ActivityHandlers,
     Addresses,
@@ -47,12 +58,16 @@ import { SharedNotes } from './shared-notes';
     LocalActors,
     NotePublisher,
     Pages,
+    PersonBlocking,
     ProfileClosing,
     ProfilePublisher,
+    ProjectAnswers,
+    ProjectReplies,
     RemoteActors,
     RemoteHttp,
     Replies,
     SharedNotes,
+    SigningKeys,
     Sources,
   ],
 })

@@ -1,11 +1,11 @@
-import { handleFromName } from '@investor-network/contract/federation';
 import { Injectable } from '@nestjs/common';
-import { generateKeyPair, randomInt } from 'node:crypto';
-import { promisify } from 'node:util';
 import { ApiError, conflict } from '../common/errors';
 import { Secrets } from '../common/secrets';
 import { Database } from '../database/database';
+import { memberRowsSql } from '../members/member-sql';
 import { MembersService } from '../members/members.service';
+import { handleFromName } from './handles';
+import { SigningKeys, type Signer, type StoredKeys } from './signing-keys';
 
 /** Signs our fetches, which some servers demand. A member's handle cannot hold a dot. */
 export const SERVER_HANDLE = 'instance.actor';
@@ -13,31 +13,19 @@ export const SERVER_HANDLE = 'instance.actor';
 const RESERVED = /^(admin(istrator)?|abuse|help|moderator|official|root|security|staff|support)$/;
 const TAKEN = 'This handle is taken. Choose another';
 
-export interface Signer {
-  handle: string;
-  privateKey: string;
-}
-
 export interface LocalActor {
   id: string;
   handle: string;
   publicKey: string;
+  /** Null once the member is gone, and for the server's own actor. */
+  memberId: string | null;
   /** Null while the member is suspended or leaving, and once they are gone. */
   profile: { name: string; avatarId: string | null } | null;
 }
 
-const ACTORS = `SELECT a.id, a.handle, a.public_key AS "publicKey",
+const ACTORS = `SELECT a.id, a.handle, a.public_key AS "publicKey", m.id AS "memberId",
     CASE WHEN m.is_visible THEN json_build_object('name', m.display_name, 'avatarId', m.avatar_id) END AS profile
-  FROM local_actors a LEFT JOIN members m ON m.fedi_handle = a.handle`;
-
-const makeKeys = () =>
-  promisify(generateKeyPair)('rsa', {
-    modulusLength: 2048,
-    publicKeyEncoding: { type: 'spki', format: 'pem' },
-    privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
-  });
-
-type Keys = Awaited<ReturnType<typeof makeKeys>>;
+  FROM local_actors a LEFT JOIN ${memberRowsSql} m ON m.fedi_handle = a.handle`;
 
 /** Members as other servers know them: a handle and a pair of keys. */
 @Injectable()
@@ -45,6 +33,7 @@ export class LocalActors {
   constructor(
     private readonly database: Database,
     private readonly members: MembersService,
+    private readonly keys: SigningKeys,
     private readonly secrets: Secrets,
   ) {}
 
@@ -77,20 +66,23 @@ export class LocalActors {
 
   /** Makes the member's actor if there is none, with a handle from their name unless they chose one. */
   async open(memberId: string, chosen?: string): Promise<void> {
-    const keys = await makeKeys();
+    const keys = await this.keys.make();
     await this.database.transaction(async () => {
       // The account may have been deleted while the keys were made.
-      if (!(await this.database.first('SELECT FROM members WHERE id = $1 FOR NO KEY UPDATE', [memberId])))
+      if (
+        !(await this.database.first(`SELECT FROM ${memberRowsSql} m WHERE id = $1 FOR NO KEY UPDATE`, [
+          memberId,
+        ]))
+      )
         return;
-      const { fediHandle, displayName } = await this.members.get(memberId);
+      const { fediHandle } = await this.members.get(memberId);
       if (fediHandle && chosen && chosen !== fediHandle)
         throw conflict('You already have a handle, and it cannot change', 'handle_fixed');
       if (fediHandle) return;
-      const base = chosen ?? handleFromName(displayName ?? '');
-      let handle = base;
+      let handle = chosen ?? (await this.suggestHandle(memberId));
       while (!(await this.claim(handle, keys))) {
         if (chosen) throw new ApiError(409, 'handle_taken', TAKEN, { handle: TAKEN });
-        handle = `${base}${randomInt(100, 1_000_000)}`;
+        handle = await this.suggestHandle(memberId);
       }
       await this.members.update(memberId, { fediHandle: handle });
     });
@@ -104,21 +96,36 @@ export class LocalActors {
   }
 
   async server(): Promise<Signer> {
-    const signer = await this.database.first<Signer>(
-      'SELECT handle, private_key AS "privateKey" FROM local_actors WHERE handle = $1',
-      [SERVER_HANDLE],
-    );
+    const signer = await this.keys.signer(SERVER_HANDLE);
     if (signer) return signer;
-    await this.claim(SERVER_HANDLE, await makeKeys());
+    await this.claim(SERVER_HANDLE, await this.keys.make());
     return this.server();
   }
 
-  private async claim(handle: string, { publicKey, privateKey }: Keys): Promise<boolean> {
-    if (RESERVED.test(handle)) return false;
+  /** A free handle from the member's name. It is the same each time, so the one shown is the one that `open` takes. */
+  async suggestHandle(memberId: string): Promise<string> {
+    const base = await handleFromName((await this.members.get(memberId)).displayName ?? '');
+    let handle = base;
+    while (!(await this.isFree(handle))) {
+      const hash = Buffer.from(this.secrets.keyedHash('handle-digits', `${memberId} ${handle}`), 'base64url');
+      handle = `${base}${hash.readUInt32BE() % 1_000_000}`;
+    }
+    return handle;
+  }
+
+  private async isFree(handle: string): Promise<boolean> {
+    const taken = await this.database.first(
+      'SELECT FROM local_actors WHERE handle = $1 UNION ALL SELECT FROM retired_handles WHERE keyed_hash = $2',
+      [handle, this.hashOf(handle)],
+    );
+    return !taken && !RESERVED.test(handle);
+  }
+
+  private async claim(handle: string, { publicKey, encryptedKey }: StoredKeys): Promise<boolean> {
+    if (!(await this.isFree(handle))) return false;
     const claimed = await this.database.first(
-      `INSERT INTO local_actors (handle, public_key, private_key) SELECT $1, $2, $3
-       WHERE NOT EXISTS (SELECT FROM retired_handles WHERE keyed_hash = $4) ON CONFLICT DO NOTHING RETURNING id`,
-      [handle, publicKey, privateKey, this.hashOf(handle)],
+      'INSERT INTO local_actors (handle, public_key, private_key) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING RETURNING id',
+      [handle, publicKey, encryptedKey],
     );
     return claimed !== undefined;
   }

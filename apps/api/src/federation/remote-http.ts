@@ -4,7 +4,8 @@ import { Addresses } from './addresses';
 import { BlockedServers } from './blocked-servers';
 import { ACTIVITY_JSON, ACTIVITY_TYPES } from './documents';
 import { loadFedify } from './fedify/load';
-import { LocalActors, type Signer } from './local-actors';
+import { LocalActors } from './local-actors';
+import type { Signer } from './signing-keys';
 
 const MAX_REDIRECTS = 3;
 const DEADLINE = 15_000;

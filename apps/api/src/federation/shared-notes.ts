@@ -1,15 +1,17 @@
 import type { Page } from '@investor-network/contract/paging';
+import type { RemoteActor } from '@investor-network/contract/posts';
 import type { UploadedImage } from '@investor-network/contract/uploads';
 import { Injectable } from '@nestjs/common';
 import { positionOf, toPage } from '../common/paging';
 import { Database } from '../database/database';
+import { memberRowsSql } from '../members/member-sql';
 import { isFederatedPostSql } from '../posts/post-sql';
 
 const PAGE_LENGTH = 20;
 
-/** A comment is a `post` too. */
+/** A comment is a `post` too. An `answer`, to a reply to a project, is stored nowhere but in its note. */
 export interface Source {
-  kind: 'post' | 'project';
+  kind: 'post' | 'project' | 'answer';
   sourceId: string;
 }
 
@@ -17,7 +19,14 @@ export interface NoteContent {
   /** Made by `common/html.ts`, so safe to put in a page. */
   html: string;
   images: UploadedImage[];
+  /** Our own note that starts the discussion. */
   inReplyTo?: string;
+  /** The people on other servers whom it answers. */
+  mentions?: RemoteActor[];
+  /** The reply of the first of them. */
+  answersUrl?: string;
+  /** Set on an `answer`. */
+  answer?: { projectId: string; body: string };
 }
 
 /** A post, comment or project as other servers were last told of it. Its id is new each time it is shared. */
@@ -35,9 +44,12 @@ const NOTES = `SELECT n.id, n.actor_id AS "actorId", a.handle, n.kind, n.source_
   FROM shared_notes n JOIN local_actors a ON a.id = n.actor_id`;
 
 // The source is asked each time, so that outsiders lose sight of it before any job has run.
-const PUBLIC_NOTES = `${NOTES} JOIN members m ON m.fedi_handle = a.handle WHERE m.is_visible AND CASE n.kind
-    WHEN 'post' THEN ${isFederatedPostSql('n.source_id')}
-    ELSE (SELECT federate AND state <> 'removed' FROM projects WHERE id = n.source_id) END`;
+const IS_STILL_SHARED = `CASE n.kind WHEN 'post' THEN ${isFederatedPostSql('n.source_id')}
+  ELSE (SELECT federate AND state <> 'removed' FROM projects
+    WHERE id = coalesce((n.content #>> '{answer,projectId}')::uuid, n.source_id)) END`;
+
+const PUBLIC_NOTES = `${NOTES} JOIN ${memberRowsSql} m ON m.fedi_handle = a.handle
+  WHERE m.is_visible AND ${IS_STILL_SHARED}`;
 
 @Injectable()
 export class SharedNotes {
@@ -55,6 +67,21 @@ export class SharedNotes {
 
   shown(id: string): Promise<SharedNote | undefined> {
     return this.database.first(`${PUBLIC_NOTES} AND n.id = $1`, [id]);
+  }
+
+  /** Even while its member is hidden. */
+  async isStillShared(id: string): Promise<boolean> {
+    return (await this.database.first(`${NOTES} WHERE n.id = $1 AND ${IS_STILL_SHARED}`, [id])) !== undefined;
+  }
+
+  /** The owner's answers under a project, oldest first. */
+  async answersUnder(projectId: string): Promise<SharedNote[]> {
+    return this.database.rows(
+      `${NOTES} WHERE n.kind = 'answer' AND n.content #>> '{answer,projectId}' = $1::uuid::text
+         AND n.actor_id = (SELECT actor_id FROM shared_notes WHERE source_id = $1 AND kind = 'project')
+       ORDER BY n.published_at, n.id`,
+      [projectId],
+    );
   }
 
   /** Newest first. */

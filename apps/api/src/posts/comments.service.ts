@@ -1,5 +1,4 @@
-import { isolated } from '@investor-network/contract/isolated';
-import { excerpt, plainText } from '@investor-network/contract/markdown';
+import { excerpt } from '@investor-network/contract/markdown';
 import {
   POST_LIMITS,
   type Comment,
@@ -10,15 +9,10 @@ import { Injectable } from '@nestjs/common';
 import { IsNull } from 'typeorm';
 import { invalid, notFound } from '../common/errors';
 import { Database } from '../database/database';
-import { Member } from '../members/member.entity';
-import { NoticesService } from '../notices/notices.service';
+import { CommentNotices } from './comment-notices';
 import { PostReader } from './post-reader';
 import { PostRecords } from './post-records';
 import type { PostRecord } from './post.entity';
-
-const NOTICE_LENGTH = 140;
-
-export const noticeKeyOf = (comment: PostRecord) => `comment ${comment.id}`;
 
 export const postIsNotPublic = () => invalid('A comment can be public only under a public post', 'federate');
 
@@ -35,7 +29,7 @@ export class CommentsService {
     private readonly database: Database,
     private readonly records: PostRecords,
     private readonly reader: PostReader,
-    private readonly notices: NoticesService,
+    private readonly notices: CommentNotices,
   ) {}
 
   create(authorId: string, postId: string, { clientId, body, federate }: NewComment): Promise<Comment> {
@@ -46,8 +40,7 @@ export class CommentsService {
       if (!post) throw notFound('post');
       if (federate && !post.federate) throw postIsNotPublic();
       const comment = await this.records.add({ ...sender, inReplyTo: postId, body, federate });
-      const { displayName } = await this.database.manager.findOneByOrFail(Member, { id: authorId });
-      await this.tellAuthor(post, comment, displayName);
+      await this.notices.send(post, comment);
       return comment;
     };
     return this.records.writeOnce(authorId, form, write, (id) => this.reader.comment(authorId, id));
@@ -64,20 +57,14 @@ export class CommentsService {
         inReplyTo: postId,
         body: excerpt(body, POST_LIMITS.body.max),
       });
-      await this.tellAuthor(post, comment, origin.remoteActor.handle);
+      await this.notices.send(post, comment);
       return comment;
     });
   }
 
-  private async tellAuthor(post: PostRecord, comment: PostRecord, name: string | null): Promise<void> {
-    if (!post.authorId || post.authorId === comment.authorId) return;
-    await this.notices.send([post.authorId], {
-      key: noticeKeyOf(comment),
-      kind: 'comment',
-      aboutMemberId: comment.authorId ?? undefined,
-      title: `${isolated(name ?? 'A member')} commented on your post`,
-      body: excerpt(comment.remoteId ? comment.body : plainText(comment.body), NOTICE_LENGTH),
-      path: `/posts/${post.id}`,
-    });
+  async editRemote(remoteId: string, body: string): Promise<void> {
+    const comments = await this.records.lock({ remoteId });
+    await this.records.rewrite(comments, { body });
+    for (const comment of comments) await this.notices.reword({ ...comment, body });
   }
 }

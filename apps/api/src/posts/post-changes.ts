@@ -4,7 +4,8 @@ import { notFound } from '../common/errors';
 import { Database } from '../database/database';
 import { NoticesService } from '../notices/notices.service';
 import { UploadsService } from '../uploads/uploads.service';
-import { noticeKeyOf, postIsNotPublic } from './comments.service';
+import { noticeKeyOf } from './comment-notices';
+import { postIsNotPublic } from './comments.service';
 import { PostRecords } from './post-records';
 import type { PostRecord } from './post.entity';
 

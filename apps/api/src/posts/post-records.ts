@@ -2,7 +2,7 @@ import { excerpt, plainText } from '@investor-network/contract/markdown';
 import { ALREADY_SENT, type RemoteActor } from '@investor-network/contract/posts';
 import { Injectable } from '@nestjs/common';
 import { createHash, randomUUID } from 'node:crypto';
-import { Any, type FindOptionsWhere } from 'typeorm';
+import { Any, LessThanOrEqual, Not, type FindOptionsWhere } from 'typeorm';
 import { Clock } from '../common/clock';
 import { conflict } from '../common/errors';
 import { Jobs } from '../common/jobs/jobs';
@@ -52,6 +52,20 @@ export class PostRecords {
 
   find(where: FindOptionsWhere<PostRecord>): Promise<PostRecord[]> {
     return this.database.manager.find(PostRecord, { where, order: { createdAt: 'ASC' } });
+  }
+
+  /** The comments written before this one, newest first. */
+  commentsBefore({ id, inReplyTo, createdAt }: PostRecord, take: number): Promise<PostRecord[]> {
+    return this.database.manager.find(PostRecord, {
+      where: {
+        inReplyTo: inReplyTo ?? id,
+        id: Not(id),
+        createdAt: LessThanOrEqual(createdAt),
+        state: 'visible',
+      },
+      order: { createdAt: 'DESC' },
+      take,
+    });
   }
 
   /**

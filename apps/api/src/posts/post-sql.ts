@@ -14,3 +14,7 @@ export const federatedPostsSql = (authorId: string) =>
 /** Whether a reply from another server is shown as a comment. */
 export const isRemoteCommentSql = (url: string) =>
   `EXISTS (SELECT FROM posts WHERE posts.remote_id = ${url} AND posts.state = 'visible')`;
+
+/** Whether a member has blocked the person on another server who has this address. */
+export const blocksRemoteSql = (memberId: string, url: string) =>
+  `EXISTS (SELECT FROM remote_blocks b WHERE b.member_id = ${memberId} AND b.remote_url = ${url})`;

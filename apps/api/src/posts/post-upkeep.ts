@@ -3,6 +3,7 @@ import { IsNull, Not } from 'typeorm';
 import { Jobs } from '../common/jobs/jobs';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
+import { memberRowsSql } from '../members/member-sql';
 import { PROJECT_CHANGED } from '../projects/project-events';
 import { Reportables, type ReportedContent } from '../reports/reportables';
 import { EMPTIED, PostChanges } from './post-changes';
@@ -63,7 +64,7 @@ export class PostUpkeep implements OnModuleInit {
   private async erase(authorId: string, erasePosts: boolean): Promise<void> {
     // A suspension hides posts, and losing their author must not bring them back.
     const isSuspended = await this.database.first(
-      'SELECT FROM members WHERE id = $1 AND suspended_at IS NOT NULL',
+      `SELECT FROM ${memberRowsSql} m WHERE id = $1 AND suspended_at IS NOT NULL`,
       [authorId],
     );
     const erased = erasePosts || isSuspended ? { authorId } : { authorId, projectId: Not(IsNull()) };

@@ -6,6 +6,7 @@ import { NoticesModule } from '../notices/notices.module';
 import { ProjectsModule } from '../projects/projects.module';
 import { ReportsModule } from '../reports/reports.module';
 import { UploadsModule } from '../uploads/uploads.module';
+import { CommentNotices } from './comment-notices';
 import { CommentsService } from './comments.service';
 import { PostChanges } from './post-changes';
 import { PostQueueMiddleware } from './post-queue.middleware';
@@ -14,21 +15,24 @@ import { PostRecords } from './post-records';
 import { PostUpkeep } from './post-upkeep';
 import { PostsController } from './posts.controller';
 import { PostsService } from './posts.service';
+import { RemoteBlocks } from './remote-blocks';
 import { SampleDiscussions } from './sample/sample-discussions';
 
 @Module({
   imports: [FeedModule, NewsModule, NoticesModule, ProjectsModule, ReportsModule, UploadsModule],
   controllers: [PostsController],
   providers: [
+    CommentNotices,
     CommentsService,
     PostChanges,
     PostReader,
     PostRecords,
     PostsService,
     PostUpkeep,
+    RemoteBlocks,
     SampleDiscussions,
   ],
-  exports: [CommentsService, PostChanges, PostRecords],
+  exports: [CommentsService, PostChanges, PostRecords, RemoteBlocks],
 })
 export class PostsModule implements NestModule {
   configure(consumer: MiddlewareConsumer): void {

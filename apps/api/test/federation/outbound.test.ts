@@ -23,11 +23,12 @@ const editProject = async (member, project, fields) =>
 describe('a public profile', () => {
   it('does not exist until the member shares something, and then shows only name, picture and handle', async () => {
     const member = await api.signUp({ displayName: 'Zoë O’Hara', email: 'secret.box@members.example' });
-    const { server, profile } = await read(member, '/me/federation');
+    const { server, profile, suggestedHandle } = await read(member, '/me/federation');
+    expect(suggestedHandle).toBe('zoe_ohara');
     await write(member);
     await api.settle();
     expect([profile, (await read(member, '/me')).fediHandle]).toEqual([null, null]);
-    await webFinger(`@zoe_o_hara@${server}`).expect(404);
+    await webFinger(`@zoe_ohara@${server}`).expect(404);
 
     const avatar = await upload(member);
     await member.patch('/me', { avatarId: avatar.id }).expect(200);
@@ -35,9 +36,9 @@ describe('a public profile', () => {
     await api.settle();
     await member.patch('/me', { displayName: 'Zoë Hara' }).expect(200);
     const { fediHandle } = await read(member, '/me');
-    expect(fediHandle).toBe(`@zoe_o_hara@${server}`);
+    expect(fediHandle).toBe(`@zoe_ohara@${server}`);
     const actor = await lookUp(fediHandle.toUpperCase());
-    expect(actor).toMatchObject({ type: 'Person', name: 'Zoë Hara', preferredUsername: 'zoe_o_hara' });
+    expect(actor).toMatchObject({ type: 'Person', name: 'Zoë Hara', preferredUsername: 'zoe_ohara' });
     expect(await statusOf(actor.icon.url)).toBe(200);
     const everything = JSON.stringify(actor) + (await (await fetch(actor.url)).text());
     expect(everything).not.toMatch(new RegExp(`secret|energy|europe|"investor"|${member.id}`, 'i'));
@@ -55,9 +56,11 @@ describe('a public profile', () => {
     await choose(first, 'another').expect(409);
 
     await second.patch('/me', { displayName: first.handle }).expect(200);
+    const { suggestedHandle, server } = await read(second, '/me/federation');
+    expect(suggestedHandle).toMatch(new RegExp(`^${first.handle}\\d+$`));
     await write(second, { federate: true });
     await api.settle();
-    expect((await read(second, '/me')).fediHandle).toMatch(new RegExp(`^@${first.handle}\\d+@`));
+    expect((await read(second, '/me')).fediHandle).toBe(`@${suggestedHandle}@${server}`);
   });
 
   it('is not opened for a member who is deleted while its keys are made', async () => {
@@ -294,15 +297,21 @@ describe('deliveries', () => {
     ]);
 
     failing.answers.set('/inbox', [503]);
-    const post = await write(member, { federate: true });
+    const post = await write(member, { body: 'Regretted', federate: true });
+    await api.settle();
+    await write(member, { body: 'Kept', federate: true });
     await api.settle();
     await member.delete(`/posts/${post.id}`).expect(204);
     await api.settle();
-    expect(healthy.types()).toEqual(['Accept', 'Accept', 'Create', 'Delete']);
+    expect(healthy.types()).toEqual(['Accept', 'Accept', 'Create', 'Create', 'Delete']);
 
     failing.answers.clear();
     await api.retryJobs();
-    expect((await news()).map(({ type }) => type)).toEqual(['Create', 'Delete']);
+    // The Create of the deleted post was still waiting, and is dropped.
+    expect(await news()).toMatchObject([
+      { type: 'Create', object: { content: '<p>Kept</p>' } },
+      { type: 'Delete' },
+    ]);
   });
 
   it('are given up at once when refused, and after three days when unanswered', async () => {

@@ -1,5 +1,5 @@
 import { expect, it, onTestFinished } from 'vitest';
-import { write } from '../posts/writing';
+import { read, write } from '../posts/writing';
 import { eventually, signUpAt } from '../support/client';
 import { makePlace } from '../support/places';
 import { startProcess } from '../support/processes';
@@ -18,12 +18,16 @@ it('delivers in order what was queued while the other server was down, after our
   await eventually(() => expect(remote.types()).toEqual(['Accept']));
 
   await remote.stop();
-  const post = await write(member, { federate: true });
+  await write(member, { body: 'Kept', federate: true });
+  const post = await write(member, { body: 'Regretted', federate: true });
   await eventually(() => expect(server.output.stdout).toContain('ECONNREFUSED'));
+  const outbox = () => read(member, `/users/${member.handle}/outbox`);
+  await eventually(async () => expect((await outbox()).totalItems).toBe(2));
   await member.delete(`/posts/${post.id}`).expect(204);
   await server.stop();
 
   await remote.start();
   server = await startProcess({ ...env, PORT: new URL(server.url).port });
   await eventually(() => expect(remote.types()).toEqual(['Accept', 'Create', 'Delete']));
+  expect(remote.received[1].object.content).toBe('<p>Kept</p>');
 }, 120_000);

@@ -1,8 +1,9 @@
-import { handleFromName, handleSchema } from '@investor-network/contract/federation';
+import { handleSchema } from '@investor-network/contract/federation';
 import { parseMarkdown } from '@investor-network/contract/markdown';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { markdownHtml } from '../../src/common/html';
+import { handleFromName } from '../../src/federation/handles';
 import { replyText } from '../../src/federation/inbound/reply-text';
 
 const SEEDED = { seed: 7, numRuns: 300 };
@@ -80,10 +81,19 @@ describe('remote HTML as text', () => {
   });
 });
 
-it('makes a valid handle of any name, with room for digits', () => {
-  fc.assert(
-    fc.property(fc.string({ unit: 'grapheme', maxLength: 60 }), (name) => {
-      for (const digits of ['', '999999']) handleSchema.parse(handleFromName(name) + digits);
+it.each([
+  ['Анна Петрова', 'anna_petrova'],
+  ['Søren Łukasz Weiß', 'soren_lukasz_weiss'],
+  ['Νίκος', 'nikos'],
+  ['王伟', 'wangwei'],
+  ['Zoë 🚀', 'zoe'],
+  ['Bo', 'bo_member'],
+])('makes a handle of %s', async (name, handle) => expect(await handleFromName(name)).toBe(handle));
+
+it('makes a valid handle of any name, with room for digits', async () => {
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit: 'grapheme', maxLength: 60 }), async (name) => {
+      for (const digits of ['', '999999']) handleSchema.parse((await handleFromName(name)) + digits);
     }),
     SEEDED,
   );

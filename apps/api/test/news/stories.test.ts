@@ -177,6 +177,9 @@ describe('one row a story', () => {
       ...told,
       otherSources: [{ source: { name: 'Third' } }],
     });
+    const discussed = await member.post('/posts', { body: 'Big news', newsId: row.id }).expect(201);
+    expect(discussed.body.quotedNews).toMatchObject({ sourceName: 'Second', url: row.url });
+    await member.delete(`/posts/${discussed.body.id}`).expect(204);
 
     for (const { id } of others) await member.put(`/feed/mutes/${id}`).expect(204);
     expect(await feed('', member)).toEqual([]);

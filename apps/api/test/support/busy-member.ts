@@ -4,7 +4,7 @@ import { ask } from '../assistant/asking';
 import { attachDevice, dataOf, encode, newChatter, openDirect, openGroup } from '../chat/chatter';
 import { listDeal, submit } from '../deals/dealers';
 import { followedMember } from '../federation/scene';
-import { comment, upload, write } from '../posts/writing';
+import { comment, itemsOf, upload, write } from '../posts/writing';
 import { bodyOf, draft, listFree, pay, payLater } from '../projects/founders';
 
 const succeeded = ({ ok, text }) => expect(ok, text).toBe(true);
@@ -16,7 +16,7 @@ const succeeded = ({ ok, text }) => expect(ok, text).toBe(true);
 export async function busyMember(api) {
   const [displayName, secret] = ['Name', 'secret'].map((word) => word + randomUUID().slice(0, 8));
   const profile = { displayName, role: 'founder', goals: ['raise-capital'] };
-  const { member: signedUp, share, news } = await followedMember(api, { profile });
+  const { member: signedUp, remote, fan, share, news } = await followedMember(api, { profile });
   const member = await attachDevice(api.url, signedUp);
   const [friend, moderator] = [await newChatter(api.url), await api.signUpModerator()];
   const create = (path, body?) => bodyOf(member.post(path, body), 201);
@@ -25,6 +25,15 @@ export async function busyMember(api) {
   await member.patch('/me', { avatarId: avatar.id }).expect(succeeded);
   const { post } = await share({ imageIds: [image.id] });
   const project = await listFree(member, { federate: true });
+  const [{ object: projectNote }] = await news();
+  const heckler = remote.person();
+  await heckler.follow(member.actor);
+  const remoteBlock = await create('/me/federation/blocks', { url: heckler.id });
+  await fan.reply(projectNote, 'What is the valuation?');
+  const [projectReply] = await itemsOf(member, '/notices').then((all) =>
+    all.filter(({ kind }) => kind === 'reply'),
+  );
+  await create(`${projectReply.path}/answers`, { body: 'Four million' });
   await write(member, { projectId: project.id });
   await pay(member);
   const deal = await listDeal(member, moderator);
@@ -65,6 +74,8 @@ export async function busyMember(api) {
     post: post.id,
     reply: reply.id,
     project: project.id,
+    projectReply: projectReply.id,
+    remoteBlock: remoteBlock.id,
     deal: deal.id,
     draft: unpublished.id,
     payment: (await payLater(member, unpublished)).id,

@@ -29,6 +29,7 @@ export const posts = {
     next: 'Next image',
   },
   comments: {
+    answer: 'Answer in public',
     count_one: '{{count}} comment',
     count_other: '{{count}} comments',
     none: 'No comments yet',

@@ -10,8 +10,6 @@ import { Header } from '@/components/Header';
 import { Icon, type IconName } from '@/components/Icon';
 import { layout } from '@/components/layout';
 import { PagedList } from '@/components/PagedList';
-import { openMenu } from '@/components/prompts';
-import { safetyMenuItems } from '@/components/safety';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/Text';
@@ -44,7 +42,7 @@ export function NoticesListener() {
 }
 
 function NoticeRow({
-  notice: { id, kind, title, body, path, createdAt },
+  notice: { kind, title, body, path, createdAt },
   isNew,
 }: {
   notice: Notice;
@@ -72,17 +70,8 @@ function NoticeRow({
   );
   const style = [layout.listRow, styles.row];
   if (!path) return <View style={style}>{content}</View>;
-  const open = () => openPath(path);
-  const offerChoices = () =>
-    openMenu({
-      title,
-      items: [
-        { label: t('account.notices.openProject'), icon: 'rocket-launch', onPress: open },
-        ...safetyMenuItems({ targetType: 'reply', targetId: id }),
-      ],
-    });
   return (
-    <Touchable feedback="highlight" onPress={kind === 'reply' ? offerChoices : open} style={style}>
+    <Touchable feedback="highlight" onPress={() => openPath(path)} style={style}>
       {content}
     </Touchable>
   );

@@ -1,15 +1,6 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import {
-  handleFromName,
-  newPublicProfileSchema,
-  type FederationStatus,
-} from '@investor-network/contract/federation';
-import { ErrorBanner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { FormField } from '@/components/form/controls';
-import { useApiForm } from '@/components/form/use-api-form';
+import type { FederationStatus } from '@investor-network/contract/federation';
 import { Header } from '@/components/Header';
 import { layout } from '@/components/layout';
 import { Point } from '@/components/Point';
@@ -18,9 +9,10 @@ import { SettingsRow } from '@/components/rows';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { QueryView } from '@/components/states';
 import { SectionLabel, Text } from '@/components/Text';
-import { useMe } from '@/context/me';
+import { openPath } from '@/navigation/open';
 import { openExternalLink, share } from '@/services/links';
-import { closePublicProfile, openPublicProfile, useFederationStatus } from './queries';
+import { HandleForm } from './HandleForm';
+import { closePublicProfile, useFederationStatus } from './queries';
 
 function WhatIsPublic({ title }: { title: string }) {
   const { t } = useTranslation();
@@ -40,31 +32,29 @@ function WhatIsPublic({ title }: { title: string }) {
   );
 }
 
-function Invitation({ server }: { server: string }) {
+function Invitation({ status }: { status: FederationStatus }) {
   const { t } = useTranslation();
-  const { control, submit, error, isSubmitting } = useApiForm({
-    schema: newPublicProfileSchema,
-    defaultValues: { handle: handleFromName(useMe().displayName ?? '') },
-    onSubmit: openPublicProfile,
-  });
-  const handle = useWatch({ control, name: 'handle' }).trim().toLowerCase();
   return (
     <ScrollBody>
       <Text tone="supporting">
         {t('federation.intro')} {t('federation.nothingYet')}
       </Text>
       <WhatIsPublic title={t('federation.public.futureTitle')} />
-      <FormField
-        control={control}
-        name="handle"
-        label={t('federation.handle')}
-        hint={t('federation.handleHint', { handle, server })}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <ErrorBanner error={error} />
-      <Button label={t('federation.open')} busy={isSubmitting} onPress={submit} />
+      <HandleForm status={status} />
+      <PeopleRow />
     </ScrollBody>
+  );
+}
+
+function PeopleRow() {
+  const { t } = useTranslation();
+  return (
+    <SettingsRow
+      icon="people-outline"
+      label={t('federation.people.title')}
+      hint={t('federation.people.hint')}
+      onPress={() => openPath('/settings/federation/people')}
+    />
   );
 }
 
@@ -91,6 +81,7 @@ function PublicProfile({ fediHandle, url, followerCount }: NonNullable<Federatio
         </Text>
       </View>
       <View>
+        <PeopleRow />
         <SettingsRow
           icon="open-in-new"
           label={t('federation.viewPage')}
@@ -121,7 +112,9 @@ export function FederationScreen() {
   return (
     <Screen header={<Header title={t('federation.title')} />}>
       <QueryView query={useFederationStatus()}>
-        {({ server, profile }) => (profile ? <PublicProfile {...profile} /> : <Invitation server={server} />)}
+        {(status) =>
+          status.profile ? <PublicProfile {...status.profile} /> : <Invitation status={status} />
+        }
       </QueryView>
     </Screen>
   );

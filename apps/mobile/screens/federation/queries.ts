@@ -1,8 +1,10 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQuery } from '@tanstack/react-query';
+import { t } from 'i18next';
 import {
   blockedServerRoutes,
   federationRoutes,
   type BlockedServer,
+  type FederationStatus,
   type NewPublicProfile,
   type NewServerBlock,
 } from '@investor-network/contract/federation';
@@ -14,13 +16,18 @@ import { queryClient } from '@/services/query-client';
 const STATUS_KEY = ['federation'];
 const SERVERS_KEY = ['blocked-servers'];
 
-export const useFederationStatus = () =>
-  useQuery({
-    queryKey: STATUS_KEY,
-    queryFn: ({ signal }) => call(federationRoutes.status, { signal }),
-    // Sharing a first post opens the profile, and followers come without notice.
-    refetchOnMount: 'always',
-  });
+export const federationStatusQuery = queryOptions({
+  queryKey: STATUS_KEY,
+  queryFn: ({ signal }) => call(federationRoutes.status, { signal }),
+  // Sharing a first post opens the profile, and followers come without notice.
+  refetchOnMount: 'always',
+});
+
+export const useFederationStatus = () => useQuery(federationStatusQuery);
+
+/** Nothing once the member has a handle. */
+export const futureHandleNote = ({ suggestedHandle: handle, server }: FederationStatus) =>
+  handle && t('federation.handleHint', { handle, server });
 
 export async function openPublicProfile(form: NewPublicProfile) {
   queryClient.setQueryData(STATUS_KEY, await call(federationRoutes.openProfile, { body: form }));

@@ -1,9 +1,10 @@
+import { useImperativeHandle, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { characterCount } from '@investor-network/contract/fields';
 import { POST_LIMITS, postRoutes, type Post } from '@investor-network/contract/posts';
 import { ErrorBanner } from '@/components/Banner';
-import { SwitchRow } from '@/components/rows';
 import { SendBox } from '@/components/SendBox';
+import { FederateSwitch } from '@/screens/federation/FederateSwitch';
 import { call } from '@/services/api';
 import { dropRowIfGone } from '@/services/cached-rows';
 import { haptics } from '@/services/haptics';
@@ -14,7 +15,18 @@ const BLANK = { body: '', federate: false };
 const isEmpty = ({ body }: typeof BLANK) => body.trim() === '';
 const LIMIT = POST_LIMITS.comment.max;
 
-export function CommentBox({ post, onSent }: { post: Post; onSent: () => void }) {
+export interface CommentBoxHandle {
+  /** Starts a public answer to someone on another server, and keeps what was typed. */
+  answer: (handle: string) => void;
+}
+
+interface CommentBoxProps {
+  ref: Ref<CommentBoxHandle>;
+  post: Post;
+  onSent: () => void;
+}
+
+export function CommentBox({ ref, post, onSent }: CommentBoxProps) {
   const { t } = useTranslation();
   const { isLoaded, draft, change, sending } = useSendableDraft({
     name: `comment ${post.id}`,
@@ -29,6 +41,10 @@ export function CommentBox({ post, onSent }: { post: Post; onSent: () => void })
       haptics.light();
     },
   });
+  useImperativeHandle(ref, () => ({
+    answer: (handle) =>
+      change(({ body }) => ({ body: body.includes(handle) ? body : `${handle} ${body}`, federate: true })),
+  }));
   const canSend = !isEmpty(draft) && characterCount(draft.body) <= LIMIT && !sending.isPending;
   const send = () => canSend && sending.mutate({}, { onSuccess: onSent });
 
@@ -45,7 +61,7 @@ export function CommentBox({ post, onSent }: { post: Post; onSent: () => void })
     >
       <ErrorBanner error={sending.error} onRetry={send} />
       {post.federate && !isEmpty(draft) && (
-        <SwitchRow
+        <FederateSwitch
           label={t('posts.federate.label')}
           hint={t('posts.federate.commentHint')}
           value={draft.federate}

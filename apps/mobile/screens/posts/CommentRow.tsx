@@ -13,7 +13,13 @@ import { shortAge } from '@/services/dates';
 import { Author, authorName } from './Author';
 import { openCommentMenu } from './menus';
 
-export function CommentRow({ comment, post }: { comment: Comment; post: Post }) {
+interface CommentRowProps {
+  comment: Comment;
+  post: Post;
+  onAnswer: (handle: string) => void;
+}
+
+export function CommentRow({ comment, post, onAnswer }: CommentRowProps) {
   const { t } = useTranslation();
   const me = useMe();
   const { author, remoteActor } = comment;
@@ -45,7 +51,7 @@ export function CommentRow({ comment, post }: { comment: Comment; post: Post }) 
           size="medium"
           tone="faint"
           label={t('posts.comments.options', { name })}
-          onPress={() => openCommentMenu(comment, post, me.id)}
+          onPress={() => openCommentMenu(comment, post, me.id, onAnswer)}
           style={styles.menu}
         />
       </View>

@@ -10,7 +10,7 @@ import { useMe } from '@/context/me';
 import type { ScreenProps } from '@/navigation/routes';
 import { SaveButton } from '@/screens/feed/ReactionButtons';
 import { isGone } from '@/services/api-error';
-import { CommentBox } from './CommentBox';
+import { CommentBox, type CommentBoxHandle } from './CommentBox';
 import { CommentRow } from './CommentRow';
 import { openPostMenu } from './menus';
 import { PostArticle } from './PostArticle';
@@ -21,6 +21,7 @@ function Discussion({ post }: { post: Post }) {
   const { t } = useTranslation();
   const { list, loadEarlier } = useComments(post.id);
   const rows = useRef<PagedListHandle>(null);
+  const box = useRef<CommentBoxHandle>(null);
   return (
     <>
       <PagedList<Comment>
@@ -28,7 +29,9 @@ function Discussion({ post }: { post: Post }) {
         list={list}
         skeleton="person"
         keyOf={(comment) => comment.id}
-        renderItem={(comment) => <CommentRow comment={comment} post={post} />}
+        renderItem={(comment) => (
+          <CommentRow comment={comment} post={post} onAnswer={(handle) => box.current?.answer(handle)} />
+        )}
         header={
           <>
             <PostArticle post={post} />
@@ -51,7 +54,7 @@ function Discussion({ post }: { post: Post }) {
           />
         }
       />
-      <CommentBox post={post} onSent={() => rows.current?.scrollToEnd()} />
+      <CommentBox ref={box} post={post} onSent={() => rows.current?.scrollToEnd()} />
     </>
   );
 }

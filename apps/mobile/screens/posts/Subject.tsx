@@ -12,11 +12,13 @@ interface SubjectCardProps {
   title: string;
   /** The story's source. Without it, the subject is a project. */
   sourceName?: string;
+  /** What stands above a project's title, where the card is not part of an update. */
+  kind?: string;
   onPress?: () => void;
 }
 
 /** The story that a post quotes, or the project that it is an update of. */
-export function SubjectCard({ title, sourceName, onPress }: SubjectCardProps) {
+export function SubjectCard({ title, sourceName, kind, onPress }: SubjectCardProps) {
   const { t } = useTranslation();
   const tone = sourceName ? 'faint' : 'gold';
   const content = (
@@ -24,7 +26,7 @@ export function SubjectCard({ title, sourceName, onPress }: SubjectCardProps) {
       <View style={[layout.row, styles.kind]}>
         <Icon name={sourceName ? 'article' : 'rocket-launch'} size="small" tone={tone} />
         <Text variant="tag" tone={tone} numberOfLines={1} style={layout.shrink}>
-          {sourceName ?? t('posts.updateOf')}
+          {sourceName ?? kind ?? t('posts.updateOf')}
         </Text>
       </View>
       <Text variant="tab" numberOfLines={3}>

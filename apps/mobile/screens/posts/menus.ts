@@ -4,6 +4,8 @@ import { postRoutes, type Comment, type Post } from '@investor-network/contract/
 import { confirm, openMenu, type MenuItem } from '@/components/prompts';
 import { safetyMenuItems } from '@/components/safety';
 import { toast } from '@/components/toast';
+import { blockPersonItem } from '@/screens/federation/block-person';
+import { federationStatusQuery, futureHandleNote } from '@/screens/federation/queries';
 import { call } from '@/services/api';
 import { dropRow, dropRowIfGone } from '@/services/cached-rows';
 import { share } from '@/services/links';
@@ -14,22 +16,21 @@ import { POST_LISTS_KEY, postKey, postPath, refreshDiscussion } from './queries'
 function federateItem({ id, federate }: Post | Comment, postId: string): MenuItem {
   const step = federate ? 'stop' : 'start';
   const label = t(`posts.federate.${step}`);
-  return {
-    label,
-    icon: federate ? 'public-off' : 'public',
-    onPress: () =>
-      confirm({
-        title: t(`posts.federate.${step}Title`),
-        message: t(`posts.federate.${step}Message`),
-        confirmLabel: label,
-        async onConfirm() {
-          await call(postRoutes.setFederate, { params: { id }, body: { federate: !federate } }).catch(
-            dropRowIfGone(id),
-          );
-          await refreshDiscussion(postId);
-        },
-      }),
-  };
+  async function ask() {
+    const handleNote = !federate && futureHandleNote(await queryClient.fetchQuery(federationStatusQuery));
+    confirm({
+      title: t(`posts.federate.${step}Title`),
+      message: [t(`posts.federate.${step}Message`), handleNote].filter(Boolean).join(' '),
+      confirmLabel: label,
+      async onConfirm() {
+        await call(postRoutes.setFederate, { params: { id }, body: { federate: !federate } }).catch(
+          dropRowIfGone(id),
+        );
+        await refreshDiscussion(postId);
+      },
+    });
+  }
+  return { label, icon: federate ? 'public-off' : 'public', onPress: () => ask().catch(toast.error) };
 }
 
 function deleteItem(id: string, wording: 'posts' | 'posts.comments', onDeleted: () => void): MenuItem {
@@ -75,14 +76,28 @@ export function openPostMenu(post: FeedPost | Post, myId: string, onGone?: () =>
   });
 }
 
-export function openCommentMenu(comment: Comment, post: Post, myId: string) {
-  const { id, author } = comment;
+export function openCommentMenu(
+  comment: Comment,
+  post: Post,
+  myId: string,
+  onAnswer: (handle: string) => void,
+) {
+  const { id, author, remoteActor } = comment;
   const recount = () => void refreshDiscussion(post.id);
   openMenu({
     title: t('posts.comments.by', { name: authorName(comment) }),
     items:
       author?.id === myId
         ? [post.federate && federateItem(comment, post.id), deleteItem(id, 'posts.comments', recount)]
-        : safetyMenuItems({ targetType: 'post', targetId: id }, author),
+        : [
+            post.federate &&
+              remoteActor && {
+                label: t('posts.comments.answer'),
+                icon: 'reply',
+                onPress: () => onAnswer(remoteActor.handle),
+              },
+            ...safetyMenuItems({ targetType: 'post', targetId: id }, author),
+            remoteActor && blockPersonItem(remoteActor),
+          ],
   });
 }

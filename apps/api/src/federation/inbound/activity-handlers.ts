@@ -2,15 +2,16 @@ import { Injectable } from '@nestjs/common';
 import { HOUR } from '../../common/clock';
 import { forbidden, invalid } from '../../common/errors';
 import { RateLimits } from '../../common/rate-limits';
+import { RemoteBlocks } from '../../posts/remote-blocks';
 import { Addresses, isSameServer } from '../addresses';
 import { loadFedify } from '../fedify/load';
 import { LocalActors } from '../local-actors';
-import { SharedNotes } from '../shared-notes';
+import { SharedNotes, type SharedNote } from '../shared-notes';
 import { undoneBy, urlOf, type Activity } from './activity';
 import { Followers } from './followers';
 import { InboxMemory } from './inbox-memory';
 import { Likes } from './likes';
-import { RemoteActors } from './remote-actors';
+import { RemoteActors, type Sender } from './remote-actors';
 import { Replies } from './replies';
 import { replyText } from './reply-text';
 
@@ -35,6 +36,7 @@ export class ActivityHandlers {
     private readonly followers: Followers,
     private readonly likes: Likes,
     private readonly replies: Replies,
+    private readonly blocks: RemoteBlocks,
     private readonly memory: InboxMemory,
     private readonly limits: RateLimits,
   ) {}
@@ -82,7 +84,11 @@ export class ActivityHandlers {
     if (!note) return undefined;
     const id = idOf(activity);
     const sender = await this.senders.get(activity.actor);
-    return this.unlessWithdrawn(sender.url, id, () => this.likes.add(note, sender, id));
+    return this.unlessWithdrawn(
+      sender.url,
+      id,
+      this.unlessBlocked(note, sender, () => this.likes.add(note, sender, id)),
+    );
   }
 
   private async undo(activity: Activity): Promise<void> {
@@ -100,7 +106,11 @@ export class ActivityHandlers {
     if (!thread) return undefined;
     await this.limits.spend(`remote reply ${activity.actor}`, REPLY_RATE);
     const sender = await this.senders.get(activity.actor);
-    return this.unlessWithdrawn(sender.url, reply.url, () => this.replies.add(thread, sender, reply));
+    return this.unlessWithdrawn(
+      sender.url,
+      reply.url,
+      this.unlessBlocked(thread, sender, () => this.replies.add(thread, sender, reply)),
+    );
   }
 
   private async edit(activity: Activity): Promise<Change> {
@@ -118,7 +128,7 @@ export class ActivityHandlers {
   }
 
   private async updateActor({ actor }: Activity): Promise<Change> {
-    if (!(await this.senders.isKnown(actor))) return undefined;
+    if (!(await this.senders.stored(actor))) return undefined;
     const sender = await this.senders.refresh(actor);
     return () => this.replies.rename(sender);
   }
@@ -138,6 +148,14 @@ export class ActivityHandlers {
   private targetOf({ object }: Activity) {
     const url = urlOf(object);
     return url ? this.addresses.parse(url) : {};
+  }
+
+  /** Nothing from a person whom a member has blocked lands on that member's things. */
+  private unlessBlocked(note: SharedNote, sender: Sender, change: () => Promise<void>) {
+    return async () => {
+      const memberId = (await this.actors.shown(note.handle))?.memberId;
+      if (memberId && !(await this.blocks.has(memberId, sender.url))) await change();
+    };
   }
 
   /** A Delete or an Undo can arrive before the thing that it takes back. */

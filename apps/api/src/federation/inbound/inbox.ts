@@ -33,7 +33,7 @@ export class Inbox {
 
   /** Servers announce each deleted account to everyone, by when its key can no longer be fetched. */
   private async receiveActorDeletion(request: Request, actor: string): Promise<void> {
-    if (!(await this.senders.isKnown(actor))) return;
+    if (!(await this.senders.stored(actor))) return;
     if ((await this.signerOf(request)) !== actor && !(await this.senders.isGone(actor)))
       throw unauthorized('Only an actor itself can announce its deletion');
     await this.departures.deleteActor(actor);

@@ -22,6 +22,14 @@ export class Likes {
     );
   }
 
+  async removeFromPostsOf(actorId: string, senderUrl: string): Promise<void> {
+    await this.database.rows(
+      `DELETE FROM remote_likes WHERE remote_url = $2
+         AND item_id IN (SELECT source_id FROM shared_notes WHERE actor_id = $1)`,
+      [actorId, senderUrl],
+    );
+  }
+
   /** By the Like's id, or by what it liked. */
   async remove(senderUrl: string, likeUrl?: string, noteId?: string): Promise<void> {
     await this.database.rows(

@@ -22,8 +22,9 @@ export class RemoteActors {
     private readonly clock: Clock,
   ) {}
 
-  async isKnown(url: string): Promise<boolean> {
-    return (await this.database.first('SELECT FROM remote_actors WHERE url = $1', [url])) !== undefined;
+  /** As last fetched. */
+  stored(url: string): Promise<Sender | undefined> {
+    return this.database.first('SELECT url, handle, inbox FROM remote_actors WHERE url = $1', [url]);
   }
 
   async get(url: string): Promise<Sender> {

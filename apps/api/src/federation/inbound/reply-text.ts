@@ -22,7 +22,7 @@ const convert = compile({
 const markupToText = (html: string) => convert(html.slice(0, MARKUP_READ)).replace(UNPRINTABLE, '').trim();
 
 /**
- * A remote reply as text that a member could have typed. No markup survives, and nothing is loaded from the
+ * A remote reply as plain text. No markup survives, and nothing is loaded from the
  * other server: attachments become links.
  */
 export function replyText(note: Pick<RemoteNote, 'html' | 'summary' | 'attachments'>): string {

@@ -4,9 +4,12 @@ import { defineJob } from '../../common/jobs/definitions';
 import { Jobs } from '../../common/jobs/jobs';
 import { causeOf } from '../../common/operator-error';
 import { Database } from '../../database/database';
+import { Addresses } from '../addresses';
 import { withContext } from '../documents';
-import { LocalActors, type Signer } from '../local-actors';
+import { LocalActors } from '../local-actors';
 import { AddressRefused, RemoteHttp } from '../remote-http';
+import { SharedNotes } from '../shared-notes';
+import { SigningKeys } from '../signing-keys';
 
 const DELIVER = defineJob<{ id: number; failures: number }>('federation.deliver', 'federation');
 
@@ -15,9 +18,10 @@ const RETRY_SECONDS = { first: 5, longest: 3600 };
 // A 401 can mean that the server failed to fetch our key.
 const WORTH_RETRYING = [401, 408, 429];
 
-interface Delivery extends Signer {
+interface Delivery {
   id: number;
   actorId: string;
+  handle: string;
   inbox: string;
   activity: string;
   failures: number;
@@ -35,6 +39,9 @@ export class Deliveries implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly actors: LocalActors,
+    private readonly keys: SigningKeys,
+    private readonly notes: SharedNotes,
+    private readonly addresses: Addresses,
     private readonly http: RemoteHttp,
     private readonly jobs: Jobs,
     private readonly clock: Clock,
@@ -88,25 +95,33 @@ export class Deliveries implements OnModuleInit {
   /** A job that runs twice finds its delivery gone, or with another count of failures. */
   private async deliver(id: number, failures: number): Promise<void> {
     const delivery = await this.database.first<Delivery>(
-      `SELECT d.id, actor_id AS "actorId", inbox, activity, failures, created_at AS "createdAt", handle,
-         private_key AS "privateKey"
+      `SELECT d.id, actor_id AS "actorId", inbox, activity, failures, created_at AS "createdAt", handle
        FROM deliveries d JOIN local_actors a ON a.id = actor_id WHERE d.id = $1 AND failures = $2`,
       [id, failures],
     );
     if (!delivery) return;
-    const isSettled = await this.attempt(delivery);
+    const isSettled = (await this.isWithdrawn(delivery)) || (await this.attempt(delivery));
     const isOverdue = delivery.createdAt < this.clock.fromNow(-PATIENCE);
     await this.actors.lock(delivery.actorId, () =>
       isSettled || isOverdue ? this.advance(delivery) : this.postpone(delivery),
     );
   }
 
+  /** Whether it carries the text of a note that was deleted or switched off while it waited. */
+  private async isWithdrawn({ activity }: Delivery): Promise<boolean> {
+    const { object } = JSON.parse(activity) as { object: { id: string; type?: string } };
+    const noteId = object.type === 'Note' && this.addresses.parse(object.id).noteId;
+    return noteId ? !(await this.notes.isStillShared(noteId)) : false;
+  }
+
   /** Whether it arrived or never will. */
   private async attempt(delivery: Delivery): Promise<boolean> {
     const warn = (cause: string) =>
       this.logger.warn(`A delivery to ${new URL(delivery.inbox).host} failed: ${cause}`);
+    const signer = await this.keys.signer(delivery.handle);
+    if (!signer) return true;
     try {
-      const status = await this.http.post(delivery.inbox, delivery, delivery.activity);
+      const status = await this.http.post(delivery.inbox, signer, delivery.activity);
       if (status >= 300) warn(`it answered ${status}`);
       return status < 500 && !WORTH_RETRYING.includes(status);
     } catch (error) {

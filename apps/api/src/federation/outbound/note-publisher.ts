@@ -5,6 +5,7 @@ import { Jobs } from '../../common/jobs/jobs';
 import { Database } from '../../database/database';
 import { POST_CHANGED } from '../../posts/post-events';
 import { PostRecords } from '../../posts/post-records';
+import { blocksRemoteSql } from '../../posts/post-sql';
 import { PROJECT_CHANGED } from '../../projects/project-events';
 import { Documents } from '../documents';
 import { LocalActors, type LocalActor } from '../local-actors';
@@ -55,7 +56,10 @@ export class NotePublisher implements OnModuleInit {
 
   /** Under its actor's lock. */
   async withdraw(note: SharedNote): Promise<void> {
-    await this.database.rows('DELETE FROM shared_notes WHERE id = $1', [note.id]);
+    if (note.kind === 'project')
+      for (const answer of await this.notes.answersUnder(note.sourceId)) await this.withdraw(answer);
+    if (!(await this.database.first('DELETE FROM shared_notes WHERE id = $1 RETURNING id', [note.id])))
+      return;
     await this.deliveries.sendToReached(note.actorId, this.documents.deleteNote(note));
   }
 
@@ -79,7 +83,8 @@ export class NotePublisher implements OnModuleInit {
     else if (!now.isOver) await this.create(actor, source, now);
   }
 
-  private async create({ id: actorId, handle }: LocalActor, source: Source, now: Shareable): Promise<void> {
+  /** Under its actor's lock. */
+  async create({ id: actorId, handle }: LocalActor, source: Source, now: Shareable): Promise<void> {
     const fields = { ...source, actorId, handle, content: now.content, publishedAt: this.clock.now() };
     const { id } = await this.database.one<{ id: string }>(
       `INSERT INTO shared_notes (actor_id, kind, source_id, content, published_at)
@@ -87,10 +92,11 @@ export class NotePublisher implements OnModuleInit {
       [actorId, source.kind, source.sourceId, now.content, fields.publishedAt],
     );
     const activity = this.documents.create({ ...fields, id, updatedAt: null });
-    await this.deliveries.send(actorId, await this.readersOf(actorId, now.threadId), activity);
+    await this.deliveries.send(actorId, await this.readersOf(actorId, now), activity);
   }
 
-  private async update(note: SharedNote, { content, threadId }: Shareable): Promise<void> {
+  private async update(note: SharedNote, now: Shareable): Promise<void> {
+    const { content } = now;
     if (isDeepStrictEqual(content, note.content)) return;
     const updatedAt = this.clock.now();
     await this.database.rows('UPDATE shared_notes SET content = $2, updated_at = $3 WHERE id = $1', [
@@ -98,19 +104,19 @@ export class NotePublisher implements OnModuleInit {
       content,
       updatedAt,
     ]);
-    const object = this.documents.note({ ...note, content, updatedAt });
-    const activity = this.documents.activity('Update', note.handle, object);
-    await this.deliveries.send(note.actorId, await this.readersOf(note.actorId, threadId), activity);
+    const activity = this.documents.update({ ...note, content, updatedAt });
+    await this.deliveries.send(note.actorId, await this.readersOf(note.actorId, now), activity);
   }
 
   /** The inboxes of those who follow the writer or the discussion's starter, or have replied in it. */
-  private async readersOf(actorId: string, threadId: string): Promise<string[]> {
+  private async readersOf(actorId: string, { threadId, memberId }: Shareable): Promise<string[]> {
     const readers = await this.database.rows<{ inbox: string }>(
       `SELECT DISTINCT inbox FROM remote_actors WHERE url IN (
          SELECT remote_url FROM remote_followers
          WHERE actor_id IN (SELECT $1::uuid UNION SELECT actor_id FROM shared_notes WHERE source_id = $2)
-         UNION SELECT remote_url FROM remote_replies WHERE thread_id = $2)`,
-      [actorId, threadId],
+         UNION SELECT remote_url FROM remote_replies WHERE thread_id = $2)
+       AND NOT ${blocksRemoteSql('$3', 'url')}`,
+      [actorId, threadId, memberId],
     );
     return readers.map(({ inbox }) => inbox);
   }

@@ -75,10 +75,12 @@ export class ProfilePublisher implements OnModuleInit {
   private async download(memberId: string) {
     const actor = await this.actors.ofMember(memberId);
     if (!actor) return null;
+    const notes = await this.notes.allBy(actor.id);
     return {
       profileUrl: this.addresses.actor(actor.handle),
       followers: await this.followers.of(actor.id),
-      shared: (await this.notes.allBy(actor.id)).map((note) => this.addresses.note(note)),
+      shared: notes.map((note) => this.addresses.note(note)),
+      answers: notes.flatMap(({ content }) => content.answer ?? []),
     };
   }
 

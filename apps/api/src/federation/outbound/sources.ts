@@ -5,11 +5,17 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../../common/clock';
 import { formatDay, markdownHtml, paragraphHtml } from '../../common/html';
 import { PostRecords } from '../../posts/post-records';
+import type { PostRecord } from '../../posts/post.entity';
+import { RemoteBlocks } from '../../posts/remote-blocks';
 import { ProjectRecords } from '../../projects/project-records';
 import { stateAt } from '../../projects/project-state';
 import type { Project } from '../../projects/project.entity';
 import { Addresses } from '../addresses';
 import { SharedNotes, type NoteContent, type Source } from '../shared-notes';
+import { mentionsIn } from './mentions';
+
+/** How far back a comment's mentions are looked for. */
+const COMMENTS_SEARCHED = 500;
 
 /** What a post, comment or project should look like from outside, now. */
 export interface Shareable {
@@ -39,6 +45,7 @@ function listingHtml(project: Project, expiresAt: Date): string {
 export class Sources {
   constructor(
     private readonly posts: PostRecords,
+    private readonly blocks: RemoteBlocks,
     private readonly projects: ProjectRecords,
     private readonly notes: SharedNotes,
     private readonly addresses: Addresses,
@@ -68,8 +75,24 @@ export class Sources {
     return {
       memberId: post.authorId,
       threadId: inReplyTo ?? id,
-      content: { html, images, ...(parent && { inReplyTo: this.addresses.note(parent) }) },
+      content: {
+        html,
+        images,
+        ...(parent && {
+          inReplyTo: this.addresses.note(parent),
+          ...(await this.mentionsOf(post, post.authorId)),
+        }),
+      },
     };
+  }
+
+  private async mentionsOf(comment: PostRecord, authorId: string) {
+    const earlier = await this.posts.commentsBefore(comment, COMMENTS_SEARCHED);
+    const blocked = await this.blocks.urlsOf(authorId);
+    return mentionsIn(
+      comment.body,
+      earlier.filter(({ remoteActor }) => !remoteActor || !blocked.has(remoteActor.url)),
+    );
   }
 
   /** A project's title is public only by the project's own switch. */

@@ -5,6 +5,7 @@ import { Public } from '../../common/access';
 import { MINUTE } from '../../common/clock';
 import { RateLimit } from '../../common/rate-limits';
 import { Database } from '../../database/database';
+import { memberRowsSql } from '../../members/member-sql';
 import { Addresses } from '../addresses';
 import type { Directory } from '../fedify/discovery';
 import { loadFedify } from '../fedify/load';
@@ -51,7 +52,7 @@ export class DiscoveryController {
 
   private totals(): ReturnType<Directory['totals']> {
     return this.database.one(
-      `SELECT (SELECT count(*) FROM members WHERE fedi_handle IS NOT NULL AND is_visible) AS users,
+      `SELECT (SELECT count(*) FROM ${memberRowsSql} m WHERE fedi_handle IS NOT NULL AND is_visible) AS users,
          count(*) FILTER (WHERE NOT content ? 'inReplyTo') AS "localPosts",
          count(*) FILTER (WHERE content ? 'inReplyTo') AS "localComments"
        FROM shared_notes`,

@@ -13,12 +13,12 @@ import { layout } from '@/components/layout';
 import { PageTabs } from '@/components/PageTabs';
 import { confirm } from '@/components/prompts';
 import { RichText } from '@/components/RichText';
-import { SwitchRow } from '@/components/rows';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { Counter, WritingArea } from '@/components/WritingArea';
 import type { ScreenProps } from '@/navigation/routes';
+import { FederateSwitch } from '@/screens/federation/FederateSwitch';
 import { useIsOnline } from '@/services/connection';
 import { haptics } from '@/services/haptics';
 import { SubjectCard } from '../Subject';
@@ -136,7 +136,7 @@ function Composer({ about, onPosted }: { about: About; onPosted: (post: Post) =>
               error={problems?.industry}
               onChange={composer.chooseTags}
             />
-            <SwitchRow
+            <FederateSwitch
               label={t('posts.federate.label')}
               hint={t('posts.federate.hint')}
               value={draft.federate}
