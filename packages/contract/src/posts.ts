@@ -4,7 +4,15 @@ import { blankable, blockOfText, choices, idSchema, instantSchema } from './fiel
 import { memberSummarySchema } from './members';
 import { pageOf, pageQuerySchema } from './paging';
 import { route } from './route';
-import { industrySchema, regionSchema, topicSchema } from './vocabulary';
+import {
+  countrySchema,
+  industryOf,
+  industrySchema,
+  regionOf,
+  regionSchema,
+  sectorSchema,
+  topicSchema,
+} from './vocabulary';
 
 export const POST_LIMITS = {
   body: { min: 1, max: 5000 },
@@ -24,9 +32,11 @@ export const newPostSchema = z
   .object({
     ...sendingShape,
     body: blockOfText('The text', POST_LIMITS.body),
-    /** Required, unless the post inherits one from its story or project. */
+    /** Required, unless the post has a sector, or inherits an industry from its story or project. */
     industry: industrySchema.nullish(),
+    sector: sectorSchema.nullish(),
     region: regionSchema.nullish(),
+    country: z.string().toUpperCase().pipe(countrySchema).nullish(),
     topic: topicSchema.nullish(),
     imageIds: choices(idSchema, 'images', { max: POST_LIMITS.images }).default([]),
     /** The story that it quotes. */
@@ -37,6 +47,14 @@ export const newPostSchema = z
   .refine(({ newsId, projectId }) => !newsId || !projectId, {
     path: ['projectId'],
     error: 'A post quotes a story or updates a project, not both',
+  })
+  .refine(({ industry, sector }) => !industry || !sector || industryOf(sector) === industry, {
+    path: ['sector'],
+    error: 'This sector belongs to another industry',
+  })
+  .refine(({ region, country }) => !region || !country || regionOf(country) === region, {
+    path: ['country'],
+    error: 'This country is in another region',
   });
 
 /** The code of the 409 for a `clientId` that was used for other content, or whose post is gone. */
@@ -71,7 +89,9 @@ export const commentSchema = z.object({
 
 export const suggestedTagsSchema = z.object({
   industry: industrySchema.nullable(),
+  sector: sectorSchema.nullable(),
   region: regionSchema.nullable(),
+  country: countrySchema.nullable(),
   topic: topicSchema.nullable(),
 });
 

@@ -7,6 +7,7 @@ import { notFound } from '../common/errors';
 import { positionOf, toPage } from '../common/paging';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
+import { projectExistsSql } from '../projects/project-sql';
 import type { Answer } from './answer-text';
 
 export type StoredThread = Omit<Thread, 'updatedAt'> & { projectId: string | null; updatedAt: Date };
@@ -135,7 +136,7 @@ export class Threads implements OnModuleInit {
 
   private async startOrContinue(memberId: string, { threadId, job, projectId, prompt }: NewExchange) {
     // The project may have been deleted while the model worked.
-    const project = '(SELECT id FROM projects WHERE id = $3)';
+    const project = `(SELECT $3::uuid WHERE ${projectExistsSql('$3')})`;
     const values = [memberId, job, projectId, this.clock.now()];
     if (!threadId) {
       return this.database.one<StoredThread>(

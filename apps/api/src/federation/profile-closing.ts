@@ -1,9 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { Database } from '../database/database';
 import { MembersService } from '../members/members.service';
 import { PostChanges } from '../posts/post-changes';
+import { ProjectEditing } from '../projects/project-editing';
 import { ProjectRecords } from '../projects/project-records';
-import { Project } from '../projects/project.entity';
 import { LocalActors } from './local-actors';
 import { ProfilePublisher } from './outbound/profile-publisher';
 
@@ -11,11 +10,11 @@ import { ProfilePublisher } from './outbound/profile-publisher';
 @Injectable()
 export class ProfileClosing {
   constructor(
-    private readonly database: Database,
     private readonly members: MembersService,
     private readonly actors: LocalActors,
     private readonly posts: PostChanges,
     private readonly projects: ProjectRecords,
+    private readonly editing: ProjectEditing,
     private readonly publisher: ProfilePublisher,
   ) {}
 
@@ -26,17 +25,10 @@ export class ProfileClosing {
       if (!actor) return;
       // Anything left switched on would open a new profile.
       await this.posts.switchFederate({ authorId: memberId }, false);
-      await this.switchProjectsOff(memberId);
+      await this.editing.stopFederating(memberId);
       await this.members.update(memberId, { fediHandle: null });
       await this.actors.retire(actor.handle);
       await this.publisher.close(actor.id);
     });
-  }
-
-  private async switchProjectsOff(ownerId: string): Promise<void> {
-    for (const project of await this.database.manager.findBy(Project, { ownerId, federate: true })) {
-      if (project.state === 'removed') continue;
-      await this.projects.save(project, { federate: false, revision: project.revision + 1 }, 'edited');
-    }
   }
 }

@@ -6,6 +6,7 @@ import { positionOf, toPage } from '../common/paging';
 import { Database } from '../database/database';
 import { memberRowsSql } from '../members/member-sql';
 import { isFederatedPostSql } from '../posts/post-sql';
+import { federatedProjectsSql } from '../projects/project-sql';
 
 const PAGE_LENGTH = 20;
 
@@ -45,8 +46,8 @@ const NOTES = `SELECT n.id, n.actor_id AS "actorId", a.handle, n.kind, n.source_
 
 // The source is asked each time, so that outsiders lose sight of it before any job has run.
 const IS_STILL_SHARED = `CASE n.kind WHEN 'post' THEN ${isFederatedPostSql('n.source_id')}
-  ELSE (SELECT federate AND state <> 'removed' FROM projects
-    WHERE id = coalesce((n.content #>> '{answer,projectId}')::uuid, n.source_id)) END`;
+  ELSE EXISTS (SELECT FROM ${federatedProjectsSql} project
+    WHERE project.id = coalesce((n.content #>> '{answer,projectId}')::uuid, n.source_id)) END`;
 
 const PUBLIC_NOTES = `${NOTES} JOIN ${memberRowsSql} m ON m.fedi_handle = a.handle
   WHERE m.is_visible AND ${IS_STILL_SHARED}`;

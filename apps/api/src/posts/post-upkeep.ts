@@ -5,6 +5,7 @@ import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
 import { memberRowsSql } from '../members/member-sql';
 import { PROJECT_CHANGED } from '../projects/project-events';
+import { projectTitleSql } from '../projects/project-sql';
 import { Reportables, type ReportedContent } from '../reports/reportables';
 import { EMPTIED, PostChanges } from './post-changes';
 import { PostRecords } from './post-records';
@@ -53,7 +54,8 @@ export class PostUpkeep implements OnModuleInit {
 
   private download(authorId: string) {
     return this.database.rows(
-      `SELECT id, in_reply_to AS "inReplyTo", body, images, industries, regions, topics, quoted_news AS "quotedNews",
+      `SELECT id, in_reply_to AS "inReplyTo", body, images, industries, sectors, regions, countries, topics,
+         quoted_news AS "quotedNews",
          project_id AS "projectId", federate, state, created_at AS "createdAt"
        FROM posts WHERE author_id = $1 AND state <> 'deleted' ORDER BY created_at`,
       [authorId],
@@ -78,12 +80,10 @@ export class PostUpkeep implements OnModuleInit {
 
   private async followProject(projectId: string, authorId: string): Promise<void> {
     const updates = await this.records.lock({ projectId, authorId });
-    const project = await this.database.first<{ title: string }>(
-      `SELECT title FROM projects WHERE id = $1 AND state <> 'removed'`,
-      [projectId],
-    );
-    if (!project) return this.changes.takeDown({ projectId, authorId }, 'deleted');
-    const outdated = updates.filter(({ projectTitle }) => projectTitle !== project.title);
-    await this.records.rewrite(outdated, { projectTitle: project.title });
+    const sql = `SELECT ${projectTitleSql('$1')} AS title`;
+    const { title } = await this.database.one<{ title: string | null }>(sql, [projectId]);
+    if (title === null) return this.changes.takeDown({ projectId, authorId }, 'deleted');
+    const outdated = updates.filter(({ projectTitle }) => projectTitle !== title);
+    await this.records.rewrite(outdated, { projectTitle: title });
   }
 }

@@ -1,7 +1,7 @@
 import type { QuotedNews } from '@investor-network/contract/feed';
 import type { RemoteActor } from '@investor-network/contract/posts';
 import type { UploadedImage } from '@investor-network/contract/uploads';
-import type { Industry, Region, Topic } from '@investor-network/contract/vocabulary';
+import type { Country, Industry, Region, Sector, Topic } from '@investor-network/contract/vocabulary';
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 
 /** A post, or a comment on one. A deleted one keeps an emptied row, so that sending it again cannot revive it. */
@@ -21,7 +21,9 @@ export class PostRecord {
   @Column('text') body!: string;
   @Column('jsonb') images!: UploadedImage[];
   @Column('text', { array: true }) industries!: Industry[];
+  @Column('text', { array: true }) sectors!: Sector[];
   @Column('text', { array: true }) regions!: Region[];
+  @Column('text', { array: true }) countries!: Country[];
   @Column('text', { array: true }) topics!: Topic[];
   /** The story as it was when quoted. */
   @Column('jsonb', { nullable: true }) quotedNews!: QuotedNews | null;

@@ -1,23 +1,52 @@
 import { plainText } from '@investor-network/contract/markdown';
 import type { NewPost, Post, SuggestedTags } from '@investor-network/contract/posts';
 import { MAX_TAGS_PER_FACET } from '@investor-network/contract/tagging';
+import { industryOf, regionOf, withParents, type FineTags } from '@investor-network/contract/vocabulary';
 import { Injectable } from '@nestjs/common';
 import { invalid } from '../common/errors';
+import { readItem } from '../facts/read-item';
 import { NewsStories } from '../news/stories/news-stories';
 import { LiveProjects } from '../projects/live-projects';
-import { tagText } from '../tagging/tag-text';
 import { UploadsService } from '../uploads/uploads.service';
 import { PostReader } from './post-reader';
 import { PostRecords } from './post-records';
 import type { PostRecord } from './post.entity';
 
-function combined<Id>(chosen: Id | null | undefined, inherited: Id[] = []): Id[] {
-  return [...new Set(chosen ? [chosen, ...inherited] : inherited)].slice(0, MAX_TAGS_PER_FACET);
+const listOf = <Id>(id: Id | null | undefined) => (id ? [id] : []);
+
+/** The author's choices, then what the post inherits. */
+function tagsOf(form: NewPost, inherited: Partial<FineTags>): FineTags {
+  const chosen = withParents({
+    industries: listOf(form.industry),
+    sectors: listOf(form.sector),
+    regions: listOf(form.region),
+    countries: listOf(form.country),
+    topics: listOf(form.topic),
+  });
+  const first = <Id>(own: Id[], others: Id[] = []) =>
+    [...new Set([...own, ...others])].slice(0, MAX_TAGS_PER_FACET);
+  const industries = first(chosen.industries, inherited.industries);
+  const regions = first(chosen.regions, inherited.regions);
+  return {
+    industries,
+    sectors: first(chosen.sectors, inherited.sectors).filter((id) => industries.includes(industryOf(id))),
+    regions,
+    countries: first(chosen.countries, inherited.countries).filter((id) => regions.includes(regionOf(id))),
+    topics: first(chosen.topics, inherited.topics),
+  };
 }
 
 export function suggestTags(body: string): SuggestedTags {
-  const { industries, regions, topics } = tagText({ headline: '', summary: plainText(body) });
-  return { industry: industries[0] ?? null, region: regions[0] ?? null, topic: topics[0] ?? null };
+  const { tagging } = readItem({ headline: '', summary: plainText(body) });
+  const [industry = null] = tagging.industries;
+  const [region = null] = tagging.regions;
+  return {
+    industry,
+    sector: tagging.sectors.find((id) => industryOf(id) === industry) ?? null,
+    region,
+    country: tagging.countries.find((id) => regionOf(id) === region) ?? null,
+    topic: tagging.topics[0] ?? null,
+  };
 }
 
 @Injectable()
@@ -41,14 +70,12 @@ export class PostsService {
 
   private async add(authorId: string, form: NewPost, sender: Partial<PostRecord>): Promise<PostRecord> {
     const subject = await this.subjectOf(authorId, form);
-    const industries = combined(form.industry, subject.industries);
-    if (industries.length === 0) throw invalid('Choose an industry', 'industry');
+    const tags = tagsOf(form, subject);
+    if (tags.industries.length === 0) throw invalid('Choose an industry', 'industry');
     return this.records.add({
       ...sender,
       ...subject,
-      industries,
-      regions: combined(form.region, subject.regions),
-      topics: combined(form.topic, subject.topics),
+      ...tags,
       body: form.body,
       federate: form.federate,
       images: await this.uploads.claim(authorId, form.imageIds),
@@ -63,7 +90,14 @@ export class PostsService {
       return { ...tags, quotedNews: { id, headline, sourceName, url, imageUrl } };
     }
     if (!projectId) return {};
-    const { title, industry, region } = await this.projects.ownedBy(authorId, projectId);
-    return { projectId, projectTitle: title, industries: [industry], regions: [region] };
+    const { title, industry, sector, region, country } = await this.projects.ownedBy(authorId, projectId);
+    return {
+      projectId,
+      projectTitle: title,
+      industries: [industry],
+      sectors: listOf(sector),
+      regions: [region],
+      countries: listOf(country),
+    };
   }
 }

@@ -3,6 +3,7 @@ import { Clock, DAY } from '../../common/clock';
 import { Jobs } from '../../common/jobs/jobs';
 import { Database } from '../../database/database';
 import { isRemoteCommentSql } from '../../posts/post-sql';
+import { projectExistsSql } from '../../projects/project-sql';
 import { SERVER_BLOCKED } from '../blocked-servers';
 import { RemoteActors } from './remote-actors';
 import { Replies } from './replies';
@@ -44,7 +45,7 @@ export class Departures implements OnModuleInit {
   private async prune(): Promise<void> {
     await this.database.rows(
       `DELETE FROM remote_replies WHERE NOT ${isRemoteCommentSql('url')}
-         AND NOT EXISTS (SELECT FROM projects WHERE id = thread_id)`,
+         AND NOT ${projectExistsSql('thread_id')}`,
     );
     const unused = ['remote_followers', 'remote_likes', 'remote_replies'].map(
       (table) => `NOT EXISTS (SELECT FROM ${table} WHERE remote_url = actor.url)`,

@@ -5,6 +5,7 @@ import { Database } from '../../database/database';
 import { AccountData } from '../../members/account-data';
 import { PROFILE_CHANGED, SUSPENSION_CHANGED } from '../../members/member-events';
 import { federatedPostsSql } from '../../posts/post-sql';
+import { federatedProjectsSql } from '../../projects/project-sql';
 import { Addresses } from '../addresses';
 import { Documents } from '../documents';
 import { Followers } from '../inbound/followers';
@@ -65,7 +66,7 @@ export class ProfilePublisher implements OnModuleInit {
     const sources = await this.database.rows<Source>(
       `SELECT 'post' AS kind, id AS "sourceId", created_at FROM (${federatedPostsSql('$1')}) post
        WHERE NOT EXISTS (SELECT FROM shared_notes WHERE source_id = post.id)
-       UNION ALL SELECT 'project', id, created_at FROM projects WHERE owner_id = $1 AND federate
+       UNION ALL SELECT 'project', id, created_at FROM ${federatedProjectsSql} project WHERE owner_id = $1
        ORDER BY created_at`,
       [memberId],
     );

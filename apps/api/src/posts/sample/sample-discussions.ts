@@ -1,10 +1,14 @@
+import type { FeedPage } from '@investor-network/contract/feed';
+import { feedQuerySchema } from '@investor-network/contract/feed-filter';
 import { newPostSchema } from '@investor-network/contract/posts';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { HOUR } from '../../common/clock';
 import { SampleContent } from '../../common/sample-content';
 import { Database } from '../../database/database';
 import { FeedMarks } from '../../feed/feed-marks';
+import { FeedReader } from '../../feed/feed-reader';
 import { SAMPLE_PEOPLE, SampleMembers } from '../../members/sample-members';
+import { projectRowsSql } from '../../projects/project-sql';
 import { UploadsService } from '../../uploads/uploads.service';
 import { CommentsService } from '../comments.service';
 import { PostsService } from '../posts.service';
@@ -19,6 +23,7 @@ export class SampleDiscussions implements OnModuleInit {
     private readonly database: Database,
     private readonly posts: PostsService,
     private readonly comments: CommentsService,
+    private readonly feed: FeedReader,
     private readonly marks: FeedMarks,
     private readonly uploads: UploadsService,
   ) {}
@@ -45,19 +50,27 @@ export class SampleDiscussions implements OnModuleInit {
   private async write({ by, body, tags, story, isUpdate, chart }: SamplePost) {
     const authorId = await this.people.idOf(by);
     const [industry, region, topic] = tags ?? [];
-    const idFrom = async (sql: string, value: string) =>
-      (await this.database.one<{ id: string }>(sql, [value])).id;
     const form = newPostSchema.parse({
       body,
       industry,
       region,
       topic,
-      newsId:
-        story &&
-        (await idFrom('SELECT story_id AS id FROM news_reports WHERE starts_with(headline, $1)', story)),
-      projectId: isUpdate && (await idFrom('SELECT id FROM projects WHERE owner_id = $1', authorId)),
+      newsId: story && (await this.findStory(authorId, story)),
+      projectId: isUpdate && (await this.findProject(authorId)),
       imageIds: chart && [(await this.uploads.store(authorId, await drawChart(chart))).id],
     });
     return this.posts.create(authorId, form);
+  }
+
+  private async findStory(readerId: string, headlineStart: string): Promise<string> {
+    const query = feedQuerySchema.parse({ kind: 'news', q: `"${headlineStart}"` });
+    const [story] = (JSON.parse(await this.feed.page(readerId, query)) as FeedPage).items;
+    if (!story) throw new Error(`No sample story starts with "${headlineStart}"`);
+    return story.id;
+  }
+
+  private async findProject(ownerId: string): Promise<string> {
+    const sql = `SELECT id FROM ${projectRowsSql} project WHERE owner_id = $1`;
+    return (await this.database.one<{ id: string }>(sql, [ownerId])).id;
   }
 }

@@ -1,43 +1,38 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { SuggestedTags } from '@investor-network/contract/posts';
-import { INDUSTRIES, REGIONS, TOPICS, type Tags } from '@investor-network/contract/vocabulary';
+import { TOPICS, type Tags, type Topic } from '@investor-network/contract/vocabulary';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import { SingleChoice, type Option } from '@/components/form/ChoiceGroup';
+import { SingleChoice } from '@/components/form/ChoiceGroup';
 import { FieldNote } from '@/components/form/Field';
 import { layout } from '@/components/layout';
 import { closeSheet, openSheet, SheetBody } from '@/components/Sheet';
+import { TagField } from '@/components/tags/TagPicker';
 import { Text } from '@/components/Text';
-import { optionsOf } from '@/i18n/vocabulary';
+import { labelOf, optionsOf } from '@/i18n/vocabulary';
 import { listTags, tagLabel } from '@/screens/feed/facets';
 
-interface FacetChipProps<Id extends string> {
-  facet: keyof SuggestedTags;
-  options: Option<Id>[];
-  value: Id | null;
-  onChange: (value: Id | null) => void;
-}
+const listOf = <Id,>(id: Id | null) => (id ? [id] : []);
 
-function FacetChip<Id extends string>({ facet, options, value, onChange }: FacetChipProps<Id>) {
+function TopicChip({ value, onChange }: { value: Topic | null; onChange: (value: Topic | null) => void }) {
   const { t } = useTranslation();
-  const name = t(`posts.composer.facets.${facet}`);
-  const tag = options.find((option) => option.value === value)?.label;
-  const choose = (id: Id | null) => {
+  const name = t('posts.composer.facets.topic');
+  const tag = value && labelOf('topic', value);
+  const choose = (id: Topic | null) => {
     closeSheet();
     onChange(id);
   };
-  const none = facet !== 'industry' && (
-    <Button kind="outline" label={t('posts.composer.noTag')} onPress={() => choose(null)} />
-  );
   const open = () =>
     openSheet(
       name,
-      <SheetBody footer={none}>
+      <SheetBody
+        footer={<Button kind="outline" label={t('posts.composer.noTag')} onPress={() => choose(null)} />}
+      >
         <SingleChoice
           hideLabel
           label={name}
-          options={options}
+          options={optionsOf('topic', TOPICS)}
           value={value}
           onChange={choose}
           onClear={() => choose(value)}
@@ -53,15 +48,6 @@ function FacetChip<Id extends string>({ facet, options, value, onChange }: Facet
       onPress={open}
     />
   );
-}
-
-/** What a post adds to the tags that it inherits: a facet that its story or project fills takes no other. */
-export function ownTags({ industry, region, topic }: SuggestedTags, inherited?: Tags): SuggestedTags {
-  return {
-    industry: inherited?.industries.length ? null : industry,
-    region: inherited?.regions.length ? null : region,
-    topic: inherited?.topics.length ? null : topic,
-  };
 }
 
 interface TagChipsProps {
@@ -84,28 +70,32 @@ export function TagChips({ tags, inherited, hint, error, onChange }: TagChipsPro
       )}
       <View style={layout.wrap}>
         {!inherited?.industries.length && (
-          <FacetChip
-            facet="industry"
-            options={optionsOf('industry', INDUSTRIES)}
-            value={tags.industry}
-            onChange={(industry) => onChange({ industry })}
+          <TagField
+            single
+            hideLabel
+            family="industry"
+            label={t('posts.composer.facets.industry')}
+            value={{ parents: listOf(tags.industry), children: listOf(tags.sector) }}
+            onChange={({ parents: [industry = null], children: [sector = null] }) =>
+              onChange({ industry, sector })
+            }
           />
         )}
         {!inherited?.regions.length && (
-          <FacetChip
-            facet="region"
-            options={optionsOf('region', REGIONS)}
-            value={tags.region}
-            onChange={(region) => onChange({ region })}
+          <TagField
+            single
+            optional
+            hideLabel
+            family="region"
+            label={t('posts.composer.facets.region')}
+            value={{ parents: listOf(tags.region), children: listOf(tags.country) }}
+            onChange={({ parents: [region = null], children: [country = null] }) =>
+              onChange({ region, country })
+            }
           />
         )}
         {!inherited?.topics.length && (
-          <FacetChip
-            facet="topic"
-            options={optionsOf('topic', TOPICS)}
-            value={tags.topic}
-            onChange={(topic) => onChange({ topic })}
-          />
+          <TopicChip value={tags.topic} onChange={(topic) => onChange({ topic })} />
         )}
       </View>
       <FieldNote hint={hint} error={error} />

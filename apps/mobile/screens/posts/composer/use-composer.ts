@@ -14,11 +14,9 @@ import {
   type DraftImage,
   type PostDraft,
 } from './post-draft';
-import { ownTags } from './TagChips';
+import { ownTags } from './post-tags';
 import { useSubject } from './use-subject';
 import { useTagSuggestions } from './use-tag-suggestions';
-
-const NO_TAGS: SuggestedTags = { industry: null, region: null, topic: null };
 
 /** A new post, each discussed story and each project has a draft of its own. */
 export const draftNameOf = ({ newsId, projectId }: About) => `post ${newsId ?? projectId ?? 'new'}`;
@@ -35,7 +33,7 @@ export function useComposer(about: About, onPosted: (post: Post) => void) {
   const inherited = subject.data?.tags;
   useTagSuggestions(draft.body, (suggested) => change({ suggested }));
   const suggested = draft.body.trim() === '' ? undefined : draft.suggested;
-  const tags = ownTags({ ...NO_TAGS, ...suggested, ...draft.tags }, inherited);
+  const tags = ownTags({ ...suggested, ...draft.tags }, inherited);
 
   const [hasTried, setHasTried] = useState(false);
   const problems = {
