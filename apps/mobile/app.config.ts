@@ -16,7 +16,11 @@ export default {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
-    infoPlist: { UIBackgroundModes: ['audio', 'voip'] },
+    infoPlist: {
+      UIBackgroundModes: ['audio', 'voip'],
+      // Save Image, in the share sheet, ends an app that lacks this.
+      NSPhotoLibraryAddUsageDescription: 'Save pictures and videos from your chats.',
+    },
   },
   android: {
     package: APP_ID,
@@ -27,6 +31,8 @@ export default {
   web: { output: 'single', favicon: './assets/icon.png', themeColor: colors.page },
   experiments: { baseUrl: WEB_APP_PATH },
   plugins: [
+    // iOS 27 stops an app at launch unless it has the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     'expo-secure-store',
     ['expo-notifications', { icon: './assets/mark.png', color: colors.accent }],
     [

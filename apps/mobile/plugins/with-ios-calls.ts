@@ -18,6 +18,8 @@ const SETUP = `    // Until it is initialised, CallKeep has no list for an Answe
       "handleType": "generic",
       "maximumCallGroups": "1",
       "includesCallsInRecents": false,
+      // CallKeep's own default has no echo cancellation, and ignores the speaker.
+      "audioSession": ["mode": AVAudioSession.Mode.voiceChat.rawValue],
     ])
     RNVoipPushNotificationManager.voipRegistration()
 
@@ -40,12 +42,16 @@ const PUSH_KIT = `extension AppDelegate: PKPushRegistryDelegate {
     let ring = payload.dictionaryPayload["body"] as? [String: Any] ?? [:]
     let callId = UUID(uuidString: ring["callId"] as? String ?? "")
     let reportedId = (callId ?? UUID()).uuidString.lowercased()
+    let title = [ring["groupName"], ring["callerName"]].compactMap { $0 as? String }.joined(separator: " · ")
+    let dates = ISO8601DateFormatter()
+    dates.formatOptions.insert(.withFractionalSeconds)
+    let isLate = (dates.date(from: ring["ringsUntil"] as? String ?? "") ?? .distantPast) < Date()
     RNCallKeep.reportNewIncomingCall(
       reportedId,
       handle: "${PRODUCT_NAME}",
       handleType: "generic",
       hasVideo: ring["isVideo"] as? Bool ?? false,
-      localizedCallerName: ring["callerName"] as? String,
+      localizedCallerName: title,
       supportsHolding: false,
       supportsDTMF: false,
       supportsGrouping: false,
@@ -53,10 +59,23 @@ const PUSH_KIT = `extension AppDelegate: PKPushRegistryDelegate {
       fromPushKit: true,
       payload: nil
     ) {
-      if callId == nil { RNCallKeep.endCall(withUUID: reportedId, reason: 1) }
+      // If only this phone's clock is wrong, the app's code hears from the server and rings again.
+      if callId == nil || isLate { RNCallKeep.endCall(withUUID: reportedId, reason: 3) }
       RNVoipPushNotificationManager.didReceiveIncomingPush(with: payload, forType: type.rawValue)
       completion()
     }
+    startReactNativeWithoutScene()
+  }
+
+  // A push launches the app with no scene, and the scene is what starts React Native. A later scene reuses this host.
+  private func startReactNativeWithoutScene() {
+#if !DEBUG
+    guard let factory = reactNativeFactory else { return }
+    factory.rootViewFactory.initializeReactHost(
+      launchOptions: nil,
+      bundleConfiguration: factory.bundleConfiguration,
+      devMenuConfiguration: RCTDevMenuConfiguration())
+#endif
   }
 }
 
@@ -77,7 +96,7 @@ const withBridgedHeaders: ConfigPlugin = (config) =>
 /** Reports each VoIP push to CallKit in native code, because the app's own code starts too late for that. */
 const withIosCalls: ConfigPlugin = (config) =>
   withAppDelegate(withBridgedHeaders(config), (project) => {
-    let source = editSource(project.modResults.contents, 'import React\n', 'import PushKit\nimport React\n');
+    let source = editSource(project.modResults.contents, 'import React\n', 'import AVFAudio\nimport PushKit\nimport React\n');
     source = editSource(source, LAUNCH, SETUP + LAUNCH);
     project.modResults.contents = editSource(source, NEXT_CLASS, PUSH_KIT + NEXT_CLASS);
     return project;

@@ -1,8 +1,11 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { colors, radii } from '@investor-network/design-tokens';
 import { serverUrl } from '@/services/http';
+
+/** A release build may not load `http:` at all. A browser makes the same change by itself. */
+const sourceOf = (url: string) => serverUrl(Platform.OS === 'web' ? url : url.replace(/^http:/i, 'https:'));
 
 /** Publishers move their pictures, so one that does not load leaves no empty frame. */
 export function StoryImage({ url }: { url: string }) {
@@ -10,7 +13,7 @@ export function StoryImage({ url }: { url: string }) {
   if (url === brokenUrl) return null;
   return (
     <Image
-      source={serverUrl(url)}
+      source={sourceOf(url)}
       accessibilityLabel=""
       onError={() => setBrokenUrl(url)}
       style={styles.image}
