@@ -112,6 +112,9 @@ test('acceptance 6: a local push raises the ring, and answering carries audio bo
     await button(ada, 'Hang up').click();
     await expect(ringOf(bo)).toBeHidden();
     await expect(bo.getByText(/^Missed voice call/)).toBeVisible();
+    await button(bo, 'Back').click();
+    await bo.getByRole('tab', { name: /^Chats/ }).click();
+    await expect(bo.getByRole('link', { name: /^Ada Lindqvist .*Missed call/ })).toBeVisible();
   });
 
   await test.step('a blocked microphone is explained', async () => {
@@ -137,9 +140,12 @@ test('a three-way video call connects everyone, and goes on as they leave and re
   const others = [await newBrowser(), await newBrowser({ viewport: { width: 360, height: 640 } })];
   const pages = [ada, ...others];
   await Promise.all(pages.map(keepConnections));
-  await Promise.all(pages.map((page, place) => enterRoom(members[place], roomId, page)));
+  await Promise.all(pages.map((page, index) => enterRoom(members[index], roomId, page)));
 
   await button(ada, 'Video call').click();
+  await expect(
+    heading(others[0].getByRole('dialog', { name: /^Group video call from .?Ada/ }), 'Series A syndicate'),
+  ).toBeVisible(SLOWLY);
   await Promise.all(others.map((page) => button(page, 'Answer').click(SLOWLY)));
   for (const page of pages) {
     await expectMedia(page, 'video', 2);

@@ -59,7 +59,7 @@ test('the engine starts after the feed, makes keys unasked, and can reach no net
   expect(await frame.evaluate(reach, `${server.url}/health`)).toBe(false);
 });
 
-test('one tab runs the engine, and each account keeps a device of its own through sign-out', async ({
+test('one tab runs the engine, and each account can keep a device of its own through sign-out', async ({
   page,
   context,
   newMember,
@@ -82,6 +82,7 @@ test('one tab runs the engine, and each account keeps a device of its own throug
   await attaches(1);
 
   await second.getByRole('button', { name: 'Sign out' }).click();
+  await second.getByRole('switch', { name: /^Keep them/ }).click();
   await second.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(engineFrame(second)).toHaveCount(0);
   await openAs(bo, '/', second);

@@ -1,5 +1,5 @@
 import { expect } from './support';
-import { bubble, directRoom, messageField, say, setPassphrase, test } from './support/chat';
+import { bubble, directRoom, messageField, say, test } from './support/chat';
 import { listDeal } from './support/deals';
 import { button, rowOf } from './support/feed';
 
@@ -37,7 +37,6 @@ test('Connect, Contact and Message all open the pair’s one room, naming the pr
 
   await Promise.all([openAs(investor, `/projects/${project.id}`), enterRoom(founder, roomId, owner)]);
   await button(page, 'Contact').click();
-  await setPassphrase(page);
   await say(page, 'May I see the numbers?');
   await expect(bubble(owner, 'May I see the numbers?')).toContainText(`About the project${title}`);
   expect((await founder.api.get(`/projects/${project.id}`)).figures.contacts).toBe(1);

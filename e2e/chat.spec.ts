@@ -8,6 +8,7 @@ import {
   bubbles,
   directRoom,
   fillPassphrase,
+  hasKeys,
   messageField,
   PASSPHRASE,
   say,
@@ -81,13 +82,16 @@ test('acceptance 5: two members read each other, the server holds only ciphertex
   const [bo, third, traffic] = [await newBrowser(), await newBrowser(), []];
   [ada, bo, third].forEach((page) => recordTraffic(page, traffic));
 
-  await test.step('the first message waits for a passphrase, and for the other side’s keys', async () => {
+  await test.step('the first message waits only for the other side’s keys, and then a passphrase is asked for', async () => {
     await openAs(adaMember, '/chats');
     await button(ada, 'Find a member').click();
     await ada.getByRole('searchbox').fill('hakk');
     await button(ada, /Bo Häkkinen/).click();
-    await expect(button(ada, 'Set')).toBeVisible(SLOWLY);
+    await hasKeys(ada, adaMember);
+    await expect(button(ada, 'Set')).toBeHidden();
     await say(ada, offer);
+    await expect(ada.getByText(/^Waiting for Bo Häkkinen to open the app/)).toBeVisible(SLOWLY);
+    await button(ada, 'Set').click();
     await fillPassphrase(ada, 'short');
     await button(ada, 'Save passphrase').click();
     await expect(ada.getByText('A passphrase has 10 to 200 characters.')).toBeVisible();
@@ -106,11 +110,11 @@ test('acceptance 5: two members read each other, the server holds only ciphertex
     await row.click();
     await expect(bubble(bo, offer)).toBeVisible();
     await expect.poll(async () => (await boMember.api.get('/chats/summary')).unreadCount).toBe(0);
-    await setPassphrase(bo);
     await messageField(bo).fill(answer);
     await expect(ada.getByText('typing…')).toBeVisible();
     await messageField(bo).press('Enter');
     await expect(bubble(ada, answer)).toBeVisible();
+    await setPassphrase(bo);
   });
 
   await test.step('a file, a photo and a video arrive, and one that is too large is refused', async () => {
@@ -192,10 +196,7 @@ test('messages written offline arrive once and in order, history pages back, and
     });
     upstream.onMessage((frame) => (line.state === 'down' ? socket.close() : socket.send(frame)));
   });
-  await Promise.all([
-    enterRoom(adaMember, roomId).then(() => setPassphrase(ada)),
-    enterRoom(boMember, roomId, bo),
-  ]);
+  await Promise.all([enterRoom(adaMember, roomId), enterRoom(boMember, roomId, bo)]);
 
   await test.step('the outbox and the draft outlast a restart', async () => {
     line.state = 'failing';
@@ -275,7 +276,7 @@ test('a group is made, talked in without a member who never came, and left', asy
   await ada.getByRole('textbox', { name: 'Group name' }).fill('Baltic wind syndicate');
   await button(ada, 'Create group').click();
   await other.getByRole('link', { name: /^Baltic wind syndicate/ }).click();
-  await Promise.all([setPassphrase(ada), button(other, 'Set').waitFor(SLOWLY)]);
+  await hasKeys(other, kim);
 
   await say(ada, 'First close is on Friday');
   await expect(ada.getByText(/^Waiting for Lea Ostrander to open/)).toBeVisible();
@@ -283,12 +284,17 @@ test('a group is made, talked in without a member who never came, and left', asy
   await sheetButton(ada, 'Send now').click();
   await expect(bubble(other, 'First close is on Friday')).toContainText('Ada Lindqvist');
 
+  await say(other, 'I am out');
+  await expect(bubble(ada, 'I am out')).toBeVisible();
   await other.getByRole('link', { name: /3 members/ }).click();
   await expect(other.getByRole('link', { name: /Lea Ostrander/ })).toBeVisible();
   await button(other, 'Leave group').click();
   await sheetButton(other, 'Leave').click();
   await expect(other.getByText('No chats yet')).toBeVisible();
   await expect(ada.getByText('2 members')).toBeVisible();
+  await expect(bubble(ada, 'I am out')).toContainText('Kim Ostrander');
   await button(ada, 'Back').click();
-  await expect(ada.getByRole('link', { name: /^Baltic wind syndicate .*You: First close/ })).toBeVisible();
+  await expect(
+    ada.getByRole('link', { name: /^Baltic wind syndicate .*Kim Ostrander.*I am out/ }),
+  ).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { expect } from './support';
-import { bubble, directRoom, say, setPassphrase, SLOWLY, test } from './support/chat';
+import { bubble, directRoom, say, SLOWLY, test } from './support/chat';
 import { listDeal } from './support/deals';
 
 const MARKUP = '<img src=x id=planted>';
@@ -167,7 +167,6 @@ test('a chat keeps such text inside its bubbles, at double size too', async ({
   const [member, other] = await Promise.all([newMember(), newMember({ displayName: NAME })]);
   await doubleText(page);
   await enterRoom(member, await directRoom(member, other));
-  await setPassphrase(page);
   await say(page, BODY);
   await expect(bubble(page, MARKUP)).toBeVisible(SLOWLY);
   await expectHarmless(page, RIGHT_TO_LEFT_LINE);

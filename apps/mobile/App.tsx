@@ -11,13 +11,15 @@ import { SessionGate } from '@/context/SessionGate';
 import { FEATURES } from '@/navigation/features';
 import { LazyPartsLoader } from '@/navigation/lazy';
 import { Navigation } from '@/navigation/Navigation';
-import { watchForCalls } from '@/services/calls/call-manager';
+import { watchForCallsAtLaunch } from '@/services/calls/launch';
+import { watchForRemovedDevices } from '@/services/chat/erase';
 import { watchConnection } from '@/services/connection';
 import { loadFonts } from '@/services/fonts';
 import { queryClient } from '@/services/query-client';
 
 void preventAutoHideAsync();
-watchForCalls();
+watchForCallsAtLaunch();
+watchForRemovedDevices();
 
 export function App() {
   const [isReady, setIsReady] = useState(false);

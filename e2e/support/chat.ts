@@ -6,6 +6,14 @@ export const PASSPHRASE = 'orchard lantern seven rivers';
 /** The engine takes seconds to start, and deriving a key from a passphrase is slow on purpose. */
 export const SLOWLY = { timeout: 45_000 };
 
+/** Waits until the engine has made or found the member's keys in this browser. */
+export const hasKeys = (page, { id }) =>
+  page.waitForFunction(
+    (name) => JSON.parse(localStorage.getItem(name))?.callKey,
+    `chat-device.${id}`,
+    SLOWLY,
+  );
+
 export const test = base.extend({
   /** `await newBrowser()` gives a page with storage of its own: another device. Takes a context's options. */
   newBrowser: async ({ browser }, use) => {
@@ -24,7 +32,7 @@ export const test = base.extend({
   enterRoom: ({ openAs, page }, use) =>
     use(async (member, roomId, target = page) => {
       await openAs(member, `/chats/${encodeURIComponent(roomId)}`, target);
-      await expect(button(target, 'Set')).toBeVisible(SLOWLY);
+      await hasKeys(target, member);
     }),
 });
 
@@ -45,7 +53,7 @@ export async function fillPassphrase(page, passphrase = PASSPHRASE) {
   await page.getByRole('textbox', { name: 'Repeat it' }).fill(passphrase);
 }
 
-/** From a room, and back to it. */
+/** From a room in which the member has written, and back to it. */
 export async function setPassphrase(page) {
   await button(page, 'Set').click(SLOWLY);
   await fillPassphrase(page);

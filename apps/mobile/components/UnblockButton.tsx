@@ -1,15 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { api } from '@/services/api';
 import { Button } from './Button';
 import { refreshAfterBlockChange } from './safety';
 import { toast } from './toast';
 
-/** `path` is the block's own, in the API. */
-export function UnblockButton({ name, path }: { name: string; path: string }) {
+export function UnblockButton({ name, unblock }: { name: string; unblock: () => Promise<unknown> }) {
   const { t } = useTranslation();
-  const unblock = useMutation({
-    mutationFn: () => api.delete(path),
+  const unblocking = useMutation({
+    mutationFn: unblock,
     onSuccess() {
       toast.success(t('account.blocked.done', { name }));
       return refreshAfterBlockChange();
@@ -22,8 +20,8 @@ export function UnblockButton({ name, path }: { name: string; path: string }) {
       kind="outline"
       label={t('account.blocked.unblock')}
       aria-label={t('account.blocked.unblockNamed', { name })}
-      busy={unblock.isPending}
-      onPress={() => unblock.mutate()}
+      busy={unblocking.isPending}
+      onPress={() => unblocking.mutate()}
     />
   );
 }

@@ -96,7 +96,11 @@ const withBridgedHeaders: ConfigPlugin = (config) =>
 /** Reports each VoIP push to CallKit in native code, because the app's own code starts too late for that. */
 const withIosCalls: ConfigPlugin = (config) =>
   withAppDelegate(withBridgedHeaders(config), (project) => {
-    let source = editSource(project.modResults.contents, 'import React\n', 'import AVFAudio\nimport PushKit\nimport React\n');
+    let source = editSource(
+      project.modResults.contents,
+      'import React\n',
+      'import AVFAudio\nimport PushKit\nimport React\n',
+    );
     source = editSource(source, LAUNCH, SETUP + LAUNCH);
     project.modResults.contents = editSource(source, NEXT_CLASS, PUSH_KIT + NEXT_CLASS);
     return project;

@@ -17,10 +17,12 @@ type Listener = (data: unknown) => void;
 
 const listeners = new Map<string, Set<Listener>>();
 const awaitedReplies = new Map<number, (reply: ServerFrame | null) => void>();
+/** The screens hold it open, and so does a call, which may have no screen. */
+const holders = new Set<symbol>();
 let wire: WebSocket | null = null;
 let lastId = 0;
 let failures = 0;
-let isWanted = false;
+let disconnect: (() => void) | undefined;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 /** True from the server's `ready` until the connection drops. */
@@ -71,7 +73,7 @@ function receive(frame: ServerFrame) {
 }
 
 function connect() {
-  if (!isWanted || wire) return;
+  if (holders.size === 0 || wire) return;
   const access = currentAccess();
   wire = new WebSocket(API_URL.replace(/^http/, 'ws') + SOCKET_PATH);
   after(MS.reply, retryLater);
@@ -118,16 +120,25 @@ export const socket = {
   },
 };
 
-/** Stays connected as the signed-in member until the returned function is called. */
-export function holdSocketOpen() {
-  isWanted = true;
+function stayConnected() {
   failures = 0;
   connect();
   const connectIf = (isBack: boolean) => isBack && connect();
   const subscriptions = [onlineManager.subscribe(connectIf), focusManager.subscribe(connectIf)];
   return () => {
-    isWanted = false;
     subscriptions.forEach((unsubscribe) => unsubscribe());
     hangUp();
+  };
+}
+
+/** Stays connected as the signed-in member until every holder has called its returned function. */
+export function holdSocketOpen() {
+  const holder = Symbol();
+  holders.add(holder);
+  disconnect ??= stayConnected();
+  return () => {
+    if (!holders.delete(holder) || holders.size > 0) return;
+    disconnect?.();
+    disconnect = undefined;
   };
 }

@@ -1,35 +1,37 @@
 import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { requireNativeModule } from 'expo';
 import Notifications from 'expo-notifications';
 import Tasks from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 import CallKeep from 'react-native-callkeep';
 import InCallManager from 'react-native-incall-manager';
 import VoipPush from 'react-native-voip-push-notification';
+import { engineIsWanted } from '@/services/chat/engine-link';
+import { storedKeysOf } from '@/services/chat/stored-keys';
 import { signIn } from '@/services/session';
+import { socketIsReady } from '@/services/socket';
 import { ADA, launch, launchSignedIn, TOKENS } from './support/app';
+import { newCaller, storeOwnKeys } from './support/callers';
 import { media } from './support/media';
 import { server } from './support/server';
 
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
-jest.mock('@/services/chat/call-crypto', () => ({
-  whenChatReady: async () => ({ userId: '@ada', deviceId: 'ADA' }),
-  assertCanCall: async () => {},
-  sealForDevice: async (_to, content) => JSON.stringify(content),
-  openFromDevice: async (_from, sealed) => JSON.parse(sealed),
+// The app registers its task as it loads, before any test could spy on that.
+jest.mock('react-native/Libraries/ReactNative/AppRegistry', () => ({
+  AppRegistry: {
+    registerComponent() {},
+    registerHeadlessTask: (name, provide) => (global.headlessTasks = { [name]: provide() }),
+  },
 }));
 
 const IS_IOS = Platform.OS === 'ios';
 const REASON = { ended: 2, missed: IS_IOS ? 3 : 6, answeredElsewhere: 4 };
 
-const seat = (name) => ({
-  member: { id: name, displayName: name, avatarUrl: null },
-  userId: `@${name}`,
-  deviceId: name.toUpperCase(),
-});
-const [BO, OWN] = [seat('Bo'), { member: ADA, userId: '@ada', deviceId: 'ADA' }];
+const bo = newCaller('Bo');
+const BO = bo.participant;
+const seat = (name) => newCaller(name).participant;
 
-let call, wire;
+let call, wire, OWN;
 
 const wait = (milliseconds = 10) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 const sent = (event) => wire.sent.filter((frame) => frame.event === event).map(({ data }) => data);
@@ -56,9 +58,9 @@ const ringPush = (ringsUntil = Date.now() + 45_000) => ({
   ringsUntil: new Date(ringsUntil).toISOString(),
 });
 
-/** Opens the socket to a server that admits this device after those already in the call. */
-async function connect() {
-  wire = server.sockets.at(-1);
+/** Makes the socket's server admit this device after those already in the call. */
+function admitOn(socket) {
+  wire = socket;
   const record = wire.send.bind(wire);
   wire.send = (text) => {
     record(text);
@@ -68,8 +70,10 @@ async function connect() {
       change({ ownState: 'joined', answeredAt: call.startedAt, participants: [...call.participants, OWN] });
     if (id) wire.receive({ event: 'reply', id, data: isEntry ? { call, iceServers: [] } : undefined });
   };
-  await happen(() => wire.accept());
+  return wire;
 }
+
+const connect = () => happen(() => admitOn(server.sockets.at(-1)).accept());
 
 async function answerInOpenApp() {
   await launchSignedIn('/settings');
@@ -77,15 +81,18 @@ async function answerInOpenApp() {
   await happen(() => CallKeep.emit('answerCall', { callUUID: call.id }));
 }
 
-function answerOffer(changes = {}) {
-  const offer = JSON.parse(sent('call.invite').at(-1).payload);
+const lastOffer = () => bo.open(OWN, sent('call.invite').at(-1).payload);
+
+function answerOffer(changes = {}, sealer = bo) {
+  const offer = lastOffer();
   const content = { ...offer, type: 'call.accept', toDeviceId: 'ADA', sdp: 'their answer', ...changes };
   const from = { userId: BO.userId, deviceId: BO.deviceId };
-  return receive('call.accept', { callId: call.id, from, payload: JSON.stringify(content) });
+  return receive('call.accept', { callId: call.id, from, payload: sealer.seal(OWN, content) });
 }
 
-beforeEach(() => {
+beforeEach(async () => {
   jest.clearAllMocks();
+  OWN = await storeOwnKeys(ADA);
   call = {
     ...{
       id: randomUUID(),
@@ -114,7 +121,6 @@ describe('the system alert', () => {
 
     const answered = { name: 'RNCallKeepPerformAnswerCallAction', data: { callUUID: call.id } };
     await happen(() => CallKeep.emit('didLoadWithEvents', [answered]));
-    await launch('/settings');
     await connect();
     await answerOffer();
     const [connection] = media.connections;
@@ -127,16 +133,57 @@ describe('the system alert', () => {
     expect(CallKeep.startCall).not.toHaveBeenCalled();
     expect(CallKeep.reportEndCallWithUUID).not.toHaveBeenCalled();
 
+    await launch('/settings');
     await happen(() => CallKeep.emit('didPerformSetMutedCallAction', { muted: true }));
     expect(screen.getByRole('switch', { name: 'Mute' })).toBeChecked();
     expect(microphone.enabled).toBe(false);
-    fireEvent.press(screen.getByRole('switch', { name: 'Speaker' }));
-    expect(InCallManager.setForceSpeakerphoneOn.mock.calls).toEqual([[null], [true]]);
+    await happen(() => fireEvent.press(screen.getByRole('switch', { name: 'Speaker' })));
+    expect(InCallManager.setForceSpeakerphoneOn.mock.calls).toEqual([[null], [null], [true]]);
+    expect(CallKeep.setAudioRoute.mock.calls.map(([, route]) => route)).toEqual(
+      IS_IOS ? [] : ['Phone', 'Phone', 'Speaker'],
+    );
 
     await happen(() => CallKeep.emit('endCall', { callUUID: call.id }));
     expect(sent('call.end')).toEqual([{ callId: call.id }]);
     expect([microphone.isStopped, connection.connectionState]).toEqual([true, 'closed']);
     expect(InCallManager.stop).toHaveBeenCalled();
+  });
+
+  test('answering needs no screen, no chat engine and no timer', async () => {
+    const settle = () => new Promise((resolve) => jest.requireActual('node:timers').setTimeout(resolve, 20));
+    const until = async (isDone) => {
+      while (!isDone()) await settle().then(() => jest.runAllTicks());
+    };
+    await signIn(TOKENS);
+    const startedAt = Date.now();
+    deliver(ringPush());
+    await until(() => server.sockets.length > 0);
+    CallKeep.emit('answerCall', { callUUID: call.id });
+    admitOn(server.sockets.at(-1)).accept();
+    await until(() => sent('call.invite').length > 0);
+
+    expect(Date.now()).toBe(startedAt);
+    expect(engineIsWanted.get()).toBe(false);
+    expect(sent('chat.attach')).toEqual([
+      { credentials: { userId: '@ada', deviceId: 'ADA', secret: 'secret' } },
+    ]);
+    expect(sent('call.invite')[0].payload).not.toContain('own offer');
+    expect(lastOffer()).toMatchObject({ sdp: 'own offer', toDeviceId: 'BO' });
+
+    await happen(() => CallKeep.emit('endCall', { callUUID: call.id }));
+    expect(socketIsReady.get()).toBe(false);
+  });
+
+  test('a group call rings with the group’s name, by push and by socket', async () => {
+    change({ groupName: 'Baltic wind' });
+    await signIn(TOKENS);
+    await happen(() => deliver({ ...ringPush(), groupName: 'Baltic wind' }));
+    await connect();
+    await receive('call.changed', change({ id: randomUUID() }));
+    expect(CallKeep.displayIncomingCall.mock.calls.map(([, , name]) => name)).toEqual([
+      'Baltic wind · Bo',
+      'Baltic wind · Bo',
+    ]);
   });
 
   test('Decline reaches the server without a socket, and the same push does not ring again', async () => {
@@ -161,9 +208,15 @@ describe('the system alert', () => {
   test('a push that comes after its call is ended at once', async () => {
     await signIn(TOKENS);
     change({ ownState: 'missed' });
-    await happen(() => deliver(ringPush(Date.now() - 3_600_000)));
+    await happen(() => deliver(ringPush(Date.now() - 1000)));
     expect(CallKeep.displayIncomingCall).not.toHaveBeenCalled();
     expect(CallKeep.reportEndCallWithUUID).toHaveBeenCalledWith(call.id, REASON.missed);
+  });
+
+  test('a phone whose clock is ahead still rings, once the server says so', async () => {
+    await signIn(TOKENS);
+    await happen(() => deliver(ringPush(Date.now() - 3_600_000)));
+    expect(CallKeep.displayIncomingCall).toHaveBeenCalledTimes(1);
   });
 
   test('it stops when another device answers', async () => {
@@ -196,7 +249,7 @@ describe('in a call', () => {
 
     media.denied = [];
     await happen(() => fireEvent.press(screen.getByRole('button', { name: 'Try again' })));
-    expect(sent('call.accept')).toEqual([{ callId: call.id }]);
+    expect(sent('call.accept')).toEqual([{ callId: call.id, callKey: OWN.callKey }]);
   });
 
   test('a video call goes on without a blocked camera', async () => {
@@ -218,10 +271,64 @@ describe('in a call', () => {
       { expiresAt: 1 },
     ];
     for (const changes of wrong) await answerOffer(changes);
-    const offer = { ...JSON.parse(sent('call.invite')[0].payload), toDeviceId: 'ADA' };
-    await receive('call.invite', { callId: call.id, from: seat('Eve'), payload: JSON.stringify(offer) });
+    const eve = newCaller('Eve');
+    await answerOffer({}, eve);
+    await receive('call.accept', { callId: call.id, from: BO, payload: sent('call.invite')[0].payload });
+    const offer = eve.seal(OWN, { ...lastOffer(), toDeviceId: 'ADA' });
+    await receive('call.invite', { callId: call.id, from: eve.participant, payload: offer });
     expect(media.connections.map(({ remoteDescription }) => remoteDescription)).toEqual([undefined]);
+
+    await answerOffer();
+    expect(media.connections[0].remoteDescription.sdp).toBe('their answer');
   });
+
+  test('a key that the caller’s master key did not sign gets no offer', async () => {
+    const { publicKey } = seat('Server').callKey;
+    change({ participants: [{ ...BO, callKey: { ...BO.callKey, publicKey } }] });
+    await answerInOpenApp();
+    expect(screen.getByText(/^The other device is not verified/)).toBeOnTheScreen();
+    expect(sent('call.invite')).toEqual([]);
+  });
+
+  test('the master key of a first call is kept, and a later call under another is refused', async () => {
+    await answerInOpenApp();
+    await happen(() => CallKeep.emit('endCall', { callUUID: call.id }));
+    change({ id: randomUUID(), ownState: 'ringing', participants: [seat('Bo')] });
+    await happen(() => CallKeep.emit('answerCall', { callUUID: call.id }));
+    expect(screen.getByText(/^Someone in this chat has new keys/)).toBeOnTheScreen();
+    expect(sent('call.accept')).toHaveLength(1);
+  });
+
+  test('answering without keys leads to recovering them', async () => {
+    await storedKeysOf(ADA.id).saveDevice({ credentials: {}, callKey: null });
+    await answerInOpenApp();
+    await happen(() => fireEvent.press(screen.getByRole('button', { name: 'Recover keys' })));
+    expect(screen.getByText('Recover your chats')).toBeOnTheScreen();
+  });
+
+  if (IS_IOS) {
+    test('the speaker is chosen again after CallKit has set up the audio', async () => {
+      change({ isVideo: true });
+      await answerInOpenApp();
+      InCallManager.setForceSpeakerphoneOn.mockClear();
+      await happen(() => CallKeep.emit('didActivateAudioSession'));
+      expect(InCallManager.setForceSpeakerphoneOn.mock.calls).toEqual([[null]]);
+    });
+  } else {
+    test('a foreground service and its task last the whole call, without the calling account', async () => {
+      CallKeep.hasPhoneAccount.mockResolvedValueOnce(false);
+      change({ isVideo: true });
+      await answerInOpenApp();
+      const { start } = requireNativeModule('CallService');
+      expect(start.mock.calls.map(([, , hasCamera]) => hasCamera)).toEqual([false, true]);
+      const onTaskEnd = jest.fn();
+      global.headlessTasks.call().then(onTaskEnd);
+      await wait(3_600_000);
+      expect(onTaskEnd).not.toHaveBeenCalled();
+      await happen(() => fireEvent.press(screen.getByRole('button', { name: 'Hang up' })));
+      expect(onTaskEnd).toHaveBeenCalled();
+    });
+  }
 
   test('the video to each peer gets less as the call grows', async () => {
     change({ isVideo: true });

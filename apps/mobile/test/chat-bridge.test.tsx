@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import * as SecureStore from 'expo-secure-store';
 import { createBridge, PAGE_LOADED, PAGE_RECEIVER } from '@investor-network/chat-engine/bridge';
 import { refusal } from '@investor-network/chat-engine/errors';
@@ -10,12 +10,10 @@ import { recoverKeys } from '@/services/chat/keys';
 import { sendText } from '@/services/chat/messages';
 import { chatSession, engineStatus } from '@/services/chat/state';
 import { queryClient } from '@/services/query-client';
+import { signedInMemberId } from '@/services/session';
 import { holdSocketOpen } from '@/services/socket';
 import { server } from './support/server';
 
-jest.mock('expo-crypto', () => ({
-  getRandomBytesAsync: async (count) => require('node:crypto').randomBytes(count),
-}));
 jest.mock('expo-asset', () => ({
   Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///engine.html' }) }) },
 }));
@@ -76,6 +74,7 @@ async function startAs(memberId) {
 beforeEach(() => {
   jest.useFakeTimers();
   server.reset({});
+  signedInMemberId.set('ada');
 });
 afterEach(() => jest.useRealTimers());
 
@@ -163,6 +162,7 @@ test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
     const outcome = sendText('!room', 'Cut off').catch((error) => error);
     await wait();
     await act(async () => webView().props[event]());
+    await wait();
     expect(await outcome).toBeInstanceOf(Error);
     expect(engineStatus.get()).toBe('starting');
 
@@ -170,6 +170,33 @@ test.each(['onContentProcessDidTerminate', 'onRenderProcessGone'])(
     expect(engineStatus.get()).toBe('running');
   },
 );
+
+test('when the system closes IndexedDB, a new page takes over', async () => {
+  const first = await startAs('ada');
+  await act(async () => void first.call('update', { type: 'storage-closed' }));
+  expect(engineStatus.get()).toBe('starting');
+  await wait();
+  const second = await loadPage();
+  await sendText('!room', 'After');
+  expect([first, second].map(({ sendText }) => sendText.mock.calls.length)).toEqual([0, 1]);
+});
+
+test('a page that falls silent is replaced, but not while the app is in the background', async () => {
+  const first = await startAs('ada');
+  first.sendText.mockReturnValue(new Promise(() => {}));
+  const onFailure = jest.fn();
+  sendText('!room', 'Hello').catch(onFailure);
+  await act(async () => focusManager.setFocused(false));
+  await wait(600_000);
+  expect(onFailure).not.toHaveBeenCalled();
+
+  await act(async () => focusManager.setFocused(true));
+  await wait(60_000);
+  await wait();
+  expect(onFailure).toHaveBeenCalled();
+  await loadPage();
+  expect(engineStatus.get()).toBe('running');
+});
 
 test('a page that never answers ends as failed', async () => {
   render(host('ada'));

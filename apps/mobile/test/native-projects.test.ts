@@ -71,10 +71,16 @@ function describeIos() {
     expect(syntaxErrors('swift', delegate)).toEqual([]);
     expect(delegate).toContain('class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider');
     expect(delegate).not.toContain('UIWindow(frame:');
-    expect(delegate).toMatch(/import PushKit[^]*didFinishLaunching[^]*RNCallKeep\.setup[^]*voiceChat[^]*voipRegistration/);
-    expect(delegate).toMatch(/didReceiveIncomingPushWith[^]*reportNewIncomingCall[^]*isLate \{[^]*initializeReactHost/);
+    expect(delegate).toMatch(
+      /import PushKit[^]*didFinishLaunching[^]*RNCallKeep\.setup[^]*voiceChat[^]*voipRegistration/,
+    );
+    expect(delegate).toMatch(
+      /didReceiveIncomingPushWith[^]*reportNewIncomingCall[^]*isLate \{[^]*initializeReactHost/,
+    );
     const factory = join(MODULES, 'react-native/Libraries/AppDelegate/RCTRootViewFactory.h');
-    expect(readFileSync(factory, 'utf8')).toMatch(/initializeReactHostWithLaunchOptions:.*\s+bundleConfiguration:.*\s+devMenuConfiguration:/);
+    expect(readFileSync(factory, 'utf8')).toMatch(
+      /initializeReactHostWithLaunchOptions:.*\s+bundleConfiguration:.*\s+devMenuConfiguration:/,
+    );
 
     const header = 'InvestorNetwork/InvestorNetwork-Bridging-Header.h';
     expect(read(`ios/${header}`)).toMatch(/RNCallKeep\.h[^]*RNVoipPushNotificationManager\.h/);
@@ -84,7 +90,9 @@ function describeIos() {
 
 function describeAndroid() {
   const permissionsIn = (manifest) =>
-    [...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"\/>/g)].map(([, name]) => name);
+    [...manifest.matchAll(/<uses-permission android:name="android\.permission\.(\w+)"\/>/g)].map(
+      ([, name]) => name,
+    );
 
   test('the manifest has the permissions and the connection service that calls need', () => {
     const manifest = read('android/app/src/main/AndroidManifest.xml');

@@ -15,14 +15,18 @@ export function createBridge<Remote extends object>(local: object, post: (text: 
   const awaited = new Map<number, { resolve: (result: unknown) => void; reject: (error: Error) => void }>();
   const send = (note: Note) => post(JSON.stringify(note));
   let lastId = 0;
+  let owedAnswers = 0;
 
   async function answer(id: number, method: string, args: unknown[]) {
+    owedAnswers++;
     try {
       const run = (local as Methods)[method];
       if (!run) throw new Error(`There is no method ${method}`);
       send({ id, result: await run(...args) });
     } catch (error) {
       send({ id, failure: failureOf(error) });
+    } finally {
+      owedAnswers--;
     }
   }
 
@@ -45,6 +49,9 @@ export function createBridge<Remote extends object>(local: object, post: (text: 
       if (note.failure) caller?.reject(new ChatError(note.failure));
       else caller?.resolve(note.result);
     },
+
+    /** Whether the next word is due from the other end. */
+    isWaiting: () => awaited.size > 0 && owedAnswers === 0,
 
     /** Fails the calls that still wait, once the other end is gone. */
     close(error: Error) {

@@ -1,9 +1,10 @@
 import { DeviceLists } from '@matrix-org/matrix-sdk-crypto-wasm';
 import type { ChatDevice } from '@investor-network/contract/chat';
 import { Backup } from './backup';
-import { CallSealer } from './call-sealer';
+import { Dehydration } from './dehydration';
 import { OutboxWorker } from './outbox-worker';
 import { DeviceVerifier } from './device-verifier';
+import { refusal } from './errors';
 import { Homeserver, type SyncResponse } from './homeserver';
 import { Machine, userIds } from './machine';
 import type { Outbox } from './outbox';
@@ -12,13 +13,15 @@ import { Reader } from './reader';
 import { Recipients } from './recipients';
 import { Rooms } from './rooms';
 import type { SealedStore } from './sealed-store';
-import type { EngineHost } from './types';
+import type { EngineHost, StartOptions } from './types';
 
 export interface DeviceContext {
   host: EngineHost;
   store: SealedStore;
   outbox: Outbox;
   watched: ReadonlySet<string>;
+  callKey: StartOptions['callKey'];
+  expectedIdentities: Map<string, string>;
   afterUpload: (upload: Promise<void>) => void;
 }
 
@@ -30,7 +33,7 @@ export class Device {
   readonly rooms: Rooms;
   readonly recipients: Recipients;
   readonly outboxWorker: OutboxWorker;
-  readonly calls: CallSealer;
+  readonly dehydration: Dehydration;
   /** The account's keys may have changed since they were last compared with the server. */
   keysNeedReview = true;
   private readonly reader: Reader;
@@ -43,20 +46,20 @@ export class Device {
   ) {
     const { host, store, outbox, watched, afterUpload } = context;
     this.backup = new Backup(machine, server);
-    this.keys = new OwnKeys(machine, server, this.backup, store);
+    this.keys = new OwnKeys(machine, server, this.backup, store, context.callKey);
     this.verifier = new DeviceVerifier(machine, this.keys);
     this.rooms = new Rooms(server, store, watched);
     this.reader = new Reader(machine, this.backup);
     this.recipients = new Recipients(machine, server, store);
     this.outboxWorker = new OutboxWorker(host, outbox, this.recipients, this.keys, afterUpload);
-    this.calls = new CallSealer(machine, server, this.keys);
+    this.dehydration = new Dehydration(host, machine, this.backup, store);
   }
 
   static async open(credentials: ChatDevice, context: DeviceContext) {
     const server = new Homeserver(context.host);
     const device = new Device(
       credentials,
-      await Machine.open(context.store, credentials, server),
+      await Machine.open(context.store, credentials, server, context.expectedIdentities),
       server,
       context,
     );
@@ -100,6 +103,16 @@ export class Device {
 
   async backUp() {
     if (!(await this.backup.upload())) await this.keys.review();
+    // Without a passphrase, no later device could open it.
+    if (this.keys.state.keys === 'ready') await this.dehydration.maintain();
+  }
+
+  async assertCanCall(roomId: string) {
+    const everyone = (await this.server.participantsOf(roomId)).map(({ userId }) => userId);
+    this.keys.assertHere();
+    await this.machine.refresh(everyone);
+    if (everyone.some((userId) => this.machine.changedIdentities.has(userId)))
+      throw refusal('identity-changed');
   }
 
   private async absorb(batch: SyncResponse) {

@@ -1,6 +1,7 @@
 import { decryptFile, encryptFile } from './attachments';
 import { fromBase64 } from './base64';
 import { fileContent, textContent, type MatrixContent } from './content';
+import { deleteAllStores } from './databases';
 import type { Device } from './device';
 import { refusal } from './errors';
 import { Runner } from './runner';
@@ -30,15 +31,17 @@ export function createEngine(host: EngineHost): EngineCommands {
     thenSync(runner().outbox.add(roomId, content, ciphertext));
 
   return {
-    async start({ account, storeKey, deviceName }) {
-      const store = new SealedStore(account, fromBase64(storeKey));
+    async start(options) {
+      for (const account of options.erasedAccounts) await deleteAllStores(account);
+      const store = new SealedStore(options.account, fromBase64(options.storeKey));
       await store.load();
-      started = new Runner(host, store, deviceName);
+      started = new Runner(host, store, options);
       await started.resume();
     },
     stop: () => runner().stop(),
     connected: () => runner().reconnect(),
     sync: () => runner().round(),
+    countUnsent: () => Promise.resolve(runner().outbox.entries.filter(({ eventId }) => !eventId).length),
 
     setPassphrase: (passphrase) => online(({ keys }) => keys.setPassphrase(passphrase)),
     recover: (passphrase) => online(({ keys }) => keys.recover(passphrase)),
@@ -99,8 +102,10 @@ export function createEngine(host: EngineHost): EngineCommands {
     },
 
     attachedDevice: () => runner().online(({ machine }) => machine.own),
-    assertCanCall: (roomId) => runner().online(({ calls }) => calls.assertCanCall(roomId)),
-    sealForDevice: (to, content) => runner().online(({ calls }) => calls.seal(to, content)),
-    openFromDevice: (from, sealed) => runner().online(({ calls }) => calls.open(from, sealed)),
+    assertCanCall: (roomId) => runner().online((device) => device.assertCanCall(roomId)),
+    expectIdentity(userId, masterKey) {
+      runner().expectedIdentities.set(userId, masterKey);
+      return local(({ machine }) => machine.noteIdentities([userId]));
+    },
   };
 }

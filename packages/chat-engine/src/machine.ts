@@ -11,6 +11,7 @@ import {
 } from '@matrix-org/matrix-sdk-crypto-wasm';
 import { isTransient } from './errors';
 import { path, type Homeserver } from './homeserver';
+import { databaseNames } from './databases';
 import type { SealedStore } from './sealed-store';
 import type { DeviceAddress } from './types';
 
@@ -27,6 +28,7 @@ const DEVICES_PER_FRAME = 100;
 type ByDevice = Record<string, Record<string, unknown>>;
 
 interface KeysAnswer {
+  device_keys?: ByDevice;
   master_keys?: Record<string, unknown>;
   /** By name, the other servers that did not answer. */
   failures?: Record<string, unknown>;
@@ -35,19 +37,12 @@ interface KeysAnswer {
 /** Always new objects: the wasm frees the ids that it is given in a list. */
 export const userIds = (ids: Iterable<string>) => [...ids].map((id) => new UserId(id));
 
-const keyStorePrefix = ({ account }: SealedStore) => `chat-keys ${account} `;
-
-/** Deletes the key stores of the account's earlier devices. One that is still open goes when it closes. */
-export async function deleteKeyStores(store: SealedStore) {
-  for (const { name } of await indexedDB.databases()) {
-    if (name?.startsWith(keyStorePrefix(store))) indexedDB.deleteDatabase(name);
-  }
-}
-
 /** This device's OlmMachine, with the sending of what it asks for. Use it only under the engine's lock. */
 export class Machine {
   /** Those whose identity was replaced, and not yet accepted. */
   readonly changedIdentities = new Set<string>();
+  /** Everyone else's master key, by user id. */
+  readonly acceptedIdentities = new Map<string, string>();
   /** Goes up whenever something is learnt that may make a message readable or trusted. */
   knowledge = 0;
 
@@ -55,15 +50,25 @@ export class Machine {
     readonly olm: OlmMachine,
     readonly own: DeviceAddress,
     private readonly server: Homeserver,
+    /** The master keys that the app trusts for calls. It may have met someone before this machine did. */
+    private readonly expectedIdentities: Map<string, string>,
   ) {}
 
-  static async open(store: SealedStore, { userId, deviceId }: DeviceAddress, server: Homeserver) {
-    const handle = await StoreHandle.openWithKey(keyStorePrefix(store) + deviceId, store.key);
+  static async open(
+    store: SealedStore,
+    { userId, deviceId }: DeviceAddress,
+    server: Homeserver,
+    expectedIdentities: Map<string, string>,
+  ) {
+    const handle = await StoreHandle.openWithKey(
+      databaseNames(store.account).keysPrefix + deviceId,
+      store.key,
+    );
     const olm = await OlmMachine.initFromStore(new UserId(userId), new DeviceId(deviceId), handle);
     handle.free();
     // Missing keys come from the backup, which also serves while no other device is open.
     olm.roomKeyRequestsEnabled = false;
-    return new Machine(olm, { userId, deviceId }, server);
+    return new Machine(olm, { userId, deviceId }, server, expectedIdentities);
   }
 
   device({ userId, deviceId }: DeviceAddress) {
@@ -120,14 +125,25 @@ export class Machine {
   async noteIdentities(ids: Iterable<string>) {
     for (const id of ids) {
       const identity = await this.olm.getIdentity(new UserId(id));
-      const isChanged = identity instanceof OtherUserIdentity && identity.identityNeedsUserApproval();
-      this.changedIdentities[isChanged ? 'add' : 'delete'](id);
+      if (!(identity instanceof OtherUserIdentity)) continue;
+      const [masterKey = ''] = Object.values(
+        (JSON.parse(identity.masterKey) as { keys: Record<string, string> }).keys,
+      );
+      const isExpected = masterKey === (this.expectedIdentities.get(id) ?? masterKey);
+      if (isExpected && !identity.identityNeedsUserApproval()) {
+        this.changedIdentities.delete(id);
+        this.acceptedIdentities.set(id, masterKey);
+      } else {
+        this.changedIdentities.add(id);
+        this.acceptedIdentities.delete(id);
+      }
     }
   }
 
   async acceptIdentity(id: string) {
     const identity = await this.olm.getIdentity(new UserId(id));
     if (identity instanceof OtherUserIdentity) await identity.pinCurrentMasterKey();
+    this.expectedIdentities.delete(id);
     await this.noteIdentities([id]);
   }
 

@@ -1,4 +1,5 @@
 import type { OutgoingRequest, UploadSigningKeysRequest } from '@matrix-org/matrix-sdk-crypto-wasm';
+import { callKeyStatement, type CallKey } from '@investor-network/contract/calls';
 import { BACKUP_SECRET, type Backup } from './backup';
 import { refusal } from './errors';
 import type { Homeserver } from './homeserver';
@@ -25,6 +26,8 @@ function acceptable(passphrase: string) {
 /** The member's cross-signing identity and backup key: making, keeping, recovering and replacing them. */
 export class OwnKeys {
   state: Omit<Session, 'device'>;
+  /** The app's call key as the master key signed it. Undefined until the keys have been reviewed. */
+  signedCallKey: CallKey | null | undefined;
   private readonly storage: PassphraseStorage;
 
   constructor(
@@ -32,6 +35,7 @@ export class OwnKeys {
     private readonly server: Homeserver,
     private readonly backup: Backup,
     private readonly store: SealedStore,
+    private readonly callKey: string,
   ) {
     this.storage = new PassphraseStorage(server, machine.own.userId);
     this.state = store.loaded<OwnKeys['state']>(RECORD)[0] ?? { keys: 'unknown', hasPassphrase: false };
@@ -52,6 +56,13 @@ export class OwnKeys {
     if (!published.master_keys?.[own.userId]) await this.makeIdentity();
 
     const hasPassphrase = await this.storage.exists();
+    const isOnlyDevice = Object.keys(published.device_keys?.[own.userId] ?? {}).every(
+      (id) => id === own.deviceId,
+    );
+    // After a sign-out that erased the only copy, there is nothing to recover from.
+    if (!hasPassphrase && isOnlyDevice && !(await olm.crossSigningStatus()).hasMaster)
+      await this.replaceIdentity();
+
     // The machine drops private keys that no longer match the published identity.
     const { hasMaster, hasSelfSigning, hasUserSigning } = await olm.crossSigningStatus();
     if (hasMaster && hasSelfSigning && hasUserSigning) {
@@ -64,6 +75,7 @@ export class OwnKeys {
 
     const keys = !this.backup.secret ? 'needs-recovery' : hasPassphrase ? 'ready' : 'needs-passphrase';
     this.state = { keys, hasPassphrase };
+    this.signedCallKey = this.areHere ? await this.signCallKey() : null;
     await this.store.save({ [RECORD]: this.state });
   }
 
@@ -96,11 +108,27 @@ export class OwnKeys {
   async reset(newPassphrase: string) {
     acceptable(newPassphrase);
     await this.storage.forget();
+    await this.replaceIdentity();
+    await this.setPassphrase(newPassphrase);
+  }
+
+  private async replaceIdentity() {
     const replacement = await this.machine.olm.resetCrossSigning();
     await this.publishIdentity(replacement.uploadSigningKeysRequest);
     await this.machine.send(await replacement.commit());
+    await this.machine.refresh([this.machine.own.userId]);
     await this.backup.replace();
-    await this.setPassphrase(newPassphrase);
+  }
+
+  private async signCallKey(): Promise<CallKey | null> {
+    const { olm, own } = this.machine;
+    const signed = await olm.sign(callKeyStatement(own, this.callKey));
+    const signatures = JSON.parse(signed.asJSON()) as Record<string, Record<string, string>>;
+    // The machine signs with the device's key too.
+    const [keyId, signature] =
+      Object.entries(signatures[own.userId] ?? {}).find(([id]) => id !== `ed25519:${own.deviceId}`) ?? [];
+    if (!keyId || !signature) return null;
+    return { publicKey: this.callKey, masterKey: keyId.slice('ed25519:'.length), signature };
   }
 
   private async makeIdentity() {

@@ -49,6 +49,18 @@ export class Publisher {
     this.tellIfNew({ type: 'session', session: { device: device?.machine.own ?? null, ...keys } });
     this.tellIfNew({ type: 'verification', verification: device?.verifier.view ?? null });
 
+    if (device) {
+      const {
+        credentials,
+        keys: { signedCallKey },
+        machine,
+      } = device;
+      if (signedCallKey !== undefined)
+        this.tellIfNew({ type: 'device', credentials, callKey: signedCallKey });
+      const accepted = Object.fromEntries(machine.acceptedIdentities);
+      this.tellIfNew({ type: 'identities', accepted, changed: [...machine.changedIdentities] });
+    }
+
     const views = new Map<string, RoomView>();
     const known = [...(device?.rooms.all.keys() ?? []), ...unsent.map(({ roomId }) => roomId), ...watched];
     for (const roomId of new Set(known)) {

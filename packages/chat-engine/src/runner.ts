@@ -1,12 +1,12 @@
 import { CHAT_ERRORS, CHAT_EVENTS, type ChatDevice } from '@investor-network/contract/chat';
 import pLimit from 'p-limit';
+import { deleteKeyStores } from './databases';
 import { Device } from './device';
 import { failureOf, isDetached, refusal } from './errors';
-import { deleteKeyStores } from './machine';
 import { isDue, Outbox, UNSENT_RECORDS } from './outbox';
 import { Publisher } from './publisher';
 import type { SealedStore } from './sealed-store';
-import type { EngineHost } from './types';
+import type { EngineHost, StartOptions } from './types';
 
 const RECORD = 'device';
 const RETRY_MS = { first: 1000, longest: 30_000 };
@@ -15,6 +15,7 @@ const RETRY_MS = { first: 1000, longest: 30_000 };
 export class Runner {
   readonly outbox: Outbox;
   readonly watched = new Set<string>();
+  readonly expectedIdentities: Map<string, string>;
   device: Device | null = null;
   private readonly publisher: Publisher;
   private readonly lock = pLimit(1);
@@ -27,8 +28,9 @@ export class Runner {
   constructor(
     private readonly host: EngineHost,
     private readonly store: SealedStore,
-    private readonly deviceName: string,
+    private readonly options: StartOptions,
   ) {
+    this.expectedIdentities = new Map(Object.entries(options.trustedForCalls));
     this.outbox = new Outbox(store);
     this.publisher = new Publisher((update) => void host.update(update));
   }
@@ -36,8 +38,9 @@ export class Runner {
   /** Opens the stored device. Others know a device id by its keys, so one whose keys are gone is never reused. */
   resume() {
     return this.locked(async () => {
+      await this.store.onClosed(() => this.abandon());
       const [stored] = this.store.loaded<ChatDevice & { fingerprint: string }>(RECORD);
-      if (!stored) return deleteKeyStores(this.store);
+      if (!stored) return deleteKeyStores(this.store.account);
       this.device = await this.openDevice(stored);
       if (this.device.fingerprint === stored.fingerprint) await this.device.read({ mayFetch: false });
       else await this.forgetDevice();
@@ -94,6 +97,13 @@ export class Runner {
     });
   }
 
+  /** The machine cannot reopen its database, and work in hand may never end, so this does not wait for the lock. */
+  private abandon() {
+    this.isStopped = true;
+    clearTimeout(this.retryTimer);
+    void this.host.update({ type: 'storage-closed' });
+  }
+
   private async exchange(device: Device) {
     clearTimeout(this.retryTimer);
     // Only what was written before this sync is sent after it, so no news of a changed identity is overtaken.
@@ -123,7 +133,7 @@ export class Runner {
 
   private async attach(): Promise<Device> {
     if (this.device && this.isAttached) return this.device;
-    const request = { credentials: this.device?.credentials, name: this.deviceName };
+    const request = { credentials: this.device?.credentials, name: this.options.deviceName };
     let credentials: ChatDevice;
     try {
       credentials = (await this.host.request(CHAT_EVENTS.attach, request)) as ChatDevice;
@@ -140,25 +150,30 @@ export class Runner {
       this.device = device;
     }
     this.device.keysNeedReview = true;
+    this.device.dehydration.checkAgain();
     await this.device.catchUp();
     this.isAttached = true;
     return this.device;
   }
 
   private openDevice({ userId, deviceId, secret }: ChatDevice) {
-    const { host, store, outbox, watched } = this;
+    const { host, store, outbox, watched, expectedIdentities } = this;
+    const { callKey } = this.options;
     const afterUpload = (upload: Promise<void>) =>
       void upload.then(
         () => void this.round(),
         () => this.retryLater(),
       );
-    return Device.open({ userId, deviceId, secret }, { host, store, outbox, watched, afterUpload });
+    return Device.open(
+      { userId, deviceId, secret },
+      { host, store, outbox, watched, callKey, expectedIdentities, afterUpload },
+    );
   }
 
   private async forgetDevice() {
     this.device?.machine.olm.close();
     this.device = null;
     await this.store.removeAllBut(UNSENT_RECORDS);
-    await deleteKeyStores(this.store);
+    await deleteKeyStores(this.store.account);
   }
 }

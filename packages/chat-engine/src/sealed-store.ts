@@ -2,6 +2,7 @@ import { clear, createStore, delMany, entries, get, keys, set, setMany, type Use
 import type { AESEncryptedSecretStoragePayload as Sealed } from 'matrix-js-sdk/lib/@types/AESEncryptedSecretStoragePayload.js';
 import decrypt from 'matrix-js-sdk/lib/utils/decryptAESSecretStorageItem.js';
 import encrypt from 'matrix-js-sdk/lib/utils/encryptAESSecretStorageItem.js';
+import { databaseNames } from './databases';
 
 /** One account's records in IndexedDB, encrypted with its store key, and its unsent files' ciphertext. */
 export class SealedStore {
@@ -13,8 +14,8 @@ export class SealedStore {
     readonly account: string,
     readonly key: Uint8Array<ArrayBuffer>,
   ) {
-    this.records = createStore(`chat-records ${account}`, 'records');
-    this.files = createStore(`chat-files ${account}`, 'files');
+    this.records = createStore(databaseNames(account).records, 'records');
+    this.files = createStore(databaseNames(account).files, 'files');
   }
 
   /** Records that the key does not open can never be read again, so they are erased. */
@@ -25,6 +26,11 @@ export class SealedStore {
     const records = await Promise.all(opened).catch(() => null);
     if (records) this.found = new Map(records);
     else await Promise.all([clear(this.records), clear(this.files)]);
+  }
+
+  /** The system closes all of a page's connections together, as iOS does when it ends its storage process. */
+  onClosed(listener: () => void) {
+    return this.records('readonly', ({ transaction }) => transaction.db.addEventListener('close', listener));
   }
 
   /** The records that `load` found whose names start so. */

@@ -1,3 +1,6 @@
+import type { CallKey } from '@investor-network/contract/calls';
+import type { ChatDevice } from '@investor-network/contract/chat';
+
 // What the engine and its host say to each other. Everything here survives JSON, and `userId` is a Matrix id.
 
 export const ENGINE_LIMITS = {
@@ -107,6 +110,12 @@ export interface StartOptions {
   /** 32 random bytes, as base64. */
   storeKey: string;
   deviceName: string;
+  /** The public half of the key that the app seals call signals with, for the engine to sign. */
+  callKey: string;
+  /** By user id, the master keys that the app trusts for calls. A different one counts as changed. */
+  trustedForCalls: Record<string, string>;
+  /** Accounts whose store keys the app has destroyed. Their databases are deleted. */
+  erasedAccounts: string[];
 }
 
 export interface EngineCommands {
@@ -118,6 +127,7 @@ export interface EngineCommands {
   connected(): Promise<void>;
   /** Call it whenever the server says that there is news. */
   sync(): Promise<void>;
+  countUnsent(): Promise<number>;
 
   /** Sets the first passphrase, or replaces it from a device that has the keys. */
   setPassphrase(passphrase: string): Promise<void>;
@@ -151,13 +161,18 @@ export interface EngineCommands {
   attachedDevice(): Promise<DeviceAddress>;
   /** Refuses unless this device is cross-signed and no participant's identity awaits acceptance. */
   assertCanCall(roomId: string): Promise<void>;
-  /** Both refuse unless the other device is cross-signed by an accepted identity. A sealed text opens once. */
-  sealForDevice(to: DeviceAddress, content: object): Promise<string>;
-  openFromDevice(from: DeviceAddress, sealed: string): Promise<unknown>;
+  /** The app has met this user in a call, and adds them to `trustedForCalls`. */
+  expectIdentity(userId: string, masterKey: string): Promise<void>;
 }
 
 export type EngineUpdate =
   | { type: 'session'; session: Session }
+  /** This and `identities` are what the app needs to answer a call while the engine is not running. */
+  | { type: 'device'; credentials: ChatDevice; callKey: CallKey | null }
+  /** `accepted` has master keys by user id. */
+  | { type: 'identities'; accepted: Record<string, string>; changed: string[] }
+  /** The system has closed IndexedDB, and the engine has stopped. Load its page again. */
+  | { type: 'storage-closed' }
   | { type: 'verification'; verification: Verification | null }
   | { type: 'rooms'; changed: RoomView[]; removed: string[] }
   | { type: 'messages'; roomId: string; changed: ChatMessage[]; removed: string[] };

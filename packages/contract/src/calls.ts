@@ -34,6 +34,23 @@ export const CALL_ERRORS = { ended: 'call_ended', full: 'call_full', elsewhere: 
 
 const callIdSchema = idSchema.toLowerCase();
 
+const base64Schema = z.string().regex(/^[A-Za-z\d+/]{43,88}={0,2}$/, 'This is not a valid key or signature');
+
+/** The public key that a device seals its signals with, signed by its member's Matrix master key. */
+const callKeySchema = z.strictObject({
+  publicKey: base64Schema,
+  masterKey: base64Schema,
+  signature: base64Schema,
+});
+export type CallKey = z.infer<typeof callKeySchema>;
+
+/** What the master key signs. It is not JSON, so it cannot pass for anything that Matrix signs. */
+export const callKeyStatement = ({ userId, deviceId }: RelayedSignal['from'], publicKey: string) =>
+  `org.investornetwork.call-key ${userId} ${deviceId} ${publicKey}`;
+
+/** A device gives its key as it joins, and the server passes it to the other participants. */
+export const callEntry = { callKey: callKeySchema.optional() };
+
 export const callStartSchema = z.strictObject({ roomId: roomIdSchema, isVideo: z.boolean() });
 export type CallStart = z.infer<typeof callStartSchema>;
 
@@ -69,7 +86,12 @@ export type SignalContent = z.infer<typeof signalContentSchema>;
 const seatStateSchema = z.enum(['ringing', 'joined', 'left', 'declined', 'missed', 'busy']);
 export type SeatState = z.infer<typeof seatStateSchema>;
 
-const participantSchema = z.object({ member: memberSummarySchema, userId: z.string(), deviceId: z.string() });
+const participantSchema = z.object({
+  member: memberSummarySchema,
+  userId: z.string(),
+  deviceId: z.string(),
+  callKey: callKeySchema.nullable(),
+});
 export type CallParticipant = z.infer<typeof participantSchema>;
 
 /** A call as one member sees it. */

@@ -1,7 +1,9 @@
+import { z } from 'zod';
 import {
   attachmentSchema,
   chatSchema,
   chatSummarySchema,
+  deviceCredentialsSchema,
   deviceIdSchema,
   directChatFormSchema,
   groupFormSchema,
@@ -52,6 +54,22 @@ export const chatRoutes = {
 
 export const chatDeviceRoutes = {
   list: route({ method: 'GET', path: '/chat-devices', answer: listedDeviceSchema.array() }),
+  /** For an app that is signed out. It erases what it holds once its device or account is gone. */
+  check: route({
+    method: 'POST',
+    path: '/chat-devices/check',
+    access: 'public',
+    body: deviceCredentialsSchema,
+    answer: z.object({ exists: z.boolean() }),
+  }),
+  /** For an app that has signed out and erases its keys. A device that is already gone is no error. */
+  retire: route({
+    method: 'POST',
+    path: '/chat-devices/retire',
+    access: 'public',
+    body: deviceCredentialsSchema,
+  }),
+  /** Also signs the device out, unless it is the caller. */
   remove: route({ method: 'DELETE', path: '/chat-devices/:deviceId', params: { deviceId: deviceIdSchema } }),
 };
 

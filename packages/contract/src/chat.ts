@@ -60,7 +60,7 @@ export const matrixIdSchema = z
   .regex(/^@[!-9;-~]+:([a-z\d.-]+|\[[a-f\d:.]+\])(:\d{1,5})?$/i, MATRIX_ID_RULE);
 
 /** Device ids are public, so a device proves that it is itself with the secret that it got when it was made. */
-const deviceCredentialsSchema = z.object({ deviceId: deviceIdSchema, secret: z.string().max(100) });
+export const deviceCredentialsSchema = z.object({ deviceId: deviceIdSchema, secret: z.string().max(100) });
 
 /** Without `credentials` the server makes a new device, called `name`. */
 export const deviceAttachmentSchema = z.object({
@@ -142,11 +142,16 @@ export const chatSchema = z.object({
   name: z.string().nullable(),
   /** The others, joined or invited, without members who are suspended or deleting their account. It can be empty. */
   participants: z.array(participantSchema),
+  /** Those who have left a group, so that their messages keep their names. */
+  formerParticipants: z.array(participantSchema),
   /** From another server, and not yet joined or declined. */
   isInvitation: z.boolean(),
   /** False when the other member is blocked, suspended or gone. The history stays readable. */
   canSend: z.boolean(),
+  /** Messages and missed calls. A chat that is closed counts none. */
   unreadCount: z.int(),
+  /** Whether the latest thing in it is a call that the member missed. */
+  hasMissedCall: z.boolean(),
   activeAt: instantSchema,
 });
 export type Chat = z.infer<typeof chatSchema>;
@@ -168,8 +173,8 @@ export const groupFormSchema = z.object({
 });
 export type GroupForm = z.infer<typeof groupFormSchema>;
 
-/** The newest message that was shown. */
-export const readMarkerSchema = z.object({ eventId: eventIdSchema });
+/** The newest message that was shown, if there was any. */
+export const readMarkerSchema = z.object({ eventId: eventIdSchema.optional() });
 
 export const attachmentSchema = z.object({
   uri: z

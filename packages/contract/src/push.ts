@@ -25,6 +25,7 @@ export const pushMessageSchema = z.discriminatedUnion('kind', [
     kind: z.literal('ring'),
     callId: idSchema,
     callerName: z.string(),
+    groupName: z.string().optional(),
     isVideo: z.boolean(),
     ringsUntil: instantSchema,
   }),

@@ -1,6 +1,7 @@
 import { CALL_EVENTS, type SeatState } from '@investor-network/contract/calls';
 import { chatPath } from '@investor-network/contract/chat';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { ChatList } from '../chat/chat-list';
 import { Clock } from '../common/clock';
 import { Broadcast, defineChannel } from '../common/realtime/broadcast';
 import { Sockets } from '../common/realtime/sockets';
@@ -17,6 +18,7 @@ export class CallChanges implements OnModuleInit {
   constructor(
     private readonly store: CallStore,
     private readonly reader: CallReader,
+    private readonly chats: ChatList,
     private readonly broadcast: Broadcast,
     private readonly sockets: Sockets,
     private readonly pushes: Pushes,
@@ -55,6 +57,8 @@ export class CallChanges implements OnModuleInit {
       memberIds: call.seats.map((seat) => seat.memberId),
     });
     await this.pushes.signalCall(stoppedRinging, { kind: 'ring-over', callId: call.id });
-    await this.pushes.alert(movedTo('missed', 'busy'), { title: 'Missed call', path: chatPath(call.roomId) });
+    const missed = movedTo('missed', 'busy');
+    await this.chats.noteCall(call.roomId, { missed, joined: movedTo('joined') });
+    await this.pushes.alert(missed, { title: 'Missed call', path: chatPath(call.roomId) });
   }
 }

@@ -6,7 +6,7 @@ import { Jobs } from '../common/jobs/jobs';
 import { positionOf, toPage } from '../common/paging';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
-import { memberSummarySql, visibleToSql } from '../members/member-sql';
+import { memberRowsSql, memberSummarySql, visibleToSql } from '../members/member-sql';
 import { ENGAGED } from './call-store';
 
 const HISTORY_LIFE = 365 * DAY;
@@ -19,12 +19,13 @@ const VIEWS = `SELECT own.member_id AS "viewerId", json_build_object(
     'id', c.id, 'roomId', c.room_id, 'revision', c.revision, 'isVideo', c.is_video, 'groupName', c.group_name,
     'isOutgoing', c.caller_id IS NOT DISTINCT FROM own.member_id, 'ownState', own.state, 'outcome', c.outcome,
     'startedAt', ${instantSql('c.started_at')}, 'answeredAt', ${instantSql('c.answered_at')}, 'endedAt', ${instantSql('c.ended_at')},
-    'counterpart', (SELECT ${memberSummarySql('m')} FROM call_seats s JOIN members m ON m.id = s.member_id
+    'counterpart', (SELECT ${memberSummarySql('m')} FROM call_seats s JOIN ${memberRowsSql} m ON m.id = s.member_id
       WHERE s.call_id = c.id AND m.id <> own.member_id AND (c.group_name IS NULL OR m.id = c.caller_id)
         AND ${visibleToSql('m', 'own.member_id')} LIMIT 1),
     'participants', (SELECT coalesce(json_agg(json_build_object(
-        'member', ${memberSummarySql('m')}, 'userId', s.user_id, 'deviceId', s.device_id) ORDER BY s.joined_revision), '[]')
-      FROM call_seats s JOIN members m ON m.id = s.member_id
+        'member', ${memberSummarySql('m')}, 'userId', s.user_id, 'deviceId', s.device_id, 'callKey', s.call_key)
+        ORDER BY s.joined_revision), '[]')
+      FROM call_seats s JOIN ${memberRowsSql} m ON m.id = s.member_id
       WHERE s.call_id = c.id AND s.state = 'joined' AND ${visibleToSql('m', 'own.member_id')})
   ) AS call FROM calls c JOIN call_seats own ON own.call_id = c.id`;
 

@@ -1,4 +1,10 @@
-import { CALL_ERRORS, CALL_LIMITS, type Call, type SeatState } from '@investor-network/contract/calls';
+import {
+  CALL_ERRORS,
+  CALL_LIMITS,
+  type Call,
+  type CallKey,
+  type SeatState,
+} from '@investor-network/contract/calls';
 import { conflict } from '../common/errors';
 
 /** A member's state in a call. The fields after `state` are set when they join. */
@@ -7,6 +13,7 @@ export interface Seat {
   state: SeatState;
   userId?: string | null;
   deviceId?: string | null;
+  callKey?: CallKey | null;
   joinedRevision?: number | null;
   /** The last heartbeat that their socket answered. */
   heardRound?: number | null;
@@ -32,6 +39,7 @@ export interface CallDevice {
   memberId: string;
   userId: string;
   deviceId: string;
+  callKey?: CallKey;
 }
 
 const callEnded = () => conflict('This call has ended', CALL_ERRORS.ended);

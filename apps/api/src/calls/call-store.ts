@@ -5,7 +5,7 @@ import type { CallRecord } from './call-rules';
 const RECORD = `SELECT id, room_id AS "roomId", group_name AS "groupName", caller_id AS "callerId", is_video AS "isVideo",
   revision, round, started_at AS "startedAt", answered_at AS "answeredAt", ended_at AS "endedAt", outcome,
   (SELECT coalesce(json_agg(json_build_object('memberId', member_id, 'state', state, 'userId', user_id,
-     'deviceId', device_id, 'joinedRevision', joined_revision, 'heardRound', heard_round)), '[]')
+     'deviceId', device_id, 'joinedRevision', joined_revision, 'heardRound', heard_round, 'callKey', call_key)), '[]')
    FROM call_seats WHERE call_id = calls.id) AS seats
   FROM calls`;
 
@@ -47,11 +47,12 @@ export class CallStore {
       ],
     );
     await this.database.rows(
-      `INSERT INTO call_seats AS kept (call_id, member_id, state, user_id, device_id, joined_revision, heard_round)
+      `INSERT INTO call_seats AS kept (call_id, member_id, state, user_id, device_id, joined_revision, heard_round, call_key)
        SELECT $1, seat.* FROM json_to_recordset($2) AS seat(
-         "memberId" uuid, state text, "userId" text, "deviceId" text, "joinedRevision" integer, "heardRound" integer)
+         "memberId" uuid, state text, "userId" text, "deviceId" text, "joinedRevision" integer, "heardRound" integer, "callKey" json)
        ON CONFLICT (call_id, member_id) DO UPDATE SET state = excluded.state, user_id = excluded.user_id,
          device_id = excluded.device_id, joined_revision = excluded.joined_revision,
+         call_key = CASE WHEN excluded.state = 'joined' THEN excluded.call_key END,
          heard_round = greatest(kept.heard_round, excluded.heard_round)`,
       [call.id, JSON.stringify(call.seats)],
     );

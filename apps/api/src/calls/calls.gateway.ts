@@ -1,9 +1,11 @@
 import {
   CALL_EVENTS,
+  callEntry,
   callReferenceSchema,
   callStartSchema,
   signalSchema,
   type Admission,
+  type CallKey,
   type SignalEvent,
 } from '@investor-network/contract/calls';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
@@ -28,10 +30,12 @@ export class CallsGateway implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.onEntryOrSignal(CALL_EVENTS.invite, callStartSchema, (device, start) =>
-      this.calls.start(device, start),
+    this.onEntryOrSignal(
+      CALL_EVENTS.invite,
+      callStartSchema.extend(callEntry),
+      (device, { roomId, isVideo }) => this.calls.start(device, { roomId, isVideo }),
     );
-    this.onEntryOrSignal(CALL_EVENTS.accept, callReferenceSchema, (device, { callId }) =>
+    this.onEntryOrSignal(CALL_EVENTS.accept, callReferenceSchema.extend(callEntry), (device, { callId }) =>
       this.calls.accept(device, callId),
     );
     this.sockets.on(CALL_EVENTS.end, callReferenceSchema, ({ callId }, connection) =>
@@ -40,7 +44,7 @@ export class CallsGateway implements OnModuleInit {
   }
 
   /** A frame with a payload is for another device. One without takes this device into a call. */
-  private onEntryOrSignal<Entry>(
+  private onEntryOrSignal<Entry extends { callKey?: CallKey }>(
     event: SignalEvent,
     entrySchema: z.ZodType<Entry>,
     enter: (device: CallDevice, entry: Entry) => Promise<Admission>,
@@ -49,7 +53,8 @@ export class CallsGateway implements OnModuleInit {
       requireContributor(connection.caller);
       const device = this.devices.attachedTo(connection);
       if ('payload' in data) return this.signals.relay(event, device, parseInput(signalSchema, data));
-      const admission = await enter(device, parseInput(entrySchema, data));
+      const entry = parseInput(entrySchema, data);
+      const admission = await enter({ ...device, callKey: entry.callKey }, entry);
       this.heartbeat.enter(connection, admission.call.id);
       return admission;
     });

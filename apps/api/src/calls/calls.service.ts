@@ -125,6 +125,7 @@ export class CallsService {
       kind: 'ring',
       callId: call.id,
       callerName: (await this.members.get(device.memberId)).displayName ?? '',
+      groupName: call.groupName ?? undefined,
       isVideo: call.isVideo,
       ringsUntil: ringsUntil(call).toISOString(),
     });

@@ -4,6 +4,7 @@ import { Settings } from '../common/settings';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
 import { ACCOUNT_RECLAIMED } from '../members/member-events';
+import { memberRowsSql } from '../members/member-sql';
 import { ChatAccounts } from './chat-accounts';
 import { ChatDevices } from './chat-devices';
 import { ChatRooms } from './chat-rooms';
@@ -26,6 +27,10 @@ export class ChatAccountData implements OnModuleInit {
       download: async (memberId) => ({
         devices: await this.devices.list(memberId),
         chats: await this.chatsOf(memberId),
+        groupsLeft: await this.database.rows(
+          'SELECT room_id AS "roomId" FROM chat_former_participants WHERE member_id = $1 ORDER BY room_id',
+          [memberId],
+        ),
       }),
       erase: (memberId) => this.erase(memberId),
     });
@@ -47,10 +52,12 @@ export class ChatAccountData implements OnModuleInit {
   private erase(memberId: string): Promise<void> {
     return this.database.transaction(async () => {
       // A device or a room that is being added waits for this, and then finds the user gone.
-      await this.database.rows('SELECT FROM members WHERE id = $1 FOR NO KEY UPDATE', [memberId]);
+      await this.database.rows(`SELECT FROM ${memberRowsSql} m WHERE id = $1 FOR NO KEY UPDATE`, [memberId]);
       await this.devices.keepNewest(memberId, 0);
       for (const { roomId } of await this.chatsOf(memberId)) await this.rooms.unlink(memberId, roomId);
       await this.database.rows('DELETE FROM chat_attachments WHERE owner_id = $1', [memberId]);
+      await this.database.rows('DELETE FROM chat_dehydrated_devices WHERE member_id = $1', [memberId]);
+      await this.database.rows('DELETE FROM chat_former_participants WHERE member_id = $1', [memberId]);
       await this.accounts.retire(memberId);
     });
   }

@@ -5,7 +5,7 @@ import { Jobs } from '../common/jobs/jobs';
 import { OperatorError } from '../common/operator-error';
 import { Database } from '../database/database';
 import { PROFILE_CHANGED } from '../members/member-events';
-import { Member } from '../members/member.entity';
+import { memberRowsSql } from '../members/member-sql';
 import { MembersService } from '../members/members.service';
 import { MessagingServer } from './messaging/messaging-server';
 
@@ -29,7 +29,7 @@ export class ChatAccounts implements OnModuleInit {
     if (!federation) return;
     this.jobs.subscribe(PROFILE_CHANGED, 'chat', (member) => this.jobs.enqueue(RENAME_USER, member));
     this.jobs.handle(RENAME_USER, async ({ memberId }) => {
-      const member = await this.database.manager.findOneBy(Member, { id: memberId });
+      const member = await this.find(memberId);
       if (member?.matrixUserId && member.displayName)
         await federation.rename(member.matrixUserId, member.displayName);
     });
@@ -53,15 +53,23 @@ export class ChatAccounts implements OnModuleInit {
 
   /** Joins the current transaction. Should the member chat again, it is as a new user. */
   async retire(memberId: string): Promise<void> {
-    const member = await this.database.manager.findOneBy(Member, { id: memberId });
+    const member = await this.find(memberId);
     if (!member?.matrixUserId) return;
     await this.members.update(memberId, { matrixUserId: null });
     await this.jobs.enqueue(DELETE_USER, { userId: member.matrixUserId });
   }
 
+  /** Undefined once the account is deleted. */
+  private find(memberId: string) {
+    return this.database.first<{ matrixUserId: string | null; displayName: string | null }>(
+      `SELECT matrix_user_id AS "matrixUserId", display_name AS "displayName" FROM ${memberRowsSql} m WHERE id = $1`,
+      [memberId],
+    );
+  }
+
   private async refuseAnotherServer(): Promise<void> {
     const { userId } = await this.database.one<{ userId: string | null }>(
-      'SELECT min(matrix_user_id) AS "userId" FROM members',
+      `SELECT min(matrix_user_id) AS "userId" FROM ${memberRowsSql} m`,
     );
     if (userId && !this.server.isLocal(userId)) {
       throw new OperatorError(

@@ -12,8 +12,18 @@ export class ChatDevicesController {
     return this.devices.list(caller.id);
   }
 
+  @Route(chatDeviceRoutes.check)
+  async check({ body }: Input<typeof chatDeviceRoutes.check>) {
+    return { exists: (await this.devices.ownerOf(body)) !== undefined };
+  }
+
+  @Route(chatDeviceRoutes.retire)
+  retire({ body }: Input<typeof chatDeviceRoutes.retire>) {
+    return this.devices.retire(body);
+  }
+
   @Route(chatDeviceRoutes.remove)
   remove({ caller, params }: Input<typeof chatDeviceRoutes.remove>) {
-    return this.devices.remove(caller.id, params.deviceId);
+    return this.devices.remove(caller, params.deviceId);
   }
 }

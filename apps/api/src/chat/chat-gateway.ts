@@ -5,13 +5,20 @@ import {
   outgoingMessageSchema,
   typingChangeSchema,
 } from '@investor-network/contract/chat';
+import {
+  dehydratedInboxSchema,
+  dehydratedReplacementSchema,
+  DEHYDRATION_EVENTS,
+} from '@investor-network/contract/chat-dehydration';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import pLimit, { type LimitFunction } from 'p-limit';
+import { z } from 'zod';
 import { requireContributor } from '../common/access';
 import type { Connection } from '../common/realtime/connection';
 import { Sockets } from '../common/realtime/sockets';
 import { ChatDevices, type AttachedDevice } from './chat-devices';
 import { ChatMessages } from './chat-messages';
+import { DehydratedDevices } from './dehydrated-devices';
 import { DeviceRequests } from './device-requests';
 
 /** Chat's socket events. The member and the device always come from the socket, never from a frame. */
@@ -24,6 +31,7 @@ export class ChatGateway implements OnModuleInit {
     private readonly devices: ChatDevices,
     private readonly messages: ChatMessages,
     private readonly requests: DeviceRequests,
+    private readonly dehydrated: DehydratedDevices,
   ) {}
 
   onModuleInit(): void {
@@ -40,6 +48,15 @@ export class ChatGateway implements OnModuleInit {
     );
     this.sockets.on(CHAT_EVENTS.typing, typingChangeSchema, (change, connection) =>
       this.messages.setTyping(this.senderOn(connection), change),
+    );
+    this.sockets.on(DEHYDRATION_EVENTS.find, z.unknown(), (_, connection) =>
+      this.dehydrated.find(this.devices.attachedTo(connection).memberId),
+    );
+    this.sockets.on(DEHYDRATION_EVENTS.readInbox, dehydratedInboxSchema, ({ deviceId, since }, connection) =>
+      this.dehydrated.readInbox(this.devices.attachedTo(connection), deviceId, since),
+    );
+    this.sockets.on(DEHYDRATION_EVENTS.replace, dehydratedReplacementSchema, (replacement, connection) =>
+      this.dehydrated.replace(this.devices.attachedTo(connection), replacement),
     );
   }
 

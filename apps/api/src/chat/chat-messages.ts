@@ -73,10 +73,9 @@ export class ChatMessages {
   /** A device may have shown the message already, after a sync for another reason. Then it is not unread. */
   async announce({ roomId, eventId, readerIds, senderId }: Arrival): Promise<void> {
     const memberIds = senderId ? [senderId, ...readerIds] : readerIds;
-    // Messages that cross would otherwise lock the links in different orders.
-    await this.database.rows('SELECT FROM chat_rooms WHERE id = $1 FOR NO KEY UPDATE', [roomId]);
+    await this.rooms.lockRoom(roomId);
     await this.database.rows(
-      `UPDATE chat_links SET active_at = $4,
+      `UPDATE chat_links SET active_at = $4, has_missed_call = false,
          unread_count = unread_count + (member_id = ANY ($3) AND read_event_id IS DISTINCT FROM $5)::int
        WHERE room_id = $1 AND member_id = ANY ($2)`,
       [roomId, memberIds, readerIds, this.clock.now(), eventId],

@@ -2,6 +2,7 @@ import { CHAT_EVENTS, type RoomNotice } from '@investor-network/contract/chat';
 import { Injectable } from '@nestjs/common';
 import { Sockets } from '../common/realtime/sockets';
 import { Database } from '../database/database';
+import { memberRowsSql } from '../members/member-sql';
 
 /** Tells open apps that there is something to fetch, so that no socket holds a long poll. */
 @Injectable()
@@ -12,13 +13,13 @@ export class ChatNudges {
   ) {}
 
   users(userIds: string[]): Promise<void> {
-    return this.toSync('SELECT id FROM members WHERE matrix_user_id = ANY ($1)', userIds);
+    return this.toSync(`SELECT id FROM ${memberRowsSql} m WHERE matrix_user_id = ANY ($1)`, userIds);
   }
 
   /** These users, of this or another server, and all who share a room with one of them. */
   everyoneWith(userIds: string[]): Promise<void> {
     return this.toSync(
-      `WITH named AS (SELECT id FROM members WHERE matrix_user_id = ANY ($1))
+      `WITH named AS (SELECT id FROM ${memberRowsSql} m WHERE matrix_user_id = ANY ($1))
        TABLE named UNION SELECT member_id FROM chat_links WHERE room_id IN (
          SELECT room_id FROM chat_links JOIN named ON named.id = member_id
          UNION SELECT room_id FROM chat_remote_participants WHERE user_id = ANY ($1))`,

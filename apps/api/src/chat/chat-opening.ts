@@ -5,7 +5,7 @@ import { conflict, invalid, notFound } from '../common/errors';
 import { Jobs } from '../common/jobs/jobs';
 import { RateLimits } from '../common/rate-limits';
 import { Database } from '../database/database';
-import { visibleToSql } from '../members/member-sql';
+import { memberRowsSql, visibleToSql } from '../members/member-sql';
 import { ChatAccounts } from './chat-accounts';
 import { ChatNudges } from './chat-nudges';
 import { ABANDON_ROOM, blocksRemoteSql, ChatRooms } from './chat-rooms';
@@ -44,7 +44,7 @@ export class ChatOpening {
       return this.withUser(memberId, matrixId);
     }
     const other = await this.database.first<{ id: string }>(
-      'SELECT id FROM members WHERE matrix_user_id = $1',
+      `SELECT id FROM ${memberRowsSql} m WHERE matrix_user_id = $1`,
       [matrixId],
     );
     if (!other) throw notFound('member');
@@ -83,7 +83,7 @@ export class ChatOpening {
 
   private async canInviteAll(memberId: string, otherIds: string[]): Promise<boolean> {
     const found = await this.database.rows(
-      `SELECT FROM members m WHERE id = ANY ($2) AND is_onboarded AND ${visibleToSql('m', '$1')}`,
+      `SELECT FROM ${memberRowsSql} m WHERE id = ANY ($2) AND is_onboarded AND ${visibleToSql('m', '$1')}`,
       [memberId, otherIds],
     );
     return found.length === otherIds.length;
@@ -117,7 +117,7 @@ export class ChatOpening {
         return id;
       }
       await this.database.rows(
-        `WITH joined AS (SELECT id FROM members WHERE matrix_user_id = ANY ($2) FOR SHARE)
+        `WITH joined AS (SELECT id FROM ${memberRowsSql} m WHERE matrix_user_id = ANY ($2) FOR SHARE)
          INSERT INTO chat_links (member_id, room_id, peer_member_id, active_at)
          SELECT id, $1, (SELECT peer.id FROM joined peer WHERE $3 AND peer.id <> joined.id), $4 FROM joined`,
         [roomId, localIds, pair !== undefined, this.clock.now()],

@@ -4,7 +4,7 @@ import { forbidden, invalid, notFound } from '../common/errors';
 import { defineJob } from '../common/jobs/definitions';
 import { Jobs } from '../common/jobs/jobs';
 import { Database } from '../database/database';
-import { visibleToSql } from '../members/member-sql';
+import { memberRowsSql, visibleToSql } from '../members/member-sql';
 import { ChatNudges } from './chat-nudges';
 import { MessagingServer } from './messaging/messaging-server';
 
@@ -32,7 +32,7 @@ export const blocksRemoteSql = (memberId: string, userId: string) =>
 
 /** The rest of a query over the members `m` whom the holder of a `chat_links` row can reach in its room. */
 const reachableSql = (link: string) =>
-  `FROM chat_links other JOIN members m ON m.id = other.member_id
+  `FROM chat_links other JOIN ${memberRowsSql} m ON m.id = other.member_id
    WHERE other.room_id = ${link}.room_id AND m.id <> ${link}.member_id AND NOT other.is_invitation
      AND ${visibleToSql('m', `${link}.member_id`)}`;
 
@@ -76,7 +76,7 @@ export class ChatRooms implements OnModuleInit {
   async membershipOf(memberId: string, roomId: string, { orInvited = false } = {}): Promise<Membership> {
     const membership = await this.database.first<Membership>(
       `SELECT m.matrix_user_id AS "userId", kind, is_federated AS "isFederated", is_invitation AS "isInvitation"
-       FROM chat_links l JOIN chat_rooms r ON r.id = l.room_id JOIN members m ON m.id = l.member_id
+       FROM chat_links l JOIN chat_rooms r ON r.id = l.room_id JOIN ${memberRowsSql} m ON m.id = l.member_id
        WHERE l.member_id = $1 AND l.room_id = $2 AND ($3 OR NOT is_invitation)`,
       [memberId, roomId, orInvited],
     );
@@ -88,13 +88,30 @@ export class ChatRooms implements OnModuleInit {
     const { userId, kind, isFederated } = await this.membershipOf(memberId, roomId, { orInvited: true });
     const hasPeer = () =>
       this.database.first(
-        'SELECT FROM chat_links JOIN members m ON m.id = member_id WHERE room_id = $1 AND m.id <> $2 AND m.is_visible',
+        `SELECT FROM chat_links JOIN ${memberRowsSql} m ON m.id = member_id WHERE room_id = $1 AND m.id <> $2 AND m.is_visible`,
         [roomId, memberId],
       );
     if (kind === 'direct' && !isFederated && (await hasPeer()))
       throw invalid('A chat with one member cannot be left. Block them to end it');
     await this.server.leave(userId, roomId);
-    await this.unlink(memberId, roomId);
+    await this.database.transaction(async () => {
+      await this.unlink(memberId, roomId);
+      await this.noteDeparture(roomId, userId, memberId);
+    });
+  }
+
+  /** Keeps the name on the messages of someone who has left a group. `memberId` is null on another server. */
+  async noteDeparture(roomId: string, userId: string, memberId: string | null): Promise<void> {
+    await this.database.rows(
+      `INSERT INTO chat_former_participants SELECT id, $2, $3 FROM chat_rooms WHERE id = $1 AND kind = 'group'
+       ON CONFLICT DO NOTHING`,
+      [roomId, userId, memberId],
+    );
+  }
+
+  /** Comes before a change to several of a room's links, or two such changes could deadlock. */
+  async lockRoom(roomId: string): Promise<void> {
+    await this.database.rows('SELECT FROM chat_rooms WHERE id = $1 FOR NO KEY UPDATE', [roomId]);
   }
 
   /** For a member whom the messaging server no longer has, or soon will not have, in the room. */

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { AuthModule } from '../auth/auth.module';
 import { Clock } from '../common/clock';
 import { FileStore } from '../common/file-store';
 import { Settings } from '../common/settings';
@@ -16,6 +17,7 @@ import { ChatNudges } from './chat-nudges';
 import { ChatOpening } from './chat-opening';
 import { ChatRooms } from './chat-rooms';
 import { ChatsController } from './chats.controller';
+import { DehydratedDevices } from './dehydrated-devices';
 import { DeviceRequests } from './device-requests';
 import { HandledEvents } from './handled-events';
 import { BuiltInServer } from './messaging/built-in/built-in-server';
@@ -28,7 +30,7 @@ import { RemoteBlocksController } from './remote-blocks.controller';
 import { SynapseTransactionsController } from './synapse-transactions.controller';
 
 @Module({
-  imports: [PushModule],
+  imports: [AuthModule, PushModule],
   controllers: [
     ChatsController,
     ChatDevicesController,
@@ -54,11 +56,12 @@ import { SynapseTransactionsController } from './synapse-transactions.controller
     ChatNudges,
     ChatOpening,
     ChatRooms,
+    DehydratedDevices,
     DeviceRequests,
     HandledEvents,
     RemoteActivity,
     RemoteBlocks,
   ],
-  exports: [ChatDevices, ChatRooms],
+  exports: [ChatDevices, ChatList, ChatRooms],
 })
 export class ChatModule {}

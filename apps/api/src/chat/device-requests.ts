@@ -4,7 +4,7 @@ import { MINUTE } from '../common/clock';
 import { forbidden } from '../common/errors';
 import { RateLimits } from '../common/rate-limits';
 import { Database } from '../database/database';
-import { blockedEitherWaySql } from '../members/member-sql';
+import { blockedEitherWaySql, memberRowsSql } from '../members/member-sql';
 import type { AttachedDevice } from './chat-devices';
 import { ChatNudges } from './chat-nudges';
 import { chatClosed, ChatRooms } from './chat-rooms';
@@ -75,7 +75,7 @@ export class DeviceRequests {
    */
   private async refuseBlocked(memberId: string, userIds: string[]): Promise<void> {
     const blocked = await this.database.first(
-      `SELECT FROM members m WHERE matrix_user_id = ANY ($2) AND ${blockedEitherWaySql('m.id', '$1')} AND NOT EXISTS (
+      `SELECT FROM ${memberRowsSql} m WHERE matrix_user_id = ANY ($2) AND ${blockedEitherWaySql('m.id', '$1')} AND NOT EXISTS (
          SELECT FROM chat_links mine JOIN chat_links theirs USING (room_id) JOIN chat_rooms r ON r.id = room_id
          WHERE mine.member_id = $1 AND theirs.member_id = m.id AND (r.kind = 'group' OR r.is_federated))`,
       [memberId, userIds],
@@ -87,7 +87,7 @@ export class DeviceRequests {
   private async withoutStrangers<Value>({ memberId, userId }: AttachedDevice, byUser: Record<string, Value>) {
     const known = await this.database.rows<{ id: string }>(
       `WITH mine AS (SELECT room_id FROM chat_links WHERE member_id = $1 AND NOT is_invitation)
-       SELECT matrix_user_id AS id FROM mine JOIN chat_links USING (room_id) JOIN members m ON m.id = member_id
+       SELECT matrix_user_id AS id FROM mine JOIN chat_links USING (room_id) JOIN ${memberRowsSql} m ON m.id = member_id
        WHERE matrix_user_id = ANY ($2)
        UNION SELECT user_id FROM mine JOIN chat_remote_participants USING (room_id) WHERE user_id = ANY ($2)`,
       [memberId, Object.keys(byUser)],
@@ -98,13 +98,13 @@ export class DeviceRequests {
   /** A block hides messages both ways in a group, and all that someone on another server sends. */
   private async hideBlocked(memberId: string, timelines: ReturnType<typeof timelinesIn>): Promise<void> {
     if (timelines.length === 0) return;
+    const senders = new Set(timelines.flatMap(({ events }) => events.map(({ sender }) => sender)));
     const hidden = await this.database.rows<{ roomId: string; userIds: string[] }>(
       `SELECT r.id AS "roomId", array_agg(blocked.user_id) AS "userIds" FROM chat_rooms r, (
          SELECT user_id FROM chat_remote_blocks WHERE member_id = $1
-         UNION ALL SELECT matrix_user_id FROM members WHERE id IN (
-           SELECT blocked_id FROM blocks WHERE blocker_id = $1 UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = $1)
+         UNION ALL SELECT matrix_user_id FROM ${memberRowsSql} m WHERE matrix_user_id = ANY ($3) AND ${blockedEitherWaySql('m.id', '$1')}
        ) blocked WHERE r.id = ANY ($2) AND (r.kind = 'group' OR r.is_federated) GROUP BY r.id`,
-      [memberId, timelines.map(({ roomId }) => roomId)],
+      [memberId, timelines.map(({ roomId }) => roomId), [...senders]],
     );
     const hiddenIn = new Map(hidden.map(({ roomId, userIds }) => [roomId, userIds]));
     for (const { roomId, events } of timelines) {

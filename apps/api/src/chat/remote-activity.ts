@@ -12,6 +12,7 @@ import { Clock } from '../common/clock';
 import { Jobs } from '../common/jobs/jobs';
 import { Sockets } from '../common/realtime/sockets';
 import { Database } from '../database/database';
+import { memberRowsSql } from '../members/member-sql';
 import { ChatMessages } from './chat-messages';
 import { ChatNudges } from './chat-nudges';
 import { pairOf } from './chat-opening';
@@ -84,7 +85,7 @@ export class RemoteActivity {
 
   private async readersOf(sender: string, roomId: string): Promise<string[]> {
     const links = await this.database.rows<{ id: string }>(
-      `SELECT m.id FROM chat_links JOIN members m ON m.id = member_id
+      `SELECT m.id FROM chat_links JOIN ${memberRowsSql} m ON m.id = member_id
        WHERE room_id = $1 AND NOT is_invitation AND m.is_visible AND NOT ${blocksRemoteSql('m.id', '$2')}`,
       [roomId, sender],
     );
@@ -110,16 +111,19 @@ export class RemoteActivity {
          UPDATE chat_rooms SET pair = NULL WHERE id = $1 AND $2 = ANY (string_to_array(pair, ' '))`,
         [roomId, userId],
       );
+      await this.rooms.noteDeparture(roomId, userId, null);
     }
     await this.nudges.roomChanged(roomId);
   }
 
   private async expel(userId: string, roomId: string): Promise<void> {
     const member = await this.database.first<{ id: string }>(
-      'SELECT id FROM members WHERE matrix_user_id = $1',
+      `SELECT id FROM ${memberRowsSql} m WHERE matrix_user_id = $1`,
       [userId],
     );
-    if (member) await this.rooms.unlink(member.id, roomId);
+    if (!member) return;
+    await this.rooms.unlink(member.id, roomId);
+    await this.rooms.noteDeparture(roomId, userId, member.id);
   }
 
   private async invite(
@@ -128,7 +132,7 @@ export class RemoteActivity {
   ): Promise<void> {
     const stateOf = (type: string) => unsigned.invite_room_state.find((state) => state.type === type);
     const member = await this.database.first<{ id: string }>(
-      `SELECT id FROM members m WHERE matrix_user_id = $1 AND is_visible AND NOT ${blocksRemoteSql('m.id', '$2')}
+      `SELECT id FROM ${memberRowsSql} m WHERE matrix_user_id = $1 AND is_visible AND NOT ${blocksRemoteSql('m.id', '$2')}
          AND (SELECT count(*) FROM chat_links WHERE member_id = m.id AND is_invitation) < ${OPEN_INVITATIONS} FOR SHARE`,
       [userId, sender],
     );

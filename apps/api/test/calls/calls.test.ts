@@ -4,12 +4,14 @@ import { Turn } from '../../src/calls/turn';
 import { Settings } from '../../src/common/settings';
 import {
   attachDevice,
+  chatOf,
   dataOf,
   encode,
   newChatter,
   newChatters,
   openDirect,
   openGroup,
+  randomBase64,
 } from '../chat/chatter';
 import { deleteAccount } from '../projects/founders';
 import { addDevice, useGateway } from '../push/gateway';
@@ -53,6 +55,37 @@ const historyOf = async (member, roomId) =>
   (await member.get(`/calls?roomId=${encode(roomId)}`).expect(200)).body.items;
 
 describe('a call of two', () => {
+  it('that is missed tops the list of chats as unread, until there is later news', async () => {
+    const { ada, bo, roomId } = await pair();
+    await openGroup(ada, [bo]);
+    api.travel(1000);
+    await end(ada, await ring(ada, roomId));
+    expect((await bo.get('/chats')).body.items[0]).toMatchObject({
+      roomId,
+      hasMissedCall: true,
+      unreadCount: 1,
+    });
+    expect((await bo.get('/chats/summary')).body.unreadCount).toBe(1);
+    expect(await chatOf(ada, roomId)).toMatchObject({ hasMissedCall: false, unreadCount: 0 });
+
+    await dataOf(ada.say(roomId));
+    expect(await chatOf(bo, roomId)).toMatchObject({ hasMissedCall: false, unreadCount: 2 });
+    await end(ada, await ring(ada, roomId));
+    await end(bo, await ring(bo, roomId));
+    expect((await chatOf(bo, roomId)).hasMissedCall).toBe(false);
+  });
+
+  it('passes a device’s key to the other, and keeps none after the call', async () => {
+    const { ada, bo, roomId } = await pair();
+    const callKey = { publicKey: randomBase64(), masterKey: randomBase64(), signature: randomBase64(64) };
+    const { call } = await dataOf(ada.request('call.invite', { roomId, isVideo: false, callKey }));
+    expect((await answer(bo, call)).participants).toMatchObject([{ callKey }, { callKey: null }]);
+    await end(bo, call);
+    expect(
+      await api.sql('SELECT FROM call_seats WHERE call_id = $1 AND call_key IS NOT NULL', [call.id]),
+    ).toEqual([]);
+  });
+
   it('rings, is answered, carries sealed signals, and ends for both', async () => {
     const { ada, bo, roomId } = await pair();
     const call = await ring(ada, roomId);

@@ -83,6 +83,31 @@ it('lists chats by their latest message, and counts unread ones until any device
   expect((await ada.get('/chats/summary')).body.unreadCount).toBe(1);
 });
 
+it('counts nothing as unread that a block has put out of reach', async () => {
+  const [ada, ben] = await newChatters(api.url, 2);
+  const [direct, group] = [await openDirect(ada, ben), await openGroup(ada, [ben])];
+  for (const roomId of [direct, group]) await dataOf(ben.say(roomId));
+  const unread = async () => (await ada.get('/chats/summary')).body.unreadCount;
+  await ada.put(`/blocks/${ben.id}`).expect(204);
+  expect([await unread(), (await chatOf(ada, direct)).unreadCount]).toEqual([1, 0]);
+
+  // The group now shows no message that could be named as read.
+  expect(await ada.history(group)).toEqual([]);
+  await ada.post(`${chatPath(group)}/read`, {}).expect(204);
+  expect(await unread()).toBe(0);
+});
+
+it('keeps the name of someone who has left a group, until their account goes', async () => {
+  const [ada, ben] = [await newChatter(api.url), await newChatter(api.url, { displayName: 'Ben Okafor' })];
+  const roomId = await openGroup(ada, [ben]);
+  await ben.delete(chatPath(roomId)).expect(204);
+  expect((await chatOf(ada, roomId)).formerParticipants).toMatchObject([
+    { userId: ben.userId, member: { displayName: 'Ben Okafor' } },
+  ]);
+  await api.sql('UPDATE members SET deletion_requested_at = now() WHERE id = $1', [ben.id]);
+  expect((await chatOf(ada, roomId)).formerParticipants).toEqual([]);
+});
+
 it('pushes a new message to the others, without its text or its sender', async () => {
   const [ada, ben] = await newChatters(api.url, 2);
   for (const member of [ada, ben])

@@ -46,6 +46,7 @@ const BODIES = {
   'POST /posts/{id}/comments': { body: 'A comment' },
   'POST /projects/{id}/close': { reason: 'funded' },
   'POST /purchases/{id}/settle': { outcome: 'paid' },
+  'POST /replies/{id}/answers': { body: 'An answer' },
   'PUT /deals/{id}': { ...DEAL, title: 'Taken over' },
 };
 

@@ -113,7 +113,18 @@ export const account = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    message: 'What was saved for reading offline is removed from this device. Your drafts stay.',
+    message: 'Your messages, chat keys and drafts are removed from this device.',
+    kept: 'Your messages, chat keys and drafts stay on this device, for when you sign in again.',
+    keep: 'Keep them on this device',
+    keepHint: 'Only on a device of your own. Anyone who uses it could read them.',
+    anyway: 'Sign out anyway',
+    risk: {
+      'no-passphrase':
+        'You have no recovery passphrase. Unless another device has your keys, your chats would be lost for good.',
+      unsent: 'Some of your messages have not been sent yet. They would be lost.',
+      unchecked:
+        'Your chats could not be backed up just now, because you are offline or they are open in another tab. Messages could be lost.',
+    },
   },
   notices: {
     title: 'Notices',

@@ -12,6 +12,7 @@ export const chats = {
     from: '{{name}}: {{text}}',
     empty: 'No messages yet',
     encrypted: 'Encrypted chat',
+    missedCall: 'Missed call',
     image: 'Photo',
     video: 'Video',
   },
@@ -91,7 +92,7 @@ export const chats = {
     unsupported: 'This message was deleted, or cannot be shown here.',
     unverified: 'From a device that the sender has not verified',
     identityChanged:
-      '{{name}} has new keys. That follows a lost passphrase, but could be someone else using the account. Messages and calls wait until you accept.',
+      '{{name}} has new keys. That follows a lost passphrase, but could be someone else using the account. They may be unable to read what you sent before. Messages and calls wait until you accept.',
     acceptIdentity: 'Accept',
     noKeys: 'Waiting for {{names}} to open the app. Your messages then go from this device.',
     andOthers: '{{names}} and {{count}} more',
@@ -113,7 +114,7 @@ export const chats = {
     video: 'Video',
     file: 'File',
     limit: 'Up to {{size}}',
-    photoName: 'photo.jpg',
+    photoName: 'photo.{{extension}}',
     remove: 'Remove {{name}}',
     view: 'View {{name}}',
     loadPhoto: 'Load photo',
@@ -125,7 +126,7 @@ export const chats = {
   keys: {
     title: 'Chat keys',
     row: 'Chat keys and devices',
-    needsPassphrase: 'Set a recovery passphrase before your first message.',
+    needsPassphrase: 'Set a recovery passphrase, or your chats are lost with this device.',
     set: 'Set',
     needsRecovery: 'This device cannot read or send messages until it has your keys.',
     recover: 'Recover keys',
@@ -186,10 +187,10 @@ export const chats = {
     removeNamed: 'Remove {{name}}, {{detail}}',
     removeTitle: 'Remove {{name}}?',
     warning:
-      'It loses its chat keys and any unsent messages. To read your chats there again, you will need your recovery passphrase or another device.',
+      'It is signed out, and erases its messages, keys and drafts when it next connects. To read your chats there again, you will need your recovery passphrase or another device.',
     warningWithoutPassphrase:
-      'You have no recovery passphrase. If no other device has your keys, your messages are lost for good.',
+      'It is signed out. You have no recovery passphrase, so if no other device has your keys, your messages are lost for good.',
     removed: 'The device is removed',
-    note: 'Removing a device does not sign it out. If you lost one, change your password too.',
+    note: 'Remove a device that you have lost. If someone may know your password, change that too.',
   },
 } as const;

@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { UnblockButton } from '@/components/UnblockButton';
 import { usePagedRoute } from '@/hooks/use-paged-query';
 import { labelOf } from '@/i18n/vocabulary';
+import { call } from '@/services/api';
 
 function BlockedRow({ member }: { member: MemberSummary }) {
   const name = member.displayName;
@@ -23,7 +24,7 @@ function BlockedRow({ member }: { member: MemberSummary }) {
           {labelOf('role', member.role)}
         </Text>
       </View>
-      <UnblockButton name={name} path={`/blocks/${member.id}`} />
+      <UnblockButton name={name} unblock={() => call(blockRoutes.unblock, { params: { id: member.id } })} />
     </View>
   );
 }

@@ -14,7 +14,8 @@ import { openMenu, type MenuItem } from '@/components/prompts';
 import { useMe } from '@/context/me';
 import { openPath } from '@/navigation/open';
 import { PhotoField, ProfileField, profileValuesOf, type ProfileValues } from './profile-fields';
-import { askToSignOut, changeProfile } from './requests';
+import { changeProfile } from './requests';
+import { askToSignOut } from './sign-out';
 
 // Each step is saved as it is left. The profile is complete, and the app opens, once it has regions.
 const STEPS = ['displayName', 'role', 'goals', 'industries', 'regions'] as const;

@@ -15,7 +15,7 @@ import { refreshMe, useMe } from '@/context/me';
 import { useUnreadNotices } from '@/hooks/use-unread-notices';
 import type { ScreenProps } from '@/navigation/routes';
 import { Identity } from './Identity';
-import { askToSignOut } from './requests';
+import { askToSignOut } from './sign-out';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const { t } = useTranslation();

@@ -3,7 +3,8 @@ import { Linking, Platform } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/states';
-import { messageOf } from '@/services/api-error';
+import { openPath } from '@/navigation/open';
+import { ApiError, messageOf } from '@/services/api-error';
 import { CaptureError } from '@/services/calls/capture';
 
 // A page cannot open its browser's settings, so there it says where they are.
@@ -30,6 +31,9 @@ export function CallFailure({ problem, onRetry }: { problem: unknown; onRetry: (
       title={t(isMicrophone ? `calls.microphone.${problem.reason}Title` : 'calls.failed')}
       message={message}
     >
+      {problem instanceof ApiError && problem.code === 'needs-recovery' && (
+        <Button compact label={t('chats.keys.recover')} onPress={() => openPath('/settings/chat/recovery')} />
+      )}
       {action && <Button compact {...action} />}
       <Button compact kind="outline" icon="refresh" label={t('common.retry')} onPress={onRetry} />
     </EmptyState>

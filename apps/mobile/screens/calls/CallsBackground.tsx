@@ -6,7 +6,7 @@ import { sizes, space } from '@investor-network/design-tokens';
 import { Button } from '@/components/Button';
 import { navigationRef } from '@/navigation/open';
 import type { CallSession } from '@/services/calls/call-session';
-import { currentRing, currentSession } from '@/services/calls/call-manager';
+import { currentRing, currentSession, watchForCalls } from '@/services/calls/call-manager';
 import { useStore } from '@/services/store';
 import { IncomingCall } from './IncomingCall';
 import { usePush } from './use-push';
@@ -33,6 +33,7 @@ export function CallsBackground() {
   const ring = useStore(currentRing);
   const session = useStore(currentSession);
   usePush();
+  useEffect(watchForCalls, []);
   useEffect(() => {
     // A call answered on the lock screen is there before the screens are.
     if (currentSession.get()) openCallScreen();

@@ -11,9 +11,12 @@ import { answerCall, declineCall, type Ring } from '@/services/calls/call-manage
 import { RoundButton } from './RoundButton';
 
 /** The full-screen ring, where the system has none: in a browser, or on Android without the calling account. */
-export function IncomingCall({ ring: { callId, name, isVideo } }: { ring: Ring }) {
+export function IncomingCall({ ring: { callId, callerName, groupName, isVideo } }: { ring: Ring }) {
   const { t } = useTranslation();
-  const kind = t(isVideo ? 'calls.incomingVideo' : 'calls.incomingVoice');
+  const name = groupName ?? callerName;
+  const kind = groupName
+    ? t(isVideo ? 'calls.incomingGroupVideo' : 'calls.incomingGroupVoice', { callerName })
+    : t(isVideo ? 'calls.incomingVideo' : 'calls.incomingVoice');
   const decline = () => void declineCall(callId);
   useEffect(() => sound.ringtone(), [callId]);
 
@@ -26,7 +29,9 @@ export function IncomingCall({ ring: { callId, name, isVideo } }: { ring: Ring }
           <Text variant="title" heading={1} centered numberOfLines={3} maxFontSizeMultiplier={1.3}>
             {name}
           </Text>
-          <Text tone="supporting">{kind}</Text>
+          <Text tone="supporting" centered>
+            {kind}
+          </Text>
         </View>
         <View style={[layout.row, styles.choices]}>
           <RoundButton icon="call-end" fill="danger" label={t('calls.decline')} onPress={decline} />

@@ -1,15 +1,15 @@
+import pLimit from 'p-limit';
 import { useEffect } from 'react';
 import { useSocketEvent } from '@/hooks/use-socket-event';
 import { openPath } from '@/navigation/open';
 import { api } from '@/services/api';
-import { oneAtATime } from '@/services/one-at-a-time';
 import { push } from '@/services/push/push';
 
-const takeTurn = oneAtATime();
+const queue = pLimit(1);
 
 /** It fails offline, and in a build without push keys. Calls still ring while the app is open. */
 function registerDevice() {
-  takeTurn(async () => api.post('/devices', await push.register())).catch(() => {});
+  queue(async () => api.post('/devices', await push.register())).catch(() => {});
 }
 
 export function usePush() {

@@ -30,6 +30,7 @@ function speakerOf(chat: Chat, { delivery, isOwn, sender }: ChatMessage) {
 
 function previewOf(chat: Chat, view: RoomView | undefined) {
   if (chat.isInvitation) return t('chats.invitation.preview');
+  if (chat.hasMissedCall) return t('chats.preview.missedCall');
   if (!view?.lastMessage)
     return t(view && !view.hasEarlier ? 'chats.preview.empty' : 'chats.preview.encrypted');
   const [name, text] = [speakerOf(chat, view.lastMessage), gistOf(view.lastMessage.content)];
@@ -39,7 +40,7 @@ function previewOf(chat: Chat, view: RoomView | undefined) {
 export function ChatRow({ chat }: { chat: Chat }) {
   const { roomId, unreadCount: count } = chat;
   const view = useRoomView(roomId);
-  const hasFailed = view?.lastMessage?.delivery === 'failed';
+  const isAlarming = view?.lastMessage?.delivery === 'failed' || (chat.hasMissedCall && count > 0);
   return (
     <Touchable
       role="link"
@@ -64,7 +65,7 @@ export function ChatRow({ chat }: { chat: Chat }) {
         <View style={layout.row}>
           <Text
             variant={count > 0 ? 'label' : 'note'}
-            tone={hasFailed ? 'danger' : count > 0 ? 'main' : 'supporting'}
+            tone={isAlarming ? 'danger' : count > 0 ? 'main' : 'supporting'}
             numberOfLines={1}
             style={layout.fill}
           >

@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/states';
 import { Text } from '@/components/Text';
 import { UnblockButton } from '@/components/UnblockButton';
 import { usePagedRoute } from '@/hooks/use-paged-query';
+import { call } from '@/services/api';
 
 function BlockRow({ id, matrixId: name }: RemoteBlock) {
   return (
@@ -17,7 +18,7 @@ function BlockRow({ id, matrixId: name }: RemoteBlock) {
       <View style={layout.fill}>
         <Text variant="control">{name}</Text>
       </View>
-      <UnblockButton name={name} path={`/chat-blocks/${id}`} />
+      <UnblockButton name={name} unblock={() => call(chatBlockRoutes.unblock, { params: { id } })} />
     </View>
   );
 }

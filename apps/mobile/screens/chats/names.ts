@@ -5,8 +5,9 @@ import type { Chat } from '@investor-network/contract/chat';
 export const peerOf = ({ kind, participants }: Chat) =>
   (kind === 'direct' && participants[0]?.member) || null;
 
-export function nameIn({ participants }: Chat, userId: string | undefined) {
-  const participant = participants.find((each) => each.userId === userId);
+export function nameIn({ participants, formerParticipants = [] }: Chat, userId: string | undefined) {
+  // A chat that version 0.1 saved on the device has no former participants.
+  const participant = [...participants, ...formerParticipants].find((each) => each.userId === userId);
   return participant?.member?.displayName ?? participant?.userId ?? t('chats.formerMember');
 }
 

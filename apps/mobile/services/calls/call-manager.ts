@@ -1,20 +1,21 @@
+import { t } from 'i18next';
 import { CALL_EVENTS, CALL_LIMITS, type Call } from '@investor-network/contract/calls';
 import type { PushMessage } from '@investor-network/contract/push';
 import { hasStatus } from '../api-error';
-import { whenChatReady } from '../chat/call-crypto';
+import { command } from '../chat/engine-link';
 import { push } from '../push/push';
 import { signedInMemberId } from '../session';
-import { socket } from '../socket';
+import { holdSocketOpen, socket, socketIsReady } from '../socket';
 import { createStore } from '../store';
-import { CallSession, type CallIntent } from './call-session';
-import { fetchCurrentCall, postDecline, titleOf } from './requests';
+import { CallSession } from './call-session';
+import type { CallIntent } from './prepare-call';
+import { fetchCurrentCall, loadSignIn, postDecline, ringTitleOf } from './requests';
 import { systemCall } from './system-call';
 import type { SystemCallInfo } from './system-call-interface';
 
-// A phone that was offline gets its pushes late. The margin is for a clock that is wrong.
-const MS_UNTIL_STALE = 5 * 60_000;
-
-export interface Ring extends SystemCallInfo {
+export interface Ring extends Pick<SystemCallInfo, 'callId' | 'isVideo'> {
+  callerName: string;
+  groupName?: string | null;
   /** The system could not ring, so the app shows it. */
   isInApp: boolean;
 }
@@ -25,6 +26,7 @@ export const currentSession = createStore<CallSession | null>(null);
 
 /** A ring comes by both push and socket, in either order, and must not start again once it has stopped. */
 const doneRinging = new Set<string>();
+let isWatching = false;
 let ringTimer: ReturnType<typeof setTimeout> | undefined;
 
 function liveSession() {
@@ -44,8 +46,8 @@ function stopRinging(callId: string, reason: Parameters<typeof systemCall.end>[1
   if (liveSession()?.callId !== callId) systemCall.end(callId, reason);
 }
 
-async function startRinging(info: SystemCallInfo) {
-  const { callId } = info;
+async function startRinging(info: Omit<Ring, 'isInApp'>) {
+  const { callId, isVideo, callerName, groupName } = info;
   const ringing = currentRing.get();
   if (ringing?.callId === callId) return;
   // iOS shows every VoIP push, even a late one, so that one must be ended too.
@@ -53,7 +55,7 @@ async function startRinging(info: SystemCallInfo) {
   if (ringing) stopRinging(ringing.callId, 'missed');
   currentRing.set({ ...info, isInApp: false });
   ringTimer = setTimeout(() => stopRinging(callId, 'missed'), CALL_LIMITS.ringSeconds * 1000);
-  const isShown = await systemCall.ring(info);
+  const isShown = await systemCall.ring({ callId, isVideo, name: ringTitleOf(callerName, groupName) });
   if (doneRinging.has(callId)) stopRinging(callId);
   else currentRing.set({ ...info, isInApp: !isShown });
 }
@@ -77,13 +79,14 @@ export async function declineCall(callId: string) {
 
 /** After a reload or a crash, the server may still count this device in. It ignores any other device. */
 async function leaveIfAbandoned(callId: string) {
-  await whenChatReady();
+  await command('attachedDevice')();
   if (!liveSession()) socket.send(CALL_EVENTS.end, { callId });
 }
 
 function follow(call: Call) {
-  const { id: callId, ownState, isVideo } = call;
-  if (ownState === 'ringing') return void startRinging({ callId, name: titleOf(call), isVideo });
+  const { id: callId, ownState, isVideo, groupName } = call;
+  const callerName = call.counterpart?.displayName ?? t('calls.someone');
+  if (ownState === 'ringing') return void startRinging({ callId, isVideo, callerName, groupName });
   if (ownState !== 'joined') return stopRinging(callId, ownState === 'missed' ? 'missed' : 'ended');
   if (liveSession() && (liveSession()?.callId ?? callId) === callId) return forgetRing(callId);
   stopRinging(callId, 'answeredElsewhere');
@@ -116,16 +119,23 @@ async function whenQuiet() {
 async function receivePush(message: PushMessage) {
   if (message.kind === 'ring-over') stopRinging(message.callId);
   if (message.kind !== 'ring') return;
-  const { callId, callerName: name, isVideo, ringsUntil } = message;
-  if (Date.now() - Date.parse(ringsUntil) > MS_UNTIL_STALE) {
-    if (currentRing.get()?.callId !== callId) systemCall.end(callId, 'missed');
-  } else await startRinging({ callId, name, isVideo });
+  const { callId, callerName, groupName, isVideo, ringsUntil } = message;
+  // A phone that was offline gets its pushes late. Its clock may be wrong, so the server has the last word.
+  if (Date.parse(ringsUntil) > Date.now()) await startRinging({ callId, callerName, groupName, isVideo });
+  else if (currentRing.get()?.callId !== callId && liveSession()?.callId !== callId)
+    systemCall.end(callId, 'missed');
+  // iOS hears of the end of a ring only on the socket.
+  const releaseSocket = (await loadSignIn()) ? holdSocketOpen() : undefined;
   await catchUp();
   await whenQuiet();
+  releaseSocket?.();
 }
 
-/** Runs once, as the app's code loads, because a call can start it with no screen. */
+/** Only the first call does anything. */
 export function watchForCalls() {
+  if (isWatching) return;
+  isWatching = true;
+  if (socketIsReady.get()) void catchUp();
   systemCall.listen({
     onAnswer: answerCall,
     onEnd(callId) {
@@ -134,6 +144,7 @@ export function watchForCalls() {
       if (!session?.view.get().call) void declineCall(callId);
     },
     onMute: (isMuted) => liveSession()?.setMuted(isMuted),
+    onAudioReset: () => liveSession()?.restoreSpeaker(),
   });
   push.onMessage(receivePush);
   socket.on(CALL_EVENTS.changed, follow);

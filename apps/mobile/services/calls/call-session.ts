@@ -1,28 +1,24 @@
-import { t } from 'i18next';
+import pLimit from 'p-limit';
 import {
-  CALL_ERRORS,
   CALL_EVENTS,
   CALL_LIMITS,
   type Admission,
   type Call,
-  type CallReference,
-  type CallStart,
   type IceServer,
   type RelayedSignal,
 } from '@investor-network/contract/calls';
-import { ApiError, hasStatus } from '../api-error';
-import { assertCanCall, whenChatReady } from '../chat/call-crypto';
-import { oneAtATime } from '../one-at-a-time';
-import { socket } from '../socket';
+import { hasStatus, unreachableError } from '../api-error';
+import { holdSocketOpen, socket } from '../socket';
 import { createStore } from '../store';
+import type { CallKeys } from './call-keys';
+import { callService } from './call-service';
 import { capture, stopCapture } from './capture';
 import { Mesh } from './mesh';
 import type { PeerView } from './peer';
-import { fetchCurrentCall, titleOf, whenSocketReady } from './requests';
+import { attachDevice, prepareCall, type CallIntent } from './prepare-call';
+import { loadSignIn, titleOf, whenSocketReady } from './requests';
 import { sound } from './sound';
 import { systemCall } from './system-call';
-
-export type CallIntent = CallStart | CallReference;
 
 export interface CallView {
   phase: 'joining' | 'joined' | 'ended' | 'failed';
@@ -55,7 +51,7 @@ export class CallSession {
   private iceServers: IceServer[] = [];
   private stopRingback?: () => void;
   private readonly cleanUps: (() => void)[] = [];
-  private readonly cameraTurn = oneAtATime();
+  private readonly cameraQueue = pLimit(1);
 
   constructor(readonly intent: CallIntent) {
     this.callId = 'callId' in intent ? intent.callId : undefined;
@@ -81,16 +77,22 @@ export class CallSession {
   setSpeaker(isSpeakerOn: boolean): void {
     this.show({ isSpeakerOn });
     sound.setSpeaker(isSpeakerOn);
+    if (this.callId) systemCall.setSpeaker(this.callId, isSpeakerOn);
+  }
+
+  restoreSpeaker(): void {
+    if (this.mesh) this.setSpeaker(this.view.get().isSpeakerOn);
   }
 
   setCamera(isOn: boolean): Promise<void> {
-    return this.cameraTurn(async () => {
+    return this.cameraQueue(async () => {
       const before = this.view.get().camera;
       if (isOn === (before !== null)) return;
       try {
         const camera = isOn ? await capture('camera') : null;
         if (this.isOver) return stopCapture(camera);
         this.show({ camera, problem: null });
+        callService.setCamera(isOn);
         this.mesh?.resend();
         stopCapture(before);
       } catch (problem) {
@@ -101,12 +103,14 @@ export class CallSession {
 
   /** Everything that can refuse is asked before anyone's phone rings, or stops ringing. */
   private async join(): Promise<void> {
+    const memberId = await loadSignIn();
+    if (!memberId) throw unreachableError();
     const microphone = await capture('microphone');
     if (this.isOver) return stopCapture(microphone);
     this.microphone = microphone;
+    this.cleanUps.push(holdSocketOpen(), callService.hold());
     await whenSocketReady();
-    const [{ deviceId }, { roomId, isVideo }] = await Promise.all([whenChatReady(), this.findTarget()]);
-    await assertCanCall(roomId);
+    const { keys, isVideo } = await prepareCall(memberId, this.intent);
     if (this.isOver) return;
     await this.setCamera(isVideo);
     if (this.isOver) return;
@@ -115,25 +119,18 @@ export class CallSession {
     const early: Call[] = [];
     this.listen<Call>(CALL_EVENTS.changed, (call) => (this.mesh ? this.follow(call) : early.push(call)));
     const event = 'callId' in this.intent ? CALL_EVENTS.accept : CALL_EVENTS.invite;
-    const admission = await socket.request<Admission>(event, this.intent);
+    const admission = await socket.request<Admission>(event, { ...this.intent, callKey: keys.own });
     this.callId = admission.call.id;
     if (this.isOver) return this.hangUp();
-    if (!admission.call.endedAt) this.begin(admission.call, microphone, deviceId);
+    if (!admission.call.endedAt) this.begin(admission.call, microphone, keys);
     this.admit(admission);
     early.forEach((call) => this.follow(call));
   }
 
-  private async findTarget(): Promise<CallStart> {
-    if ('roomId' in this.intent) return this.intent;
-    const call = await fetchCurrentCall();
-    if (call?.id === this.intent.callId) return call;
-    throw new ApiError({ statusCode: 409, code: CALL_ERRORS.ended, message: t('calls.alreadyOver') });
-  }
-
-  private begin(call: Call, microphone: MediaStream, ownDeviceId: string): void {
+  private begin(call: Call, microphone: MediaStream, keys: CallKeys): void {
     const mesh = (this.mesh = new Mesh({
       callId: call.id,
-      ownDeviceId,
+      keys,
       iceServers: () => this.iceServers,
       outgoing: () => ({ ...this.view.get(), microphone }),
       onChange: () => this.showPeers(call.id, mesh.views),
@@ -141,7 +138,7 @@ export class CallSession {
     for (const type of [CALL_EVENTS.invite, CALL_EVENTS.accept])
       this.listen<RelayedSignal>(type, (signal) => mesh.receive(type, signal));
 
-    const resume = () => void this.resume(call.id);
+    const resume = () => void this.resume(call.id, keys);
     const renewal = setInterval(resume, (CALL_LIMITS.relayMinutes / 2) * 60_000);
     this.listen('ready', resume);
     this.cleanUps.push(() => clearInterval(renewal), sound.openCall(call.isVideo));
@@ -152,9 +149,9 @@ export class CallSession {
   }
 
   /** Tells a new socket's server that this device is still in the call, and gets fresh TURN credentials. */
-  private async resume(callId: string): Promise<void> {
+  private async resume(callId: string, keys: CallKeys): Promise<void> {
     try {
-      await whenChatReady();
+      await attachDevice(keys);
       if (!this.isOver) this.admit(await socket.request<Admission>(CALL_EVENTS.accept, { callId }));
     } catch (error) {
       // Any other failure is tried again on the next connection.
@@ -181,6 +178,8 @@ export class CallSession {
     if (this.view.get().connectedAt || !peers.some(({ status }) => status === 'connected')) return;
     this.show({ connectedAt: Date.now() });
     systemCall.markConnected(callId);
+    // Android's phone app may not have had the call when it began.
+    this.restoreSpeaker();
   }
 
   private applyMute(): void {

@@ -20,10 +20,15 @@ export class Mesh {
 
   /** `participants` is in the order of joining, and has this device in it. */
   update(participants: CallParticipant[]): void {
-    const ownPlace = participants.findIndex(({ deviceId }) => deviceId === this.context.ownDeviceId);
+    const ownKey = keyOf(this.context.keys.credentials);
+    const ownPosition = participants.findIndex((participant) => keyOf(participant) === ownKey);
     const wanted = participants
-      .map((participant, place) => ({ participant, key: keyOf(participant), isOfferer: ownPlace > place }))
-      .filter((_, place) => place !== ownPlace);
+      .map((participant, position) => ({
+        participant,
+        key: keyOf(participant),
+        isOfferer: ownPosition > position,
+      }))
+      .filter(({ key }) => key !== ownKey);
 
     for (const [key, peer] of this.peers) {
       if (wanted.some((other) => other.key === key && other.isOfferer === peer.isOfferer)) continue;

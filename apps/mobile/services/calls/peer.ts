@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import pLimit from 'p-limit';
 import {
   CALL_EVENTS,
   type CallParticipant,
@@ -7,9 +8,9 @@ import {
   type SignalEvent,
 } from '@investor-network/contract/calls';
 import { ApiError } from '../api-error';
-import { oneAtATime } from '../one-at-a-time';
+import type { CallKeys } from './call-keys';
 import { PeerConnection, type Incoming, type Outgoing } from './peer-connection';
-import { openSignal, sendSignal } from './signals';
+import { SignalChannel } from './signals';
 
 const MS = { toConnect: 20_000, toRecover: 4000 };
 
@@ -23,7 +24,7 @@ export interface PeerView extends Incoming {
 /** What a peer needs of the call that it is in. */
 export interface PeerContext {
   callId: string;
-  ownDeviceId: string;
+  keys: CallKeys;
   iceServers(): IceServer[];
   outgoing(): Outgoing;
   peerCount(): number;
@@ -37,7 +38,8 @@ export class Peer {
   private awaitedNonce?: string;
   private timer?: ReturnType<typeof setTimeout>;
   private isClosed = false;
-  private readonly takeTurn = oneAtATime();
+  private readonly queue = pLimit(1);
+  private readonly signals: SignalChannel;
 
   constructor(
     private readonly context: PeerContext,
@@ -45,12 +47,13 @@ export class Peer {
     readonly isOfferer: boolean,
   ) {
     this.view = { participant, status: 'connecting', isMuted: false, video: null };
+    this.signals = new SignalChannel(context.keys, context.callId, participant);
     this.tryToConnect();
   }
 
   receive(type: SignalEvent, signal: RelayedSignal): void {
     this.attempt(async () => {
-      const description = await openSignal(type, signal, this.context.ownDeviceId);
+      const description = await this.signals.open(type, signal.payload);
       if (!description || this.isClosed) return;
       const { nonce, sdp } = description;
       if (type === CALL_EVENTS.invite && !this.isOfferer) {
@@ -108,12 +111,12 @@ export class Peer {
   }
 
   private signal(type: SignalEvent, nonce: string, sdp: string): Promise<void> {
-    return sendSignal(type, this.context.callId, this.view.participant, { nonce, sdp });
+    return this.signals.send(type, { nonce, sdp });
   }
 
   /** A failure ends only this attempt: the timer starts the next. */
   private attempt(task: () => Promise<unknown>): void {
-    this.takeTurn(async () => this.isClosed || task()).catch((error: unknown) => {
+    this.queue(async () => this.isClosed || task()).catch((error: unknown) => {
       if (error instanceof ApiError) this.show({ problem: error.message });
     });
   }

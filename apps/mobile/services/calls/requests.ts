@@ -8,7 +8,10 @@ import { socketIsReady } from '../socket';
 const MS_TO_CONNECT = 15_000;
 
 /** A push can start the app's code without its screens, and then nothing has read the stored sign-in. */
-const loadSignIn = async () => currentAccess() ?? (await renewAccessToken(null));
+export async function loadSignIn() {
+  if (!currentAccess()) await renewAccessToken(null);
+  return currentAccess()?.memberId;
+}
 
 export async function fetchCurrentCall() {
   await loadSignIn();
@@ -34,6 +37,10 @@ export function whenSocketReady() {
     const unsubscribe = socketIsReady.subscribe(() => socketIsReady.get() && finish());
   });
 }
+
+/** The system's alert has one line for who is calling. */
+export const ringTitleOf = (callerName: string, groupName?: string | null) =>
+  groupName ? t('calls.groupRing', { groupName, callerName }) : callerName;
 
 export const titleOf = ({ groupName, counterpart }: Call) =>
   groupName ?? counterpart?.displayName ?? t('calls.someone');

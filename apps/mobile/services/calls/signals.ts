@@ -1,41 +1,52 @@
 import {
   signalContentSchema,
-  type RelayedSignal,
+  type CallParticipant,
   type Signal,
   type SignalContent,
   type SignalEvent,
 } from '@investor-network/contract/calls';
-import { openFromDevice, sealForDevice } from '../chat/call-crypto';
 import { socket } from '../socket';
+import type { CallKeys, Sealer } from './call-keys';
 
-// Generous, because two devices' clocks judge it. A sealed text opens only once in any case.
+// Generous, because two devices' clocks judge it. A signal is taken only once in any case.
 const LIFE = 60 * 60_000;
 
 export type Description = Pick<SignalContent, 'nonce' | 'sdp'>;
 
 /**
- * A description holds the fingerprint of the key that encrypts the media. Sealing it for one device is what
- * keeps the server from stepping in between.
+ * The offers and answers between this device and one other. A description holds the fingerprint of the key that
+ * encrypts the media, so sealing it is what keeps the server from stepping in between.
  */
-export async function sendSignal(
-  type: SignalEvent,
-  callId: string,
-  { userId, deviceId }: RelayedSignal['from'],
-  description: Description,
-) {
-  const routing = { callId, toDeviceId: deviceId };
-  const content: SignalContent = { ...routing, ...description, type, expiresAt: Date.now() + LIFE };
-  const payload = await sealForDevice({ userId, deviceId }, content);
-  await socket.request(type, { ...routing, payload } satisfies Signal);
-}
+export class SignalChannel {
+  private sealer?: Sealer;
+  private readonly takenNonces = new Set<string>();
 
-/** Undefined when what was sealed does not match how it arrived, or is too old. */
-export async function openSignal(
-  type: SignalEvent,
-  { callId, from, payload }: RelayedSignal,
-  ownDeviceId: string,
-): Promise<Description | undefined> {
-  const { data } = signalContentSchema.safeParse(await openFromDevice(from, payload));
-  const isMeant = data?.type === type && data.callId === callId && data.toDeviceId === ownDeviceId;
-  return isMeant && data.expiresAt > Date.now() ? data : undefined;
+  constructor(
+    private readonly keys: CallKeys,
+    private readonly callId: string,
+    private readonly participant: CallParticipant,
+  ) {}
+
+  async send(type: SignalEvent, description: Description): Promise<void> {
+    const routing = { callId: this.callId, toDeviceId: this.participant.deviceId };
+    const content: SignalContent = { ...routing, ...description, type, expiresAt: Date.now() + LIFE };
+    const payload = (await this.trustedSealer()).seal(content);
+    await socket.request(type, { ...routing, payload } satisfies Signal);
+  }
+
+  /** Undefined when what was sealed does not match how it arrived, or is too old, or came before. */
+  async open(type: SignalEvent, payload: string): Promise<Description | undefined> {
+    const { data } = signalContentSchema.safeParse((await this.trustedSealer()).open(payload));
+    const isMeant =
+      data?.type === type &&
+      data.callId === this.callId &&
+      data.toDeviceId === this.keys.credentials.deviceId;
+    if (!isMeant || data.expiresAt <= Date.now() || this.takenNonces.has(data.nonce)) return undefined;
+    this.takenNonces.add(data.nonce);
+    return data;
+  }
+
+  private async trustedSealer(): Promise<Sealer> {
+    return (this.sealer ??= await this.keys.sealerWith(this.participant));
+  }
 }

@@ -9,6 +9,8 @@ export interface SystemCallListener {
   /** Decline, or hang up. */
   onEnd(callId: string): void;
   onMute(isMuted: boolean): void;
+  /** The system has set up the call's audio, and forgotten whether the speaker was on. */
+  onAudioReset(): void;
 }
 
 /** The device's own call screen: CallKit on iOS, the phone app on Android. */
@@ -21,5 +23,6 @@ export interface SystemCall {
   begin(call: SystemCallInfo): void;
   markConnected(callId: string): void;
   setMuted(callId: string, isMuted: boolean): void;
+  setSpeaker(callId: string, isOn: boolean): void;
   end(callId: string, reason: 'ended' | 'missed' | 'answeredElsewhere'): void;
 }

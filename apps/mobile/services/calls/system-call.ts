@@ -1,7 +1,7 @@
 import { dismissNotificationAsync, scheduleNotificationAsync } from 'expo-notifications';
 import { t } from 'i18next';
 import { AppState, Platform } from 'react-native';
-import CallKeep, { CONSTANTS } from 'react-native-callkeep';
+import CallKeep, { CONSTANTS, type AudioRoute } from 'react-native-callkeep';
 import { RTCAudioSession } from 'react-native-webrtc';
 import { PRODUCT_NAME } from '@investor-network/contract/product';
 import { ALERT_CHANNEL } from '@investor-network/contract/push';
@@ -47,6 +47,14 @@ export const callingAccount = {
   },
 };
 
+/** During a call of its own, Android's phone app chooses the route, and ignores the audio manager. */
+async function routeAudio(callId: string, isSpeakerOn: boolean) {
+  // The library's types say that it gives nothing.
+  const routes = (await CallKeep.getAudioRoutes()) as unknown as AudioRoute[];
+  const quiet = routes.some(({ type }) => type === 'Bluetooth') ? 'Bluetooth' : 'Phone';
+  await CallKeep.setAudioRoute(callId, isSpeakerOn ? 'Speaker' : quiet);
+}
+
 export const systemCall: SystemCall = {
   listen(listener) {
     const answer = ({ callUUID }: { callUUID: string }) => {
@@ -55,7 +63,10 @@ export const systemCall: SystemCall = {
       listener.onAnswer(callUUID);
     };
     const end = ({ callUUID }: { callUUID: string }) => listener.onEnd(callUUID);
-    const activateAudio = () => RTCAudioSession.audioSessionDidActivate();
+    const activateAudio = () => {
+      RTCAudioSession.audioSessionDidActivate();
+      listener.onAudioReset();
+    };
 
     // First, because the first listener is handed what happened before the app's code ran.
     CallKeep.addEventListener('didLoadWithEvents', (events) => {
@@ -109,6 +120,11 @@ export const systemCall: SystemCall = {
   },
 
   setMuted: (callId, isMuted) => CallKeep.setMutedCall(callId, isMuted),
+
+  setSpeaker(callId, isOn) {
+    // It fails only when the call has just ended.
+    if (IS_ANDROID) routeAudio(callId, isOn).catch(() => {});
+  },
 
   end(callId, reason) {
     known.delete(callId);

@@ -11,6 +11,7 @@ export const systemCall: SystemCall = {
   },
   markConnected() {},
   setMuted() {},
+  setSpeaker() {},
   end(callId) {
     if (callId === currentId) currentId = undefined;
   },

@@ -1,9 +1,9 @@
-import { useIsFetching } from '@tanstack/react-query';
+import { focusManager, useIsFetching } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useMe } from '@/context/me';
 import { useSocketEvent } from '@/hooks/use-socket-event';
 import { useStore } from '../store';
-import { engineIsWanted, restartEngine } from './engine-link';
+import { engineIsWanted, pageLoads, restartEngine } from './engine-link';
 import { EnginePage } from './EnginePage';
 import { localFiles } from './local-files';
 import { engineStatus } from './state';
@@ -25,9 +25,14 @@ function AfterFirstScreen() {
 export function ChatEngineHost() {
   const { id } = useMe();
   const isWanted = useStore(engineIsWanted);
+  const pageLoad = useStore(pageLoads);
   const hasFailed = useStore(engineStatus) === 'failed';
 
   useSocketEvent('ready', () => hasFailed && restartEngine());
+  useEffect(
+    () => focusManager.subscribe((isInFront) => isInFront && hasFailed && restartEngine()),
+    [hasFailed],
+  );
   useEffect(() => {
     // Decrypted files are left behind when the app is killed.
     localFiles.clear();
@@ -41,5 +46,5 @@ export function ChatEngineHost() {
   }, []);
 
   if (!isWanted) return <AfterFirstScreen />;
-  return hasFailed ? null : <EnginePage memberId={id} />;
+  return hasFailed ? null : <EnginePage key={pageLoad} memberId={id} />;
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { PAGE_RECEIVER } from '@investor-network/chat-engine/bridge';
 import page from '@investor-network/chat-engine/engine.html';
+import { reloadEnginePage } from './engine-link';
 import { engineStatus } from './state';
 import { usePageLink } from './use-page-link';
 
@@ -18,7 +19,7 @@ async function readPage() {
 
 const fail = () => engineStatus.set('failed');
 
-function HiddenWebView({ memberId, html, onLost }: { memberId: string; html: string; onLost: () => void }) {
+function HiddenWebView({ memberId, html }: { memberId: string; html: string }) {
   const view = useRef<WebView>(null);
   const post = useCallback(
     (text: string) => view.current?.injectJavaScript(`${PAGE_RECEIVER}(${JSON.stringify(text)});true`),
@@ -34,8 +35,9 @@ function HiddenWebView({ memberId, html, onLost }: { memberId: string; html: str
         onShouldStartLoadWithRequest={({ url }) => url === BASE_URL || url === 'about:blank'}
         onMessage={({ nativeEvent }) => receive(nativeEvent.data)}
         onError={fail}
-        onContentProcessDidTerminate={onLost}
-        onRenderProcessGone={onLost}
+        // The system ends a web view's process when memory is short.
+        onContentProcessDidTerminate={reloadEnginePage}
+        onRenderProcessGone={reloadEnginePage}
       />
     </View>
   );
@@ -44,11 +46,9 @@ function HiddenWebView({ memberId, html, onLost }: { memberId: string; html: str
 /** Hermes has no WebAssembly, so on phones the engine runs in a web view. */
 export function EnginePage({ memberId }: { memberId: string }) {
   const [html, setHtml] = useState<string>();
-  // The system ends a web view's process when memory is short. A new one takes over.
-  const [losses, setLosses] = useState(0);
   useEffect(() => void readPage().then(setHtml, fail), []);
   if (!html) return null;
-  return <HiddenWebView key={losses} memberId={memberId} html={html} onLost={() => setLosses(losses + 1)} />;
+  return <HiddenWebView memberId={memberId} html={html} />;
 }
 
 const styles = StyleSheet.create({

@@ -11,6 +11,12 @@ import { engineStatus, type EngineStatus } from './state';
 export const engineLink = createStore<Bridge<EngineCommands> | null>(null);
 /** Something waits for the engine, so it should start now. */
 export const engineIsWanted = createStore(false);
+/** Changing it replaces the engine's page with a new one. */
+export const pageLoads = createStore(0);
+export const reloadEnginePage = () => pageLoads.set(pageLoads.get() + 1);
+
+/** With no screen mounted, nothing starts the engine. */
+const START_MS = 90_000;
 
 const readable = (code: string, message: string) => new ApiError({ statusCode: 400, code, message });
 
@@ -27,13 +33,15 @@ export const obstacleOf = (status: EngineStatus) =>
 function whenStarted() {
   engineIsWanted.set(true);
   return new Promise<Bridge<EngineCommands>>((resolve, reject) => {
-    const check = () => {
-      const [status, link] = [engineStatus.get(), engineLink.get()];
+    const check = (status = engineStatus.get()) => {
+      const link = engineLink.get();
       if (status === 'starting') return;
+      clearTimeout(deadline);
       unsubscribe();
       if (link) resolve(link);
       else reject(readable(status, obstacleOf(status) ?? t('common.error.unexpected')));
     };
+    const deadline = setTimeout(check, START_MS, 'failed');
     const unsubscribe = engineStatus.subscribe(check);
     check();
   });

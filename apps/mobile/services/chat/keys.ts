@@ -14,8 +14,4 @@ export const closeVerification = command('closeVerification');
 
 export const listChatDevices = () => call(chatDeviceRoutes.list);
 
-/** Removing this very device erases its keys, and it starts again as a new one. */
-export async function removeChatDevice(deviceId: string) {
-  await call(chatDeviceRoutes.remove, { params: { deviceId } });
-  await command('connected')();
-}
+export const removeChatDevice = (deviceId: string) => call(chatDeviceRoutes.remove, { params: { deviceId } });

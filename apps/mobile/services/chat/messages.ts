@@ -23,6 +23,6 @@ export async function openFile(roomId: string, { id, content }: ChatMessage) {
   return localFiles.write(content.file, await command('readFile')(roomId, id));
 }
 
-/** `eventId` is that of the newest message shown. */
-export const markRead = (roomId: string, eventId: string) =>
+/** `eventId` is that of the newest message shown, if there is any. */
+export const markRead = (roomId: string, eventId?: string) =>
   call(chatRoutes.markRead, { params: { roomId }, body: { eventId } });

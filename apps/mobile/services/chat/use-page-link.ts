@@ -1,36 +1,24 @@
-import { getRandomBytesAsync } from 'expo-crypto';
+import { focusManager } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useCallback, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
-import { toBase64 } from '@investor-network/chat-engine/base64';
 import { createBridge, PAGE_LOADED, type Bridge } from '@investor-network/chat-engine/bridge';
 import { failureOf, refusal } from '@investor-network/chat-engine/errors';
 import type { EngineCommands } from '@investor-network/chat-engine/types';
 import { CHAT_EVENTS } from '@investor-network/contract/chat';
+import { callPublicKeyOf } from '../calls/call-keys';
 import { socket, socketIsReady } from '../socket';
-import { vault } from '../vault';
-import { appSide } from './app-side';
-import { engineLink } from './engine-link';
+import { appSideFor } from './app-side';
+import { engineLink, reloadEnginePage } from './engine-link';
 import { engineStatus, forgetChatState } from './state';
+import { erasedMembers, storedKeysOf } from './stored-keys';
 
-/** A page whose script cannot run says nothing at all. */
-const GIVE_UP_MS = 90_000;
-
-const STORE_KEY = /^[A-Za-z\d+/]{43}=$/;
-
-/** It outlives sign-out, as the store does. A damaged one is replaced, and the engine then starts as a new device. */
-async function storeKeyOf(memberId: string) {
-  const name = `chat-store.${memberId}`;
-  const stored = await vault.read(name);
-  if (stored && STORE_KEY.test(stored)) return stored;
-  const made = toBase64(await getRandomBytesAsync(32));
-  await vault.write(name, made);
-  return made;
-}
+/** Only time with the app in front counts, because a phone suspends the page in the background. */
+const SILENCE = { tickMs: 5000, ticksAllowed: 12 };
 
 /** Starts the engine in a page that has loaded, and keeps it told of the server's news. */
 function openLink(memberId: string, post: (text: string) => void) {
-  const bridge: Bridge<EngineCommands> = createBridge(appSide, (text) => isOpen && post(text));
+  const bridge: Bridge<EngineCommands> = createBridge(appSideFor(memberId), (text) => isOpen && post(text));
   let isOpen = true;
   let subscriptions: (() => void)[] = [];
 
@@ -44,7 +32,18 @@ function openLink(memberId: string, post: (text: string) => void) {
   async function start() {
     const system = Platform.select({ ios: 'ios', android: 'android', default: 'web' } as const);
     const deviceName = t(`chatEngine.deviceName.${system}`);
-    await bridge.call('start', { account: memberId, storeKey: await storeKeyOf(memberId), deviceName });
+    const stored = storedKeysOf(memberId);
+    const erasedAccounts = await erasedMembers.read();
+    await bridge.call('start', {
+      account: memberId,
+      deviceName,
+      erasedAccounts,
+      storeKey: await stored.storeKey(),
+      callKey: await callPublicKeyOf(memberId),
+      trustedForCalls: (await stored.identities.read()).accepted,
+    });
+    await erasedMembers.remove(erasedAccounts);
+    if (!isOpen) return;
     subscriptions = [
       socket.on('ready', tell('connected')),
       ...[CHAT_EVENTS.message, CHAT_EVENTS.sync, CHAT_EVENTS.changed].map((event) =>
@@ -59,6 +58,7 @@ function openLink(memberId: string, post: (text: string) => void) {
 
   return {
     receive: bridge.receive,
+    isWaiting: bridge.isWaiting,
     close() {
       isOpen = false;
       subscriptions.forEach((unsubscribe) => unsubscribe());
@@ -73,20 +73,26 @@ function openLink(memberId: string, post: (text: string) => void) {
 /** Links the app to the engine's page while mounted. Gives the function that takes what the page says. */
 export function usePageLink(memberId: string, post: (text: string) => void) {
   const link = useRef<ReturnType<typeof openLink>>(undefined);
+  const silentTicks = useRef(0);
 
   useEffect(() => {
-    const watchdog = setTimeout(
-      () => engineStatus.get() === 'starting' && engineStatus.set('failed'),
-      GIVE_UP_MS,
-    );
+    // A page whose script cannot run says nothing at all, and one whose storage has hung stops answering.
+    const watchdog = setInterval(() => {
+      const isDue = focusManager.isFocused() && (link.current?.isWaiting() ?? true);
+      silentTicks.current = isDue ? silentTicks.current + 1 : 0;
+      if (silentTicks.current < SILENCE.ticksAllowed) return;
+      if (engineStatus.get() === 'running') reloadEnginePage();
+      else engineStatus.set('failed');
+    }, SILENCE.tickMs);
     return () => {
-      clearTimeout(watchdog);
+      clearInterval(watchdog);
       link.current?.close();
     };
   }, []);
 
   return useCallback(
     (text: string) => {
+      silentTicks.current = 0;
       if (text !== PAGE_LOADED) return link.current?.receive(text);
       link.current?.close();
       link.current = openLink(memberId, post);

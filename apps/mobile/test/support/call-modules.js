@@ -20,10 +20,26 @@ jest.mock('react-native-callkeep', () => ({
         'displayIncomingCall answerIncomingCall startCall setCurrentCallActive reportConnectedOutgoingCallWithUUID ' +
         'setMutedCall reportEndCallWithUUID',
     ),
+    getAudioRoutes: jest.fn(async () => [{ type: 'Phone' }, { type: 'Speaker' }]),
+    setAudioRoute: jest.fn(async () => {}),
     setup: jest.fn(async () => true),
     hasPhoneAccount: jest.fn(async () => true),
   },
 }));
+
+jest.mock('expo-crypto', () => {
+  const { randomBytes, randomUUID } = require('node:crypto');
+  const getRandomBytes = (count) => Uint8Array.from(randomBytes(count));
+  return { randomUUID, getRandomBytes, getRandomBytesAsync: async (count) => getRandomBytes(count) };
+});
+
+jest.mock('expo', () => {
+  const expo = jest.requireActual('expo');
+  const callService = { start: jest.fn(async () => {}) };
+  const requireNativeModule = (name) =>
+    name === 'CallService' ? callService : expo.requireNativeModule(name);
+  return Object.create(expo, { requireNativeModule: { value: requireNativeModule } });
+});
 
 jest.mock('react-native-voip-push-notification', () => mockModule('registerVoipToken'));
 

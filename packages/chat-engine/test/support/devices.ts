@@ -18,7 +18,15 @@ const refused = ({ statusCode, code, message }) => new ChatError({ status: statu
 class TestDevice {
   /** Every frame, in both directions, as text. */
   readonly frames: string[] = [];
-  readonly storage = { account: randomUUID(), storeKey: randomBytes(32).toString('base64') };
+  readonly storage = {
+    account: randomUUID(),
+    storeKey: randomBytes(32).toString('base64'),
+    callKey: randomBytes(32).toString('base64'),
+    trustedForCalls: {},
+    erasedAccounts: [],
+  };
+  /** The latest update of each type. */
+  readonly told = {};
   /** Stands between the engine and the socket, to lose or spoil a request. */
   intercept = (event, data, send) => send();
   engine;
@@ -121,14 +129,15 @@ class TestDevice {
   }
 
   private apply(update) {
+    this.told[update.type] = update;
     const merge = (items, keyOf) => {
       update.removed.forEach((key) => items.delete(key));
       update.changed.forEach((item) => items.set(keyOf(item), item));
       return items;
     };
     if (update.type === 'rooms') merge(this.rooms, ({ roomId }) => roomId);
-    else if (update.type !== 'messages') this[update.type] = update[update.type];
-    else
+    else if (['session', 'verification'].includes(update.type)) this[update.type] = update[update.type];
+    else if (update.type === 'messages')
       this.timelines.set(
         update.roomId,
         merge(this.timelines.get(update.roomId) ?? new Map(), ({ id }) => id),

@@ -10,6 +10,7 @@ import { Screen, ScrollBody } from '@/components/Screen';
 import { QueryView, SkeletonRows } from '@/components/states';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
+import { askToSignOut } from '@/screens/account/sign-out';
 import { useChatSession } from '@/services/chat/hooks';
 import { listChatDevices, removeChatDevice } from '@/services/chat/keys';
 import { longAge } from '@/services/dates';
@@ -27,10 +28,10 @@ const NEXT_STEPS = {
 function DeviceRow({ device: { deviceId, name, lastSeenAt } }: { device: ListedDevice }) {
   const { t } = useTranslation();
   const { status, device: own, hasPassphrase } = useChatSession();
-  const detail =
-    deviceId === own?.deviceId
-      ? t('chats.devices.current')
-      : t('chats.devices.lastSeen', { age: longAge(lastSeenAt) });
+  const isOwn = deviceId === own?.deviceId;
+  const detail = isOwn
+    ? t('chats.devices.current')
+    : t('chats.devices.lastSeen', { age: longAge(lastSeenAt) });
   const askToRemove = () =>
     confirm({
       title: t('chats.devices.removeTitle', { name }),
@@ -56,7 +57,7 @@ function DeviceRow({ device: { deviceId, name, lastSeenAt } }: { device: ListedD
           aria-label={t('chats.devices.removeNamed', { name, detail })}
           // Until then it is not known which device this is, nor which warning is due.
           disabled={status !== 'running' || !own}
-          onPress={askToRemove}
+          onPress={isOwn ? askToSignOut : askToRemove}
         />
       }
     />

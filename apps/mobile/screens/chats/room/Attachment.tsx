@@ -18,7 +18,7 @@ import { messageOf } from '@/services/api-error';
 import { command } from '@/services/chat/engine-link';
 import { openFile } from '@/services/chat/messages';
 import { saveFile } from '@/services/save-file';
-import { formatSize } from './files';
+import { formatSize, PICTURE_GROUND } from './files';
 
 /** Videos, and pictures larger than this, are fetched only when pressed. */
 const UNASKED_BYTES = 2 * 1024 ** 2;
@@ -50,7 +50,7 @@ function Picture({ uri, file }: { uri: string; file: MessageFile }) {
         onPress={() => setIsEnlarged(true)}
         style={layout.fill}
       >
-        <Image source={uri} cachePolicy="memory" accessibilityLabel="" style={layout.fill} />
+        <Image source={uri} cachePolicy="memory" accessibilityLabel="" style={styles.picture} />
       </Touchable>
       {isEnlarged && (
         <ImageViewer images={[{ id: uri, url: uri }]} first={0} onClose={() => setIsEnlarged(false)} />
@@ -144,6 +144,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.page,
   },
+  picture: { flex: 1, backgroundColor: PICTURE_GROUND },
   video: { width: '100%', height: '100%' },
   placeholder: { flex: 1, padding: space.sm, gap: space.xs, alignItems: 'center', justifyContent: 'center' },
   details: { width: WIDTH, maxWidth: '100%' },

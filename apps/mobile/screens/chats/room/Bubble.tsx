@@ -5,7 +5,7 @@ import { colors, radii, space } from '@investor-network/design-tokens';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
-import { linkTo } from '@/components/RichText';
+import { LinkedText } from '@/components/RichText';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { Touchable } from '@/components/Touchable';
@@ -14,9 +14,6 @@ import { discardMessage, retryMessage } from '@/services/chat/messages';
 import { formatTime } from '@/services/dates';
 import { Attachment } from './Attachment';
 import { subjectPath, SubjectLabel } from './subject';
-
-/** Its group puts the addresses at the odd places of a split. Closing punctuation belongs to the sentence. */
-const WEB_ADDRESS = /(https?:\/\/[^\s<>"]*[\w/=#])/i;
 
 const DELIVERY_ICONS = {
   waiting: 'hourglass-empty',
@@ -57,17 +54,7 @@ function Content({ roomId, message }: MessageProps) {
           <SubjectLabel subject={about} />
         </Touchable>
       )}
-      <Text selectable>
-        {text.split(WEB_ADDRESS).map((part, position) =>
-          position % 2 === 0 ? (
-            part
-          ) : (
-            <Text key={position} tone="link" {...linkTo(part)} style={styles.link}>
-              {part}
-            </Text>
-          ),
-        )}
-      </Text>
+      <LinkedText text={text} linkStyle={styles.link} />
     </>
   );
 }

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/Button';
 import { layout } from '@/components/layout';
 import { SendBox } from '@/components/SendBox';
 import { Text } from '@/components/Text';
-import { chooseFiles, type PickedFile } from './files';
+import { chooseFiles, PICTURE_GROUND, type PickedFile } from './files';
 import { SubjectLabel } from './subject';
 import { useComposer } from './use-composer';
 
@@ -23,7 +23,7 @@ function Picked({ file: { uri, name, mimeType }, isLocked, onRemove }: PickedPro
   const { t } = useTranslation();
   return (
     <View style={styles.picked}>
-      {mimeType === 'image/jpeg' ? (
+      {['image/jpeg', 'image/png'].includes(mimeType) ? (
         <Image source={uri} accessibilityLabel={name} style={styles.thumbnail} />
       ) : (
         <Text variant="label" numberOfLines={1} style={styles.name}>
@@ -104,6 +104,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.raised,
   },
-  thumbnail: { width: sizes.control, height: sizes.control },
+  thumbnail: { width: sizes.control, height: sizes.control, backgroundColor: PICTURE_GROUND },
   name: { maxWidth: 200, paddingLeft: space.md },
 });

@@ -22,7 +22,7 @@ import { Timeline } from './Timeline';
 
 function Conversation({ chat }: { chat: Chat }) {
   const { t } = useTranslation();
-  const { status } = useChatSession();
+  const { status, keys } = useChatSession();
   const messages = useMessages(chat.roomId);
   const obstacle = obstacleOf(status);
   if (obstacle) {
@@ -37,7 +37,8 @@ function Conversation({ chat }: { chat: Chat }) {
   return (
     <>
       {messages ? <Timeline chat={chat} messages={messages} /> : <Spinner />}
-      <KeysBanner />
+      {/* A first message is written before anything is asked. */}
+      {(keys === 'needs-recovery' || messages?.some(({ isOwn }) => isOwn)) && <KeysBanner />}
       {chat.canSend ? (
         <>
           <HoldNotices chat={chat} />

@@ -23,7 +23,7 @@ import { Bubble } from './Bubble';
 import { timelineRows, type TimelineRow } from './timeline-rows';
 import { useReadMarker } from './use-read-marker';
 
-/** Opens at the newest row, follows new ones from there, and holds its place when earlier ones load. */
+/** Opens at the newest row, follows new ones from there, and holds its position when earlier ones load. */
 const FROM_THE_END = {
   startRenderingFromBottom: true,
   autoscrollToBottomThreshold: 0.25,
@@ -111,7 +111,7 @@ export function Timeline({ chat, messages }: { chat: Chat; messages: ChatMessage
         ref={list}
         tabIndex={0}
         data={rows}
-        extraData={chat.participants}
+        extraData={chat}
         keyExtractor={({ key }) => key}
         getItemType={({ message }) => message?.content.type ?? 'call'}
         renderItem={({ item }) => <Row chat={chat} row={item} />}

@@ -12,6 +12,9 @@ import { pickImages } from '@/services/images';
 const PHOTOS_AT_ONCE = 5;
 const KILOBYTE = 1024;
 
+/** Behind a picture, so that dark lines on a transparent ground show. */
+export const PICTURE_GROUND = 'white';
+
 export type PickedFile = FileDetails & { uri: string };
 
 export function formatSize(bytes: number) {
@@ -27,8 +30,10 @@ function withinLimit(size: number | undefined, file: PickedFile) {
 
 async function pickPhotos(): Promise<PickedFile[]> {
   const photos = await pickImages(PHOTOS_AT_ONCE);
-  const name = t('chats.files.photoName');
-  return photos.map(({ uri, width, height }) => ({ uri, width, height, name, mimeType: 'image/jpeg' }));
+  return photos.map(({ uri, width, height, mimeType }) => {
+    const name = t('chats.files.photoName', { extension: mimeType === 'image/png' ? 'png' : 'jpg' });
+    return { uri, width, height, name, mimeType };
+  });
 }
 
 async function pickVideo() {

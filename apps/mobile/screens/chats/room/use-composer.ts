@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { ENGINE_LIMITS } from '@investor-network/chat-engine/types';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
@@ -21,7 +20,6 @@ function useKeptText(roomId: string) {
 }
 
 export function useComposer(roomId: string) {
-  const navigation = useNavigation();
   const { status, keys } = useChatSession();
   const { isLoaded, text, setText } = useKeptText(roomId);
   const subject = useSubject();
@@ -36,7 +34,7 @@ export function useComposer(roomId: string) {
 
   function type(typed: string) {
     setText(typed);
-    if (keys === 'ready') signalTyping(typed !== '');
+    if (keys !== 'needs-recovery') signalTyping(typed !== '');
   }
 
   /** The field is free for the next message at once. Whatever the outbox refuses comes back to it. */
@@ -53,7 +51,6 @@ export function useComposer(roomId: string) {
         await sendText(roomId, words, subject.about);
         subject.drop();
       }
-      if (keys === 'needs-passphrase') navigation.navigate('ChatPassphrase');
     } catch (failure) {
       setText((since) => [words, since].filter(Boolean).join('\n'));
       setError(failure);

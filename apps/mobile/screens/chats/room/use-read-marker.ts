@@ -18,9 +18,9 @@ export function useReadMarker({ roomId, unreadCount, activeAt }: Chat, messages:
   const isConnected = useStore(socketIsReady);
   const { keys } = useChatSession();
   const isDue = unreadCount > 0 && isInFront && isFocused && isConnected && keys !== 'needs-recovery';
-  const eventId = messages.findLast((message) => message.eventId)?.eventId;
+  const eventId = messages.findLast((message) => message.eventId)?.eventId ?? undefined;
   useEffect(() => {
     // If it fails, the count stays until the next message or visit.
-    if (isDue && eventId) markRead(roomId, eventId).catch(() => {});
+    if (isDue) markRead(roomId, eventId).catch(() => {});
   }, [isDue, roomId, eventId, activeAt]);
 }

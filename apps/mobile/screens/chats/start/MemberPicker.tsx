@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { MemberSummary } from '@investor-network/contract/members';
+import { memberRoutes, type MemberSummary } from '@investor-network/contract/members';
 import { space } from '@investor-network/design-tokens';
 import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
@@ -11,7 +11,7 @@ import { SearchBar } from '@/components/SearchBar';
 import { EmptyState } from '@/components/states';
 import { SectionLabel, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { usePagedQuery, type Paged } from '@/hooks/use-paged-query';
+import { usePagedRoute, type Paged } from '@/hooks/use-paged-query';
 import { labelOf } from '@/i18n/vocabulary';
 import { peerOf } from '../names';
 import { useChatList } from '../queries';
@@ -70,10 +70,9 @@ export function MemberPicker({ chosenIds, onPick, children }: MemberPickerProps)
   const { t } = useTranslation();
   const [q, setQ] = useState('');
   const recent = useRecentPeers();
-  const found = usePagedQuery<MemberSummary>({
+  const found = usePagedRoute(memberRoutes.search, {
     queryKey: ['member-search'],
-    path: '/members',
-    params: { q },
+    query: { q },
     enabled: q !== '',
   });
   const state = q ? 'nobody' : 'prompt';

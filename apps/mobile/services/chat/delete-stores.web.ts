@@ -1,0 +1,1 @@
+export { deleteAllStores as deleteStores } from '@investor-network/chat-engine/databases';
