@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import {
   attachmentSchema,
+  CHAT_LIMITS,
   chatSchema,
   chatSummarySchema,
   deviceCredentialsSchema,
@@ -39,7 +40,7 @@ export const chatRoutes = {
     method: 'POST',
     path: '/chats/:roomId/attachments',
     access: 'contributor',
-    upload: true,
+    upload: { noun: 'attachment', maxBytes: CHAT_LIMITS.attachmentBytes },
     answer: attachmentSchema,
     status: 201,
   }),

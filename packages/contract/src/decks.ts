@@ -21,7 +21,12 @@ export type OfferedDeck = z.infer<typeof offeredDeckSchema>;
 
 export const deckRoutes = {
   /** Replaces the deck that was there, once the new one is whole and a PDF. */
-  upload: route({ method: 'PUT', path: '/projects/:id/deck', upload: true, answer: ownDeckSchema }),
+  upload: route({
+    method: 'PUT',
+    path: '/projects/:id/deck',
+    upload: { noun: 'deck', maxBytes: DECK_BYTES },
+    answer: ownDeckSchema,
+  }),
   read: route({ method: 'GET', path: '/projects/:id/deck', produces: 'application/pdf' }),
   remove: route({ method: 'DELETE', path: '/projects/:id/deck' }),
   ask: route({

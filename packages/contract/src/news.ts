@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { blankable, choices, idSchema, instantSchema, lineOfText } from './fields';
-import { pageQuerySchema } from './paging';
+import { pageOf, pageQuerySchema } from './paging';
+import { route } from './route';
 import { MAX_TAGS_PER_FACET, tagReasonSchema } from './tagging';
 import { industrySchema, oneOf, regionSchema, tagsSchema, topicSchema } from './vocabulary';
 
@@ -100,6 +101,38 @@ export const opmlImportSchema = z.object({
   alreadyListed: z.int(),
   refused: z.array(z.object({ name: z.string(), reason: z.string() })),
 });
+
+const FOR_MODERATORS = { access: 'moderator' } as const;
+const SOURCE = { ...FOR_MODERATORS, path: '/news-sources/:id' } as const;
+const SOURCES = { ...FOR_MODERATORS, path: '/news-sources' } as const;
+
+export const newsSourceRoutes = {
+  list: route({ ...SOURCES, method: 'GET', query: newsSourceQuerySchema, answer: pageOf(newsSourceSchema) }),
+  add: route({
+    ...SOURCES,
+    method: 'POST',
+    body: newNewsSourceSchema,
+    answer: newsSourceSchema,
+    status: 201,
+  }),
+  read: route({ ...SOURCE, method: 'GET', answer: newsSourceSchema }),
+  change: route({ ...SOURCE, method: 'PATCH', body: newsSourceChangeSchema, answer: newsSourceSchema }),
+  remove: route({ ...SOURCE, method: 'DELETE' }),
+  /** A poll that fails is still a 200: the source's health says why. */
+  poll: route({
+    ...FOR_MODERATORS,
+    method: 'POST',
+    path: '/news-sources/:id/poll',
+    answer: newsSourceSchema,
+  }),
+  importOpml: route({
+    ...FOR_MODERATORS,
+    method: 'POST',
+    path: '/news-sources/opml',
+    upload: { noun: 'OPML file', maxBytes: NEWS_LIMITS.opmlBytes },
+    answer: opmlImportSchema,
+  }),
+};
 
 export type NewsDetail = z.infer<typeof newsDetailSchema>;
 export type NewsSource = z.infer<typeof newsSourceSchema>;

@@ -3,6 +3,15 @@ import type { z } from 'zod';
 /** A `contributor` is a member with a profile, a confirmed address and no pending deletion. */
 export type Access = 'public' | 'member' | 'contributor' | 'moderator';
 
+export interface Upload {
+  /** What refusals call the file, such as `image`. */
+  noun: string;
+  maxBytes: number;
+}
+
+export const tooLargeMessage = ({ noun, maxBytes }: Upload) =>
+  `The ${noun} is too large. It can have at most ${maxBytes / 2 ** 20} MB`;
+
 /** One HTTP route. The API's controller, the app's client and OpenAPI are all made from it. */
 export interface RouteDefinition {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
@@ -15,7 +24,7 @@ export interface RouteDefinition {
   query?: z.ZodType;
   body?: z.ZodType;
   /** The body is multipart, with one file in the field `file`. */
-  upload?: true;
+  upload?: Upload;
   /** The JSON answer. */
   answer?: z.ZodType;
   /** The media type of an answer that is not JSON. */
@@ -70,7 +79,7 @@ type Part<Name extends string, Value> = [Value] extends [never]
     ? { [Key in Name]?: Value }
     : { [Key in Name]: Value };
 
-type BodyInput<Route> = Route extends { upload: true }
+type BodyInput<Route> = Route extends { upload: Upload }
   ? FormData
   : Route extends { body: infer Schema }
     ? z.input<Schema>

@@ -16,7 +16,13 @@ export type UploadedImage = z.infer<typeof uploadedImageSchema>;
 export const uploadPath = (id: string) => `/uploads/${id}`;
 
 export const uploadRoutes = {
-  upload: route({ method: 'POST', path: '/uploads', upload: true, answer: uploadedImageSchema, status: 201 }),
+  upload: route({
+    method: 'POST',
+    path: '/uploads',
+    upload: { noun: 'image', maxBytes: IMAGE_LIMITS.bytes },
+    answer: uploadedImageSchema,
+    status: 201,
+  }),
   /** Public because an image tag cannot send a token. The id cannot be guessed. */
   read: route({ method: 'GET', path: '/uploads/:id', access: 'public', produces: 'image/jpeg' }),
 };

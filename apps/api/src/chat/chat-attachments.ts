@@ -1,6 +1,8 @@
 import type { Attachment } from '@investor-network/contract/chat';
 import { Injectable } from '@nestjs/common';
+import { readFile } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
+import pLimit from 'p-limit';
 import { notFound } from '../common/errors';
 import { Database } from '../database/database';
 import { ChatAccounts } from './chat-accounts';
@@ -10,6 +12,9 @@ import { MessagingServer } from './messaging/messaging-server';
 /** Files that the device has encrypted. Their keys, names and types travel inside the messages. */
 @Injectable()
 export class ChatAttachments {
+  /** Each file is held in memory while it is passed on. */
+  private readonly uploadSlots = pLimit(2);
+
   constructor(
     private readonly database: Database,
     private readonly server: MessagingServer,
@@ -17,9 +22,10 @@ export class ChatAttachments {
     private readonly rooms: ChatRooms,
   ) {}
 
-  async store(memberId: string, roomId: string, ciphertext: Buffer): Promise<Attachment> {
+  async store(memberId: string, roomId: string, path: string): Promise<Attachment> {
     await this.rooms.audienceOf(memberId, roomId);
-    const uri = await this.server.upload(await this.accounts.userIdOf(memberId), ciphertext);
+    const userId = await this.accounts.userIdOf(memberId);
+    const uri = await this.uploadSlots(async () => this.server.upload(userId, await readFile(path)));
     await this.database.rows('INSERT INTO chat_attachments VALUES ($1, $2, $3)', [uri, roomId, memberId]);
     return { uri };
   }

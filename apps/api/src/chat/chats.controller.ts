@@ -1,10 +1,7 @@
-import { CHAT_LIMITS } from '@investor-network/contract/chat';
 import { chatRoutes } from '@investor-network/contract/chat-routes';
-import { Controller, Res, StreamableFile, UploadedFile, UseInterceptors } from '@nestjs/common';
-import { FileInterceptor } from '@nestjs/platform-express';
+import { Controller, Res, StreamableFile } from '@nestjs/common';
 import type { Response } from 'express';
 import { HOUR } from '../common/clock';
-import { invalid } from '../common/errors';
 import { RateLimit } from '../common/rate-limits';
 import { Route, type Input } from '../common/route';
 import { ChatAttachments } from './chat-attachments';
@@ -68,15 +65,8 @@ export class ChatsController {
 
   @Route(chatRoutes.upload)
   @RateLimit({ limit: 120, per: HOUR })
-  @UseInterceptors(
-    FileInterceptor('file', { limits: { fileSize: CHAT_LIMITS.attachmentBytes, files: 1, fields: 0 } }),
-  )
-  upload(
-    { caller, params }: Input<typeof chatRoutes.upload>,
-    @UploadedFile() file: Express.Multer.File | undefined,
-  ) {
-    if (!file) throw invalid('Send the encrypted file as the multipart field "file"', 'file');
-    return this.attachments.store(caller.id, params.roomId, file.buffer);
+  upload({ caller, params, file }: Input<typeof chatRoutes.upload>) {
+    return this.attachments.store(caller.id, params.roomId, file.path);
   }
 
   @Route(chatRoutes.download)

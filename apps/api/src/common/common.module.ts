@@ -1,8 +1,10 @@
 import { Module, type DynamicModule } from '@nestjs/common';
+import { MulterModule } from '@nestjs/platform-express';
 import { Database } from '../database/database';
 import { Clock } from './clock';
 import { FileStore } from './file-store';
 import { HealthController } from './http/health.controller';
+import { AbandonedUploads } from './http/uploaded-files';
 import { Jobs } from './jobs/jobs';
 import { loggingModule } from './logging';
 import { Mailer } from './mail/mailer';
@@ -36,10 +38,10 @@ export class CommonModule {
     return {
       module: CommonModule,
       global: true,
-      imports: [loggingModule(settings)],
+      imports: [loggingModule(settings), MulterModule.register({ dest: settings.paths.incoming })],
       controllers: [HealthController],
-      providers,
-      exports: providers,
+      providers: [...providers, AbandonedUploads],
+      exports: [...providers, MulterModule],
     };
   }
 }

@@ -18,6 +18,7 @@ import {
 import { z } from 'zod';
 import { access, Public, type Caller, type CallerRequest } from './access';
 import { ModeratorOnly } from './audit/moderator-only';
+import { receivedFile, ReceivesFile, type ReceivedFile } from './http/uploaded-files';
 import { parseInput } from './validation';
 
 type Parsed<Definition, Part extends string> =
@@ -29,6 +30,7 @@ export interface Input<Definition extends RouteDefinition> {
   params: PathParams<Definition>;
   query: Parsed<Definition, 'query'>;
   body: Parsed<Definition, 'body'>;
+  file: Definition extends { upload: object } ? ReceivedFile : undefined;
 }
 
 /** An answer that is already JSON, as when the database builds it. It is sent as it is. */
@@ -52,7 +54,7 @@ export const pathSchemaOf = ({ path, params }: RouteDefinition) =>
   z.object(Object.fromEntries(parameterNames(path).map((name) => [name, params?.[name] ?? pathIdSchema])));
 
 function inputParameter(definition: RouteDefinition): ParameterDecorator {
-  const { query, body } = definition;
+  const { query, body, upload } = definition;
   const path = pathSchemaOf(definition);
   return createParamDecorator((_: unknown, context: ExecutionContext) => {
     const request = context.switchToHttp().getRequest<CallerRequest>();
@@ -61,6 +63,7 @@ function inputParameter(definition: RouteDefinition): ParameterDecorator {
       params: parseInput(path, request.params),
       query: query && parseInput(query, request.query),
       body: body && parseInput(body, request.body),
+      file: upload && receivedFile(request, upload),
     };
   })();
 }
@@ -72,7 +75,7 @@ function accessDecorator({ access: level = 'member' }: RouteDefinition) {
 
 /**
  * Serves a route of the contract with this method, which then compiles only if it takes that input and gives that
- * answer. Nest's own parameters, such as `@UploadedFile()` and `@Res()`, may follow the input.
+ * answer. Nest's own parameters, such as `@Res()`, may follow the input.
  */
 export function Route<Definition extends RouteDefinition>(definition: Definition) {
   return <Method extends Handler<Definition>>(
@@ -86,6 +89,7 @@ export function Route<Definition extends RouteDefinition>(definition: Definition
       RequestMapping({ method: RequestMethod[definition.method], path: definition.path }),
       HttpCode(statusOf(definition)),
       accessDecorator(definition),
+      ...(definition.upload ? [ReceivesFile(definition.upload)] : []),
       ...(definition.answer ? [Header('Content-Type', 'application/json')] : []),
     )(controller, name, descriptor);
   };

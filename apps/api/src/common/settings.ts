@@ -51,7 +51,7 @@ export class Settings {
   readonly mode: 'local' | 'production';
   readonly dataDir: string;
   /** What lies in the data folder, unless a setting puts it elsewhere. */
-  readonly paths: Record<'database' | 'files' | 'secret', string>;
+  readonly paths: Record<'database' | 'files' | 'incoming' | 'secret', string>;
   /** Where people reach this server, without a final slash. In local mode it is settled on listening. */
   publicUrl: string;
 
@@ -60,7 +60,12 @@ export class Settings {
     this.mode = this.core.PUBLIC_URL ? 'production' : 'local';
     this.dataDir = resolve(this.core.DATA_DIR);
     const inData = (name: string) => resolve(this.dataDir, name);
-    this.paths = { database: inData('database'), files: inData('files'), secret: inData('secret') };
+    this.paths = {
+      database: inData('database'),
+      files: inData('files'),
+      incoming: inData('incoming'),
+      secret: inData('secret'),
+    };
     this.publicUrl = new URL(this.core.PUBLIC_URL ?? `http://localhost:${this.core.PORT}`).origin;
     if (this.isProduction) this.checkProduction();
   }

@@ -5,7 +5,6 @@ import { ReportsModule } from '../reports/reports.module';
 import { UploadsModule } from '../uploads/uploads.module';
 import { DeckFiles } from './decks/deck-files';
 import { DeckReaders } from './decks/deck-readers';
-import { DeckReceiver } from './decks/deck-receiver';
 import { DecksController } from './decks/decks.controller';
 import { FreeSlots } from './free-slots';
 import { ListingFigures } from './listing-figures';
@@ -29,7 +28,6 @@ import { VisitedProjects } from './visited-projects';
   providers: [
     DeckFiles,
     DeckReaders,
-    DeckReceiver,
     FreeSlots,
     ListingFigures,
     ListingFunds,

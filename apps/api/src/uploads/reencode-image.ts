@@ -9,7 +9,7 @@ async function loadSharp() {
   // Only photo formats: SVG and the rest would bring large parsers within reach of any member.
   sharp.block({ operation: ['VipsForeignLoad'] });
   sharp.unblock({
-    operation: ['Jpeg', 'Png', 'Webp', 'Nsgif'].map((format) => `VipsForeignLoad${format}Buffer`),
+    operation: ['Jpeg', 'Png', 'Webp', 'Nsgif'].map((format) => `VipsForeignLoad${format}`),
   });
   return sharp;
 }
@@ -19,7 +19,7 @@ let loading: ReturnType<typeof loadSharp> | undefined;
 const oneAtATime = pLimit(1);
 
 /** An upright JPEG within the size limit. Only pixels are kept, so location and other metadata are gone. */
-export async function reencodeImage(original: Buffer) {
+export async function reencodeImage(original: Buffer | string) {
   const sharp = await (loading ??= loadSharp());
   const { longestSide, pixels } = IMAGE_LIMITS;
   try {

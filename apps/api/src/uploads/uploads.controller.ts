@@ -1,9 +1,7 @@
-import { IMAGE_LIMITS, uploadRoutes } from '@investor-network/contract/uploads';
-import { Controller, Res, StreamableFile, UploadedFile, UseInterceptors } from '@nestjs/common';
-import { FileInterceptor } from '@nestjs/platform-express';
+import { uploadRoutes } from '@investor-network/contract/uploads';
+import { Controller, Res, StreamableFile } from '@nestjs/common';
 import type { Response } from 'express';
 import { HOUR } from '../common/clock';
-import { invalid } from '../common/errors';
 import { RateLimit } from '../common/rate-limits';
 import { Route, type Input } from '../common/route';
 import { UploadsService } from './uploads.service';
@@ -14,13 +12,8 @@ export class UploadsController {
 
   @Route(uploadRoutes.upload)
   @RateLimit({ limit: 120, per: HOUR })
-  @UseInterceptors(FileInterceptor('file', { limits: { fileSize: IMAGE_LIMITS.bytes, files: 1, fields: 4 } }))
-  upload(
-    { caller }: Input<typeof uploadRoutes.upload>,
-    @UploadedFile() file: Express.Multer.File | undefined,
-  ) {
-    if (!file) throw invalid('Send the image as the multipart field "file"', 'file');
-    return this.uploads.store(caller.id, file.buffer);
+  upload({ caller, file }: Input<typeof uploadRoutes.upload>) {
+    return this.uploads.store(caller.id, file.path);
   }
 
   @Route(uploadRoutes.read)

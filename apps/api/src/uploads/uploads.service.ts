@@ -43,7 +43,8 @@ export class UploadsService implements OnModuleInit {
     );
   }
 
-  async store(ownerId: string, original: Buffer): Promise<UploadedImage> {
+  /** Takes an image's bytes or its file's path. */
+  async store(ownerId: string, original: Buffer | string): Promise<UploadedImage> {
     const { content, width, height } = await reencodeImage(original);
     const upload = { id: randomUUID(), ownerId, width, height, createdAt: this.clock.now() };
     // The record comes first, so that a crash leaves no file that nothing would prune.

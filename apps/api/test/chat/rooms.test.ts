@@ -147,7 +147,7 @@ it('gives an attachment only to those in its room, and takes none over the limit
   const upload = (member, bytes) => member.post(path).attach('file', Buffer.alloc(bytes), 'page.html');
   const { body } = await upload(ada, CHAT_LIMITS.attachmentBytes).expect(201);
   expect((await upload(ada, CHAT_LIMITS.attachmentBytes + 1).expect(413)).body.message).toContain(
-    'attachment 25 MB',
+    'attachment is too large. It can have at most 25 MB',
   );
   await upload(eve, 1).expect(404);
 

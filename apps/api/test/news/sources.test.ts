@@ -1,3 +1,6 @@
+import { NEWS_LIMITS } from '@investor-network/contract/news';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { INDUSTRIES, REGIONS, TOPICS } from '@investor-network/contract/vocabulary';
 import { beforeAll, expect, it } from 'vitest';
 import { DEFAULT_SOURCES } from '../../src/news/sources/default-sources';
@@ -73,6 +76,10 @@ it('imports OPML from every folder, and says what it left out', async () => {
   );
 
   expect((await importOpml('name,url').expect(400)).body.message).toBe('This is not an OPML file');
+  expect((await importOpml(' '.repeat(NEWS_LIMITS.opmlBytes + 1)).expect(413)).body.message).toBe(
+    'The OPML file is too large. It can have at most 1 MB',
+  );
+  expect(readdirSync(join(api.env.DATA_DIR, 'incoming'))).toEqual([]);
   const tooMany = `<opml><body>${'<outline text="Same" xmlUrl="https://same.example/"/>'.repeat(501)}</body></opml>`;
   expect((await importOpml(tooMany).expect(400)).body.message).toContain('at most 500');
 });

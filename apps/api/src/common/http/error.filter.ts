@@ -1,6 +1,4 @@
-import { CHAT_LIMITS } from '@investor-network/contract/chat';
 import type { ErrorBody } from '@investor-network/contract/errors';
-import { IMAGE_LIMITS } from '@investor-network/contract/uploads';
 import { Catch, HttpException, Logger, type ArgumentsHost, type ExceptionFilter } from '@nestjs/common';
 import type { Request, Response } from 'express';
 import { STATUS_CODES } from 'node:http';
@@ -9,7 +7,7 @@ import { ApiError, RateLimitError } from '../errors';
 import { hasErrorCode } from '../operator-error';
 
 export const JSON_BODY_KILOBYTES = 512;
-const TOO_LARGE = `The request is too large. JSON can have ${JSON_BODY_KILOBYTES} KB, an image ${IMAGE_LIMITS.bytes / 2 ** 20} MB, and a chat attachment ${CHAT_LIMITS.attachmentBytes / 2 ** 20} MB`;
+const TOO_LARGE = `The request is too large. JSON can have ${JSON_BODY_KILOBYTES} KB`;
 
 const logger = new Logger('Errors');
 

@@ -12,7 +12,7 @@ import { Sockets } from '../../common/realtime/sockets';
 import { Database } from '../../database/database';
 import { ProjectRecords } from '../project-records';
 import { refuseIfRemoved } from '../project-state';
-import type { ReceivedDeck } from './deck-receiver';
+import type { ReceivedDeck } from './check-deck';
 
 const REMOVE_IF_UNUSED = defineJob<string>('decks.remove-file', 'outbound');
 

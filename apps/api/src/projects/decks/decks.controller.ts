@@ -1,14 +1,14 @@
 import { deckRoutes } from '@investor-network/contract/decks';
-import { Controller, Req, Res, StreamableFile } from '@nestjs/common';
-import type { Request, Response } from 'express';
+import { Controller, Res, StreamableFile } from '@nestjs/common';
+import type { Response } from 'express';
 import { HOUR } from '../../common/clock';
 import { RateLimit } from '../../common/rate-limits';
 import { Route, type Input } from '../../common/route';
 import { ProjectRecords } from '../project-records';
 import { refuseIfRemoved } from '../project-state';
+import { checkDeck } from './check-deck';
 import { DeckFiles, type OpenedDeck } from './deck-files';
 import { DeckReaders } from './deck-readers';
-import { DeckReceiver } from './deck-receiver';
 
 /** Always a download, so that nothing in the file runs under this server's address. */
 function asDownload({ name, bytes, content }: OpenedDeck, response: Response): StreamableFile {
@@ -21,20 +21,15 @@ function asDownload({ name, bytes, content }: OpenedDeck, response: Response): S
 export class DecksController {
   constructor(
     private readonly records: ProjectRecords,
-    private readonly receiver: DeckReceiver,
     private readonly decks: DeckFiles,
     private readonly readers: DeckReaders,
   ) {}
 
   @Route(deckRoutes.upload)
   @RateLimit({ limit: 30, per: HOUR })
-  async upload(
-    { caller, params: { id } }: Input<typeof deckRoutes.upload>,
-    @Req() request: Request,
-    @Res({ passthrough: true }) response: Response,
-  ) {
+  async upload({ caller, params: { id }, file }: Input<typeof deckRoutes.upload>) {
     refuseIfRemoved(await this.records.own(caller.id, id));
-    return this.receiver.receive(request, response, (deck) => this.decks.replace(caller.id, id, deck));
+    return this.decks.replace(caller.id, id, await checkDeck(file));
   }
 
   @Route(deckRoutes.read)
