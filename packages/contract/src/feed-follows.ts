@@ -25,7 +25,7 @@ export const followFormSchema = z.object({
   alert: followShape.alert.default(false),
 });
 
-export const followChangeSchema = z.object(followShape).partial();
+export const followChangeSchema = z.object(followShape).partial().prefault({});
 
 export const followSchema = z.object({
   id: idSchema,
@@ -58,7 +58,7 @@ export const followRoutes = {
   companies: route({
     method: 'GET',
     path: '/feed/companies',
-    query: z.object({ q: lineOfText('The search', { max: COMPANY_NAME_LENGTH.max }) }),
+    query: z.object({ q: lineOfText('The search', { max: COMPANY_NAME_LENGTH.max }).default('') }),
     answer: z.object({ items: z.array(z.object({ name: z.string(), key: z.string() })) }),
   }),
 };

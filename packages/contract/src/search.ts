@@ -76,9 +76,9 @@ function wordOf(word: Word, mayBeUnfinished: boolean, { isForNames }: SearchOpti
   }
   const whole = word.joined ? phraseOf([word]) : { term: stemOf(part) };
   const prefix = word.joined ?? part;
-  // Three capitals are an abbreviation, so "WHO" does not find "wholesale".
-  const shortest = word.isName[0] ? SHORTEST_PREFIX + 1 : SHORTEST_PREFIX;
-  if (!mayBeUnfinished || prefix.length < shortest || !/\p{L}$/u.test(prefix)) return whole;
+  // "WHO" is a whole name, and "C++" and "3.5" are whole words.
+  if (!mayBeUnfinished || prefix.length < SHORTEST_PREFIX || isStopWord(prefix) || !/\p{L}$/u.test(prefix))
+    return whole;
   return 'term' in whole && whole.term === prefix ? { prefix } : anyOf([whole, { prefix }]);
 }
 

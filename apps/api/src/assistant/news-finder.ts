@@ -1,11 +1,11 @@
 import type { AssistantJob } from '@investor-network/contract/assistant';
 import type { FeedNews, FeedPage } from '@investor-network/contract/feed';
 import { FACETS, feedQuerySchema, type FeedQuery } from '@investor-network/contract/feed-filter';
+import { wordsOf as searchWordsOf } from '@investor-network/contract/search-words';
 import type { Tags } from '@investor-network/contract/vocabulary';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
 import { FeedReader } from '../feed/feed-reader';
-import { plainWords } from '../feed/search-terms';
 import { MembersService } from '../members/members.service';
 import type { Project } from '../projects/project.entity';
 import { tagText } from '../tagging/tag-text';
@@ -34,7 +34,10 @@ interface Subject {
 }
 
 const firstWithAny = <Tag>(...lists: Tag[][]) => lists.find((list) => list.length > 0) ?? [];
-const wordsOf = (text: string) => plainWords(text).match(/(?<!\S)\p{L}\S{2,39}(?!\S)/gu) ?? [];
+const wordsOf = (text: string) =>
+  searchWordsOf(text)
+    .map(({ parts, joined }) => joined ?? parts.join(''))
+    .filter((word) => /^\p{L}.{2,39}$/u.test(word));
 
 /** Chooses stored news for a request by reading the member's own feed, so muted sources stay out. */
 @Injectable()

@@ -3,26 +3,44 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { conflict } from '../common/errors';
 import { Jobs } from '../common/jobs/jobs';
+import { Broadcast } from '../common/realtime/broadcast';
 import { Database } from '../database/database';
+import { memberRowsSql } from '../members/member-sql';
 import { FeedAlerts } from './feed-alerts';
-import { FeedAnnouncer } from './feed-announcer';
+import { INDEX_CHANGED } from './feed-events';
+import { FeedRebuild, type Rebuilder } from './feed-rebuild';
 import type { IndexItem } from './index-item';
-import { indexRow, UPSERT_ROWS } from './index-row';
-import { bitOfKind } from './tag-bits';
+import { indexRow, memberIdOf, UPSERT_ROWS } from './index-row';
+
+/** What the feed already knows of an item that is being put. */
+interface Known {
+  id: string;
+  memberName: string | null;
+  /** These three are null for an item that is not in the feed yet. */
+  kind: FeedKind | null;
+  batchId: number | null;
+  publishedAt: Date | null;
+}
 
 /** How features put their items into the feed. Every call joins the caller's transaction. */
 @Injectable()
 export class FeedIndex implements OnModuleInit {
   constructor(
     private readonly database: Database,
-    private readonly announcer: FeedAnnouncer,
+    private readonly broadcast: Broadcast,
     private readonly alerts: FeedAlerts,
+    private readonly rebuild: FeedRebuild,
     private readonly jobs: Jobs,
     private readonly clock: Clock,
   ) {}
 
   onModuleInit(): void {
     this.jobs.schedule('feed.tidy', '10 3 * * *', () => this.tidy());
+  }
+
+  /** Says how to put these items again from their own records, as `feed reindex` does. */
+  onRebuild(kind: FeedKind, rebuilder: Rebuilder): void {
+    this.rebuild.register(kind, rebuilder);
   }
 
   /** Adds items or rewrites them. Of several with one id, the last counts. */
@@ -33,36 +51,42 @@ export class FeedIndex implements OnModuleInit {
     );
     if (items.length === 0) return;
     await this.database.transaction(async () => {
-      const stored = await this.storedPlaces(items);
+      const known = await this.knownOf(items);
       const now = this.clock.now();
       const rows = [];
-      let batchId: number | undefined;
+      const alerting = [];
+      let newBatchId: number | undefined;
       for (const item of items) {
-        const known = stored.get(item.id);
+        const stored = known.get(item.id);
         // A project's id is chosen by its owner's app, and must not take over another item.
-        if (known && !(known.kindBits & bitOfKind(item.kind))) throw conflict('This id is already in use');
-        let place = known?.place;
+        if (stored?.kind && stored.kind !== item.kind) throw conflict('This id is already in use');
+        let { batchId, publishedAt } = stored ?? {};
         const isProject = item.kind === 'project';
-        if (!place || (isProject && item.publishedAt > place.publishedAt)) {
-          batchId ??= await this.openBatch(now);
-          place = { batchId, publishedAt: isProject || item.publishedAt < now ? item.publishedAt : now };
-          if (isProject) await this.alerts.raise(item.id);
+        if (!batchId || !publishedAt || (isProject && item.publishedAt > publishedAt)) {
+          batchId = newBatchId ??= await this.openBatch(now);
+          publishedAt = isProject || item.publishedAt < now ? item.publishedAt : now;
+          if (isProject) alerting.push({ ...item, publishedAt });
         }
-        rows.push(indexRow({ ...item, publishedAt: place.publishedAt }, place.batchId));
+        if (item.kind === 'news' && item.isFresh) alerting.push({ ...item, publishedAt });
+        rows.push(indexRow({ ...item, publishedAt }, batchId, stored?.memberName ?? ''));
       }
       await this.database.rows(UPSERT_ROWS, [JSON.stringify(rows)]);
-      this.database.afterCommit(() => this.mergePendingWords());
+      await this.alerts.raise(alerting);
+      await this.broadcast.send(INDEX_CHANGED, undefined);
+      this.database.afterCommit(() => this.mergePendingTerms());
     });
   }
 
-  /** For good, with their saves and likes. A project that has only expired stays, and is hidden on reading. */
+  /** For good, with their saves and likes. A project that has only ended stays, for those who saved it. */
   async remove(kind: FeedKind, ids: string[]): Promise<void> {
     await this.database.transaction(async () => {
       const removed = await this.database.rows<{ id: string }>(
-        'DELETE FROM feed_items WHERE id = ANY($1) AND kind_bits & $2 <> 0 RETURNING id',
-        [ids, bitOfKind(kind)],
+        'DELETE FROM feed_items WHERE id = ANY($1) AND kind = $2 RETURNING id',
+        [ids, kind],
       );
-      if (kind === 'project') for (const { id } of removed) await this.alerts.withdraw(id);
+      if (removed.length === 0) return;
+      await this.alerts.withdraw(removed.map(({ id }) => id));
+      await this.broadcast.send(INDEX_CHANGED, undefined);
     });
   }
 
@@ -101,41 +125,35 @@ export class FeedIndex implements OnModuleInit {
     return new Set((await this.saveCounts(ids)).keys());
   }
 
-  /** Searches find pending words too, only more slowly, so nothing waits. The next put makes up for a failure. */
-  private mergePendingWords(): void {
-    this.database.rows(`SELECT gin_clean_pending_list('feed_items_by_word')`).catch(() => undefined);
+  /** Pages find pending terms too, only more slowly, so nothing waits. The next put makes up for a failure. */
+  private mergePendingTerms(): void {
+    this.database.rows(`SELECT gin_clean_pending_list('feed_index_by_term')`).catch(() => undefined);
   }
 
-  private async storedPlaces(items: IndexItem[]) {
-    const stored = await this.database.rows<{
-      id: string;
-      publishedAt: Date;
-      batchId: number;
-      kindBits: number;
-    }>(
-      `SELECT id, published_at AS "publishedAt", batch_id AS "batchId", kind_bits AS "kindBits"
-       FROM feed_items WHERE id = ANY($1)`,
-      [items.map(({ id }) => id)],
+  private async knownOf(items: IndexItem[]): Promise<Map<string, Known>> {
+    const known = await this.database.rows<Known>(
+      `SELECT given.id, kind, batch_id AS "batchId", published_at AS "publishedAt",
+         (SELECT display_name FROM ${memberRowsSql} member WHERE member.id = member_id) AS "memberName"
+       FROM unnest($1::uuid[], $2::uuid[]) given (id, member_id) LEFT JOIN feed_items USING (id)`,
+      [items.map(({ id }) => id), items.map(memberIdOf)],
     );
-    return new Map(stored.map(({ id, kindBits, ...place }) => [id, { kindBits, place }]));
+    return new Map(known.map((row) => [row.id, row]));
   }
 
   private async openBatch(now: Date): Promise<number> {
-    await this.announcer.announce();
     const sql = 'INSERT INTO feed_batches (arrived_at) VALUES ($1) RETURNING id';
     return (await this.database.one<{ id: number }>(sql, [now])).id;
   }
 
-  /** Spares reads from skipping over expired projects, and drops emptied batches. The last one holds the marker. */
+  /** The last batch stays, because it holds the marker. No instance reads changes that are over a day old. */
   private async tidy(): Promise<void> {
-    await this.database.rows(
-      `UPDATE feed_items SET combinations = '{}'
-       WHERE owner_id IS NOT NULL AND expires_at <= $1 AND combinations <> '{}'`,
-      [this.clock.now()],
-    );
     await this.database.rows(
       `DELETE FROM feed_batches batch WHERE arrival < (SELECT max(arrival) FROM feed_batches)
          AND NOT EXISTS (SELECT FROM feed_items WHERE batch_id = batch.id)`,
+    );
+    await this.database.rows(`DELETE FROM feed_changes WHERE logged_at < now() - interval '2 days'`);
+    await this.database.rows(
+      'DELETE FROM feed_companies company WHERE NOT EXISTS (SELECT FROM feed_names WHERE key = company.key)',
     );
   }
 }

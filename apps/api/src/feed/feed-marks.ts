@@ -24,8 +24,8 @@ export class FeedMarks implements OnModuleInit {
     this.accountData.register({
       name: 'saves',
       download: download(
-        `SELECT id, cards[1]::json ->> 'kind' AS kind, cards[1]::json ->> 'url' AS url, saved_at AS "savedAt"
-         FROM feed_saves JOIN feed_items ON id = item_id WHERE member_id = $1 ORDER BY saved_at`,
+        `SELECT id, kind, cards[1]::json ->> 'url' AS url, saved_at AS "savedAt"
+         FROM feed_saves JOIN feed_items ON id = item_id LEFT JOIN feed_index USING (id) WHERE member_id = $1 ORDER BY saved_at`,
       ),
     });
     this.accountData.register({
@@ -35,7 +35,7 @@ export class FeedMarks implements OnModuleInit {
   }
 
   async save(memberId: string, id: string): Promise<void> {
-    if (!(await this.reader.item(memberId, id))) throw notFound('item');
+    if (!(await this.reader.item(memberId, id, { withEnded: true }))) throw notFound('item');
     await this.database.rows(`INSERT INTO feed_saves SELECT $1, id, $3 ${STILL_THERE}`, [
       memberId,
       id,

@@ -1,13 +1,18 @@
 import type { MutedSources } from '@investor-network/contract/feed';
+import { tagTerm } from '@investor-network/contract/feed-terms';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { notFound } from '../common/errors';
+import { Broadcast } from '../common/realtime/broadcast';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
+import { toTsQuery } from '../search/text-search';
+import { CHOICES_CHANGED } from './feed-events';
 
 @Injectable()
 export class FeedMutes implements OnModuleInit {
   constructor(
     private readonly database: Database,
+    private readonly broadcast: Broadcast,
     private readonly accountData: AccountData,
   ) {}
 
@@ -19,12 +24,14 @@ export class FeedMutes implements OnModuleInit {
   async mute(memberId: string, sourceId: string): Promise<void> {
     const mute = await this.database.first(
       `INSERT INTO feed_mutes
-       SELECT $1, $2::uuid, cards[array_position(source_ids, $2)]::json #>> '{source,name}'
-       FROM feed_items WHERE source_ids @> ARRAY[$2::uuid] ORDER BY published_at DESC LIMIT 1
+       SELECT $1, $2::uuid, cards[array_position(origin_ids, $2)]::json #>> '{source,name}'
+       FROM feed_index WHERE origin_ids @> ARRAY[$2::uuid] AND terms @@ $3::tsquery
+       ORDER BY published_at DESC LIMIT 1
        ON CONFLICT (member_id, source_id) DO UPDATE SET source_name = excluded.source_name RETURNING source_id`,
-      [memberId, sourceId],
+      [memberId, sourceId, toTsQuery({ term: tagTerm('kinds', 'news') })],
     );
     if (!mute) throw notFound('source');
+    await this.broadcast.send(CHOICES_CHANGED, { memberId });
   }
 
   async unmute(memberId: string, sourceId: string): Promise<void> {
@@ -32,6 +39,7 @@ export class FeedMutes implements OnModuleInit {
       memberId,
       sourceId,
     ]);
+    await this.broadcast.send(CHOICES_CHANGED, { memberId });
   }
 
   list(memberId: string): Promise<MutedSources['items']> {

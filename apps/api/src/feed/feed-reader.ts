@@ -1,99 +1,93 @@
 import type { FeedItem } from '@investor-network/contract/feed';
-import type { FeedFilter, FeedQuery } from '@investor-network/contract/feed-filter';
+import { filterFromQuery, type FeedQuery } from '@investor-network/contract/feed-filter';
+import { filterCondition } from '@investor-network/contract/feed-terms';
+import { isAlways } from '@investor-network/contract/search-condition';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
-import { positionOf, toPage } from '../common/paging';
+import { positionOf, toPage, type Position } from '../common/paging';
 import type { JsonText } from '../common/route';
-import { FeedQueries, filterParameters } from './feed-queries';
-import { PAGE_STATEMENTS } from './page-statements';
-import { searchTags, searchWindows } from './search-terms';
-import type { FeedStatement, Parameters } from './statement';
-import { bitOfKind, halvesOf, placesOfFilter } from './tag-bits';
+import { Database } from '../database/database';
+import { toTsQuery } from '../search/text-search';
+import { Arrivals } from './counts/arrivals';
+import { conditionIn, FeedScopes, filterIn, keysIn, type Scope } from './feed-scopes';
+import { itemJson, type ItemRow } from './pages/item-json';
+import { PAGE_STATEMENTS } from './pages/page-statements';
+import { periodCondition } from './pages/period-condition';
+import type { FeedStatement, Parameters } from './pages/statement';
 
-/**
- * Passing over this many items costs about as much as reading one list. A filter of several lists first tries as
- * many of the newest items as its lists would cost, so it never pays much over twice the cheaper way.
- */
-const TRIES_A_LIST = 50;
-/** What so many items hardly match has nearly empty lists, and those are cheap. */
-const MOST_TRIES = 8000;
-const [POST, PROJECT] = [bitOfKind('post'), bitOfKind('project')];
-
-interface ItemRow {
+interface Rows {
   marker: number;
-  id: string;
-  time: number;
-  card: string;
-  /** Null inside the transaction that puts the item. */
-  arrival: number | null;
-  saved: boolean;
-  liked: boolean;
-  kind_bits: number;
-  like_count: number;
-  comment_count: number;
-  member: string | null;
+  rows: ItemRow[];
 }
-type PageRow = ItemRow | { marker: number; id: null };
 
-/** Adds the reader's own part to the stored JSON. Parsing and writing it all again would cost more than the query. */
-function itemJson(row: ItemRow): string {
-  const start = `${row.card.slice(0, -1)},"arrival":${row.arrival ?? row.marker + 1},"saved":${row.saved}`;
-  if (row.kind_bits & PROJECT) return `${start},"owner":${row.member}}`;
-  if (!(row.kind_bits & POST)) return `${start}}`;
-  const reactions = `"liked":${row.liked},"likeCount":${row.like_count},"commentCount":${row.comment_count}`;
-  return `${start},"author":${row.member},${reactions}}`;
-}
+const newestFirst = (one: Position, other: Position) =>
+  other.at.getTime() - one.at.getTime() || Number(one.id < other.id) - Number(one.id > other.id);
 
 @Injectable()
 export class FeedReader {
   constructor(
-    private readonly queries: FeedQueries,
+    private readonly database: Database,
+    private readonly scopes: FeedScopes,
+    private readonly arrivals: Arrivals,
     private readonly clock: Clock,
   ) {}
 
-  /** A `FeedPage`, as JSON text. */
+  /** A `FeedPage`. */
   async page(memberId: string, query: FeedQuery): Promise<JsonText> {
-    const before = positionOf(query.cursor);
-    const filter = await this.queries.filterOf(memberId, query);
-    const [statement, particulars] = this.route(filter, query, before.at);
-    const rows = await this.queries.rows<PageRow>(statement, memberId, {
-      ...filterParameters(filter),
-      ...particulars,
-      before_time: before.at,
-      before_id: before.id,
-      limit: query.limit + 1,
-    });
+    const scope = await this.scopes.of(memberId, query);
+    const { marker, rows } = await this.rowsOfPage(memberId, query, scope);
     const { items, nextCursor } = toPage(
-      rows.filter((row) => row.id !== null),
+      rows,
       query.limit,
       ({ time, id }) => ({ at: new Date(time), id }),
-      itemJson,
+      (row) => itemJson(row, scope),
     );
-    return `{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)},"marker":${rows[0]?.marker}}` as JsonText;
+    return `{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)},"marker":${marker}}` as JsonText;
   }
 
-  /** Those that the member may open, newest first. */
-  async items(memberId: string, ids: string[]): Promise<FeedItem[]> {
-    const rows = await this.queries.rows<PageRow>(PAGE_STATEMENTS.items, memberId, { items: ids });
-    return rows.filter((row) => row.id !== null).map((row) => JSON.parse(itemJson(row)) as FeedItem);
+  /** Those that the member may open, newest first. Mutes do not count here. */
+  async items(memberId: string, ids: string[], { withEnded = false } = {}): Promise<FeedItem[]> {
+    const { rows } = await this.read(PAGE_STATEMENTS.byId, { member: memberId, ids });
+    const items = rows.map((row) => JSON.parse(itemJson(row)) as FeedItem);
+    return items.filter((item) => withEnded || item.kind !== 'project' || !item.ended);
   }
 
-  async item(memberId: string, id: string): Promise<FeedItem | undefined> {
-    return (await this.items(memberId, [id]))[0];
+  async item(memberId: string, id: string, options?: { withEnded: boolean }): Promise<FeedItem | undefined> {
+    return (await this.items(memberId, [id], options))[0];
   }
 
-  private route(filter: FeedFilter, { scope, since }: FeedQuery, before: Date): [FeedStatement, Parameters] {
-    if (scope === 'saved') return [PAGE_STATEMENTS.saved, {}];
-    if (since !== undefined) return [PAGE_STATEMENTS.arrived, { since }];
-    const places = placesOfFilter(filter);
-    if (filter.search !== '') {
-      const now = this.clock.now();
-      const windows = searchWindows(before < now ? before : now);
-      return [PAGE_STATEMENTS.search, { ...windows, tag_words: searchTags(places) }];
+  /** One row more than the page holds, if there is one. */
+  private async rowsOfPage(member: string, query: FeedQuery, scope: Scope): Promise<Rows> {
+    const before = positionOf(query.cursor);
+    const filter = filterFromQuery(query);
+    const limit = query.limit + 1;
+    const page = { member, limit, before_time: before.at, before_id: before.id, name_keys: keysIn(scope) };
+    const isList = query.scope !== 'saved' && query.since === undefined;
+    if (isList && scope.companies && isAlways(filterCondition(filterIn(scope, filter))))
+      return this.read(PAGE_STATEMENTS.naming, page);
+
+    const condition = conditionIn(scope, filter);
+    if (query.scope === 'saved')
+      return this.read(PAGE_STATEMENTS.saved, { ...page, condition: toTsQuery(condition) });
+    if (query.since === undefined) {
+      const conditions = { condition: toTsQuery(condition), period_condition: periodCondition(condition) };
+      return this.read(PAGE_STATEMENTS.matching, { ...page, ...conditions });
     }
-    const halves = halvesOf(places);
-    const lists = halves.upper_halves.length * halves.lower_halves.length;
-    const tries = Math.min(lists * TRIES_A_LIST, MOST_TRIES);
-    return [PAGE_STATEMENTS[lists === 1 ? 'oneList' : 'manyLists'], { ...halves, tries }];
+
+    const arrived = await this.arrivals.for(member);
+    const ids = arrived
+      .since(query.since, condition)
+      .map(({ id, publishedAt }) => ({ id, at: new Date(publishedAt) }))
+      .filter((position) => newestFirst(before, position) < 0)
+      .sort(newestFirst)
+      .slice(0, limit)
+      .map(({ id }) => id);
+    return { ...(await this.read(PAGE_STATEMENTS.byId, { ...page, ids })), marker: arrived.marker };
+  }
+
+  private async read(statement: FeedStatement, given: Parameters): Promise<Rows> {
+    const values = statement.values({ now: this.clock.now(), ...given });
+    const rows = await this.database.rows<ItemRow | { marker: number; id: null }>(statement.sql, values);
+    return { marker: rows[0]?.marker ?? 0, rows: rows.filter((row) => row.id !== null) };
   }
 }

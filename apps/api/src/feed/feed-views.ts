@@ -1,4 +1,6 @@
-import type { FeedFilter } from '@investor-network/contract/feed-filter';
+import { NEW_COUNT_MAX } from '@investor-network/contract/feed';
+import { NO_FILTER, type FeedFilter } from '@investor-network/contract/feed-filter';
+import { filterCondition } from '@investor-network/contract/feed-terms';
 import {
   type FeedView,
   VIEW_LIMITS,
@@ -7,24 +9,24 @@ import {
 } from '@investor-network/contract/feed-views';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { ApiError, conflict, notFound } from '../common/errors';
+import { Broadcast } from '../common/realtime/broadcast';
 import { Database } from '../database/database';
 import { violates } from '../database/database-errors';
 import { AccountData } from '../members/account-data';
-import { MARKER } from './conditions';
-import { countOfNew } from './count-statements';
-import { FeedQueries, filterParameters } from './feed-queries';
-import { statement } from './statement';
+import { Arrivals } from './counts/arrivals';
+import { CHOICES_CHANGED } from './feed-events';
+import { MARKER_SQL } from './visibility-sql';
 
-const VIEWS = statement(
-  'views',
-  `SELECT id, name, filter, alert, false AS "alertOnNews", seen_marker AS "seenMarker", ${countOfNew('view.seen_marker', 'view.')} AS "newCount"
-   FROM feed_views view WHERE member_id = :member AND id = coalesce(:view, id) ORDER BY position`,
-);
+type StoredView = Omit<FeedView, 'newCount'>;
 
-const FILTER_COLUMNS = 'filter, kind_bits, industry_bits, region_bits, topic_bits, words';
-const filterFrom = (parameter: string) =>
-  `SELECT ${FILTER_COLUMNS} FROM json_populate_record(NULL::feed_views, ${parameter})`;
-const storedFilter = (filter: FeedFilter) => JSON.stringify({ filter, ...filterParameters(filter) });
+const VIEWS = {
+  name: 'feed-views',
+  text: `SELECT id, name, filter, alert, alert_on_news AS "alertOnNews", seen_marker AS "seenMarker"
+    FROM feed_views WHERE member_id = $1 ORDER BY position`,
+};
+
+/** A stored filter lacks the lists that were added after it was saved. */
+export const wholeFilter = (stored: Partial<FeedFilter>): FeedFilter => ({ ...NO_FILTER, ...stored });
 
 function explainTakenName(error: unknown): never {
   const message = 'You already have a view with this name';
@@ -38,60 +40,82 @@ function explainTakenName(error: unknown): never {
 export class FeedViews implements OnModuleInit {
   constructor(
     private readonly database: Database,
-    private readonly queries: FeedQueries,
+    private readonly arrivals: Arrivals,
+    private readonly broadcast: Broadcast,
     private readonly accountData: AccountData,
   ) {}
 
   onModuleInit(): void {
-    this.accountData.register({ name: 'views', download: (memberId) => this.list(memberId) });
+    this.accountData.register({ name: 'views', download: (memberId) => this.stored(memberId) });
   }
 
-  list(memberId: string): Promise<FeedView[]> {
-    return this.queries.rows(VIEWS, memberId);
+  async list(memberId: string): Promise<FeedView[]> {
+    return this.withCounts(memberId, await this.stored(memberId));
   }
 
-  async create(memberId: string, { name, filter, alert }: ViewForm): Promise<FeedView> {
+  /** Each view with what an item must meet to be in it. */
+  async conditions(memberId: string) {
+    return (await this.stored(memberId)).map((view) => ({
+      ...view,
+      condition: filterCondition(view.filter),
+    }));
+  }
+
+  async create(memberId: string, { name, filter, alert, alertOnNews }: ViewForm): Promise<FeedView> {
     const created = await this.database
-      .transaction(async () => {
-        // Requests take turns, so that they cannot pass the limit together.
-        await this.database.rows('SELECT FROM members WHERE id = $1 FOR NO KEY UPDATE', [memberId]);
-        return this.database.first<{ id: string }>(
-          `INSERT INTO feed_views (member_id, name, alert, seen_marker, ${FILTER_COLUMNS})
-           SELECT $1, $2, $3, ${MARKER}, * FROM (${filterFrom('$4')}) given
-           WHERE (SELECT count(*) FROM feed_views WHERE member_id = $1) < $5 RETURNING id`,
-          [memberId, name, alert, storedFilter(filter), VIEW_LIMITS.perMember],
-        );
-      })
+      .lock(`views of ${memberId}`, () =>
+        this.database.first<{ id: string }>(
+          `INSERT INTO feed_views (member_id, name, filter, alert, alert_on_news, seen_marker)
+           SELECT $1, $2, $3, $4, $5, ${MARKER_SQL}
+           WHERE (SELECT count(*) FROM feed_views WHERE member_id = $1) < $6 RETURNING id`,
+          [memberId, name, filter, alert, alertOnNews, VIEW_LIMITS.perMember],
+        ),
+      )
       .catch(explainTakenName);
     if (!created)
       throw conflict(`You can keep ${VIEW_LIMITS.perMember} views. Delete one first`, 'too_many_views');
-    return this.find(memberId, created.id);
+    return this.changed(memberId, created.id);
   }
 
-  async change(
-    memberId: string,
-    id: string,
-    { name, filter, alert, seenMarker }: ViewChange,
-  ): Promise<FeedView> {
+  async change(memberId: string, id: string, { seenMarker = 0, ...change }: ViewChange): Promise<FeedView> {
+    // A new revision tells the alerts to read the view again, which being seen does not call for.
+    const revision = Object.keys(change).length > 0 ? ', revision = DEFAULT' : '';
     await this.database
       .rows(
-        `UPDATE feed_views SET name = coalesce($3, name), alert = coalesce($4, alert),
-           seen_marker = greatest(seen_marker, least($5::bigint, ${MARKER}))
-           ${filter ? `, (${FILTER_COLUMNS}) = (${filterFrom('$6')})` : ''}
+        `UPDATE feed_views SET name = coalesce($3, name), filter = coalesce($4, filter), alert = coalesce($5, alert),
+           alert_on_news = coalesce($6, alert_on_news),
+           seen_marker = greatest(seen_marker, least($7::bigint, ${MARKER_SQL})) ${revision}
          WHERE member_id = $1 AND id = $2`,
-        [memberId, id, name, alert, seenMarker ?? 0, ...(filter ? [storedFilter(filter)] : [])],
+        [memberId, id, change.name, change.filter, change.alert, change.alertOnNews, seenMarker],
       )
       .catch(explainTakenName);
-    return this.find(memberId, id);
+    return this.changed(memberId, id);
   }
 
   async delete(memberId: string, id: string): Promise<void> {
     await this.database.rows('DELETE FROM feed_views WHERE member_id = $1 AND id = $2', [memberId, id]);
+    await this.broadcast.send(CHOICES_CHANGED, { memberId });
   }
 
-  private async find(memberId: string, id: string): Promise<FeedView> {
-    const [view] = await this.queries.rows<FeedView>(VIEWS, memberId, { view: id });
+  private async changed(memberId: string, id: string): Promise<FeedView> {
+    const stored = (await this.stored(memberId)).filter((view) => view.id === id);
+    const [view] = await this.withCounts(memberId, stored);
     if (!view) throw notFound('view');
+    await this.broadcast.send(CHOICES_CHANGED, { memberId });
     return view;
+  }
+
+  private async stored(memberId: string): Promise<StoredView[]> {
+    const views = await this.database.rows<StoredView>(VIEWS, [memberId]);
+    return views.map((view) => ({ ...view, filter: wholeFilter(view.filter) }));
+  }
+
+  private async withCounts(memberId: string, views: StoredView[]): Promise<FeedView[]> {
+    if (views.length === 0) return [];
+    const arrived = await this.arrivals.for(memberId);
+    return views.map((view) => ({
+      ...view,
+      newCount: arrived.since(view.seenMarker, filterCondition(view.filter), NEW_COUNT_MAX).length,
+    }));
   }
 }

@@ -2,7 +2,7 @@ import { feedRoutes } from '@investor-network/contract/feed';
 import { Controller } from '@nestjs/common';
 import { notFound } from '../common/errors';
 import { Route, type Input } from '../common/route';
-import { FeedCounter } from './feed-counter';
+import { FeedCounter } from './counts/feed-counter';
 import { FeedReader } from './feed-reader';
 
 @Controller()
@@ -24,7 +24,7 @@ export class FeedController {
 
   @Route(feedRoutes.newCount)
   newCount({ caller, query }: Input<typeof feedRoutes.newCount>) {
-    return this.counter.arrivals(caller.id, query);
+    return this.counter.newCount(caller.id, query);
   }
 
   @Route(feedRoutes.item)

@@ -1,32 +1,29 @@
 import { Module } from '@nestjs/common';
 import { NoticesModule } from '../notices/notices.module';
+import { Arrivals } from './counts/arrivals';
+import { FeedCounter } from './counts/feed-counter';
+import { LiveCountsGateway } from './counts/live-counts.gateway';
+import { RecentItems } from './counts/recent-items';
 import { FeedAlerts } from './feed-alerts';
-import { FeedAnnouncer } from './feed-announcer';
-import { FeedCounter } from './feed-counter';
+import { FeedFollows } from './feed-follows';
+import { FeedFollowsController } from './feed-follows.controller';
 import { FeedIndex } from './feed-index';
 import { FeedMarks } from './feed-marks';
 import { FeedMarksController } from './feed-marks.controller';
 import { FeedMutes } from './feed-mutes';
-import { FeedQueries } from './feed-queries';
 import { FeedReader } from './feed-reader';
+import { FeedRebuild } from './feed-rebuild';
+import { FeedScopes } from './feed-scopes';
 import { FeedViews } from './feed-views';
 import { FeedViewsController } from './feed-views.controller';
 import { FeedController } from './feed.controller';
 
+const EXPORTED = [Arrivals, FeedFollows, FeedIndex, FeedMarks, FeedMutes, FeedReader, FeedScopes, FeedViews];
+
 @Module({
   imports: [NoticesModule],
-  controllers: [FeedController, FeedMarksController, FeedViewsController],
-  providers: [
-    FeedAlerts,
-    FeedAnnouncer,
-    FeedCounter,
-    FeedIndex,
-    FeedMarks,
-    FeedMutes,
-    FeedQueries,
-    FeedReader,
-    FeedViews,
-  ],
-  exports: [FeedIndex, FeedMarks, FeedMutes, FeedReader],
+  controllers: [FeedController, FeedFollowsController, FeedMarksController, FeedViewsController],
+  providers: [...EXPORTED, FeedAlerts, FeedCounter, FeedRebuild, LiveCountsGateway, RecentItems],
+  exports: EXPORTED,
 })
 export class FeedModule {}

@@ -10,7 +10,8 @@ import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
 import { hiddenFromSql, memberRowsSql, visibleToSql } from '../members/member-sql';
 
-export interface NewNotice extends Pick<Notice, 'kind' | 'title' | 'body' | 'path'> {
+export interface NewNotice extends Pick<Notice, 'kind' | 'body' | 'path'> {
+  title: string | ((memberId: string) => string);
   /** Names the occasion, such as `comment <id>`. A member gets one notice for it, however often it is sent. */
   key: string;
   /** The other member whom it names or quotes. It is hidden with them, and deleted with them. */
@@ -31,6 +32,8 @@ export interface Fold {
   noun: string;
   /** How many things this notice adds to the number. 1 unless given. */
   size?: number;
+  /** This many notices of the kind within an hour stay apart, and only further ones fold. */
+  afterPerHour?: number;
 }
 
 export const NOTICES_SENT = defineEvent<{ key: string; memberIds: string[] }>('notices.sent');
@@ -75,19 +78,23 @@ export class NoticesService implements OnModuleInit {
   /** Gives the ids of the members who had not had it yet. */
   send(memberIds: string[], notice: NewNotice): Promise<string[]> {
     const { id, key, aboutMemberId, kind, title, body, path, fold } = notice;
+    const titles = memberIds.map(typeof title === 'string' ? () => title : title);
     return this.database.transaction(async () => {
       const sent = await this.database.rows<{ memberId: string; isQuiet: boolean }>(
         `INSERT INTO notices AS n
            (id, member_id, key, about_member_id, kind, title, body, path, created_at, fold_key, fold_noun, fold_size)
-         SELECT coalesce($9, gen_random_uuid()), recipient.id, $2, $3, $4, $5, $6, $7, $8, $10, $11, $12
-         FROM ${memberRowsSql} recipient WHERE recipient.id = ANY($1) AND ($3::uuid IS NULL
+         SELECT coalesce($9, gen_random_uuid()), recipient.id, $2, $3, $4, given.title, $6, $7, $8,
+           CASE WHEN $14 = (SELECT count(*) FROM (
+             SELECT FROM notices WHERE member_id = recipient.id AND kind = $4 AND created_at > $13 LIMIT $14
+           ) recent) THEN $10 END, $11, $12
+         FROM unnest($1::uuid[], $5::text[]) given (id, title) JOIN ${memberRowsSql} recipient USING (id) WHERE ($3::uuid IS NULL
            OR EXISTS (SELECT FROM ${memberRowsSql} m WHERE m.id = $3 AND ${visibleToSql('m', 'recipient.id')}))
          ON CONFLICT DO NOTHING RETURNING member_id AS "memberId", EXISTS (
-           SELECT FROM notices WHERE member_id = n.member_id AND fold_key = $10 AND NOT is_read AND created_at > $13
+           SELECT FROM notices WHERE member_id = n.member_id AND fold_key = n.fold_key AND NOT is_read AND created_at > $13
          ) AS "isQuiet"`,
         // prettier-ignore
-        [memberIds, key, aboutMemberId, kind, title, body, path, this.clock.now(), id,
-          fold?.key, fold?.noun, fold?.size ?? 1, this.clock.fromNow(-FOLD_QUIET)],
+        [memberIds, key, aboutMemberId, kind, titles, body, path, this.clock.now(), id,
+          fold?.key, fold?.noun, fold?.size ?? 1, this.clock.fromNow(-FOLD_QUIET), fold?.afterPerHour ?? 0],
       );
       await this.tellApps(sent);
       const pushed = memberIdsOf(sent.filter(({ isQuiet }) => !isQuiet));

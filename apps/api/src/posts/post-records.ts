@@ -1,6 +1,6 @@
 import { excerpt, plainText } from '@investor-network/contract/markdown';
 import { ALREADY_SENT, type RemoteActor } from '@investor-network/contract/posts';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { createHash, randomUUID } from 'node:crypto';
 import { Any, LessThanOrEqual, Not, type FindOptionsWhere } from 'typeorm';
 import { Clock } from '../common/clock';
@@ -26,7 +26,9 @@ function indexed(post: PostRecord): IndexedPost {
     id,
     authorId,
     industries,
+    sectors: post.sectors,
     regions,
+    countries: post.countries,
     topics,
     publishedAt: post.createdAt,
     text: [text, quotedNews?.headline, projectTitle].join('\n'),
@@ -42,13 +44,19 @@ function indexed(post: PostRecord): IndexedPost {
 
 /** Stores posts and comments, and keeps the feed's index and the event's subscribers in step. */
 @Injectable()
-export class PostRecords {
+export class PostRecords implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly index: FeedIndex,
     private readonly jobs: Jobs,
     private readonly clock: Clock,
   ) {}
+
+  onModuleInit(): void {
+    this.index.onRebuild('post', (ids) =>
+      this.database.transaction(async () => this.index.put((await this.lock({ id: Any(ids) })).map(indexed))),
+    );
+  }
 
   find(where: FindOptionsWhere<PostRecord>): Promise<PostRecord[]> {
     return this.database.manager.find(PostRecord, { where, order: { createdAt: 'ASC' } });

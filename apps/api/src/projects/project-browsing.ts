@@ -6,10 +6,9 @@ import { Clock } from '../common/clock';
 import { positionOf, toPage } from '../common/paging';
 import { Database } from '../database/database';
 import { savedBySql } from '../feed/feed-sql';
-import { plainWords } from '../feed/search-terms';
 import { hiddenFromSql, memberRowsSql, memberSummarySql } from '../members/member-sql';
+import { searchQueryOf } from '../search/text-search';
 import { isLiveSql, projectCardSql } from './project-sql';
-import { matchesWordSql } from './project-text';
 
 type Row = Omit<ListedProject, keyof ProjectCard | 'publishedAt' | 'expiresAt'> & {
   card: ProjectCard;
@@ -57,8 +56,7 @@ function filtersOf(query: BrowseQuery, bind: Bind): string[] {
       `(p.minimum_ticket IS NULL OR p.minimum_ticket <= ${bind(query.ticket)} OR p.currency <> ${bind(query.currency)})`,
     );
   if (query.ownerId) conditions.push(`p.owner_id = ${bind(query.ownerId)}`);
-  for (const word of query.q ? plainWords(query.q).trim().split(' ') : [])
-    conditions.push(word ? matchesWordSql(bind(word)) : 'false');
+  if (query.q) conditions.push(`p.words @@ ${bind(searchQueryOf(query.q))}::tsquery`);
   return conditions;
 }
 

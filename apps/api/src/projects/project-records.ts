@@ -1,17 +1,17 @@
 import { cardOf, endedCardOf } from '@investor-network/contract/project-card';
 import { publishableSchema, type DraftFields } from '@investor-network/contract/project-fields';
 import { PROJECT_EDITED, PROJECTS_CHANGED, type ProjectEdited } from '@investor-network/contract/projects';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { notFound } from '../common/errors';
 import { Jobs } from '../common/jobs/jobs';
 import { Sockets } from '../common/realtime/sockets';
 import { Database } from '../database/database';
 import { FeedIndex } from '../feed/feed-index';
-import { plainWords } from '../feed/search-terms';
 import { MembersService } from '../members/members.service';
+import { searchVectorOf } from '../search/text-search';
 import { UploadsService } from '../uploads/uploads.service';
 import { PROJECT_CHANGED, type ProjectChanged } from './project-events';
-import { searchedTextOf, wordsSql } from './project-text';
+import { searchedTextOf } from './project-text';
 import { Project } from './project.entity';
 
 export const picturesIn = (fields: Partial<DraftFields> | null | undefined): string[] =>
@@ -24,7 +24,7 @@ const picturesOf = (project: Partial<Project>) => [
 
 /** Reads and writes a project's row, and keeps its pictures, the feed, the search and subscribers in step with it. */
 @Injectable()
-export class ProjectRecords {
+export class ProjectRecords implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly members: MembersService,
@@ -33,6 +33,12 @@ export class ProjectRecords {
     private readonly jobs: Jobs,
     private readonly sockets: Sockets,
   ) {}
+
+  onModuleInit(): void {
+    this.feed.onRebuild('project', async (ids) => {
+      for (const id of ids) await this.indexAgain(id);
+    });
+  }
 
   /** Every column, for plain SQL on a busy path: making entities costs more than reading the rows. */
   columnsSql(project: string): string {
@@ -108,15 +114,26 @@ export class ProjectRecords {
     return this.sockets.sendToMembers([ownerId], PROJECT_EDITED, { id, revision } satisfies ProjectEdited);
   }
 
+  private async indexAgain(id: string): Promise<void> {
+    const ownerId = (await this.find({ id }))?.ownerId;
+    if (!ownerId) return;
+    await this.withOwnerLock(ownerId, async () => {
+      const project = await this.find({ id, ownerId });
+      if (project?.publishedAt && project.expiresAt && project.state !== 'removed')
+        await this.index(project, project.publishedAt, project.expiresAt);
+    });
+  }
+
   private async index(project: Project, publishedAt: Date, expiresAt: Date): Promise<void> {
     const { id, ownerId } = project;
     const fields = publishableSchema.parse(project);
     const { industry, sector, region, country, needs } = fields;
     const [card, text] = [cardOf(fields), searchedTextOf(fields)];
-    await this.database.rows(`UPDATE projects SET excerpt = $2, words = ${wordsSql('$3')} WHERE id = $1`, [
+    const { displayName } = await this.members.get(ownerId);
+    await this.database.rows('UPDATE projects SET excerpt = $2, words = $3 WHERE id = $1', [
       id,
       card.summary,
-      plainWords(text),
+      searchVectorOf([text, displayName].join('\n')),
     ]);
     await this.feed.put([
       {

@@ -30,10 +30,3 @@ export function writtenTextOf(project: DraftFields): string {
     .filter(Boolean)
     .join('\n\n');
 }
-
-/** Words as written, for a search that is half typed, and their stems, so that "battery" finds "batteries". */
-export const wordsSql = (text: string) =>
-  `strip(to_tsvector('simple', ${text}) || to_tsvector('english', ${text}))`;
-
-export const matchesWordSql = (word: string) =>
-  `words @@ (to_tsquery('simple', ${word}::text || ':*') || plainto_tsquery('english', ${word}))`;

@@ -1,9 +1,9 @@
-import { FEED_ARRIVED, NEW_COUNT_MAX } from '@investor-network/contract/feed';
+import { NEW_COUNT_MAX } from '@investor-network/contract/feed';
 import { VIEW_LIMITS } from '@investor-network/contract/feed-views';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { DAY } from '../../src/common/clock';
 import { FeedIndex } from '../../src/feed/feed-index';
-import { page, read, shown, useFeed } from './items';
+import { page, read, shown, useFeed, WIRE } from './items';
 
 const { api, news, post, project, put } = useFeed();
 const ago = (time: number) => new Date(api.now().getTime() - time);
@@ -18,10 +18,9 @@ beforeEach(async () => {
 });
 
 describe('what is new', () => {
-  it('announces arrivals, and counts those that fit: late ones too, but not edits or one’s own', async () => {
+  it('counts the arrivals that fit: late ones too, but not edits or one’s own', async () => {
     const [known] = await put(news());
     const { marker } = await page(reader);
-    const socket = await api.openSocket(reader);
     const [late, said] = await put(
       news({ publishedAt: ago(20 * DAY) }),
       post(author),
@@ -29,17 +28,35 @@ describe('what is new', () => {
       known,
       news({ regions: ['africa'] }),
     );
-    let announced;
-    do announced = (await socket.next(FEED_ARRIVED)).data.marker;
-    while (announced <= marker);
+    const { marker: latest } = await page(reader);
 
     const query = { region: 'europe', since: marker };
-    expect(await read(reader, '/feed/new', query)).toEqual({ count: 2, marker: announced });
+    expect(await read(reader, '/feed/new', query)).toEqual({ count: 2, marker: latest });
     expect(await shown(reader, query)).toEqual([said.id, late.id]);
-    expect(await read(reader, `/feed/items/${late.id}`)).toMatchObject({ arrival: announced });
+    expect(await read(reader, `/feed/items/${late.id}`)).toMatchObject({ arrival: latest });
     expect(await read(reader, `/feed/items/${known.id}`)).toMatchObject({ arrival: marker });
-    expect((await read(reader, '/feed/new', { since: announced })).count).toBe(0);
-    socket.socket.close();
+    expect((await read(reader, '/feed/new', { since: latest })).count).toBe(0);
+  });
+
+  it('does not count what was removed, closed or muted since it came', async () => {
+    const { marker } = await page(reader);
+    const [said, listed] = await put(post(author), project(author), news());
+    const count = async () => (await read(reader, '/feed/new', { since: marker })).count;
+    expect(await count()).toBe(3);
+    await api.service(FeedIndex).remove('post', [said.id]);
+    await put({ ...listed, expiresAt: api.now() });
+    expect(await count()).toBe(1);
+    await reader.put(`/feed/mutes/${WIRE.id}`).expect(204);
+    expect(await count()).toBe(0);
+  });
+
+  it('finds a story by a report that joins it later, without counting it as new again', async () => {
+    const [story] = await put(news());
+    const { marker } = await page(reader);
+    await put({ ...story, text: `${story.text}\nKosha ships cells`, countries: ['IN'] });
+    expect(await shown(reader, { q: 'kosha', country: 'IN' })).toEqual([story.id]);
+    expect((await read(reader, '/feed/counts', { q: 'kosha' })).countries.IN).toBe(1);
+    expect(await read(reader, '/feed/new', { since: marker })).toEqual({ count: 0, marker });
   });
 
   it('stops counting at its limit, and after 30 days', async () => {
@@ -53,10 +70,6 @@ describe('what is new', () => {
 
 describe('views', () => {
   const create = async (member, form) => (await member.post('/feed/views', form).expect(201)).body;
-  const alerts = async (member) => {
-    await api.settle();
-    return (await read(member, '/notices')).items;
-  };
 
   it('counts what arrived since a view was last seen', async () => {
     await put(news());
@@ -103,41 +116,5 @@ describe('views', () => {
     expect(answers.filter(({ status }) => status !== 201).map(({ body }) => body.code)).toEqual([
       'too_many_views',
     ]);
-  });
-
-  it('alerts once for each listing that fits, and takes that back when the project is removed', async () => {
-    await create(reader, { name: 'Energy', filter: { industries: ['energy'] }, alert: true });
-    await create(reader, { name: 'Heat', filter: { search: 'heat' }, alert: true });
-    const [listed] = await put(project(author, { text: 'Heat storage' }), news(), post(author));
-    const [first, ...others] = await alerts(reader);
-    expect(first).toMatchObject({
-      kind: 'alert',
-      title: 'New project in Energy',
-      body: 'Heat storage',
-      path: `/projects/${listed.id}`,
-    });
-    expect(others).toEqual([]);
-
-    await put({ ...listed, text: 'Edited' });
-    expect(await alerts(reader)).toEqual([first]);
-    await put(project(author, { id: listed.id, text: 'Listed again' }));
-    expect(await alerts(reader)).toMatchObject([{ body: 'Listed again' }]);
-    await api.service(FeedIndex).remove('project', [listed.id]);
-    expect(await alerts(reader)).toEqual([]);
-  });
-
-  it('sends no alert that is off, does not fit, or is about one’s own or a blocked member’s project', async () => {
-    const blocker = await api.signUp();
-    await blocker.put(`/blocks/${reader.id}`).expect(204);
-    await create(reader, { name: 'Quiet', filter: {} });
-    await create(reader, { name: 'Heat', filter: { regions: ['europe'], search: 'heat' }, alert: true });
-    const text = 'Heat storage';
-    await put(
-      project(author),
-      project(author, { text, regions: ['africa'] }),
-      project(reader, { text }),
-      project(blocker, { text }),
-    );
-    expect(await alerts(reader)).toEqual([]);
   });
 });

@@ -224,7 +224,12 @@ describe('tags and curation', () => {
     await room.moderator.put(`/news/${id}/tags`, { ...tags, topics: ['gossip'] }).expect(400);
     await room.moderator.put(`/news/${randomUUID()}/tags`, tags).expect(404);
     const { body } = await room.moderator.put(`/news/${id}/tags`, tags).expect(200);
-    expect(body.reasons.map((reason) => reason.basis)).toEqual(['text', 'moderator', 'moderator']);
+    expect(body.reasons.map(({ tag, basis }) => `${tag} ${basis}`)).toEqual([
+      'energy text',
+      'transport moderator',
+      'wind text',
+      'global moderator',
+    ]);
 
     await source.poll([{ ...source.page.answer[0], description: 'Edited.' }]);
     await api.sql(`UPDATE news_reports SET headline = replace(headline, 'Kenyan', 'Brazilian')`);

@@ -81,7 +81,8 @@ export async function busyMember(api) {
     payment: (await payLater(member, unpublished)).id,
     waitingDeal: (await submit(member, { title: secret })).id,
     thread: (await ask(member, { content: secret })).thread.id,
-    view: (await create('/feed/views', { name: secret, filter: { industry: ['energy'] } })).id,
+    view: (await create('/feed/views', { name: secret, filter: { industries: ['energy'] } })).id,
+    follow: (await create('/feed/follows', { name: secret })).id,
   };
   await news();
   return {

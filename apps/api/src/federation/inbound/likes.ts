@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../../database/database';
+import { lockedItemSql } from '../../feed/feed-sql';
 import { Deliveries } from '../outbound/deliveries';
 import type { SharedNote } from '../shared-notes';
 import type { Sender } from './remote-actors';
@@ -16,7 +17,7 @@ export class Likes {
     await this.deliveries.noteReached(note.actorId, [sender.inbox]);
     if (note.kind !== 'post') return;
     await this.database.rows(
-      `INSERT INTO remote_likes SELECT id, $2, $3 FROM feed_items WHERE id = $1 FOR KEY SHARE
+      `INSERT INTO remote_likes SELECT id, $2, $3 FROM ${lockedItemSql('$1')} item
        ON CONFLICT (item_id, remote_url) DO UPDATE SET activity_url = $3`,
       [note.sourceId, sender.url, likeUrl],
     );

@@ -101,7 +101,7 @@ export class Ingestion {
 
       const stillValid = isDeepStrictEqual(source, expected) ? assessed : [];
       const changes = changesFrom(arrivals, await this.relatedReports(arrivals), source, now, stillValid);
-      await this.save(sourceId, changes, now);
+      await this.save(source, changes, now);
       const { newStories, added, edited, leftOut } = changes;
       const merged = added.length - newStories.length;
       return {
@@ -138,7 +138,11 @@ export class Ingestion {
     );
   }
 
-  private async save(sourceId: string, { newStories, added, edited, stillListed }: Changes, now: Date) {
+  private async save(
+    { id: sourceId, isNew }: Source,
+    { newStories, added, edited, stillListed }: Changes,
+    now: Date,
+  ) {
     await this.database.rows(
       `WITH listed AS (UPDATE news_reports SET pruned_listed_at = $2 WHERE id = ANY($3))
        UPDATE news_sources SET read_at = $2 WHERE id = $1`,
@@ -166,6 +170,7 @@ export class Ingestion {
       'INSERT INTO news_report_keys SELECT * FROM unnest($1::bigint[], $2::uuid[]) ON CONFLICT DO NOTHING',
       [reports.flatMap(({ keys }) => keys), reports.flatMap(({ keys, id }) => keys.map(() => id))],
     );
-    await this.stories.publish(reports.map((report) => report.storyId));
+    const storiesOf = (saved: ReportToSave[]) => saved.map((report) => report.storyId);
+    await this.stories.publish(storiesOf(reports), isNew ? [] : storiesOf(added));
   }
 }

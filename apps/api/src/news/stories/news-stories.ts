@@ -4,6 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { notFound } from '../../common/errors';
 import { Database } from '../../database/database';
 import { FeedMutes } from '../../feed/feed-mutes';
+import { savedBySql } from '../../feed/feed-sql';
 import { StoryStore } from './story-store';
 
 @Injectable()
@@ -16,11 +17,8 @@ export class NewsStories {
 
   async detail(memberId: string, id: string): Promise<NewsDetail> {
     const muted = new Set(await this.mutes.sourceIds(memberId));
-    const { card, others, placedAt, ...story } = await this.toldWithout(muted, id);
-    const save = await this.database.first('SELECT FROM feed_saves WHERE member_id = $1 AND item_id = $2', [
-      memberId,
-      id,
-    ]);
+    const { card, others, placedAt, sectors, countries, ...story } = await this.toldWithout(muted, id);
+    const save = await this.database.first(`SELECT WHERE ${savedBySql('$1', '$2')}`, [memberId, id]);
     return {
       ...story,
       ...card,
@@ -34,7 +32,7 @@ export class NewsStories {
   /** What a post shows and inherits of the story that it discusses: the report that its author sees. */
   async quote(memberId: string, id: string) {
     const muted = new Set(await this.mutes.sourceIds(memberId));
-    const { card, industries, regions, topics } = await this.toldWithout(muted, id);
+    const { card, industries, sectors, regions, countries, topics } = await this.toldWithout(muted, id);
     const { headline, summary, url, imageUrl, source } = card;
     return {
       id,
@@ -43,7 +41,7 @@ export class NewsStories {
       url,
       imageUrl,
       sourceName: source.name,
-      tags: { industries, regions, topics },
+      tags: { industries, sectors, regions, countries, topics },
     };
   }
 
@@ -62,7 +60,7 @@ export class NewsStories {
   private async toldWithout(mutedSources: Set<string>, id: string) {
     const [story] = await this.store.load([id]);
     if (!story?.cards[0]) throw notFound('news item');
-    const { cards, ...rest } = story;
+    const { cards, reports, ...rest } = story;
     const [card = story.cards[0], ...others] = cards.filter(({ source }) => !mutedSources.has(source.id));
     return { ...rest, card, others };
   }

@@ -1,9 +1,9 @@
-import type { Tags } from '@investor-network/contract/vocabulary';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Database } from '../../database/database';
+import { readFacts } from '../../facts/read-facts';
 import { FeedIndex } from '../../feed/feed-index';
 import type { IndexedNews } from '../../feed/index-item';
-import { storyTags, type ExplainedTags } from './tags';
+import { storyTags, type ExplainedTags, type StoredTags } from './tags';
 
 type Card = IndexedNews['cards'][number];
 
@@ -12,12 +12,14 @@ interface Story extends ExplainedTags {
   placedAt: Date;
   /** One for each source, in the order in which they reported it. */
   cards: Card[];
+  /** All of them, a source's later ones too. */
+  reports: Card[];
 }
 
 interface StoryRow {
   id: string;
   placedAt: Date;
-  correctedTags: Tags | null;
+  correctedTags: StoredTags | null;
   reports: (Card & { tagging: ExplainedTags })[];
 }
 
@@ -25,23 +27,40 @@ function toStory({ id, placedAt, correctedTags, reports }: StoryRow): Story {
   const cards = new Map<string, Card>();
   for (const { tagging, ...card } of reports) if (!cards.has(card.source.id)) cards.set(card.source.id, card);
   const taggings = reports.map((report) => report.tagging);
-  return { id, placedAt, cards: [...cards.values()], ...storyTags(taggings, correctedTags) };
+  return { id, placedAt, cards: [...cards.values()], reports, ...storyTags(taggings, correctedTags) };
+}
+
+function toItem({ placedAt, reasons, reports, ...story }: Story): IndexedNews {
+  const facts = reports.map(readFacts);
+  const companies = facts.flatMap((found) => found.companies);
+  return {
+    ...story,
+    kind: 'news',
+    publishedAt: placedAt,
+    text: reports.map(({ headline, summary }) => `${headline}\n${summary}`).join('\n'),
+    companies: companies.filter(
+      ({ key }, index) => companies.findIndex((other) => other.key === key) === index,
+    ),
+    nameKeys: facts.flatMap(({ nameKeys }) => nameKeys),
+    event: facts.find(({ event }) => event)?.event ?? null,
+  };
 }
 
 /** Assembles stories from their reports, and keeps the feed's index equal to them. */
 @Injectable()
-export class StoryStore {
+export class StoryStore implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly feed: FeedIndex,
   ) {}
 
+  onModuleInit(): void {
+    this.feed.onRebuild('news', (ids) => this.change(() => this.publish(ids)));
+  }
+
   /** A transaction that no other change to news overlaps, so that two sources cannot both start one story. */
   change<Result>(work: () => Promise<Result>): Promise<Result> {
-    return this.database.transaction(async () => {
-      await this.database.rows(`SELECT pg_advisory_xact_lock(hashtext('news'))`);
-      return work();
-    });
+    return this.database.lock('news', work);
   }
 
   async load(ids: string[]): Promise<Story[]> {
@@ -62,15 +81,13 @@ export class StoryStore {
     return rows.map(toStory);
   }
 
-  async publish(ids: string[]): Promise<void> {
+  /** `fresh` are those with a report that has just come in, which may alert members. */
+  async publish(ids: string[], fresh: string[] = []): Promise<void> {
     if (ids.length === 0) return;
-    const items = (await this.load(ids)).map(({ placedAt, reasons, ...story }) => ({
-      ...story,
-      kind: 'news' as const,
-      publishedAt: placedAt,
-      text: story.cards.map(({ headline, summary }) => `${headline}\n${summary}`).join('\n'),
-    }));
-    await this.feed.put(items);
+    const freshIds = new Set(fresh);
+    await this.feed.put(
+      (await this.load(ids)).map((story) => ({ ...toItem(story), isFresh: freshIds.has(story.id) })),
+    );
   }
 
   /** Those that nobody saved or discussed, locked against being discussed meanwhile. */

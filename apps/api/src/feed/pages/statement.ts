@@ -1,28 +1,13 @@
-import { WITH_UNWANTED } from './conditions';
-
 const PARAMETER_TYPES = {
   member: 'uuid',
   now: 'timestamptz',
-  kind_bits: 'int',
-  industry_bits: 'int',
-  region_bits: 'int',
-  topic_bits: 'int',
-  words: 'text',
-  upper_halves: 'int[]',
-  lower_halves: 'int[]',
-  windows: 'tsquery[]',
-  older: 'tsquery',
-  tag_words: 'tsquery',
-  span: 'tsquery',
-  tries: 'int',
-  from: 'timestamptz',
-  new_from: 'timestamptz',
   before_time: 'timestamptz',
   before_id: 'uuid',
-  since: 'bigint',
   limit: 'int',
-  items: 'uuid[]',
-  view: 'uuid',
+  condition: 'tsquery',
+  period_condition: 'text',
+  name_keys: 'text[]',
+  ids: 'uuid[]',
 };
 
 export type Parameters = Partial<Record<keyof typeof PARAMETER_TYPES, unknown>>;
@@ -39,7 +24,7 @@ export interface FeedStatement {
  */
 export function statement(name: string, sql: string): FeedStatement {
   const used: (keyof Parameters)[] = [];
-  const text = `${WITH_UNWANTED} ${sql}`.replace(/(?<![:\w]):(\w+)/g, (_, key: keyof Parameters) => {
+  const text = sql.replace(/(?<![:\w]):(\w+)/g, (_, key: keyof Parameters) => {
     if (!used.includes(key)) used.push(key);
     return `(SELECT $${used.indexOf(key) + 1}::${PARAMETER_TYPES[key]})`;
   });

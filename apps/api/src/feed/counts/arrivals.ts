@@ -1,0 +1,80 @@
+import type { Condition } from '@investor-network/contract/search-condition';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../../common/clock';
+import { Database } from '../../database/database';
+import { hiddenFromSql, memberRowsSql } from '../../members/member-sql';
+import { unwantedBySql } from '../visibility-sql';
+import type { CountedItem, ItemSet } from './item-set';
+import { NEW_FOR, RecentItems } from './recent-items';
+
+const UNWANTED = { name: 'feed-unwanted', text: `SELECT to_json(ARRAY(${unwantedBySql('$1')})) AS ids` };
+
+/** Blocks go both ways, so those hidden from a member are also those from whom the member is hidden. */
+const UNWANTED_BY_WHOM = `
+  SELECT source_id AS origin, json_agg(member_id) AS "memberIds" FROM feed_mutes WHERE source_id = ANY($1) GROUP BY 1
+  UNION ALL
+  SELECT member.id, to_json(ARRAY(${hiddenFromSql('member.id')})) FROM ${memberRowsSql} member WHERE id = ANY($1)`;
+
+const isShown = (item: CountedItem, now: number, isUnwanted: (origin: string) => boolean) =>
+  (item.expiresAt === null || item.expiresAt > now) && !item.originIds.every(isUnwanted);
+
+const isNewTo = (memberId: string, item: CountedItem, now: number) =>
+  item.originIds[0] !== memberId && item.arrivedAt > now - NEW_FOR;
+
+/** The recent items as one member sees them. Use it at once: the items go on changing. */
+export interface MemberArrivals {
+  items: ItemSet;
+  marker: number;
+  isShown: (item: CountedItem) => boolean;
+  /** Others' items that meet the condition and arrived after the marker, in about the order of their arrival. */
+  since(marker: number, condition: Condition, limit?: number): CountedItem[];
+}
+
+/** What is new to whom. Counts, lists of new items and alerts all ask here. Do not call it in a transaction. */
+@Injectable()
+export class Arrivals {
+  constructor(
+    private readonly database: Database,
+    private readonly recent: RecentItems,
+    private readonly clock: Clock,
+  ) {}
+
+  /** For one member and many items. */
+  async for(memberId: string): Promise<MemberArrivals> {
+    const unwanted = new Set((await this.database.one<{ ids: string[] }>(UNWANTED, [memberId])).ids);
+    const { items, marker } = await this.recent.current();
+    const now = this.clock.now().getTime();
+    const isUnwanted = (origin: string) => unwanted.has(origin);
+    return {
+      items,
+      marker,
+      isShown: (item) => isShown(item, now, isUnwanted),
+      since(seen, condition, limit = Infinity) {
+        const found = [];
+        for (const slot of items.select(condition, seen)) {
+          const item = items.at(slot);
+          if (item.arrival > seen && isNewTo(memberId, item, now) && isShown(item, now, isUnwanted))
+            found.push(item);
+          if (found.length === limit) break;
+        }
+        return found;
+      },
+    };
+  }
+
+  /** For a few items and many members: whether an item can be new to a member. */
+  async audienceOf(items: CountedItem[]): Promise<(item: CountedItem, memberId: string) => boolean> {
+    const rows = await this.database.rows<{ origin: string; memberIds: string[] }>(UNWANTED_BY_WHOM, [
+      [...new Set(items.flatMap(({ originIds }) => originIds))],
+    ]);
+    const unwantedBy = new Map(rows.map(({ origin, memberIds }) => [origin, new Set(memberIds)]));
+    const now = this.clock.now().getTime();
+    return (item, memberId) =>
+      isNewTo(memberId, item, now) &&
+      isShown(item, now, (origin) => {
+        // A member who is suspended or leaving is on everyone's list, their own too.
+        const members = unwantedBy.get(origin);
+        return members !== undefined && (members.has(memberId) || members.has(origin));
+      });
+  }
+}

@@ -1,0 +1,135 @@
+import {
+  evaluate,
+  type Condition,
+  type Evaluator,
+  type Leaf,
+} from '@investor-network/contract/search-condition';
+import { TypedFastBitSet } from 'typedfastbitset';
+import { lowerBound, TermIndex } from './term-index';
+
+/** What counting needs of an item besides its terms. Times are in milliseconds. */
+export interface CountedItem {
+  id: string;
+  arrival: number;
+  arrivedAt: number;
+  publishedAt: number;
+  /** Only a project has one. */
+  expiresAt: number | null;
+  /** Its author or owner, or a story's sources. */
+  originIds: string[];
+}
+
+export type ItemWithTerms = CountedItem & { terms: string };
+
+const milliseconds = (time: string) => `(date_part('epoch', ${time}) * 1000)::bigint`;
+
+/** Rows of `ItemWithTerms`. Add a `WHERE`. */
+export const ITEMS_WITH_TERMS_SQL = `
+  SELECT id, arrival, ${milliseconds('arrived_at')} AS "arrivedAt", ${milliseconds('published_at')} AS "publishedAt",
+    ${milliseconds('expires_at')} AS "expiresAt", to_json(origin_ids) AS "originIds", terms::text
+  FROM feed_index indexed, LATERAL (
+    SELECT arrival, arrived_at FROM feed_batches WHERE id = (SELECT batch_id FROM feed_items WHERE id = indexed.id) OFFSET 0
+  ) batch`;
+
+/** A group of this many items is tested at once, as the bits of one number. */
+const GROUP_SIZE = 32;
+
+const keyOf = (leaf: Leaf) => ('term' in leaf ? leaf.term : JSON.stringify(leaf));
+
+/** Items in memory, to be selected by any condition. Each version of an item takes the next slot. */
+export class ItemSet {
+  private readonly items: CountedItem[] = [];
+  /** For each slot, the latest arrival up to it. */
+  private readonly latestArrivals: number[] = [];
+  private readonly slotsById = new Map<string, number>();
+  private readonly current = new TypedFastBitSet();
+  private readonly terms = new TermIndex();
+  /** One string for each origin, however many items name it. */
+  private readonly origins = new Map<string, string>();
+
+  /** Replaced and removed versions included. */
+  get slotCount(): number {
+    return this.items.length;
+  }
+
+  add({ id, arrival, arrivedAt, publishedAt, expiresAt, originIds, terms }: ItemWithTerms): number {
+    for (const origin of originIds) if (!this.origins.has(origin)) this.origins.set(origin, origin);
+    const shared = originIds.map((origin) => this.origins.get(origin) ?? origin);
+    const slot = this.items.push({ id, arrival, arrivedAt, publishedAt, expiresAt, originIds: shared }) - 1;
+    this.latestArrivals.push(Math.max(arrival, this.latestArrivals.at(-1) ?? 0));
+    this.slotsById.set(id, slot);
+    this.current.add(slot);
+    this.terms.add(slot, terms);
+    return slot;
+  }
+
+  /** Gives the slot that it had. That can still be read and tested. */
+  remove(id: string): number | undefined {
+    const slot = this.slotsById.get(id);
+    if (slot !== undefined) this.current.remove(slot);
+    this.slotsById.delete(id);
+    return slot;
+  }
+
+  slotOf(id: string): number | undefined {
+    return this.slotsById.get(id);
+  }
+
+  at(slot: number): CountedItem {
+    const item = this.items[slot];
+    if (!item) throw new Error(`There is no item in slot ${slot}`);
+    return item;
+  }
+
+  /** The slots that meet the condition. With a marker, those before the first later arrival are left out. */
+  select(condition: Condition, marker = 0): TypedFastBitSet {
+    const firstSlot = lowerBound(this.latestArrivals, marker + 1);
+    const within = this.current.clone();
+    within.removeRange(0, firstSlot);
+    const selected = evaluate<TypedFastBitSet>(condition, {
+      leaf: (leaf) => this.terms.slotsWith(leaf, firstSlot),
+      all: (sets) => sets.reduce((all, set) => all.intersection(set), within.clone()),
+      any: (sets) => sets.reduce((any, set) => any.union(set), new TypedFastBitSet()),
+      not: (set) => within.new_difference(set),
+    });
+    return within.intersection(selected);
+  }
+
+  countWithTag(slots: TypedFastBitSet, tag: string): number {
+    return slots.intersection_size(this.terms.slotsWith({ term: tag }));
+  }
+
+  /** For testing a few items against many conditions: each term is looked up once. Gives those that meet one. */
+  matcher<Subject extends { slot: number }>(subjects: Subject[]): (condition: Condition) => Subject[] {
+    const groups = Array.from({ length: Math.ceil(subjects.length / GROUP_SIZE) }, (_, index) => {
+      const group = subjects.slice(index * GROUP_SIZE, (index + 1) * GROUP_SIZE);
+      return { group, evaluator: this.asBits(group.map(({ slot }) => slot)) };
+    });
+    return (condition) => {
+      const matched: Subject[] = [];
+      for (const { group, evaluator } of groups) {
+        const bits = evaluate(condition, evaluator);
+        if (bits !== 0) matched.push(...group.filter((_, index) => bits & (1 << index)));
+      }
+      return matched;
+    };
+  }
+
+  private asBits(slots: number[]): Evaluator<number> {
+    const known = new Map<string, number>();
+    return {
+      leaf: (leaf) => {
+        const key = keyOf(leaf);
+        let bits = known.get(key);
+        if (bits === undefined) {
+          bits = this.terms.test(leaf, slots).reduce((all, has, index) => all | (Number(has) << index), 0);
+          known.set(key, bits);
+        }
+        return bits;
+      },
+      all: (values) => values.reduce((all, bits) => all & bits, ~0),
+      any: (values) => values.reduce((any, bits) => any | bits, 0),
+      not: (bits) => ~bits,
+    };
+  }
+}

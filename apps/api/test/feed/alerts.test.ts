@@ -1,0 +1,134 @@
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { DAY, HOUR } from '../../src/common/clock';
+import { FeedIndex } from '../../src/feed/feed-index';
+import { read, source, useFeed, WIRE } from './items';
+
+const { api, news, post, project, put } = useFeed();
+const create = async (member, form) => (await member.post('/feed/views', form).expect(201)).body;
+const fresh = (given = {}) => news({ isFresh: true, ...given });
+let reader, author;
+
+async function alerts(member) {
+  await api.settle();
+  return (await read(member, '/notices')).items;
+}
+
+beforeAll(async () => {
+  author = await api.signUp();
+});
+beforeEach(async () => {
+  reader = await api.signUp();
+});
+
+describe('alerts on projects', () => {
+  it('alerts once for each listing that fits, and takes that back when the project is removed', async () => {
+    await create(reader, { name: 'Energy', filter: { industries: ['energy'] }, alert: true });
+    await create(reader, { name: 'Heat', filter: { search: 'heat' }, alert: true });
+    const [listed] = await put(project(author, { text: 'Heat storage' }), news(), post(author));
+    const [first, ...others] = await alerts(reader);
+    expect(first).toMatchObject({
+      kind: 'alert',
+      title: 'New project in Energy',
+      body: 'Heat storage',
+      path: `/projects/${listed.id}`,
+    });
+    expect(others).toEqual([]);
+
+    await put({ ...listed, text: 'Edited' });
+    expect(await alerts(reader)).toEqual([first]);
+    await put(project(author, { id: listed.id, text: 'Listed again' }));
+    expect(await alerts(reader)).toMatchObject([{ body: 'Listed again' }]);
+    await api.service(FeedIndex).remove('project', [listed.id]);
+    expect(await alerts(reader)).toEqual([]);
+  });
+
+  it('sends no alert that is off, does not fit, or is about one’s own or a blocked member’s project', async () => {
+    const blocker = await api.signUp();
+    await blocker.put(`/blocks/${reader.id}`).expect(204);
+    await create(reader, { name: 'Quiet', filter: {} });
+    await create(reader, { name: 'Heat', filter: { regions: ['europe'], search: 'heat' }, alert: true });
+    const text = 'Heat storage';
+    await put(
+      project(author),
+      project(author, { text, regions: ['africa'] }),
+      project(reader, { text }),
+      project(blocker, { text }),
+    );
+    expect(await alerts(reader)).toEqual([]);
+  });
+});
+
+describe('alerts on news', () => {
+  it('sends one notice a story, however many follows, views and reports fit, each under the member’s own name for it', async () => {
+    const other = await api.signUp();
+    await create(other, { name: 'Power', filter: { industries: ['energy'] }, alert: true });
+    await create(reader, { name: 'Energy', filter: { industries: ['energy'] }, alert: true });
+    await reader.post('/feed/follows', { name: 'kosha', alert: true }).expect(201);
+    const [story] = await put(fresh({ text: 'Kosha files for insolvency', nameKeys: ['kosha'] }));
+    await api.settle();
+    await put(fresh({ id: story.id, sources: [WIRE, source('Dock Daily')], nameKeys: ['kosha'] }));
+    const told = { kind: 'alert', body: 'Kosha files for insolvency', path: `/news/${story.id}` };
+    expect(await alerts(reader)).toMatchObject([{ ...told, title: 'News about kosha' }]);
+    expect(await alerts(other)).toMatchObject([{ ...told, title: 'News in Power' }]);
+
+    await api.service(FeedIndex).remove('news', [story.id]);
+    expect(await alerts(reader)).toEqual([]);
+  });
+
+  it('alerts when only a later report names the company', async () => {
+    await reader.post('/feed/follows', { name: 'Kosha', alert: true }).expect(201);
+    const [story] = await put(fresh());
+    expect(await alerts(reader)).toEqual([]);
+    await put({ ...story, nameKeys: ['kosha'] });
+    expect(await alerts(reader)).toHaveLength(1);
+  });
+
+  it('is silent for a first reading, an old story, a muted source and a follow without an alert', async () => {
+    const muted = source('Dock Daily');
+    await put(news({ sources: [muted] }));
+    await reader.put(`/feed/mutes/${muted.id}`).expect(204);
+    await create(reader, { name: 'Energy', filter: { industries: ['energy'] }, alert: true });
+    await reader.post('/feed/follows', { name: 'Kosha' }).expect(201);
+    const hoursOld = (hours: number) => ({
+      text: `${hours} hours old`,
+      publishedAt: new Date(api.now() - hours * HOUR),
+    });
+    await put(
+      news(),
+      fresh(hoursOld(49)),
+      fresh(hoursOld(47)),
+      fresh({ sources: [muted] }),
+      fresh({ industries: [], nameKeys: ['kosha'] }),
+    );
+    expect(await alerts(reader)).toMatchObject([{ body: '47 hours old' }]);
+  });
+
+  it('follows each change of a view', async () => {
+    const view = await create(reader, {
+      name: 'Solar',
+      filter: { sectors: ['solar'] },
+      alert: true,
+      alertOnNews: false,
+    });
+    const alertsAfter = async (change) => {
+      await reader.patch(`/feed/views/${view.id}`, change).expect(200);
+      await put(fresh({ sectors: ['solar'] }));
+      return (await alerts(reader)).length;
+    };
+    expect(await alertsAfter({})).toBe(0);
+    expect(await alertsAfter({ alertOnNews: true })).toBe(1);
+    expect(await alertsAfter({ filter: { sectors: ['wind'] } })).toBe(1);
+    expect(await alertsAfter({ filter: { search: 'grid' } })).toBe(2);
+    expect(await alertsAfter({ alert: false })).toBe(2);
+  });
+
+  it('folds all past five in an hour into one', async () => {
+    await create(reader, { name: 'All', filter: {}, alert: true });
+    await put(...Array.from({ length: 9 }, () => fresh()));
+    const titles = async () => (await alerts(reader)).map(({ title }) => title).sort();
+    expect(await titles()).toEqual(['4 more alerts', ...Array(5).fill('News in All')]);
+    api.travel(DAY);
+    await put(fresh());
+    expect(await titles()).toEqual(['4 more alerts', ...Array(6).fill('News in All')]);
+  });
+});
