@@ -12,6 +12,7 @@ import { compressAnswers } from './compress-answers';
 import { ErrorFilter, JSON_BODY_KILOBYTES } from './error.filter';
 import { refusalInLocalMode } from './local-only';
 import { OPEN_API_PATH, serveOpenApi } from './open-api';
+import { paceWrites } from './pace-writes';
 import { serveWebApp } from './web-app';
 
 function securityHeaders(settings: Settings) {
@@ -41,6 +42,7 @@ export function configureHttp(app: NestExpressApplication, settings: Settings): 
   app.set('trust proxy', trustedProxies(settings));
   app.disable('etag');
   app.disable('x-powered-by');
+  app.use(paceWrites());
   app.use((request: Request, response: Response, next: NextFunction) => {
     request.id = randomUUID();
     response.setHeader('X-Request-Id', request.id);
