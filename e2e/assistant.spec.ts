@@ -1,4 +1,4 @@
-import { startOllama } from '../apps/api/test/assistant/ollama-server';
+import { chatReply, startOllama } from '../apps/api/test/assistant/ollama-server';
 import { expect, expectAccessible, test as withoutModel } from './support';
 import { button, importNews } from './support/feed';
 
@@ -193,3 +193,35 @@ withoutModel(
     await expect(button(page, 'New conversation')).toBeDisabled();
   },
 );
+
+test('a question under way shows as such after leaving, and its answer keeps the next draft', async ({
+  page,
+  ollama,
+  newMember,
+  openAs,
+}) => {
+  await openAs(await newMember(), '/assistant');
+  const waiting = ollama.stall();
+  const reopen = async () => {
+    await page.goBack();
+    await button(page, 'New conversation').click();
+  };
+  await button(page, 'New conversation').click();
+  await send(page, 'What is the payroll?');
+  await expect.poll(() => waiting).toHaveLength(1);
+  await reopen();
+  await expect(page.getByText('What is the payroll?')).toBeVisible();
+  await expect(field(page)).toHaveValue('');
+  waiting[0].json(chatReply('Hire [12] people: 12*4*250'));
+  await expect(page.getByRole('article')).toContainText('Hire [12] people: 12*4*250');
+
+  await reopen();
+  await send(page, 'And the rent?');
+  await expect.poll(() => waiting).toHaveLength(2);
+  await reopen();
+  await field(page).fill('And the tax?');
+  waiting[1].json(chatReply('Low.'));
+  await expect(page.getByText('18 of 20 requests left today').last()).toBeVisible();
+  await page.reload();
+  await expect(field(page)).toHaveValue('And the tax?');
+});

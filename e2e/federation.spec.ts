@@ -18,7 +18,7 @@ const POST_SCREEN = /\/app\/posts\/[\da-f-]{36}$/;
 async function writePost(page, text, { federate }) {
   await page.goto('/app/posts/new');
   await page.getByRole('textbox', { name: 'Your post' }).fill(text);
-  await expect(button(page, 'Industry: Energy')).toBeVisible();
+  await expect(button(page, /^Industry: /)).toBeVisible();
   if (federate) await page.getByRole('switch', { name: /Makes this post public/ }).click();
   await button(page, 'Post').click();
   await expect(page).toHaveURL(POST_SCREEN);
@@ -87,6 +87,69 @@ test('acceptance 9: a federated post reaches a remote server as a Create, and de
   await button(page, 'Close profile').click();
   await expect(page.getByText('Nothing about you is public yet')).toBeVisible();
   await expect.poll(() => remote.received[3]).toMatchObject({ type: 'Delete', object: note.attributedTo });
+});
+
+test('a member changes the proposed handle, answers people on another server, and blocks one', async ({
+  page,
+  remote,
+  newMember,
+  openAs,
+}) => {
+  test.slow();
+  const member = await newMember({ displayName: 'Søren Петров' });
+  await openAs(member, '/posts/new');
+  await page.getByRole('textbox', { name: 'Your post' }).fill('Solar farms are cheap.');
+  await page.getByRole('switch', { name: /Makes this post public/ }).click();
+  await expect(page.getByText(/^You will be @soren_petrov@localhost/)).toBeVisible();
+  await button(page, 'Change').click();
+  await page.getByRole('textbox', { name: 'Handle' }).fill('soren');
+  await button(page, 'Create my public profile').click();
+  await expect(page.getByText(/^You will be/)).toHaveCount(0);
+  const fan = remote.person('grace');
+  await fan.follow(await lookUp((await member.api.get('/me')).fediHandle));
+  await expect(button(page, /^Industry: /)).toBeVisible();
+  await button(page, 'Post').click();
+  await expect.poll(remote.types).toEqual(['Accept', 'Create']);
+
+  await fan.reply(remote.received[1].object, '<p>Not *all* of them</p>');
+  await expect(page.getByText('Not *all* of them')).toBeVisible();
+  await button(page, `Options for the comment by ${fan.handle}`).click();
+  await button(page, 'Answer in public').click();
+  await expect(page.getByRole('textbox', { name: 'Add a comment' })).toHaveValue(`${fan.handle} `);
+  await button(page, 'Send comment').click();
+  await expect.poll(() => remote.received[2]?.object.tag).toMatchObject([{ type: 'Mention', href: fan.id }]);
+
+  const project = await member.api.post('/projects', {
+    title: 'Tidal pumps',
+    summary: 'Pumps that fill salt pans on the rising tide.',
+    industry: 'energy',
+    region: 'europe',
+    stage: 'mvp',
+    needs: ['investor'],
+    federate: true,
+  });
+  await member.api.post(`/projects/${project.id}/publish`, { revision: project.revision });
+  await expect.poll(() => remote.received).toHaveLength(4);
+  await fan.reply(remote.received[3].object, `${'A long question. '.repeat(35)}What is the valuation?`);
+  await page.goto('/app/notices');
+  await page.getByRole('button', { name: /replied to your project/ }).click();
+  await expect(page.getByRole('article')).toContainText('What is the valuation?');
+  await page.getByRole('textbox', { name: 'Write an answer' }).fill('Four million');
+  await button(page, 'Send answer').click();
+  await expect(page.getByRole('article').last()).toContainText('Four million');
+  await expect(page.getByText('Four million')).toBeInViewport();
+  await expectAccessible(page);
+
+  await page.goto('/app/settings/federation');
+  await page.getByRole('button', { name: /^People on other servers/ }).click();
+  await button(page, `Block ${fan.handle}`).click();
+  await button(page.getByRole('dialog'), 'Block').click();
+  await expect(page.getByText('Nobody follows you yet')).toBeVisible();
+  await expect.poll(() => remote.types().at(-1)).toBe('Reject');
+  await page.getByRole('tab', { name: 'Blocked' }).click();
+  await expectAccessible(page);
+  await button(page, `Unblock ${fan.handle}`).click();
+  await expect(page.getByText('Nobody is blocked')).toBeVisible();
 });
 
 test('a moderator blocks and unblocks a server', async ({ page, newMember, openAs }) => {

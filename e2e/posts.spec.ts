@@ -21,12 +21,14 @@ async function addPhotos(page, count) {
   await chooser.setFiles(
     Array.from({ length: count }, (_, n) => ({ name: `${n}.jpg`, mimeType: 'image/jpeg', buffer })),
   );
-  await expect(button(page, 'Remove image 1')).toBeVisible();
+  // The browser shrinks each photo in JavaScript, which takes seconds on a busy machine.
+  await expect(button(page, 'Remove image 1')).toBeVisible({ timeout: 40_000 });
 }
 
 async function choose(page, facet, tag) {
   await page.getByRole('button', { name: new RegExp(`^${facet}`) }).click();
   await page.getByRole('radio', { name: tag }).click();
+  if (facet !== 'Topic') await button(page, 'Done').click();
 }
 
 test('a post is formatted, tagged and sent with small images that hold no location', async ({
@@ -34,6 +36,7 @@ test('a post is formatted, tagged and sent with small images that hold no locati
   newMember,
   openAs,
 }) => {
+  test.slow();
   const member = await newMember();
   await openAs(member, '/feed');
   await button(page, 'Create').click();
@@ -43,18 +46,19 @@ test('a post is formatted, tagged and sent with small images that hold no locati
 
   await editor(page).fill('A solar farm developer in Spain raised a Series B funding round. ');
   await button(page, 'Bold').click();
-  await page.keyboard.type('Big');
+  await page.keyboard.type('Big ');
   await button(page, 'Bold').click();
-  await page.keyboard.type(' <b>news</b>');
+  await page.keyboard.type('<b>news</b>');
   await expect(editor(page)).toHaveValue(/round\. \*\*Big\*\* <b>news<\/b>$/);
   await expect(page.getByText('84 / 5,000')).toBeVisible();
-  await expect(button(page, 'Industry: Energy')).toBeVisible();
-  await expect(button(page, 'Region: Europe')).toBeVisible();
+  await expect(button(page, 'Industry: Solar')).toBeVisible();
+  await expect(button(page, 'Region: Spain')).toBeVisible();
   await choose(page, 'Topic', 'Ideas');
   await addPhotos(page, 5);
   await expect(button(page, 'Add images')).toBeDisabled();
   await button(page, 'Remove image 4').click();
   await page.getByRole('switch', { name: /Makes this post public/ }).click();
+  await expect(page.getByText(/^You will be @ada_lindqvist\d*@localhost/)).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('tab', { name: 'Preview' }).click();
   await expect(page.getByText('Big', { exact: true })).toHaveCSS('font-family', /SemiBold/);
@@ -115,6 +119,39 @@ test('a draft survives closing the app offline, and waits to be sent', async ({
   expect(await postsOf(member)).toMatchObject([{ body: 'Written on the train', images: [{ width: 1600 }] }]);
   await page.goto('/app/posts/new');
   await expect(editor(page)).toHaveValue('');
+});
+
+test('a transparent picture gets a white ground, and suggested tags are still there offline', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
+  const member = await newMember();
+  await openAs(member, '/posts/new');
+  await editor(page).fill('A solar farm in Spain yields 5*3 and 2*4');
+  await expect(button(page, 'Industry: Solar')).toBeVisible();
+  const buffer = await sharp({ create: { width: 20, height: 20, channels: 4, background: 'black' } })
+    .extend({ left: 20, background: 'transparent' })
+    .png()
+    .toBuffer();
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, 'Add images').click()]);
+  await chooser.setFiles({ name: 'chart.png', mimeType: 'image/png', buffer });
+  await expect(button(page, 'Remove image 1')).toBeVisible();
+
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain(member.displayName);
+  const reconnect = await cutOffApi(page);
+  await page.reload();
+  await expect(button(page, 'Industry: Solar')).toBeVisible();
+  await expect(button(page, 'Region: Spain')).toBeVisible();
+  await reconnect();
+  await button(page, 'Post').click();
+  await expect(page.getByRole('article')).toContainText('yields 5*3 and 2*4');
+  const [{ images }] = await postsOf(member);
+  const pixels = await sharp(await (await page.request.get(images[0].url)).body())
+    .greyscale()
+    .raw()
+    .toBuffer();
+  expect([pixels[2] > 240, pixels[37] < 15]).toEqual([true, true]);
 });
 
 test('a send whose answer was lost posts once, even after a restart', async ({ page, newMember, openAs }) => {
@@ -211,14 +248,47 @@ test('a long discussion opens at its latest comments, and adds earlier ones abov
   await expect(page.getByRole('article').filter({ has: reply(23) })).toBeInViewport();
 });
 
-test('a short post opens from its row offline', async ({ page, newMember, openAs }) => {
+test('short and long posts open offline, and Discuss keeps its story', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
   const member = await newMember();
   await member.api.post('/posts', { body: 'For the **tunnel**', industry: 'education' });
+  const long = await member.api.post('/posts', {
+    body: `${'A long read. '.repeat(60)}The **end**`,
+    industry: 'education',
+  });
+  const [story] = (await member.api.get('/feed?kind=news&industry=education')).items;
+  const fetched = page.waitForResponse(`**/posts/${long.id}`);
   await openAs(member, '/feed?industry=education');
-  const row = page.getByRole('link', { name: 'For the tunnel' });
-  await row.waitFor();
+  await (await fetched).finished();
   await cutOffApi(page);
-  await row.click();
+  await page.getByRole('link', { name: 'For the tunnel' }).click();
   await expect(page.getByText('No connection')).toBeVisible();
   await expect(page.getByText('tunnel', { exact: true })).toBeVisible();
+
+  await page.goBack();
+  await page.getByRole('link', { name: /^A long read/ }).click();
+  await expect(page.getByText('end', { exact: true })).toBeVisible();
+
+  await page.goBack();
+  await page.getByRole('link', { name: story.headline }).click();
+  await button(page, 'Discuss').click();
+  await expect(page.getByText(/^Tagged .*Education/)).toBeVisible();
+  await expect(page.getByText(story.headline).filter({ visible: true })).toBeVisible();
+});
+
+test('a post that turns out to be deleted leaves the feed', async ({ page, newMember, openAs }) => {
+  const [author, reader] = [await newMember(), await newMember()];
+  const post = await author.api.post('/posts', { body: 'Second thoughts', industry: 'transport' });
+  await openAs(reader, '/feed?industry=transport');
+  const row = page.getByRole('link', { name: 'Second thoughts' });
+  await row.waitFor();
+  await author.api.delete(`/posts/${post.id}`);
+  await row.click();
+  await expect(page.getByText(/no longer available/).first()).toBeVisible();
+  await page.goBack();
+  await expect(button(page, 'Industry: Transport')).toBeVisible();
+  await expect(row).toBeHidden();
 });

@@ -2,8 +2,8 @@ import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipula
 import { launchImageLibraryAsync, type ImagePickerAsset } from 'expo-image-picker';
 import { t } from 'i18next';
 import { Platform } from 'react-native';
-import { IMAGE_LIMITS, type UploadedImage } from '@investor-network/contract/uploads';
-import { api } from './api';
+import { IMAGE_LIMITS, uploadRoutes } from '@investor-network/contract/uploads';
+import { call } from './api';
 import { ApiError } from './api-error';
 import { formFile } from './form-file';
 
@@ -53,6 +53,5 @@ export async function pickImages(limit: number): Promise<PickedImage[]> {
 export async function uploadImage({ uri }: LocalImage) {
   const body = new FormData();
   body.append('file', await formFile(uri));
-  const headers = { 'Content-Type': 'multipart/form-data' };
-  return api.post<UploadedImage>('/uploads', body, { headers, timeout: 120_000 });
+  return call(uploadRoutes.upload, { body, timeout: 120_000 });
 }

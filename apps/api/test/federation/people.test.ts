@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { Database } from '../../src/database/database';
+import { RemotePeople1799604017302 } from '../../src/database/migrations/1799604017302-remote-people';
 import { SigningKeys } from '../../src/federation/signing-keys';
 import { comment, itemsOf, read } from '../posts/writing';
 import { listFree } from '../projects/founders';
@@ -95,6 +97,26 @@ describe('a reply to a project', () => {
     expect((await itemsOf(member, '/notices'))[0].body).toBe('Pre-money?');
     await member.delete(`${path}/answers/${answers[0].id}`).expect(200);
     expect(await news()).toMatchObject([{ type: 'Delete', object: { id: object.id } }]);
+  });
+
+  it('that was stored only as a notice opens after the upgrade, unless it was removed', async () => {
+    const { member, fan, note, path, project, answer } = await repliedProject();
+    const removed = await fan.reply(note, 'Send me a fee');
+    await api.sql('DELETE FROM notices WHERE key = $1', [`remote reply ${removed.id}`]);
+    await api.sql('UPDATE notices SET path = $2 WHERE member_id = $1', [
+      member.id,
+      `/projects/${project.id}`,
+    ]);
+    await api.settle();
+    const query = (sql) => api.service(Database).script(sql);
+    await query('DROP TABLE remote_blocks; ALTER TABLE remote_replies DROP id, DROP body, DROP created_at');
+    await new RemotePeople1799604017302().up({ query } as never);
+
+    expect(await itemsOf(member, '/notices')).toMatchObject([{ path }]);
+    expect((await answer().expect(201)).body.body).toBe('What is the valuation?');
+    expect(await api.sql('SELECT body FROM remote_replies WHERE url = $1', [removed.id])).toEqual([
+      { body: null },
+    ]);
   });
 
   it('takes its answers along when it is deleted', async () => {

@@ -1,9 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { projectReplyRoutes, type ProjectReply } from '@investor-network/contract/federation';
 import { characterCount } from '@investor-network/contract/fields';
 import { POST_LIMITS } from '@investor-network/contract/posts';
+import { space } from '@investor-network/design-tokens';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { IconButton } from '@/components/Button';
 import { Header } from '@/components/Header';
@@ -11,7 +13,7 @@ import { layout } from '@/components/layout';
 import { confirm, openMenu } from '@/components/prompts';
 import { LinkedText } from '@/components/RichText';
 import { safetyMenuItems } from '@/components/safety';
-import { Screen, ScrollBody } from '@/components/Screen';
+import { Screen } from '@/components/Screen';
 import { SendBox } from '@/components/SendBox';
 import { QueryView } from '@/components/states';
 import { Text } from '@/components/Text';
@@ -93,9 +95,20 @@ function Answer({ replyId, answer }: { replyId: string; answer: ProjectReply['an
 function Exchange({ reply }: { reply: ProjectReply }) {
   const { t } = useTranslation();
   const { id, project, author, body, createdAt, answers, canAnswer } = reply;
+  const scroller = useRef<ScrollView>(null);
+  const answersShown = useRef(answers.length);
+  function showNewAnswer() {
+    if (answers.length > answersShown.current) scroller.current?.scrollToEnd();
+    answersShown.current = answers.length;
+  }
   return (
     <>
-      <ScrollBody>
+      <ScrollView
+        ref={scroller}
+        tabIndex={0}
+        contentContainerStyle={styles.body}
+        onContentSizeChange={showNewAnswer}
+      >
         <SubjectCard
           title={project.title}
           kind={t('federation.reply.project')}
@@ -117,7 +130,7 @@ function Exchange({ reply }: { reply: ProjectReply }) {
         {answers.map((answer) => (
           <Answer key={answer.id} replyId={id} answer={answer} />
         ))}
-      </ScrollBody>
+      </ScrollView>
       {canAnswer ? (
         <AnswerBox reply={reply} />
       ) : (
@@ -158,3 +171,5 @@ export function ReplyScreen({ route, navigation }: ScreenProps<'ProjectReply'>) 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ body: { padding: space.gutter, gap: space.lg } });
