@@ -31,6 +31,8 @@ const OPEN_TO_STRANGERS = [
   'POST /auth/password-reset/redeem',
   'POST /auth/refresh',
   'POST /auth/register',
+  'POST /chat-devices/check',
+  'POST /chat-devices/retire',
   'POST /stores/apple/notifications',
 ];
 /** These want a signature or a token of their own. */
