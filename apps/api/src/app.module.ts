@@ -11,6 +11,7 @@ import { ChatModule } from './chat/chat.module';
 import { DealsModule } from './deals/deals.module';
 import { FederationModule } from './federation/federation.module';
 import { FeedModule } from './feed/feed.module';
+import { InvestorsModule } from './investors/investors.module';
 import { MatchesModule } from './matches/matches.module';
 import { MembersModule } from './members/members.module';
 import { ModerationModule } from './moderation/moderation.module';
@@ -36,6 +37,7 @@ import { UploadsModule } from './uploads/uploads.module';
     FederationModule,
     FeedModule,
     GrantsModule,
+    InvestorsModule,
     MatchesModule,
     MembersModule,
     ModerationModule,

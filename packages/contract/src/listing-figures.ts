@@ -5,11 +5,12 @@ import { roleSchema } from './vocabulary';
 /** Counts of followers below this are hidden. */
 export const SMALLEST_AUDIENCE = 5;
 
+const totalsSchema = z.object({ viewers: z.int(), saves: z.int(), contacts: z.int() });
+
 /** One listing period and what it brought. The owner is never counted, and nobody is named. */
-export const periodFiguresSchema = z.object({
-  viewers: z.int(),
-  saves: z.int(),
-  contacts: z.int(),
+export const periodFiguresSchema = totalsSchema.extend({
+  /** From the second period on. Each member counts once. */
+  allPeriods: totalsSchema.optional(),
   funding: z.enum(['free', 'paid']),
   startedAt: instantSchema,
   endsAt: instantSchema,
@@ -23,6 +24,8 @@ export const publishOfferSchema = z.object({
   /** With `payment`, publishing answers 402: buy a listing instead. */
   funding: z.enum(['free', 'credit', 'payment']),
   endsAt: instantSchema,
+  /** The investors whom it fits. Null for a small group. */
+  fit: z.int().nullable(),
   /** Other members who follow its industry and region. `null` stands for a small count. */
   followers: z.object({ members: z.int().nullable(), investors: z.int().nullable() }),
 });

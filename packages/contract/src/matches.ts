@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { blankable, idSchema } from './fields';
 import { memberSummarySchema } from './members';
 import { pageOf, pageQuerySchema } from './paging';
+import { projectCardSchema } from './project-card';
 import { route } from './route';
-import { industrySchema, oneOf, regionSchema, roleSchema, stageSchema } from './vocabulary';
+import { industrySchema, oneOf, regionSchema, roleSchema } from './vocabulary';
 
 export const MATCH_RULES = { lowestScore: 0.35, dismissalDays: 90 } as const;
 
@@ -31,7 +32,7 @@ export const matchSchema = z.object({
   state: z.enum(['new', 'connected']),
   /** The member, or the project's owner: whom Connect opens a chat with. */
   member: memberSummarySchema,
-  project: z.object({ title: z.string(), stage: stageSchema }).nullable(),
+  project: projectCardSchema.nullable(),
 });
 
 const matchPage = { method: 'GET', answer: pageOf(matchSchema) } as const;

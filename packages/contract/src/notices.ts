@@ -6,7 +6,17 @@ import { route } from './route';
 export const noticeSchema = z.object({
   id: idSchema,
   /** A `reply` is from another server, to a project. It can be reported by the notice's id. */
-  kind: z.enum(['comment', 'reply', 'alert', 'listing', 'purchase', 'moderation']),
+  kind: z.enum([
+    'comment',
+    'reply',
+    'alert',
+    'listing',
+    'interest',
+    'fit',
+    'shortlist',
+    'purchase',
+    'moderation',
+  ]),
   title: z.string(),
   body: z.string(),
   /** The screen that it opens, as a path in the app, such as `/posts/<id>`. */

@@ -62,6 +62,8 @@ const browseQuerySchema = pageQuerySchema
     currency: blankable(currencySchema),
     q: blankable(lineOfText('The search', PROJECT_LIMITS.search)),
     ownerId: blankable(idSchema),
+    /** Only those that fit the caller, who must be an investor. */
+    fits: blankable(z.stringbool('fits must be true or false')),
   })
   .refine(({ ticket, currency }) => !ticket || currency, {
     error: 'Send the currency of the ticket too',

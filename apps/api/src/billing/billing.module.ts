@@ -12,6 +12,6 @@ import { StoresModule } from './stores/stores.module';
   imports: [NoticesModule, ProjectsModule, StoresModule],
   controllers: [PurchasesController],
   providers: [Ledger, ListingPayments, Premium, PurchasesService],
-  exports: [Ledger],
+  exports: [Ledger, PurchasesService],
 })
 export class BillingModule {}

@@ -26,10 +26,7 @@ interface Payment {
 
 const NEWS = {
   published: ['Your payment went through', `Your project is live for ${LISTING_DAYS} days.`],
-  credited: [
-    'You have a listing credit',
-    'Your payment published nothing yet. It pays for the next project that you publish or re-list.',
-  ],
+  credited: ['You have a listing credit', 'It pays for the next project that you publish or re-list.'],
   ended: ['Your payment was refunded', 'The listing that it paid for has ended.'],
   refunded: ['Your payment was refunded', 'No running listing is affected.'],
   cancelled: ['Your payment did not go through', 'You were not charged, and your project is saved.'],

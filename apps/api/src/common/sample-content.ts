@@ -7,6 +7,8 @@ interface SamplePart {
   name: string;
   /** Lower loads first. Members are 0. */
   order: number;
+  /** An earlier part that it builds on. Where that was loaded by an earlier start, and so may have changed, this is left out. */
+  onlyWith?: string;
   load: () => Promise<unknown>;
 }
 
@@ -41,8 +43,10 @@ export class SampleContent {
 
   async loadMissing(): Promise<void> {
     if (!this.isEnabled) return;
-    for (const { name, load } of this.parts.toSorted((a, b) => a.order - b.order)) {
-      await this.database.once(`sample ${name}`, load);
+    const loaded = new Set<string>();
+    for (const { name, onlyWith, load } of this.parts.toSorted((a, b) => a.order - b.order)) {
+      if (onlyWith && !loaded.has(onlyWith)) continue;
+      await this.database.once(`sample ${name}`, () => load().then(() => loaded.add(name)));
     }
   }
 }

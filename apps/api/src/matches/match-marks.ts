@@ -6,6 +6,7 @@ import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
 import { MembersService } from '../members/members.service';
 import { LiveProjects } from '../projects/live-projects';
+import { VisitedProjects } from '../projects/visited-projects';
 
 /** Connections and dismissals. They are kept apart from the lists, so no ranking can lose them. */
 @Injectable()
@@ -14,6 +15,7 @@ export class MatchMarks implements OnModuleInit {
     private readonly database: Database,
     private readonly members: MembersService,
     private readonly projects: LiveProjects,
+    private readonly visited: VisitedProjects,
     private readonly accountData: AccountData,
     private readonly clock: Clock,
   ) {}
@@ -33,7 +35,7 @@ export class MatchMarks implements OnModuleInit {
 
   connect(memberId: string, type: MatchType, targetId: string): Promise<void> {
     return this.database.transaction(async () => {
-      if (type === 'project') await this.projects.contact(memberId, targetId);
+      if (type === 'project') await this.visited.findLive(memberId, targetId);
       else await this.assertOtherMember(memberId, targetId);
       await this.mark(memberId, type, targetId, 'connected_at', this.clock.now());
     });

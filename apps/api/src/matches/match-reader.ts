@@ -4,9 +4,11 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { invalidCursor } from '../common/paging';
 import { Database } from '../database/database';
+import { passedBySql } from '../investors/investor-sql';
 import { memberRowsSql, memberSummarySql, visibleToSql } from '../members/member-sql';
 import { listingRowsSql } from '../projects/listing-sql';
 import { LiveProjects } from '../projects/live-projects';
+import { isLiveSql, projectCardSql } from '../projects/project-sql';
 import { Candidates } from './candidates';
 import { FULL_POINTS, pointsOf, reasonsOf } from './formula';
 import { MatchLists, PROMISED_MATCHES, type MatchList } from './match-lists';
@@ -26,7 +28,7 @@ const shownSql = (columns: string) =>
      LEFT JOIN ${listingRowsSql} p ON p.id = c.project_id
      LEFT JOIN match_marks mark ON mark.member_id = $1 AND mark.target_id = c.target_id
      WHERE c.number = ranked.number AND m.id <> $1 AND ${visibleToSql('m', '$1')}
-       AND (c.project_id IS NULL OR p.state = 'active' AND p.expires_at > $3)
+       AND (c.project_id IS NULL OR ${isLiveSql('p', '$3')} AND p.id NOT IN (${passedBySql('$1')}))
        AND (mark.dismissed_until IS NULL OR mark.dismissed_until <= $3)
      LIMIT 1
    ) shown ORDER BY position LIMIT $4`;
@@ -35,7 +37,7 @@ const PAGE = {
   name: 'match-page',
   text: shownSql(`c.number, c.traits, c.target_type AS "targetType", c.target_id AS "targetId",
     CASE WHEN mark.connected_at IS NULL THEN 'new' ELSE 'connected' END AS state, ${memberSummarySql('m')} AS member,
-    CASE WHEN p.id IS NOT NULL THEN json_build_object('title', p.title, 'stage', p.stage) END AS project`),
+    CASE WHEN p.id IS NOT NULL THEN ${projectCardSql('p')} END AS project`),
 };
 const COUNT = `SELECT count(*) FROM (${shownSql('c.number')}) shown`;
 

@@ -18,3 +18,7 @@ export const isRemoteCommentSql = (url: string) =>
 /** Whether a member has blocked the person on another server who has this address. */
 export const blocksRemoteSql = (memberId: string, url: string) =>
   `EXISTS (SELECT FROM remote_blocks b WHERE b.member_id = ${memberId} AND b.remote_url = ${url})`;
+
+/** Founders' visible updates on their projects. It is indexed by project and time. */
+export const projectUpdateRowsSql = `(SELECT id, project_id, body, created_at FROM posts
+  WHERE project_id IS NOT NULL AND state = 'visible')`;

@@ -1,8 +1,10 @@
 import type { PeriodFigures } from '@investor-network/contract/listing-figures';
 import { LISTING_DAYS } from '@investor-network/contract/projects';
 import type { Role } from '@investor-network/contract/vocabulary';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { SUBJECT_MENTIONED } from '../chat/chat-events';
 import { Clock, DAY } from '../common/clock';
+import { Jobs } from '../common/jobs/jobs';
 import { Database } from '../database/database';
 import { SAVES_SQL } from '../feed/feed-sql';
 import { memberRowsSql } from '../members/member-sql';
@@ -14,33 +16,42 @@ interface Activity {
   viewers: number;
   contacts: number;
   saves: number;
+  allPeriods: PeriodFigures['allPeriods'] | null;
   byDay: Record<number, number> | null;
   byRole: Partial<Record<Role, number>> | null;
 }
 
+const VISITS = `project_visits JOIN ${memberRowsSql} m ON m.id = viewer_id AND m.is_visible`;
+const VISITORS = `count(DISTINCT viewer_id) AS viewers, count(DISTINCT viewer_id) FILTER (WHERE made_contact) AS contacts`;
+const SAVES = `SELECT count(*) FROM ${SAVES_SQL} saves JOIN ${memberRowsSql} m ON m.id = member_id AND m.is_visible
+  WHERE item_id = p.id AND member_id <> p.owner_id`;
+
 const viewersBySql = (group: string) =>
   `(SELECT json_object_agg(name, viewers) FROM (
-      SELECT ${group} AS name, count(DISTINCT viewer_id) AS viewers
-      FROM project_visits JOIN ${memberRowsSql} m ON m.id = viewer_id WHERE period_id = period.id GROUP BY 1) groups)`;
+      SELECT ${group} AS name, count(DISTINCT viewer_id) AS viewers FROM ${VISITS} WHERE period_id = period.id GROUP BY 1) groups)`;
+
+const ALL_PERIODS = `(SELECT to_json(totals) FROM (
+  SELECT ${VISITORS}, (${SAVES}) AS saves FROM ${VISITS}
+  WHERE period_id IN (SELECT id FROM listing_periods WHERE project_id = p.id)) totals)`;
 
 const ACTIVITY = `
   SELECT p.id, visits.*, ${viewersBySql('day')} AS "byDay", ${viewersBySql('m.role')} AS "byRole",
     CASE WHEN period.purchase_id IS NULL THEN 'free' ELSE 'paid' END AS funding,
-    (SELECT count(*) FROM ${SAVES_SQL} saves WHERE item_id = p.id AND member_id <> p.owner_id
-       AND saved_at BETWEEN p.published_at AND p.expires_at) AS saves
+    (${SAVES} AND saved_at >= p.published_at) AS saves,
+    CASE WHEN p.period_number > 1 THEN ${ALL_PERIODS} END AS "allPeriods"
   FROM projects p
   LEFT JOIN listing_periods period ON period.project_id = p.id AND period.number = p.period_number,
-  LATERAL (SELECT count(DISTINCT viewer_id) AS viewers, count(DISTINCT viewer_id) FILTER (WHERE made_contact) AS contacts
-    FROM project_visits WHERE period_id = period.id) visits
+  LATERAL (SELECT ${VISITORS} FROM ${VISITS} WHERE period_id = period.id) visits
   WHERE p.id = ANY($1)`;
 
 function figuresOf({ publishedAt, expiresAt }: Project, activity: Activity, now: Date): PeriodFigures | null {
   if (!publishedAt || !expiresAt) return null;
-  const { id, byDay, byRole, ...totals } = activity;
+  const { id, byDay, byRole, allPeriods, ...totals } = activity;
   const elapsed = Math.min(now.getTime(), expiresAt.getTime()) - publishedAt.getTime();
   const days = Math.min(Math.floor(Math.max(elapsed, 0) / DAY) + 1, LISTING_DAYS);
   return {
     ...totals,
+    ...(allPeriods && { allPeriods }),
     startedAt: publishedAt.toISOString(),
     endsAt: expiresAt.toISOString(),
     viewersByDay: Array.from({ length: days }, (_, day) => byDay?.[day] ?? 0),
@@ -50,11 +61,18 @@ function figuresOf({ publishedAt, expiresAt }: Project, activity: Activity, now:
 
 /** Counts who opens and contacts a listing, and gives each period's totals. */
 @Injectable()
-export class ListingFigures {
+export class ListingFigures implements OnModuleInit {
   constructor(
     private readonly database: Database,
+    private readonly jobs: Jobs,
     private readonly clock: Clock,
   ) {}
+
+  onModuleInit(): void {
+    this.jobs.subscribe(SUBJECT_MENTIONED, 'listing-figures', async ({ kind, id, senderId, recipientId }) => {
+      if (kind === 'project') await this.countVisit(senderId, id, recipientId);
+    });
+  }
 
   /** The latest period's figures, by project. A draft has none. */
   async of(projects: Project[]): Promise<Map<string, PeriodFigures | null>> {
@@ -70,14 +88,16 @@ export class ListingFigures {
     );
   }
 
-  async countVisit(viewerId: string, id: string, madeContact: boolean): Promise<void> {
+  /** With `wroteTo`, the visitor sent a message about the listing, which counts only if it went to the owner. */
+  async countVisit(viewerId: string, id: string, wroteTo?: string): Promise<void> {
     await this.database.rows(
       `INSERT INTO project_visits (period_id, viewer_id, day, made_contact)
-       SELECT period.id, m.id, extract(day FROM $3::timestamptz - period.started_at), $4
+       SELECT period.id, m.id, extract(day FROM $3::timestamptz - period.started_at), $4::uuid IS NOT NULL
        FROM listing_periods period, ${memberRowsSql} m
-       WHERE period.project_id = $2 AND period.end_reason IS NULL AND m.id = $1 AND m.is_onboarded
+       WHERE period.project_id = $2 AND period.end_reason IS NULL AND period.ends_at > $3
+         AND period.member_id = coalesce($4, period.member_id) AND m.id = $1 AND m.is_onboarded
        ON CONFLICT (period_id, viewer_id, day) DO UPDATE SET made_contact = true WHERE excluded.made_contact`,
-      [viewerId, id, this.clock.now(), madeContact],
+      [viewerId, id, this.clock.now(), wroteTo],
     );
   }
 }

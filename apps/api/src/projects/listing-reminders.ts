@@ -1,49 +1,31 @@
-import { isolated } from '@investor-network/contract/isolated';
-import { LISTING_DAYS, type OwnProject } from '@investor-network/contract/projects';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock, DAY } from '../common/clock';
+import { defineEvent } from '../common/jobs/definitions';
 import { Jobs } from '../common/jobs/jobs';
 import { tryEach } from '../common/jobs/try-each';
-import { Mailer } from '../common/mail/mailer';
-import { Settings } from '../common/settings';
 import { Database } from '../database/database';
-import { MembersService } from '../members/members.service';
-import { NoticesService } from '../notices/notices.service';
 import { Listings } from './listings';
-import { OwnProjects } from './own-projects';
 import { ProjectRecords } from './project-records';
 import { NOTICE_DAYS, noticeDue } from './project-state';
 import { Project } from './project.entity';
 
-const HEADLINES = { 7: 'ends within a week', 1: 'ends within a day', 0: 'has ended' };
-const IN_UTC = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeStyle: 'short', timeZone: 'UTC' });
-
-const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
-
-function wordsFor({ title, figures }: OwnProject, days: keyof typeof HEADLINES, end: Date) {
-  const { viewers = 0, saves = 0, contacts = 0 } = figures ?? {};
-  const brought = `${counted(viewers, 'viewer')}, ${counted(saves, 'save')} and ${counted(contacts, 'contact')}`;
-  return {
-    title: `Your listing “${isolated(title)}” ${HEADLINES[days]}`,
-    body:
-      days === 0
-        ? `It brought ${brought}. You can re-list it for another ${LISTING_DAYS} days.`
-        : `It runs until ${IN_UTC.format(end)} UTC and has brought ${brought} so far. It will not renew or charge you.`,
-  };
+export interface Countdown {
+  projectId: string;
+  ownerId: string;
+  periodNumber: number;
+  /** At most this many are left. At 0 the listing has run out. */
+  days: (typeof NOTICE_DAYS)[number];
 }
 
-/** The hourly job: reminds owners of a listing's end, and records the end. */
+export const LISTING_COUNTDOWN = defineEvent<Countdown>('listing.countdown');
+
+/** The hourly job: announces that a listing's end is near, and records the end. */
 @Injectable()
 export class ListingReminders implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly records: ProjectRecords,
     private readonly listings: Listings,
-    private readonly ownProjects: OwnProjects,
-    private readonly members: MembersService,
-    private readonly notices: NoticesService,
-    private readonly mailer: Mailer,
-    private readonly settings: Settings,
     private readonly jobs: Jobs,
     private readonly clock: Clock,
   ) {}
@@ -82,20 +64,7 @@ export class ListingReminders implements OnModuleInit {
         nextNoticeDays: NOTICE_DAYS.find((next) => next < days),
       });
 
-    const { title, body } = wordsFor(
-      await this.ownProjects.get(project.ownerId, id),
-      days,
-      project.expiresAt,
-    );
-    const path = `/projects/${id}`;
-    const key = `listing ${id} ${project.periodNumber} ${days}`;
-    const reached = await this.notices.send([project.ownerId], { key, kind: 'listing', title, body, path });
-    const { email, isVisible } = await this.members.get(project.ownerId);
-    if (reached.length > 0 && isVisible)
-      await this.mailer.enqueue({
-        to: email,
-        subject: title,
-        text: `${body}\n\n${this.settings.appLink(path)}`,
-      });
+    const { ownerId, periodNumber } = project;
+    await this.jobs.publish(LISTING_COUNTDOWN, { projectId: id, ownerId, periodNumber, days });
   }
 }

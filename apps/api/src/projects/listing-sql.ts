@@ -1,8 +1,12 @@
-// What billing, matches and investors may read of listings, as in `JOIN ${listingRowsSql} p`.
-// PostgreSQL plans each as its table.
+import { projectRowsSql } from './project-sql';
+
+// What matches and investors read of listings, as in `JOIN ${listingRowsSql} p`. PostgreSQL plans each as its table.
 
 /** Projects that have been published, in any later state. */
-export const listingRowsSql = `(SELECT * FROM projects WHERE state <> 'draft')`;
+export const listingRowsSql = `(SELECT * FROM ${projectRowsSql} p WHERE state <> 'draft')`;
+
+export const hasDeckSql = (projectId: string) =>
+  `EXISTS (SELECT FROM project_decks WHERE project_id = ${projectId})`;
 
 export const periodRowsSql = `(SELECT id, project_id, number, purchase_id, started_at, ends_at FROM listing_periods)`;
 

@@ -52,11 +52,6 @@ export class LiveProjects {
     return project;
   }
 
-  /** Counts a contact, as the project's Contact button does. */
-  async contact(memberId: string, id: string): Promise<void> {
-    await this.visited.contact(memberId, id);
-  }
-
   private refuseUnlessLive(project: Standing): void {
     if (stateAt(project, this.clock.now()) !== 'active')
       throw conflict('This project is not live. Publish or re-list it first', 'not_live');

@@ -6,6 +6,7 @@ import { Clock } from '../common/clock';
 import { positionOf, toPage } from '../common/paging';
 import { Database } from '../database/database';
 import { savedBySql } from '../feed/feed-sql';
+import { eachFittingSql, passedBySql } from '../investors/investor-sql';
 import { hiddenFromSql, memberRowsSql, memberSummarySql } from '../members/member-sql';
 import { searchQueryOf } from '../search/text-search';
 import { isLiveSql, projectCardSql } from './project-sql';
@@ -27,15 +28,22 @@ const AMONG_NEWEST = `p.published_at >= (SELECT min(published_at) FROM (
   ORDER BY published_at DESC LIMIT ${NEWEST}) newest)`;
 
 /** The viewer is `$1`. The page is chosen first, so that passing over projects reads only an index. */
-const pageSql = (conditions: string[], time = 'p.published_at') =>
+function chosenSql(conditions: string[], onlyFits = false, time = 'p.published_at'): string {
+  const newestWhere = (...more: string[]) =>
+    `SELECT p.id, p.published_at FROM projects p
+     WHERE p.owner_id NOT IN (${hiddenFromSql('$1')}) AND ${[...conditions, ...more].join(' AND ')}
+     ORDER BY ${time} DESC, p.id DESC LIMIT $5`;
+  return onlyFits
+    ? `${eachFittingSql('$1', 'p', newestWhere)} ORDER BY published_at DESC, id DESC LIMIT $5`
+    : newestWhere();
+}
+
+const pageSql = (...choice: Parameters<typeof chosenSql>) =>
   `SELECT p.id, p.owner_id AS "ownerId", p.state, p.industry, p.sector, p.region, p.country,
      p.published_at AS "publishedAt", p.expires_at AS "expiresAt", ${projectCardSql('p')} AS card,
      ${savedBySql('$1', 'p.id')} AS saved,
      (SELECT ${memberSummarySql('m')} FROM ${memberRowsSql} m WHERE m.id = p.owner_id) AS owner
-   FROM (
-     SELECT p.id FROM projects p WHERE p.owner_id NOT IN (${hiddenFromSql('$1')}) AND ${conditions.join(' AND ')}
-     ORDER BY ${time} DESC, p.id DESC LIMIT $5
-   ) page JOIN projects p USING (id) ORDER BY p.published_at DESC, p.id DESC`;
+   FROM (${chosenSql(...choice)}) page JOIN projects p USING (id) ORDER BY p.published_at DESC, p.id DESC`;
 
 /** Within a group, any chosen value matches. */
 const FACETS = [['industry', 'sector'], ['region', 'country'], ['stage']] as const;
@@ -56,6 +64,7 @@ function filtersOf(query: BrowseQuery, bind: Bind): string[] {
       `(p.minimum_ticket IS NULL OR p.minimum_ticket <= ${bind(query.ticket)} OR p.currency <> ${bind(query.currency)})`,
     );
   if (query.ownerId) conditions.push(`p.owner_id = ${bind(query.ownerId)}`);
+  else conditions.push(`p.id NOT IN (${passedBySql('$1')})`);
   if (query.q) conditions.push(`p.words @@ ${bind(searchQueryOf(query.q))}::tsquery`);
   return conditions;
 }
@@ -75,12 +84,15 @@ export class ProjectBrowsing {
     const conditions = [isLiveSql('p', '$2'), '(p.published_at, p.id) < ($3, $4)', ...filtersOf(query, bind)];
 
     let rows = await this.database.rows<Row>(
-      pageSql(query.q ? [...conditions, AMONG_NEWEST] : conditions),
+      pageSql(query.q ? [...conditions, AMONG_NEWEST] : conditions, query.fits),
       values,
     );
     // PostgreSQL takes every prefix for a common one. An order that no index gives makes it use the word index.
     if (query.q && rows.length <= query.limit)
-      rows = await this.database.rows<Row>(pageSql(conditions, `p.published_at + interval '0'`), values);
+      rows = await this.database.rows<Row>(
+        pageSql(conditions, query.fits, `p.published_at + interval '0'`),
+        values,
+      );
     return toPage(
       rows,
       query.limit,

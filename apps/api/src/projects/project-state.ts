@@ -34,8 +34,8 @@ export function listingEnd(start: Date): Date {
   return new Date(start.getTime() + LISTING_DAYS * DAY);
 }
 
-/** The owner is told this many days before the end. */
-export const NOTICE_DAYS = [7, 1, 0] as const;
+/** Reminders go out this many days before the end. */
+export const NOTICE_DAYS = [7, 3, 1, 0] as const;
 
 /** The most urgent notice that is due, so that a server that was down sends one and not three. */
 export function noticeDue(expiresAt: Date, now: Date) {

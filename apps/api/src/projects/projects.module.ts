@@ -43,6 +43,14 @@ import { VisitedProjects } from './visited-projects';
     SampleListings,
     VisitedProjects,
   ],
-  exports: [ListingFunds, Listings, LiveProjects, ProjectEditing, ProjectRecords, VisitedProjects],
+  exports: [
+    ListingFunds,
+    Listings,
+    LiveProjects,
+    ProjectBrowsing,
+    ProjectEditing,
+    ProjectRecords,
+    VisitedProjects,
+  ],
 })
 export class ProjectsModule {}

@@ -2,10 +2,13 @@ import { SMALLEST_AUDIENCE, type PublishOffer } from '@investor-network/contract
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
+import { fitCountSql } from '../investors/investor-sql';
 import { memberRowsSql } from '../members/member-sql';
 import { Listings } from './listings';
 import { ProjectRecords } from './project-records';
 import { listingEnd, refuseIfRemoved } from './project-state';
+
+const FIT = { name: 'offer-fit', text: `SELECT ${fitCountSql('p')} AS fit FROM projects p WHERE id = $1` };
 
 /** What publishing would cost, and whom it would reach. */
 @Injectable()
@@ -29,6 +32,7 @@ export class PublishOffers {
     return {
       funding: (await this.listings.fundingFor(project)).source,
       endsAt: listingEnd(this.clock.now()).toISOString(),
+      fit: (await this.database.one<{ fit: number | null }>(FIT, [id])).fit,
       followers: { members: unlessSmall(members), investors: unlessSmall(investors) },
     };
   }

@@ -2,10 +2,10 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { DAY } from '../common/clock';
 import { SampleContent } from '../common/sample-content';
 import { SAMPLE_PEOPLE, SampleMembers } from '../members/sample-members';
+import { ListingFigures } from './listing-figures';
 import { Listings } from './listings';
 import { ProjectEditing } from './project-editing';
 import { SAMPLE_PROJECTS } from './sample-projects';
-import { VisitedProjects } from './visited-projects';
 
 const VISITORS = 5;
 
@@ -17,7 +17,7 @@ export class SampleListings implements OnModuleInit {
     private readonly people: SampleMembers,
     private readonly editing: ProjectEditing,
     private readonly listings: Listings,
-    private readonly visited: VisitedProjects,
+    private readonly figures: ListingFigures,
   ) {}
 
   onModuleInit(): void {
@@ -33,8 +33,8 @@ export class SampleListings implements OnModuleInit {
       const visitors = SAMPLE_PEOPLE.filter((person) => person !== owner).slice(-VISITORS);
       for (const [turn, visitor] of visitors.entries()) {
         const visitorId = await this.people.idOf(visitor);
-        const visit = () => this.visited[turn === 0 ? 'contact' : 'view'](visitorId, id);
-        await this.samples.inThePast<unknown>((daysAgo * DAY * turn) / VISITORS, visit);
+        const visit = () => this.figures.countVisit(visitorId, id, turn === 0 ? ownerId : undefined);
+        await this.samples.inThePast((daysAgo * DAY * turn) / VISITORS, visit);
       }
     }
   }

@@ -67,7 +67,7 @@ export class VisitedProjects {
 
   async view(viewerId: string, id: string): Promise<VisitedProject> {
     const project = await this.find(viewerId, id);
-    if (project.state === 'active') await this.figures.countVisit(viewerId, id, false);
+    if (project.state === 'active') await this.figures.countVisit(viewerId, id);
     return project;
   }
 
@@ -79,9 +79,9 @@ export class VisitedProjects {
     return project;
   }
 
+  /** Whom to write to. The contact is counted when the message is sent. */
   async contact(viewerId: string, id: string): Promise<{ ownerId: string }> {
     const { ownerId } = await this.findLive(viewerId, id);
-    await this.figures.countVisit(viewerId, id, true);
     return { ownerId };
   }
 }

@@ -101,7 +101,7 @@ describe('the end of a listing', () => {
     expect(await toldAfter(owner, HOUR)).toEqual(['ends within a week', 'ends within a day']);
     expect((await toldAfter(owner, DAY)).slice(2)).toEqual(['has ended']);
     expect((await api.mailTo(owner.email))[2].text).toMatch(
-      new RegExp(`1 viewer, 0 saves[^]*/projects/${project.id}`),
+      new RegExp(`1 investor and 0 other members opened it, 0 saved it[^]*/projects/${project.id}/report`),
     );
     await pay(owner, project);
     expect((await toldAfter(owner, 31 * DAY)).slice(3)).toEqual(['has ended']);
@@ -141,7 +141,10 @@ describe('the end of a listing', () => {
     expect((await pay(owner, project)).kind).toBe('relist');
     await api.runJob('projects.expire');
     const relisted = await read(owner, project);
-    expect(relisted).toMatchObject({ state: 'active', figures: { funding: 'paid', viewers: 0, saves: 0 } });
+    expect(relisted).toMatchObject({
+      state: 'active',
+      figures: { funding: 'paid', viewers: 0, saves: 0, allPeriods: { viewers: 1, saves: 1 } },
+    });
     expect(lengthOf(relisted)).toBe(30 * DAY);
     expect((await bodyOf(reader.get('/feed'))).items).toMatchObject([
       { id: project.id, saved: true, publishedAt: relisted.publishedAt },

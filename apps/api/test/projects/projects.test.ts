@@ -89,7 +89,7 @@ describe('a live project', () => {
     });
   });
 
-  it('counts unique viewers by day and role, saves and contacts, without its owner', async () => {
+  it('counts unique viewers by day and role, and saves, without its owner and without a press on Contact', async () => {
     const [owner, investor, analyst] = [
       await api.signUp(),
       await api.signUp(),
@@ -112,7 +112,7 @@ describe('a live project', () => {
       endsAt: project.expiresAt,
       viewers: 2,
       saves: 1,
-      contacts: 1,
+      contacts: 0,
       viewersByDay: [1, 0, 2],
       viewersByRole: { investor: 1, founder: 0, analyst: 1, entrepreneur: 0 },
     });

@@ -9,9 +9,9 @@ it('shows the sample member labelled projects, and leaves the free slot to try',
   const { email, password } = api.service(SampleMembers).signIns()[0];
   const member = api.as((await api.stranger.post('/auth/login', { email, password })).body.accessToken);
   const { items } = await bodyOf(member.get('/projects'));
-  expect(items.map(({ owner }) => owner.isSample)).toEqual(Array(12).fill(true));
-  expect(await idsAt(member, '/projects?industry=energy&region=europe')).toHaveLength(4);
-  expect(await idsAt(member, '/feed?kind=project&industry=energy&region=europe')).toHaveLength(4);
+  expect(items.map(({ owner }) => owner.isSample)).toEqual(Array(13).fill(true));
+  expect(await idsAt(member, '/projects?industry=energy&region=europe')).toHaveLength(5);
+  expect(await idsAt(member, '/feed?kind=project&industry=energy&region=europe')).toHaveLength(5);
 
   expect(lengthOf(await listFree(member))).toBe(30 * 24 * 3600 * 1000);
   const second = await draft(member);

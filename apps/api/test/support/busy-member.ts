@@ -50,7 +50,17 @@ export async function busyMember(api) {
     `/matches/user/${friend.id}/dismissal`,
   ])
     await member.put(path).expect(succeeded);
-  await member.post(`/projects/${friendsProject.id}/contact`).expect(succeeded);
+  await member.get(`/projects/${friendsProject.id}`).expect(succeeded);
+  for (const [client, path, body] of [
+    [member, '/me/criteria', { stages: ['mvp'] }],
+    [member, `/projects/${friendsProject.id}/interest`, { note: 'Tell me more' }],
+    [member, `/shortlist/${friendsProject.id}`, { note: secret }],
+    [member, `/projects/${(await listFree(await api.signUp())).id}/pass`, { reason: 'team' }],
+    [friend, `/projects/${project.id}/interest`, {}],
+    [member, `/projects/${project.id}/people/${friend.id}`, { note: secret }],
+    [friend, `/projects/${friendsProject.id}/people/${member.id}`, { status: 'talking' }],
+  ])
+    await client.put(path, body).expect(succeeded);
   await member
     .post('/reports', { targetType: 'post', targetId: friendsPost.id, reason: secret })
     .expect(succeeded);

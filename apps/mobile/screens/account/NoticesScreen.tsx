@@ -28,6 +28,9 @@ const ICONS: Record<Notice['kind'], IconName> = {
   reply: 'public',
   alert: 'notifications-none',
   listing: 'rocket-launch',
+  interest: 'waving-hand',
+  fit: 'check-circle',
+  shortlist: 'bookmark-border',
   purchase: 'receipt-long',
   moderation: 'gavel',
 };

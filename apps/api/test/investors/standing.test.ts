@@ -1,0 +1,108 @@
+import { describe, expect, it } from 'vitest';
+import { DAY } from '../../src/common/clock';
+import { bodyOf, draft, idsAt, removeAsModerator } from '../projects/founders';
+import { useTestApi } from '../support/test-api';
+import { invest, listed, namedIn, noticesOf, pass, reportOf, showInterest, signUpMany } from './parties';
+
+const api = useTestApi();
+
+describe('interest', () => {
+  it('names the investor once, however often it is sent, until it is withdrawn', async () => {
+    const { founder, project } = await listed(api);
+    const investor = await api.signUp({ displayName: 'Claire Dumont', firm: 'Norda Seed' });
+    await invest(investor, { chequeMin: 10_000, chequeMax: 50_000, currency: 'EUR' });
+    const interest = { note: 'Send me the meter data', amount: 50_000 };
+    const answers = await Promise.all([1, 2, 3].map(() => bodyOf(showInterest(investor, project, interest))));
+    api.travel(DAY);
+    await showInterest(investor, project, interest).expect(200, answers[0]);
+
+    expect((await reportOf(founder, project)).people).toMatchObject([
+      {
+        member: { id: investor.id },
+        firm: 'Norda Seed',
+        cheque: { min: 10_000, max: 50_000 },
+        interest: { ...interest, currency: 'EUR' },
+        status: 'new',
+      },
+    ]);
+    expect(await noticesOf(api, founder, 'interest')).toMatchObject([
+      { title: 'Claire Dumont is interested' },
+    ]);
+
+    await founder.put(`/projects/${project.id}/people/${investor.id}`, { note: 'Met in Oslo' }).expect(204);
+    for (let turn = 0; turn < 2; turn++)
+      await investor.delete(`/projects/${project.id}/interest`).expect(204);
+    expect(await namedIn(founder, project)).toEqual([]);
+    const data = JSON.stringify(await bodyOf(founder.get('/me/data')));
+    expect(data).toContain('Met in Oslo');
+    for (const trace of [investor.id, 'Claire', 'meter data']) expect(data).not.toContain(trace);
+  });
+
+  it('is refused with the cause, as is a pass', async () => {
+    const [{ founder, project }, removed, blocked] = [
+      await listed(api),
+      await listed(api),
+      await listed(api),
+    ];
+    const investor = await api.signUp();
+    await showInterest(investor, project).expect(200);
+    await removeAsModerator(api, removed.project);
+    await blocked.founder.put(`/blocks/${investor.id}`).expect(204);
+    const tooLong = await bodyOf(showInterest(investor, project, { note: 'x'.repeat(501) }), 400);
+    expect(tooLong.fields.note).toBe('The note can have at most 500 characters');
+    expect((await bodyOf(pass(investor, project, 'vibes'), 400)).message).toContain('"vibes"');
+    await founder.post(`/projects/${project.id}/close`, { reason: 'paused' }).expect(200);
+
+    for (const act of [showInterest, pass]) {
+      expect((await bodyOf(act(founder, project), 409)).code).toBe('own_project');
+      expect((await bodyOf(act(investor, project), 409)).code).toBe('not_live');
+      for (const hidden of [removed.project, blocked.project, await draft(founder)])
+        await act(investor, hidden).expect(404);
+    }
+    expect(await namedIn(founder, project)).toEqual([investor.id]);
+    await investor.delete(`/projects/${project.id}/interest`).expect(204);
+    expect(await namedIn(founder, project)).toEqual([]);
+  });
+});
+
+describe('a pass', () => {
+  it('hides the project from that member’s Browse and Matches until it is undone', async () => {
+    const { project } = await listed(api);
+    const [investor, other] = await signUpMany(api, 2);
+    await api.settle();
+    const isShownTo = async (member) => [
+      (await idsAt(member, '/projects')).includes(project.id),
+      (await idsAt(member, '/projects?fits=true')).includes(project.id),
+      (await bodyOf(member.get('/matches?type=project'))).items.some(
+        ({ targetId }) => targetId === project.id,
+      ),
+    ];
+    expect((await bodyOf(pass(investor, project, 'team'))).pass).toEqual({ reason: 'team' });
+    expect([await isShownTo(investor), await isShownTo(other)]).toEqual([
+      [false, false, false],
+      [true, true, true],
+    ]);
+    expect(await idsAt(investor, '/me/passes')).toEqual([project.id]);
+    await investor.delete(`/projects/${project.id}/pass`).expect(204);
+    expect(await isShownTo(investor)).toEqual([true, true, true]);
+  });
+
+  it('shows in totals from the fifth on, and no block or withdrawn interest gives a reason away', async () => {
+    const { founder, project } = await listed(api);
+    const [known, last, fifth, ...four] = await signUpMany(api, 7);
+    const passes = async () => (await reportOf(founder, project)).passes;
+    for (const member of [...four, ...four]) await pass(member, project, 'too-early').expect(200);
+    expect(await passes()).toBeNull();
+    await pass(fifth, project).expect(200);
+    const five = { 'too-early': 4, ticket: 0, thesis: 0, team: 0, market: 0, other: 1 };
+    expect(await passes()).toEqual(five);
+
+    await founder.put(`/blocks/${fifth.id}`).expect(204);
+    await showInterest(known, project).expect(200);
+    expect(await bodyOf(pass(known, project, 'team'))).toMatchObject({ interest: null });
+    await pass(four[0], project, 'too-early').expect(200);
+    expect([await namedIn(founder, project), await passes()]).toEqual([[], five]);
+    await pass(last, project, 'market').expect(200);
+    expect(await passes()).toEqual({ ...five, team: 1, market: 1 });
+  });
+});
