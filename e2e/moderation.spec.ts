@@ -40,10 +40,20 @@ test('a reported deal is removed, its poster suspended and let back in, and all 
   await expect(other.getByText('The moderator’s reason: It asks for a deposit')).toBeVisible();
 
   await reporter.api.post('/reports', { targetType: 'member', targetId: poster.id, reason: 'Still at it' });
+  await expect(rowOf(page, 'Still at it')).toBeVisible();
+  await poster.api.patch('/me', { about: 'Honest now' });
+  for (const reason of ['And again', 'Once more'])
+    await reporter.api.post('/reports', { targetType: 'member', targetId: poster.id, reason });
+  await page.reload();
+  await expect(rowOf(page, 'Still at it')).toContainText(/As first reported.*As last reported.*Honest now/);
+  await button(page, 'Read all 3 reports').click();
+  await expect(page.getByRole('article')).toHaveText([/Still at it/, /And again.*Honest now/, /Once more/]);
+  await expectAccessible(page);
+  await button(page, 'Back').click();
   await rowOf(page, 'Still at it').getByRole('button', { name: 'Suspend' }).click();
   await reasonField(page).fill('Repeated fraud');
   await sheetButton(page, 'Suspend').click();
-  await expect(button(other, /^Sign in/)).toBeVisible();
+  await expect(other.getByRole('alert')).toContainText('suspended this account. The reason: Repeated fraud');
   await other.close();
 
   await openPage(page, 'Tools');

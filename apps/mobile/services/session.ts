@@ -19,6 +19,9 @@ type Access = Pick<Stored, 'accessToken' | 'memberId'>;
 /** Who is signed in: null for nobody, undefined until the device's storage has been read. */
 export const signedInMemberId = createStore<string | null | undefined>(undefined);
 
+/** Why the server ended the last sign-in, if that was a suspension. */
+export const suspensionNotice = createStore<string | undefined>(undefined);
+
 let current: Stored | null = null;
 const takeTurn = oneAtATime();
 
@@ -66,6 +69,7 @@ export const currentAccess = (): Access | null => current;
 
 export async function signIn({ accessToken, refreshToken }: Tokens) {
   const me = await callWithToken(accessToken, memberRoutes.me);
+  suspensionNotice.set(undefined);
   await withSignInLock(() => keep({ accessToken, refreshToken, memberId: me.id, server: API_URL }, me));
 }
 
@@ -83,6 +87,7 @@ export function renewAccessToken(refused: Access | null) {
       const body = { refreshToken: stored.refreshToken };
       const tokens = await callPublic(authRoutes.refresh, { body }).catch((error: unknown) => {
         if (!hasStatus(error, 401)) throw error;
+if (error.code === 'suspended') suspensionNotice.set(error.message);
       });
       await keep(tokens ? { ...stored, ...tokens } : null);
     }

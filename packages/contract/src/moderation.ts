@@ -13,6 +13,14 @@ export const waitingSchema = z.object({ deals: z.int(), reports: z.int() });
 export const approvalSchema = z.object({ revision: z.int32('Send the revision that you read') });
 export const rejectionSchema = approvalSchema.extend({ reason: reasonSchema });
 
+/** A thing as it was when it was reported. Its pictures are copies, which last until the decision. */
+const evidenceSchema = z.object({ title: z.string(), text: z.string(), imageUrls: z.array(z.string()), path: z.string() });
+
+/** `reporterName` is null once that account is deleted. */
+const reasonGivenSchema = z.object({ id: idSchema, reason: z.string(), reporterName: z.string().nullable() });
+
+export const openReportSchema = reasonGivenSchema.extend({ at: instantSchema, content: evidenceSchema.nullable() });
+
 /** The open reports on one thing. Decisions go to `/moderation/reports/:id/…`. */
 export const reportedItemSchema = z.object({
   /** The oldest report's. */
@@ -22,15 +30,15 @@ export const reportedItemSchema = z.object({
   /** Null for a remote or deleted author. */
   owner: memberSummarySchema.extend({ isSuspended: z.boolean() }).nullable(),
   /** As it was at the latest report. */
-  content: z
-    .object({ title: z.string(), text: z.string(), imageUrls: z.array(z.string()), path: z.string() })
-    .nullable(),
+  content: evidenceSchema.nullable(),
+  /** As it was at the first report, if it has been edited since. */
+  firstContent: evidenceSchema.nullable(),
   /** A profile or a chat cannot be removed: its member is suspended instead. */
   isRemovable: z.boolean(),
   reportCount: z.int(),
   lastReportedAt: instantSchema,
   /** The latest few, newest first. */
-  reports: z.array(z.object({ id: idSchema, reason: z.string(), reporterName: z.string().nullable() })),
+  reports: z.array(reasonGivenSchema),
 });
 
 /** Reports made after `upTo`, the `lastReportedAt` that the moderator saw, stay open. */
@@ -63,6 +71,8 @@ export const logEntrySchema = z.object({
 export type Waiting = z.infer<typeof waitingSchema>;
 export type Approval = z.infer<typeof approvalSchema>;
 export type Rejection = z.infer<typeof rejectionSchema>;
+export type Evidence = z.infer<typeof evidenceSchema>;
+export type OpenReport = z.infer<typeof openReportSchema>;
 export type ReportedItem = z.infer<typeof reportedItemSchema>;
 export type Dismissal = z.infer<typeof dismissalSchema>;
 export type Removal = z.infer<typeof removalSchema>;
@@ -83,6 +93,8 @@ export const moderationRoutes = {
   approve: route({ ...decision, path: '/moderation/deals/:id/approve', body: approvalSchema }),
   reject: route({ ...decision, path: '/moderation/deals/:id/reject', body: rejectionSchema }),
   listReports: route({ ...list, path: '/moderation/reports', answer: pageOf(reportedItemSchema) }),
+  /** Every open report on the same thing as this one, oldest first. */
+  listReportsOnItem: route({ ...list, path: '/moderation/reports/:id', answer: pageOf(openReportSchema) }),
   dismiss: route({ ...decision, path: '/moderation/reports/:id/dismiss', body: dismissalSchema }),
   remove: route({ ...decision, path: '/moderation/reports/:id/remove', body: removalSchema }),
   listSuspensions: route({ ...list, path: '/moderation/suspensions', answer: pageOf(suspensionSchema) }),

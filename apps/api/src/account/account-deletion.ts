@@ -5,11 +5,11 @@ import { Clock, DAY } from '../common/clock';
 import { Jobs } from '../common/jobs/jobs';
 import { tryEach } from '../common/jobs/try-each';
 import { Mailer } from '../common/mail/mailer';
-import { Broadcast } from '../common/realtime/broadcast';
 import { Settings } from '../common/settings';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
-import { ACCESS_CHANGED, PROFILE_CHANGED } from '../members/member-events';
+import { PROFILE_CHANGED } from '../members/member-events';
+import { MemberStanding } from '../members/member-standing';
 import { MembersService } from '../members/members.service';
 import { UploadsService } from '../uploads/uploads.service';
 
@@ -18,10 +18,10 @@ export class AccountDeletion implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly members: MembersService,
+    private readonly standing: MemberStanding,
     private readonly accountData: AccountData,
     private readonly uploads: UploadsService,
     private readonly mailer: Mailer,
-    private readonly broadcast: Broadcast,
     private readonly jobs: Jobs,
     private readonly settings: Settings,
     private readonly clock: Clock,
@@ -60,36 +60,23 @@ export class AccountDeletion implements OnModuleInit {
   /** At once, and for good. */
   erase(memberId: string, erasePosts: boolean): Promise<void> {
     return this.database.transaction(async () => {
-      // The strongest lock, so that nothing new can refer to the member while the parts are erased.
-      const member = await this.database.first<{ email: string }>(
-        'SELECT email FROM members WHERE id = $1 FOR UPDATE',
-        [memberId],
-      );
-      if (!member) return;
+      if (!(await this.standing.lockForDeletion(memberId))) return;
       for (const part of this.accountData.parts) await part.erase?.(memberId, { erasePosts });
       await this.uploads.discardAllOf(memberId);
-      await this.database.rows('DELETE FROM mailed_codes WHERE email = $1', [member.email]);
-      await this.database.rows('DELETE FROM members WHERE id = $1', [memberId]);
-      await this.broadcast.send(ACCESS_CHANGED, { memberId });
+      await this.standing.delete(memberId);
     });
   }
 
   private async eraseDue(): Promise<void> {
     const askedBy = this.clock.fromNow(-DELETION_WAIT_DAYS * DAY);
-    const due = await this.database.rows<{ id: string }>(
-      'SELECT id FROM members WHERE deletion_requested_at <= $1',
-      [askedBy],
-    );
+    const due = await this.standing.leavingSince(askedBy);
     await tryEach(due, ({ id }) => this.eraseIfStillDue(id, askedBy), 'accounts were not deleted');
   }
 
   private eraseIfStillDue(memberId: string, askedBy: Date): Promise<void> {
     return this.database.transaction(async () => {
-      const choice = await this.database.first<{ erasePosts: boolean }>(
-        'SELECT erases_posts AS "erasePosts" FROM members WHERE id = $1 AND deletion_requested_at <= $2 FOR UPDATE',
-        [memberId, askedBy],
-      );
-      if (choice) await this.erase(memberId, choice.erasePosts);
+      const member = await this.standing.lockForDeletion(memberId);
+      if (member?.deletionRequestedAt && member.deletionRequestedAt <= askedBy) await this.erase(memberId, member.erasesPosts);
     });
   }
 }

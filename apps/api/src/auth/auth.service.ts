@@ -17,7 +17,7 @@ import type { Member } from '../members/member.entity';
 import { MembersService } from '../members/members.service';
 import { hashPassword, passwordMatches } from '../members/passwords';
 import { MailedCodesService } from './mailed-codes.service';
-import { SignInsService } from './sign-ins.service';
+import { SignInsService, suspended } from './sign-ins.service';
 
 const wrongCredentials = () =>
   new ApiError(401, 'wrong_credentials', 'The email address or the password is wrong');
@@ -104,9 +104,9 @@ export class AuthService {
     });
   }
 
-  private signIn({ id, suspendedAt }: Member): Promise<Tokens> {
-    if (suspendedAt) throw forbidden('This account is suspended', 'suspended');
-    return this.signIns.start(id);
+  private signIn(member: Member): Promise<Tokens> {
+    if (member.suspendedAt) throw suspended(403, member);
+    return this.signIns.start(member.id);
   }
 
   /** Checking a password is slow, and it may be replaced meanwhile. */

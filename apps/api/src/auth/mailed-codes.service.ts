@@ -11,6 +11,7 @@ import { RateLimits, type Rate } from '../common/rate-limits';
 import { randomToken, Secrets } from '../common/secrets';
 import { Settings } from '../common/settings';
 import { Database } from '../database/database';
+import { AccountData } from '../members/account-data';
 import { MembersService } from '../members/members.service';
 
 type Purpose = keyof typeof MAILED_LINK_PATHS;
@@ -44,6 +45,7 @@ export class MailedCodesService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly members: MembersService,
+    private readonly accountData: AccountData,
     private readonly mailer: Mailer,
     private readonly limits: RateLimits,
     private readonly jobs: Jobs,
@@ -54,6 +56,13 @@ export class MailedCodesService implements OnModuleInit {
 
   onModuleInit(): void {
     this.jobs.handle(MAIL_CODE, (request) => this.mail(request));
+    const emailOf = async (memberId: string) => (await this.members.get(memberId)).email;
+    this.accountData.register({
+      name: 'mailedLinks',
+      download: async (memberId) =>
+        this.database.rows('SELECT purpose, expires_at AS "expiresAt" FROM mailed_codes WHERE email = $1', [await emailOf(memberId)]),
+      erase: async (memberId) => this.database.rows('DELETE FROM mailed_codes WHERE email = $1', [await emailOf(memberId)]),
+    });
     this.jobs.schedule('mailed-codes.prune', '27 * * * *', () =>
       this.database.rows('DELETE FROM mailed_codes WHERE expires_at <= $1', [this.clock.now()]),
     );

@@ -4,13 +4,16 @@ import { JwtService } from '@nestjs/jwt';
 import { LRUCache } from 'lru-cache';
 import type { Caller } from '../common/access';
 import { Clock, DAY } from '../common/clock';
-import { unauthorized } from '../common/errors';
+import { ApiError, unauthorized } from '../common/errors';
 import { Jobs } from '../common/jobs/jobs';
 import { Broadcast } from '../common/realtime/broadcast';
 import { randomToken, Secrets } from '../common/secrets';
 import { Settings } from '../common/settings';
 import { Database } from '../database/database';
 import { ACCESS_CHANGED } from '../members/member-events';
+import { memberRowsSql } from '../members/member-sql';
+import type { Member } from '../members/member.entity';
+import { MembersService } from '../members/members.service';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
 const IDLE_LIFE = 180 * DAY;
@@ -20,8 +23,13 @@ const FIND_CALLER = {
   name: 'find-caller',
   text: `SELECT m.id, s.id AS "signInId", m.is_moderator AS "isModerator", m.is_onboarded AS "isOnboarded",
            ($2 AND m.email_confirmed_at IS NULL) AS "needsEmailConfirmation", m.deletion_requested_at IS NOT NULL AS "isLeaving"
-         FROM sign_ins s JOIN members m ON m.id = s.member_id WHERE s.id = $1 AND m.suspended_at IS NULL`,
+         FROM sign_ins s JOIN ${memberRowsSql} m ON m.id = s.member_id WHERE s.id = $1 AND m.suspended_at IS NULL`,
 };
+
+export function suspended(status: 401 | 403, { suspensionReason }: Member): ApiError {
+  const reason = suspensionReason ? ` The reason: ${suspensionReason}` : '';
+  return new ApiError(status, 'suspended', `A moderator suspended this account.${reason}`);
+}
 
 /** A sign-in is a stored row that every request checks, so ending it ends access at once. */
 @Injectable()
@@ -35,6 +43,7 @@ export class SignInsService implements OnModuleInit {
 
   constructor(
     private readonly database: Database,
+    private readonly members: MembersService,
     private readonly secrets: Secrets,
     private readonly settings: Settings,
     private readonly broadcast: Broadcast,
@@ -65,14 +74,15 @@ export class SignInsService implements OnModuleInit {
    */
   async refresh(presented: string): Promise<Tokens> {
     const refreshToken = this.secrets.keyedHash('next-refresh-token', presented);
-    const signIn = await this.database.first<{ id: string; memberId: string }>(
-      `UPDATE sign_ins s SET previous_refresh_hash = $1, refresh_hash = $2, refreshed_at = $3 FROM members m
+    const signIn = await this.database.first<{ id: string; memberId: string; isSuspended: boolean }>(
+      `UPDATE sign_ins s SET previous_refresh_hash = $1, refresh_hash = $2, refreshed_at = $3 FROM ${memberRowsSql} m
        WHERE (refresh_hash = $1 OR previous_refresh_hash = $1) AND refreshed_at >= $4
-         AND m.id = s.member_id AND m.suspended_at IS NULL
-       RETURNING s.id, s.member_id AS "memberId"`,
+         AND m.id = s.member_id
+       RETURNING s.id, s.member_id AS "memberId", m.suspended_at IS NOT NULL AS "isSuspended"`,
       [this.hashOf(presented), this.hashOf(refreshToken), this.clock.now(), this.clock.fromNow(-IDLE_LIFE)],
     );
     if (!signIn) throw unauthorized(SIGNED_OUT);
+    if (signIn.isSuspended) throw suspended(401, await this.members.get(signIn.memberId));
     return { accessToken: this.accessTokenFor(signIn.id, signIn.memberId), refreshToken };
   }
 

@@ -4,7 +4,7 @@ import { Injectable } from '@nestjs/common';
 import { notFound } from '../common/errors';
 import { positionOf, toPage } from '../common/paging';
 import { Database } from '../database/database';
-import { hiddenFromSql, memberSummarySql } from '../members/member-sql';
+import { hiddenFromSql, memberRowsSql, memberSummarySql } from '../members/member-sql';
 import { queuePositionOf } from '../reports/queue';
 
 type Row = Omit<Deal, 'submittedAt' | 'verifiedAt'> & { submittedAt: Date; verifiedAt: Date | null };
@@ -12,14 +12,14 @@ type Row = Omit<Deal, 'submittedAt' | 'verifiedAt'> & { submittedAt: Date; verif
 const SELECT = `SELECT d.id, poster_id AS "posterId", type, title, description, industry, region,
     ask_amount AS "askAmount", currency, state, reject_reason AS "rejectReason", revision,
     submitted_at AS "submittedAt", verified_at AS "verifiedAt",
-    (SELECT ${memberSummarySql('m')} FROM members m WHERE m.id = poster_id) AS poster
+    (SELECT ${memberSummarySql('m')} FROM ${memberRowsSql} m WHERE m.id = poster_id) AS poster
   FROM deals d`;
 
 // The viewer is `$1` in both.
 const POSTER_IS_SHOWN = `poster_id NOT IN (${hiddenFromSql('$1')})`;
 /** Blocks do not count here: nobody could otherwise review a member who blocked the moderators. */
-export const AWAITS_REVIEW = `state = 'pending' AND poster_id <> $1
-  AND poster_id NOT IN (SELECT id FROM members WHERE NOT is_visible)`;
+const AWAITS_REVIEW = `state = 'pending' AND poster_id <> $1
+  AND poster_id NOT IN (SELECT id FROM ${memberRowsSql} m WHERE NOT is_visible)`;
 
 const asDeal = (row: Row): Deal => ({
   ...row,
@@ -64,6 +64,11 @@ export class DealReader {
       [moderatorId, after.at, after.id, limit + 1],
     );
     return toPage(rows, limit, bySubmission, asDeal);
+  }
+
+  async countAwaitingReview(moderatorId: string): Promise<number> {
+    const { count } = await this.database.one<{ count: number }>(`SELECT count(*) FROM deals WHERE ${AWAITS_REVIEW}`, [moderatorId]);
+    return count;
   }
 
   /** One's own in any state; another member's only with its text verified. */

@@ -1,3 +1,4 @@
+import { formatAmount } from '@investor-network/contract/money';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
@@ -21,8 +22,10 @@ export class DealRegistrations implements OnModuleInit {
     this.reportables.register('deal', {
       describe: async (id) => {
         const deal = await this.database.manager.findOneBy(DealRecord, { id });
-        if (!deal?.verifiedAt) return undefined;
-        return { ownerId: deal.posterId, title: deal.title, text: deal.description, path: `/deals/${id}` };
+        if (!deal) return undefined;
+        const { posterId, title, description, askAmount, currency, verifiedAt } = deal;
+        const text = askAmount === null ? description : `${description}\n\nAsking ${formatAmount(askAmount, currency)}`;
+        return { ownerId: posterId, title, text, path: `/deals/${id}`, isHidden: !verifiedAt };
       },
       remove: async (id, rejectReason) => {
         const deal = await this.records.lock({ id });

@@ -19,12 +19,21 @@ export const memberSummarySql = (member: string) =>
 export const blockedEitherWaySql = (oneId: string, otherId: string) =>
   `EXISTS (SELECT FROM blocks WHERE (blocker_id, blocked_id) IN ((${oneId}, ${otherId}), (${otherId}, ${oneId})))`;
 
-/** Whether a row of `members`, and so anything that member made, may be shown to the viewer. */
+/** Whether a row of `members` and the viewer may deal with each other: chat, call, match or notify. */
 export const visibleToSql = (member: string, viewerId: string) =>
   `(${member}.is_visible AND NOT ${blockedEitherWaySql(`${member}.id`, viewerId)})`;
 
-/** The ids of the members whom the viewer may not see. For long lists it is cheaper than a join. */
+/** A row of `blocks` that hides its blocker. One against a moderator ends contact, but hides nothing from review. */
+const HIDES_BLOCKER = 'NOT (SELECT is_moderator FROM members WHERE id = blocked_id)';
+
+/** Whether the viewer may read a row of `members`, and so what that member published. */
+export const readableBySql = (member: string, viewerId: string) =>
+  `(${member}.is_visible AND NOT EXISTS (SELECT FROM blocks
+    WHERE (blocker_id, blocked_id) IN ((${member}.id, ${viewerId}), (${viewerId}, ${member}.id))
+      AND (blocker_id = ${viewerId} OR ${HIDES_BLOCKER})))`;
+
+/** The ids of the members whom the viewer may not read. For long lists it is cheaper than a join. */
 export const hiddenFromSql = (viewerId: string) =>
   `SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
-   UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}
+   UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId} AND ${HIDES_BLOCKER}
    UNION ALL SELECT id FROM members WHERE NOT is_visible`;

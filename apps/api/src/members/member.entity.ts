@@ -33,6 +33,7 @@ export class Member {
   @Column('boolean') freeSlotUsed!: boolean;
   @Column('timestamptz', { nullable: true }) premiumUntil!: Date | null;
   @Column('timestamptz', { nullable: true }) suspendedAt!: Date | null;
+  @Column('text', { nullable: true }) suspensionReason!: string | null;
   @Column('timestamptz', { nullable: true }) deletionRequestedAt!: Date | null;
   /** Whether deleting the account also erases its posts. */
   @Column('boolean') erasesPosts!: boolean;

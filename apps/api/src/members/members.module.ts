@@ -3,11 +3,12 @@ import { UploadsModule } from '../uploads/uploads.module';
 import { AccountData } from './account-data';
 import { BlocksController } from './blocks.controller';
 import { BlocksService } from './blocks.service';
+import { MemberStanding } from './member-standing';
 import { MembersController } from './members.controller';
 import { MembersService } from './members.service';
 import { SampleMembers } from './sample-members';
 
-const providers = [MembersService, BlocksService, AccountData, SampleMembers];
+const providers = [MembersService, MemberStanding, BlocksService, AccountData, SampleMembers];
 
 @Global()
 @Module({

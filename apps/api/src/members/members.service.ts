@@ -20,7 +20,7 @@ import { Database } from '../database/database';
 import { uploadPath, UploadsService } from '../uploads/uploads.service';
 import { changeInterests } from './interests';
 import { ACCESS_CHANGED, PROFILE_CHANGED } from './member-events';
-import { hiddenFromSql, memberSummarySql, visibleToSql } from './member-sql';
+import { hiddenFromSql, memberSummarySql, readableBySql } from './member-sql';
 import { Member } from './member.entity';
 
 /** A tsquery for the column `name_words`, which has no accents either. */
@@ -126,7 +126,7 @@ export class MembersService {
     >(
       `SELECT ${memberSummarySql('m')} AS summary, industries, regions, goals, sectors, countries, firm, about, links,
          created_at AS "createdAt"
-       FROM members m WHERE id = $1 AND is_onboarded AND (id = $2 OR ${visibleToSql('m', '$2')})`,
+       FROM members m WHERE id = $1 AND is_onboarded AND (id = $2 OR ${readableBySql('m', '$2')})`,
       [id, viewerId],
     );
     if (!found) throw notFound('member');

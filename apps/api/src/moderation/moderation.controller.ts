@@ -3,10 +3,11 @@ import { Controller } from '@nestjs/common';
 import { LogsItself } from '../common/audit/logged';
 import { Route, type Input } from '../common/route';
 import { DealReader } from '../deals/deal-reader';
+import { MemberStanding } from '../members/member-standing';
+import { ReportQueue } from '../reports/report-queue';
 import { DealReview } from './deal-review';
 import { ModerationLog } from './moderation-log';
 import { ReportDecisions } from './report-decisions';
-import { ReportQueue } from './report-queue';
 import { Suspensions } from './suspensions';
 
 @Controller()
@@ -17,12 +18,13 @@ export class ModerationController {
     private readonly queue: ReportQueue,
     private readonly decisions: ReportDecisions,
     private readonly suspensions: Suspensions,
+    private readonly standing: MemberStanding,
     private readonly log: ModerationLog,
   ) {}
 
   @Route(moderationRoutes.countWaiting)
-  countWaiting({ caller }: Input<typeof moderationRoutes.countWaiting>) {
-    return this.queue.countWaiting(caller.id);
+  async countWaiting({ caller }: Input<typeof moderationRoutes.countWaiting>) {
+    return { deals: await this.deals.countAwaitingReview(caller.id), reports: await this.queue.countItems(caller.id) };
   }
 
   @Route(moderationRoutes.listDeals)
@@ -47,6 +49,11 @@ export class ModerationController {
     return this.queue.list(caller.id, query);
   }
 
+  @Route(moderationRoutes.listReportsOnItem)
+  listReportsOnItem({ caller, params, query }: Input<typeof moderationRoutes.listReportsOnItem>) {
+    return this.queue.listOnItem(caller.id, params.id, query);
+  }
+
   @Route(moderationRoutes.dismiss)
   @LogsItself()
   dismiss({ caller, params, body }: Input<typeof moderationRoutes.dismiss>) {
@@ -61,7 +68,7 @@ export class ModerationController {
 
   @Route(moderationRoutes.listSuspensions)
   listSuspensions({ query }: Input<typeof moderationRoutes.listSuspensions>) {
-    return this.suspensions.list(query);
+    return this.standing.listSuspended(query);
   }
 
   @Route(moderationRoutes.suspend)

@@ -8,7 +8,6 @@ import { DealReview } from './deal-review';
 import { ModerationLog } from './moderation-log';
 import { ModerationController } from './moderation.controller';
 import { ReportDecisions } from './report-decisions';
-import { ReportQueue } from './report-queue';
 import { SampleCases } from './sample-cases';
 import { Suspensions } from './suspensions';
 
@@ -20,7 +19,6 @@ import { Suspensions } from './suspensions';
     DealReview,
     ModerationLog,
     ReportDecisions,
-    ReportQueue,
     SampleCases,
     Suspensions,
     { provide: AuditLog, useExisting: ModerationLog },

@@ -1,22 +1,13 @@
 import { excerpt } from '@investor-network/contract/markdown';
 import type { Dismissal, Removal } from '@investor-network/contract/moderation';
-import type { ReportTarget } from '@investor-network/contract/safety';
 import { Injectable } from '@nestjs/common';
-import { conflict, forbidden, notFound } from '../common/errors';
+import { conflict, forbidden } from '../common/errors';
 import { Database } from '../database/database';
 import { NoticesService } from '../notices/notices.service';
-import { Reportables, type ReportedContent } from '../reports/reportables';
-import { ReportsService } from '../reports/reports.service';
+import { Reportables } from '../reports/reportables';
+import { ReportsService, type Report } from '../reports/reports.service';
 import { ModerationLog } from './moderation-log';
 import { Suspensions } from './suspensions';
-
-interface Report {
-  targetType: ReportTarget;
-  targetId: string;
-  ownerId: string | null;
-  state: string;
-  content: Pick<ReportedContent, 'title' | 'text'> | null;
-}
 
 const alreadyDecided = () => conflict('Another moderator has already decided this', 'already_decided');
 
@@ -48,6 +39,7 @@ export class ReportDecisions {
         action: `Dismissed the reports on a ${report.targetType}`,
         subject: subjectOf(report),
         memberId: report.ownerId,
+        isMemberDeleted: report.isOwnerDeleted,
       });
     });
   }
@@ -59,9 +51,9 @@ export class ReportDecisions {
       const reportable = this.reportables.of(targetType);
       if (!reportable?.remove)
         throw conflict(`A ${targetType} cannot be removed. Suspend the member instead`, 'not_removable');
-      if (!(await this.reports.resolve([targetType], targetId))) throw alreadyDecided();
-      // The member's row is locked before the content's, as in the member's own writes.
+      // The member's row is locked first, as in the member's own writes and in deleting their account.
       if (suspend && ownerId) await this.suspensions.suspendUnlessSuspended(moderatorId, ownerId, reason);
+      if (!(await this.reports.resolve([targetType], targetId))) throw alreadyDecided();
 
       const shown = await reportable.describe(targetId);
       const subject = subjectOf(report);
@@ -78,17 +70,12 @@ export class ReportDecisions {
       const action = shown
         ? `Removed a ${targetType}`
         : `Upheld the reports on a ${targetType} that was gone`;
-      await this.log.record(moderatorId, { action, subject, memberId: ownerId, reason });
+      await this.log.record(moderatorId, { action, subject, memberId: ownerId, reason, isMemberDeleted: report.isOwnerDeleted });
     });
   }
 
   private async findOpen(moderatorId: string, id: string): Promise<Report> {
-    const report = await this.database.first<Report>(
-      `SELECT target_type AS "targetType", target_id AS "targetId", owner_id AS "ownerId", state, content
-       FROM reports WHERE id = $1`,
-      [id],
-    );
-    if (!report) throw notFound('report');
+    const report = await this.reports.find(id);
     if (report.ownerId === moderatorId)
       throw forbidden('Another moderator must decide a report about you', 'own_content');
     if (report.state !== 'open') throw alreadyDecided();

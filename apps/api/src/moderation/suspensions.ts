@@ -1,16 +1,11 @@
-import type { Suspension } from '@investor-network/contract/moderation';
-import type { Page, PageQuery } from '@investor-network/contract/paging';
 import { PRODUCT_NAME } from '@investor-network/contract/product';
 import { Injectable } from '@nestjs/common';
 import { SignInsService } from '../auth/sign-ins.service';
 import { Clock } from '../common/clock';
 import { conflict, forbidden, notFound } from '../common/errors';
-import { Jobs } from '../common/jobs/jobs';
 import { Mailer } from '../common/mail/mailer';
-import { positionOf, toPage } from '../common/paging';
 import { Database } from '../database/database';
-import { SUSPENSION_CHANGED } from '../members/member-events';
-import { memberSummarySql } from '../members/member-sql';
+import { MemberStanding } from '../members/member-standing';
 import { MembersService } from '../members/members.service';
 import { QueueWatchers } from '../reports/queue';
 import { ReportsService } from '../reports/reports.service';
@@ -22,11 +17,11 @@ export class Suspensions {
   constructor(
     private readonly database: Database,
     private readonly members: MembersService,
+    private readonly standing: MemberStanding,
     private readonly signIns: SignInsService,
     private readonly reports: ReportsService,
     private readonly watchers: QueueWatchers,
     private readonly mailer: Mailer,
-    private readonly jobs: Jobs,
     private readonly log: ModerationLog,
     private readonly clock: Clock,
   ) {}
@@ -45,8 +40,8 @@ export class Suspensions {
         throw forbidden('A moderator cannot be suspended. The operator must end that role first');
       if (member.suspendedAt) return false;
 
-      await this.store(memberId, this.clock.now(), reason);
-      await this.signIns.endAllOf(memberId);
+      // The sign-ins stay, refused, so that each device can be told why.
+      await this.standing.setSuspension(memberId, { at: this.clock.now(), reason });
       await this.reports.resolve(['member', 'chat'], memberId);
       // They can no longer sign in to read a notice.
       await this.mailer.enqueue({
@@ -63,7 +58,9 @@ export class Suspensions {
     return this.database.transaction(async () => {
       const member = await this.members.get(memberId, { lock: true });
       if (!member.suspendedAt) throw conflict('This member is no longer suspended', 'already_decided');
-      await this.store(memberId, null, null);
+      await this.signIns.endAllOf(memberId);
+      await this.standing.setSuspension(memberId, null);
+      await this.watchers.tell();
       await this.mailer.enqueue({
         to: member.email,
         subject: `Your ${PRODUCT_NAME} account is open again`,
@@ -73,28 +70,4 @@ export class Suspensions {
     });
   }
 
-  async list({ cursor, limit }: PageQuery): Promise<Page<Suspension>> {
-    const before = positionOf(cursor);
-    const rows = await this.database.rows<Omit<Suspension, 'suspendedAt'> & { at: Date }>(
-      `SELECT ${memberSummarySql('m')} AS member, suspension_reason AS reason, suspended_at AS at FROM members m
-       WHERE suspended_at IS NOT NULL AND (suspended_at, id) < ($1, $2) ORDER BY suspended_at DESC, id DESC LIMIT $3`,
-      [before.at, before.id, limit + 1],
-    );
-    return toPage(
-      rows,
-      limit,
-      ({ at, member }) => ({ at, id: member.id }),
-      ({ at, member, reason }) => ({ member, reason, suspendedAt: at.toISOString() }),
-    );
-  }
-
-  private async store(memberId: string, suspendedAt: Date | null, reason: string | null): Promise<void> {
-    await this.database.rows('UPDATE members SET suspended_at = $2, suspension_reason = $3 WHERE id = $1', [
-      memberId,
-      suspendedAt,
-      reason,
-    ]);
-    await this.jobs.publish(SUSPENSION_CHANGED, { memberId });
-    await this.watchers.tell();
-  }
 }

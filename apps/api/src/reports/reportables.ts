@@ -10,10 +10,12 @@ export interface ReportedContent {
   imageUrls?: string[];
   /** Its screen in the app. */
   path: string;
+  /** Other members cannot see it now, so they cannot report it. An earlier report can still have it removed. */
+  isHidden?: boolean;
 }
 
 export interface Reportable {
-  /** Nothing if it is gone, removed or was never shown to other members. */
+  /** All of its text and pictures, which a report keeps as evidence. Nothing if it is gone or removed. */
   describe(id: string): Promise<ReportedContent | undefined>;
   /** Takes it down, inside the moderator's transaction. Moderation tells the owner the reason. */
   remove?(id: string, reason: string): Promise<void>;

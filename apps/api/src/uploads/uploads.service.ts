@@ -1,7 +1,9 @@
+import { idSchema } from '@investor-network/contract/fields';
 import { uploadPath, type UploadedImage } from '@investor-network/contract/uploads';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import { In, LessThan, type FindOptionsWhere } from 'typeorm';
 import { Clock, DAY } from '../common/clock';
 import { invalid, notFound } from '../common/errors';
@@ -57,6 +59,18 @@ export class UploadsService implements OnModuleInit {
     const file = await this.files.read(fileKey(id));
     if (!file) throw notFound('image');
     return file;
+  }
+
+  /** Gives the id of a copy that belongs to nobody and stays until discarded, or nothing if `url` is no stored image. */
+  async copy(url: string): Promise<string | undefined> {
+    const id = idSchema.safeParse(url.replace(uploadPath(''), '')).data;
+    const original = id && (await this.database.manager.findOneBy(Upload, { id }));
+    const file = original && (await this.files.read(fileKey(original.id)));
+    if (!file) return undefined;
+    const copy = { ...original, id: randomUUID(), ownerId: null, isClaimed: true };
+    await this.files.put(fileKey(copy.id), await buffer(file));
+    await this.database.manager.insert(Upload, copy);
+    return copy.id;
   }
 
   /** Takes the member's unused uploads into use, in the order given. Each can be used once. */

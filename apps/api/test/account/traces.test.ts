@@ -37,6 +37,11 @@ test('after the deletion job no table or file names the member', async () => {
   api.travel(14 * DAY);
   await api.runJob('accounts.delete');
   expect(await news()).toContainEqual(expect.objectContaining({ type: 'Delete', object: member.actor.id }));
+  // The report that they made waits for a moderator, and goes with the decision.
+  expect(await placesThatHold(api, names)).toEqual([`public.reports: ${secret}`]);
+  const { items } = await read(moderator, '/moderation/reports');
+  const { id, lastReportedAt: upTo } = items.find(({ reports }) => reports[0].reason === secret);
+  await moderator.post(`/moderation/reports/${id}/dismiss`, { upTo }).expect(204);
   expect(await placesThatHold(api, names)).toEqual([]);
   // Others keep the messages that they received, under a sender's id that is random and now leads nowhere.
   expect(await placesThatHold(api, [member.userId])).toEqual([`messaging.events: ${member.userId}`]);

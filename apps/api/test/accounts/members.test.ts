@@ -62,14 +62,14 @@ describe('profiles', () => {
     await first.get(`/members/${blocker.id}`).expect(200);
   });
 
-  it('keeps one open report for each reporter and thing', async () => {
+  it('keeps each of a reporter’s reports on a profile', async () => {
     const [reporter, reported] = [await api.signUp(), await api.signUp()];
     const report = (targetId, reason) =>
       reporter.post('/reports', { targetType: 'member', targetId, reason });
     await report(reported.id, 'Spam').expect(204);
     await report(reported.id, 'Impersonation').expect(204);
     await report(randomUUID(), 'Spam').expect(404);
-    expect(await api.sql('SELECT reason FROM reports')).toEqual([{ reason: 'Impersonation' }]);
+    expect(await api.sql('SELECT reason FROM reports ORDER BY reason')).toEqual([{ reason: 'Impersonation' }, { reason: 'Spam' }]);
   });
 });
 

@@ -41,7 +41,7 @@ const login = ({ email }) => api.stranger.post('/auth/login', { email, password:
 const TEXT = 'Send a deposit to see it';
 const publish = {
   post: async (owner) => (await owner.post('/posts', { body: TEXT, industry: 'energy' }).expect(201)).body,
-  deal: (owner) => listDeal(owner, moderator, { description: TEXT }),
+  deal: (owner) => listDeal(owner, moderator, { description: TEXT, askAmount: null }),
   async project(owner) {
     const fields = {
       title: 'Heat storage',
@@ -179,7 +179,9 @@ test('suspension ends access at once and hides the member until it is lifted', a
   await suspend(member).expect(204);
   expect(await socket.closed).toBe(4401);
   await member.get('/me').expect(401);
-  await login(member).expect(403);
+  const refresh = () => api.stranger.post('/auth/refresh', { refreshToken: member.refreshToken }).expect(401);
+  for (const { body } of [await login(member).expect(403), await refresh()])
+    expect(body).toMatchObject({ code: 'suspended', message: expect.stringContaining(REASON) });
   for (const path of paths) await reporter.get(path).expect(404);
   expect(await idsIn(reporter, '/deals')).toEqual([]);
   expect(await waiting()).toEqual({ deals: 0, reports: 0 });
@@ -192,6 +194,7 @@ test('suspension ends access at once and hides the member until it is lifted', a
   await moderator.delete(`/moderation/suspensions/${member.id}`).expect(204);
   await second.delete(`/moderation/suspensions/${member.id}`).expect(409);
   await member.get('/me').expect(401);
+  expect((await refresh()).body.code).toBe('unauthorized');
   await login(member).expect(200);
   for (const path of paths) await reporter.get(path).expect(200);
   await api.settle();
@@ -251,6 +254,9 @@ test('after an account is deleted, the log keeps what was done and nothing that 
   await deleteAccount(api, member);
   await api.settle();
   expect((await log()).map(({ isMemberDeleted }) => isMemberDeleted)).toEqual([true, true, true]);
+  // Their own report waits for its decision.
+  expect(await placesThatHold(api, ['Quillfeather', member.id])).toEqual(['public.reports: quillfeather']);
+  await dismiss((await queue())[0]).expect(204);
   expect(await placesThatHold(api, ['Quillfeather', member.id])).toEqual([]);
 });
 

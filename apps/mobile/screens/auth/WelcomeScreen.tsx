@@ -2,12 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PRODUCT_NAME } from '@investor-network/contract/product';
 import { space } from '@investor-network/design-tokens';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
 import { Point } from '@/components/Point';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import type { ScreenProps } from '@/navigation/routes';
+import { suspensionNotice } from '@/services/session';
+import { useStore } from '@/services/store';
 import { Constellation } from './Constellation';
 
 const PROMISES = [
@@ -18,6 +21,7 @@ const PROMISES = [
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
+  const suspension = useStore(suspensionNotice);
   return (
     <Screen
       scroll
@@ -32,7 +36,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </>
       }
     >
-      <Constellation />
+      {suspension ? <Banner inset tone="danger" icon="block" message={suspension} /> : <Constellation />}
       <Text variant="wordmark" heading={1} maxFontSizeMultiplier={1.3} style={styles.wordmark}>
         {PRODUCT_NAME}
       </Text>

@@ -1,23 +1,22 @@
-import { Image } from 'expo-image';
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { moderationRoutes, type ReportedItem } from '@investor-network/contract/moderation';
-import { radii, space } from '@investor-network/design-tokens';
+import { space } from '@investor-network/design-tokens';
 import { Marker } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
 import { MemberRow } from '@/components/MemberRow';
 import { confirm } from '@/components/prompts';
-import { Text } from '@/components/Text';
+import { SectionLabel, Text } from '@/components/Text';
 import { openPath } from '@/navigation/open';
 import { Byline } from '@/screens/feed/FeedRow';
 import { call } from '@/services/api';
 import { shortAge } from '@/services/dates';
-import { serverUrl } from '@/services/http';
 import { askForReason, askToSuspend, decide } from './decisions';
+import { EvidenceView, ReasonGiven } from './evidence';
 
-function ReportedCopy({ item: { targetType, owner, content } }: { item: ReportedItem }) {
+function ReportedCopy({ item: { targetType, owner, content, firstContent } }: { item: ReportedItem }) {
   const saidAlready = [owner?.displayName, t(`moderation.reports.targets.${targetType}`)];
   return (
     <View style={layout.panel}>
@@ -26,21 +25,14 @@ function ReportedCopy({ item: { targetType, owner, content } }: { item: Reported
           {owner.isSuspended && <Marker label={t('moderation.reports.suspended')} tone="main" />}
         </MemberRow>
       )}
-      {content && !saidAlready.includes(content.title) && <Text variant="control">{content.title}</Text>}
-      {content && content.text !== '' && (
-        <Text variant="excerpt" selectable>
-          {content.text}
-        </Text>
+      {firstContent && (
+        <>
+          <SectionLabel>{t('moderation.reports.first')}</SectionLabel>
+          <EvidenceView content={firstContent} saidAlready={saidAlready} />
+          <SectionLabel>{t('moderation.reports.latest')}</SectionLabel>
+        </>
       )}
-      {content?.imageUrls.map((url, index) => (
-        <Image
-          key={url}
-          source={serverUrl(url)}
-          contentFit="contain"
-          accessibilityLabel={t('moderation.reports.image', { position: index + 1 })}
-          style={styles.image}
-        />
-      ))}
+      {content && <EvidenceView content={content} saidAlready={saidAlready} />}
       {targetType === 'chat' && (
         <Text variant="note" tone="supporting">
           {t('moderation.reports.encrypted')}
@@ -117,20 +109,11 @@ export function ReportedRow({ item }: { item: ReportedItem }) {
         )}
       </View>
       <ReportedCopy item={item} />
-      {reports.map(({ id, reason, reporterName }) => (
-        <View key={id}>
-          <Text variant="caption" tone="faint">
-            {reporterName}
-          </Text>
-          <Text variant="note" selectable>
-            {reason}
-          </Text>
-        </View>
+      {reports.map((report) => (
+        <ReasonGiven key={report.id} {...report} />
       ))}
-      {reportCount > reports.length && (
-        <Text variant="caption" tone="faint">
-          {t('moderation.reports.earlier', { count: reportCount - reports.length })}
-        </Text>
+      {reportCount > 2 && (
+        <Button compact kind="quiet" label={t('moderation.reports.all', { count: reportCount })} onPress={() => openPath(`/moderation/reports/${item.id}`)} />
       )}
       <Decisions item={item} />
     </View>
@@ -139,5 +122,4 @@ export function ReportedRow({ item }: { item: ReportedItem }) {
 
 const styles = StyleSheet.create({
   head: { marginVertical: -space.sm },
-  image: { height: 200, borderRadius: radii.box },
 });

@@ -7,6 +7,7 @@ declare module '@/navigation/routes' {
     Moderation: { page?: string } | undefined;
   }
   interface StackRoutes {
+    Reports: { id: string };
     SuspendedMembers: undefined;
   }
 }
@@ -25,6 +26,7 @@ export const moderation: Feature = {
       useBadge: useWaitingCount,
     },
   },
-  screens: { SuspendedMembers: { component: lazy.screen('SuspendedScreen'), path: 'moderation/suspended' } },
+  screens: {
+    Reports: { component: lazy.screen('ReportsScreen'), path: 'moderation/reports/:id' }, SuspendedMembers: { component: lazy.screen('SuspendedScreen'), path: 'moderation/suspended' } },
   slots: { background: lazy.slot('QueueListener'), memberActions: lazy.slot('SuspendButton') },
 };

@@ -1,4 +1,5 @@
 export { ModerationScreen } from './ModerationScreen';
 export { QueueListener } from './queries';
+export { ReportsScreen } from './ReportsScreen';
 export { SuspendButton } from './SuspendButton';
 export { SuspendedScreen } from './SuspendedScreen';

@@ -1,20 +1,21 @@
-import type { ReportedItem, Waiting } from '@investor-network/contract/moderation';
+import type { OpenReport, ReportedItem } from '@investor-network/contract/moderation';
 import type { Page, PageQuery } from '@investor-network/contract/paging';
 import { Injectable } from '@nestjs/common';
 import { toPage } from '../common/paging';
 import { Database } from '../database/database';
-import { AWAITS_REVIEW } from '../deals/deal-reader';
-import { memberSummarySql } from '../members/member-sql';
-import { queuePositionOf } from '../reports/queue';
-import { Reportables } from '../reports/reportables';
+import { memberRowsSql, memberSummarySql } from '../members/member-sql';
+import { queuePositionOf } from './queue';
+import { copiesSql, withCopies, type Copies } from './report-pictures';
+import { Reportables } from './reportables';
 
-type Row = Omit<ReportedItem, 'isRemovable' | 'lastReportedAt'> & { at: Date; lastReportedAt: Date };
+type Row = Omit<ReportedItem, 'isRemovable' | 'lastReportedAt'> & { at: Date; lastReportedAt: Date; copies: Copies };
 
 const REPORTS_SHOWN = 5;
 
 /** Moderator `$1` neither judges reports on themselves nor learns who made them. */
 const OPEN_TO_MODERATOR = `r.state = 'open' AND r.owner_id IS DISTINCT FROM $1`;
 const ON_SAME_TARGET = `reports WHERE state = 'open' AND target_id = r.target_id AND target_type = r.target_type`;
+const REPORTER_NAME = `(SELECT display_name FROM ${memberRowsSql} m WHERE m.id = reporter_id)`;
 const NEWEST_FIRST = 'ORDER BY created_at DESC, id DESC';
 
 /**
@@ -23,12 +24,13 @@ const NEWEST_FIRST = 'ORDER BY created_at DESC, id DESC';
  */
 const PAGE = `
   SELECT r.id, r.created_at AS at, r.target_type AS "targetType", r.target_id AS "targetId",
+    nullif(r.content, latest.content) AS "firstContent", ${copiesSql('r.target_id')} AS copies,
     latest.content, latest.created_at AS "lastReportedAt",
     (SELECT ${memberSummarySql('m')}::jsonb || jsonb_build_object('isSuspended', m.suspended_at IS NOT NULL)
-     FROM members m WHERE m.id = r.owner_id) AS owner,
+     FROM ${memberRowsSql} m WHERE m.id = r.owner_id) AS owner,
     (SELECT count(*) FROM ${ON_SAME_TARGET}) AS "reportCount",
     to_json(ARRAY(SELECT json_build_object('id', id, 'reason', reason,
-        'reporterName', (SELECT display_name FROM members WHERE id = reporter_id))
+        'reporterName', ${REPORTER_NAME})
       FROM ${ON_SAME_TARGET} ${NEWEST_FIRST} LIMIT ${REPORTS_SHOWN})) AS reports
   FROM (
     SELECT * FROM reports r WHERE ${OPEN_TO_MODERATOR} AND (r.created_at, r.id) > ($2, $3)
@@ -56,12 +58,13 @@ export class ReportQueue {
       rows,
       limit,
       (row) => row,
-      ({ id, targetType, targetId, owner, content, reportCount, lastReportedAt, reports }) => ({
+      ({ id, targetType, targetId, owner, content, firstContent, copies, reportCount, lastReportedAt, reports }) => ({
         id,
         targetType,
         targetId,
         owner,
-        content,
+        content: withCopies(content, copies),
+        firstContent: withCopies(firstContent, copies),
         reportCount,
         reports,
         isRemovable: this.reportables.of(targetType)?.remove !== undefined,
@@ -70,11 +73,29 @@ export class ReportQueue {
     );
   }
 
-  countWaiting(moderatorId: string): Promise<Waiting> {
-    return this.database.one(
-      `SELECT (SELECT count(*) FROM deals WHERE ${AWAITS_REVIEW}) AS deals,
-         (SELECT count(*) FROM (SELECT DISTINCT target_id, target_type FROM reports r WHERE ${OPEN_TO_MODERATOR}) items) AS reports`,
+  /** The open reports on the same thing as report `id`, each with its own copy. */
+  async listOnItem(moderatorId: string, id: string, { cursor, limit }: PageQuery): Promise<Page<OpenReport>> {
+    const after = queuePositionOf(cursor);
+    const rows = await this.database.rows<Omit<OpenReport, 'at'> & { at: Date; copies: Copies }>(
+      `SELECT id, created_at AS at, reason, content, ${REPORTER_NAME} AS "reporterName", ${copiesSql('r.target_id')} AS copies
+       FROM reports r WHERE ${OPEN_TO_MODERATOR} AND (created_at, id) > ($3, $4)
+         AND (target_id, target_type) = (SELECT target_id, target_type FROM reports WHERE id = $2)
+       ORDER BY created_at, id LIMIT $5`,
+      [moderatorId, id, after.at, after.id, limit + 1],
+    );
+    return toPage(
+      rows,
+      limit,
+      (row) => row,
+      ({ at, content, copies, ...report }) => ({ ...report, at: at.toISOString(), content: withCopies(content, copies) }),
+    );
+  }
+
+  async countItems(moderatorId: string): Promise<number> {
+    const { count } = await this.database.one<{ count: number }>(
+      `SELECT count(*) FROM (SELECT DISTINCT target_id, target_type FROM reports r WHERE ${OPEN_TO_MODERATOR}) items`,
       [moderatorId],
     );
+    return count;
   }
 }
