@@ -68,15 +68,47 @@ test('a poster reads the rejection, edits the deal and closes it', async ({ page
   await expect(rowOf(page, 'A brewery')).toContainText('Name the town');
   await rowOf(page, 'A brewery').getByRole('link').click();
   await button(page, 'Edit').click();
+  await field(page, 'Asking amount').fill('9m');
+  await button(page, 'Back').click();
+  await button(page, 'Edit').click();
+  await expect(page.getByRole('alert')).toContainText(/did not save are back: Asking amount/);
+  await page.getByRole('alert').getByRole('button').click();
+  await sheetButton(page, 'Discard').click();
   await field(page, 'Title').fill('A brewery in Ghent');
+  const description = 'Accounts at https://brewery.example/accounts';
+  await poster.api.put(`/deals/${id}`, { ...DEAL, title: 'A brewery for sale', description });
   await button(page, 'Send for review').click();
   await expect(page.getByText(/Only you and the moderators can see it/)).toBeVisible();
   await expect(page.getByRole('heading', { name: 'A brewery in Ghent' })).toBeVisible();
+  await expect(page.getByRole('link', { name: 'https://brewery.example/accounts' })).toBeVisible();
+  expect((await poster.api.get(`/deals/${id}`)).askAmount).toBeNull();
 
   await button(page, 'More options').click();
   await sheetButton(page, 'Close deal').click();
   await sheetButton(page, 'Close deal').click();
   await expect(page.getByText('This deal is no longer on offer.')).toBeVisible();
+});
+
+test('the list is current when the member comes back to it', async ({ page, newMember, openAs }) => {
+  const [poster, moderator] = [await newMember(), await newMember({ isModerator: true })];
+  const list = (title) => listDeal(poster, moderator, { title, industry: 'real-estate' });
+  const [closed, deleted] = [await list('A closing mill'), await list('A vanishing barn')];
+  await openAs(await newMember(), '/deals?industry=real-estate');
+  await expect(page.getByRole('article')).toHaveCount(2);
+  await poster.api.post(`/deals/${closed.id}/close`);
+  await rowOf(page, 'A closing mill').getByRole('link').click();
+  await expect(page.getByText('This deal is no longer on offer.')).toBeVisible();
+  const reconnect = await cutOffApi(page);
+  await button(page, 'Back').click();
+  await expect(page.getByRole('article')).toHaveText([/A vanishing barn/]);
+  await reconnect();
+
+  const tab = (name) => page.getByRole('navigation').getByRole('tab', { name });
+  await tab('Feed').click();
+  await poster.api.delete(`/deals/${deleted.id}`);
+  await list('A new orchard');
+  await tab('Deals').click();
+  await expect(page.getByRole('article')).toHaveText([/A new orchard/]);
 });
 
 test('deals filter by type and industry, and stay readable offline', async ({ page, newMember, openAs }) => {

@@ -105,17 +105,79 @@ test('a magic link signs in by its typed code', async ({ page, server, newMember
   await expectHome(page);
 });
 
-test('a magic link signs in once when opened', async ({ page, server, newMember }) => {
+test('a mailed link survives a scanner, signs in on a press, and returns to the link that was asked for', async ({
+  page,
+  context,
+  browser,
+  server,
+  newMember,
+}) => {
   const { email } = await newMember();
   await apiClient(server).post('/auth/magic-link', { email });
   const { link } = await server.waitForMail(email, /sign.in/i);
+  const scanner = await browser.newPage();
+  await scanner.goto(link);
+  await expect(scanner.getByText(`It signs you in as ${email}`)).toBeVisible();
+  expect(await scanner.evaluate(() => localStorage.getItem('sign-in'))).toBeNull();
+  await scanner.close();
+
+  await page.goto('/app/settings/blocked');
+  await expect(button(page, 'Create account')).toBeVisible();
+  const mailTab = await context.newPage();
+  await mailTab.goto(link);
+  await expect(button(mailTab, 'Sign in')).toBeVisible();
+  await expectAccessible(mailTab);
+  await button(mailTab, 'Sign in').click();
+  await expect(mailTab.getByText('Nobody is blocked')).toBeVisible();
+
   await page.goto(link);
+  await expect(page.getByText('This link did not work')).toBeVisible();
+});
+
+test('another account’s reset link asks before it switches', async ({ page, server, newMember, openAs }) => {
+  const [member, other] = [await newMember(), await newMember({ displayName: 'Bo Okafor' })];
+  await openAs(member, '/settings');
+  await apiClient(server).post('/auth/password-reset', { email: other.email });
+  const { link } = await server.waitForMail(other.email, /password/i);
+  await page.goto(link);
+  await expect(page.getByText(`signed in as ${member.email}. This link is for ${other.email}`)).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Stay signed in').click();
   await expectHome(page);
 
   await page.goto(link);
-  await expect(page.getByText(`You are signed in as ${email}`)).toBeVisible();
-  await button(page, 'Continue').click();
-  await expect(page.getByText('This link did not work')).toBeVisible();
+  await button(page, 'Switch account').click();
+  await field(page, 'New password').fill('another long password');
+  await button(page, 'Set password').click();
+  await expectHome(page);
+  await page.goto('/app/settings');
+  await expect(page.getByRole('heading', { name: 'Bo Okafor' })).toBeVisible();
+});
+
+test('a stranger from a project’s public page signs up and is back at the project in three more taps', async ({
+  page,
+  newMember,
+}) => {
+  const founder = await newMember({ role: 'founder' });
+  const fields = { title: 'Heat storage', summary: 'For breweries', industry: 'energy', region: 'europe' };
+  const { id } = await founder.api.post('/projects', { ...fields, stage: 'mvp' });
+  await founder.api.post(`/projects/${id}/publish`);
+  const opened = [];
+  page.on('framenavigated', (frame) => opened.push(new URL(frame.url()).pathname));
+
+  await page.goto(`/app/projects/${id}?contact=1&industry=energy&region=europe`);
+  await field(page, 'Email').fill(newEmail());
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Create account').click();
+  await expect(field(page, 'Display name')).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/Energy/, /Europe/]);
+  await expectAccessible(page);
+  await field(page, 'Display name').fill('Ines Duarte');
+  await page.getByRole('radio', { name: 'Investor' }).click();
+  opened.length = 0;
+  await button(page, 'Finish').click();
+  await expect.poll(() => opened).toContain(`/app/projects/${id}`);
 });
 
 for (const proof of ['code', 'link']) {

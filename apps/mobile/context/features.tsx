@@ -4,7 +4,7 @@ import type { Feature, SlotProps } from '@/navigation/feature';
 // A context, because the screens that read the list are themselves in it.
 export const FeaturesContext = createContext<Feature[]>([]);
 
-/** Renders what the features have put into a named place. */
+/** Renders what the features have put into a named slot. */
 export function Slot<Name extends keyof SlotProps>({ name, props }: { name: Name; props?: SlotProps[Name] }) {
   return use(FeaturesContext).map(({ slots }, position) => {
     const part = slots?.[name] as ComponentType | undefined;

@@ -7,8 +7,10 @@ import { colors } from '@investor-network/design-tokens';
 import { closeSheet, SheetHost } from '@/components/Sheet';
 import { Slot } from '@/context/features';
 import { MeContext } from '@/context/me';
+import { useStore } from '@/services/store';
 import type { Audience } from './feature';
-import { linkingFor, takeHeldLink } from './linking';
+import { heldLink, releaseHeldLink, restoreHeldLink } from './held-link';
+import { linkingFor } from './linking';
 import { linkReader, navigationRef, openPath } from './open';
 import { HOME, screensFor } from './registry';
 import { frameScene } from './SceneFrame';
@@ -40,9 +42,15 @@ export function Navigation() {
       const state = linking.getStateFromPath?.(path, config);
       return state && getActionFromState(state, config);
     });
-    const link = isReady && visitor === 'member' && takeHeldLink();
-    if (link) openPath(link);
-  }, [linking, visitor, isReady]);
+  }, [linking]);
+
+  const link = useStore(heldLink);
+  useEffect(() => void restoreHeldLink(), []);
+  useEffect(() => {
+    if (!link || !isReady || visitor !== 'member') return;
+    releaseHeldLink();
+    openPath(link);
+  }, [link, visitor, isReady]);
 
   return (
     <NavigationContainer

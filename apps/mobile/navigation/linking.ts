@@ -4,20 +4,12 @@ import { Platform } from 'react-native';
 import { WEB_APP_PATH } from '@investor-network/contract/product';
 import { API_URL } from '@/constants/server';
 import type { Audience } from './feature';
+import { holdLink, invitationIn } from './held-link';
 import { HOME, isOpenTo, SCREENS, TABS } from './registry';
 import type { StackParams } from './routes';
 
 const pathsOf = (entries: { name: string; path: string }[]) =>
   Object.fromEntries(entries.map(({ name, path }) => [name, path]));
-
-let heldLink: string | undefined;
-
-/** The member's link that was opened before signing in, once. */
-export function takeHeldLink() {
-  const link = heldLink;
-  heldLink = undefined;
-  return link;
-}
 
 export function linkingFor(visitor: Audience): LinkingOptions<StackParams> {
   return {
@@ -32,8 +24,9 @@ export function linkingFor(visitor: Audience): LinkingOptions<StackParams> {
       const state = getStateFromPath(path, config);
       const name = state?.routes.at(-1)?.name;
       if (!name || isOpenTo(visitor, name)) return state;
-      if (isOpenTo('member', name)) heldLink = path.replace(new RegExp(`^${WEB_APP_PATH}`), '');
-      return undefined;
+      if (isOpenTo('member', name)) holdLink(path.replace(new RegExp(`^${WEB_APP_PATH}`), ''));
+      const isInvited = visitor === 'guest' && invitationIn(path);
+      return isInvited ? { routes: [{ name: HOME.guest }, { name: 'Register' }] } : undefined;
     },
   };
 }

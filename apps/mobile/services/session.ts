@@ -87,7 +87,7 @@ export function renewAccessToken(refused: Access | null) {
       const body = { refreshToken: stored.refreshToken };
       const tokens = await callPublic(authRoutes.refresh, { body }).catch((error: unknown) => {
         if (!hasStatus(error, 401)) throw error;
-if (error.code === 'suspended') suspensionNotice.set(error.message);
+        if (error.code === 'suspended') suspensionNotice.set(error.message);
       });
       await keep(tokens ? { ...stored, ...tokens } : null);
     }

@@ -49,10 +49,10 @@ test('a large photo is shrunk to a JPEG on the phone before it is uploaded', asy
   const saveAsync = jest.fn(async () => ({ uri: 'file:///small.jpg', width: 1200, height: 1600 }));
   const resize = jest.fn();
   launchImageLibraryAsync.mockResolvedValue({
-    assets: [{ uri: 'file:///big.heic', width: 3000, height: 4000 }],
+    assets: [{ uri: 'file:///big.heic', mimeType: 'image/heic', width: 3000, height: 4000 }],
   });
   ImageManipulator.manipulate.mockReturnValue({ resize, renderAsync: async () => ({ saveAsync }) });
-  server.routes['POST /uploads'] = () => ({ id: 'upload-1' });
+  server.routes['POST /uploads'] = () => ({ id: 'upload-1', url: '/uploads/upload-1' });
   server.routes['PATCH /me'] = () => ({ ...ADA, avatarUrl: '/uploads/upload-1' });
 
   await launchSignedIn('/settings/profile');
@@ -60,6 +60,8 @@ test('a large photo is shrunk to a JPEG on the phone before it is uploaded', asy
   await screen.findByRole('button', { name: 'Change photo' });
   expect(resize).toHaveBeenCalledWith({ height: 1600 });
   expect(saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+  await press('Save');
+  await screen.findByText('Profile saved');
   expect(server.requestsTo('PATCH /me')[0].body).toEqual({ avatarId: 'upload-1' });
 });
 
@@ -107,4 +109,19 @@ test('a banner leads to confirming the address, and goes once it is confirmed', 
   expect(server.requestsTo('POST /auth/confirmation/redeem')).toMatchObject([
     { token: TOKENS.accessToken, body: { email: ADA.email, code: '123456' } },
   ]);
+});
+
+test('a double tap in onboarding answers one step, however fast the server is', async () => {
+  let me = { ...ADA, role: null, industries: [], regions: [], isOnboarded: false };
+  server.routes['GET /me'] = () => me;
+  server.routes['PATCH /me'] = ({ body }) => (me = { ...me, ...body });
+  await launchSignedIn('/');
+  await press('Founder', 'radio');
+  await press('Continue');
+  await act(() => jest.advanceTimersByTimeAsync(250));
+  expect(me.role).toBe('founder');
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  await act(() => jest.advanceTimersByTimeAsync(2000));
+  expect(screen.getByText('What brings you here?')).toBeOnTheScreen();
+  expect(server.requestsTo('PATCH /me')).toHaveLength(1);
 });

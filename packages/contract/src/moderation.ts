@@ -14,12 +14,20 @@ export const approvalSchema = z.object({ revision: z.int32('Send the revision th
 export const rejectionSchema = approvalSchema.extend({ reason: reasonSchema });
 
 /** A thing as it was when it was reported. Its pictures are copies, which last until the decision. */
-const evidenceSchema = z.object({ title: z.string(), text: z.string(), imageUrls: z.array(z.string()), path: z.string() });
+const evidenceSchema = z.object({
+  title: z.string(),
+  text: z.string(),
+  imageUrls: z.array(z.string()),
+  path: z.string(),
+});
 
 /** `reporterName` is null once that account is deleted. */
 const reasonGivenSchema = z.object({ id: idSchema, reason: z.string(), reporterName: z.string().nullable() });
 
-export const openReportSchema = reasonGivenSchema.extend({ at: instantSchema, content: evidenceSchema.nullable() });
+export const openReportSchema = reasonGivenSchema.extend({
+  at: instantSchema,
+  content: evidenceSchema.nullable(),
+});
 
 /** The open reports on one thing. Decisions go to `/moderation/reports/:id/…`. */
 export const reportedItemSchema = z.object({

@@ -76,7 +76,8 @@ export class AccountDeletion implements OnModuleInit {
   private eraseIfStillDue(memberId: string, askedBy: Date): Promise<void> {
     return this.database.transaction(async () => {
       const member = await this.standing.lockForDeletion(memberId);
-      if (member?.deletionRequestedAt && member.deletionRequestedAt <= askedBy) await this.erase(memberId, member.erasesPosts);
+      if (member?.deletionRequestedAt && member.deletionRequestedAt <= askedBy)
+        await this.erase(memberId, member.erasesPosts);
     });
   }
 }

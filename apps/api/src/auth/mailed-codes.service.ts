@@ -60,8 +60,11 @@ export class MailedCodesService implements OnModuleInit {
     this.accountData.register({
       name: 'mailedLinks',
       download: async (memberId) =>
-        this.database.rows('SELECT purpose, expires_at AS "expiresAt" FROM mailed_codes WHERE email = $1', [await emailOf(memberId)]),
-      erase: async (memberId) => this.database.rows('DELETE FROM mailed_codes WHERE email = $1', [await emailOf(memberId)]),
+        this.database.rows('SELECT purpose, expires_at AS "expiresAt" FROM mailed_codes WHERE email = $1', [
+          await emailOf(memberId),
+        ]),
+      erase: async (memberId) =>
+        this.database.rows('DELETE FROM mailed_codes WHERE email = $1', [await emailOf(memberId)]),
     });
     this.jobs.schedule('mailed-codes.prune', '27 * * * *', () =>
       this.database.rows('DELETE FROM mailed_codes WHERE expires_at <= $1', [this.clock.now()]),

@@ -67,7 +67,10 @@ export class DealReader {
   }
 
   async countAwaitingReview(moderatorId: string): Promise<number> {
-    const { count } = await this.database.one<{ count: number }>(`SELECT count(*) FROM deals WHERE ${AWAITS_REVIEW}`, [moderatorId]);
+    const { count } = await this.database.one<{ count: number }>(
+      `SELECT count(*) FROM deals WHERE ${AWAITS_REVIEW}`,
+      [moderatorId],
+    );
     return count;
   }
 

@@ -24,7 +24,8 @@ export class DealRegistrations implements OnModuleInit {
         const deal = await this.database.manager.findOneBy(DealRecord, { id });
         if (!deal) return undefined;
         const { posterId, title, description, askAmount, currency, verifiedAt } = deal;
-        const text = askAmount === null ? description : `${description}\n\nAsking ${formatAmount(askAmount, currency)}`;
+        const text =
+          askAmount === null ? description : `${description}\n\nAsking ${formatAmount(askAmount, currency)}`;
         return { ownerId: posterId, title, text, path: `/deals/${id}`, isHidden: !verifiedAt };
       },
       remove: async (id, rejectReason) => {

@@ -32,7 +32,9 @@ export class ModerationLog implements OnModuleInit {
 
   onModuleInit(): void {
     this.jobs.schedule('moderation-log.prune', '45 3 * * *', () =>
-      this.database.rows('DELETE FROM moderation_log WHERE created_at < $1', [this.clock.fromNow(-ENTRY_LIFE)]),
+      this.database.rows('DELETE FROM moderation_log WHERE created_at < $1', [
+        this.clock.fromNow(-ENTRY_LIFE),
+      ]),
     );
     this.accountData.register({
       name: 'moderation',
@@ -54,7 +56,10 @@ export class ModerationLog implements OnModuleInit {
     });
   }
 
-  async record(moderatorId: string | null, { action, isMemberDeleted = false, ...about }: NewEntry): Promise<void> {
+  async record(
+    moderatorId: string | null,
+    { action, isMemberDeleted = false, ...about }: NewEntry,
+  ): Promise<void> {
     const { subject, memberId, reason }: typeof about = isMemberDeleted ? {} : about;
     await this.database.rows(
       `INSERT INTO moderation_log (created_at, moderator_id, action, subject, member_id, reason, is_member_deleted, is_by_operator)

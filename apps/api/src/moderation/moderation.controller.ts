@@ -24,7 +24,10 @@ export class ModerationController {
 
   @Route(moderationRoutes.countWaiting)
   async countWaiting({ caller }: Input<typeof moderationRoutes.countWaiting>) {
-    return { deals: await this.deals.countAwaitingReview(caller.id), reports: await this.queue.countItems(caller.id) };
+    return {
+      deals: await this.deals.countAwaitingReview(caller.id),
+      reports: await this.queue.countItems(caller.id),
+    };
   }
 
   @Route(moderationRoutes.listDeals)

@@ -70,7 +70,13 @@ export class ReportDecisions {
       const action = shown
         ? `Removed a ${targetType}`
         : `Upheld the reports on a ${targetType} that was gone`;
-      await this.log.record(moderatorId, { action, subject, memberId: ownerId, reason, isMemberDeleted: report.isOwnerDeleted });
+      await this.log.record(moderatorId, {
+        action,
+        subject,
+        memberId: ownerId,
+        reason,
+        isMemberDeleted: report.isOwnerDeleted,
+      });
     });
   }
 

@@ -69,5 +69,4 @@ export class Suspensions {
       await this.log.record(moderatorId, { action: 'Lifted a suspension', memberId });
     });
   }
-
 }

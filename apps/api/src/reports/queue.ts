@@ -20,7 +20,9 @@ export class QueueWatchers {
 
   /** Tells the moderators' open apps that what waits for them has changed. */
   async tell(): Promise<void> {
-    const moderators = await this.database.rows<{ id: string }>(`SELECT id FROM ${memberRowsSql} m WHERE is_moderator`);
+    const moderators = await this.database.rows<{ id: string }>(
+      `SELECT id FROM ${memberRowsSql} m WHERE is_moderator`,
+    );
     await this.sockets.sendToMembers(
       moderators.map(({ id }) => id),
       QUEUE_CHANGED,

@@ -30,7 +30,9 @@ export class ReportPictures {
 
   /** Call it once the report is stored, and outside a transaction: the files may be in S3. */
   async keep(targetId: string, imageUrls: string[]): Promise<void> {
-    const { copies } = await this.database.one<{ copies: Copies }>(`SELECT ${copiesSql('$1')} AS copies`, [targetId]);
+    const { copies } = await this.database.one<{ copies: Copies }>(`SELECT ${copiesSql('$1')} AS copies`, [
+      targetId,
+    ]);
     for (const url of imageUrls.filter((each) => !copies?.[each])) {
       const copyId = await this.uploads.copy(url);
       if (!copyId) continue;

@@ -8,7 +8,11 @@ import { queuePositionOf } from './queue';
 import { copiesSql, withCopies, type Copies } from './report-pictures';
 import { Reportables } from './reportables';
 
-type Row = Omit<ReportedItem, 'isRemovable' | 'lastReportedAt'> & { at: Date; lastReportedAt: Date; copies: Copies };
+type Row = Omit<ReportedItem, 'isRemovable' | 'lastReportedAt'> & {
+  at: Date;
+  lastReportedAt: Date;
+  copies: Copies;
+};
 
 const REPORTS_SHOWN = 5;
 
@@ -58,7 +62,18 @@ export class ReportQueue {
       rows,
       limit,
       (row) => row,
-      ({ id, targetType, targetId, owner, content, firstContent, copies, reportCount, lastReportedAt, reports }) => ({
+      ({
+        id,
+        targetType,
+        targetId,
+        owner,
+        content,
+        firstContent,
+        copies,
+        reportCount,
+        lastReportedAt,
+        reports,
+      }) => ({
         id,
         targetType,
         targetId,
@@ -87,7 +102,11 @@ export class ReportQueue {
       rows,
       limit,
       (row) => row,
-      ({ at, content, copies, ...report }) => ({ ...report, at: at.toISOString(), content: withCopies(content, copies) }),
+      ({ at, content, copies, ...report }) => ({
+        ...report,
+        at: at.toISOString(),
+        content: withCopies(content, copies),
+      }),
     );
   }
 

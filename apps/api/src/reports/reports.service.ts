@@ -53,7 +53,9 @@ export class ReportsService implements OnModuleInit {
       erase: (memberId) => this.eraseDecidedOf(memberId),
     });
     this.jobs.schedule('reports.prune', '35 3 * * *', () =>
-      this.database.rows(`DELETE FROM reports WHERE state = 'resolved' AND created_at < $1`, [this.clock.fromNow(-DECIDED_REPORT_LIFE)]),
+      this.database.rows(`DELETE FROM reports WHERE state = 'resolved' AND created_at < $1`, [
+        this.clock.fromNow(-DECIDED_REPORT_LIFE),
+      ]),
     );
   }
 
@@ -69,7 +71,15 @@ export class ReportsService implements OnModuleInit {
         `INSERT INTO reports (reporter_id, target_type, target_id, reason, created_at, owner_id, content)
          SELECT $1::uuid, $2::text, $3::uuid, $4::text, $5, $6, $7::jsonb WHERE NOT EXISTS (
            SELECT FROM reports WHERE state = 'open' AND (reporter_id, target_type, target_id, reason, content) = ($1, $2, $3, $4, $7))`,
-        [reporterId, targetType, targetId, reason, this.clock.now(), ownerId, { title, text, imageUrls, path }],
+        [
+          reporterId,
+          targetType,
+          targetId,
+          reason,
+          this.clock.now(),
+          ownerId,
+          { title, text, imageUrls, path },
+        ],
       ),
     );
     await this.pictures.keep(targetId, imageUrls);
@@ -95,7 +105,10 @@ export class ReportsService implements OnModuleInit {
         [targetId, types, upTo ?? 'infinity'],
       );
       // These outlived an account only to be decided.
-      await this.database.rows('DELETE FROM reports WHERE id = ANY ($1) AND (reporter_id IS NULL OR is_owner_deleted)', [resolved.map(({ id }) => id)]);
+      await this.database.rows(
+        'DELETE FROM reports WHERE id = ANY ($1) AND (reporter_id IS NULL OR is_owner_deleted)',
+        [resolved.map(({ id }) => id)],
+      );
       await this.pictures.release(targetId);
       await this.watchers.tell();
       return resolved.length > 0;
@@ -104,7 +117,10 @@ export class ReportsService implements OnModuleInit {
 
   /** Foreign keys then take the member's id out of the open ones. */
   private async eraseDecidedOf(memberId: string): Promise<void> {
-    await this.database.rows(`DELETE FROM reports WHERE state = 'resolved' AND (reporter_id = $1 OR owner_id = $1)`, [memberId]);
+    await this.database.rows(
+      `DELETE FROM reports WHERE state = 'resolved' AND (reporter_id = $1 OR owner_id = $1)`,
+      [memberId],
+    );
     await this.database.rows('UPDATE reports SET is_owner_deleted = true WHERE owner_id = $1', [memberId]);
   }
 
@@ -116,6 +132,12 @@ export class ReportsService implements OnModuleInit {
     );
     if (!profile) return undefined;
     const { title, text, avatarId } = profile;
-    return { ownerId: id, title, text, imageUrls: avatarId ? [uploadPath(avatarId)] : [], path: `/members/${id}` };
+    return {
+      ownerId: id,
+      title,
+      text,
+      imageUrls: avatarId ? [uploadPath(avatarId)] : [],
+      path: `/members/${id}`,
+    };
   }
 }

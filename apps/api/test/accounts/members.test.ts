@@ -69,7 +69,10 @@ describe('profiles', () => {
     await report(reported.id, 'Spam').expect(204);
     await report(reported.id, 'Impersonation').expect(204);
     await report(randomUUID(), 'Spam').expect(404);
-    expect(await api.sql('SELECT reason FROM reports ORDER BY reason')).toEqual([{ reason: 'Impersonation' }, { reason: 'Spam' }]);
+    expect(await api.sql('SELECT reason FROM reports ORDER BY reason')).toEqual([
+      { reason: 'Impersonation' },
+      { reason: 'Spam' },
+    ]);
   });
 });
 

@@ -20,7 +20,8 @@ const report = (targetType, targetId, reason = 'Scam or fraud', by = reporter) =
   return by.post('/reports', { targetType, targetId, reason });
 };
 const queue = () => readAll(moderator, '/moderation/reports');
-const remove = ({ id }) => moderator.post(`/moderation/reports/${id}/remove`, { reason: 'A scam' }).expect(204);
+const remove = ({ id }) =>
+  moderator.post(`/moderation/reports/${id}/remove`, { reason: 'A scam' }).expect(204);
 const dismiss = async ({ id, lastReportedAt: upTo }) => {
   await moderator.post(`/moderation/reports/${id}/dismiss`, { upTo }).expect(204);
   await api.settle();
@@ -29,7 +30,9 @@ const post = async (author, fields = {}) =>
   (await author.post('/posts', { body: 'Send a deposit', industry: 'energy', ...fields }).expect(201)).body;
 
 async function upload(member, background) {
-  const png = await sharp({ create: { width: 8, height: 8, channels: 3, background } }).png().toBuffer();
+  const png = await sharp({ create: { width: 8, height: 8, channels: 3, background } })
+    .png()
+    .toBuffer();
   return (await member.post('/uploads').attach('file', png, 'picture.png').expect(201)).body;
 }
 const bytesAt = async (url) => (await api.stranger.get(url).expect(200)).body;
@@ -38,13 +41,18 @@ test('a deal that was edited after its report is removed, and can no longer be a
   const poster = await api.signUp();
   const deal = await listDeal(poster, moderator, { askAmount: 5000, currency: 'EUR' });
   await report('deal', deal.id).expect(204);
-  const { body: edited } = await poster.put(`/deals/${deal.id}`, { ...DEAL, title: 'Harmless now' }).expect(200);
+  const { body: edited } = await poster
+    .put(`/deals/${deal.id}`, { ...DEAL, title: 'Harmless now' })
+    .expect(200);
   await report('deal', deal.id, 'Nobody else can see this text').expect(404);
 
   const [item] = await queue();
   expect(item.content).toMatchObject({ title: deal.title, text: expect.stringContaining('€5') });
   await remove(item);
-  expect((await poster.get(`/deals/${deal.id}`)).body).toMatchObject({ state: 'rejected', rejectReason: 'A scam' });
+  expect((await poster.get(`/deals/${deal.id}`)).body).toMatchObject({
+    state: 'rejected',
+    rejectReason: 'A scam',
+  });
   await approve(moderator, edited).expect(409);
 });
 
@@ -62,7 +70,13 @@ test('every report on a chat stays, and one sent twice counts once', async () =>
 
 test('a later report on an edited project hides no earlier text', async () => {
   const owner = await api.signUp();
-  const fields = { title: 'Heat storage', summary: 'First text', industry: 'energy', region: 'europe', stage: 'mvp' };
+  const fields = {
+    title: 'Heat storage',
+    summary: 'First text',
+    industry: 'energy',
+    region: 'europe',
+    stage: 'mvp',
+  };
   const { id } = (await owner.post('/projects', fields).expect(201)).body;
   await owner.post(`/projects/${id}/publish`).expect(200);
   for (const summary of ['Second text', 'Third text', 'Unreported text']) {
@@ -95,7 +109,11 @@ test('a reported picture outlasts its post, for moderators and until the decisio
 });
 
 test('a reported profile keeps its words and photo, and a dismissal spares a later report’s', async () => {
-  const member = await api.signUp({ firm: 'Sure Thing Ltd', about: 'Returns of 40%', links: ['sure.example'] });
+  const member = await api.signUp({
+    firm: 'Sure Thing Ltd',
+    about: 'Returns of 40%',
+    links: ['sure.example'],
+  });
   const photos = [await upload(member, 'red'), await upload(member, 'blue')];
   const laterPhoto = await bytesAt(photos[1].url);
   await member.patch('/me', { avatarId: photos[0].id }).expect(200);
@@ -132,7 +150,9 @@ test('a report outlives its author’s and its reporter’s accounts, and goes w
   await remove(item);
   await api.settle();
   await reporter.get(`/posts/${id}`).expect(404);
-  expect(await readAll(moderator, '/moderation/log')).toMatchObject([{ isMemberDeleted: true, subject: null }]);
+  expect(await readAll(moderator, '/moderation/log')).toMatchObject([
+    { isMemberDeleted: true, subject: null },
+  ]);
   expect(await api.sql('SELECT FROM reports')).toEqual([]);
   expect(await placesThatHold(api, ['Quillfeather', author.id, witness.id])).toEqual([]);
 });
@@ -162,7 +182,10 @@ test('decided reports go after a year and the log after two, while an open repor
   const keptAfter = async (days) => {
     api.travel(days * DAY);
     for (const job of ['reports.prune', 'moderation-log.prune']) await api.runJob(job);
-    return [(await api.sql('SELECT FROM reports')).length, (await api.sql('SELECT FROM moderation_log')).length];
+    return [
+      (await api.sql('SELECT FROM reports')).length,
+      (await api.sql('SELECT FROM moderation_log')).length,
+    ];
   };
   expect(await keptAfter(364)).toEqual([2, 1]);
   expect(await keptAfter(2)).toEqual([1, 1]);

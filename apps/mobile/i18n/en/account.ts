@@ -19,6 +19,7 @@ export const account = {
     title: 'Create your account',
     intro: 'Other members never see your email address.',
     action: 'Create account',
+    haveAccount: 'I already have an account',
   },
   mail: {
     sentTitle: 'Check your email',
@@ -27,14 +28,19 @@ export const account = {
     resent: 'Sent again. Use the newest email.',
     badLink: 'This link did not work',
     newLink: 'Get a new link',
+    switchTitle: 'Switch to another account?',
+    switchIntro:
+      'You are signed in as {{current}}. This link is for {{email}}, and using it signs you in there.',
+    switch: 'Switch account',
+    stay: 'Stay signed in',
   },
   magicLink: {
     title: 'Sign in by email',
     intro: 'We send you a link and a code. No password needed.',
     send: 'Send link',
     sent: 'We sent a link and a code to {{email}}. Use either within {{minutes}} minutes.',
-    switchTitle: 'Use this sign-in link?',
-    switchIntro: 'You are signed in as {{email}}. The link signs you in to the account that it was sent to.',
+    linkTitle: 'Sign in with this link',
+    linkIntro: 'It signs you in as {{email}}.',
     earlierAccessEnded:
       'Your address is now confirmed. For safety, the earlier password and sign-ins no longer work. You can set a password in your profile.',
   },
@@ -44,18 +50,24 @@ export const account = {
     send: 'Send reset link',
     sent: 'If {{email}} has an account, a link and a code are on their way. Use either within {{minutes}} minutes.',
     chooseTitle: 'Choose a new password',
+    chooseIntro: 'For {{email}}. Its other devices will be signed out.',
     action: 'Set password',
   },
   confirm: {
     banner: 'Confirm your email address to post and publish.',
     title: 'Confirm your email',
     intro: 'Open the link that we sent to {{email}}, or type its code.',
+    linkIntro: 'Confirm that {{email}} is your address.',
     action: 'Confirm',
     done: 'Your email address is confirmed',
   },
   onboarding: {
     progress: 'Step {{step}} of {{steps}}',
     finish: 'Finish',
+    essentials: {
+      title: 'Who is getting in touch?',
+      intro: 'The founder sees this with your message. You can change it later.',
+    },
     displayName: {
       title: 'What should we call you?',
       intro: 'Members see this name on your posts and projects.',
@@ -74,6 +86,16 @@ export const account = {
     goals: 'Goals',
     industries: 'Industries',
     regions: 'Regions',
+    photo: 'Photo',
+    sectors: 'Sectors',
+    countries: 'Countries',
+    firm: 'Firm',
+    about: 'About you',
+    aboutHint: 'One line, shown under your name',
+    links: 'Links',
+    link: 'Link {{position}}',
+    industriesHint: 'Up to {{count}}. Open one to narrow it to sectors.',
+    regionsHint: 'Up to {{count}}. Open one to narrow it to countries.',
     upTo: 'Choose up to {{count}}',
   },
   roleHints: {
@@ -82,7 +104,7 @@ export const account = {
     analyst: 'I research markets and companies',
     entrepreneur: 'I run or buy businesses',
   },
-  photo: { add: 'Add photo', change: 'Change photo', remove: 'Remove photo' },
+  photo: { add: 'Add photo', change: 'Change photo', remove: 'Remove photo', new: 'A new photo' },
   profile: {
     title: 'Profile',
     member: 'Member',
@@ -129,7 +151,6 @@ export const account = {
   notices: {
     title: 'Notices',
     unread: 'New',
-    openProject: 'Open the project',
     none: 'No notices yet',
     noneHint: 'Comments on your posts, alerts and news of your listings arrive here.',
   },

@@ -49,6 +49,7 @@ export const deals = {
     descriptionHint: 'What is on offer, the key figures and whom you are looking for',
     industry: 'Industry',
     region: 'Region',
+    currency: 'Currency',
     askAmount: 'Asking amount (optional)',
     send: 'Send for review',
     sent: 'Sent for review',

@@ -1,34 +1,22 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { profileFormSchema } from '@investor-network/contract/members';
+import { ConflictSheet } from '@/components/form/ConflictSheet';
 import { FormScreen } from '@/components/form/FormScreen';
-import { useApiForm } from '@/components/form/use-api-form';
 import { Header } from '@/components/Header';
 import { toast } from '@/components/toast';
-import { useMe } from '@/context/me';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { ScreenProps } from '@/navigation/routes';
-import {
-  BASIC_FIELDS,
-  PhotoField,
-  ProfileField,
-  profileValuesOf,
-  type ProfileValues,
-} from './profile-fields';
-import { changeProfile } from './requests';
+import { DetailFields, InterestFields, PhotoField, ProfileField, useHeldForPhoto } from './profile-fields';
+import { useProfileEdit } from './use-profile-edit';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
   const { t } = useTranslation();
   const [isSaved, setIsSaved] = useState(false);
-  const profile = useApiForm<ProfileValues, ProfileValues>({
-    schema: profileFormSchema.partial(),
-    defaultValues: profileValuesOf(useMe()),
-    async onSubmit(values) {
-      await changeProfile(values);
-      toast.success(t('account.profile.saved'));
-      setIsSaved(true);
-    },
+  const { profile, conflicts, resolve } = useProfileEdit(() => {
+    toast.success(t('account.profile.saved'));
+    setIsSaved(true);
   });
+  const { control } = profile;
 
   useDiscardGuard(profile.form.formState.isDirty && !isSaved);
   // Leaves only after the render that lifts the guard.
@@ -38,14 +26,21 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
 
   return (
     <FormScreen
-      form={profile}
-      header={<Header title={t('account.profile.edit')} />}
+      form={useHeldForPhoto(profile)}
+      header={
+        <>
+          <Header title={t('account.profile.edit')} />
+          <ConflictSheet conflicts={conflicts} onResolve={resolve} />
+        </>
+      }
       submitLabel={t('common.save')}
     >
-      <PhotoField />
-      {BASIC_FIELDS.map((name) => (
-        <ProfileField key={name} control={profile.control} name={name} />
-      ))}
+      <PhotoField control={control} />
+      <ProfileField control={control} name="displayName" />
+      <ProfileField control={control} name="role" />
+      <DetailFields control={control} />
+      <InterestFields control={control} />
+      <ProfileField control={control} name="goals" />
     </FormScreen>
   );
 }

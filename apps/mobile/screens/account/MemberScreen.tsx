@@ -12,21 +12,24 @@ import { QueryView } from '@/components/states';
 import { SectionLabel, Text } from '@/components/Text';
 import { Slot } from '@/context/features';
 import { useMe } from '@/context/me';
-import { labelOf } from '@/i18n/vocabulary';
 import type { ScreenProps } from '@/navigation/routes';
 import { call } from '@/services/api';
 import { formatDay } from '@/services/dates';
 import { share } from '@/services/links';
 import { Identity } from './Identity';
+import { wordsOf } from './profile-values';
 
-function Interests({ title, names }: { title: string; names: string[] }) {
-  if (names.length === 0) return null;
-  return (
-    <View style={styles.interests}>
-      <SectionLabel>{title}</SectionLabel>
-      <Text variant="reading">{names.join(' · ')}</Text>
+const INTERESTS = ['industries', 'sectors', 'regions', 'countries', 'goals'] as const;
+
+function Interests({ member }: { member: Profile }) {
+  const { t } = useTranslation();
+  const words = wordsOf(member);
+  return INTERESTS.filter((name) => words[name].length > 0).map((name) => (
+    <View key={name} style={styles.interests}>
+      <SectionLabel>{t(`account.fields.${name}`)}</SectionLabel>
+      <Text variant="reading">{words[name].join(' · ')}</Text>
     </View>
-  );
+  ));
 }
 
 export function MemberScreen({
@@ -70,18 +73,7 @@ export function MemberScreen({
               </Text>
             </Identity>
             {!isMe && <Slot name="memberActions" props={{ member }} />}
-            <Interests
-              title={t('account.fields.industries')}
-              names={member.industries.map((id) => labelOf('industry', id))}
-            />
-            <Interests
-              title={t('account.fields.regions')}
-              names={member.regions.map((id) => labelOf('region', id))}
-            />
-            <Interests
-              title={t('account.fields.goals')}
-              names={member.goals.map((id) => labelOf('goal', id))}
-            />
+            <Interests member={member} />
             <Slot name="memberSections" props={{ member }} />
           </ScrollBody>
         )}

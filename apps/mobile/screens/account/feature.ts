@@ -25,5 +25,5 @@ export const account: Feature = {
     Member: { component: lazy.screen('MemberScreen'), path: 'members/:id' },
     Notices: { component: lazy.screen('NoticesScreen'), path: 'notices' },
   },
-  slots: { background: lazy.slot('NoticesListener') },
+  slots: { background: lazy.slot('AccountBackground') },
 };

@@ -1,31 +1,23 @@
-import { useMutation } from '@tanstack/react-query';
-import type { Control } from 'react-hook-form';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { useController, type Control, type FieldError } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PROFILE_LIMITS, type Me, type ProfileForm } from '@investor-network/contract/members';
+import { PROFILE_LIMITS } from '@investor-network/contract/members';
 import { GOALS, INDUSTRIES, REGIONS, ROLES } from '@investor-network/contract/vocabulary';
 import { space } from '@investor-network/design-tokens';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { FormField, FormMultipleChoice, FormSingleChoice } from '@/components/form/controls';
+import { LinksField } from '@/components/form/LinksField';
 import { layout } from '@/components/layout';
+import { TagField } from '@/components/tags/TagPicker';
 import { toast } from '@/components/toast';
 import { useMe } from '@/context/me';
 import { optionsOf } from '@/i18n/vocabulary';
-import { pickImages, uploadImage } from '@/services/images';
-import { changeProfile } from './requests';
+import { pickImages, uploadImage, type LocalImage } from '@/services/images';
+import type { ProfileValues } from './profile-values';
 
-export const BASIC_FIELDS = ['displayName', 'role', 'industries', 'regions', 'goals'] as const;
-
-export type ProfileValues = Partial<ProfileForm>;
-
-export const profileValuesOf = ({ displayName, role, goals, industries, regions }: Me): ProfileValues => ({
-  displayName: displayName ?? '',
-  role: role ?? undefined,
-  goals,
-  industries,
-  regions,
-});
+const PHOTO_UPLOAD = ['photo-upload'];
 
 const ROLE_ICONS = {
   investor: 'trending-up',
@@ -36,16 +28,17 @@ const ROLE_ICONS = {
 
 interface ProfileFieldProps {
   control: Control<ProfileValues>;
-  name: (typeof BASIC_FIELDS)[number];
+  name: 'displayName' | 'role' | 'goals' | 'industries' | 'regions';
   /** The only question on its screen, which its title already asks. */
   alone?: boolean;
+  collapseAfter?: number;
   onSubmit?: () => void;
 }
 
-export function ProfileField({ control, name, alone, onSubmit }: ProfileFieldProps) {
+export function ProfileField({ control, name, alone, collapseAfter, onSubmit }: ProfileFieldProps) {
   const { t } = useTranslation();
   const field = { control, name, label: t(`account.fields.${name}`) };
-  const group = { ...field, hideLabel: alone };
+  const group = { ...field, hideLabel: alone, collapseAfter };
   const look = alone ? 'tiles' : 'chips';
   const upTo = ({ max }: { max: number }) => ({ max, hint: t('account.fields.upTo', { count: max }) });
 
@@ -90,39 +83,113 @@ export function ProfileField({ control, name, alone, onSubmit }: ProfileFieldPro
   }
 }
 
-/** A new photo is saved at once. */
-export function PhotoField() {
+type Bound = Pick<ProfileFieldProps, 'control'>;
+
+/** Industries and regions, each of which can be narrowed. */
+export function InterestFields({ control }: Bound) {
   const { t } = useTranslation();
-  const me = useMe();
-  const choose = useMutation({
-    async mutationFn() {
-      const [image] = await pickImages(1);
-      if (image) await changeProfile({ avatarId: (await uploadImage(image)).id });
-    },
+  const industries = useController({ control, name: 'industries' });
+  const sectors = useController({ control, name: 'sectors' }).field;
+  const regions = useController({ control, name: 'regions' });
+  const countries = useController({ control, name: 'countries' }).field;
+  return (
+    <>
+      <TagField
+        family="industry"
+        label={t('account.fields.industries')}
+        hint={t('account.fields.industriesHint', { count: PROFILE_LIMITS.industries.max })}
+        error={industries.fieldState.error?.message}
+        maxParents={PROFILE_LIMITS.industries.max}
+        value={{ parents: industries.field.value ?? [], children: sectors.value ?? [] }}
+        onChange={({ parents, children }) => {
+          industries.field.onChange(parents);
+          sectors.onChange(children);
+        }}
+      />
+      <TagField
+        family="region"
+        label={t('account.fields.regions')}
+        hint={t('account.fields.regionsHint', { count: PROFILE_LIMITS.regions.max })}
+        error={regions.fieldState.error?.message}
+        maxParents={PROFILE_LIMITS.regions.max}
+        value={{ parents: regions.field.value ?? [], children: countries.value ?? [] }}
+        onChange={({ parents, children }) => {
+          regions.field.onChange(parents);
+          countries.onChange(children);
+        }}
+      />
+    </>
+  );
+}
+
+/** What a member may say about themselves. */
+export function DetailFields({ control }: Bound) {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: 'links' });
+  const errors = fieldState.error as (FieldError & Partial<FieldError[]>) | undefined;
+  return (
+    <>
+      <FormField
+        control={control}
+        name="firm"
+        label={t('account.fields.firm')}
+        limit={PROFILE_LIMITS.firm.max}
+        autoComplete="organization"
+        autoCapitalize="words"
+      />
+      <FormField
+        control={control}
+        name="about"
+        multiline
+        label={t('account.fields.about')}
+        hint={t('account.fields.aboutHint')}
+        limit={PROFILE_LIMITS.about.max}
+      />
+      <LinksField
+        value={field.value ?? []}
+        onChange={field.onChange}
+        max={PROFILE_LIMITS.links.max}
+        errorAt={(position) => errors?.[position]?.message ?? (position === 0 ? errors?.message : undefined)}
+      />
+    </>
+  );
+}
+
+/** A chosen photo is uploaded at once, and becomes the profile's when the form is saved. */
+export function PhotoField({ control }: Bound) {
+  const { t } = useTranslation();
+  const { displayName } = useMe();
+  const { value: photo, onChange } = useController({ control, name: 'photo' }).field;
+  const upload = useMutation({
+    mutationKey: PHOTO_UPLOAD,
+    mutationFn: (image: LocalImage) => uploadImage(image),
+    onSuccess: (uploaded) => onChange(uploaded),
     onError: toast.error,
   });
+  const choose = () => pickImages(1).then(([image]) => image && upload.mutate(image), toast.error);
   return (
     <View style={[layout.row, styles.photo]}>
-      <Avatar member={me} size="large" />
+      <Avatar member={{ displayName, avatarUrl: photo?.url ?? null }} size="large" />
       <View style={[layout.wrap, layout.fill]}>
         <Button
           compact
           kind="outline"
-          label={t(me.avatarUrl ? 'account.photo.change' : 'account.photo.add')}
-          busy={choose.isPending}
-          onPress={() => choose.mutate()}
+          label={t(photo ? 'account.photo.change' : 'account.photo.add')}
+          busy={upload.isPending}
+          onPress={() => void choose()}
         />
-        {me.avatarUrl && (
-          <Button
-            compact
-            kind="quiet"
-            label={t('account.photo.remove')}
-            onPress={() => changeProfile({ avatarId: null }).catch(toast.error)}
-          />
+        {photo && (
+          <Button compact kind="quiet" label={t('account.photo.remove')} onPress={() => onChange(null)} />
         )}
       </View>
     </View>
   );
+}
+
+/** Holds a form's button while a photo is on its way, so that saving cannot leave it behind. */
+export function useHeldForPhoto<Form extends { isSubmitting: boolean }>(form: Form): Form {
+  const isUploading = useIsMutating({ mutationKey: PHOTO_UPLOAD }) > 0;
+  return isUploading ? { ...form, isSubmitting: true, submit: () => {} } : form;
 }
 
 const styles = StyleSheet.create({ photo: { gap: space.lg } });

@@ -10,7 +10,7 @@ import { refreshMe, useMe } from '@/context/me';
 import type { ScreenProps } from '@/navigation/routes';
 import { call } from '@/services/api';
 import { CodeForm } from './CodeForm';
-import { RedeemLink } from './mail-steps';
+import { MailedLink, RedeemLink } from './mailed-link';
 
 export function ConfirmEmailScreen({ route, navigation }: ScreenProps<'ConfirmEmail'>) {
   const { t } = useTranslation();
@@ -26,11 +26,15 @@ export function ConfirmEmailScreen({ route, navigation }: ScreenProps<'ConfirmEm
 
   if (token)
     return (
-      <RedeemLink
-        key={token}
-        redeem={() => redeem({ token })}
-        onGiveUp={() => navigation.setParams({ token: undefined })}
-      />
+      <MailedLink key={token} token={token} onGiveUp={() => navigation.setParams({ token: undefined })}>
+        {(owner) => (
+          <RedeemLink label={t('account.confirm.action')} redeem={() => redeem({ token })}>
+            <Intro title={t('account.confirm.title')}>
+              {t('account.confirm.linkIntro', { email: owner })}
+            </Intro>
+          </RedeemLink>
+        )}
+      </MailedLink>
     );
   if (!needsEmailConfirmation) {
     return (

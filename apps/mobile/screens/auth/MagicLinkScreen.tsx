@@ -1,16 +1,14 @@
 import { t } from 'i18next';
-import { use, useState } from 'react';
+import { useState } from 'react';
 import { authRoutes, type MailProof } from '@investor-network/contract/auth';
-import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { Intro } from '@/components/Intro';
-import { Screen } from '@/components/Screen';
 import { toast } from '@/components/toast';
-import { MeContext } from '@/context/me';
 import type { ScreenProps } from '@/navigation/routes';
 import { callPublic } from '@/services/http';
 import { CodeForm } from './CodeForm';
-import { AskForMail, MailSentIntro, RedeemLink } from './mail-steps';
+import { AskForMail, MailSentIntro } from './mail-steps';
+import { MailedLink, RedeemLink } from './mailed-link';
 import { signInBy } from './requests';
 
 const sendMail = (email: string) => callPublic(authRoutes.requestMagicLink, { body: { email } });
@@ -21,32 +19,25 @@ async function redeem(proof: MailProof) {
 }
 
 export function MagicLinkScreen({ route, navigation }: ScreenProps<'MagicLink'>) {
-  const me = use(MeContext);
   const [email, setEmail] = useState<string>();
-  const [mayChangeAccount, setMayChangeAccount] = useState(false);
   const token = route.params?.token;
 
-  // Somebody else's link must not move a member into another account unnoticed.
-  if (token && me && !mayChangeAccount) {
-    return (
-      <Screen
-        scroll
-        header={<Header />}
-        footer={<Button label={t('common.continue')} onPress={() => setMayChangeAccount(true)} />}
-      >
-        <Intro title={t('account.magicLink.switchTitle')}>
-          {t('account.magicLink.switchIntro', { email: me.email })}
-        </Intro>
-      </Screen>
-    );
-  }
   if (token)
     return (
-      <RedeemLink
+      <MailedLink
         key={token}
-        redeem={() => redeem({ token })}
+        signsIn
+        token={token}
         onGiveUp={() => navigation.setParams({ token: undefined })}
-      />
+      >
+        {(owner) => (
+          <RedeemLink label={t('account.signIn.action')} redeem={() => redeem({ token })}>
+            <Intro title={t('account.magicLink.linkTitle')}>
+              {t('account.magicLink.linkIntro', { email: owner })}
+            </Intro>
+          </RedeemLink>
+        )}
+      </MailedLink>
     );
   if (!email) return <AskForMail words="magicLink" send={sendMail} onSent={setEmail} />;
   return (

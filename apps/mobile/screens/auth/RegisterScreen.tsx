@@ -1,15 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { authRoutes, registerSchema } from '@investor-network/contract/auth';
+import { Button } from '@/components/Button';
 import { FormField } from '@/components/form/controls';
 import { FormScreen } from '@/components/form/FormScreen';
 import { emailInput, newPasswordInput } from '@/components/form/presets';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Intro } from '@/components/Intro';
 import { LegalLinks } from '@/components/LegalLinks';
+import type { ScreenProps } from '@/navigation/routes';
 import { callPublic } from '@/services/http';
 import { signInBy } from './requests';
 
-export function RegisterScreen() {
+export function RegisterScreen({ navigation }: ScreenProps<'Register'>) {
   const { t } = useTranslation();
   const registration = useApiForm({
     schema: registerSchema,
@@ -19,7 +21,17 @@ export function RegisterScreen() {
   const { control, form, submit } = registration;
 
   return (
-    <FormScreen form={registration} submitLabel={t('account.register.action')}>
+    <FormScreen
+      form={registration}
+      submitLabel={t('account.register.action')}
+      otherAction={
+        <Button
+          kind="quiet"
+          label={t('account.register.haveAccount')}
+          onPress={() => navigation.replace('SignIn')}
+        />
+      }
+    >
       <Intro title={t('account.register.title')}>{t('account.register.intro')}</Intro>
       <FormField
         control={control}

@@ -12,24 +12,25 @@ import { toast } from '@/components/toast';
 import type { ScreenProps } from '@/navigation/routes';
 import { callPublic } from '@/services/http';
 import { AskForMail, MailSentIntro, ResendButton } from './mail-steps';
+import { MailedLink } from './mailed-link';
 import { signInBy } from './requests';
 
 const sendMail = (email: string) => callPublic(authRoutes.requestPasswordReset, { body: { email } });
 
-/** With the link's token, or else with the address that the code went to. */
+/** With the link's token, or else with the code that went to the address. */
 function ChoosePassword({
   token,
   email,
   onRestart,
 }: {
   token?: string;
-  email?: string;
+  email: string;
   onRestart: () => void;
 }) {
   const { t } = useTranslation();
   const reset = useApiForm({
     schema: resetPasswordSchema,
-    defaultValues: email ? { email, code: '', password: '' } : { token, password: '' },
+    defaultValues: token ? { token, password: '' } : { email, code: '', password: '' },
     async onSubmit(body) {
       await signInBy(callPublic(authRoutes.resetPassword, { body }));
       toast.success(t('account.changePassword.done'));
@@ -38,22 +39,22 @@ function ChoosePassword({
   return (
     <FormScreen
       form={reset}
-      header={<Header onBack={email ? onRestart : undefined} />}
+      header={<Header onBack={token ? undefined : onRestart} />}
       submitLabel={t('account.reset.action')}
       otherAction={
-        email ? (
+        !token ? (
           <ResendButton resend={() => sendMail(email)} />
         ) : (
           <Button kind="outline" label={t('account.mail.newLink')} onPress={onRestart} />
         )
       }
     >
-      {email ? (
+      {!token ? (
         <MailSentIntro words="reset" email={email} />
       ) : (
-        <Intro title={t('account.reset.chooseTitle')} />
+        <Intro title={t('account.reset.chooseTitle')}>{t('account.reset.chooseIntro', { email })}</Intro>
       )}
-      {email && <FormField control={reset.control} name="code" {...mailedCodeInput()} />}
+      {!token && <FormField control={reset.control} name="code" {...mailedCodeInput()} />}
       <FormField
         control={reset.control}
         name="password"
@@ -71,7 +72,12 @@ export function ResetPasswordScreen({ route, navigation }: ScreenProps<'ResetPas
     setEmail(undefined);
     navigation.setParams({ token: undefined });
   };
-  if (token) return <ChoosePassword key={token} token={token} onRestart={restart} />;
+  if (token)
+    return (
+      <MailedLink key={token} signsIn token={token} onGiveUp={restart}>
+        {(owner) => <ChoosePassword token={token} email={owner} onRestart={restart} />}
+      </MailedLink>
+    );
   return email ? (
     <ChoosePassword email={email} onRestart={restart} />
   ) : (

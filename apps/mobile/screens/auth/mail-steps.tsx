@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAILED_CODE, mailRequestSchema } from '@investor-network/contract/auth';
 import { Button } from '@/components/Button';
@@ -7,12 +6,8 @@ import { FormField } from '@/components/form/controls';
 import { FormScreen } from '@/components/form/FormScreen';
 import { emailInput } from '@/components/form/presets';
 import { useApiForm } from '@/components/form/use-api-form';
-import { Header } from '@/components/Header';
 import { Intro } from '@/components/Intro';
-import { Screen } from '@/components/Screen';
-import { EmptyState, ErrorState, Spinner } from '@/components/states';
 import { toast } from '@/components/toast';
-import { isUnreachable, messageOf } from '@/services/api-error';
 import { typedEmail } from './requests';
 
 type Purpose = 'magicLink' | 'reset';
@@ -65,29 +60,4 @@ export function ResendButton({ resend }: { resend: () => Promise<void> }) {
     onError: toast.error,
   });
   return <Button kind="outline" label={t('account.mail.resend')} busy={isPending} onPress={() => mutate()} />;
-}
-
-/** Uses a mailed link's token as soon as it shows. `redeem` leaves the screen when it succeeds. */
-export function RedeemLink({ redeem, onGiveUp }: { redeem: () => Promise<unknown>; onGiveUp: () => void }) {
-  const { t } = useTranslation();
-  const { mutate, error } = useMutation({ mutationFn: redeem });
-  useEffect(() => mutate(), [mutate]);
-  return (
-    <Screen header={<Header />}>
-      {!error ? (
-        <Spinner />
-      ) : isUnreachable(error) ? (
-        <ErrorState error={error} onRetry={() => mutate()} />
-      ) : (
-        <EmptyState
-          icon="link-off"
-          tone="danger"
-          title={t('account.mail.badLink')}
-          message={messageOf(error)}
-        >
-          <Button compact label={t('account.mail.newLink')} onPress={onGiveUp} />
-        </EmptyState>
-      )}
-    </Screen>
-  );
 }

@@ -1,32 +1,44 @@
 import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DEAL_LIMITS, DEAL_TYPES, type Deal } from '@investor-network/contract/deals';
 import { INDUSTRIES, REGIONS } from '@investor-network/contract/vocabulary';
 import { IconButton } from '@/components/Button';
 import { AmountField } from '@/components/form/AmountField';
 import { SingleChoice } from '@/components/form/ChoiceGroup';
+import { ConflictSheet } from '@/components/form/ConflictSheet';
 import { Field } from '@/components/form/Field';
 import { FormScreen } from '@/components/form/FormScreen';
+import { RestoredNotice } from '@/components/form/RestoredNotice';
 import { Header } from '@/components/Header';
 import { confirm } from '@/components/prompts';
 import { Screen } from '@/components/Screen';
 import { QueryView } from '@/components/states';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
-import { optionsOf } from '@/i18n/vocabulary';
+import { labelOf, optionsOf } from '@/i18n/vocabulary';
 import type { ScreenProps } from '@/navigation/routes';
 import { haptics } from '@/services/haptics';
 import { dealQuery } from './queries';
-import { useDealForm, type DealDraft } from './use-deal-form';
+import { useDealEdit, useDealForm, useNewDeal, type DealDraft, type KeptDeal } from './use-deal-form';
 
-function DealForm({ stored, onSent }: { stored?: Deal; onSent: (deal: Deal) => void }) {
+interface DealFormProps {
+  kept: KeptDeal;
+  isEdit?: boolean;
+  /** Says what unsent writing has come back. */
+  notice: (discard: () => void) => ReactNode;
+  conflicts?: ReactNode;
+  onSent: (deal: Deal) => void;
+}
+
+function DealForm({ kept, isEdit, notice, conflicts, onSent }: DealFormProps) {
   const { t } = useTranslation();
-  const form = useDealForm(stored, (deal) => {
+  const form = useDealForm(kept, (deal) => {
     haptics.success();
     if (deal.state === 'pending') toast.success(t('deals.form.sent'));
     onSent(deal);
   });
-  const { draft, change } = form;
+  const { draft, change } = kept;
 
   const shown = <Name extends Exclude<keyof DealDraft, 'currency'>>(name: Name) => ({
     label: t(`deals.form.${name}`),
@@ -43,20 +55,25 @@ function DealForm({ stored, onSent }: { stored?: Deal; onSent: (deal: Deal) => v
     });
   const header = (
     <Header
-      title={t(stored ? 'deals.form.editTitle' : 'deals.submit')}
+      title={t(isEdit ? 'deals.form.editTitle' : 'deals.submit')}
       actions={
-        form.hasDraft && (
+        kept.hasDraft && (
           <IconButton icon="delete-outline" label={t('deals.form.discard')} onPress={askToDiscard} />
         )
       }
     />
   );
-  if (!form.isLoaded) return <Screen header={header}>{null}</Screen>;
+  if (!kept.isLoaded) return <Screen header={header}>{null}</Screen>;
 
   return (
     <FormScreen
       form={form}
-      header={header}
+      header={
+        <>
+          {header}
+          {conflicts}
+        </>
+      }
       submitLabel={t('deals.form.send')}
       otherAction={
         form.isIncomplete && (
@@ -66,8 +83,9 @@ function DealForm({ stored, onSent }: { stored?: Deal; onSent: (deal: Deal) => v
         )
       }
     >
+      {notice(askToDiscard)}
       <Text variant="note" tone="supporting">
-        {t(stored ? 'deals.form.editIntro' : 'deals.form.intro')}
+        {t(isEdit ? 'deals.form.editIntro' : 'deals.form.intro')}
       </Text>
       <SingleChoice
         {...shown('type')}
@@ -105,7 +123,43 @@ function DealForm({ stored, onSent }: { stored?: Deal; onSent: (deal: Deal) => v
 }
 
 export function NewDealScreen({ navigation }: ScreenProps<'NewDeal'>) {
-  return <DealForm onSent={({ id }) => navigation.replace('Deal', { id })} />;
+  const kept = useNewDeal();
+  return (
+    <DealForm
+      kept={kept}
+      notice={(discard) => kept.isRestored && <RestoredNotice onDiscard={discard} />}
+      onSent={({ id }) => navigation.replace('Deal', { id })}
+    />
+  );
+}
+
+function DealEdit({ deal, onSent }: { deal: Deal; onSent: (deal: Deal) => void }) {
+  const { t } = useTranslation();
+  const edit = useDealEdit(deal);
+  const nameOf = (name: keyof DealDraft) => t(`deals.form.${name}`);
+  const wordsOf = ({ type, industry, region, ...typed }: DealDraft) => ({
+    ...typed,
+    type: type ? t(`deals.types.${type}`) : '',
+    industry: industry ? labelOf('industry', industry) : '',
+    region: region ? labelOf('region', region) : '',
+  });
+  const conflicts = edit.conflicts.map((name) => ({
+    name,
+    label: nameOf(name),
+    ours: wordsOf(edit.draft)[name],
+    theirs: wordsOf(edit.stored)[name],
+  }));
+  return (
+    <DealForm
+      isEdit
+      kept={edit}
+      notice={(discard) =>
+        edit.isRestored && <RestoredNotice fields={edit.changed.map(nameOf)} onDiscard={discard} />
+      }
+      conflicts={<ConflictSheet conflicts={conflicts} onResolve={edit.resolve} />}
+      onSent={onSent}
+    />
+  );
 }
 
 export function EditDealScreen({ route: { params }, navigation }: ScreenProps<'EditDeal'>) {
@@ -113,7 +167,7 @@ export function EditDealScreen({ route: { params }, navigation }: ScreenProps<'E
   const query = useQuery(dealQuery(params.id));
   if (query.data)
     return (
-      <DealForm key={params.id} stored={query.data} onSent={({ id }) => navigation.popTo('Deal', { id })} />
+      <DealEdit key={params.id} deal={query.data} onSent={({ id }) => navigation.popTo('Deal', { id })} />
     );
   return (
     <Screen header={<Header title={t('deals.form.editTitle')} />}>

@@ -17,10 +17,11 @@ import { openPath, openTab } from '@/navigation/open';
 import type { ScreenProps } from '@/navigation/routes';
 import { openChatWith } from '@/screens/chats/open-chat';
 import { call } from '@/services/api';
+import { dropRow } from '@/services/cached-rows';
 import { formatDay } from '@/services/dates';
 import { share } from '@/services/links';
 import { DealText, STATE_LOOKS } from './DealText';
-import { dealQuery, refreshDealLists, showChangedDeal } from './queries';
+import { dealQuery, showChangedDeal } from './queries';
 
 interface Shown {
   deal: Deal;
@@ -82,7 +83,7 @@ function ownMenuItems({ id, state }: Deal): (MenuItem | false)[] {
       danger: true,
       async onConfirm() {
         await call(dealRoutes.delete, { params: { id } });
-        void refreshDealLists();
+        dropRow(id);
         openTab('Deals', { page: 'mine' });
       },
     });

@@ -4,6 +4,7 @@ import type { Deal } from '@investor-network/contract/deals';
 import { formatAmount } from '@investor-network/contract/money';
 import type { ColorName } from '@investor-network/design-tokens';
 import type { IconName } from '@/components/Icon';
+import { LinkedText } from '@/components/RichText';
 import { Text } from '@/components/Text';
 import { labelOf } from '@/i18n/vocabulary';
 
@@ -40,9 +41,7 @@ export function DealText({
         {deal.title}
       </Text>
       {children}
-      <Text variant={isInList ? 'excerpt' : 'reading'} selectable>
-        {deal.description}
-      </Text>
+      <LinkedText text={deal.description} variant={isInList ? 'excerpt' : 'reading'} />
       {deal.askAmount !== null && (
         <Text variant="name">{t('deals.ask', { amount: formatAmount(deal.askAmount, deal.currency) })}</Text>
       )}

@@ -7,11 +7,12 @@ import { PageTabs } from '@/components/PageTabs';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/states';
 import { usePagedRoute } from '@/hooks/use-paged-query';
+import { useRefreshOnReturn } from '@/hooks/use-refresh-on-return';
 import type { TabProps } from '@/navigation/routes';
 import { listParam } from '@/screens/projects/browse/browse-filter';
 import { chosenIn, DealFilters } from './DealFilters';
 import { DealRow } from './DealRow';
-import { DEAL_LISTS_KEY } from './queries';
+import { DEAL_LISTS_KEY, refreshDealLists } from './queries';
 
 const PAGES = ['browse', 'mine'] as const;
 
@@ -23,6 +24,7 @@ export function DealsScreen({ route, navigation }: TabProps<'Deals'>) {
   const query = { type: listParam(types), industry: listParam(industries) };
   const source = isMine ? dealRoutes.listOwn : dealRoutes.listVerified;
   const list = usePagedRoute(source, { queryKey: [...DEAL_LISTS_KEY, source.path], query, saved: true });
+  useRefreshOnReturn(refreshDealLists);
   const submit = { label: t('deals.submit'), onPress: () => navigation.navigate('NewDeal') };
 
   const empty =

@@ -1,37 +1,42 @@
-import { queryOptions, type InfiniteData } from '@tanstack/react-query';
+import { queryOptions } from '@tanstack/react-query';
 import { dealRoutes, DEALS_CHANGED, type Deal } from '@investor-network/contract/deals';
-import type { Page } from '@investor-network/contract/paging';
 import { useSocketEvent } from '@/hooks/use-socket-event';
 import { call } from '@/services/api';
+import { dropRow, dropRowIfGone, findCachedRow } from '@/services/cached-rows';
 import { queryClient } from '@/services/query-client';
 
 const DEALS_KEY = ['deals'];
 export const DEAL_LISTS_KEY = [...DEALS_KEY, 'list'];
+const OWN_LIST_KEY = [...DEAL_LISTS_KEY, dealRoutes.listOwn.path];
+/** A deal that waits for review is hidden from the moderator's own lists, and must stay in the queue. */
+const REVIEW_QUEUE_KEY = ['moderation'];
 
-/** Lists hold whole deals, so one that was never opened can still be read offline. */
-function findInLists(id: string) {
-  for (const { state } of queryClient.getQueryCache().findAll({ queryKey: DEAL_LISTS_KEY })) {
-    const pages = (state.data as InfiniteData<Page<Deal>> | undefined)?.pages;
-    const deal = pages?.flatMap(({ items }) => items).find((item) => item.id === id);
-    if (deal) return { deal, updatedAt: state.dataUpdatedAt };
-  }
-  return undefined;
+/** Only a verified deal is listed for others. */
+function dropUnlessListed(deal: Deal) {
+  if (deal.state !== 'verified') dropRow(deal.id, { keepIn: [OWN_LIST_KEY, REVIEW_QUEUE_KEY] });
+  return deal;
 }
 
 export const dealQuery = (id: string) =>
   queryOptions({
     queryKey: [...DEALS_KEY, 'detail', id],
-    queryFn: ({ signal }) => call(dealRoutes.find, { params: { id }, signal }),
-    initialData: () => findInLists(id)?.deal,
-    initialDataUpdatedAt: () => findInLists(id)?.updatedAt,
+    queryFn: ({ signal }) =>
+      call(dealRoutes.find, { params: { id }, signal }).then(
+        dropUnlessListed,
+        dropRowIfGone(id, { keepIn: [REVIEW_QUEUE_KEY] }),
+      ),
+    // Lists hold whole deals, so one that was never opened can still be read offline.
+    initialData: () => findCachedRow<Deal>(DEAL_LISTS_KEY, id)?.row,
+    initialDataUpdatedAt: () => findCachedRow<Deal>(DEAL_LISTS_KEY, id)?.updatedAt,
     meta: { saved: true },
   });
 
 export const refreshDealLists = () => queryClient.invalidateQueries({ queryKey: DEAL_LISTS_KEY });
 
 export function showChangedDeal(deal: Deal) {
-  queryClient.setQueryData(dealQuery(deal.id).queryKey, deal);
+  queryClient.setQueryData(dealQuery(deal.id).queryKey, dropUnlessListed(deal));
   void refreshDealLists();
+  return deal;
 }
 
 export function DealsListener() {

@@ -113,7 +113,12 @@ export function ReportedRow({ item }: { item: ReportedItem }) {
         <ReasonGiven key={report.id} {...report} />
       ))}
       {reportCount > 2 && (
-        <Button compact kind="quiet" label={t('moderation.reports.all', { count: reportCount })} onPress={() => openPath(`/moderation/reports/${item.id}`)} />
+        <Button
+          compact
+          kind="quiet"
+          label={t('moderation.reports.all', { count: reportCount })}
+          onPress={() => openPath(`/moderation/reports/${item.id}`)}
+        />
       )}
       <Decisions item={item} />
     </View>

@@ -30,7 +30,10 @@ function ReportRow({ report }: { report: OpenReport }) {
 
 /** Every open report on one thing, each beside what its reporter saw. */
 export function ReportsScreen({ route: { params } }: ScreenProps<'Reports'>) {
-  const list = usePagedRoute(moderationRoutes.listReportsOnItem, { queryKey: [MODERATION_KEY, 'item', params.id], params: { id: params.id } });
+  const list = usePagedRoute(moderationRoutes.listReportsOnItem, {
+    queryKey: [MODERATION_KEY, 'item', params.id],
+    params: { id: params.id },
+  });
   return (
     <Screen header={<Header title={t('moderation.pages.reports')} />}>
       <PagedList

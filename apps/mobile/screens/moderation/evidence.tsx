@@ -7,7 +7,13 @@ import { Text } from '@/components/Text';
 import { serverUrl } from '@/services/http';
 
 /** A report's copy of a thing. Its title is left out if it is among the words `saidAlready`. */
-export function EvidenceView({ content, saidAlready = [] }: { content: Evidence; saidAlready?: (string | undefined)[] }) {
+export function EvidenceView({
+  content,
+  saidAlready = [],
+}: {
+  content: Evidence;
+  saidAlready?: (string | undefined)[];
+}) {
   return (
     <>
       {!saidAlready.includes(content.title) && <Text variant="control">{content.title}</Text>}

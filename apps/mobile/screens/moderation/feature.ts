@@ -27,6 +27,8 @@ export const moderation: Feature = {
     },
   },
   screens: {
-    Reports: { component: lazy.screen('ReportsScreen'), path: 'moderation/reports/:id' }, SuspendedMembers: { component: lazy.screen('SuspendedScreen'), path: 'moderation/suspended' } },
+    Reports: { component: lazy.screen('ReportsScreen'), path: 'moderation/reports/:id' },
+    SuspendedMembers: { component: lazy.screen('SuspendedScreen'), path: 'moderation/suspended' },
+  },
   slots: { background: lazy.slot('QueueListener'), memberActions: lazy.slot('SuspendButton') },
 };

@@ -29,7 +29,10 @@ jest.mock('expo-video', () => ({ VideoView: 'VideoView', useVideoPlayer: (source
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('@investor-network/chat-engine/engine.html', () => 1, { virtual: true });
 
-jest.mock('expo-localization', () => ({ getCalendars: () => [{ uses24hourClock: true }] }));
+jest.mock('expo-localization', () => {
+  const getCalendars = () => [{ uses24hourClock: true, timeZone: 'UTC' }];
+  return { getCalendars, useCalendars: getCalendars };
+});
 
 // Nothing has a size here, so FlashList is told one.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
