@@ -68,7 +68,9 @@ export class FeedIndex implements OnModuleInit {
           if (isProject) alerting.push({ ...item, publishedAt });
         }
         if (item.kind === 'news' && item.isFresh) alerting.push({ ...item, publishedAt });
-        rows.push(indexRow({ ...item, publishedAt }, batchId, stored?.memberName ?? ''));
+        // A search of Saved must not tell what else an ended project says.
+        const text = isProject && item.expiresAt <= now ? item.card.title : item.text;
+        rows.push(indexRow({ ...item, publishedAt, text }, batchId, stored?.memberName ?? ''));
       }
       await this.database.rows(UPSERT_ROWS, [JSON.stringify(rows)]);
       await this.alerts.raise(alerting);

@@ -113,6 +113,8 @@ describe('saves, likes and mutes', () => {
     expect(ended).not.toHaveProperty('amountSought');
     expect((await read(reader, '/feed/counts', { scope: 'saved' })).total).toBe(2);
     expect(await shown(reader)).toEqual([]);
+    await put({ ...listed, text: 'Plans for the next listing' });
+    expect(await shown(reader, { scope: 'saved', q: 'plans' })).toEqual([]);
   });
 
   it('counts a like once for each member, and only on posts', async () => {

@@ -67,6 +67,16 @@ it('goes on counting when the recent items are loaded afresh', async () => {
   await shows({ lists: { open: 2 } });
 });
 
+it('answers a burst of requests with the counts of the last', async () => {
+  const { socket } = await watch({});
+  await put(news());
+  const replies = await Promise.all([...'abcdef'].map((name) => socket.request(FEED_WATCH, { lists: { [name]: { since } } })));
+  expect(replies.map(({ error }) => error)).toEqual(Array(6).fill(undefined));
+  expect(replies.at(-1).data.lists).toEqual({ f: 1 });
+  await put(news());
+  await eventually(() => expect(socket.frames.at(-1)?.data.lists).toEqual({ f: 2 }));
+});
+
 it('refuses an unknown sector by name', async () => {
   const { socket } = await watch({});
   const { error } = await socket.request(FEED_WATCH, { lists: { open: { sector: 'alchemy', since } } });

@@ -42,6 +42,7 @@ interface Count {
 interface Watch {
   connection: Connection;
   lists: Record<string, NewCountQuery>;
+  counted: Promise<void>;
   /** Missing until they are taken. */
   counts?: Count[];
 }
@@ -76,9 +77,9 @@ export class LiveCountsGateway implements OnModuleInit, OnModuleDestroy {
   ) {}
 
   onModuleInit(): void {
-    this.sockets.on(FEED_WATCH, feedWatchSchema, async ({ lists }, connection) => {
+    this.sockets.on(FEED_WATCH, feedWatchSchema, ({ lists }, connection) => {
       if (!this.watches.has(connection)) connection.onClose(() => this.watches.delete(connection));
-      return toLiveCounts(await this.count({ connection, lists }));
+      return this.watch(connection, lists).counted.then(() => this.latestCounts(connection));
     });
     for (const channel of [CHOICES_CHANGED, ACCESS_CHANGED])
       this.broadcast.on(channel, ({ memberId }) => this.recount(this.sockets.connectionsOf(memberId)));
@@ -107,34 +108,47 @@ export class LiveCountsGateway implements OnModuleInit, OnModuleDestroy {
     this.counting.clearQueue();
   }
 
-  private count(watch: Watch): Promise<Count[]> {
-    const { connection, lists } = watch;
+  /** Replaces the connection's watch, and takes its counts. */
+  private watch(connection: Connection, lists: Watch['lists']): Watch {
+    const watch: Watch = { connection, lists, counted: this.counting(() => this.count(watch)) };
     this.watches.set(connection, watch);
-    return this.counting(async () => {
-      if (!this.watches.has(connection)) return [];
-      const memberId = connection.caller.id;
-      const wanted: Omit<Count, 'value'>[] = [];
-      for (const [name, query] of Object.entries(lists)) {
-        const condition = await this.counter.conditionOfNew(memberId, query);
-        wanted.push({ group: 'lists', name, condition, since: query.since });
-      }
-      for (const { id, condition, seenMarker } of await this.views.conditions(memberId))
-        wanted.push({ group: 'views', name: id, condition, since: seenMarker });
-      const arrived = await this.arrivals.for(memberId);
-      watch.counts = wanted.map((count) => ({
-        ...count,
-        value: arrived.since(count.since, count.condition, TOO_MANY).length,
-      }));
-      return watch.counts;
-    });
+    return watch;
+  }
+
+  private async count(watch: Watch): Promise<void> {
+    if (!this.isCurrent(watch)) return;
+    const memberId = watch.connection.caller.id;
+    const wanted: Omit<Count, 'value'>[] = [];
+    for (const [name, query] of Object.entries(watch.lists)) {
+      const condition = await this.counter.conditionOfNew(memberId, query);
+      wanted.push({ group: 'lists', name, condition, since: query.since });
+    }
+    for (const { id, condition, seenMarker } of await this.views.conditions(memberId))
+      wanted.push({ group: 'views', name: id, condition, since: seenMarker });
+    const arrived = await this.arrivals.for(memberId);
+    watch.counts = wanted.map((count) => ({
+      ...count,
+      value: arrived.since(count.since, count.condition, TOO_MANY).length,
+    }));
+  }
+
+  /** Those of the connection's last watch, so that the answer to an earlier one cannot undo them. */
+  private async latestCounts(connection: Connection): Promise<LiveCounts> {
+    const watch = this.watches.get(connection);
+    await watch?.counted;
+    return watch && !this.isCurrent(watch) ? this.latestCounts(connection) : toLiveCounts(watch?.counts ?? []);
+  }
+
+  private isCurrent(watch: Watch): boolean {
+    return this.watches.get(watch.connection) === watch;
   }
 
   private recount(connections: Connection[]): void {
     for (const connection of connections) {
       const lists = this.watches.get(connection)?.lists;
       if (!lists) continue;
-      const watch = { connection, lists };
-      this.inBackground(this.count(watch).then(() => this.send(watch)));
+      const watch = this.watch(connection, lists);
+      this.inBackground(watch.counted.then(() => this.send(watch)));
     }
   }
 
@@ -157,7 +171,7 @@ export class LiveCountsGateway implements OnModuleInit, OnModuleDestroy {
   }
 
   private send(watch: Watch): void {
-    if (watch.counts && this.watches.get(watch.connection) === watch)
+    if (watch.counts && this.isCurrent(watch))
       watch.connection.send({ event: FEED_COUNTS, data: toLiveCounts(watch.counts) });
   }
 

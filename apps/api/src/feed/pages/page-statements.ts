@@ -27,7 +27,7 @@ const newest = (columns: string) =>
  * Tests the newest items in order, which fills the page for all but rare conditions. Then it asks the term index for
  * the older ones, a period at a time, and stops when the page is full.
  */
-const MATCHING = firstRows(`
+export const MATCHING = firstRows(`
   WITH RECURSIVE last_tested AS (${newest('published_at, id')} OFFSET ${TESTED_IN_ORDER - 1} LIMIT 1),
   periods (period) AS (
     SELECT feed_period(published_at) FROM last_tested
