@@ -37,3 +37,8 @@ export const hiddenFromSql = (viewerId: string) =>
   `SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
    UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId} AND ${HIDES_BLOCKER}
    UNION ALL SELECT id FROM members WHERE NOT is_visible`;
+
+/** The ids of the viewers from whom a block hides this member. */
+export const blockedFromSql = (memberId: string) =>
+  `SELECT blocker_id FROM blocks WHERE blocked_id = ${memberId}
+   UNION ALL SELECT blocked_id FROM blocks WHERE blocker_id = ${memberId} AND ${HIDES_BLOCKER}`;

@@ -17,20 +17,12 @@ import { Broadcast } from '../common/realtime/broadcast';
 import { Sockets } from '../common/realtime/sockets';
 import { Settings } from '../common/settings';
 import { Database } from '../database/database';
+import { searchQueryOf, searchVectorOf } from '../search/text-search';
 import { uploadPath, UploadsService } from '../uploads/uploads.service';
 import { changeInterests } from './interests';
 import { ACCESS_CHANGED, PROFILE_CHANGED } from './member-events';
 import { hiddenFromSql, memberSummarySql, readableBySql } from './member-sql';
 import { Member } from './member.entity';
-
-/** A tsquery for the column `name_words`, which has no accents either. */
-function beginningsOf(search: string) {
-  const words = search
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .match(/[\p{L}\p{N}\p{M}]+/gu);
-  return words?.map((word) => `${word}:*`).join(' & ');
-}
 
 /** So many names begin with a letter or two that the newest members fill a page, and the rest need no sorting. */
 const SHORT_SEARCH = 2;
@@ -74,6 +66,11 @@ export class MembersService {
   /** Saves, and tells the member's open apps. */
   async update(id: string, change: Partial<Member>): Promise<void> {
     await this.database.manager.update(Member, id, change);
+    if (change.displayName)
+      await this.database.rows('UPDATE members SET name_words = $2 WHERE id = $1', [
+        id,
+        searchVectorOf(change.displayName),
+      ]);
     await this.sockets.sendToMembers([id], ME_CHANGED);
     await this.broadcast.send(ACCESS_CHANGED, { memberId: id });
   }
@@ -137,16 +134,14 @@ export class MembersService {
   /** Those whom the viewer can write to, so neither the viewer nor a sample member. */
   async search(viewerId: string, { q, cursor, limit }: MemberSearch): Promise<Page<MemberSummary>> {
     const before = positionOf(cursor);
-    const beginnings = beginningsOf(q);
-    if (!beginnings) return { items: [], nextCursor: null };
     const among = (members: string, time = 'created_at') =>
       this.database.rows<Position & { member: MemberSummary }>(
         `SELECT created_at AS at, id, ${memberSummarySql('m')} AS member FROM (
-           SELECT * FROM ${members} m WHERE name_words @@ to_tsquery('simple', $2) AND (created_at, id) < ($3, $4)
+           SELECT * FROM ${members} m WHERE name_words @@ $2::tsquery AND (created_at, id) < ($3, $4)
              AND is_onboarded AND NOT is_sample AND id <> $1 AND id NOT IN (${hiddenFromSql('$1')})
            ORDER BY ${time} DESC, id DESC LIMIT $5
          ) m ORDER BY created_at DESC, id DESC`,
-        [viewerId, beginnings, before.at, before.id, limit + 1],
+        [viewerId, searchQueryOf(q, { isForNames: true }), before.at, before.id, limit + 1],
       );
     const newest = q.length <= SHORT_SEARCH ? await among(NEWEST_MEMBERS) : [];
     // PostgreSQL takes every prefix for a common one. An order that no index gives makes it use the word index.

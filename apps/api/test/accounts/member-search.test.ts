@@ -20,6 +20,13 @@ it('finds a member by the beginning of any part of the name, without regard to c
   for (const q of ['eill', 'jose smith', '%']) expect(await namesFor(viewer, q)).toEqual([]);
 });
 
+it('takes plain letters for special ones, and the operators of the feed’s search', async () => {
+  const viewer = await api.signUp();
+  for (const displayName of ['Łukasz Weiß', 'Łukasz Ørsted', 'An Weiss']) await api.signUp({ displayName });
+  expect(await namesFor(viewer, 'lukasz -weiss')).toEqual(['Łukasz Ørsted']);
+  expect(await namesFor(viewer, '"an weiß" OR orst')).toEqual(['An Weiss', 'Łukasz Ørsted']);
+});
+
 it('pages through everyone who can be written to, and nobody else', async () => {
   const [viewer, blocked, blocker, suspended, leaving, sample, ...others] = await Promise.all(
     Array.from({ length: 9 }, () => api.signUp({ displayName: 'Quentin Vale' })),

@@ -70,7 +70,9 @@ it('goes on counting when the recent items are loaded afresh', async () => {
 it('answers a burst of requests with the counts of the last', async () => {
   const { socket } = await watch({});
   await put(news());
-  const replies = await Promise.all([...'abcdef'].map((name) => socket.request(FEED_WATCH, { lists: { [name]: { since } } })));
+  const replies = await Promise.all(
+    [...'abcdef'].map((name) => socket.request(FEED_WATCH, { lists: { [name]: { since } } })),
+  );
   expect(replies.map(({ error }) => error)).toEqual(Array(6).fill(undefined));
   expect(replies.at(-1).data.lists).toEqual({ f: 1 });
   await put(news());
@@ -84,14 +86,15 @@ it('refuses an unknown sector by name', async () => {
 });
 
 it('stays equal to a fresh count through arrivals, edits, endings and removals', async () => {
-  const [blocker, suspended] = [await api.signUp(), await api.signUp()];
+  const [blocker, suspended, blocked] = [await api.signUp(), await api.signUp(), await api.signUpModerator()];
+  await reader.put(`/blocks/${blocked.id}`).expect(204);
   await blocker.put(`/blocks/${reader.id}`).expect(204);
   await api.sql('UPDATE members SET suspended_at = now() WHERE id = $1', [suspended.id]);
   const muted = source('Dock Daily');
   await api.sql(`INSERT INTO feed_mutes VALUES ($1, $2, '')`, [reader.id, muted.id]);
   const makers = [
     ...[[WIRE], [muted], [muted, WIRE]].map((sources) => (given) => news({ ...given, sources })),
-    ...[author, reader, blocker, suspended].map((member) => (given) => post(member, given)),
+    ...[author, reader, blocker, suspended, blocked].map((member) => (given) => post(member, given)),
     (given) => project(author, given),
   ];
   const lists = {

@@ -2,18 +2,19 @@ import type { Condition } from '@investor-network/contract/search-condition';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
-import { hiddenFromSql, memberRowsSql } from '../../members/member-sql';
+import { blockedFromSql, memberRowsSql } from '../../members/member-sql';
 import { unwantedBySql } from '../visibility-sql';
 import type { CountedItem, ItemSet } from './item-set';
 import { NEW_FOR, RecentItems } from './recent-items';
 
 const UNWANTED = { name: 'feed-unwanted', text: `SELECT to_json(ARRAY(${unwantedBySql('$1')})) AS ids` };
 
-/** Blocks go both ways, so those hidden from a member are also those from whom the member is hidden. */
+/** For each source or member, who is not shown their items. Null stands for everyone. */
 const UNWANTED_BY_WHOM = `
   SELECT source_id AS origin, json_agg(member_id) AS "memberIds" FROM feed_mutes WHERE source_id = ANY($1) GROUP BY 1
   UNION ALL
-  SELECT member.id, to_json(ARRAY(${hiddenFromSql('member.id')})) FROM ${memberRowsSql} member WHERE id = ANY($1)`;
+  SELECT member.id, CASE WHEN is_visible THEN to_json(ARRAY(${blockedFromSql('member.id')})) END
+  FROM ${memberRowsSql} member WHERE id = ANY($1)`;
 
 const isShown = (item: CountedItem, now: number, isUnwanted: (origin: string) => boolean) =>
   (item.expiresAt === null || item.expiresAt > now) && !item.originIds.every(isUnwanted);
@@ -64,17 +65,18 @@ export class Arrivals {
 
   /** For a few items and many members: whether an item can be new to a member. */
   async audienceOf(items: CountedItem[]): Promise<(item: CountedItem, memberId: string) => boolean> {
-    const rows = await this.database.rows<{ origin: string; memberIds: string[] }>(UNWANTED_BY_WHOM, [
+    const rows = await this.database.rows<{ origin: string; memberIds: string[] | null }>(UNWANTED_BY_WHOM, [
       [...new Set(items.flatMap(({ originIds }) => originIds))],
     ]);
-    const unwantedBy = new Map(rows.map(({ origin, memberIds }) => [origin, new Set(memberIds)]));
+    const unwantedBy = new Map(
+      rows.map(({ origin, memberIds }) => [origin, memberIds && new Set(memberIds)]),
+    );
     const now = this.clock.now().getTime();
     return (item, memberId) =>
       isNewTo(memberId, item, now) &&
       isShown(item, now, (origin) => {
-        // A member who is suspended or leaving is on everyone's list, their own too.
         const members = unwantedBy.get(origin);
-        return members !== undefined && (members.has(memberId) || members.has(origin));
+        return members === null || members?.has(memberId) === true;
       });
   }
 }

@@ -136,7 +136,9 @@ export class LiveCountsGateway implements OnModuleInit, OnModuleDestroy {
   private async latestCounts(connection: Connection): Promise<LiveCounts> {
     const watch = this.watches.get(connection);
     await watch?.counted;
-    return watch && !this.isCurrent(watch) ? this.latestCounts(connection) : toLiveCounts(watch?.counts ?? []);
+    return watch && !this.isCurrent(watch)
+      ? this.latestCounts(connection)
+      : toLiveCounts(watch?.counts ?? []);
   }
 
   private isCurrent(watch: Watch): boolean {
