@@ -47,6 +47,20 @@ describe('the context', () => {
     expect(briefing()).toContain('No stored story fits');
   });
 
+  test('has the sector and the country that were asked about, under newer news of their industry', async () => {
+    const oil = (number) => ({
+      title: `Norway oil field ${'abcdefghijklmnop'[number].repeat(5)} lifts crude output by ${number + 2}%`,
+      link: `https://oil.example/${number}`,
+      pubDate: room.hoursAgo(0.5),
+    });
+    await room.polled(Array.from({ length: 15 }, (_, number) => oil(number)));
+    // No word of it is in the story, so only its tags can find it.
+    const { answer } = await ask(member, {
+      content: 'How are photovoltaics doing around Bavaria and Munich?',
+    });
+    expect(answer.sources[0].headline).toBe(SOLAR);
+  });
+
   test('of a market analysis has market news and the pasted figures, and disowns live prices', async () => {
     const content = 'Analyze these figures:\nJan\t1,200.5\nFeb\t1,340.25';
     await ask(member, { job: 'market', content });

@@ -126,7 +126,15 @@ describe('writing', () => {
   test('takes a sector and a country with their parents, and refuses unknown or misplaced ones', async () => {
     const member = await api.signUp();
     const post = await write(member, { industry: undefined, sector: 'solar', country: 'es' });
-    expect(post).toMatchObject({ industries: ['energy'], regions: ['europe'] });
+    expect(post).toMatchObject({
+      industries: ['energy'],
+      sectors: ['solar'],
+      regions: ['europe'],
+      countries: ['ES'],
+    });
+    const found = async (filter) => idsOf(await itemsOf(member, `/feed?kind=post&${filter}`));
+    expect(await found('sector=solar&country=ES')).toEqual([post.id]);
+    expect(await found('sector=solar&country=DE')).not.toContain(post.id);
     expect((await read(member, '/me/data')).posts).toMatchObject([{ sectors: ['solar'], countries: ['ES'] }]);
     const refusal = async (fields) =>
       (await member.post('/posts', { body: 'Hi', industry: 'energy', ...fields }).expect(400)).body.fields;
@@ -148,11 +156,13 @@ describe('writing', () => {
 test('Discuss quotes a story, inherits its tags and keeps it from pruning', async () => {
   const member = await api.signUp();
   const [story] = await itemsOf(member, '/feed?kind=news&industry=energy&region=europe&topic=funding');
-  const { id, headline, url, source, industries, regions, topics } = story;
+  const { id, headline, url, source, industries, sectors, regions, countries, topics } = story;
   expect(await write(member, { newsId: id, industry: undefined })).toMatchObject({
     quotedNews: { id, headline, url, sourceName: source.name },
     industries,
+    sectors,
     regions,
+    countries,
     topics,
   });
   expect((await write(member, { newsId: id, region: 'africa' })).regions).toEqual(['africa', ...regions]);

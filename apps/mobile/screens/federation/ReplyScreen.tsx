@@ -3,10 +3,8 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { projectReplyRoutes, type ProjectReply } from '@investor-network/contract/federation';
-import { characterCount } from '@investor-network/contract/fields';
-import { POST_LIMITS } from '@investor-network/contract/posts';
 import { space } from '@investor-network/design-tokens';
-import { Banner, ErrorBanner } from '@/components/Banner';
+import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { layout } from '@/components/layout';
@@ -14,13 +12,13 @@ import { confirm, openMenu } from '@/components/prompts';
 import { LinkedText } from '@/components/RichText';
 import { safetyMenuItems } from '@/components/safety';
 import { Screen } from '@/components/Screen';
-import { SendBox } from '@/components/SendBox';
 import { QueryView } from '@/components/states';
 import { Text } from '@/components/Text';
 import { useSendableDraft } from '@/hooks/use-sendable-draft';
 import { openPath } from '@/navigation/open';
 import type { ScreenProps } from '@/navigation/routes';
 import { Author } from '@/screens/posts/Author';
+import { DraftBox, hasNoBody } from '@/screens/posts/DraftBox';
 import { SubjectCard } from '@/screens/posts/Subject';
 import { call } from '@/services/api';
 import { formatDayAndTime } from '@/services/dates';
@@ -28,37 +26,28 @@ import { queryClient } from '@/services/query-client';
 import { blockPersonItem } from './block-person';
 
 const BLANK = { body: '' };
-const LIMIT = POST_LIMITS.comment.max;
-const isEmpty = ({ body }: typeof BLANK) => body.trim() === '';
 const replyKey = (id: string) => ['project-reply', id];
 const show = (reply: ProjectReply) => queryClient.setQueryData(replyKey(reply.id), reply);
 
 function AnswerBox({ reply: { id, author } }: { reply: ProjectReply }) {
   const { t } = useTranslation();
-  const { isLoaded, draft, change, sending } = useSendableDraft({
+  const writing = useSendableDraft({
     name: `answer ${id}`,
     blank: BLANK,
-    isEmpty,
+    isEmpty: hasNoBody,
     deliver: (body) => call(projectReplyRoutes.answer, { params: { id }, body }).then(show),
   });
-  const canSend = !isEmpty(draft) && characterCount(draft.body) <= LIMIT && !sending.isPending;
-  const send = () => canSend && sending.mutate({});
   return (
-    <SendBox
+    <DraftBox
       label={t('federation.reply.field')}
       sendLabel={t('federation.reply.send')}
-      value={draft.body}
-      limit={LIMIT}
-      readOnly={!isLoaded || sending.isPending}
-      canSend={canSend}
-      onChange={(body) => change({ body })}
-      onSend={send}
+      writing={writing}
+      onSend={() => writing.sending.mutate({})}
     >
-      <ErrorBanner error={sending.error} onRetry={send} />
       <Text variant="note" tone="faint">
         {t('federation.reply.isPublic', { handle: author.handle })}
       </Text>
-    </SendBox>
+    </DraftBox>
   );
 }
 
