@@ -1,4 +1,10 @@
+import { readdirSync } from 'node:fs';
 import { defineConfig } from 'vite';
+
+// Each runs on a thread or in a process of its own.
+const workers = readdirSync(new URL('src', import.meta.url), { recursive: true })
+  .filter((path) => path.endsWith('.worker.ts'))
+  .map((path) => `src/${path}`);
 
 export default defineConfig({
   build: {
@@ -6,10 +12,7 @@ export default defineConfig({
     target: 'node20',
     sourcemap: true,
     rolldownOptions: {
-      input: {
-        main: 'src/main.ts',
-        'embedded-database.worker': 'src/database/embedded-database.worker.ts',
-      },
+      input: ['src/main.ts', ...workers],
       // Nest and TypeORM read class names.
       output: { keepNames: true, chunkFileNames: '[name]-[hash].js' },
     },

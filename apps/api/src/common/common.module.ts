@@ -5,6 +5,7 @@ import { Clock } from './clock';
 import { FileStore } from './file-store';
 import { HealthController } from './http/health.controller';
 import { AbandonedUploads } from './http/uploaded-files';
+import { ImageProcess } from './image-process';
 import { Jobs } from './jobs/jobs';
 import { loggingModule } from './logging';
 import { Mailer } from './mail/mailer';
@@ -28,6 +29,7 @@ export class CommonModule {
       { provide: OutboundHttp, useValue: new OutboundHttp(settings) },
       { provide: FileStore, useValue: openFileStore(settings) },
       Clock,
+      ImageProcess,
       Jobs,
       Broadcast,
       Sockets,

@@ -8,10 +8,11 @@ import { In, LessThan, type FindOptionsWhere } from 'typeorm';
 import { Clock, DAY } from '../common/clock';
 import { invalid, notFound } from '../common/errors';
 import { FileStore } from '../common/file-store';
+import { ImageProcess } from '../common/image-process';
 import { defineJob } from '../common/jobs/definitions';
 import { Jobs } from '../common/jobs/jobs';
 import { Database } from '../database/database';
-import { reencodeImage } from './reencode-image';
+import type reencodeImage from './reencode-image.worker';
 import { Upload } from './upload.entity';
 
 const UNCLAIMED_LIFE = 30 * DAY;
@@ -32,6 +33,7 @@ export class UploadsService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly files: FileStore,
+    private readonly images: ImageProcess,
     private readonly jobs: Jobs,
     private readonly clock: Clock,
   ) {}
@@ -47,7 +49,9 @@ export class UploadsService implements OnModuleInit {
 
   /** Takes an image's bytes or its file's path. */
   async store(ownerId: string, original: Buffer | string): Promise<UploadedImage> {
-    const { content, width, height } = await reencodeImage(original);
+    const image = await this.images.run<typeof reencodeImage>('reencode-image', original);
+    if (image.refusal !== undefined) throw invalid(image.refusal, 'file');
+    const { content, width, height } = image;
     const upload = { id: randomUUID(), ownerId, width, height, createdAt: this.clock.now() };
     // The record comes first, so that a crash leaves no file that nothing would prune.
     await this.database.manager.insert(Upload, upload);
