@@ -27,7 +27,7 @@ test('acceptance 10: premium removes the ads and raises the assistant’s quota 
   openAs,
 }) => {
   const member = await newMember();
-  await openAs(member, '/feed');
+  await openAs(member, '/feed?page=all');
   await expect.poll(() => adPositions(page)).toEqual([8, 16, 24]);
   await expectQuota(page, 20);
 
@@ -56,7 +56,7 @@ test('a moderator adds, pauses and deletes an ad, and an open feed follows', asy
   openAs,
 }) => {
   const reader = await browser.newPage();
-  await openAs(await newMember(), '/feed', reader);
+  await openAs(await newMember(), '/feed?page=all', reader);
   await openAs(await newMember({ isModerator: true }), '/moderation?page=tools');
   await button(page, /^Ads/).click();
   await button(page, 'Add an ad').click();

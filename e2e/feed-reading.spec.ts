@@ -8,6 +8,7 @@ import {
   scrollList,
   scrollUntil,
   shownRows,
+  tab,
 } from './support/feed';
 
 // Each test reads an industry of its own.
@@ -178,8 +179,9 @@ test('a story opens with its reasons and sources, and the list keeps its place',
 
   await row.getByRole('link').click();
   await expect(page.getByRole('heading', { name: headline })).toBeVisible();
-  await expect(button(page, /^Europe Mentions “Portugal”/)).toBeVisible();
-  await expect(button(page, /^Dock Daily/)).toBeVisible();
+  await expect(page.getByRole('link', { name: /Dock Daily/ })).toBeVisible();
+  await button(page, 'Why these tags').click();
+  await expect(button(page, /^Portugal Mentions “Portugal”/)).toBeVisible();
   await expectAccessible(page);
   const opened = context.waitForEvent('page');
   await button(page, 'Read article').click();
@@ -207,7 +209,7 @@ test('a story opens with its reasons and sources, and the list keeps its place',
   expect(await topOf(row)).toBe(place);
 });
 
-test('a muted source leaves the feed, and comes back from the settings', async ({
+test('a muted source leaves the feed but not Saved, and comes back from the settings', async ({
   page,
   server,
   newMember,
@@ -220,9 +222,14 @@ test('a muted source leaves the feed, and comes back from the settings', async (
   await importNews(server, 'Ward Weekly', [own, shared]);
   await importNews(server, 'Clinic Courier', [shared]);
   await openAs(await newMember(), '/feed?industry=healthcare');
+  await button(rowOf(page, own), 'Save').click();
   await button(rowOf(page, own), 'More options').click();
   await button(page, /^Mute Ward Weekly/).click();
   await expect.poll(() => shownRows(page)).toEqual([expect.stringContaining('Clinic Courier')]);
+  await tab(page, 'Saved').click();
+  await expect(rowOf(page, own)).toBeVisible();
+  await tab(page, 'All').click();
+  await expect(rowOf(page, own)).toHaveCount(0);
 
   await button(page, 'Profile').click();
   await button(page, 'Muted sources').click();
@@ -232,6 +239,43 @@ test('a muted source leaves the feed, and comes back from the settings', async (
   await button(page, 'Back').click();
   await button(page, 'Back').click();
   await expect(rowOf(page, own)).toBeVisible();
+});
+
+test('the reader’s row stays in view through a mute, another page and another row size', async ({
+  page,
+  server,
+  newMember,
+  openAs,
+}) => {
+  const stories = (name, offset) =>
+    numbered(30, (n) => ({ headline: `${name} ${n} lifts quarterly profit`, minutesAgo: 2 * n + offset }));
+  await importNews(server, 'Loud Lodging', stories('Hotel chain', 0));
+  await importNews(server, 'Menu Monitor', stories('Restaurant group', 1));
+  await openAs(await newMember({ industries: ['travel-hospitality'] }), '/feed?industry=travel-hospitality');
+  const reading = rowOf(page, 'Restaurant group 12 lifts');
+  await expect(async () => {
+    await scrollUntil(page, 'Restaurant group 12 lifts', 500);
+    await reading.evaluate((row) => row.scrollIntoView(), undefined, { timeout: 1000 });
+    await scrollList(page, 20);
+    expect(await topOf(reading)).toBeLessThan(200);
+    await expect(reading).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+  const top = await topOf(reading);
+  const expectSameRow = () => expect.poll(async () => Math.abs((await topOf(reading)) - top)).toBeLessThan(2);
+
+  await button(rowOf(page, 'Hotel chain 13 lifts'), 'More options').click();
+  await button(page, /^Mute Loud Lodging/).click();
+  await expect(rowOf(page, 'Hotel chain')).toHaveCount(0);
+  await expectSameRow();
+
+  await tab(page, 'Saved').click();
+  await expect(page.getByRole('heading', { name: 'Nothing saved yet' })).toBeVisible();
+  await tab(page, 'All').click();
+  await expectSameRow();
+
+  await button(page, 'Show compact rows').click();
+  await expect(button(page, 'Show full rows')).toBeVisible();
+  await expectSameRow();
 });
 
 test('acceptance 11: offline, the feed opens with its saved items and a banner', async ({
@@ -246,7 +290,8 @@ test('acceptance 11: offline, the feed opens with its saved items and a banner',
   ];
   await importNews(server, 'Pit Review', [german, kenyan]);
   await openAs(await newMember(), '/feed?industry=materials-mining');
-  await expectSavedCopy(page, kenyan);
+  await button(rowOf(page, kenyan), 'Save').click();
+  await expectSavedCopy(page, '{"scope":"saved"}');
 
   const reconnect = await cutOffApi(page);
   await page.goto('/app/');
@@ -257,14 +302,22 @@ test('acceptance 11: offline, the feed opens with its saved items and a banner',
   await expect(page.getByRole('heading', { name: german })).toBeVisible();
   await button(page, 'Back').click();
 
-  await filterBy(page, 'Africa');
+  await tab(page, 'Saved').click();
+  await expect.poll(() => shownRows(page)).toEqual([expect.stringContaining(kenyan)]);
+  await tab(page, 'All').click();
+  await button(page, 'Search the feed').click();
+  await page.getByRole('searchbox').fill('mines -gold quart');
+  await expect.poll(() => shownRows(page)).toEqual([expect.stringContaining(german)]);
+  await button(page, 'Close search').click();
+
+  await filterBy(page, 'Kenya');
   await expect(page.getByText(/applied to the items saved on this device/)).toBeVisible();
   expect(await shownRows(page)).toEqual([expect.stringContaining(kenyan)]);
   await filterBy(page, 'IPO');
   await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
   await expect(page.getByText('Nothing matches')).toHaveCount(0);
 
-  await filterBy(page, 'IPO', 'Africa');
+  await filterBy(page, 'IPO', 'Kenya');
   await expect(rowOf(page, german)).toBeVisible();
   await importNews(server, 'Pit Review', ['Lithium mine in Chile files for IPO']);
   await reconnect();
@@ -303,7 +356,7 @@ test('another account never sees the saved feed or filter, and an unreadable cop
   await page.evaluate(() => {
     for (const key of Object.keys(localStorage)) if (key !== 'sign-in') localStorage.setItem(key, '{"cut of');
   });
-  await page.goto('/app/feed');
+  await page.goto('/app/feed?page=all');
   await expect(rowOf(page, 'Tutoring margins')).toBeVisible();
 });
 

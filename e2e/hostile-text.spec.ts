@@ -108,7 +108,7 @@ test('markup, emoji, right-to-left text and long words stay text and keep the la
     await test.step(path, () => expectHarmless(page, text));
   };
 
-  await openAs(reader, '/feed');
+  await openAs(reader, '/feed?page=all');
   await expectHarmless(page, TITLE);
   await visit('/projects', 'Projects', TITLE);
   await visit('/deals', 'Deals', TITLE);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { expect } from '@playwright/test';
 
 const MINUTE = 60_000;
 
@@ -70,22 +71,25 @@ export async function scrollUntil(page, text, step = 1500) {
   return most;
 }
 
-/** Opens the filter sheet and flips the named choices. */
+/** Opens the filter and flips the named choices, each found through its box. */
 export async function choose(page, ...names) {
   await page.getByRole('button', { name: /^Industry/ }).click();
-  const sheet = page.getByRole('dialog', { name: 'Filter the feed' });
-  await button(sheet, 'Show results').waitFor();
+  const box = page.getByRole('searchbox', { name: 'Sector, country or company' });
   for (const name of names) {
-    const choice = sheet.getByRole('checkbox', { name: new RegExp(`^${name}`) });
-    while ((await choice.count()) === 0)
-      await button(sheet, /^\d+ more$/)
-        .first()
-        .click();
-    await choice.click();
+    await box.fill(name);
+    await page.getByRole('checkbox', { name: new RegExp(`^${name}( \\d+)?$`) }).click();
   }
-  return sheet;
+  await box.fill('');
 }
 
+export const showResults = (page) => button(page, /^Show (results|\d+ (from this week|saved))$/);
+
 export async function filterBy(page, ...names) {
-  await button(await choose(page, ...names), 'Show results').click();
+  await choose(page, ...names);
+  await showResults(page).click();
 }
+
+export const tab = (page, name) => page.getByRole('tab', { name, exact: typeof name === 'string' });
+
+export const expectRows = (page, ...texts) =>
+  expect.poll(() => shownRows(page)).toEqual(texts.map((text) => expect.stringContaining(text)));

@@ -16,4 +16,4 @@ export function ActionPair({ main, other }: { main: Action; other?: Action | fal
   );
 }
 
-const styles = StyleSheet.create({ other: { flex: 3, paddingHorizontal: space.sm }, main: { flex: 5 } });
+const styles = StyleSheet.create({ other: { flex: 3, paddingHorizontal: space.sm }, main: { flex: 5, paddingHorizontal: space.sm } });

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, space } from '@investor-network/design-tokens';
 import { haptics } from '@/services/haptics';
-import { Icon } from './Icon';
+import { Badge } from './Badge';
+import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -12,7 +13,10 @@ interface ChipProps {
   onPress: () => void;
   selected?: boolean;
   count?: number;
-  /** Opens a sheet or more choices: it has an arrow and no check. */
+  /** A count of what is new. */
+  badge?: number;
+  icon?: IconName;
+  /** Opens a sheet or more choices: it has an arrow. */
   dropdown?: boolean;
   role?: 'checkbox' | 'radio' | 'button';
   disabled?: boolean;
@@ -24,10 +28,13 @@ export function Chip({
   onPress,
   selected = false,
   count,
+  badge = 0,
+  icon,
   dropdown,
   role = dropdown ? 'button' : 'checkbox',
   ...rest
 }: ChipProps) {
+  const leading = selected && role !== 'button' ? 'check' : icon;
   const press = () => {
     haptics.light();
     onPress();
@@ -41,7 +48,7 @@ export function Chip({
       style={[styles.target, rest.disabled && styles.disabled]}
     >
       <View style={[styles.chip, selected && styles.selected]}>
-        {selected && !dropdown && <Icon name="check" size="small" />}
+        {leading && <Icon name={leading} size="small" />}
         <Text variant="label" style={layout.shrink}>
           {label}
         </Text>
@@ -50,21 +57,22 @@ export function Chip({
             {count}
           </Text>
         )}
+        <Badge count={badge} />
         {dropdown && <Icon name="expand-more" size="small" />}
       </View>
     </Touchable>
   );
 }
 
-/** One line of chips that scrolls sideways. */
-export function ChipBar({ children }: { children: ReactNode }) {
+/** One line of chips that scrolls sideways. `slim` leaves more of the screen to a list. */
+export function ChipBar({ slim, children }: { slim?: boolean; children: ReactNode }) {
   return (
     <View>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.bar}
+        contentContainerStyle={[styles.bar, slim && styles.slimBar]}
       >
         {children}
       </ScrollView>
@@ -76,10 +84,10 @@ const styles = StyleSheet.create({
   target: { minHeight: sizes.target, maxWidth: '100%', paddingVertical: space.xs, justifyContent: 'center' },
   chip: {
     minHeight: 38,
-    paddingHorizontal: 14,
+    paddingHorizontal: space.md,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: space.xs,
     borderRadius: radii.chip,
     borderWidth: 1,
     borderColor: 'transparent',
@@ -88,4 +96,5 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: colors.tint, borderColor: colors.accent },
   disabled: { opacity: 0.4 },
   bar: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.sm },
+  slimBar: { gap: 6, paddingVertical: space.xs, paddingRight: 0 },
 });

@@ -52,8 +52,14 @@ function Bar({ title, middle, leading, actions }: BarProps & { leading: ReactNod
   );
 }
 
+interface HeaderProps extends BarProps {
+  onBack?: () => void;
+  /** A cross in place of the arrow, for a screen whose choices it abandons. */
+  closes?: boolean;
+}
+
 /** The header of a screen that covers the tabs. */
-export function Header({ onBack, ...bar }: BarProps & { onBack?: () => void }) {
+export function Header({ onBack, closes, ...bar }: HeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { key } = useRoute();
@@ -62,8 +68,24 @@ export function Header({ onBack, ...bar }: BarProps & { onBack?: () => void }) {
   return (
     <Bar
       {...bar}
-      leading={back && <IconButton icon="arrow-back" label={t('common.back')} onPress={back} />}
+      leading={back && <IconButton icon={closes ? 'close' : 'arrow-back'} label={t(closes ? 'common.close' : 'common.back')} onPress={back} />}
     />
+  );
+}
+
+function NoticesButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useUnreadNotices();
+  return (
+    <View>
+      <IconButton
+        icon="notifications-none"
+        label={count > 0 ? t('common.unreadNotices', { count }) : t('common.notices')}
+        onPress={() => navigation.navigate('Notices')}
+      />
+      {count > 0 && <View style={styles.dot} />}
+    </View>
   );
 }
 
@@ -72,24 +94,23 @@ export function TabHeader({ title, actions }: BarProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const me = useMe();
-  const count = useUnreadNotices();
   return (
     <>
       <Bar
         title={title}
         leading={
           <Touchable
-            aria-label={count > 0 ? t('common.profileWithNotices', { count }) : t('common.profile')}
+            aria-label={t('common.profile')}
             onPress={() => navigation.navigate('Profile')}
             style={styles.avatar}
           >
             <Avatar member={me} />
-            {count > 0 && <View style={styles.dot} />}
           </Touchable>
         }
         actions={
           <>
             {actions}
+            <NoticesButton />
             <Slot name="headerActions" />
           </>
         }
@@ -119,8 +140,9 @@ const styles = StyleSheet.create({
   },
   dot: {
     position: 'absolute',
-    top: space.xs,
-    right: space.xs,
+    top: space.sm,
+    right: space.sm,
+    pointerEvents: 'none',
     width: space.md,
     height: space.md,
     borderRadius: radii.round,

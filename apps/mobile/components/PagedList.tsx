@@ -6,6 +6,7 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
+  useMemo,
   useRef,
   useState,
   type ReactElement,
@@ -17,6 +18,7 @@ import type { Paged } from '@/hooks/use-paged-query';
 import { ErrorBanner, StaleBanner } from './Banner';
 import { ScreenRefresh } from './Screen';
 import { ErrorState, SkeletonRows, Spinner } from './states';
+import { useListPosition, type ListPosition } from './use-list-position';
 
 export interface PagedListHandle {
   /** Scrolls to the top and loads the first page again. */
@@ -41,6 +43,8 @@ interface PagedListProps<Item> extends Pick<FlashListProps<Item>, PassedOn> {
   empty: ReactElement;
   /** Scrolls with the rows, and shows in every state. */
   header?: ReactElement;
+  /** Keeps the reader's row in view when rows above it come or go, and when the list is shown again. */
+  position?: ListPosition;
   skeleton?: 'story' | 'person';
   ref?: Ref<PagedListHandle>;
 }
@@ -53,14 +57,19 @@ export function PagedList<Item>({
   empty,
   header,
   skeleton,
+  position,
+  onScroll,
   ref,
   ...rest
 }: PagedListProps<Item>) {
   const { items, error, hasFailedMore, hasMore, updatedAt, loadMore } = list;
   const rows = useRef<FlashListRef<Item>>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const keys = useMemo(() => (position && items?.map(keyOf)) ?? [], [position, items, keyOf]);
+  const { onLoad, noteOffset } = useListPosition(rows, keys, position);
 
   const refresh = () => {
+    position?.set(undefined);
     rows.current?.scrollToOffset({ offset: 0, animated: false });
     setIsRefreshing(true);
     void list.refresh().finally(() => setIsRefreshing(false));
@@ -114,6 +123,11 @@ export function PagedList<Item>({
             )}
           </View>
         }
+        onLoad={onLoad}
+        onScroll={(event) => {
+          noteOffset(event.nativeEvent.contentOffset.y);
+          onScroll?.(event);
+        }}
         onEndReached={loadMore}
         onEndReachedThreshold={1.5}
         refreshControl={pull}

@@ -41,6 +41,8 @@ export interface SlotProps {
   background: object;
   /** The right end of every tab's header. */
   headerActions: object;
+  /** Above the rows of the feed's For you page. */
+  forYouTop: object;
   /** Buttons on another member's profile. */
   memberActions: { member: Profile };
   /** Whole sections at the end of any member's profile. */

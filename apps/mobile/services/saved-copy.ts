@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query-persist-client';
 import { API_URL } from '@/constants/server';
 import { ME_KEY, queryClient } from './query-client';
+import { SAVED_COPY_VERSION, upgraded } from './saved-copy-upgrade';
 
 const KEY = 'saved-copy';
 // Android cannot read back a value over about 2 MB, and a character takes up to three bytes.
@@ -41,7 +42,14 @@ function serialize(client: PersistedClient) {
       room -= length;
       return true;
     });
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  return JSON.stringify({ ...client, version: SAVED_COPY_VERSION, clientState: { mutations: [], queries } });
+}
+
+function deserialize(text: string) {
+  const client = JSON.parse(text) as PersistedClient & { version?: number };
+  if (client.version === SAVED_COPY_VERSION) return client;
+  for (const { state } of client.clientState.queries) state.data = upgraded(state.data);
+  return client;
 }
 
 let stopSaving = () => {};
@@ -52,6 +60,7 @@ export async function openSavedCopy(memberId: string) {
   const persister = createAsyncStoragePersister({
     key: KEY,
     serialize,
+    deserialize,
     throttleTime: 500,
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),

@@ -13,6 +13,11 @@ import { createStore } from './store';
 
 const MS = { firstRetry: 500, longestRetry: 30_000, reply: 15_000, ping: 25_000 };
 
+/** Each device waits a random part of this before connecting, so that thousands do not return in one instant. */
+const SPREAD_MS = { afterRestart: 10_000, afterOutage: 2000 };
+/** Going away, restarting, and try again later: the server has closed every socket at once. */
+const RESTART_CODES = [1001, 1012, 1013];
+
 type Listener = (data: unknown) => void;
 
 const listeners = new Map<string, Set<Listener>>();
@@ -23,6 +28,7 @@ let wire: WebSocket | null = null;
 let lastId = 0;
 let failures = 0;
 let disconnect: (() => void) | undefined;
+let isServerRestarting = false;
 let timer: ReturnType<typeof setTimeout> | undefined;
 
 /** True from the server's `ready` until the connection drops. */
@@ -48,9 +54,14 @@ function hangUp() {
 
 function retryLater() {
   hangUp();
-  // The random part spreads out the clients of a server that restarts.
   const delay = Math.min(MS.firstRetry * 2 ** failures++, MS.longestRetry);
-  after(delay * (0.5 + Math.random() / 2), connect);
+  const spread = isServerRestarting ? SPREAD_MS.afterRestart : 0;
+  after(delay / 2 + Math.random() * (delay / 2 + spread), connect);
+}
+
+/** The server answers again, which every device learns at about the same time. */
+function retrySoon() {
+  if (!wire) after(Math.random() * SPREAD_MS[isServerRestarting ? 'afterRestart' : 'afterOutage'], connect);
 }
 
 /** A phone that changes network leaves a dead connection open, which only silence reveals. */
@@ -65,6 +76,7 @@ function receive(frame: ServerFrame) {
   if (frame.event === 'reply' && frame.id !== undefined) return awaitedReplies.get(frame.id)?.(frame);
   if (frame.event === 'ready') {
     failures = 0;
+    isServerRestarting = false;
     socketIsReady.set(true);
     noteReachability(true);
     keepAlive();
@@ -80,6 +92,7 @@ function connect() {
   wire.onopen = () => write({ event: 'auth', data: { token: access?.accessToken } });
   wire.onmessage = ({ data }) => receive(JSON.parse(data as string) as ServerFrame);
   wire.onclose = ({ code }) => {
+    isServerRestarting ||= RESTART_CODES.includes(code);
     retryLater();
     if (code === SOCKET_CLOSE_CODES.unauthorized) renewAccessToken(access).catch(() => {});
     else noteReachability(false);
@@ -123,8 +136,10 @@ export const socket = {
 function stayConnected() {
   failures = 0;
   connect();
-  const connectIf = (isBack: boolean) => isBack && connect();
-  const subscriptions = [onlineManager.subscribe(connectIf), focusManager.subscribe(connectIf)];
+  const subscriptions = [
+    onlineManager.subscribe((isBack) => isBack && retrySoon()),
+    focusManager.subscribe((isBack) => isBack && connect()),
+  ];
   return () => {
     subscriptions.forEach((unsubscribe) => unsubscribe());
     hangUp();

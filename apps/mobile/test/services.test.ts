@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { openURL } from 'expo-linking';
 import { t } from 'i18next';
 import { api } from '@/services/api';
@@ -112,6 +113,18 @@ describe('the socket', () => {
     expect(server.sockets[1].sent).toEqual([{ event: 'auth', data: { token: RENEWED.accessToken } }]);
   });
 
+  test('waits a random part of ten seconds after a restart, even once the server answers', async () => {
+    const random = jest.spyOn(Math, 'random').mockReturnValue(0.5);
+    server.sockets[0].onclose({ code: 1001 });
+    onlineManager.setOnline(false);
+    onlineManager.setOnline(true);
+    random.mockRestore();
+    await jest.advanceTimersByTimeAsync(4900);
+    expect(server.sockets).toHaveLength(1);
+    await jest.advanceTimersByTimeAsync(200);
+    expect(server.sockets).toHaveLength(2);
+  });
+
   test('replaces a connection that has gone silent', async () => {
     await jest.advanceTimersByTimeAsync(41_000);
     expect(server.sockets).toHaveLength(2);
@@ -119,10 +132,7 @@ describe('the socket', () => {
 });
 
 test('plurals and ages need none of the Intl parts that Hermes lacks', () => {
-  expect([1, 2].map((count) => t('common.profileWithNotices', { count }))).toEqual([
-    'Profile, 1 unread notice',
-    'Profile, 2 unread notices',
-  ]);
+  expect([1, 2].map((count) => t('feed.row.comments', { count }))).toEqual(['1 comment', '2 comments']);
   const ago = (minutes) => Date.now() - minutes * 60_000;
   expect([-5, 0, 59, 60, 3000].map((minutes) => shortAge(ago(minutes)))).toEqual([
     'now',

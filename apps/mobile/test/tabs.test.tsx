@@ -68,10 +68,10 @@ test('only pressing the current tab refreshes it', async () => {
   expect(server.requestsTo('GET /Inbox')).toHaveLength(2);
 });
 
-test('the disc opens what a feature offers, and the avatar tells of notices', async () => {
+test('the disc opens what a feature offers, and the bell tells of notices', async () => {
   server.routes['GET /notices/unread'] = () => ({ unread: 1 });
   await launchSignedIn('/');
-  await screen.findByRole('button', { name: 'Profile, 1 unread notice' });
+  await screen.findByRole('button', { name: 'Notices, 1 unread' });
   fireEvent.press(screen.getByRole('button', { name: 'Create' }));
   fireEvent.press(await screen.findByText('Change it'));
   expect(await screen.findByLabelText('Current password')).toBeOnTheScreen();

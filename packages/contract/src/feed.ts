@@ -110,12 +110,6 @@ export const NEW_COUNT_MAX = 999;
 /** The member's own posts and projects are not counted. */
 export const newCountSchema = z.object({ count: z.int(), marker: markerSchema });
 
-/** Socket event to everyone, with `FeedArrived`: items came in. Ask `GET /feed/new` how many fit the filter. */
-export const FEED_ARRIVED = 'feed.arrived';
-export interface FeedArrived {
-  marker: number;
-}
-
 export const mutedSourcesSchema = z.object({ items: z.array(sourceSchema) });
 
 export const feedRoutes = {

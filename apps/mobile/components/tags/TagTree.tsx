@@ -15,7 +15,13 @@ import {
 } from './families';
 import { MoreBranches, TagBranch } from './TagBranch';
 
-const BUSIEST_CHILDREN_SHOWN = 7;
+const MOST_CHILDREN_SHOWN = 7;
+
+/** A long list of countries begins with those that have items. */
+function shownAtFirst(counts: number[]) {
+  const busy = counts.filter((count) => count > 0).length;
+  return counts.length > MOST_CHILDREN_SHOWN && busy > 0 ? Math.min(busy, MOST_CHILDREN_SHOWN) : MOST_CHILDREN_SHOWN;
+}
 
 export interface TagTreeProps<Name extends FamilyName> {
   family: Name;
@@ -30,6 +36,8 @@ export interface TagTreeProps<Name extends FamilyName> {
   counts?: Partial<Record<string, number>>;
   /** Shows this many parents before an "N more" row. Those chosen when it opened come first. */
   collapseAfter?: number;
+  /** Parents to list next, such as the profile's. */
+  favourites?: readonly Parent<Name>[];
 }
 
 /** Industries that open into sectors, or regions that open into countries. */
@@ -50,7 +58,7 @@ export function TagTree<Name extends FamilyName>(props: TagTreeProps<Name>) {
   const [isExpanded, setIsExpanded] = useState(false);
   const isSearching = search.trim() !== '';
 
-  const rank = (parent: Parent<Name>) => (chosenAtFirst.includes(parent) ? 0 : 1);
+  const rank = (parent: Parent<Name>) => (chosenAtFirst.includes(parent) ? 0 : props.favourites?.includes(parent) ? 1 : 2);
   const branches = findBranches(family, search).sort((a, b) => rank(a.parent) - rank(b.parent));
   const limit = isExpanded || isSearching ? Infinity : (collapseAfter ?? Infinity);
   const shown = branches.filter(
@@ -67,7 +75,7 @@ export function TagTree<Name extends FamilyName>(props: TagTreeProps<Name>) {
       options: children
         .map((id) => ({ value: id, label: childLabel(id), count: countOf(id) }))
         .sort((a, b) => (b.count ?? 0) - (a.count ?? 0)),
-      collapseAfter: counts && BUSIEST_CHILDREN_SHOWN,
+      collapseAfter: counts && shownAtFirst(children.map((id) => counts[id] ?? 0)),
     };
     if (single) {
       const choose = (...picked: Child<Name>[]) => onChange({ parents: [parent], children: picked });

@@ -1,5 +1,5 @@
-import { t } from 'i18next';
-import { foldForSearch } from '@investor-network/contract/search-words';
+import { searchFor } from '@investor-network/contract/search';
+import { chipsInSearch } from '@investor-network/contract/search-chips';
 import {
   countriesOf,
   INDUSTRIES,
@@ -86,38 +86,22 @@ export function toggleChild<Name extends FamilyName>(name: Name, choice: TagChoi
   return { parents: choice.parents.filter((other) => other !== parent || hasSiblings), children };
 }
 
-/** "e-commerce" gives "e", "commerce", and "U.S." gives "us". */
-export const wordsOfName = (name: string) =>
-  foldForSearch(name)
-    .replace(/[.'’]/g, '')
-    .split(/[\s&,/()"“”-]+/)
-    .filter((word) => word !== '' && word !== 'and');
-
-/** A tag's label, then the other names that people type for it. */
-export function namesOf(id: string, label: string) {
-  const others: Partial<Record<string, readonly string[]>> = t('feed.tags.otherNames', {
-    returnObjects: true,
-  });
-  return [label, ...(others[id] ?? [])];
-}
-
-/** Whether what was typed begins one of a tag's names, or any word of it. */
-export function isFoundBy(typed: string, id: string, label: string) {
-  const wanted = wordsOfName(typed).join('');
-  return namesOf(id, label)
-    .map(wordsOfName)
-    .some((words) => words.some((_, first) => words.slice(first).join('').startsWith(wanted)));
+/** Finds a tag by the beginnings of its words, by another name such as "UK", or among several: "India fintech". */
+export function tagTest(typed: string): (id: string, label: string) => boolean {
+  if (typed.trim() === '') return () => true;
+  const beginsLabel = searchFor(typed, { isForNames: true });
+  const named: string[] = chipsInSearch(typed).chips.map(({ id }) => id);
+  return (id, label) => named.includes(id) || beginsLabel(label);
 }
 
 /** The parents to list for what was typed, each with the children to list under it. */
 export function findBranches<Name extends FamilyName>(name: Name, typed: string) {
   const { parents, childrenOf, parentLabel, childLabel } = FAMILIES[name];
+  const isFound = tagTest(typed);
   return parents.flatMap((parent) => {
     const all = childrenOf(parent);
-    const found = typed.trim() === '' ? [] : all.filter((id) => isFoundBy(typed, id, childLabel(id)));
+    const found = typed.trim() === '' ? [] : all.filter((id) => isFound(id, childLabel(id)));
     if (found.length > 0) return [{ parent, children: found, hasFoundChildren: true }];
-    return isFoundBy(typed, parent, parentLabel(parent))
-      ? [{ parent, children: all, hasFoundChildren: false }]
-      : [];
+    return isFound(parent, parentLabel(parent)) ? [{ parent, children: all, hasFoundChildren: false }] : [];
   });
 }

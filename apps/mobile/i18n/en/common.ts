@@ -23,8 +23,9 @@ export const common = {
   hidePassword: 'Hide password',
   moreChoices: '{{count}} more',
   profile: 'Profile',
-  profileWithNotices_one: 'Profile, {{count}} unread notice',
-  profileWithNotices_other: 'Profile, {{count}} unread notices',
+  notices: 'Notices',
+  unreadNotices_one: 'Notices, {{count}} unread',
+  unreadNotices_other: 'Notices, {{count}} unread',
   tabWithBadge: '{{label}}, {{count}} new',
   amount: {
     hint: 'Such as 750,000 or 1.5m',

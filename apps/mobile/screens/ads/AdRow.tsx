@@ -7,6 +7,7 @@ import { Marker } from '@/components/Badge';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { openPath } from '@/navigation/open';
+import { CompactRow } from '@/screens/feed/CompactRow';
 import { Byline, FeedRow } from '@/screens/feed/FeedRow';
 import { openExternalLink } from '@/services/links';
 import { useRunningAds } from './queries';
@@ -57,18 +58,36 @@ export function AdCard({ ad, destination, onOpen, onRemove }: AdCardProps) {
   );
 }
 
+function CompactAdCard({ ad, destination, onOpen }: AdCardProps & { onOpen: () => void }) {
+  return (
+    <View style={styles.card}>
+      <CompactRow
+        title={ad.headline}
+        details={[ad.advertiser, destination]}
+        onOpen={onOpen}
+        action={
+          <View style={styles.marker}>
+            <Marker label={t('ads.label')} tone="main" />
+          </View>
+        }
+      />
+    </View>
+  );
+}
+
 const openPremium = () => openPath('/premium');
 
 /** The operator's ads take turns. With none, the slot offers premium. */
-export function AdRow({ turn }: { turn: number }) {
+export function AdRow({ turn, isCompact }: { turn: number; isCompact: boolean }) {
+  const Card = isCompact ? CompactAdCard : AdCard;
   const ads = useRunningAds();
   const ad = ads[turn % ads.length];
   if (!ad) {
     const house = { advertiser: PRODUCT_NAME, headline: t('ads.house.headline'), text: t('ads.house.text') };
-    return <AdCard ad={house} destination={t('ads.house.action')} onOpen={openPremium} />;
+    return <Card ad={house} destination={t('ads.house.action')} onOpen={openPremium} />;
   }
   return (
-    <AdCard
+    <Card
       ad={ad}
       destination={hostOf(ad.url)}
       onOpen={() => openExternalLink(ad.url)}
@@ -79,6 +98,7 @@ export function AdRow({ turn }: { turn: number }) {
 
 const styles = StyleSheet.create({
   card: { backgroundColor: colors.raised },
+  marker: { minWidth: sizes.target, alignItems: 'center' },
   remove: { minHeight: sizes.target, paddingHorizontal: 12, justifyContent: 'center' },
   destination: { marginBottom: 2 },
 });

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import {
   COUNTED_DAYS,
   NO_FILTER,
+  withoutPart,
   type FeedCounts,
   type FeedFilter,
 } from '@investor-network/contract/feed-filter';
@@ -10,7 +11,8 @@ import type { IconName } from '@/components/Icon';
 import { EmptyState } from '@/components/states';
 import { openPath } from '@/navigation/open';
 import { labelsOf, listTags } from './facets';
-import { useCounts } from './queries';
+import { useCounts } from './use-counts';
+import { useFollows } from './follows/queries';
 import type { FixedPage, Selection } from './selection';
 
 type Part = NonNullable<FeedCounts['bestRemoval']>['part'];
@@ -40,7 +42,7 @@ function NoMatches({ selection, onFilter }: EmptyFeedProps) {
         <Button
           compact
           label={t('feed.empty.remove', { part })}
-          onPress={() => onFilter({ ...filter, [best.part]: NO_FILTER[best.part] })}
+          onPress={() => onFilter(withoutPart(filter, best.part))}
         />
       )}
       <Button compact kind="outline" label={t('feed.empty.reset')} onPress={() => onFilter(NO_FILTER)} />
@@ -48,16 +50,30 @@ function NoMatches({ selection, onFilter }: EmptyFeedProps) {
   );
 }
 
-const UNFILTERED: Record<FixedPage, { icon: IconName; path?: string }> = {
+const UNFILTERED: Record<Exclude<FixedPage, 'following'>, { icon: IconName; path?: string }> = {
   all: { icon: 'article', path: '/posts/new' },
   'for-you': { icon: 'interests', path: '/settings/profile' },
   community: { icon: 'forum', path: '/posts/new' },
   saved: { icon: 'bookmark-border' },
 };
 
+function NoFollowedNews() {
+  const state = useFollows().data?.length ? 'quiet' : 'none';
+  return (
+    <EmptyState
+      icon="domain"
+      title={t(`feed.empty.following.${state}.title`)}
+      message={t(`feed.empty.following.${state}.message`)}
+    >
+      <Button compact label={t('feed.follows.add')} onPress={() => openPath('/feed/follows')} />
+    </EmptyState>
+  );
+}
+
 export function EmptyFeed(props: EmptyFeedProps) {
   const { filter, page } = props.selection;
   if (listTags(filter).length > 0 || filter.search !== '') return <NoMatches {...props} />;
+  if (page === 'following') return <NoFollowedNews />;
   const { icon, path } = UNFILTERED[page];
   return (
     <EmptyState icon={icon} title={t(`feed.empty.${page}.title`)} message={t(`feed.empty.${page}.message`)}>
@@ -66,6 +82,7 @@ export function EmptyFeed(props: EmptyFeedProps) {
         label={t(`feed.empty.${page}.action`)}
         onPress={path ? () => openPath(path) : props.onBrowse}
       />
+      {page === 'for-you' && <Button compact kind="outline" label={t('feed.empty.seeAll')} onPress={props.onBrowse} />}
     </EmptyState>
   );
 }

@@ -10,17 +10,24 @@ import { AdRow } from '@/screens/ads/AdRow';
 import { NewsRow } from '@/screens/news/NewsRow';
 import { PostRow } from '@/screens/posts/PostRow';
 import { ProjectRow } from '@/screens/projects/ProjectRow';
+import { CompactItemRow } from './CompactItemRow';
 import type { Entry } from './entries';
 
 export const ItemRow = memo(function ItemRow({ item }: { item: FeedItem }) {
   if (item.kind === 'news') return <NewsRow story={item} />;
   if (item.kind === 'post') return <PostRow post={item} />;
-  return item.ended ? null : <ProjectRow project={item} tags={item} />;
+  return item.ended ? <CompactItemRow item={item} /> : <ProjectRow project={item} tags={item} />;
 });
 
-export function EntryRow({ entry, onShowNew }: { entry: Entry; onShowNew: () => void }) {
+interface EntryRowProps {
+  entry: Entry;
+  isCompact: boolean;
+  onShowNew: () => void;
+}
+
+export function EntryRow({ entry, isCompact, onShowNew }: EntryRowProps) {
   const { t } = useTranslation();
-  if (entry.kind === 'ad') return <AdRow turn={entry.turn} />;
+  if (entry.kind === 'ad') return <AdRow turn={entry.turn} isCompact={isCompact} />;
   if (entry.kind === 'left-off') {
     return (
       <View style={styles.leftOff}>
@@ -44,8 +51,8 @@ export function EntryRow({ entry, onShowNew }: { entry: Entry; onShowNew: () => 
   }
   return (
     <View>
-      {entry.isLate && <View accessible role="img" aria-label={t('feed.new.late')} style={styles.dot} />}
-      <ItemRow item={entry.item} />
+      {entry.isLate && <View accessible role="img" aria-label={t('feed.new.late')} style={[styles.dot, isCompact && styles.compactDot]} />}
+      {isCompact ? <CompactItemRow item={entry.item} /> : <ItemRow item={entry.item} />}
     </View>
   );
 }
@@ -68,4 +75,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.gold,
   },
+  compactDot: { top: 15 },
 });

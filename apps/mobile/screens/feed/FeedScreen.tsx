@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FeedFilter } from '@investor-network/contract/feed-filter';
@@ -7,41 +6,50 @@ import { TabHeader } from '@/components/Header';
 import { PageTabs } from '@/components/PageTabs';
 import { Screen } from '@/components/Screen';
 import { SearchBar } from '@/components/SearchBar';
+import { openSheet } from '@/components/Sheet';
 import { ErrorState, SkeletonRows } from '@/components/states';
+import { useListPositions } from '@/components/use-list-position';
 import { useMe } from '@/context/me';
 import { useDraft } from '@/hooks/use-draft';
+import { lazyPartsOf } from '@/navigation/lazy';
 import { EmptyFeed } from './EmptyFeed';
-import { hasTag, type Tag } from './facets';
+import { isAskedFor, withTags, type Tag } from './facets';
 import { FeedList } from './FeedList';
 import { FilterBar } from './FilterBar';
-import { FilterSheet } from './FilterSheet';
-import { useViews } from './queries';
-import { isFixedPage, requestOf, selectionOf, wholeFilter, type FixedPage } from './selection';
-import { TagFilterContext } from './TagLine';
-import { useLiveUpdates } from './use-live-updates';
-import { usePlace, type Remembered } from './use-place';
+import { SearchOffers } from './SearchOffers';
+import { FIXED_PAGES, isFixedPage, requestOf, selectionOf, wholeFilter } from './selection';
+import { openSelection, TagFilterContext } from './TagLine';
+import { useFeedLocation, type Remembered } from './use-feed-location';
+import { useFeedUpkeep } from './use-feed-upkeep';
+import { useRowSize } from './use-row-size';
 import { useVisit } from './use-visit';
-import { editView } from './ViewForm';
+import { useViews } from './views';
+
+const ViewList = lazyPartsOf('feed').slot('ViewList');
 
 interface FeedProps {
   memory: ReturnType<typeof useDraft<Remembered>>;
   visit: ReturnType<typeof useVisit>;
+  rowSize: ReturnType<typeof useRowSize>;
 }
 
-function Feed({ memory, visit }: FeedProps) {
+function Feed({ memory, visit, rowSize }: FeedProps) {
   const { t } = useTranslation();
   const me = useMe();
-  const { place, goTo, openPage } = usePlace(memory.draft, memory.save);
-  const views = useViews(useIsFocused());
-  const selection = useMemo(() => selectionOf(place, views.data ?? []), [place, views.data]);
+  const { location, goTo, openPage } = useFeedLocation(memory.draft, memory.save);
+  const views = useViews();
+  const selection = useMemo(() => selectionOf(location, views.data ?? []), [location, views.data]);
   const { page, filter, view } = selection;
-  const [isFiltering, setIsFiltering] = useState(false);
+  const { search } = location.filter;
+  const listName = JSON.stringify([view?.id, requestOf(selection)]);
+  const positionIn = useListPositions();
   const [hasAskedToSearch, setHasAskedToSearch] = useState(false);
-  const isSearching = hasAskedToSearch || place.filter.search !== '';
-  useLiveUpdates();
+  const isSearching = hasAskedToSearch || search !== '';
+  useFeedUpkeep();
+  useEffect(() => openSelection.set(selection), [selection]);
 
   // A view that was deleted, or another member's from a link, leads to All.
-  const isViewUnknown = !isFixedPage(place.page) && !view;
+  const isViewUnknown = !isFixedPage(location.page) && !view;
   const isViewGone = isViewUnknown && views.isSuccess && !views.isFetching;
   const leaveView = useEffectEvent(() => openPage('all'));
   useEffect(() => {
@@ -49,27 +57,18 @@ function Feed({ memory, visit }: FeedProps) {
   }, [isViewGone]);
 
   /** Changing a view's filter leaves the view as it was saved. */
-  function setFilter(next: FeedFilter) {
-    setIsFiltering(false);
-    if (next !== filter) goTo({ page, filter: next });
-  }
-  const setSearch = (search: string) => goTo({ ...place, filter: { ...place.filter, search } });
-  function toggleSearch() {
-    setHasAskedToSearch(!isSearching);
-    if (isSearching) setSearch('');
+  const setFilter = (next: FeedFilter) => goTo({ page, filter: next });
+
+  function setSearch(words: string, staysOpen = true) {
+    setHasAskedToSearch(staysOpen);
+    goTo({ ...location, filter: { ...location.filter, search: words } });
   }
 
   const whole = wholeFilter(selection, me);
   const tagFilter = {
-    isMatch: (tag: Tag) => hasTag(whole, tag),
-    pick: ({ facet, id }: Tag) => setFilter({ ...filter, [facet]: [id] }),
+    isMatch: (tag: Tag) => isAskedFor(whole, tag),
+    pick: (tag: Tag) => setFilter(withTags(filter, [tag])),
   };
-  const fixed = (value: FixedPage) => ({ value, label: t(`feed.pages.${value}`) });
-  const named = (views.data ?? []).map(({ id, name, newCount }) => ({
-    value: id,
-    label: name,
-    count: newCount,
-  }));
 
   return (
     <Screen
@@ -80,32 +79,25 @@ function Feed({ memory, visit }: FeedProps) {
             <IconButton
               icon={isSearching ? 'close' : 'search'}
               label={t(isSearching ? 'feed.search.close' : 'feed.search.open')}
-              onPress={toggleSearch}
+              onPress={() => setSearch('', !isSearching)}
             />
           }
         />
       }
     >
       <PageTabs
-        pages={[fixed('all'), fixed('for-you'), fixed('community'), ...named, fixed('saved')]}
-        value={place.page}
+        pages={FIXED_PAGES.map((value) => ({ value, label: t(`feed.pages.${value}`) }))}
+        value={page}
         onChange={openPage}
       />
-      {isSearching && (
-        <SearchBar
-          label={t('feed.search.field')}
-          search={place.filter.search}
-          onSearch={(search) => {
-            setHasAskedToSearch(true);
-            setSearch(search);
-          }}
-        />
-      )}
+      {isSearching && <SearchBar label={t('feed.search.field')} search={search} onSearch={setSearch} />}
       <FilterBar
         selection={selection}
-        onOpenFilter={() => setIsFiltering(true)}
-        onEditView={view && (() => editView(view))}
+        views={views.data ?? []}
+        onOpenViews={() => openSheet(t('feed.views.title'), <ViewList selection={selection} />)}
+        rowSize={rowSize}
       />
+      {search !== '' && <SearchOffers search={search} selection={selection} onChoose={goTo} />}
       {isViewUnknown ? (
         views.error ? (
           <ErrorState error={views.error} onRetry={views.refetch} />
@@ -115,25 +107,15 @@ function Feed({ memory, visit }: FeedProps) {
       ) : (
         <TagFilterContext value={tagFilter}>
           <FeedList
-            key={JSON.stringify([view?.id, requestOf(selection)])}
+            key={listName}
             selection={selection}
+            isCompact={rowSize.isCompact}
+            position={positionIn(listName)}
             lastVisit={visit.lastVisit}
-            onShown={(marker) => visit.noteShown(marker, place.filter.search ? undefined : view)}
+            onShown={(marker) => visit.noteShown(marker, search ? undefined : view)}
             empty={<EmptyFeed selection={selection} onFilter={setFilter} onBrowse={() => openPage('all')} />}
           />
         </TagFilterContext>
-      )}
-      {isFiltering && (
-        <FilterSheet
-          selection={selection}
-          onApply={setFilter}
-          onClose={() => setIsFiltering(false)}
-          onViewSaved={({ id }) => {
-            setIsFiltering(false);
-            setHasAskedToSearch(false);
-            openPage(id, '');
-          }}
-        />
       )}
     </Screen>
   );
@@ -141,7 +123,6 @@ function Feed({ memory, visit }: FeedProps) {
 
 /** Waits for what the device remembers, so that the first list asked for is the right one. */
 export function FeedScreen() {
-  const memory = useDraft<Remembered>('feed-place');
-  const visit = useVisit();
-  return memory.isLoaded && visit.isLoaded ? <Feed memory={memory} visit={visit} /> : null;
+  const stored = { memory: useDraft<Remembered>('feed-place'), visit: useVisit(), rowSize: useRowSize() };
+  return Object.values(stored).every(({ isLoaded }) => isLoaded) ? <Feed {...stored} /> : null;
 }

@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import type { MutedSources } from '@investor-network/contract/feed';
+import { ScrollView, View } from 'react-native';
+import { feedRoutes, type MutedSources } from '@investor-network/contract/feed';
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { layout } from '@/components/layout';
-import { PagedList } from '@/components/PagedList';
 import { SettingsRow } from '@/components/rows';
 import { Screen } from '@/components/Screen';
-import { EmptyState } from '@/components/states';
+import { EmptyState, QueryView } from '@/components/states';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
-import { usePagedQuery } from '@/hooks/use-paged-query';
+import { call } from '@/services/api';
 import { FEED_MUTES_KEY } from './keys';
 import { unmute } from './mutes';
 
@@ -40,18 +39,22 @@ function MutedRow({ source }: { source: Source }) {
 
 export function MutedSourcesScreen() {
   const { t } = useTranslation();
-  const list = usePagedQuery<Source>({ queryKey: FEED_MUTES_KEY, path: '/feed/mutes' });
+  const query = useQuery({ queryKey: FEED_MUTES_KEY, queryFn: ({ signal }) => call(feedRoutes.mutes, { signal }) });
   return (
     <Screen header={<Header title={t('feed.mutes.title')} />}>
-      <PagedList
-        list={list}
-        skeleton="person"
-        keyOf={({ id }) => id}
-        renderItem={(source) => <MutedRow key={source.id} source={source} />}
-        empty={
-          <EmptyState icon="volume-off" title={t('feed.mutes.none')} message={t('feed.mutes.noneHint')} />
+      <QueryView query={query}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState icon="volume-off" title={t('feed.mutes.none')} message={t('feed.mutes.noneHint')} />
+          ) : (
+            <ScrollView>
+              {items.map((source) => (
+                <MutedRow key={source.id} source={source} />
+              ))}
+            </ScrollView>
+          )
         }
-      />
+      </QueryView>
     </Screen>
   );
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import type { FeedItem } from '@investor-network/contract/feed';
+import { feedRoutes } from '@investor-network/contract/feed';
 import { Header } from '@/components/Header';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/states';
-import { usePagedQuery } from '@/hooks/use-paged-query';
+import { usePagedRoute } from '@/hooks/use-paged-query';
 import type { ScreenProps } from '@/navigation/routes';
 import { ItemRow } from './EntryRow';
 import { FEED_LISTS_KEY } from './keys';
@@ -12,10 +12,9 @@ import { FEED_LISTS_KEY } from './keys';
 /** Only what arrived after a marker, so that an item with an earlier date need not be hunted for. */
 export function NewItemsScreen({ route }: ScreenProps<'NewItems'>) {
   const { t } = useTranslation();
-  const list = usePagedQuery<FeedItem>({
+  const list = usePagedRoute(feedRoutes.page, {
     queryKey: FEED_LISTS_KEY,
-    path: '/feed',
-    params: route.params,
+    query: route.params,
     manual: true,
   });
   return (

@@ -2,34 +2,46 @@ import { createContext, Fragment, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { FACETS } from '@investor-network/contract/feed-filter';
-import type { Tags } from '@investor-network/contract/vocabulary';
 import { sizes, space } from '@investor-network/design-tokens';
 import { isLargeText } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { openTab } from '@/navigation/open';
 import { haptics } from '@/services/haptics';
-import { FACET_NAMES, listTags, tagLabel, type Tag } from './facets';
+import { createStore } from '@/services/store';
+import { facetOf, listTags, tagLabel, withTags, type Tag, type TagLists } from './facets';
+import { linkOf } from './location';
+import { EVERYTHING } from './selection';
 
 interface TagFilter {
   isMatch: (tag: Tag) => boolean;
   pick: (tag: Tag) => void;
 }
 
+/** What the Feed tab shows, for the screens that cover it. */
+export const openSelection = createStore(EVERYTHING);
+
+/** The other facets stay. Of the pages only For you does, since it stands for facets too. */
+function openFeedWith(tag: Tag) {
+  const { page, filter } = openSelection.get();
+  const narrowed = withTags({ ...filter, search: '' }, [tag]);
+  openTab('Feed', linkOf({ page: page === 'for-you' ? page : 'all', filter: narrowed }));
+}
+
 /** The feed supplies its filter. Elsewhere, industry and region are gold and a tag opens the feed. */
 export const TagFilterContext = createContext<TagFilter>({
-  isMatch: ({ facet }) => facet !== 'topics',
-  pick: ({ facet, id }) => openTab('Feed', { [FACET_NAMES[facet]]: id }),
+  isMatch: (tag) => facetOf(tag) !== 'topics',
+  pick: openFeedWith,
 });
 
 /** About what fits one line of a small phone. */
 const LINE_CHARACTERS = 44;
 
 /** One tag of each facet, a matching one first, then as many others as fit. */
-function tagsToShow(tags: Tags, isMatch: TagFilter['isMatch']) {
+function tagsToShow(tags: TagLists, isMatch: TagFilter['isMatch']) {
   const all = listTags(tags);
   const ranked = [...all.filter(isMatch), ...all.filter((tag) => !isMatch(tag))];
-  const shown = FACETS.flatMap((facet) => ranked.find((tag) => tag.facet === facet) ?? []);
+  const shown = FACETS.flatMap((facet) => ranked.find((tag) => facetOf(tag) === facet) ?? []);
   for (const tag of ranked) {
     const fits = [...shown, tag].map(tagLabel).join(' · ').length <= LINE_CHARACTERS;
     if (fits && !shown.includes(tag)) shown.push(tag);
@@ -38,7 +50,7 @@ function tagsToShow(tags: Tags, isMatch: TagFilter['isMatch']) {
 }
 
 /** "Energy · Europe · Markets" on one line, 44 px high. */
-export function TagLine({ tags }: { tags: Tags }) {
+export function TagLine({ tags }: { tags: TagLists }) {
   const { t } = useTranslation();
   const { isMatch, pick } = use(TagFilterContext);
   return (

@@ -1,23 +1,36 @@
 import { t } from 'i18next';
-import type { FeedFilter } from '@investor-network/contract/feed-filter';
-import { viewFormSchema, type FeedView } from '@investor-network/contract/feed-views';
+import { useWatch } from 'react-hook-form';
+import type { FeedFilter, FeedKind } from '@investor-network/contract/feed-filter';
+import { VIEW_LIMITS, viewFormSchema, type FeedView } from '@investor-network/contract/feed-views';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormField, FormSwitch } from '@/components/form/controls';
 import { useApiForm } from '@/components/form/use-api-form';
-import { confirm } from '@/components/prompts';
-import { closeSheet, openSheet, SheetBody } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { listTags, tagLabel } from './facets';
-import { createView, deleteView, updateView } from './queries';
+import { createView, updateView, useViews } from './views';
 
-function describe(filter: FeedFilter) {
-  const parts = [
-    String(filter.kinds) === 'post' && t('feed.pages.community'),
-    ...listTags(filter).map(tagLabel),
-    filter.search && t('feed.search.quoted', { words: filter.search }),
-  ];
-  return parts.filter(Boolean).join(' · ') || t('feed.views.everything');
+const partsOf = (filter: FeedFilter, search: string) =>
+  [String(filter.kinds) === 'post' ? t('feed.pages.community') : '', ...listTags(filter).map(tagLabel), search].filter(
+    Boolean,
+  );
+
+export const describeFilter = (filter: FeedFilter) =>
+  partsOf(filter, filter.search && t('feed.search.quoted', { words: filter.search })).join(' · ') ||
+  t('feed.views.everything');
+
+/** "Fintech, India": as much of the filter as a name can hold, with a number where that name is taken. */
+export function suggestName(filter: FeedFilter, taken: string[]) {
+  const room = VIEW_LIMITS.name.max - ' 20'.length;
+  const [first = t('feed.pages.all'), ...others] = partsOf(filter, filter.search);
+  const name = others.reduce(
+    (start, part) => (`${start}, ${part}`.length > room ? start : `${start}, ${part}`),
+    [...first].slice(0, room).join('').trim(),
+  );
+  const isTaken = (candidate: string) => taken.some((other) => other.toLowerCase() === candidate.toLowerCase());
+  let candidate = name;
+  for (let number = 2; isTaken(candidate); number++) candidate = `${name} ${number}`;
+  return candidate;
 }
 
 interface ViewFormProps {
@@ -28,27 +41,33 @@ interface ViewFormProps {
 }
 
 export function ViewForm({ filter, view, onSaved }: ViewFormProps) {
+  const taken = (useViews().data ?? []).map(({ name }) => name);
   const { control, submit, error, isSubmitting } = useApiForm({
     schema: viewFormSchema.omit({ filter: true }),
-    defaultValues: { name: view?.name ?? '', alert: view?.alert ?? false },
+    defaultValues: {
+      name: view?.name ?? suggestName(filter, taken),
+      alert: view?.alert ?? false,
+      alertOnNews: view?.alertOnNews ?? true,
+    },
     onSubmit: async (values) =>
       onSaved(await (view ? updateView(view.id, values) : createView({ ...values, filter }))),
   });
-  const holdsProjects = filter.kinds.length === 0 || filter.kinds.includes('project');
+  const isAlerting = useWatch({ control, name: 'alert' });
+  const holds = (kind: FeedKind) => filter.kinds.length === 0 || filter.kinds.includes(kind);
   return (
     <>
       <Text variant="label" tone="gold">
-        {describe(filter)}
+        {describeFilter(filter)}
       </Text>
       <FormField
         control={control}
         name="name"
         label={t('feed.views.name')}
-        autoFocus={!view}
+        selectTextOnFocus={!view}
         returnKeyType="done"
         onSubmitEditing={submit}
       />
-      {holdsProjects && (
+      {(holds('project') || holds('news')) && (
         <FormSwitch
           control={control}
           name="alert"
@@ -57,26 +76,17 @@ export function ViewForm({ filter, view, onSaved }: ViewFormProps) {
           hint={t('feed.views.alertHint')}
         />
       )}
+      {isAlerting && holds('news') && (
+        <FormSwitch
+          control={control}
+          name="alertOnNews"
+          icon="article"
+          label={t('feed.views.alertOnNews')}
+          hint={t('feed.views.alertOnNewsHint')}
+        />
+      )}
       <ErrorBanner error={error} />
       <Button label={t('common.save')} busy={isSubmitting} onPress={submit} />
     </>
-  );
-}
-
-export function editView(view: FeedView) {
-  const askToDelete = () =>
-    confirm({
-      title: t('feed.views.deleteTitle', { name: view.name }),
-      message: t('feed.views.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      danger: true,
-      onConfirm: () => deleteView(view.id),
-    });
-  openSheet(
-    t('feed.views.editTitle'),
-    <SheetBody>
-      <ViewForm view={view} filter={view.filter} onSaved={closeSheet} />
-      <Button kind="outline" label={t('feed.views.delete')} onPress={askToDelete} />
-    </SheetBody>,
   );
 }

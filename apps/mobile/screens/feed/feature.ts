@@ -1,12 +1,18 @@
+import type { Facet } from '@investor-network/contract/feed-filter';
 import type { Feature } from '@/navigation/feature';
 import { lazyPartsOf } from '@/navigation/lazy';
 import { FeedScreen } from './FeedScreen';
+import type { FeedParams } from './location';
 
 declare module '@/navigation/routes' {
   interface StackRoutes {
     News: { id: string };
     /** The parameters of `GET /feed`, with `since`. */
-    NewItems: Record<string, string | number | undefined>;
+    NewItems: Record<string, string>;
+    /** `view` is the view whose filter it is, and `facet` the one to scroll to. */
+    FeedFilter: (FeedParams & { view?: string; facet?: Facet }) | undefined;
+    Follows: undefined;
+    Company: { name: string; key?: string };
     MutedSources: undefined;
   }
 }
@@ -18,7 +24,10 @@ export const feed: Feature = {
   screens: {
     News: { component: lazy.screen('NewsScreen'), path: 'news/:id' },
     NewItems: { component: lazy.screen('NewItemsScreen'), path: 'feed/new' },
+    FeedFilter: { component: lazy.screen('FilterScreen'), path: 'feed/filter' },
+    Follows: { component: lazy.screen('FollowsScreen'), path: 'feed/follows' },
+    Company: { component: lazy.screen('CompanyScreen'), path: 'feed/companies/:name' },
     MutedSources: { component: lazy.screen('MutedSourcesScreen'), path: 'settings/muted' },
   },
-  slots: { settingsPrivacy: lazy.slot('MutedSourcesRow') },
+  slots: { settingsActivity: lazy.slot('FollowsRow'), settingsPrivacy: lazy.slot('MutedSourcesRow') },
 };

@@ -1,37 +1,31 @@
 import { t } from 'i18next';
-import type { FeedItem, FeedNews } from '@investor-network/contract/feed';
-import type { NewsDetail } from '@investor-network/contract/news';
+import { feedRoutes, type FeedItem, type FeedNews } from '@investor-network/contract/feed';
 import type { MenuItem } from '@/components/prompts';
 import { toast } from '@/components/toast';
-import { changePagedItems } from '@/hooks/use-paged-query';
-import { api } from '@/services/api';
-import { patchCached } from '@/services/cached-rows';
+import { call } from '@/services/api';
+import { dropRow, patchCached, rowsOf } from '@/services/cached-rows';
 import { queryClient } from '@/services/query-client';
-import { FEED_KEY, FEED_LISTS_KEY, STORIES_KEY } from './keys';
+import { FEED_KEY, FEED_LISTS_KEY, SAVED_LISTS_KEY, STORIES_KEY } from './keys';
+import { loadedLists, withoutRepeats } from './pages';
 
 type Source = FeedNews['source'];
 
-/** A story that others carry too stays, as the next source tells it. */
-async function retell(id: string) {
-  const { isSourceMuted, source, headline, summary, url, imageUrl } = await api.get<NewsDetail>(
-    `/news/${id}`,
-  );
-  if (isSourceMuted) changePagedItems<FeedItem>(FEED_LISTS_KEY, (item) => (item.id === id ? null : item));
-  else patchCached(id, { source, headline, summary, url, imageUrl });
+/** A story that others carry too stays, as the next source tells it. Saved keeps every story. */
+async function retellOrDrop({ id, alsoInCount }: FeedNews) {
+  const story = alsoInCount > 0 && (await call(feedRoutes.item, { params: { id } }));
+  if (story && story.kind === 'news' && !story.isSourceMuted) {
+    const { source, headline, summary, url, imageUrl } = story;
+    patchCached(id, { source, headline, summary, url, imageUrl, alsoInCount: story.alsoInCount });
+  } else dropRow(id, { keepIn: [SAVED_LISTS_KEY] });
 }
 
 /** Edits the loaded rows where they are, since loading the list again would let new items push it down. */
 async function mute({ id, name }: Source) {
-  await api.put(`/feed/mutes/${id}`);
+  await call(feedRoutes.mute, { params: { sourceId: id } });
   toast.success(t('feed.mutes.muted', { name }));
-  const shared = new Set<string>();
-  changePagedItems<FeedItem>(FEED_LISTS_KEY, (item) => {
-    if (item.kind !== 'news' || item.source.id !== id) return item;
-    if (item.alsoInCount === 0) return null;
-    shared.add(item.id);
-    return item;
-  });
-  await Promise.allSettled([...shared].map(retell));
+  const rows = withoutRepeats(loadedLists().flatMap(({ state }) => rowsOf<FeedItem>(state.data)));
+  const stories = rows.filter((row) => row.kind === 'news').filter(({ source }) => source.id === id);
+  await Promise.allSettled(stories.map(retellOrDrop));
   void queryClient.invalidateQueries({ queryKey: FEED_LISTS_KEY, refetchType: 'none' });
   void queryClient.invalidateQueries({ queryKey: STORIES_KEY });
 }
@@ -44,6 +38,6 @@ export const muteMenuItem = (source: Source): MenuItem => ({
 });
 
 export async function unmute({ id }: Source) {
-  await api.delete(`/feed/mutes/${id}`);
+  await call(feedRoutes.unmute, { params: { sourceId: id } });
   await Promise.all([FEED_KEY, STORIES_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey })));
 }

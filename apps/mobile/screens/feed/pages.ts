@@ -1,11 +1,13 @@
 import type { InfiniteData } from '@tanstack/react-query';
-import type { FeedItem, FeedPage, NewCount } from '@investor-network/contract/feed';
-import type { FeedFilter } from '@investor-network/contract/feed-filter';
-import { filterTest } from '@investor-network/contract/feed-terms';
+import { feedRoutes, type FeedItem, type FeedPage } from '@investor-network/contract/feed';
 import { PAGE_SIZE } from '@investor-network/contract/paging';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
+import { replaceData, rowsOf } from '@/services/cached-rows';
 import { queryClient } from '@/services/query-client';
 import { FEED_LISTS_KEY } from './keys';
+import type { FeedRequest } from './selection';
+
+const MOST_PAGES_PASSED_OVER = 5;
 
 export interface LeftOff {
   /** Up to this the member had seen the list. */
@@ -24,63 +26,55 @@ export function withoutRepeats(items: readonly FeedItem[]) {
   return items.filter(({ id }) => !seen.has(id) && seen.add(id));
 }
 
-const newestFirst = (a: FeedItem, b: FeedItem) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt);
-
 export const isOwn = (item: FeedItem, memberId: string) =>
   item.kind !== 'news' && (item.kind === 'post' ? item.author : item.owner)?.id === memberId;
 
-export const countNew = async (params: object, signal: AbortSignal) =>
-  (await api.get<NewCount>('/feed/new', { params, signal })).count;
-
 /** The top of the list, and how many items arrived after `seen`. Those that came late may lie far below it. */
 export async function readTop(
-  params: object,
+  query: FeedRequest,
   seen: number | undefined,
   signal: AbortSignal,
 ): Promise<LoadedPage> {
-  const reading = api.get<FeedPage>('/feed', { params, signal });
+  const reading = call(feedRoutes.page, { query, signal });
   if (seen === undefined) return reading;
-  const [page, newCount] = await Promise.all([reading, countNew({ ...params, since: seen }, signal)]);
-  return newCount > 0 ? { ...page, leftOff: { marker: seen, newCount } } : page;
+  const counting = call(feedRoutes.newCount, { query: { ...query, since: seen }, signal });
+  const [page, { count }] = await Promise.all([reading, counting]);
+  return count > 0 ? { ...page, leftOff: { marker: seen, newCount: count } } : page;
 }
 
 /**
- * The shown first page once more, after the member has blocked, unmuted or written something.
- * What others added meanwhile is passed over, and stays behind the pill.
+ * The shown first page once more, after the member has blocked, unmuted or written something. What others added
+ * meanwhile is passed over, and stays behind the pill. Undefined when that is too much to pass over.
  */
 export async function readAgain(
-  params: object,
+  query: FeedRequest,
   shown: LoadedPage,
   memberId: string,
   signal: AbortSignal,
-): Promise<LoadedPage> {
+): Promise<LoadedPage | undefined> {
   const items: FeedItem[] = [];
-  let cursor: string | null = null;
-  do {
-    const page: FeedPage = await api.get('/feed', { params: { ...params, cursor }, signal });
+  let cursor: string | undefined;
+  for (let pagesRead = 0; pagesRead <= MOST_PAGES_PASSED_OVER; pagesRead++) {
+    const page = await call(feedRoutes.page, { query: { ...query, cursor }, signal });
     items.push(...page.items.filter((item) => item.arrival <= shown.marker || isOwn(item, memberId)));
-    cursor = page.nextCursor;
-  } while (cursor && items.length < PAGE_SIZE.usual);
-  return { ...shown, items, nextCursor: cursor };
+    const { nextCursor } = page;
+    if (!nextCursor || items.length >= PAGE_SIZE.usual) return { ...shown, items, nextCursor };
+    cursor = nextCursor;
+  }
+  return undefined;
 }
 
-/** The items of every list on this device that fit a filter, and the age of the oldest list that gave one. */
-export function filterOnDevice(filter: FeedFilter, onlySaved: boolean) {
-  const fitsFilter = filterTest(filter);
-  const fits = (item: FeedItem) => fitsFilter(item) && (item.saved || !onlySaved);
-  const lists = queryClient
-    .getQueryCache()
-    .findAll({ queryKey: FEED_LISTS_KEY })
-    .map(({ state }) => {
-      const pages = (state.data as InfiniteData<FeedPage> | undefined)?.pages ?? [];
-      return { items: pages.flatMap((page) => page.items).filter(fits), updatedAt: state.dataUpdatedAt };
-    })
-    .filter(({ items }) => items.length > 0)
-    .sort((a, b) => b.updatedAt - a.updatedAt);
-  const oldest = lists.at(-1);
-  if (!oldest) return undefined;
-  return {
-    items: withoutRepeats(lists.flatMap(({ items }) => items)).sort(newestFirst),
-    updatedAt: oldest.updatedAt,
-  };
+export const loadedLists = () => queryClient.getQueryCache().findAll({ queryKey: FEED_LISTS_KEY });
+
+/** Call while the row is still in its lists. Those that counted it as new stop doing so. */
+export function uncountRow(id: string, memberId: string) {
+  for (const list of loadedLists()) {
+    const data = list.state.data as InfiniteData<LoadedPage> | undefined;
+    const [first, ...later] = data?.pages ?? [];
+    const row = rowsOf<FeedItem>(data).find((item) => item.id === id);
+    if (!row || !first?.leftOff || row.arrival <= first.leftOff.marker || isOwn(row, memberId)) continue;
+    const newCount = first.leftOff.newCount - 1;
+    const leftOff = newCount > 0 ? { ...first.leftOff, newCount } : undefined;
+    replaceData(list, { ...data, pages: [{ ...first, leftOff }, ...later] });
+  }
 }

@@ -1,16 +1,16 @@
-import type { Likes } from '@investor-network/contract/feed';
+import { feedRoutes, type Likes } from '@investor-network/contract/feed';
 import { toast } from '@/components/toast';
-import { api } from '@/services/api';
-import { patchCached } from '@/services/cached-rows';
+import { call } from '@/services/api';
+import { dropRowIfGone, patchCached } from '@/services/cached-rows';
 import { haptics } from '@/services/haptics';
-import { queryClient } from '@/services/query-client';
-import { FEED_COUNTS_KEY, FEED_LISTS_KEY } from './keys';
+import { SAVED_LISTS_KEY } from './keys';
+import { refreshSaved } from './on-device';
 
 type Fields = Record<string, unknown>;
 
 interface Change {
   id: string;
-  path: string;
+  kind: 'save' | 'like';
   before: Fields;
   after: Fields;
   /** Resolves to what the server now holds. */
@@ -20,46 +20,44 @@ interface Change {
 const underWay = new Map<string, { last: Promise<void>; confirmed: Fields }>();
 
 /** Shows a change at once. Quick taps are sent in order, and the row ends as the server last confirmed it. */
-function changeAtOnce({ id, path, before, after, send }: Change) {
+function changeAtOnce({ id, kind, before, after, send }: Change) {
+  const name = `${kind} ${id}`;
   haptics.light();
   patchCached(id, after);
-  const queue = underWay.get(path) ?? { last: Promise.resolve(), confirmed: before };
+  const queue = underWay.get(name) ?? { last: Promise.resolve(), confirmed: before };
   const sent: Promise<void> = queue.last
     .then(async () => void (queue.confirmed = await send()))
+    .catch(dropRowIfGone(id, { keepIn: [SAVED_LISTS_KEY] }))
     .catch(toast.error)
     .then(() => {
       if (queue.last !== sent) return;
-      underWay.delete(path);
+      underWay.delete(name);
       patchCached(id, queue.confirmed);
     });
   queue.last = sent;
-  underWay.set(path, queue);
+  underWay.set(name, queue);
 }
 
 const savedFields = (saved: boolean) => ({ saved, isSaved: saved });
 
 /** Saves or unsaves a news item, post or project in every cached list and detail. A failure is shown and undone. */
 export function toggleSaved({ id, saved }: { id: string; saved: boolean }) {
-  const path = `/feed/saves/${id}`;
   const after = savedFields(!saved);
   async function send() {
-    await (saved ? api.delete(path) : api.put(path));
-    for (const key of [FEED_LISTS_KEY, FEED_COUNTS_KEY]) {
-      void queryClient.invalidateQueries({ queryKey: [...key, { scope: 'saved' }] });
-    }
+    await call(saved ? feedRoutes.unsave : feedRoutes.save, { params: { id } });
+    void refreshSaved(id);
     return after;
   }
-  changeAtOnce({ id, path, before: savedFields(saved), after, send });
+  changeAtOnce({ id, kind: 'save', before: savedFields(saved), after, send });
 }
 
 /** The same for a post's like. */
 export function toggleLiked({ id, liked, likeCount }: Likes & { id: string }) {
-  const path = `/feed/likes/${id}`;
   changeAtOnce({
     id,
-    path,
+    kind: 'like',
     before: { liked, likeCount },
     after: { liked: !liked, likeCount: likeCount + (liked ? -1 : 1) },
-    send: () => (liked ? api.delete<Likes>(path) : api.put<Likes>(path)),
+    send: () => call(liked ? feedRoutes.unlike : feedRoutes.like, { params: { id } }),
   });
 }

@@ -1,97 +1,120 @@
-import { onlineManager, type InfiniteData } from '@tanstack/react-query';
+import { onlineManager, type InfiniteData, type QueryState } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
-import type { FeedItem } from '@investor-network/contract/feed';
+import { feedRoutes, type FeedItem } from '@investor-network/contract/feed';
 import { useMe } from '@/context/me';
-import { usePagedQuery, type Paged } from '@/hooks/use-paged-query';
+import { usePagedRoute, type Paged } from '@/hooks/use-paged-query';
 import { isUnreachable } from '@/services/api-error';
 import { useIsOnline } from '@/services/connection';
 import { queryClient } from '@/services/query-client';
 import { FEED_LISTS_KEY } from './keys';
-import { filterOnDevice, readAgain, readTop, withoutRepeats, type LoadedPage } from './pages';
-import { requestOf, wholeFilter, type Selection } from './selection';
+import { transition, type Command, type Copy, type ListEvent, type Phase } from './list-machine';
+import { filterOnDevice } from './on-device';
+import { readAgain, readTop, withoutRepeats, type LoadedPage } from './pages';
+import { requestOf, type Selection } from './selection';
 
 const APP_STARTED_AT = Date.now();
 const RECENT_MS = 5 * 60 * 1000;
 
+type ListState = QueryState<InfiniteData<LoadedPage>> | undefined;
+
+function copyIn(state: ListState, { view }: Selection): Copy {
+  if (!state?.data) return 'none';
+  if (state.isInvalidated) return 'changed';
+  const isOld = state.dataUpdatedAt < Math.max(APP_STARTED_AT, Date.now() - RECENT_MS);
+  return isOld || view?.newCount ? 'old' : 'current';
+}
+
+/** Items that arrived after this are new to the member. */
+function seenMarker(state: ListState, { page, filter, view }: Selection, lastVisit: number | undefined) {
+  if (page === 'saved') return undefined;
+  const known = [state?.data?.pages[0]?.marker, view?.seenMarker].flatMap((marker) => marker ?? []);
+  if (known.length > 0) return Math.max(...known);
+  return filter.search ? undefined : lastVisit;
+}
+
+interface Visit {
+  /** The marker that the member had reached before this visit. */
+  lastVisit: number | undefined;
+  /** The member comes back to a list that they had scrolled. */
+  isMidList: boolean;
+}
+
 /**
- * One selection's list; mount it afresh for another. Each has its own cache entry, so a slow reply lands
- * only in the list that asked for it. Once open, it takes in others' new items only when the member asks.
+ * Runs `list-machine` for one selection; mount it afresh for another. Each has its own cache entry, so a slow
+ * reply lands only in the list that asked for it.
  */
-export function useFeedList(selection: Selection, lastVisit: number | undefined) {
+export function useFeedList(selection: Selection, { lastVisit, isMidList }: Visit) {
   const me = useMe();
   const isOnline = useIsOnline();
-  const params = requestOf(selection);
-  const queryKey = [...FEED_LISTS_KEY, params];
+  const request = requestOf(selection);
+  const queryKey = [...FEED_LISTS_KEY, request];
+  const thisList = { queryKey, exact: true };
+  const state = (): ListState => queryClient.getQueryState(queryKey);
   const isSavedPage = selection.page === 'saved';
-  const cached = () => queryClient.getQueryState<InfiniteData<LoadedPage>>(queryKey);
+  const machine = useRef<{ phase: Phase; loadingTop?: Promise<void> }>({ phase: 'steady' });
 
-  function seenMarker() {
-    if (isSavedPage) return undefined;
-    const known = [cached()?.data?.pages[0]?.marker, selection.view?.seenMarker].flatMap((at) => at ?? []);
-    if (known.length > 0) return Math.max(...known);
-    return params.q ? undefined : lastVisit;
-  }
-
-  // Any load that is not one of these comes from a change that the member made elsewhere in the app.
-  const refreshes = useRef(0);
-  function readFirstPage(signal: AbortSignal) {
-    const shown = cached()?.data?.pages[0];
-    const keepsPlace = refreshes.current === 0 && shown?.items.length && !isSavedPage;
-    return keepsPlace ? readAgain(params, shown, me.id, signal) : readTop(params, seenMarker(), signal);
-  }
-
-  const { pages, ...paged } = usePagedQuery<FeedItem, LoadedPage>({
+  const { pages, ...paged } = usePagedRoute<typeof feedRoutes.page, LoadedPage>(feedRoutes.page, {
     queryKey: FEED_LISTS_KEY,
-    path: '/feed',
-    params,
-    saved: !params.q || Boolean(selection.view),
+    query: request,
+    saved: !request.q || Boolean(selection.view),
     manual: true,
-    readFirstPage,
+    async readFirstPage(signal) {
+      const shown = state()?.data?.pages[0];
+      const keepsRows = machine.current.phase === 'steady' && !isSavedPage && shown?.items.length;
+      const same = keepsRows && (await readAgain(request, shown, me.id, signal));
+      return same || readTop(request, seenMarker(state(), selection, lastVisit), signal);
+    },
   });
-  function refresh() {
-    refreshes.current += 1;
-    return paged.refresh().finally(() => (refreshes.current -= 1));
+  const items = useMemo(() => {
+    const loaded = paged.items && withoutRepeats(paged.items);
+    return isSavedPage ? loaded?.filter(({ saved }) => saved) : loaded;
+  }, [paged.items, isSavedPage]);
+
+  const commands: Record<Command, () => unknown> = {
+    async 'load-top'() {
+      const loading = (machine.current.loadingTop = paged.refresh());
+      await loading;
+      if (machine.current.loadingTop === loading) await send({ type: 'top-settled' });
+    },
+    'read-again': () => queryClient.refetchQueries(thisList),
+    'load-more': paged.loadMore,
+    cancel: () => queryClient.cancelQueries(thisList),
+    'clear-error': () =>
+      queryClient.getQueryCache().find(thisList)?.setState({ error: null, status: 'success' }),
+  };
+
+  async function send(event: ListEvent) {
+    const [phase, command] = transition(machine.current.phase, event);
+    machine.current.phase = phase;
+    if (command) await commands[command]();
   }
-  const items = useMemo(() => paged.items && withoutRepeats(paged.items), [paged.items]);
 
-  // An old copy is painted at once, and replaced unless the member starts reading it first.
-  const isCatchingUp = useRef(false);
-  const catchUp = useEffectEvent(() => {
-    const state = cached();
-    if (!state?.data) return;
-    const isOld = state.dataUpdatedAt < Math.max(APP_STARTED_AT, Date.now() - RECENT_MS);
-    if (!isOld && !state.isInvalidated && !selection.view?.newCount) return;
-    isCatchingUp.current = true;
-    void refresh().finally(() => (isCatchingUp.current = false));
-  });
-  useEffect(() => catchUp(), []);
-
-  function holdStill() {
-    if (isCatchingUp.current) void queryClient.cancelQueries({ queryKey, exact: true });
-  }
-
-  const recover = useEffectEvent(() => {
-    if (!items?.length) void refresh();
-    else if (paged.hasFailedMore) paged.loadMore();
-    // The rows stay, and the pill offers what came meanwhile.
-    else queryClient.getQueryCache().find({ queryKey })?.setState({ error: null, status: 'success' });
-  });
-  useEffect(() => onlineManager.subscribe((isBack) => isBack && recover()), []);
-
-  // Muting or deleting can take every loaded row while more remain.
   const isDrained = items?.length === 0 && paged.hasMore;
-  const refill = useEffectEvent(paged.loadMore);
-  useEffect(() => {
-    if (isDrained) refill();
-  }, [isDrained, items]);
+  const onOpened = useEffectEvent(() => send({ type: 'opened', copy: copyIn(state(), selection), isMidList }));
+  const onDrained = useEffectEvent(() => send({ type: 'drained' }));
+  const onReconnected = useEffectEvent(() =>
+    send({ type: 'reconnected', hasRows: Boolean(items?.length), hasFailedMore: paged.hasFailedMore }),
+  );
+  useEffect(() => void onOpened(), []);
+  useEffect(() => void (isDrained && onDrained()), [isDrained, items]);
+  useEffect(() => onlineManager.subscribe((isBack) => void (isBack && onReconnected())), []);
 
   const isCutOff = !items && (!isOnline || isUnreachable(paged.error));
   const onDevice = useMemo(
-    () => (isCutOff ? filterOnDevice(wholeFilter(selection, me), isSavedPage) : undefined),
-    [isCutOff, selection, me, isSavedPage],
+    () => (isCutOff ? filterOnDevice(selection, me) : undefined),
+    [isCutOff, selection, me],
   );
 
-  const list: Paged<FeedItem> = { ...paged, refresh, items: isDrained ? undefined : items, ...onDevice };
-  const [first] = pages ?? [];
-  return { list, marker: first?.marker, leftOff: first?.leftOff, isFromDevice: Boolean(onDevice), holdStill };
+  const list: Paged<FeedItem> = {
+    ...paged,
+    items: isDrained ? undefined : items,
+    refresh: () => send({ type: 'refresh-asked' }),
+    ...onDevice,
+  };
+  return {
+    list,
+    firstPage: pages?.[0],
+    isFromDevice: Boolean(onDevice),
+    onScrolled: () => void send({ type: 'scrolled' }),
+  };
 }

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import { markerSchema } from '@investor-network/contract/feed';
 import type { FeedView } from '@investor-network/contract/feed-views';
 import { useDraft } from '@/hooks/use-draft';
-import { updateView } from './queries';
+import { updateView } from './views';
 
 /** How far the member has read: on this device for the feed, and on the server for each view. */
 export function useVisit() {

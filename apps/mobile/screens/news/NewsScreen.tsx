@@ -1,34 +1,33 @@
 import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
-import type { NewsDetail } from '@investor-network/contract/news';
+import { isolated } from '@investor-network/contract/isolated';
 import { space } from '@investor-network/design-tokens';
 import { ActionPair } from '@/components/ActionPair';
+import { SampleMarker } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
 import { IconButton } from '@/components/Button';
 import { Header } from '@/components/Header';
-import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
 import { openMenu } from '@/components/prompts';
-import { SettingsRow, SettingsSection } from '@/components/rows';
 import { Footer, Screen, ScrollBody } from '@/components/Screen';
 import { QueryView } from '@/components/states';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { useMe } from '@/context/me';
 import type { ScreenProps } from '@/navigation/routes';
-import { Byline } from '@/screens/feed/FeedRow';
 import { muteMenuItem, unmute } from '@/screens/feed/mutes';
 import { SaveButton } from '@/screens/feed/ReactionButtons';
-import { TagLine } from '@/screens/feed/TagLine';
 import { openCorrectTags } from '@/screens/news-sources/CorrectTagsSheet';
-import { formatDayAndTime } from '@/services/dates';
+import { longAge } from '@/services/dates';
 import { openExternalLink } from '@/services/links';
 import { discuss, shareMenuItem } from './actions';
+import { EventFigures } from './EventFigures';
+import { EarlierStories, LiveProjects, OtherReports } from './Related';
 import { StoryImage } from './StoryImage';
-import { TagReasons } from './TagReasons';
-import { showCorrectedTags, useStory } from './use-story';
+import { StoryTags } from './StoryTags';
+import { showCorrectedTags, useStory, type Story } from './use-story';
 
-function StoryActions({ story }: { story: NewsDetail }) {
+function StoryActions({ story }: { story: Story }) {
   const { isModerator } = useMe();
   const items = [
     shareMenuItem(story),
@@ -51,8 +50,8 @@ function StoryActions({ story }: { story: NewsDetail }) {
   );
 }
 
-function Story({ story }: { story: NewsDetail }) {
-  const { source, otherSources } = story;
+function StoryBody({ story }: { story: Story }) {
+  const { source, companies: [company] } = story;
   return (
     <>
       <ScrollBody>
@@ -64,48 +63,37 @@ function Story({ story }: { story: NewsDetail }) {
             action={{ label: t('feed.mutes.unmute'), onPress: () => unmute(source).catch(toast.error) }}
           />
         )}
-        {story.imageUrl && <StoryImage url={story.imageUrl} />}
         <View style={styles.opening}>
-          <TagLine tags={story} />
+          <View style={layout.row}>
+            <Text variant="caption" tone="faint" style={layout.shrink}>
+              {`${isolated(source.name)} · ${longAge(story.publishedAt)}`}
+            </Text>
+            {story.isSample && <SampleMarker />}
+          </View>
           <Text variant="title" heading={2} selectable>
             {story.headline}
           </Text>
+          {story.summary !== '' && (
+            <Text variant="reading" selectable>
+              {story.summary}
+            </Text>
+          )}
         </View>
-        <View style={layout.row}>
-          <Byline
-            name={source.name}
-            details={[formatDayAndTime(story.publishedAt)]}
-            isSample={story.isSample}
-          />
-        </View>
-        {story.summary !== '' && (
-          <Text variant="reading" selectable>
-            {story.summary}
-          </Text>
-        )}
+        {story.event && <EventFigures event={story.event} />}
+        <StoryTags story={story} />
+        {story.imageUrl && <StoryImage url={story.imageUrl} />}
+        <OtherReports story={story} />
+        <LiveProjects story={story} />
+        {company && <EarlierStories story={story} company={company} />}
         {story.isSample && (
           <Text variant="note" tone="faint">
             {t('news.sample')}
           </Text>
         )}
-        {otherSources.length > 0 && (
-          <SettingsSection title={t('news.otherSources')}>
-            {otherSources.map((report) => (
-              <SettingsRow
-                key={report.source.id}
-                label={report.source.name}
-                hint={report.headline}
-                trailing={<Icon name="open-in-new" size="medium" tone="faint" />}
-                onPress={() => openExternalLink(report.url)}
-              />
-            ))}
-          </SettingsSection>
-        )}
-        <TagReasons story={story} />
       </ScrollBody>
       <Footer>
         <ActionPair
-          main={{ label: t('news.read'), icon: 'open-in-new', onPress: () => openExternalLink(story.url) }}
+          main={{ label: t('news.read'), onPress: () => openExternalLink(story.url) }}
           other={{ label: t('news.discuss'), onPress: () => discuss(story) }}
         />
       </Footer>
@@ -119,7 +107,7 @@ function NewsDetailScreen({ id }: { id: string }) {
     <Screen
       header={<Header title={t('news.title')} actions={query.data && <StoryActions story={query.data} />} />}
     >
-      <QueryView query={query}>{(story) => <Story story={story} />}</QueryView>
+      <QueryView query={query}>{(story) => <StoryBody story={story} />}</QueryView>
     </Screen>
   );
 }
@@ -129,5 +117,5 @@ export function NewsScreen({ route: { params } }: ScreenProps<'News'>) {
 }
 
 const styles = StyleSheet.create({
-  opening: { marginTop: -space.md },
+  opening: { gap: space.sm, marginTop: -space.sm },
 });
