@@ -20,7 +20,10 @@ test('a member picks a sector and a country, by hand or from a search, and sees 
   await button(page, 'Industry').click();
   await button(page, 'Sectors of Financial services').click();
   await page.getByRole('checkbox', { name: 'Fintech 3' }).click();
-  await expect(page.getByRole('checkbox', { name: /^Financial services/ })).toHaveAttribute('aria-checked', 'mixed');
+  await expect(page.getByRole('checkbox', { name: /^Financial services/ })).toHaveAttribute(
+    'aria-checked',
+    'mixed',
+  );
   await page.getByRole('searchbox').fill('ind');
   await page.getByRole('checkbox', { name: 'India 2' }).click();
   await expectAccessible(page);
@@ -50,7 +53,10 @@ test('compact rows fit eight on a phone, and are remembered', async ({ page, ser
   await importNews(
     server,
     'Crop Courier',
-    numbered(12, (n) => `Wheat farmer ${n} lifts quarterly profit after a long and unusually dry growing season`),
+    numbered(
+      12,
+      (n) => `Wheat farmer ${n} lifts quarterly profit after a long and unusually dry growing season`,
+    ),
   );
   await openAs(await newMember(), '/feed?industry=agriculture-food');
   await button(page, 'Show compact rows').click();

@@ -29,10 +29,7 @@ test('acceptance 4: Energy and Europe show only matching items, and no match sho
   await button(page, 'Show 2 from this week').click();
   await expectRows(page, WIND, SOLAR);
   await expect(page).toHaveURL(/\/app\/feed\?industry=energy&region=europe$/);
-  await expect(rowOf(page, WIND).getByText('Wind', { exact: true })).toHaveCSS(
-    'color',
-    'rgb(196, 162, 101)',
-  );
+  await expect(rowOf(page, WIND).getByText('Wind', { exact: true })).toHaveCSS('color', 'rgb(196, 162, 101)');
   await expect(rowOf(page, WIND).getByText('Funding', { exact: true })).toHaveCSS(
     'color',
     'rgb(137, 137, 142)',
@@ -198,7 +195,12 @@ test('a view counts what is new, alerts to a project, and can be changed and del
   await button(page, 'Update view').click();
   await expectRows(page, SOLAR);
   expect((await reader.api.get('/feed/views')).items).toMatchObject([
-    { name: 'Heat', alert: false, newCount: 0, filter: { industries: [], sectors: ['solar'], regions: ['europe'] } },
+    {
+      name: 'Heat',
+      alert: false,
+      newCount: 0,
+      filter: { industries: [], sectors: ['solar'], regions: ['europe'] },
+    },
   ]);
 
   await founder.api.delete(`/projects/${project.id}`);

@@ -6,8 +6,8 @@ import { freePort } from '../../apps/api/test/support/loopback';
 import { makePlace, outboxMailTo, queryAt } from '../../apps/api/test/support/places';
 import { runCommand, startProcess } from '../../apps/api/test/support/processes';
 
-/** The built server with data of its own: on PostgreSQL where TEST_DATABASE_URL names one, or else embedded. */
-export async function startServer(settings = {}) {
+/** The built server with data of its own: on PostgreSQL where TEST_DATABASE_URL names one, or else embedded. `main` names another build. */
+export async function startServer(settings = {}, { main = undefined } = {}) {
   const place = await makePlace();
   const folder = await mkdtemp(join(tmpdir(), 'e2e-'));
   const env = {
@@ -19,7 +19,7 @@ export async function startServer(settings = {}) {
     LOG_LEVEL: undefined,
     ...settings,
   };
-  const server = await startProcess(env, { cwd: folder });
+  const server = await startProcess(env, { cwd: folder, main });
 
   // The embedded database listens on a socket in the server's temporary folder.
   const socket = (await readdir(folder, { recursive: true })).find((path) => path.endsWith('.s.PGSQL.5432'));

@@ -16,4 +16,7 @@ export function ActionPair({ main, other }: { main: Action; other?: Action | fal
   );
 }
 
-const styles = StyleSheet.create({ other: { flex: 3, paddingHorizontal: space.sm }, main: { flex: 5, paddingHorizontal: space.sm } });
+const styles = StyleSheet.create({
+  other: { flex: 3, paddingHorizontal: space.sm },
+  main: { flex: 5, paddingHorizontal: space.sm },
+});

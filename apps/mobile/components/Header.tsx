@@ -68,7 +68,15 @@ export function Header({ onBack, closes, ...bar }: HeaderProps) {
   return (
     <Bar
       {...bar}
-      leading={back && <IconButton icon={closes ? 'close' : 'arrow-back'} label={t(closes ? 'common.close' : 'common.back')} onPress={back} />}
+      leading={
+        back && (
+          <IconButton
+            icon={closes ? 'close' : 'arrow-back'}
+            label={t(closes ? 'common.close' : 'common.back')}
+            onPress={back}
+          />
+        )
+      }
     />
   );
 }

@@ -28,7 +28,10 @@ export function useListPositions() {
 }
 
 /** The same row among other keys or, if it is gone, the next one that is left. So no unread row is passed. */
-export function relocate({ keys: oldKeys, index, hidden }: Anchor, keys: readonly string[]): Anchor | undefined {
+export function relocate(
+  { keys: oldKeys, index, hidden }: Anchor,
+  keys: readonly string[],
+): Anchor | undefined {
   const present = new Set(keys);
   const key = oldKeys.slice(index).find((old) => present.has(old));
   if (key === undefined) return undefined;

@@ -21,12 +21,20 @@ test('a link opens the filter that it was made from, and is never bare', () =>
       const link = linkOf({ page, filter });
       expect(link).not.toEqual({});
       expect(linkOf(locationOf(link))).toEqual(link);
-      expect(locationOf(link)).toMatchObject({ page, filter: { sectors: filter.sectors, countries: filter.countries } });
+      expect(locationOf(link)).toMatchObject({
+        page,
+        filter: { sectors: filter.sectors, countries: filter.countries },
+      });
     }),
   ));
 
 test('a typed link may have any case, spaces and unknown values', () => {
-  const { filter } = locationOf({ sector: 'FinTech, solar,nope', industry: 'energy', country: 'in', round: 'seed' });
+  const { filter } = locationOf({
+    sector: 'FinTech, solar,nope',
+    industry: 'energy',
+    country: 'in',
+    round: 'seed',
+  });
   expect(filter).toEqual({
     ...NO_FILTER,
     industries: ['energy'],
@@ -39,7 +47,11 @@ test('a typed link may have any case, spaces and unknown values', () => {
 
 test('a tag replaces its own facet only', () => {
   const filter = { ...NO_FILTER, industries: ['energy'], regions: ['europe'], countries: ['KE'] };
-  expect(withTags(filter, [{ list: 'countries', id: 'IN' }])).toEqual({ ...filter, regions: [], countries: ['IN'] });
+  expect(withTags(filter, [{ list: 'countries', id: 'IN' }])).toEqual({
+    ...filter,
+    regions: [],
+    countries: ['IN'],
+  });
 });
 
 test('whatever is pressed in the picker, a chosen sector has its industry', () =>
@@ -81,7 +93,9 @@ test('an event says only what it states', () => {
   const unpriced = { amount: null, currency: null };
   const deal = { type: 'acquisition', buyer: 'Tessel', target: 'Rupio', amount: 85_000_000, currency: 'USD' };
   expect(
-    [round, { ...round, round: null }, { ...round, ...unpriced }, deal, { ...deal, ...unpriced }].map(eventLabel),
+    [round, { ...round, round: null }, { ...round, ...unpriced }, deal, { ...deal, ...unpriced }].map(
+      eventLabel,
+    ),
   ).toEqual(['€14M Series A', '€14M raised', 'Series A', '$85M acquisition', 'Acquisition']);
 });
 

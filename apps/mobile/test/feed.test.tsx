@@ -40,7 +40,10 @@ async function acceptWatch() {
   const [[name, query]] = Object.entries(data.lists);
   const counts = (count) => ({ lists: { [name]: count }, views: {} });
   await act(async () => wire.receive({ event: 'reply', id, data: counts(0) }));
-  return { query, push: (count) => act(async () => wire.receive({ event: 'feed.counts', data: counts(count) })) };
+  return {
+    query,
+    push: (count) => act(async () => wire.receive({ event: 'feed.counts', data: counts(count) })),
+  };
 }
 
 function serveFeed(stories) {
@@ -128,12 +131,22 @@ test('rows and views saved before sectors and events open offline', async () => 
     state: { data, dataUpdatedAt: Date.now() - 1000, status: 'success', fetchStatus: 'idle' },
   });
   const queries = [
-    saved(['feed', 'list', {}], { pages: [{ items: [row], nextCursor: null, marker: 1 }], pageParams: [null] }),
-    saved(['feed', 'views'], [{ id: 'power', name: 'Power', filter, alert: true, seenMarker: 1, newCount: 0 }]),
+    saved(['feed', 'list', {}], {
+      pages: [{ items: [row], nextCursor: null, marker: 1 }],
+      pageParams: [null],
+    }),
+    saved(
+      ['feed', 'views'],
+      [{ id: 'power', name: 'Power', filter, alert: true, seenMarker: 1, newCount: 0 }],
+    ),
   ];
   await AsyncStorage.setItem(
     'saved-copy',
-    JSON.stringify({ buster: `${API_URL} ${ADA.id}`, timestamp: Date.now(), clientState: { mutations: [], queries } }),
+    JSON.stringify({
+      buster: `${API_URL} ${ADA.id}`,
+      timestamp: Date.now(),
+      clientState: { mutations: [], queries },
+    }),
   );
   await signIn(TOKENS);
   server.isDown = true;

@@ -20,7 +20,9 @@ const MOST_CHILDREN_SHOWN = 7;
 /** A long list of countries begins with those that have items. */
 function shownAtFirst(counts: number[]) {
   const busy = counts.filter((count) => count > 0).length;
-  return counts.length > MOST_CHILDREN_SHOWN && busy > 0 ? Math.min(busy, MOST_CHILDREN_SHOWN) : MOST_CHILDREN_SHOWN;
+  return counts.length > MOST_CHILDREN_SHOWN && busy > 0
+    ? Math.min(busy, MOST_CHILDREN_SHOWN)
+    : MOST_CHILDREN_SHOWN;
 }
 
 export interface TagTreeProps<Name extends FamilyName> {
@@ -58,7 +60,8 @@ export function TagTree<Name extends FamilyName>(props: TagTreeProps<Name>) {
   const [isExpanded, setIsExpanded] = useState(false);
   const isSearching = search.trim() !== '';
 
-  const rank = (parent: Parent<Name>) => (chosenAtFirst.includes(parent) ? 0 : props.favourites?.includes(parent) ? 1 : 2);
+  const rank = (parent: Parent<Name>) =>
+    chosenAtFirst.includes(parent) ? 0 : props.favourites?.includes(parent) ? 1 : 2;
   const branches = findBranches(family, search).sort((a, b) => rank(a.parent) - rank(b.parent));
   const limit = isExpanded || isSearching ? Infinity : (collapseAfter ?? Infinity);
   const shown = branches.filter(

@@ -55,7 +55,10 @@ export const feed = {
         title: 'Follow your companies',
         message: 'News, posts and projects that name them gather here. Nobody sees whom you follow.',
       },
-      quiet: { title: 'No news of your companies', message: 'It shows here as soon as a source names one of them.' },
+      quiet: {
+        title: 'No news of your companies',
+        message: 'It shows here as soon as a source names one of them.',
+      },
     },
     all: {
       title: 'The feed is quiet',

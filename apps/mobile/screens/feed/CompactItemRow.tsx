@@ -1,6 +1,12 @@
 import { t } from 'i18next';
 import { memo, type ComponentProps } from 'react';
-import type { EndedProject, FeedItem, FeedNews, FeedPost, FeedProject } from '@investor-network/contract/feed';
+import type {
+  EndedProject,
+  FeedItem,
+  FeedNews,
+  FeedPost,
+  FeedProject,
+} from '@investor-network/contract/feed';
 import { plainText } from '@investor-network/contract/markdown';
 import { useMe } from '@/context/me';
 import { labelOf } from '@/i18n/vocabulary';

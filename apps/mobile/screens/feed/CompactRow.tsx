@@ -24,11 +24,25 @@ interface CompactRowProps {
 const joined = (parts: Part[]) => parts.filter(Boolean).join(' · ');
 
 /** A headline over one line of details. At two lines it is 75 high, so a phone shows eight or more. */
-export function CompactRow({ title, lead = [], details, onOpen, onLongPress, icon, action }: CompactRowProps) {
+export function CompactRow({
+  title,
+  lead = [],
+  details,
+  onOpen,
+  onLongPress,
+  icon,
+  action,
+}: CompactRowProps) {
   const [gold, faint] = [joined(lead), joined(details)];
   return (
     <View role="article" style={styles.row}>
-      <Touchable role="link" feedback="highlight" onPress={onOpen} onLongPress={onLongPress} style={styles.link}>
+      <Touchable
+        role="link"
+        feedback="highlight"
+        onPress={onOpen}
+        onLongPress={onLongPress}
+        style={styles.link}
+      >
         <View style={layout.fill}>
           <Text variant="tab" numberOfLines={2}>
             {title}

@@ -82,7 +82,9 @@ export function EmptyFeed(props: EmptyFeedProps) {
         label={t(`feed.empty.${page}.action`)}
         onPress={path ? () => openPath(path) : props.onBrowse}
       />
-      {page === 'for-you' && <Button compact kind="outline" label={t('feed.empty.seeAll')} onPress={props.onBrowse} />}
+      {page === 'for-you' && (
+        <Button compact kind="outline" label={t('feed.empty.seeAll')} onPress={props.onBrowse} />
+      )}
     </EmptyState>
   );
 }

@@ -51,7 +51,14 @@ export function EntryRow({ entry, isCompact, onShowNew }: EntryRowProps) {
   }
   return (
     <View>
-      {entry.isLate && <View accessible role="img" aria-label={t('feed.new.late')} style={[styles.dot, isCompact && styles.compactDot]} />}
+      {entry.isLate && (
+        <View
+          accessible
+          role="img"
+          aria-label={t('feed.new.late')}
+          style={[styles.dot, isCompact && styles.compactDot]}
+        />
+      )}
       {isCompact ? <CompactItemRow item={entry.item} /> : <ItemRow item={entry.item} />}
     </View>
   );

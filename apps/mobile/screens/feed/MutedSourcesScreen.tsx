@@ -39,7 +39,10 @@ function MutedRow({ source }: { source: Source }) {
 
 export function MutedSourcesScreen() {
   const { t } = useTranslation();
-  const query = useQuery({ queryKey: FEED_MUTES_KEY, queryFn: ({ signal }) => call(feedRoutes.mutes, { signal }) });
+  const query = useQuery({
+    queryKey: FEED_MUTES_KEY,
+    queryFn: ({ signal }) => call(feedRoutes.mutes, { signal }),
+  });
   return (
     <Screen header={<Header title={t('feed.mutes.title')} />}>
       <QueryView query={query}>

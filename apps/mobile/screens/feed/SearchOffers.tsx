@@ -19,7 +19,10 @@ export function SearchOffers({ search, selection: { page, filter }, onChoose }: 
   const isNarrowed = page !== 'all' || listTags(filter).length > 0;
   if (chips.length === 0 && !isNarrowed) return null;
   // Under For you, the profile would go on narrowing the facet that was not named.
-  const tagged = { page: page === 'for-you' ? 'all' : page, filter: withTags({ ...filter, search: rest }, chips) };
+  const tagged = {
+    page: page === 'for-you' ? 'all' : page,
+    filter: withTags({ ...filter, search: rest }, chips),
+  };
   return (
     <ChipBar slim>
       {chips.length > 0 && (

@@ -11,9 +11,11 @@ import { listTags, tagLabel } from './facets';
 import { createView, updateView, useViews } from './views';
 
 const partsOf = (filter: FeedFilter, search: string) =>
-  [String(filter.kinds) === 'post' ? t('feed.pages.community') : '', ...listTags(filter).map(tagLabel), search].filter(
-    Boolean,
-  );
+  [
+    String(filter.kinds) === 'post' ? t('feed.pages.community') : '',
+    ...listTags(filter).map(tagLabel),
+    search,
+  ].filter(Boolean);
 
 export const describeFilter = (filter: FeedFilter) =>
   partsOf(filter, filter.search && t('feed.search.quoted', { words: filter.search })).join(' · ') ||
@@ -27,7 +29,8 @@ export function suggestName(filter: FeedFilter, taken: string[]) {
     (start, part) => (`${start}, ${part}`.length > room ? start : `${start}, ${part}`),
     [...first].slice(0, room).join('').trim(),
   );
-  const isTaken = (candidate: string) => taken.some((other) => other.toLowerCase() === candidate.toLowerCase());
+  const isTaken = (candidate: string) =>
+    taken.some((other) => other.toLowerCase() === candidate.toLowerCase());
   let candidate = name;
   for (let number = 2; isTaken(candidate); number++) candidate = `${name} ${number}`;
   return candidate;

@@ -49,7 +49,12 @@ function editView(view: FeedView) {
     <SheetBody>
       <ViewForm view={view} filter={view.filter} onSaved={closeSheet} />
       <View style={layout.rowOrStack}>
-        <Button kind="outline" label={t('feed.views.changeFilter')} onPress={changeFilter} style={styles.half} />
+        <Button
+          kind="outline"
+          label={t('feed.views.changeFilter')}
+          onPress={changeFilter}
+          style={styles.half}
+        />
         <Button kind="outline" label={t('feed.views.delete')} onPress={askToDelete} style={styles.half} />
       </View>
     </SheetBody>,
@@ -60,10 +65,7 @@ function ViewRow({ view, isOpen }: { view: FeedView; isOpen: boolean }) {
   const { name, newCount: count } = view;
   return (
     <View style={[layout.row, styles.row]}>
-      <Touchable
-        onPress={() => openView(view)}
-        style={[layout.row, layout.fill, styles.opener]}
-      >
+      <Touchable onPress={() => openView(view)} style={[layout.row, layout.fill, styles.opener]}>
         <View style={layout.fill}>
           <Text variant="control" tone={isOpen ? 'gold' : 'main'}>
             {name}
@@ -74,7 +76,10 @@ function ViewRow({ view, isOpen }: { view: FeedView; isOpen: boolean }) {
         </View>
         {view.alert && <Icon name="notifications-active" size="small" tone="faint" />}
         {count > 0 && (
-<Text variant="name" tone="gold">{t('feed.new.count', { count })}</Text>)}
+          <Text variant="name" tone="gold">
+            {t('feed.new.count', { count })}
+          </Text>
+        )}
       </Touchable>
       <IconButton
         icon="edit"
@@ -92,14 +97,21 @@ export function ViewList({ selection }: { selection: Selection }) {
   const me = useMe();
   const { data: views, error, refetch } = useViews();
   const saveThis = !selection.view && canBecomeView(selection) && (
-    <Button kind="outline" icon="add" label={t('feed.views.saveThis')} onPress={() => nameNewView(wholeFilter(selection, me))} />
+    <Button
+      kind="outline"
+      icon="add"
+      label={t('feed.views.saveThis')}
+      onPress={() => nameNewView(wholeFilter(selection, me))}
+    />
   );
   return (
     <SheetBody footer={saveThis}>
       {!views && (error ? <ErrorBanner error={error} onRetry={refetch} /> : <Spinner />)}
       {views?.length === 0 && <Text tone="supporting">{t('feed.views.none')}</Text>}
       <View>
-        {views?.map((view) => <ViewRow key={view.id} view={view} isOpen={view.id === selection.view?.id} />)}
+        {views?.map((view) => (
+          <ViewRow key={view.id} view={view} isOpen={view.id === selection.view?.id} />
+        ))}
       </View>
     </SheetBody>
   );

@@ -35,7 +35,8 @@ function parentOf(tag: Tag): Tag | undefined {
 
 export const facetOf = (tag: Tag) => (parentOf(tag) ?? tag).list as Facet;
 
-export const tagsIn = (tags: TagLists, list: TagList) => (tags[list] ?? []).map((id) => ({ list, id }) as Tag);
+export const tagsIn = (tags: TagLists, list: TagList) =>
+  (tags[list] ?? []).map((id) => ({ list, id }) as Tag);
 
 /** A facet's narrowest tags: Fintech stands for Financial services too. */
 function facetTags(tags: TagLists, facet: Facet) {
@@ -52,7 +53,8 @@ const hasTag = (tags: TagLists, tag: Tag | undefined) =>
   tag !== undefined && tagsIn(tags, tag.list).some(({ id }) => id === tag.id);
 
 /** Whether the filter asks for this tag, or for all of its parent. */
-export const isAskedFor = (filter: FeedFilter, tag: Tag) => hasTag(filter, tag) || hasTag(filter, parentOf(tag));
+export const isAskedFor = (filter: FeedFilter, tag: Tag) =>
+  hasTag(filter, tag) || hasTag(filter, parentOf(tag));
 
 /** The same filter in one form: a whole parent leaves no need for its children, and rounds come with Funding. */
 export function normalised(filter: FeedFilter): FeedFilter {

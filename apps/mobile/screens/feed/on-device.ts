@@ -53,7 +53,11 @@ export async function refreshSaved(id: string) {
     replaceData(whole, { ...data, pages: [{ ...first, items: [row, ...first.items] }, ...later] });
   }
   // Offline, a filtered Saved page is then worked out from the whole one.
-  queryClient.removeQueries({ queryKey: SAVED_LISTS_KEY, type: 'inactive', predicate: (list) => list !== whole });
+  queryClient.removeQueries({
+    queryKey: SAVED_LISTS_KEY,
+    type: 'inactive',
+    predicate: (list) => list !== whole,
+  });
   for (const queryKey of [SAVED_LISTS_KEY, [...FEED_COUNTS_KEY, { scope: 'saved' }]]) {
     void queryClient.invalidateQueries({ queryKey });
   }

@@ -90,7 +90,9 @@ export function useFeedList(selection: Selection, { lastVisit, isMidList }: Visi
   }
 
   const isDrained = items?.length === 0 && paged.hasMore;
-  const onOpened = useEffectEvent(() => send({ type: 'opened', copy: copyIn(state(), selection), isMidList }));
+  const onOpened = useEffectEvent(() =>
+    send({ type: 'opened', copy: copyIn(state(), selection), isMidList }),
+  );
   const onDrained = useEffectEvent(() => send({ type: 'drained' }));
   const onReconnected = useEffectEvent(() =>
     send({ type: 'reconnected', hasRows: Boolean(items?.length), hasFailedMore: paged.hasFailedMore }),

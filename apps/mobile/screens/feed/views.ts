@@ -1,5 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { viewRoutes, type FeedView, type ViewChange, type ViewForm } from '@investor-network/contract/feed-views';
+import {
+  viewRoutes,
+  type FeedView,
+  type ViewChange,
+  type ViewForm,
+} from '@investor-network/contract/feed-views';
 import { call } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 import { FEED_VIEWS_KEY } from './keys';

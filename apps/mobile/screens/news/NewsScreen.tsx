@@ -51,7 +51,10 @@ function StoryActions({ story }: { story: Story }) {
 }
 
 function StoryBody({ story }: { story: Story }) {
-  const { source, companies: [company] } = story;
+  const {
+    source,
+    companies: [company],
+  } = story;
   return (
     <>
       <ScrollBody>

@@ -57,7 +57,13 @@ function fieldsOf({ industries, sectors, regions, countries }: Story): TagLists[
   const places = { regions: regions.filter((region) => region !== 'global') };
   const wide = { industries, ...places };
   if (sectors.length + countries.length === 0) return [wide];
-  return [{ ...(sectors.length > 0 ? { sectors } : { industries }), ...(countries.length > 0 ? { countries } : places) }, wide];
+  return [
+    {
+      ...(sectors.length > 0 ? { sectors } : { industries }),
+      ...(countries.length > 0 ? { countries } : places),
+    },
+    wide,
+  ];
 }
 
 export function LiveProjects({ story }: { story: Story }) {
@@ -77,7 +83,11 @@ export function LiveProjects({ story }: { story: Story }) {
   if (!data?.items.length) return null;
   const areRaising = data.items.every((item) => 'amountSought' in item && item.amountSought);
   const tags = listTags(data.tags).map(tagLabel).join(', ');
-  return <Section title={t(areRaising ? 'news.raisingIn' : 'news.projectsIn', { tags })}>{rowsFor(data.items)}</Section>;
+  return (
+    <Section title={t(areRaising ? 'news.raisingIn' : 'news.projectsIn', { tags })}>
+      {rowsFor(data.items)}
+    </Section>
+  );
 }
 
 export function EarlierStories({ story, company: { name, key } }: { story: Story; company: FeedCompany }) {

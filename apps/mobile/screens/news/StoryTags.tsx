@@ -83,5 +83,10 @@ export function StoryTags({ story }: { story: Story }) {
 }
 
 const styles = StyleSheet.create({
-  why: { minWidth: sizes.target, minHeight: sizes.target, paddingHorizontal: space.xs, justifyContent: 'center' },
+  why: {
+    minWidth: sizes.target,
+    minHeight: sizes.target,
+    paddingHorizontal: space.xs,
+    justifyContent: 'center',
+  },
 });

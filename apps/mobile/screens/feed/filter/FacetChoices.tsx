@@ -73,7 +73,9 @@ function Topics({ filter, onChange, counts, typed }: ChoicesProps) {
         label={t('feed.facets.topics')}
         options={topics.map((option) => ({ ...option, count: counts?.topics[option.value] }))}
         value={filter.topics}
-        onChange={(ids) => onChange({ ...filter, topics: ids, rounds: ids.includes('funding') ? filter.rounds : [] })}
+        onChange={(ids) =>
+          onChange({ ...filter, topics: ids, rounds: ids.includes('funding') ? filter.rounds : [] })
+        }
       />
       {showsRounds && (
         <MultipleChoice

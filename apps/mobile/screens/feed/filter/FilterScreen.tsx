@@ -50,7 +50,8 @@ export function FilterScreen({ route: { params = {} } }: ScreenProps<'FeedFilter
 
   function show() {
     const asSaved = view && selectionOf({ page: view.id, filter: NO_FILTER }, [view]);
-    if (asSaved && JSON.stringify(requestOf(asSaved)) === JSON.stringify(requestOf(selection))) openView(view);
+    if (asSaved && JSON.stringify(requestOf(asSaved)) === JSON.stringify(requestOf(selection)))
+      openView(view);
     else openTab('Feed', linkOf(selection));
   }
 
@@ -68,20 +69,30 @@ export function FilterScreen({ route: { params = {} } }: ScreenProps<'FeedFilter
         <Header
           closes
           title={view ? view.name : t('feed.filter.title')}
-          actions={<Button compact kind="quiet" label={t('common.reset')} onPress={() => setChosen(NO_FILTER)} />}
+          actions={
+            <Button compact kind="quiet" label={t('common.reset')} onPress={() => setChosen(NO_FILTER)} />
+          }
         />
       }
       footer={
         <>
           <ErrorBanner error={updating.error} />
-          <ActionPair main={{ label: showLabel, onPress: show }} other={canBecomeView(selection) && saveAction} />
+          <ActionPair
+            main={{ label: showLabel, onPress: show }}
+            other={canBecomeView(selection) && saveAction}
+          />
         </>
       }
     >
       <View style={styles.search}>
         <SearchField label={t('feed.filter.find')} value={typed} onChangeText={setTyped} />
       </View>
-      <ScrollView ref={scroller} tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+      <ScrollView
+        ref={scroller}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.body}
+      >
         {chosen.search !== '' && (
           <View style={layout.wrap}>
             <Chip
@@ -100,7 +111,9 @@ export function FilterScreen({ route: { params = {} } }: ScreenProps<'FeedFilter
         <Text variant="caption" tone="faint" style={styles.note}>
           {error
             ? t('feed.filter.uncounted')
-            : t(page === 'saved' ? 'feed.filter.countedSaved' : 'feed.filter.counted', { count: COUNTED_DAYS })}
+            : t(page === 'saved' ? 'feed.filter.countedSaved' : 'feed.filter.counted', {
+                count: COUNTED_DAYS,
+              })}
         </Text>
       </ScrollView>
     </Screen>

@@ -26,7 +26,9 @@ export function CompanyScreen({ route: { params: company } }: ScreenProps<'Compa
         list={list}
         keyOf={({ id }) => id}
         renderItem={(item) => <CompactItemRow item={item} />}
-        empty={<EmptyState icon="domain" title={t('feed.follows.noNews')} message={t('feed.follows.noNewsHint')} />}
+        empty={
+          <EmptyState icon="domain" title={t('feed.follows.noNews')} message={t('feed.follows.noNewsHint')} />
+        }
       />
     </Screen>
   );

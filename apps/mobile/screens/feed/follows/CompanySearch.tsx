@@ -33,7 +33,11 @@ export function CompanySearch({ typed }: { typed: string }) {
       <View>
         {data?.items.map((company) => (
           <View key={company.key} style={[layout.row, styles.row]}>
-            <Touchable role="link" onPress={() => navigation.navigate('Company', company)} style={styles.name}>
+            <Touchable
+              role="link"
+              onPress={() => navigation.navigate('Company', company)}
+              style={styles.name}
+            >
               <Text variant="item">{company.name}</Text>
             </Touchable>
             <FollowChip isShort company={company} />

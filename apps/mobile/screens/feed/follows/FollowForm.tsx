@@ -32,7 +32,11 @@ function FollowForm({ stored, name }: { stored?: Follow; name: string }) {
       footer={
         <>
           <ErrorBanner error={error ?? unfollowing.error} />
-          <Button label={t(stored ? 'common.save' : 'feed.follows.follow')} busy={isSubmitting} onPress={submit} />
+          <Button
+            label={t(stored ? 'common.save' : 'feed.follows.follow')}
+            busy={isSubmitting}
+            onPress={submit}
+          />
           {stored && (
             <Button
               kind="outline"
@@ -44,7 +48,13 @@ function FollowForm({ stored, name }: { stored?: Follow; name: string }) {
         </>
       }
     >
-      <FormField control={control} name="name" label={t('feed.follows.name')} autoFocus={name === ''} autoCorrect={false} />
+      <FormField
+        control={control}
+        name="name"
+        label={t('feed.follows.name')}
+        autoFocus={name === ''}
+        autoCorrect={false}
+      />
       <FormField
         multiline
         control={control}
@@ -65,7 +75,11 @@ function FollowForm({ stored, name }: { stored?: Follow; name: string }) {
   );
 }
 
-export const openNewFollow = (name = '') => openSheet(t('feed.follows.add'), <FollowForm key="new" name={name} />);
+export const openNewFollow = (name = '') =>
+  openSheet(t('feed.follows.add'), <FollowForm key="new" name={name} />);
 
 export const openFollow = (stored: Follow) =>
-  openSheet(t('feed.follows.following', stored), <FollowForm key={stored.id} stored={stored} name={stored.name} />);
+  openSheet(
+    t('feed.follows.following', stored),
+    <FollowForm key={stored.id} stored={stored} name={stored.name} />,
+  );

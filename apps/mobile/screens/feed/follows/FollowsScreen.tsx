@@ -24,7 +24,10 @@ function FollowRow({ follow }: { follow: Follow }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, name, aliases, alert } = follow;
-  const alerting = useMutation({ mutationFn: () => changeFollow(id, { alert: !alert }), onError: toast.error });
+  const alerting = useMutation({
+    mutationFn: () => changeFollow(id, { alert: !alert }),
+    onError: toast.error,
+  });
   return (
     <View style={styles.row}>
       <Touchable role="link" onPress={() => navigation.navigate('Company', { name })} style={styles.name}>
@@ -101,7 +104,13 @@ export function FollowsScreen() {
 export function FollowsRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <SettingsRow icon="domain" label={t('feed.follows.title')} onPress={() => navigation.navigate('Follows')} />;
+  return (
+    <SettingsRow
+      icon="domain"
+      label={t('feed.follows.title')}
+      onPress={() => navigation.navigate('Follows')}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
@@ -114,5 +123,11 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.rule,
   },
-  name: { flex: 1, minWidth: 0, minHeight: sizes.control, paddingVertical: space.sm, justifyContent: 'center' },
+  name: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.control,
+    paddingVertical: space.sm,
+    justifyContent: 'center',
+  },
 });
