@@ -119,7 +119,7 @@ test('a new device is verified from another and removed, and new keys wait for t
     await button(bo, /^Profile/).click();
     await button(bo, 'Chat keys and devices').click();
     await button(bo, /^Remove Web browser, Last used/).click();
-    await expect(bo.getByText(/^You have no recovery passphrase/)).toBeVisible();
+    await expect(bo.getByText(/^It is signed out. You have no recovery passphrase/)).toBeVisible();
     await sheetButton(bo, 'Remove').click();
     await expect.poll(() => heldOf(laptop, boMember), SLOWLY).toEqual([]);
     await expect(messageField(laptop)).toBeHidden();

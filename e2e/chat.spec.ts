@@ -285,6 +285,8 @@ test('a group is made, talked in without a member who never came, and left', asy
   await expect(bubble(other, 'First close is on Friday')).toContainText('Ada Lindqvist');
 
   await say(other, 'I am out');
+  await button(other, 'Send now').click();
+  await sheetButton(other, 'Send now').click();
   await expect(bubble(ada, 'I am out')).toBeVisible();
   await other.getByRole('link', { name: /3 members/ }).click();
   await expect(other.getByRole('link', { name: /Lea Ostrander/ })).toBeVisible();

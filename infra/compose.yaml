@@ -91,7 +91,7 @@ services:
 
   coturn:
     <<: *service
-    image: coturn/coturn:4
+    image: coturn/coturn:4.18.0
     # It relays on thousands of UDP ports, too many to publish one by one.
     network_mode: host
     entrypoint: [sh, /config/start.sh]

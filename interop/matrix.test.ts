@@ -4,6 +4,7 @@ import { randomBytes } from 'node:crypto';
 import { expect, it, onTestFinished } from 'vitest';
 import { chatPath } from '../packages/contract/src/chat';
 import { eventually, PASSPHRASE, useDevices } from '../packages/chat-engine/test/support/devices';
+import { itOutlivesEveryDevice } from '../packages/chat-engine/test/support/lost-devices';
 import { verify } from '../packages/chat-engine/test/support/verifying';
 import { startApiOnSynapse, startOtherSynapse, useServer } from './support/synapse';
 
@@ -17,7 +18,10 @@ Promise.withResolvers ??= () => {
 
 const api = useServer(startApiOnSynapse);
 const other = useServer(startOtherSynapse);
-const { deviceOf, writer, pair } = useDevices(() => api.url);
+const devices = useDevices(() => api.url);
+const { deviceOf, writer, pair } = devices;
+
+itOutlivesEveryDevice(devices);
 
 /** Someone on the other server, with matrix-js-sdk as it is published. */
 async function outsider() {

@@ -41,6 +41,8 @@ class TestDevice {
   constructor(
     readonly url: string,
     readonly member,
+    /** Another way to run the engine than in this process. */
+    private readonly engineFor = createEngine,
   ) {}
 
   get userId() {
@@ -52,7 +54,7 @@ class TestDevice {
     await initAsync();
     this.rooms = new Map();
     this.timelines = new Map();
-    this.engine = createEngine({
+    this.engine = await this.engineFor({
       request: async (event, data) => this.intercept(event, data, () => this.request(event, data)),
       upload: (roomId, base64) =>
         this.http(() =>
@@ -173,8 +175,8 @@ export function useDevices(urlOf: () => string) {
   const made: TestDevice[] = [];
   afterEach(() => Promise.all(made.splice(0).map((device) => device.stop())));
 
-  async function deviceOf(member, intercept?) {
-    const device = new TestDevice(urlOf(), member);
+  async function deviceOf(member, intercept?, engineFor?) {
+    const device = new TestDevice(urlOf(), member, engineFor);
     if (intercept) device.intercept = intercept;
     made.push(device);
     await device.start();
