@@ -42,6 +42,7 @@ test('acceptance 6: a local push raises the ring, and answering carries audio bo
 
   const signals = frames.filter((frame) => frame.includes('"event":"call.accept"'));
   expect(signals).not.toEqual([]);
+  for (const signal of signals) expect(atob(JSON.parse(signal).data.payload)).not.toContain('a=fingerprint');
   expect(JSON.stringify([frames, await server.sql('SELECT frame FROM call_signals')])).not.toContain(
     'a=fingerprint',
   );

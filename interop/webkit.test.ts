@@ -36,17 +36,28 @@ afterAll(() => {
 /** The engine's commands, across the real bridge to a new web view. */
 async function engineInWebKit(host) {
   const env = { ...process.env, DISPLAY: displayName, NO_AT_BRIDGE: '1' };
-  const child = (webView = spawn('/usr/bin/python3', [HOST, PAGE, dataFolder], { env, stdio: ['pipe', 'pipe', 'inherit'] }));
+  const child = (webView = spawn('/usr/bin/python3', [HOST, PAGE, dataFolder], {
+    env,
+    stdio: ['pipe', 'pipe', 'inherit'],
+  }));
   const ended = once(child, 'close');
-  const bridge = createBridge(host, (text) => child.stdin.writable && child.stdin.write(`${PAGE_RECEIVER}(${JSON.stringify(text)})\n`));
+  const bridge = createBridge(
+    host,
+    (text) => child.stdin.writable && child.stdin.write(`${PAGE_RECEIVER}(${JSON.stringify(text)})\n`),
+  );
   const lines = createInterface(child.stdout);
   expect(await Promise.race([once(lines, 'line'), ended])).toEqual([PAGE_LOADED]);
   lines.on('line', bridge.receive);
 
   // As on a phone, the page is thrown away without being told.
   const stop = () => (child.stdin.end(), ended);
-  const commands = 'start connected sync setPassphrase recover watchRoom sendText sendFile readFile'.split(' ');
-  return { stop, ...Object.fromEntries(commands.map((name) => [name, (...args) => bridge.call(name, ...args)])) };
+  const commands = 'start connected sync setPassphrase recover watchRoom sendText sendFile readFile'.split(
+    ' ',
+  );
+  return {
+    stop,
+    ...Object.fromEntries(commands.map((name) => [name, (...args) => bridge.call(name, ...args)])),
+  };
 }
 
 it('recovers keys, exchanges text and files, and outlives a restart and the loss of its storage process', async () => {
@@ -63,7 +74,8 @@ it('recovers keys, exchanges text and files, and outlives a restart and the loss
   await phone.engine.sendFile(roomId, { name: 'deck.pdf', mimeType: 'application/pdf' }, deck);
   const written = ['While you had no device', 'From WebKit 💶', '[file]'];
   for (const device of [ada, phone]) await device.sees(roomId, written);
-  for (const device of [ada, phone]) expect(await device.engine.readFile(roomId, device.messages(roomId)[2].id)).toBe(deck);
+  for (const device of [ada, phone])
+    expect(await device.engine.readFile(roomId, device.messages(roomId)[2].id)).toBe(deck);
   await phone.engine.sync();
 
   const { device } = phone.session;

@@ -10,7 +10,10 @@ import { HOMES, PUBLIC_IP } from './network';
 
 const TURN_SECRET = 'shared-with-coturn';
 
-test.use({ ...withFakeMedia, serverSettings: { HOST: '0.0.0.0', TURN_URLS: `turn:${PUBLIC_IP}`, TURN_SECRET } });
+test.use({
+  ...withFakeMedia,
+  serverSettings: { HOST: '0.0.0.0', TURN_URLS: `turn:${PUBLIC_IP}`, TURN_SECRET },
+});
 
 const [children, browsers] = [[], []];
 test.afterEach(async () => {
@@ -26,7 +29,11 @@ function start([program, ...args]: string[], env = {}) {
 async function pageAt(home: string, port: string, launchOptions) {
   start(['ip', 'netns', 'exec', home, 'socat', `TCP-LISTEN:${port},fork`, `TCP:${PUBLIC_IP}:${port}`]);
   const executablePath = test.info().outputPath(home);
-  writeFileSync(executablePath, `#!/bin/sh\nexec ip netns exec ${home} ${launchOptions.executablePath} "$@"`, { mode: 0o755 });
+  writeFileSync(
+    executablePath,
+    `#!/bin/sh\nexec ip netns exec ${home} ${launchOptions.executablePath} "$@"`,
+    { mode: 0o755 },
+  );
   const browser = await chromium.launch({ ...launchOptions, executablePath });
   browsers.push(browser);
   const page = await browser.newPage();

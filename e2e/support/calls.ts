@@ -41,5 +41,5 @@ const receiving = (page, kind) =>
       .length;
   }, kind);
 
-export const expectMedia = (page, kind, count, patience = SLOWLY) => expect.poll(() => receiving(page, kind), patience).toBe(count);
-
+export const expectMedia = (page, kind, count, patience = SLOWLY) =>
+  expect.poll(() => receiving(page, kind), patience).toBe(count);

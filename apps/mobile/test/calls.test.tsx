@@ -167,7 +167,7 @@ describe('the system alert', () => {
     expect(sent('chat.attach')).toEqual([
       { credentials: { userId: '@ada', deviceId: 'ADA', secret: 'secret' } },
     ]);
-    expect(sent('call.invite')[0].payload).not.toContain('own offer');
+    expect(atob(sent('call.invite')[0].payload)).not.toContain('own offer');
     expect(lastOffer()).toMatchObject({ sdp: 'own offer', toDeviceId: 'BO' });
 
     await happen(() => CallKeep.emit('endCall', { callUUID: call.id }));

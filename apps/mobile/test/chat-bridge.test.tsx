@@ -6,6 +6,8 @@ import { refusal } from '@investor-network/chat-engine/errors';
 import { MeContext } from '@/context/me';
 import '@/i18n';
 import { ChatEngineHost } from '@/services/chat/ChatEngineHost';
+import { eraseMember } from '@/services/chat/erase';
+import { findErasingRisk } from '@/services/chat/erasing-risk';
 import { recoverKeys } from '@/services/chat/keys';
 import { sendText } from '@/services/chat/messages';
 import { chatSession, engineStatus } from '@/services/chat/state';
@@ -53,7 +55,10 @@ const host = (memberId) => (
 /** Stands in for the page: the real bridge, in front of commands that only record. */
 async function loadPage() {
   const commands = Object.fromEntries(
-    ['start', 'connected', 'sync', 'sendText', 'recover'].map((name) => [name, jest.fn(async () => {})]),
+    ['start', 'connected', 'sync', 'sendText', 'recover', 'countUnsent'].map((name) => [
+      name,
+      jest.fn(async () => {}),
+    ]),
   );
   const { onMessage } = webView().props;
   const post = (data) => onMessage({ nativeEvent: { data } });
@@ -142,6 +147,36 @@ test('each account keeps its own store key in the keychain, and sees nothing of 
 
   screen.unmount();
   expect(optionsOf(await startAs('ada'))).toEqual(optionsOf(ada));
+});
+
+test.each([
+  [null, { keys: 'ready' }],
+  [null, { keys: 'needs-passphrase', rooms: [] }],
+  [null, { keys: 'needs-recovery', isOffline: true }],
+  ['no-passphrase', { keys: 'needs-passphrase', unsent: 1 }],
+  ['unsent', { keys: 'ready', unsent: 1 }],
+  ['unchecked', { keys: 'ready', isOffline: true }],
+])(
+  'the risk of erasing is %s with %j',
+  async (risk, { keys, rooms = [{ roomId: '!room' }], unsent = 0, isOffline }) => {
+    const page = await startAs('ada');
+    await page.call('update', { type: 'session', session: { keys } });
+    await page.call('update', { type: 'rooms', changed: rooms, removed: [] });
+    page.countUnsent.mockResolvedValue(unsent);
+    if (isOffline) page.sync.mockRejectedValue({ status: 0 });
+    expect(await findErasingRisk('ada')).toBe(risk);
+  },
+);
+
+test('erasing destroys the store key at once, and the next engine deletes the store, once', async () => {
+  await startAs('ada');
+  screen.unmount();
+  await eraseMember('ada');
+  expect(await SecureStore.getItemAsync('chat-store.ada')).toBeNull();
+  for (const erasedAccounts of [['ada'], []]) {
+    expect((await startAs('bo')).start).toHaveBeenCalledWith(expect.objectContaining({ erasedAccounts }));
+    screen.unmount();
+  }
 });
 
 test('a command that waits through a sign-out fails, and never runs as the next member', async () => {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './fields';
+import { route } from './route';
 
 const tokenSchema = z
   .string('A push token is required')
@@ -17,6 +18,8 @@ export const deviceFormSchema = z
     error: 'Only iOS has a VoIP token',
   });
 export type DeviceForm = z.infer<typeof deviceFormSchema>;
+
+export const pushRoutes = { register: route({ method: 'POST', path: '/devices', body: deviceFormSchema }) };
 
 /** Pushes pass through Apple and Google, so none carries what a member wrote in a chat or a comment. */
 export const pushMessageSchema = z.discriminatedUnion('kind', [

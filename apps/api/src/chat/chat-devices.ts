@@ -93,6 +93,8 @@ export class ChatDevices implements OnModuleInit {
     // Keys are made before the address is confirmed, so that messages sent meanwhile can be read.
     if (!isOnboarded) requireContributor(connection.caller);
     if (credentials && (await this.ownerOf(credentials)) !== memberId) throw removed();
+    // A removed device hears of it just before its socket closes, and must not come back as a new one.
+    if (!credentials && !(await this.signIns.callerOf(signInId))) throw removed();
     const userId = await this.accounts.userIdOf(memberId);
     const { deviceId, secret } = credentials ?? (await this.create(memberId, userId, name));
     // Before the last check, so that a removal during it finds this socket.

@@ -1,18 +1,14 @@
-import { deviceFormSchema, type DeviceForm } from '@investor-network/contract/push';
-import { Body, Controller, HttpCode, Post } from '@nestjs/common';
-import { CurrentCaller, type Caller } from '../common/access';
+import { pushRoutes } from '@investor-network/contract/push';
+import { Controller } from '@nestjs/common';
+import { Route, type Input } from '../common/route';
 import { Devices } from './devices';
 
-@Controller('devices')
+@Controller()
 export class DevicesController {
   constructor(private readonly devices: Devices) {}
 
-  @Post()
-  @HttpCode(204)
-  register(
-    @CurrentCaller() caller: Caller,
-    @Body({ schema: deviceFormSchema }) form: DeviceForm,
-  ): Promise<void> {
-    return this.devices.register(caller, form);
+  @Route(pushRoutes.register)
+  register({ caller, body }: Input<typeof pushRoutes.register>) {
+    return this.devices.register(caller, body);
   }
 }

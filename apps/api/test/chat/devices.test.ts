@@ -28,6 +28,12 @@ describe('removing a device', () => {
     expect([await exists(lost.credentials), await exists(tablet.credentials)]).toEqual([false, true]);
   });
 
+  it('leaves its socket no moment in which to make a new device', async () => {
+    const lost = await newChatter(api.url);
+    await api.sql('DELETE FROM sign_ins WHERE member_id = $1', [lost.id]);
+    expect(await refusalOf(lost.request('chat.attach', {}))).toBe('device_removed');
+  });
+
   it('that has not connected since version 0.1 ends every sign-in that it could hold', async () => {
     const laptop = await newChatter(api.url);
     const [lost, tablet] = [await anotherDevice(laptop), await anotherDevice(laptop)];

@@ -1,15 +1,16 @@
 import pLimit from 'p-limit';
 import { useEffect } from 'react';
+import { pushRoutes } from '@investor-network/contract/push';
 import { useSocketEvent } from '@/hooks/use-socket-event';
 import { openPath } from '@/navigation/open';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { push } from '@/services/push/push';
 
 const queue = pLimit(1);
 
 /** It fails offline, and in a build without push keys. Calls still ring while the app is open. */
 function registerDevice() {
-  queue(async () => api.post('/devices', await push.register())).catch(() => {});
+  queue(async () => call(pushRoutes.register, { body: await push.register() })).catch(() => {});
 }
 
 export function usePush() {

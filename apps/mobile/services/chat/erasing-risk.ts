@@ -14,9 +14,9 @@ export async function findErasingRisk(memberId: string): Promise<ErasingRisk | n
     () => true,
     () => false,
   );
-  if ((await unsent()) > 0) return 'unsent';
   const { keys } = chatSession.get();
-  if (roomViews.get().size === 0 || keys === 'needs-recovery') return null;
-  if (keys === 'needs-passphrase') return 'no-passphrase';
-  return isBackedUp ? null : 'unchecked';
+  const hasHistory = roomViews.get().size > 0 && keys !== 'needs-recovery';
+  if (hasHistory && keys === 'needs-passphrase') return 'no-passphrase';
+  if ((await unsent()) > 0) return 'unsent';
+  return hasHistory && !isBackedUp ? 'unchecked' : null;
 }

@@ -3,12 +3,16 @@ import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Subject } from '@investor-network/chat-engine/types';
+import { dealRoutes } from '@investor-network/contract/deals';
+import { projectRoutes } from '@investor-network/contract/projects';
 import { colors, sizes, space } from '@investor-network/design-tokens';
 import { Text } from '@/components/Text';
 import type { ScreenProps } from '@/navigation/routes';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 
-/** Its link in the app, and its route on the API. */
+const SUBJECT_ROUTES = { project: projectRoutes.read, deal: dealRoutes.find };
+
+/** Its link in the app. */
 export const subjectPath = ({ kind, id }: Pick<Subject, 'kind' | 'id'>) =>
   `/${kind}s/${encodeURIComponent(id)}`;
 
@@ -20,7 +24,7 @@ export function useSubject() {
   const { data, isLoading } = useQuery({
     queryKey: ['chat-subject', kind, id],
     async queryFn({ signal }): Promise<Subject> {
-      const { title } = await api.get<{ title: string }>(subjectPath({ kind, id }), { signal });
+      const { title } = await call(SUBJECT_ROUTES[kind], { params: { id }, signal });
       return { kind, id, title };
     },
     enabled: id !== '',
