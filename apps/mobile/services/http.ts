@@ -43,6 +43,15 @@ export function requestFor({ method, path }: RouteDefinition, input: AnyInput = 
   return { ...options, method, url: fillPath(path, { ...params }), params: query, data: body };
 }
 
+/** A request that asked for a file gets its refusal as bytes too. */
+function jsonIn(bytes: ArrayBuffer): unknown {
+  try {
+    return JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
+    return undefined;
+  }
+}
+
 /** One request, made with the given access token or none. Every failure is an ApiError. */
 export async function send<Result>(request: AxiosRequestConfig, accessToken?: string): Promise<Result> {
   const headers = { ...request.headers, ...(accessToken && { Authorization: `Bearer ${accessToken}` }) };
@@ -53,7 +62,7 @@ export async function send<Result>(request: AxiosRequestConfig, accessToken?: st
   noteReachability(true);
   if (status < 300) return data as Result;
 
-  const refusal = errorBodySchema.safeParse(data);
+  const refusal = errorBodySchema.safeParse(data instanceof ArrayBuffer ? jsonIn(data) : data);
   if (refusal.success) throw new ApiError(refusal.data);
   if (GATEWAY_FAILURES.includes(status)) throw unreachableError();
   throw new ApiError({ statusCode: status, code: 'unexpected', message: t('common.error.unexpected') });

@@ -50,7 +50,7 @@ export async function pickImages(limit: number): Promise<PickedImage[]> {
   }
 }
 
-export async function uploadImage({ uri }: LocalImage) {
+export async function uploadImage({ uri }: Pick<LocalImage, 'uri'>) {
   const body = new FormData();
   body.append('file', await formFile(uri));
   return call(uploadRoutes.upload, { body, timeout: 120_000 });

@@ -4,7 +4,6 @@ import { route } from './route';
 
 export const DECK_MEGABYTES = 20;
 export const DECK_BYTES = DECK_MEGABYTES * 2 ** 20;
-export const DECK_TOO_LARGE = `A deck can have at most ${DECK_MEGABYTES} MB. Export it with smaller pictures`;
 
 /** A deck as its owner sees it. */
 export const ownDeckSchema = z.object({ name: z.string(), bytes: z.int(), uploadedAt: instantSchema });

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { offeredDeckSchema, ownDeckSchema } from './decks';
 import { blankable, commaList, idSchema, instantSchema, lineOfText } from './fields';
+import { LABELS } from './labels';
 import { periodFiguresSchema, publishOfferSchema } from './listing-figures';
 import { memberSummarySchema } from './members';
 import { amountSchema, currencySchema } from './money';
@@ -116,6 +117,22 @@ export const listingOf = (project: DraftFields): Listing => ({
   website: project.website,
   links: project.links,
 });
+
+/** "Batteries · Germany · Revenue" */
+export const filingOf = ({ industry, sector, region, country, stage }: Listing) =>
+  [
+    sector ? LABELS.sector[sector] : industry && LABELS.industry[industry],
+    country ? LABELS.country[country] : region && LABELS.region[region],
+    stage && LABELS.stage[stage],
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+/** The owner always leads the team. An entry under the owner's own name gives their role, and is not shown again. */
+export function teamWith(ownerName: string | null, team: Listing['team']) {
+  const own = team.find(({ name }) => name.toLowerCase() === ownerName?.toLowerCase());
+  return { ownerRole: own?.role, others: team.filter((person) => person !== own) };
+}
 
 /** `expiresAt` is the end of the latest listing period. */
 const othersProjectSchema = z.object({

@@ -45,8 +45,14 @@ function CurrencyChoice({ currency, onChangeCurrency }: CurrencyProps) {
   );
 }
 
+interface AmountFieldProps extends FieldProps {
+  currency: string;
+  /** Left out where another field of the form sets the currency. */
+  onChangeCurrency?: CurrencyProps['onChangeCurrency'];
+}
+
 /** An amount as people type it, shown back as it was understood. The keyboard has letters, for "1.5m". */
-export function AmountField({ currency, onChangeCurrency, ...field }: FieldProps & CurrencyProps) {
+export function AmountField({ currency, onChangeCurrency, ...field }: AmountFieldProps) {
   const { t } = useTranslation();
   const { amount } = parseAmount(field.value ?? '', currency);
   return (
@@ -64,7 +70,7 @@ export function AmountField({ currency, onChangeCurrency, ...field }: FieldProps
           {...field}
         />
       </View>
-      <View style={isLargeText ? layout.row : styles.currency}>
+      {onChangeCurrency && <View style={isLargeText ? layout.row : styles.currency}>
         <Chip
           dropdown
           label={currency}
@@ -73,7 +79,7 @@ export function AmountField({ currency, onChangeCurrency, ...field }: FieldProps
             openSheet(t('common.amount.currency'), <CurrencyChoice {...{ currency, onChangeCurrency }} />)
           }
         />
-      </View>
+      </View>}
     </View>
   );
 }

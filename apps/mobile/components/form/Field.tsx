@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 import { characterCount } from '@investor-network/contract/fields';
@@ -6,7 +6,7 @@ import { colors, fonts, radii, sizes, space, typeScale } from '@investor-network
 import { IconButton } from '../Button';
 import { Icon } from '../Icon';
 import { Input } from '../Input';
-import { isLargeText } from '../layout';
+import { isLargeText, layout } from '../layout';
 import { Text } from '../Text';
 import { useRevealableError } from './reveal-error';
 
@@ -54,10 +54,12 @@ export interface FieldProps extends TextInputProps {
   limit?: number;
   /** Hides the text, with a button to show it. */
   password?: boolean;
+  /** Inside the box, under the text. */
+  toolbar?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
-export function Field({ label, hideLabel, hint, error, limit, password, style, ...input }: FieldProps) {
+export function Field({ label, hideLabel, hint, error, limit, password, toolbar, style, ...input }: FieldProps) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -69,7 +71,7 @@ export function Field({ label, hideLabel, hint, error, limit, password, style, .
           {label}
         </Text>
       )}
-      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.refused]}>
+      <View style={[styles.box, Boolean(toolbar) && styles.withToolbar, isFocused && styles.focused, Boolean(error) && styles.refused]}>
         <Input
           aria-label={label}
           aria-invalid={Boolean(error)}
@@ -83,7 +85,7 @@ export function Field({ label, hideLabel, hint, error, limit, password, style, .
             setIsFocused(false);
             input.onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline, style]}
+          style={[styles.input, !toolbar && layout.fill, input.multiline && styles.multiline, style]}
         />
         {password && (
           <IconButton
@@ -95,6 +97,7 @@ export function Field({ label, hideLabel, hint, error, limit, password, style, .
             style={styles.reveal}
           />
         )}
+        {toolbar}
       </View>
       <FieldNote
         error={error}
@@ -124,7 +127,7 @@ export function SearchField({ label, ...input }: SearchFieldProps) {
         returnKeyType="search"
         autoCorrect={false}
         {...input}
-        style={[styles.input, styles.searchInput]}
+        style={[styles.input, layout.fill, styles.searchInput]}
       />
       {input.value !== '' && (
         <IconButton
@@ -149,11 +152,10 @@ const styles = StyleSheet.create({
     borderColor: colors.edge,
     backgroundColor: colors.raised,
   },
+  withToolbar: { flexDirection: 'column', alignItems: 'stretch' },
   focused: { borderColor: colors.main },
   refused: { borderColor: colors.danger },
   input: {
-    flex: 1,
-    minWidth: 0,
     minHeight: sizes.control - 2,
     paddingHorizontal: space.lg,
     fontFamily: fonts.sans,

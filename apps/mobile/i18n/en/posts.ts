@@ -76,6 +76,7 @@ export const posts = {
     discardMessage: 'Its text and images are removed from this device.',
     toolbar: 'Formatting',
     formats: {
+      heading: 'Heading',
       bold: 'Bold',
       italic: 'Italic',
       link: 'Link',

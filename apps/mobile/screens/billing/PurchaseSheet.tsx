@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PublishOffer } from '@investor-network/contract/listing-figures';
-import { LISTING_DAYS, type OwnProject } from '@investor-network/contract/projects';
+import { EDIT_CONFLICT, LISTING_DAYS, projectRoutes, type OwnProject } from '@investor-network/contract/projects';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
@@ -11,7 +11,8 @@ import { Point } from '@/components/Point';
 import { Sheet } from '@/components/Sheet';
 import { Spinner } from '@/components/states';
 import { Text } from '@/components/Text';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
+import { hasStatus } from '@/services/api-error';
 import { formatDayAndTime } from '@/services/dates';
 import { OrderStatus, PayButton } from './OrderParts';
 import { refreshAfterPayment, useOpenStore } from './queries';
@@ -21,9 +22,11 @@ import { useOrder } from './use-order';
 
 interface PurchaseSheetProps {
   visible: boolean;
-  /** A draft that the server has, or an expired project. */
-  project: Pick<OwnProject, 'id' | 'publishedAt'>;
+  /** A draft that the server has, or an expired project, with the revision that the member has seen. */
+  project: Pick<OwnProject, 'id' | 'publishedAt' | 'revision'>;
   onClose: () => void;
+  /** Another device has changed it since, so nothing was paid or published. The caller closes the sheet. */
+  onOutdated: () => void;
   /** Called once, when the project is live. The caller closes the sheet. */
   onPublished: (project: OwnProject) => void;
   /** What the last period brought. */
@@ -35,17 +38,26 @@ export function PurchaseSheet({ visible, ...props }: PurchaseSheetProps) {
   return visible && <OpenSheet {...props} />;
 }
 
-function OpenSheet({ project, onClose, onPublished, children }: Omit<PurchaseSheetProps, 'visible'>) {
+function OpenSheet({ project, onClose, onOutdated, onPublished, children }: Omit<PurchaseSheetProps, 'visible'>) {
   const { t } = useTranslation();
   const [kind] = useState<ListingKind>(project.publishedAt ? 'relist' : 'new');
   const opening = useOpenStore();
   const store = opening.data;
   const listing = useListingOffer(project.id, onPublished);
-  const order = useOrder({ productId: 'listing', projectId: project.id });
+  const [revision] = useState(project.revision);
+  const order = useOrder({ productId: 'listing', projectId: project.id, revision });
   const spendCredit = useMutation({
-    mutationFn: () => api.post(`/projects/${project.id}/publish`),
+    mutationFn: () => call(projectRoutes.publish, { params: { id: project.id }, body: { revision } }),
     onSettled: refreshAfterPayment,
   });
+
+  const isOutdated = [order.error, spendCredit.error].some(
+    (error) => hasStatus(error, 409) && error.code === EDIT_CONFLICT,
+  );
+  const reportOutdated = useEffectEvent(onOutdated);
+  useEffect(() => {
+    if (isOutdated) reportOutdated();
+  }, [isOutdated]);
 
   const offer = listing.data?.offer;
   const needsPayment = offer?.funding === 'payment';

@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import type { OwnProject } from '@investor-network/contract/projects';
 import { SectionLabel } from '@/components/Text';
+import { toast } from '@/components/toast';
+import { openPath } from '@/navigation/open';
 import { PurchaseSheet } from '@/screens/billing/PurchaseSheet';
 import { Totals } from './detail/ListingFigures';
+import { refreshProject } from './queries';
 import { showPublished } from './show-published';
+import { UnsentChanges } from './UnsentChanges';
 
 /** Re-lists an expired project, or follows a pending payment. */
 export function ListAgainSheet({ project, onClose }: { project: OwnProject; onClose: () => void }) {
@@ -12,8 +16,15 @@ export function ListAgainSheet({ project, onClose }: { project: OwnProject; onCl
     onClose();
     showPublished(live);
   };
+  const onOutdated = () => {
+    onClose();
+    void refreshProject(project.id);
+    openPath(`/projects/${project.id}`);
+    toast.info(t('projects.preview.changedBeforeRelisting'));
+  };
   return (
-    <PurchaseSheet visible project={project} onClose={onClose} onPublished={onPublished}>
+    <PurchaseSheet visible project={project} onClose={onClose} onOutdated={onOutdated} onPublished={onPublished}>
+      <UnsentChanges project={project} onLeave={onClose} />
       {project.figures && (
         <>
           <SectionLabel>{t('projects.figures.lastPeriod')}</SectionLabel>

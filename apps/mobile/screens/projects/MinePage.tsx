@@ -1,7 +1,9 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { OwnProject } from '@investor-network/contract/projects';
+import { summaryExcerpt } from '@investor-network/contract/project-card';
+import { projectRoutes, type OwnProject } from '@investor-network/contract/projects';
 import { space } from '@investor-network/design-tokens';
 import { Button } from '@/components/Button';
 import { Icon } from '@/components/Icon';
@@ -10,15 +12,16 @@ import { PagedList } from '@/components/PagedList';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/Text';
 import { useMe } from '@/context/me';
-import { usePagedQuery } from '@/hooks/use-paged-query';
+import { usePagedRoute } from '@/hooks/use-paged-query';
 import { openPath } from '@/navigation/open';
 import { FeedRow, RowText } from '@/screens/feed/FeedRow';
 import { longAge } from '@/services/dates';
-import type { Edit } from './editor/project-edits';
+import { queryClient } from '@/services/query-client';
+import { isSaved, type Edit } from './editor/edit';
 import { useProjectEdits } from './editor/use-project-edits';
 import { FreeOffer, PublishButton } from './FreeOffer';
 import { ListAgainSheet } from './ListAgainSheet';
-import { PROJECTS_KEY } from './queries';
+import { MINE_KEY, withAllFields } from './queries';
 import { statusOf } from './status';
 
 /** The server's project, this device's unsent edit of it, or both. */
@@ -33,32 +36,33 @@ const DEVICE_DRAFT = { state: 'draft', paymentPending: false, expiresAt: null } 
 export function MinePage() {
   const { t } = useTranslation();
   const { freeSlotUsed } = useMe();
-  const list = usePagedQuery<OwnProject>({
-    queryKey: [PROJECTS_KEY, 'list', 'mine'],
-    path: '/projects/mine',
-    saved: true,
-  });
-  const [paying, setPaying] = useState<OwnProject>();
+  const list = usePagedRoute(projectRoutes.mine, { queryKey: MINE_KEY, saved: true });
+  const [payingId, setPayingId] = useState<string>();
+  // The figures change while the member is elsewhere.
+  useFocusEffect(
+    useCallback(() => void queryClient.refetchQueries({ queryKey: MINE_KEY }, { cancelRefetch: false }), []),
+  );
 
   const unsent = new Map(
-    Object.entries(useProjectEdits().all ?? {}).filter(([, edit]) => edit && !edit.isSaved),
+    Object.entries(useProjectEdits().all ?? {}).filter(([, edit]) => edit && !isSaved(edit)),
   );
   const listed: Row[] = (list.items ?? []).map((project) => ({
     id: project.id,
-    project,
+    project: withAllFields(project),
     unsent: unsent.get(project.id),
   }));
   const onlyHere = [...unsent]
     .filter(([id]) => !listed.some((row) => row.id === id))
     .map(([id, edit]) => ({ id, unsent: edit }));
-  const rows = [...onlyHere, ...listed];
+  const rows = [...onlyHere, ...listed].filter((row) => !row.unsent?.isDeleted);
+  const paying = listed.find(({ id }) => id === payingId)?.project;
 
   return (
     <>
       <PagedList<Row>
         list={{ ...list, items: list.items || rows.length > 0 ? rows : undefined }}
         keyOf={(row) => row.id}
-        renderItem={(row) => <MineRow {...row} onPay={setPaying} />}
+        renderItem={(row) => <MineRow {...row} onPay={setPayingId} />}
         header={
           freeSlotUsed ? (
             <View style={[layout.listRow, styles.publish]}>
@@ -76,15 +80,15 @@ export function MinePage() {
           />
         }
       />
-      {paying && <ListAgainSheet project={paying} onClose={() => setPaying(undefined)} />}
+      {paying && <ListAgainSheet project={paying} onClose={() => setPayingId(undefined)} />}
     </>
   );
 }
 
-function MineRow({ id, project, unsent, onPay }: Row & { onPay: (project: OwnProject) => void }) {
+function MineRow({ id, project, unsent, onPay }: Row & { onPay: (id: string) => void }) {
   const { t } = useTranslation();
   const { name, label, icon, tone } = statusOf(project ?? DEVICE_DRAFT);
-  const { title, summary } = (name === 'draft' && unsent?.form) || project || { title: '', summary: '' };
+  const { title = '', oneLiner, summary = '' } = (name === 'draft' && unsent?.form) || project || {};
   const open = () => openPath(name === 'draft' ? `/projects/${id}/edit` : `/projects/${id}`);
   const needsPayment = project && (name === 'expired' || name === 'pending');
   const figures = project?.figures;
@@ -114,15 +118,15 @@ function MineRow({ id, project, unsent, onPay }: Row & { onPay: (project: OwnPro
             compact
             kind={needsPayment ? 'primary' : 'outline'}
             label={t(`projects.mine.action.${name}`)}
-            onPress={needsPayment ? () => onPay(project) : open}
+            onPress={needsPayment ? () => onPay(id) : open}
           />
         </View>
       }
     >
-      <RowText title={title || t('projects.mine.untitled')} summary={summary} />
+      <RowText title={title || t('projects.mine.untitled')} summary={oneLiner || summaryExcerpt(summary)} />
       {unsent && (
         <Text variant="caption" tone="gold">
-          {t(unsent.conflict ? 'projects.mine.conflict' : 'projects.mine.onDevice')}
+          {t(unsent.conflicts ? 'projects.mine.conflict' : 'projects.mine.onDevice')}
         </Text>
       )}
     </FeedRow>

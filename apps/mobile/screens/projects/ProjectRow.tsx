@@ -1,14 +1,18 @@
 import { t } from 'i18next';
-import type { ProjectCard } from '@investor-network/contract/project-card';
+import { View } from 'react-native';
 import { formatCompactAmount } from '@investor-network/contract/money';
-import type { Tags } from '@investor-network/contract/vocabulary';
+import type { ProjectCard } from '@investor-network/contract/project-card';
+import type { Listing } from '@investor-network/contract/projects';
+import { withParents, type Tags } from '@investor-network/contract/vocabulary';
 import { Icon } from '@/components/Icon';
+import { layout } from '@/components/layout';
 import { Text } from '@/components/Text';
 import { labelOf } from '@/i18n/vocabulary';
 import { openPath } from '@/navigation/open';
-import { Byline, FeedRow, RowText } from '@/screens/feed/FeedRow';
+import { Byline, FeedRow } from '@/screens/feed/FeedRow';
 import { SaveButton } from '@/screens/feed/ReactionButtons';
 import { TagLine } from '@/screens/feed/TagLine';
+import { ProjectLogo } from './ProjectLogo';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -19,21 +23,62 @@ export function timeLeft(expiresAt: string) {
   return days < 1 ? t('feed.project.lastDay') : t('feed.project.daysLeft', { count: Math.round(days) });
 }
 
-/** "Seeks co-founder, advisor" */
-export function seekingOf(needs: ProjectCard['needs']) {
-  const sought = needs.map((need) => labelOf('need', need).toLowerCase()).join(', ');
-  return sought && t('feed.project.seeks', { needs: sought });
+export const tagsOf = ({ industry, sector, region, country }: Pick<Listing, 'industry' | 'sector' | 'region' | 'country'>) =>
+  withParents({
+    industries: industry ? [industry] : [],
+    sectors: sector ? [sector] : [],
+    regions: region ? [region] : [],
+    countries: country ? [country] : [],
+  });
+
+/** "40% committed". Rounded down, so that only a full round reads as full. */
+export function committedShare({ amountSought, amountCommitted }: Pick<ProjectCard, 'amountSought' | 'amountCommitted'>) {
+  if (!amountSought || !amountCommitted) return null;
+  if (amountCommitted > amountSought) return t('projects.listing.oversubscribed');
+  return t('projects.listing.committedShare', { percent: Math.floor((100 * amountCommitted) / amountSought) || '<1' });
 }
 
-/** "MVP · Seeks investor · €750K" */
-function termsOf({ stage, needs, amountSought, currency }: ProjectCard) {
-  return [
-    labelOf('stage', stage),
-    seekingOf(needs),
-    amountSought && currency && formatCompactAmount(amountSought, currency),
-  ]
+/** "40% committed · MVP · Seeks co-founder, advisor" */
+function termsOf(card: ProjectCard) {
+  // Beside an amount, that an investor is sought goes without saying.
+  const sought = card.needs
+    .filter((need) => need !== 'investor' || !card.amountSought)
+    .map((need) => labelOf('need', need).toLowerCase())
+    .join(', ');
+  return [committedShare(card), labelOf('stage', card.stage), sought && t('feed.project.seeks', { needs: sought })]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** What a live project leads with in any list: its logo, its amount and its one-liner. */
+export function ProjectSummary({ project }: { project: ProjectCard & { id: string } }) {
+  const { title, oneLiner, summary, amountSought, currency } = project;
+  return (
+    <>
+      <View style={[layout.row, layout.stack]}>
+        <ProjectLogo project={project} size="medium" />
+        <View style={layout.fill}>
+          <Text variant="header" numberOfLines={3}>
+            {title}
+          </Text>
+          <Text variant="note" tone="supporting">
+            {amountSought && currency ? (
+              <>
+                <Text variant="name" tone="gold">
+                  {formatCompactAmount(amountSought, currency)}
+                </Text>
+                {' · '}
+              </>
+            ) : null}
+            {termsOf(project)}
+          </Text>
+        </View>
+      </View>
+      <Text variant="excerpt" tone="supporting" numberOfLines={3}>
+        {oneLiner ?? summary}
+      </Text>
+    </>
+  );
 }
 
 interface ProjectRowProps {
@@ -60,8 +105,7 @@ export function ProjectRow({ project, tags, isPreview }: ProjectRowProps) {
       onOpen={isPreview ? undefined : () => openPath(`/projects/${project.id}`)}
       foot={<TagLine tags={tags} />}
     >
-      <RowText title={project.title} summary={project.summary} />
-      <Text variant="label">{termsOf(project)}</Text>
+      <ProjectSummary project={project} />
     </FeedRow>
   );
 }

@@ -8,8 +8,8 @@ import { EmptyState, QueryView } from '@/components/states';
 import type { ScreenProps } from '@/navigation/routes';
 import { ProjectSuggestions } from '@/screens/matches/ProjectSuggestions';
 import { formatDayAndTime } from '@/services/dates';
-import { share } from '@/services/links';
 import { projectQuery } from './queries';
+import { shareProject } from './share-project';
 
 export function PublishedScreen({ route: { params }, navigation }: ScreenProps<'ProjectPublished'>) {
   const { t } = useTranslation();
@@ -26,12 +26,12 @@ export function PublishedScreen({ route: { params }, navigation }: ScreenProps<'
     <Screen
       header={<Header />}
       footer={
-        project && (
+        isLive && (
           <>
             <Button
               icon="ios-share"
               label={t('common.share')}
-              onPress={() => share(`/projects/${id}`, project.title)}
+              onPress={() => shareProject(project)}
             />
             <Button
               kind="outline"

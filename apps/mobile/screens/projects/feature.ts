@@ -9,7 +9,8 @@ declare module '@/navigation/routes' {
   interface StackRoutes {
     NewProject: { id?: string } | undefined;
     EditProject: { id: string };
-    Project: { id: string };
+    /** `contact` and `report` come from the public page's links. */
+    Project: { id: string; contact?: string; report?: string };
     ProjectPublished: { id: string };
   }
 }
@@ -35,5 +36,5 @@ export const projects: Feature = {
   compose: [
     { label: 'projects.compose', hint: 'projects.composeHint', icon: 'rocket-launch', path: '/projects/new' },
   ],
-  slots: { background: lazy.slot('ProjectsListener') },
+  slots: { background: lazy.slot('ProjectsListener'), memberSections: lazy.slot('MemberProjects') },
 };

@@ -3,3 +3,4 @@ export { EditProjectScreen, NewProjectScreen } from './editor/EditorScreen';
 export { ProjectsListener } from './ProjectsListener';
 export { ProjectsScreen } from './ProjectsScreen';
 export { PublishedScreen } from './PublishedScreen';
+export { MemberProjects } from './MemberProjects';

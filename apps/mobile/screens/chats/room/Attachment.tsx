@@ -18,7 +18,8 @@ import { messageOf } from '@/services/api-error';
 import { command } from '@/services/chat/engine-link';
 import { openFile } from '@/services/chat/messages';
 import { saveFile } from '@/services/save-file';
-import { formatSize, PICTURE_GROUND } from './files';
+import { formatSize } from '@/services/file-size';
+import { PICTURE_GROUND } from './files';
 
 /** Videos, and pictures larger than this, are fetched only when pressed. */
 const UNASKED_BYTES = 2 * 1024 ** 2;

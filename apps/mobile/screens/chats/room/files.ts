@@ -7,21 +7,15 @@ import { IMAGE_LIMITS } from '@investor-network/contract/uploads';
 import { openMenu } from '@/components/prompts';
 import { toast } from '@/components/toast';
 import { refusalError } from '@/services/chat/engine-link';
+import { formatSize } from '@/services/file-size';
 import { pickImages } from '@/services/images';
 
 const PHOTOS_AT_ONCE = 5;
-const KILOBYTE = 1024;
 
 /** Behind a picture, so that dark lines on a transparent ground show. */
 export const PICTURE_GROUND = 'white';
 
 export type PickedFile = FileDetails & { uri: string };
-
-export function formatSize(bytes: number) {
-  const kilobytes = Math.ceil(bytes / KILOBYTE);
-  if (kilobytes < KILOBYTE) return t('chats.files.kilobytes', { size: kilobytes });
-  return t('chats.files.megabytes', { size: Math.round((10 * kilobytes) / KILOBYTE) / 10 });
-}
 
 function withinLimit(size: number | undefined, file: PickedFile) {
   if ((size ?? 0) > CHAT_LIMITS.attachmentBytes) throw refusalError('file-too-large');

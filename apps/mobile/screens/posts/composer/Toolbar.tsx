@@ -6,6 +6,7 @@ import type { IconName } from '@/components/Icon';
 import type { Format } from './formatting';
 
 const ICONS: [Format, IconName][] = [
+  ['heading', 'title'],
   ['bold', 'format-bold'],
   ['italic', 'format-italic'],
   ['link', 'link'],
@@ -17,11 +18,12 @@ const ICONS: [Format, IconName][] = [
 
 interface ToolbarProps {
   onFormat: (format: Format) => void;
-  onAddImages: () => unknown;
-  canAddImages: boolean;
+  headings?: boolean;
+  onAddImages?: () => unknown;
+  canAddImages?: boolean;
 }
 
-export function Toolbar({ onFormat, onAddImages, canAddImages }: ToolbarProps) {
+export function Toolbar({ onFormat, headings, onAddImages, canAddImages }: ToolbarProps) {
   const { t } = useTranslation();
   return (
     <View role="toolbar" aria-label={t('posts.composer.toolbar')} style={styles.bar}>
@@ -31,13 +33,13 @@ export function Toolbar({ onFormat, onAddImages, canAddImages }: ToolbarProps) {
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.buttons}
       >
-        <IconButton
+        {onAddImages && <IconButton
           icon="add-photo-alternate"
           label={t('posts.composer.addImages')}
           disabled={!canAddImages}
           onPress={onAddImages}
-        />
-        {ICONS.map(([format, icon]) => (
+        />}
+        {ICONS.filter(([format]) => headings || format !== 'heading').map(([format, icon]) => (
           <IconButton
             key={format}
             icon={icon}

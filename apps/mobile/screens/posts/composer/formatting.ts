@@ -28,7 +28,7 @@ function wordsAt({ text, selection: { start, end } }: Edit): Selection {
   return { start: from, end: from + chosen.trim().length };
 }
 
-const LINE_MARK = /^(?:[>*•-]|\d{1,3}[.)]) /;
+const LINE_MARK = /^(?:[>*•-]|#{1,6}|\d{1,3}[.)]) /;
 
 const wrap =
   (mark: string) =>
@@ -114,6 +114,7 @@ function link(edit: Edit): Edit {
 
 /** What each toolbar button does to the text and the selection. Pressing it again undoes it, except for a link. */
 export const FORMATS = {
+  heading: startLines(() => '## '),
   bold: wrap('**'),
   italic: wrap('*'),
   link,

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import type { ListedProject } from '@investor-network/contract/projects';
+import { projectRoutes } from '@investor-network/contract/projects';
 import { Button } from '@/components/Button';
 import { PagedList } from '@/components/PagedList';
 import { EmptyState } from '@/components/states';
-import { usePagedQuery } from '@/hooks/use-paged-query';
+import { useMe } from '@/context/me';
+import { usePagedRoute } from '@/hooks/use-paged-query';
 import { FreeOffer, PublishButton } from '../FreeOffer';
-import { tagsOf } from '../ProjectPage';
-import { ProjectRow } from '../ProjectRow';
+import { ProjectRow, tagsOf } from '../ProjectRow';
 import { PROJECTS_KEY } from '../queries';
-import { facetsOf, listParam, NO_FILTER, type BrowseFilter } from './browse-filter';
+import { choicesIn, NO_FILTER, paramsOf, type BrowseFilter } from './browse-filter';
 import { BrowseFilters } from './BrowseFilters';
 
 export function BrowsePage({
@@ -19,16 +19,18 @@ export function BrowsePage({
   onChange: (change: BrowseFilter) => void;
 }) {
   const { t } = useTranslation();
+  const { role } = useMe();
+  // Investors and analysts come here to read. Mine still has the offer.
+  const isBuilder = role === 'founder' || role === 'entrepreneur';
   const q = filter.q?.trim() || undefined;
   const params = {
-    ...Object.fromEntries(facetsOf(filter).map(({ name, ids }) => [name, listParam(ids)])),
+    ...paramsOf(choicesIn(filter)),
     q,
   };
   const isFiltered = Object.values(params).some(Boolean);
-  const list = usePagedQuery<ListedProject>({
+  const list = usePagedRoute(projectRoutes.browse, {
     queryKey: [PROJECTS_KEY, 'list', 'browse'],
-    path: '/projects',
-    params,
+    query: params,
     saved: !q,
   });
 
@@ -61,7 +63,7 @@ export function BrowsePage({
       renderItem={(project) => <ProjectRow project={project} tags={tagsOf(project)} />}
       header={
         <>
-          {filter.q === undefined && <FreeOffer />}
+          {filter.q === undefined && isBuilder && <FreeOffer />}
           <BrowseFilters filter={filter} onChange={onChange} />
         </>
       }

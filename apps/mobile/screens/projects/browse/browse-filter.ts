@@ -1,32 +1,54 @@
-import { t } from 'i18next';
-import { INDUSTRIES, NEEDS, REGIONS, STAGES } from '@investor-network/contract/vocabulary';
-import type { Option } from '@/components/form/ChoiceGroup';
-import { optionsOf } from '@/i18n/vocabulary';
+import { amountSchema, currencySchema } from '@investor-network/contract/money';
+import {
+  COUNTRIES,
+  INDUSTRIES,
+  NEEDS,
+  REGIONS,
+  SECTORS,
+  STAGES,
+  withParents,
+} from '@investor-network/contract/vocabulary';
+import { wholeParents } from '@/components/tags/families';
 
-export type BrowseFacet = 'industry' | 'region' | 'stage' | 'need';
+const FILTER_NAMES = ['industry', 'sector', 'region', 'country', 'stage', 'need', 'ticket', 'currency'] as const;
 
 /** As in the link and the request: `industry=energy,climate`. */
-export type BrowseFilter = Partial<Record<BrowseFacet | 'q', string>>;
+export type BrowseFilter = Partial<Record<(typeof FILTER_NAMES)[number] | 'q', string>>;
 
-export const NO_FILTER: BrowseFilter = {
-  industry: undefined,
-  region: undefined,
-  stage: undefined,
-  need: undefined,
-};
-
-/** Each facet with its chosen options. Ids in a link that the app does not know are left out. */
-export function facetsOf(filter: BrowseFilter) {
-  const facets: { name: BrowseFacet; label: string; options: Option<string>[] }[] = [
-    { name: 'industry', label: t('projects.fields.industry'), options: optionsOf('industry', INDUSTRIES) },
-    { name: 'region', label: t('projects.fields.region'), options: optionsOf('region', REGIONS) },
-    { name: 'stage', label: t('projects.fields.stage'), options: optionsOf('stage', STAGES) },
-    { name: 'need', label: t('projects.browse.need'), options: optionsOf('need', NEEDS) },
-  ];
-  return facets.map((facet) => {
-    const chosen = facet.options.filter(({ value }) => filter[facet.name]?.split(',').includes(value));
-    return { ...facet, chosen, ids: chosen.map(({ value }) => value) };
-  });
-}
+export const NO_FILTER: BrowseFilter = Object.fromEntries(FILTER_NAMES.map((name) => [name, undefined]));
 
 export const listParam = (ids: string[]) => ids.join(',') || undefined;
+
+/** A filter as the pickers hold it. What a link has that the app does not know is left out. */
+export function choicesIn(filter: BrowseFilter) {
+  const known = <Id extends string>(ids: readonly Id[], param = '') => ids.filter((id) => param.split(',').includes(id));
+  const { industries, sectors, regions, countries } = withParents({
+    industries: known(INDUSTRIES, filter.industry),
+    sectors: known(SECTORS, filter.sector),
+    regions: known(REGIONS, filter.region),
+    countries: known(COUNTRIES, filter.country),
+  });
+  const amount = amountSchema.safeParse(Number(filter.ticket)).data;
+  const currency = currencySchema.safeParse(filter.currency).data;
+  return {
+    industry: { parents: industries, children: sectors },
+    region: { parents: regions, children: countries },
+    stage: known(STAGES, filter.stage),
+    need: known(NEEDS, filter.need),
+    ticket: amount && currency ? { amount, currency } : undefined,
+  };
+}
+
+export type BrowseChoices = ReturnType<typeof choicesIn>;
+
+/** A sector or a country narrows its parent, so that parent is not asked for. */
+export const paramsOf = ({ industry, region, stage, need, ticket }: BrowseChoices) => ({
+  industry: listParam(wholeParents('industry', industry)),
+  sector: listParam(industry.children),
+  region: listParam(wholeParents('region', region)),
+  country: listParam(region.children),
+  stage: listParam(stage),
+  need: listParam(need),
+  ticket: ticket?.amount,
+  currency: ticket?.currency,
+});

@@ -2,20 +2,20 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CLOSE_REASONS, type CloseReason } from '@investor-network/contract/project-card';
-import type { OwnProject } from '@investor-network/contract/projects';
+import { projectRoutes } from '@investor-network/contract/projects';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { SingleChoice } from '@/components/form/ChoiceGroup';
 import { closeSheet, SheetBody } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { showChanged } from '../queries';
 
 export function CloseEarly({ id }: { id: string }) {
   const { t } = useTranslation();
   const [reason, setReason] = useState<CloseReason>();
   const close = useMutation({
-    mutationFn: () => api.post<OwnProject>(`/projects/${id}/close`, { reason }),
+    mutationFn: () => call(projectRoutes.close, { params: { id }, body: { reason } }),
     onSuccess(project) {
       showChanged(project);
       closeSheet();

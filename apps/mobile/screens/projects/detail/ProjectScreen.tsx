@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OwnProject, ProjectDetail } from '@investor-network/contract/projects';
 import { IconButton } from '@/components/Button';
@@ -12,10 +13,11 @@ import { openPath } from '@/navigation/open';
 import type { ScreenProps } from '@/navigation/routes';
 import { SaveButton } from '@/screens/feed/ReactionButtons';
 import { projectQuery } from '../queries';
+import { shareProject } from '../share-project';
 import { useDeleteProject } from '../use-delete-project';
 import { CloseEarly } from './CloseEarly';
 import { OwnProjectView } from './OwnProjectView';
-import { VisitedProjectView } from './VisitedProjectView';
+import { EndedProjectView, LiveProjectView } from './VisitedProjectView';
 
 export function ProjectScreen({ route: { params }, navigation }: ScreenProps<'Project'>) {
   const { t } = useTranslation();
@@ -34,13 +36,13 @@ export function ProjectScreen({ route: { params }, navigation }: ScreenProps<'Pr
       icon: 'event-busy',
       onPress: () => openSheet(t('projects.detail.closeTitle'), <CloseEarly id={id} />),
     },
-    { label: t('common.delete'), icon: 'delete-outline', danger: true, onPress: () => askToDelete(project) },
+    { label: t('common.delete'), icon: 'delete-outline', danger: true, onPress: () => askToDelete(id, project) },
   ];
   const showMenu = (project: ProjectDetail) =>
     openMenu({
       title: project.title || t('projects.mine.untitled'),
       items: [
-        {
+        (project.isOwn || project.state === 'active') && {
           label: t('assistant.askAbout'),
           icon: 'auto-awesome',
           onPress: () => openPath(`/assistant/new?projectId=${id}`),
@@ -54,9 +56,19 @@ export function ProjectScreen({ route: { params }, navigation }: ScreenProps<'Pr
     });
 
   const shown = query.isSuccess ? query.data : undefined;
+  const wantsReport = params.report !== undefined && shown?.isOwn === false;
+  useEffect(() => {
+    if (!wantsReport) return;
+    navigation.setParams({ report: undefined });
+    safetyMenuItems({ targetType: 'project', targetId: id })[0]?.onPress();
+  }, [wantsReport, navigation, id]);
+
   const actions = shown && (
     <>
       {!shown.isOwn && (shown.state === 'active' || shown.saved) && <SaveButton item={shown} />}
+      {!shown.isOwn && shown.state === 'active' && (
+        <IconButton icon="ios-share" label={t('common.share')} onPress={() => shareProject(shown)} />
+      )}
       <IconButton icon="more-horiz" label={t('common.more')} onPress={() => showMenu(shown)} />
     </>
   );
@@ -70,9 +82,12 @@ export function ProjectScreen({ route: { params }, navigation }: ScreenProps<'Pr
       }
     >
       <QueryView query={query}>
-        {(project) =>
-          project.isOwn ? <OwnProjectView project={project} /> : <VisitedProjectView project={project} />
-        }
+        {(project) => {
+          if (project.isOwn) return <OwnProjectView project={project} />;
+          if (project.state === 'expired') return <EndedProjectView project={project} />;
+          const forgetContact = () => navigation.setParams({ contact: undefined });
+          return <LiveProjectView project={project} onAutoContact={params.contact ? forgetContact : undefined} />;
+        }}
       </QueryView>
     </Screen>
   );

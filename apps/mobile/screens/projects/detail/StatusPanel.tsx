@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { PeriodFigures } from '@investor-network/contract/listing-figures';
 import { CLOSE_REASONS } from '@investor-network/contract/project-card';
 import type { OwnProject } from '@investor-network/contract/projects';
-import { colors, radii } from '@investor-network/design-tokens';
 import { layout } from '@/components/layout';
+import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { formatDayAndTime } from '@/services/dates';
 import { statusOf } from '../status';
@@ -58,26 +58,7 @@ export function StatusPanel({ project }: { project: OwnProject }) {
 function TimeUsed({ period }: { period: PeriodFigures }) {
   const [now] = useState(Date.now);
   const start = Date.parse(period.startedAt);
-  const percent = Math.max(
-    2,
-    Math.min(100, Math.round((100 * (now - start)) / (Date.parse(period.endsAt) - start))),
-  );
-  return (
-    <View
-      role="progressbar"
-      aria-label={t('projects.status.progress')}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.track}
-    >
-      <View style={[styles.used, { width: `${percent}%` }]} />
-    </View>
-  );
+  return <ProgressBar label={t('projects.status.progress')} share={(now - start) / (Date.parse(period.endsAt) - start)} />;
 }
 
-const styles = StyleSheet.create({
-  head: { justifyContent: 'space-between' },
-  track: { height: 6, borderRadius: radii.round, backgroundColor: colors.pressed },
-  used: { height: 6, borderRadius: radii.round, backgroundColor: colors.gold },
-});
+const styles = StyleSheet.create({ head: { justifyContent: 'space-between' } });

@@ -1,77 +1,80 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { projectRoutes, type VisitedProject } from '@investor-network/contract/projects';
+import { projectRoutes, type EndedProject, type LiveProject } from '@investor-network/contract/projects';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
-import { layout } from '@/components/layout';
-import { MemberRow } from '@/components/MemberRow';
 import { Footer, ScrollBody } from '@/components/Screen';
-import { Text } from '@/components/Text';
+import { openTab } from '@/navigation/open';
 import { openChatWith } from '@/screens/chats/open-chat';
 import { ProjectUpdates } from '@/screens/posts/PostList';
 import { call } from '@/services/api';
 import { formatDay } from '@/services/dates';
-import { share } from '@/services/links';
-import { ProjectHeading, ProjectPitch } from '../ProjectPage';
-import { timeLeft } from '../ProjectRow';
+import { DeckRow } from '../deck/DeckRow';
+import { ListingHeading, ListingView } from '../listing/ListingView';
+import { OwnerRow } from '../listing/parts';
+import { RecentRounds } from '../listing/RecentRounds';
+import { refreshProject } from '../queries';
 
-export function VisitedProjectView({ project }: { project: VisitedProject }) {
+interface LiveProps {
+  project: LiveProject;
+  /** Given when the member came to get in touch. It is called as the chat opens by itself. */
+  onAutoContact?: () => void;
+}
+
+export function LiveProjectView({ project, onAutoContact }: LiveProps) {
   const { t } = useTranslation();
-  const { id, expiresAt } = project;
-  const closeReason = project.state === 'expired' && project.closeReason;
-  const isLive = project.state === 'active';
+  const { id, owner, expiresAt, deck } = project;
   const contact = useMutation({
     mutationFn: () => call(projectRoutes.contact, { params: { id } }),
     onSuccess: ({ ownerId }) => openChatWith(ownerId, { kind: 'project', id }),
+    onError: () => void refreshProject(id),
   });
 
-  const day = formatDay(expiresAt);
+  const wantsContact = onAutoContact !== undefined;
+  const contactNow = useEffectEvent(() => {
+    onAutoContact?.();
+    contact.mutate();
+  });
+  useEffect(() => {
+    if (wantsContact) contactNow();
+  }, [wantsContact]);
+
+  return (
+    <>
+      <ScrollBody>
+        <ListingView
+          id={id}
+          listing={project}
+          owner={owner}
+          expiresAt={expiresAt}
+          deck={deck && <DeckRow project={project} deck={deck} />}
+        />
+        <RecentRounds listing={project} />
+        <ProjectUpdates projectId={id} canPost={false} />
+      </ScrollBody>
+      <Footer>
+        <ErrorBanner error={contact.error} />
+        <Button label={t('projects.detail.contact')} busy={contact.isPending} onPress={() => contact.mutate()} />
+      </Footer>
+    </>
+  );
+}
+
+export function EndedProjectView({ project }: { project: EndedProject }) {
+  const { t } = useTranslation();
+  const { closeReason } = project;
+  const day = formatDay(project.expiresAt);
   const ending =
     closeReason && closeReason !== 'other'
       ? t('projects.detail.closed', { day, reason: t(`projects.detail.closeReasons.${closeReason}`) })
       : t('projects.detail.ended', { day });
-
   return (
-    <>
-      {!isLive && <Banner icon="history" message={ending} />}
-      <ScrollBody>
-        {isLive ? (
-          <ProjectHeading project={project} />
-        ) : (
-          <Text variant="title" heading={2}>
-            {project.title}
-          </Text>
-        )}
-        <MemberRow member={project.owner}>
-          {isLive && (
-            <Text variant="tag" tone="gold">
-              {timeLeft(expiresAt)}
-            </Text>
-          )}
-        </MemberRow>
-        {isLive && <ProjectPitch project={project} />}
-        <ProjectUpdates projectId={id} canPost={false} />
-      </ScrollBody>
-      {isLive && (
-        <Footer>
-          <ErrorBanner error={contact.error} />
-          <View style={layout.row}>
-            <Button
-              kind="outline"
-              label={t('common.share')}
-              onPress={() => share(`/projects/${id}`, project.title)}
-              style={layout.fill}
-            />
-            <Button
-              label={t('projects.detail.contact')}
-              busy={contact.isPending}
-              onPress={() => contact.mutate()}
-              style={layout.fill}
-            />
-          </View>
-        </Footer>
-      )}
-    </>
+    <ScrollBody>
+      <ListingHeading project={project} />
+      <Banner inset icon="history" message={ending} />
+      <OwnerRow owner={project.owner} />
+      <Button kind="outline" label={t('projects.detail.browseLive')} onPress={() => openTab('Projects', { page: 'browse' })} />
+    </ScrollBody>
   );
 }

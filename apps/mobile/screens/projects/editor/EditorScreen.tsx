@@ -28,11 +28,12 @@ function LoadedEditor({ id, isNew }: { id: string; isNew?: boolean }) {
   const kept = all?.[id];
   const { data, error, refetch } = useQuery({
     ...projectQuery(id),
+    // A new project is not on the server until its first save.
     enabled: all !== null && kept?.revision !== null,
   });
   const stored = data?.isOwn ? data : undefined;
 
-  if (all && (stored || kept || isNew)) return <ProjectEditor id={id} stored={stored} />;
+  if (all && !kept?.isDeleted && (stored || kept || isNew)) return <ProjectEditor id={id} stored={stored} />;
   return (
     <Screen header={<Header title={t('projects.editor.editTitle')} />}>
       {error || data ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows count={2} />}

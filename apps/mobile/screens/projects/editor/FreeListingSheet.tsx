@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PublishOffer } from '@investor-network/contract/listing-figures';
-import { LISTING_DAYS, type OwnProject } from '@investor-network/contract/projects';
+import type { PublishableFields } from '@investor-network/contract/project-fields';
+import { EDIT_CONFLICT, LISTING_DAYS, projectRoutes, type OwnProject } from '@investor-network/contract/projects';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
@@ -11,34 +12,38 @@ import { Text } from '@/components/Text';
 import { labelOf } from '@/i18n/vocabulary';
 import { openTab } from '@/navigation/open';
 import { Point } from '@/components/Point';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { hasStatus } from '@/services/api-error';
 import { formatDayAndTime } from '@/services/dates';
-import type { CompleteProject } from './project-form';
 
 interface FreeListingProps {
-  id: string;
-  project: CompleteProject;
+  /** With the revision that was previewed. */
+  project: PublishableFields & Pick<OwnProject, 'id' | 'revision'>;
   offer: PublishOffer;
   onClose: () => void;
   /** Another device spent the free listing meanwhile. */
   onOfferChanged: () => void;
+  /** Another device changed the project since the preview. */
+  onOutdated: () => void;
   onPublished: (project: OwnProject) => void;
 }
 
 export function FreeListingSheet({
-  id,
   project,
   offer,
   onClose,
   onOfferChanged,
+  onOutdated,
   onPublished,
 }: FreeListingProps) {
   const { t } = useTranslation();
   const publish = useMutation({
-    mutationFn: () => api.post<OwnProject>(`/projects/${id}/publish`),
+    mutationFn: () => call(projectRoutes.publish, { params: { id: project.id }, body: { revision: project.revision } }),
     onSuccess: onPublished,
-    onError: (error) => hasStatus(error, 402) && onOfferChanged(),
+    onError(error) {
+      if (hasStatus(error, 402)) onOfferChanged();
+      else if (hasStatus(error, 409) && error.code === EDIT_CONFLICT) onOutdated();
+    },
   });
   const keepAsDraft = () => {
     onClose();
@@ -81,7 +86,7 @@ export function FreeListingSheet({
 function Followers({
   project,
   followers: { investors, members },
-}: { project: CompleteProject } & Pick<PublishOffer, 'followers'>) {
+}: { project: PublishableFields } & Pick<PublishOffer, 'followers'>) {
   const { t } = useTranslation();
   const place = {
     industry: labelOf('industry', project.industry),

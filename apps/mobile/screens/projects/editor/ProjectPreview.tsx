@@ -3,79 +3,121 @@ import { addHours } from 'date-fns/addHours';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { PublishOffer } from '@investor-network/contract/listing-figures';
-import { LISTING_DAYS } from '@investor-network/contract/projects';
+import { cardOf } from '@investor-network/contract/project-card';
+import type { PublishableFields } from '@investor-network/contract/project-fields';
+import { LISTING_DAYS, listingOf, projectRoutes } from '@investor-network/contract/projects';
 import { space } from '@investor-network/design-tokens';
-import { ErrorBanner } from '@/components/Banner';
+import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button, IconButton } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/Text';
+import { toast } from '@/components/toast';
+import { useMe } from '@/context/me';
 import { PurchaseSheet } from '@/screens/billing/PurchaseSheet';
-import { api } from '@/services/api';
-import { ProjectHeading, ProjectPitch, tagsOf } from '../ProjectPage';
-import { ProjectRow } from '../ProjectRow';
+import { call } from '@/services/api';
+import { changedFields } from '@/services/merge-fields';
+import { OwnDeckRow } from '../deck/DeckRow';
+import { ListingView } from '../listing/ListingView';
+import { ProjectRow, tagsOf } from '../ProjectRow';
 import { showPublished } from '../show-published';
+import { fieldLabels } from './field-words';
 import { FreeListingSheet } from './FreeListingSheet';
-import type { CompleteProject } from './project-form';
+import { missingParts } from './missing-parts';
+import type { Editor } from './use-editor';
 
 interface PreviewProps {
-  id: string;
-  fields: CompleteProject;
-  /** Tells whether the server has what is shown here. */
-  save: () => Promise<boolean>;
+  editor: Editor;
+  fields: PublishableFields;
   onEdit: () => void;
 }
 
-export function ProjectPreview({ id, fields, save, onEdit }: PreviewProps) {
+export function ProjectPreview({ editor, fields, onEdit }: PreviewProps) {
   const { t } = useTranslation();
+  const { id, stored } = editor;
+  const me = useMe();
   const [expiresAt] = useState(() => addHours(new Date(), LISTING_DAYS * 24).toISOString());
-  const offer = useMutation({
-    mutationFn: async () => ((await save()) ? api.get<PublishOffer>(`/projects/${id}/offer`) : null),
-  });
-  const ask = () => offer.mutate();
+  const [firstShown] = useState(fields);
+  const changedElsewhere = changedFields(firstShown, fields);
 
+  // Whatever is published or paid for names the revision that holds exactly what was on screen at the press.
+  const asking = useMutation({
+    async mutationFn() {
+      const { base, revision } = await editor.send();
+      if (revision === null || changedFields<typeof base>(fields, base).length > 0) return null;
+      return { revision, offer: await call(projectRoutes.offer, { params: { id } }) };
+    },
+  });
+  const ask = () => asking.mutate();
+  const asked = asking.data?.revision === editor.edit.revision ? asking.data : undefined;
+  const showOtherVersion = () => {
+    asking.reset();
+    editor.refresh().catch(toast.error);
+  };
+
+  const missing = missingParts(editor).map((part) => t(`projects.editor.parts.${part}.missed`));
   return (
     <Screen
       scroll
       header={
-        <Header
-          title={t('projects.preview.title')}
-          onBack={onEdit}
-          actions={<IconButton icon="edit" label={t('common.edit')} onPress={onEdit} />}
-        />
+        <>
+          <Header
+            title={t('projects.preview.title')}
+            onBack={onEdit}
+            actions={<IconButton icon="edit" label={t('common.edit')} onPress={onEdit} />}
+          />
+          {changedElsewhere.length > 0 && (
+            <Banner icon="devices" message={t('projects.preview.changed', { fields: fieldLabels(changedElsewhere) })} />
+          )}
+        </>
       }
       footer={
         <>
-          <ErrorBanner error={offer.error} onRetry={ask} />
-          <Button label={t('projects.preview.publish')} busy={offer.isPending} onPress={ask} />
+          <ErrorBanner error={asking.error} onRetry={ask} />
+          <Button label={t('projects.preview.publish')} busy={asking.isPending} onPress={ask} />
         </>
       }
     >
+      {missing.length > 0 && (
+        <Banner
+          inset
+          icon="lightbulb-outline"
+          message={t('projects.preview.missing', { parts: missing.join(', ') })}
+          action={{ label: t('projects.preview.add'), onPress: onEdit }}
+        />
+      )}
       <SectionLabel>{t('projects.preview.inFeed')}</SectionLabel>
       <View style={styles.row}>
-        <ProjectRow isPreview project={{ ...fields, id, expiresAt, saved: false }} tags={tagsOf(fields)} />
+        <ProjectRow isPreview project={{ ...cardOf(fields), id, expiresAt, saved: false }} tags={tagsOf(fields)} />
       </View>
       <SectionLabel>{t('projects.preview.onPage')}</SectionLabel>
-      <ProjectHeading project={fields} />
-      <ProjectPitch project={fields} />
+      <ListingView
+        id={id}
+        listing={listingOf(fields)}
+        owner={me}
+        expiresAt={expiresAt}
+        deck={stored?.deck && <OwnDeckRow id={id} deck={stored.deck} access={fields.deckAccess} />}
+      />
 
-      {offer.data?.funding === 'free' && (
+      {asked?.offer.funding === 'free' && (
         <FreeListingSheet
-          id={id}
-          project={fields}
-          offer={offer.data}
-          onClose={offer.reset}
+          project={{ ...fields, id, revision: asked.revision }}
+          offer={asked.offer}
+          onClose={asking.reset}
           onOfferChanged={ask}
+          onOutdated={showOtherVersion}
           onPublished={showPublished}
         />
       )}
-      <PurchaseSheet
-        visible={Boolean(offer.data) && offer.data?.funding !== 'free'}
-        project={{ id, publishedAt: null }}
-        onClose={offer.reset}
-        onPublished={showPublished}
-      />
+      {asking.data && asking.data.offer.funding !== 'free' && (
+        <PurchaseSheet
+          visible
+          project={{ id, publishedAt: null, revision: asking.data.revision }}
+          onClose={asking.reset}
+          onOutdated={showOtherVersion}
+          onPublished={showPublished}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,74 +1,83 @@
 import type { z } from 'zod';
 import { parseAmount } from '@investor-network/contract/money';
-import * as fields from '@investor-network/contract/project-fields';
+import {
+  blankFields,
+  contradictionsIn,
+  draftFieldsOf,
+  draftFieldsSchema,
+  FIELD_NAMES,
+  publishableSchema,
+  type DraftFields,
+  type FieldName,
+  type PublishableFields,
+} from '@investor-network/contract/project-fields';
 
-const EDITED = {
-  title: true,
-  summary: true,
-  industry: true,
-  region: true,
-  stage: true,
-  needs: true,
-  amountSought: true,
-  currency: true,
-  federate: true,
-} as const;
-const draftFieldsSchema = fields.draftFieldsSchema.pick(EDITED);
-const completeProjectSchema = fields.publishableSchema.pick(EDITED);
-export type DraftFields = z.infer<typeof draftFieldsSchema>;
-export type CompleteProject = z.infer<typeof completeProjectSchema>;
+export const AMOUNTS = ['amountSought', 'minimumTicket', 'amountCommitted'] as const;
 
-/** The editor's fields. The amount stays as it was typed. */
-export type ProjectForm = Omit<DraftFields, 'amountSought'> & { amountSought: string };
-export type FieldName = keyof ProjectForm;
+/** The editor's fields. Amounts stay as they were typed, and a picture's id may be one of `device-pictures`. */
+export type ProjectForm = Omit<DraftFields, (typeof AMOUNTS)[number]> & Record<(typeof AMOUNTS)[number], string>;
 
-export const FIELD_NAMES = draftFieldsSchema.keyof().options;
+export type FieldErrors = Partial<Record<FieldName, string>>;
 
-export const blankForm = (currency: string): ProjectForm => ({
-  title: '',
-  summary: '',
-  industry: null,
-  region: null,
-  stage: null,
-  needs: [],
-  amountSought: '',
-  currency,
-  federate: false,
-});
+/** Fields that are sent together or not at all. A currency sent without its amounts would change what they mean. */
+const SENT_TOGETHER: FieldName[][] = [
+  ['currency', ...AMOUNTS],
+  ['industry', 'sector'],
+  ['region', 'country'],
+];
 
 export function formOf(project: DraftFields): ProjectForm {
-  const { title, summary, industry, region, stage, needs, currency, federate } = project;
-  const amountSought = project.amountSought?.toLocaleString('en') ?? '';
-  return { title, summary, industry, region, stage, needs, amountSought, currency, federate };
+  const typed = (amount: number | null) => amount?.toLocaleString('en') ?? '';
+  return {
+    ...draftFieldsOf(project),
+    amountSought: typed(project.amountSought),
+    minimumTicket: typed(project.minimumTicket),
+    amountCommitted: typed(project.amountCommitted),
+  };
 }
 
-function check<Schema extends z.ZodObject>(schema: Schema, form: ProjectForm) {
-  const { amount, problem } = parseAmount(form.amountSought, form.currency);
-  const given = { ...form, amountSought: amount };
-  const errors: Partial<Record<FieldName, string>> = {};
-  const valid: Record<string, unknown> = {};
-  for (const name of FIELD_NAMES) {
-    const { data, error } = (schema.shape[name] as z.ZodType).safeParse(given[name]);
-    if (error) errors[name] = (name === 'amountSought' && problem) || error.issues[0]?.message;
-    else valid[name] = data;
+export const blankForm = (currency: string) => formOf(blankFields(currency));
+
+function readField(schema: z.ZodObject, form: ProjectForm, name: FieldName): { value?: unknown; error?: string } {
+  if (name === 'amountCommitted' && form[name].trim() === '0') return { value: null };
+  if (name === 'amountSought' || name === 'minimumTicket' || name === 'amountCommitted') {
+    const { amount, problem } = parseAmount(form[name], form.currency);
+    return { value: amount, error: problem };
   }
-  return { errors, valid: valid as Partial<z.output<Schema>>, isValid: Object.keys(errors).length === 0 };
+  const { data, error } = (schema.shape[name] as z.ZodType).safeParse(form[name]);
+  return { value: data, error: error?.issues[0]?.message };
 }
 
-/** What the server can store of a draft. A field that is too long or unclear stays on the device. */
-export const checkDraft = (form: ProjectForm) => check(draftFieldsSchema, form);
+function check(schema: z.ZodObject, form: ProjectForm) {
+  const errors: FieldErrors = {};
+  const read: Partial<DraftFields> = {};
+  for (const name of FIELD_NAMES) {
+    const { value, error } = readField(schema, form, name);
+    if (error) errors[name] = error;
+    else Object.assign(read, { [name]: value });
+  }
+  Object.assign(errors, contradictionsIn(read));
+  return { read, errors, isValid: Object.keys(errors).length === 0 };
+}
+
+/** `read` has every field that could be understood, and `sendable` names those that the server can store. */
+export function checkDraft(form: ProjectForm) {
+  const checked = check(draftFieldsSchema, form);
+  const groupOf = (name: FieldName) => SENT_TOGETHER.find((group) => group.includes(name)) ?? [name];
+  const sendable = FIELD_NAMES.filter((name) => groupOf(name).every((other) => !checked.errors[other]));
+  return { ...checked, sendable };
+}
+
+/** Without its pictures, which may still wait on this device and are never the member's to put right. */
+const withoutPictures = (form: ProjectForm) => ({ ...form, logoId: null, imageIds: [] });
+
+/** What is too long or unclear, even for a draft. */
+export const draftErrorsOf = (form: ProjectForm) => check(draftFieldsSchema, withoutPictures(form)).errors;
 
 /** What stands in the way of publishing. */
-export const checkComplete = (form: ProjectForm) => check(completeProjectSchema, form);
+export const publishErrorsOf = (form: ProjectForm) => check(publishableSchema, withoutPictures(form)).errors;
 
-export function completeFieldsOf(form: ProjectForm): CompleteProject | undefined {
-  const { valid, isValid } = checkComplete(form);
-  return isValid ? (valid as CompleteProject) : undefined;
-}
-
-const comparable = (value: unknown) =>
-  JSON.stringify(Array.isArray(value) ? [...(value as string[])].sort() : value);
-
-export function differingFields(ours: Partial<DraftFields>, theirs: DraftFields): FieldName[] {
-  return FIELD_NAMES.filter((name) => name in ours && comparable(ours[name]) !== comparable(theirs[name]));
+export function publishableFieldsOf(form: ProjectForm): PublishableFields | undefined {
+  const { read, isValid } = check(publishableSchema, form);
+  return isValid ? (read as PublishableFields) : undefined;
 }
