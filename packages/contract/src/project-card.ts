@@ -23,6 +23,14 @@ export const projectCardSchema = z.object({
 
 export const CLOSE_REASONS = ['funded', 'found-people', 'paused', 'other'] as const;
 
+/** In English, for the app's text and the public page alike. */
+export const CLOSE_REASON_LABELS = {
+  funded: 'Funded',
+  'found-people': 'Found the right people',
+  paused: 'Paused',
+  other: 'Another reason',
+} as const satisfies Record<CloseReason, string>;
+
 /** All that others see of a project once its listing has ended, besides its owner. */
 export const endedProjectCardSchema = z.object({
   title: z.string(),
@@ -65,10 +73,10 @@ export const endedCardOf = (
   closeReason: CLOSE_REASONS.find((reason) => reason === project.endReason) ?? null,
 });
 
-const TILE_COLORS = ['gold', 'link', 'accent', 'supporting', 'danger'] as const;
+export const MONOGRAM_COLORS = ['gold', 'link', 'accent', 'supporting', 'danger'] as const;
 
 /** What stands in for a missing logo: the title's first letter, on a colour that follows from the id. */
 export const monogramOf = ({ id, title }: { id: string; title: string }) => ({
   letter: /[\p{L}\p{N}]/u.exec(title)?.[0].toUpperCase() ?? '',
-  color: TILE_COLORS[parseInt(id.slice(0, 4), 16) % TILE_COLORS.length] ?? 'gold',
+  color: MONOGRAM_COLORS[parseInt(id.slice(0, 4), 16) % MONOGRAM_COLORS.length] ?? 'gold',
 });

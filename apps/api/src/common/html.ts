@@ -4,6 +4,7 @@ import {
   type MarkdownOptions,
   type Span,
 } from '@investor-network/contract/markdown';
+import { createHash } from 'node:crypto';
 
 export const escapeHtml = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 
@@ -43,3 +44,15 @@ export const markdownHtml = (markdown: string, options?: MarkdownOptions) =>
 const DAY_FORMAT = new Intl.DateTimeFormat('en-GB', { dateStyle: 'long', timeZone: 'UTC' });
 
 export const formatDay = (instant: Date) => DAY_FORMAT.format(instant);
+
+/** The Content-Security-Policy of a page that the server writes: no scripts, forms or frames, and nothing from elsewhere. */
+export const pagePolicy = (style: string) =>
+  [
+    "default-src 'none'",
+    "img-src 'self'",
+    "font-src 'self'",
+    `style-src 'sha256-${createHash('sha256').update(style).digest('base64')}'`,
+    "base-uri 'none'",
+    "form-action 'none'",
+    "frame-ancestors 'none'",
+  ].join('; ');

@@ -18,17 +18,21 @@ import { ProjectEditing } from './project-editing';
 import { ProjectRecords } from './project-records';
 import { ProjectRegistrations } from './project-registrations';
 import { ProjectsController } from './projects.controller';
+import { LinkPreviews } from './public/link-previews';
+import { PublicPagesController } from './public/public-pages.controller';
+import { PublicProjects } from './public/public-projects';
 import { PublishOffers } from './publish-offers';
 import { SampleListings } from './sample-listings';
 import { VisitedProjects } from './visited-projects';
 
 @Module({
   imports: [FeedModule, NoticesModule, ReportsModule, UploadsModule],
-  controllers: [ProjectsController, DecksController],
+  controllers: [ProjectsController, DecksController, PublicPagesController],
   providers: [
     DeckFiles,
     DeckReaders,
     FreeSlots,
+    LinkPreviews,
     ListingFigures,
     ListingFunds,
     ListingReminders,
@@ -39,6 +43,7 @@ import { VisitedProjects } from './visited-projects';
     ProjectEditing,
     ProjectRecords,
     ProjectRegistrations,
+    PublicProjects,
     PublishOffers,
     SampleListings,
     VisitedProjects,

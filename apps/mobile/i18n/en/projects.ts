@@ -1,3 +1,5 @@
+import { CLOSE_REASON_LABELS } from '@investor-network/contract/project-card';
+
 export const projects = {
   title: 'Projects',
   pages: { browse: 'Browse', mine: 'Mine', matches: 'Matches' },
@@ -283,12 +285,7 @@ export const projects = {
       'It leaves the feed and Browse now. The days left are not refunded, and listing it again is a one-time payment.',
     closeWhy: 'Why are you closing it?',
     closeConfirm: 'Close listing',
-    closeReasons: {
-      funded: 'Funded',
-      'found-people': 'Found the right people',
-      paused: 'Paused',
-      other: 'Another reason',
-    },
+    closeReasons: CLOSE_REASON_LABELS,
     deleteTitle: 'Delete this project?',
     deleteDraft: 'The draft is deleted from all your devices.',
     deleteListed:

@@ -1,15 +1,13 @@
-import { LABELS } from '@investor-network/contract/labels';
-import { formatAmount } from '@investor-network/contract/money';
-import { publishableSchema } from '@investor-network/contract/project-fields';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../../common/clock';
-import { formatDay, markdownHtml, paragraphHtml } from '../../common/html';
+import { markdownHtml, paragraphHtml } from '../../common/html';
 import { PostRecords } from '../../posts/post-records';
 import type { PostRecord } from '../../posts/post.entity';
 import { RemoteBlocks } from '../../posts/remote-blocks';
 import { ProjectRecords } from '../../projects/project-records';
 import { stateAt } from '../../projects/project-state';
-import type { Project } from '../../projects/project.entity';
+import { listingNoteHtml } from '../../projects/public/public-listing';
+import { publicPathOf } from '../../projects/public/public-url';
 import { Addresses } from '../addresses';
 import { SharedNotes, type NoteContent, type Source } from '../shared-notes';
 import { mentionsIn } from './mentions';
@@ -25,20 +23,6 @@ export interface Shareable {
   threadId: string;
   /** It changes a note that others have, but is no reason to send a new one. */
   isOver?: boolean;
-}
-
-function listingHtml(project: Project, expiresAt: Date): string {
-  const { summary, industry, region, stage, needs, amountSought, currency } =
-    publishableSchema.parse(project);
-  const facts = [
-    [LABELS.industry[industry], LABELS.region[region], LABELS.stage[stage]].join(' · '),
-    needs.length > 0 && `Looking for: ${needs.map((need) => LABELS.need[need]).join(', ')}`,
-    amountSought && `Amount sought: ${formatAmount(amountSought, currency)}`,
-    `Listed until ${formatDay(expiresAt)}`,
-  ];
-  return (
-    markdownHtml(summary, { headings: true }) + paragraphHtml({ text: facts.filter(Boolean).join('\n') })
-  );
 }
 
 @Injectable()
@@ -107,7 +91,7 @@ export class Sources {
     const isOver = stateAt(project, this.clock.now()) !== 'active';
     const html =
       paragraphHtml({ text: project.title, bold: true }) +
-      (isOver ? paragraphHtml({ text: 'This listing has ended.' }) : listingHtml(project, project.expiresAt));
+      (isOver ? paragraphHtml({ text: 'This listing has ended.' }) : listingNoteHtml(project, project.expiresAt, this.addresses.origin + publicPathOf(id)));
     return { memberId: project.ownerId, threadId: id, content: { html, images: [] }, isOver };
   }
 }

@@ -4,6 +4,7 @@ import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { Public } from '../../common/access';
 import { notFound } from '../../common/errors';
+import { publicPathOf } from '../../projects/public/public-url';
 import { Addresses } from '../addresses';
 import { ACTIVITY_JSON, Documents, withContext } from '../documents';
 import { Followers } from '../inbound/followers';
@@ -65,6 +66,7 @@ export class ActorsController {
     const note = z.uuid().safeParse(id).success ? await this.notes.shown(id) : undefined;
     if (note?.handle !== handle) throw notFound('post');
     if (wantsJson(request)) sendJson(response, this.documents.note(note));
+    else if (note.kind === 'project') response.vary('Accept').redirect(publicPathOf(note.sourceId));
     else sendPage(response, this.pages.note(await this.shown(handle), note));
   }
 

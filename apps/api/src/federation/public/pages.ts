@@ -4,8 +4,7 @@ import type { Page } from '@investor-network/contract/paging';
 import { PRODUCT_NAME } from '@investor-network/contract/product';
 import { colors, radii, sizes, space } from '@investor-network/design-tokens';
 import { Injectable } from '@nestjs/common';
-import { createHash } from 'node:crypto';
-import { escapeHtml, formatDay } from '../../common/html';
+import { escapeHtml, formatDay, pagePolicy } from '../../common/html';
 import { Settings } from '../../common/settings';
 import { uploadPath } from '../../uploads/uploads.service';
 import { Addresses } from '../addresses';
@@ -29,15 +28,7 @@ const STYLE = `
   article img { max-width: 100%; height: auto; border-radius: ${radii.box}px; }
   blockquote { margin: 0; padding-left: ${space.lg}px; border-left: 2px solid ${colors.edge}; }`;
 
-/** No scripts, forms or frames, and nothing from elsewhere. */
-export const PAGE_POLICY = [
-  "default-src 'none'",
-  "img-src 'self'",
-  `style-src 'sha256-${createHash('sha256').update(STYLE).digest('base64')}'`,
-  "base-uri 'none'",
-  "form-action 'none'",
-  "frame-ancestors 'none'",
-].join('; ');
+export const PAGE_POLICY = pagePolicy(STYLE);
 
 /** What a browser gets at the address of a public profile or note. */
 @Injectable()

@@ -2,11 +2,13 @@ import type { Project } from '../project.entity';
 
 export const PUBLIC_PAGES = '/p';
 
+export const publicPathOf = (id: string) => `${PUBLIC_PAGES}/${id}`;
+
+type Standing = Pick<Project, 'id' | 'state' | 'isPublic' | 'federate'>;
+
 /** A federated project is public by that switch alone, and its page is this same one. */
-export const publicUrlOf = (
-  { id, state, isPublic, federate }: Pick<Project, 'id' | 'state' | 'isPublic' | 'federate'>,
-  origin: string,
-) =>
-  (isPublic || federate) && (state === 'active' || state === 'expired')
-    ? `${origin}${PUBLIC_PAGES}/${id}`
-    : null;
+export const hasPublicPage = ({ state, isPublic, federate }: Standing) =>
+  (isPublic || federate) && (state === 'active' || state === 'expired');
+
+export const publicUrlOf = (project: Standing, origin: string) =>
+  hasPublicPage(project) ? origin + publicPathOf(project.id) : null;
