@@ -22,7 +22,7 @@ import { LinkPreviews } from './public/link-previews';
 import { PublicPagesController } from './public/public-pages.controller';
 import { PublicProjects } from './public/public-projects';
 import { PublishOffers } from './publish-offers';
-import { SampleListings } from './sample-listings';
+import { SampleListings } from './sample/sample-listings';
 import { VisitedProjects } from './visited-projects';
 
 @Module({

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { idsOf, itemsOf, read, upload, write } from '../posts/writing';
-import { draft, listFree, publish } from '../projects/founders';
+import { draft, getDeck, listFree, pdfOf, publish, sendDeck } from '../projects/founders';
 import { clientAt, signUpAt } from '../support/client';
 import { makePlace } from '../support/places';
 import { runCommand, startProcess } from '../support/processes';
@@ -33,13 +33,14 @@ test('a backup taken under writes restores whole into a new place, and overwrite
   const image = await upload(member);
   const post = await write(member, { imageIds: [image.id] });
   const project = await listFree(member);
+  await sendDeck(member, project, pdfOf('Backed up')).expect(200);
   const picture = (await member.get(image.url).expect(200)).body;
 
   const writer = await signUpAt(first.url);
   let backup;
   void runCommand(['backup', folder], before).then((result) => (backup = result));
   while (!backup) await write(writer, { industry: 'education' });
-  expect(backup).toMatchObject({ exitCode: 0, stdout: expect.stringContaining('and 1 files') });
+  expect(backup).toMatchObject({ exitCode: 0, stdout: expect.stringContaining('and 2 files') });
   expect(await runCommand(['backup', folder], before)).toEqual(refusal('is not empty'));
   await first.stop();
 
@@ -53,6 +54,7 @@ test('a backup taken under writes restores whole into a new place, and overwrite
   expect(await read(same, `/posts/${post.id}`)).toMatchObject({ body: post.body, images: [image] });
   expect((await same.get(image.url).expect(200)).body).toEqual(picture);
   expect(await read(same, `/projects/${project.id}`)).toMatchObject({ expiresAt: project.expiresAt });
+  expect((await getDeck(same, project).expect(200)).body).toEqual(pdfOf('Backed up'));
   await publish(same, await draft(same)).expect(402);
   const fresh = await write(same);
   expect(idsOf(await itemsOf(same, '/feed?industry=energy'))).toEqual([fresh.id, project.id, post.id]);

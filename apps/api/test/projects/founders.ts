@@ -46,3 +46,28 @@ export const removeAsModerator = (api, { id }) =>
 
 export const deleteAccount = (api, { id }, erasePosts = false) =>
   api.service(AccountDeletion).erase(id, erasePosts);
+
+export const edit = async (member, project, fields) =>
+  member.patch(`/projects/${project.id}`, { revision: (await read(member, project)).revision, ...fields });
+
+/** Every optional field but the pictures. */
+export const DETAILS = {
+  oneLiner: 'The tide does the pumping.',
+  sector: 'utilities',
+  country: 'PT',
+  website: 'https://tidal.example/',
+  links: ['https://video.example/pumps', 'https://code.example/tidal'],
+  traction: [
+    { value: '€14K', label: 'Sales a month' },
+    { value: '2', label: 'Paid pilots' },
+  ],
+  team: [{ name: 'Rui Matos', role: 'Built harbour locks' }],
+  instrument: 'convertible-note',
+  minimumTicket: 26_000,
+  amountCommitted: 310_000,
+};
+
+export const pdfOf = (words: string, bytes = 0) => Buffer.from(`%PDF-1.7\n${words}\n%%EOF\n`.padEnd(bytes));
+export const sendDeck = (member, { id }, content = pdfOf('The plan'), name = 'Deck.pdf') =>
+  member.put(`/projects/${id}/deck`).attach('file', content, name);
+export const getDeck = (member, { id }) => member.get(`/projects/${id}/deck`);

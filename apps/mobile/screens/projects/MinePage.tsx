@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { summaryExcerpt } from '@investor-network/contract/project-card';
@@ -13,10 +12,10 @@ import { EmptyState } from '@/components/states';
 import { Text } from '@/components/Text';
 import { useMe } from '@/context/me';
 import { usePagedRoute } from '@/hooks/use-paged-query';
+import { useRefreshOnReturn } from '@/hooks/use-refresh-on-return';
 import { openPath } from '@/navigation/open';
 import { FeedRow, RowText } from '@/screens/feed/FeedRow';
 import { longAge } from '@/services/dates';
-import { queryClient } from '@/services/query-client';
 import { isSaved, type Edit } from './editor/edit';
 import { useProjectEdits } from './editor/use-project-edits';
 import { FreeOffer, PublishButton } from './FreeOffer';
@@ -39,9 +38,7 @@ export function MinePage() {
   const list = usePagedRoute(projectRoutes.mine, { queryKey: MINE_KEY, saved: true });
   const [payingId, setPayingId] = useState<string>();
   // The figures change while the member is elsewhere.
-  useFocusEffect(
-    useCallback(() => void queryClient.refetchQueries({ queryKey: MINE_KEY }, { cancelRefetch: false }), []),
-  );
+  useRefreshOnReturn(list.refresh);
 
   const unsent = new Map(
     Object.entries(useProjectEdits().all ?? {}).filter(([, edit]) => edit && !isSaved(edit)),
