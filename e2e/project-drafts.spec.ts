@@ -55,7 +55,11 @@ test("two devices' edits merge by field, and only a field that both changed is a
   await field(page, 'Title').fill('Typed on the phone');
   await field(page, 'Summary').fill('Summed up again');
   const [now] = await mine(member);
-  await member.api.patch(`/projects/${id}`, { revision: now.revision, title: 'Typed on the laptop', stage: 'idea' });
+  await member.api.patch(`/projects/${id}`, {
+    revision: now.revision,
+    title: 'Typed on the laptop',
+    stage: 'idea',
+  });
   await reconnect();
   const sheet = page.getByRole('dialog', { name: 'Changed on another device' });
   await expect(sheet.getByRole('radiogroup')).toHaveCount(1);
@@ -150,7 +154,11 @@ test('a Save that failed offline is never sent later, and a re-list says what it
   await expect(page.getByRole('dialog').getByText(/Left out.*Amount sought/)).toBeVisible();
 });
 
-test('an amount is never stored under another currency than it was typed in', async ({ page, newMember, openAs }) => {
+test('an amount is never stored under another currency than it was typed in', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
   const member = await newMember();
   await openAs(member, '/projects/new');
   await field(page, 'Amount sought').fill('$750k');

@@ -80,7 +80,10 @@ test('a visit counts for the owner, who closes early, and the link then says so'
   openAs,
 }) => {
   const [owner, investor] = [await newMember(), await newMember()];
-  const { id } = await publishFree(owner, 'Cold-chain tracking for clinics', { industry: 'healthcare' });
+  const { id } = await publishFree(owner, 'Cold-chain tracking for clinics', {
+    industry: 'healthcare',
+    summary: 'Loggers in every box.',
+  });
   await openAs(investor, '/projects?industry=healthcare&q=clinics');
   await page.getByRole('link', { name: /Cold-chain tracking/ }).click();
   await expect(button(page, 'Contact')).toBeVisible();
@@ -96,7 +99,7 @@ test('a visit counts for the owner, who closes early, and the link then says so'
 
   await openAs(investor, `/projects/${id}`);
   await expect(page.getByText(/The owner closed this listing/)).toBeVisible();
-  await expect(page.getByText(FIELDS.summary)).toBeHidden();
+  await expect(page.getByText('Loggers in every box.')).toBeHidden();
 });
 
 test('a cancelled, failed or pending payment publishes nothing until it clears, and then the approved text', async ({

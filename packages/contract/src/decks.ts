@@ -27,6 +27,13 @@ export const deckRoutes = {
     answer: ownDeckSchema,
   }),
   read: route({ method: 'GET', path: '/projects/:id/deck', produces: 'application/pdf' }),
+  /** For a moderator, while a report on the project is open. It is a POST because it is logged. */
+  review: route({
+    method: 'POST',
+    path: '/moderation/projects/:id/deck',
+    access: 'moderator',
+    produces: 'application/pdf',
+  }),
   remove: route({ method: 'DELETE', path: '/projects/:id/deck' }),
   ask: route({
     method: 'POST',

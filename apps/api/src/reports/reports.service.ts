@@ -86,6 +86,11 @@ export class ReportsService implements OnModuleInit {
     await this.watchers.tell();
   }
 
+  async isOpenOn(type: ReportTarget, targetId: string): Promise<boolean> {
+    const sql = `SELECT FROM reports WHERE target_id = $1 AND target_type = $2 AND state = 'open' LIMIT 1`;
+    return (await this.database.first(sql, [targetId, type])) !== undefined;
+  }
+
   async find(id: string): Promise<Report> {
     const report = await this.database.first<Report>(
       `SELECT target_type AS "targetType", target_id AS "targetId", owner_id AS "ownerId",

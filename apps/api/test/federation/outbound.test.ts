@@ -203,7 +203,8 @@ describe('projects', () => {
     expect(await news()).toEqual([]);
     const project = await listFree(member, { federate: true });
     const [{ object: note }] = await news();
-    for (const fact of [FIELDS.title, FIELDS.summary, project.publicUrl]) expect(note.content).toContain(fact);
+    for (const fact of [FIELDS.title, FIELDS.summary, project.publicUrl])
+      expect(note.content).toContain(fact);
     expect(note.content).not.toContain('750,000');
     const { headers } = await api.stranger.get(new URL(note.id).pathname).expect(302);
     expect(headers.location).toBe(new URL(project.publicUrl).pathname);

@@ -42,7 +42,9 @@ async function deckAndReader(fields = {}) {
 }
 
 const noticeTitles = async (member) =>
-  (await bodyOf(member.get('/notices'))).items.map(({ title }) => title).filter((title) => title.includes('deck'));
+  (await bodyOf(member.get('/notices'))).items
+    .map(({ title }) => title)
+    .filter((title) => title.includes('deck'));
 
 describe('reading a deck', () => {
   it('takes asking and being allowed, tells each side once, and ends with a withdrawal', async () => {
@@ -100,6 +102,22 @@ describe('reading a deck', () => {
     await getDeck(scene.owner, scene.project).expect(200);
   });
 
+  it('is open to a moderator only while the project is reported, is logged, and names nobody to the owner', async () => {
+    const { owner, reader, project } = await deckAndReader();
+    const moderator = await api.signUpModerator();
+    const review = () => moderator.post(`/moderation/projects/${project.id}/deck`);
+    await getDeck(moderator, project).expect(403);
+    await review().expect(403);
+    await reader.post('/reports', {
+      targetType: 'project',
+      targetId: project.id,
+      reason: 'The deck is a scam',
+    });
+    expect((await review().expect(200)).body).toEqual(pdfOf('The plan'));
+    expect((await moderator.get('/moderation/log').expect(200)).text).toContain('Read a reported deck');
+    expect((await bodyOf(owner.get(`/projects/${project.id}/report`))).people).toEqual([]);
+  });
+
   it("is nobody else's to allow, replace or remove, and a draft's is nobody else's to read", async () => {
     const { owner, reader, project } = await deckAndReader();
     await reader.put(`/projects/${project.id}/deck/readers/${reader.id}`).expect(404);
@@ -134,7 +152,9 @@ describe('sending a deck', () => {
     expect(deck).toMatchObject({ name: 'Plän 计划; x=<b>.exe.pdf', bytes: DECK_BYTES });
     const { body, headers } = await getDeck(owner, project).expect(200);
     expect(body.equals(whole)).toBe(true);
-    expect(headers['content-disposition']).toMatch(/^attachment; filename="[^"]*\.pdf"; filename\*=UTF-8''[\w%.-]+$/);
+    expect(headers['content-disposition']).toMatch(
+      /^attachment; filename="[^"]*\.pdf"; filename\*=UTF-8''[\w%.-]+$/,
+    );
     await api.retryJobs();
     expect(await storedDecks()).toHaveLength(count);
   });

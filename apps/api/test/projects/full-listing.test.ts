@@ -31,9 +31,19 @@ describe('the optional parts', () => {
     const [owner, reader] = [await api.signUp(), await api.signUp()];
     const [logo, first, second] = [await upload(owner), await upload(owner), await upload(owner)];
     const summary = '## The problem\nDiesel is **dear**.';
-    const project = await listFree(owner, { ...DETAILS, summary, logoId: logo.id, imageIds: [second.id, first.id] });
+    const project = await listFree(owner, {
+      ...DETAILS,
+      summary,
+      logoId: logo.id,
+      imageIds: [second.id, first.id],
+    });
     const seen = await read(reader, project);
-    expect(seen).toMatchObject({ ...DETAILS, summary, logoUrl: logo.url, imageUrls: [second.url, first.url] });
+    expect(seen).toMatchObject({
+      ...DETAILS,
+      summary,
+      logoUrl: logo.url,
+      imageUrls: [second.url, first.url],
+    });
     for (const own of ['revision', 'isPublic', 'federate', 'deckAccess', 'laterChanges'])
       expect(seen).not.toHaveProperty(own);
 
@@ -72,7 +82,10 @@ describe('the optional parts', () => {
       team: [{ name: 'Asha', role: '' }],
       amountCommitted: 900_000,
     });
-    expect((await edit(owner, project, { industry: 'energy' })).body).toMatchObject({ sector: null, country: 'IN' });
+    expect((await edit(owner, project, { industry: 'energy' })).body).toMatchObject({
+      sector: null,
+      country: 'IN',
+    });
   });
 
   it.each([
@@ -87,13 +100,17 @@ describe('the optional parts', () => {
     [{ team: Array(7).fill(DETAILS.team[0]) }, /at most 6 people/],
   ])('refuse %j with its cause', async (bad, cause) => {
     const { fields } = await bodyOf((await api.signUp()).post('/projects', { ...FIELDS, ...bad }), 400);
-    expect(Object.entries(fields)).toEqual([[expect.stringContaining(Object.keys(bad)[0]), expect.stringMatching(cause)]]);
+    expect(Object.entries(fields)).toEqual([
+      [expect.stringContaining(Object.keys(bad)[0]), expect.stringMatching(cause)],
+    ]);
   });
 
   it('hold the ticket to an amount that is lowered later', async () => {
     const owner = await api.signUp();
     const project = await listFree(owner, DETAILS);
-    expect((await edit(owner, project, { amountSought: 20_000 })).body.fields).toHaveProperty('minimumTicket');
+    expect((await edit(owner, project, { amountSought: 20_000 })).body.fields).toHaveProperty(
+      'minimumTicket',
+    );
     expect((await read(owner, project)).amountSought).toBe(FIELDS.amountSought);
   });
 
@@ -126,7 +143,9 @@ it('Browse filters by sector, country and ticket, and never compares currencies'
     'ticket=50000&currency=EUR': [ai, solar, plain],
   };
   for (const [query, projects] of Object.entries(expected))
-    expect(await idsAt(reader, `/projects?ownerId=${owner.id}&${query}`), query).toEqual(projects.map(({ id }) => id));
+    expect(await idsAt(reader, `/projects?ownerId=${owner.id}&${query}`), query).toEqual(
+      projects.map(({ id }) => id),
+    );
   expect((await bodyOf(reader.get('/projects?ticket=5000'), 400)).fields).toHaveProperty('currency');
 });
 
@@ -185,7 +204,11 @@ describe('what goes live', () => {
     await edit(owner, project, { ...laterChanges, isPublic: false });
     await settle(owner, payment, 'paid');
 
-    expect(await read(reader, project)).toMatchObject({ ...FIELDS, logoUrl: approvedLogo.url, publicUrl: null });
+    expect(await read(reader, project)).toMatchObject({
+      ...FIELDS,
+      logoUrl: approvedLogo.url,
+      publicUrl: null,
+    });
     expect(await idsAt(reader, '/projects?q=half')).toEqual([]);
     const live = await read(owner, project);
     expect(live).toMatchObject({ state: 'active', deckAccess: 'on-request', revision: 3 });
@@ -214,7 +237,9 @@ describe('one mailbox', () => {
     const members = [];
     for (const email of addresses) members.push(await api.signUp({ email }));
     const drafts = await Promise.all(members.map((member) => draft(member)));
-    const answers = await Promise.all(members.map((member, at) => member.post(`/projects/${drafts[at].id}/publish`)));
+    const answers = await Promise.all(
+      members.map((member, at) => member.post(`/projects/${drafts[at].id}/publish`)),
+    );
     expect(answers.map(({ status }) => status).sort()).toEqual([200, 402, 402, 402]);
 
     const refused = members[answers.findIndex(({ status }) => status === 402)];

@@ -8,7 +8,8 @@ import { bodyOf, DETAILS, draft, edit, FIELDS, listFree, removeAsModerator, send
 
 const api = useTestApi();
 
-const BROWSER = 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_5 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Version/18.5 Mobile/15E148 Safari/604.1';
+const BROWSER =
+  'Mozilla/5.0 (iPhone; CPU iPhone OS 18_5 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Version/18.5 Mobile/15E148 Safari/604.1';
 
 const pageOf = ({ id }) => api.stranger.get(`/p/${id}`);
 const cardOf = ({ id }) => api.stranger.get(`/p/${id}/card.jpg`);
@@ -70,7 +71,10 @@ describe('the public page', () => {
     const liveCard = (await cardOf(runOut.project).expect(200)).body;
     await closed.owner.post(`/projects/${closed.project.id}/close`, { reason: 'funded' }).expect(200);
     api.travel(30 * DAY);
-    for (const [{ project }, why] of [[closed, ': Funded.'], [runOut, 'This listing ended on']]) {
+    for (const [{ project }, why] of [
+      [closed, ': Funded.'],
+      [runOut, 'This listing ended on'],
+    ]) {
       const { text } = await pageOf(project).expect(200);
       for (const shown of [FIELDS.title, 'Maja Holm', why]) expect(text).toContain(shown);
       expect(text).not.toMatch(/tide does|no diesel|Paid pilots|Rui Matos|tidal\.example|Portugal|contact=1/);
@@ -114,7 +118,9 @@ describe('the public page', () => {
       await pageOf(project).set('User-Agent', agent).expect(200);
     await pageOf(project).set({ 'User-Agent': BROWSER, 'Sec-Purpose': 'prefetch' }).expect(200);
     await cardOf(project).set('User-Agent', BROWSER).expect(200);
-    expect(JSON.stringify(await bodyOf(owner.get(`/projects/${project.id}/report`)))).toMatch(/[vV]isits":2\b/);
+    expect(JSON.stringify(await bodyOf(owner.get(`/projects/${project.id}/report`)))).toMatch(
+      /[vV]isits":2\b/,
+    );
   });
 });
 

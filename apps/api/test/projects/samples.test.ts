@@ -12,7 +12,10 @@ it('shows the sample member labelled projects, and leaves the free slot to try',
   expect(items.map(({ owner }) => owner.isSample)).toEqual(Array(13).fill(true));
   expect(await idsAt(member, '/projects?industry=energy&region=europe')).toHaveLength(5);
   expect(await idsAt(member, '/feed?kind=project&industry=energy&region=europe')).toHaveLength(5);
-  const full = await read(member, items.find(({ title }) => title.includes('dairy farms')));
+  const full = await read(
+    member,
+    items.find(({ title }) => title.includes('dairy farms')),
+  );
   expect(full).toMatchObject({ sector: 'batteries', logoUrl: expect.any(String), deck: { status: 'open' } });
   expect(String((await getDeck(member, full).expect(200)).body)).toContain(full.title);
   await api.stranger.get(new URL(full.publicUrl).pathname).expect(200);

@@ -5,7 +5,7 @@ import { attachDevice, dataOf, encode, newChatter, openDirect, openGroup } from 
 import { listDeal, submit } from '../deals/dealers';
 import { followedMember } from '../federation/scene';
 import { comment, itemsOf, upload, write } from '../posts/writing';
-import { bodyOf, draft, listFree, pay, payLater } from '../projects/founders';
+import { bodyOf, draft, listFree, pay, payLater, pdfOf, sendDeck } from '../projects/founders';
 
 const succeeded = ({ ok, text }) => expect(ok, text).toBe(true);
 
@@ -80,6 +80,9 @@ export async function busyMember(api) {
   );
 
   const unpublished = await draft(member, { title: secret });
+  await sendDeck(member, project, pdfOf(secret), `${secret}.pdf`).expect(succeeded);
+  await sendDeck(friend, friendsProject).expect(succeeded);
+  await member.post(`/projects/${friendsProject.id}/deck/requests`).expect(succeeded);
   const ownIds = {
     post: post.id,
     reply: reply.id,

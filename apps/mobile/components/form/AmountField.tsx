@@ -70,16 +70,18 @@ export function AmountField({ currency, onChangeCurrency, ...field }: AmountFiel
           {...field}
         />
       </View>
-      {onChangeCurrency && <View style={isLargeText ? layout.row : styles.currency}>
-        <Chip
-          dropdown
-          label={currency}
-          aria-label={t('common.amount.currencyIs', { code: currency })}
-          onPress={() =>
-            openSheet(t('common.amount.currency'), <CurrencyChoice {...{ currency, onChangeCurrency }} />)
-          }
-        />
-      </View>}
+      {onChangeCurrency && (
+        <View style={isLargeText ? layout.row : styles.currency}>
+          <Chip
+            dropdown
+            label={currency}
+            aria-label={t('common.amount.currencyIs', { code: currency })}
+            onPress={() =>
+              openSheet(t('common.amount.currency'), <CurrencyChoice {...{ currency, onChangeCurrency }} />)
+            }
+          />
+        </View>
+      )}
     </View>
   );
 }

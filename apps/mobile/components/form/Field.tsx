@@ -59,7 +59,17 @@ export interface FieldProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function Field({ label, hideLabel, hint, error, limit, password, toolbar, style, ...input }: FieldProps) {
+export function Field({
+  label,
+  hideLabel,
+  hint,
+  error,
+  limit,
+  password,
+  toolbar,
+  style,
+  ...input
+}: FieldProps) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
@@ -71,7 +81,14 @@ export function Field({ label, hideLabel, hint, error, limit, password, toolbar,
           {label}
         </Text>
       )}
-      <View style={[styles.box, Boolean(toolbar) && styles.withToolbar, isFocused && styles.focused, Boolean(error) && styles.refused]}>
+      <View
+        style={[
+          styles.box,
+          Boolean(toolbar) && styles.withToolbar,
+          isFocused && styles.focused,
+          Boolean(error) && styles.refused,
+        ]}
+      >
         <Input
           aria-label={label}
           aria-invalid={Boolean(error)}

@@ -70,6 +70,8 @@ export const projects = {
       'on-request': 'Members ask, and you allow each one.',
       members: 'Any member can read it, and you see who did.',
     },
+    review: 'Read the deck as a moderator',
+    reviewHint: 'Only while a report on this project is open. It is logged.',
     choose: 'Choose a PDF',
     replace: 'Replace',
     remove: 'Remove deck',
@@ -98,7 +100,8 @@ export const projects = {
     facets: { industry: 'Industry', region: 'Region', stage: 'Stage', need: 'Need', ticket: 'Ticket' },
     several: '{{first}} +{{count}}',
     ticketLabel: 'The most that you would invest',
-    ticketHint: 'Hides the rounds whose minimum ticket is higher. Those in another currency, or with no minimum, stay.',
+    ticketHint:
+      'Hides the rounds whose minimum ticket is higher. Those in another currency, or with no minimum, stay.',
     ticketUpTo: 'Up to {{amount}}',
     show: 'Show results',
     noMatch: 'No projects match',
@@ -170,8 +173,7 @@ export const projects = {
     editTitle: 'Edit project',
     titleHint: 'Say what it does and for whom, in plain words.',
     titleExample: 'Heat storage for small breweries',
-    summaryHint:
-      'The problem, your solution, and what the money buys.',
+    summaryHint: 'The problem, your solution, and what the money buys.',
     stageHint:
       'Idea: nothing built yet. MVP: first users. Revenue: paying customers. Growth: scaling what works.',
     amountLabel: 'Amount sought (optional)',
@@ -223,7 +225,8 @@ export const projects = {
     },
     on: 'On',
     off: 'Off',
-    paymentPending: 'The version that you paid for goes live when the payment clears. Changes made now are kept for you to review.',
+    paymentPending:
+      'The version that you paid for goes live when the payment clears. Changes made now are kept for you to review.',
     notDeleted: '“{{title}}” was changed on another device, so it was not deleted.',
     preview: 'Preview',
     saveChanges: 'Save changes',
@@ -244,7 +247,8 @@ export const projects = {
     inFeed: 'In the feed',
     onPage: 'On its page',
     publish: 'Publish',
-    changed: 'Another device changed {{fields}}. This preview is the new version: read it before you publish.',
+    changed:
+      'Another device changed {{fields}}. This preview is the new version: read it before you publish.',
     changedBeforeRelisting: 'Another device changed this project. Read it before you re-list it.',
     missing: 'Investors will look for {{parts}}. You can publish without.',
     add: 'Add',

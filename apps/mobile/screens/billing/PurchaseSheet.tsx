@@ -3,7 +3,12 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PublishOffer } from '@investor-network/contract/listing-figures';
-import { EDIT_CONFLICT, LISTING_DAYS, projectRoutes, type OwnProject } from '@investor-network/contract/projects';
+import {
+  EDIT_CONFLICT,
+  LISTING_DAYS,
+  projectRoutes,
+  type OwnProject,
+} from '@investor-network/contract/projects';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
@@ -38,7 +43,13 @@ export function PurchaseSheet({ visible, ...props }: PurchaseSheetProps) {
   return visible && <OpenSheet {...props} />;
 }
 
-function OpenSheet({ project, onClose, onOutdated, onPublished, children }: Omit<PurchaseSheetProps, 'visible'>) {
+function OpenSheet({
+  project,
+  onClose,
+  onOutdated,
+  onPublished,
+  children,
+}: Omit<PurchaseSheetProps, 'visible'>) {
   const { t } = useTranslation();
   const [kind] = useState<ListingKind>(project.publishedAt ? 'relist' : 'new');
   const opening = useOpenStore();

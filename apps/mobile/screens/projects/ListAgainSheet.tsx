@@ -23,7 +23,13 @@ export function ListAgainSheet({ project, onClose }: { project: OwnProject; onCl
     toast.info(t('projects.preview.changedBeforeRelisting'));
   };
   return (
-    <PurchaseSheet visible project={project} onClose={onClose} onOutdated={onOutdated} onPublished={onPublished}>
+    <PurchaseSheet
+      visible
+      project={project}
+      onClose={onClose}
+      onOutdated={onOutdated}
+      onPublished={onPublished}
+    >
       <UnsentChanges project={project} onLeave={onClose} />
       {project.figures && (
         <>

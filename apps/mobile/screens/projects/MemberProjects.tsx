@@ -24,7 +24,12 @@ export function MemberProjects({ member }: { member: Profile }) {
     <View style={styles.section}>
       <SectionLabel>{t('projects.live')}</SectionLabel>
       {items?.map((project) => (
-        <Touchable key={project.id} role="link" onPress={() => openPath(`/projects/${project.id}`)} style={styles.project}>
+        <Touchable
+          key={project.id}
+          role="link"
+          onPress={() => openPath(`/projects/${project.id}`)}
+          style={styles.project}
+        >
           <ProjectSummary project={project} />
         </Touchable>
       ))}

@@ -18,7 +18,10 @@ export function ProjectLogo({ project, size = 'small' }: ProjectLogoProps) {
   const { letter, color } = monogramOf(project);
   const ground = project.logoUrl ? 'white' : colors[color];
   return (
-    <View aria-hidden style={[styles.tile, { width: side, height: side, borderRadius: side / 5, backgroundColor: ground }]}>
+    <View
+      aria-hidden
+      style={[styles.tile, { width: side, height: side, borderRadius: side / 5, backgroundColor: ground }]}
+    >
       {project.logoUrl ? (
         <Image
           source={serverUrl(project.logoUrl)}
@@ -28,7 +31,11 @@ export function ProjectLogo({ project, size = 'small' }: ProjectLogoProps) {
           style={StyleSheet.absoluteFill}
         />
       ) : (
-        <Text tone="page" maxFontSizeMultiplier={1} style={[styles.letter, { fontSize: side / 2, lineHeight: side * 0.7 }]}>
+        <Text
+          tone="page"
+          maxFontSizeMultiplier={1}
+          style={[styles.letter, { fontSize: side / 2, lineHeight: side * 0.7 }]}
+        >
           {letter}
         </Text>
       )}

@@ -23,7 +23,12 @@ export function timeLeft(expiresAt: string) {
   return days < 1 ? t('feed.project.lastDay') : t('feed.project.daysLeft', { count: Math.round(days) });
 }
 
-export const tagsOf = ({ industry, sector, region, country }: Pick<Listing, 'industry' | 'sector' | 'region' | 'country'>) =>
+export const tagsOf = ({
+  industry,
+  sector,
+  region,
+  country,
+}: Pick<Listing, 'industry' | 'sector' | 'region' | 'country'>) =>
   withParents({
     industries: industry ? [industry] : [],
     sectors: sector ? [sector] : [],
@@ -32,10 +37,15 @@ export const tagsOf = ({ industry, sector, region, country }: Pick<Listing, 'ind
   });
 
 /** "40% committed". Rounded down, so that only a full round reads as full. */
-export function committedShare({ amountSought, amountCommitted }: Pick<ProjectCard, 'amountSought' | 'amountCommitted'>) {
+export function committedShare({
+  amountSought,
+  amountCommitted,
+}: Pick<ProjectCard, 'amountSought' | 'amountCommitted'>) {
   if (!amountSought || !amountCommitted) return null;
   if (amountCommitted > amountSought) return t('projects.listing.oversubscribed');
-  return t('projects.listing.committedShare', { percent: Math.floor((100 * amountCommitted) / amountSought) || '<1' });
+  return t('projects.listing.committedShare', {
+    percent: Math.floor((100 * amountCommitted) / amountSought) || '<1',
+  });
 }
 
 /** "40% committed · MVP · Seeks co-founder, advisor" */
@@ -45,7 +55,11 @@ function termsOf(card: ProjectCard) {
     .filter((need) => need !== 'investor' || !card.amountSought)
     .map((need) => labelOf('need', need).toLowerCase())
     .join(', ');
-  return [committedShare(card), labelOf('stage', card.stage), sought && t('feed.project.seeks', { needs: sought })]
+  return [
+    committedShare(card),
+    labelOf('stage', card.stage),
+    sought && t('feed.project.seeks', { needs: sought }),
+  ]
     .filter(Boolean)
     .join(' · ');
 }

@@ -28,11 +28,7 @@ export function PublishedScreen({ route: { params }, navigation }: ScreenProps<'
       footer={
         isLive && (
           <>
-            <Button
-              icon="ios-share"
-              label={t('common.share')}
-              onPress={() => shareProject(project)}
-            />
+            <Button icon="ios-share" label={t('common.share')} onPress={() => shareProject(project)} />
             <Button
               kind="outline"
               label={t('projects.published.view')}

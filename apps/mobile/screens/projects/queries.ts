@@ -61,7 +61,8 @@ export const projectQuery = (id: string) =>
     meta: { saved: true },
   });
 
-export const refreshProject = (id: string) => queryClient.invalidateQueries({ queryKey: projectQuery(id).queryKey });
+export const refreshProject = (id: string) =>
+  queryClient.invalidateQueries({ queryKey: projectQuery(id).queryKey });
 
 export const refreshProjects = () => queryClient.invalidateQueries({ queryKey: [PROJECTS_KEY] });
 

@@ -10,7 +10,8 @@ import { Text } from '@/components/Text';
 import { share } from '@/services/links';
 import { changeProject, projectQuery } from './queries';
 
-const shareLinkOf = ({ id, title, publicUrl }: OwnProject | LiveProject) => share(publicUrl ?? `/projects/${id}`, title);
+const shareLinkOf = ({ id, title, publicUrl }: OwnProject | LiveProject) =>
+  share(publicUrl ?? `/projects/${id}`, title);
 
 function PublicPageOffer({ opened }: { opened: OwnProject }) {
   const { data } = useQuery(projectQuery(opened.id));
@@ -52,6 +53,7 @@ function PublicPageOffer({ opened }: { opened: OwnProject }) {
 
 /** Hands out the public page's link. An owner whose page is off is offered its switch first. */
 export function shareProject(project: OwnProject | LiveProject) {
-  if (project.isOwn && !project.publicUrl) openSheet(t('projects.share.title'), <PublicPageOffer opened={project} />);
+  if (project.isOwn && !project.publicUrl)
+    openSheet(t('projects.share.title'), <PublicPageOffer opened={project} />);
   else shareLinkOf(project);
 }

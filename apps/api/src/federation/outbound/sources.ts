@@ -91,7 +91,9 @@ export class Sources {
     const isOver = stateAt(project, this.clock.now()) !== 'active';
     const html =
       paragraphHtml({ text: project.title, bold: true }) +
-      (isOver ? paragraphHtml({ text: 'This listing has ended.' }) : listingNoteHtml(project, project.expiresAt, this.addresses.origin + publicPathOf(id)));
+      (isOver
+        ? paragraphHtml({ text: 'This listing has ended.' })
+        : listingNoteHtml(project, project.expiresAt, this.addresses.origin + publicPathOf(id)));
     return { memberId: project.ownerId, threadId: id, content: { html, images: [] }, isOver };
   }
 }

@@ -11,6 +11,7 @@ import { AccountData } from '../../members/account-data';
 import { memberRowsSql, visibleToSql } from '../../members/member-sql';
 import { MembersService } from '../../members/members.service';
 import { NoticesService } from '../../notices/notices.service';
+import { ReportsService } from '../../reports/reports.service';
 import { ProjectRecords } from '../project-records';
 import { VisitedProjects } from '../visited-projects';
 import { DeckFiles, type OpenedDeck } from './deck-files';
@@ -31,6 +32,7 @@ export class DeckReaders implements OnModuleInit {
     private readonly decks: DeckFiles,
     private readonly members: MembersService,
     private readonly notices: NoticesService,
+    private readonly reports: ReportsService,
     private readonly sockets: Sockets,
     private readonly accountData: AccountData,
     private readonly clock: Clock,
@@ -66,6 +68,16 @@ export class DeckReaders implements OnModuleInit {
          first_read_at = coalesce(deck_readers.first_read_at, $3), last_read_at = $3`,
       [projectId, caller.id, this.clock.now()],
     );
+    return this.decks.open(projectId);
+  }
+
+  /** A deck is private from moderators too, until its project is reported. The founder is not told. */
+  async openReported(projectId: string): Promise<OpenedDeck> {
+    if (!(await this.reports.isOpenOn('project', projectId)))
+      throw forbidden(
+        'A moderator can read a deck only while a report on its project is open',
+        'not_reported',
+      );
     return this.decks.open(projectId);
   }
 

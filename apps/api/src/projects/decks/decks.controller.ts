@@ -1,6 +1,7 @@
 import { deckRoutes } from '@investor-network/contract/decks';
 import { Controller, Res, StreamableFile } from '@nestjs/common';
 import type { Response } from 'express';
+import { Logged } from '../../common/audit/logged';
 import { HOUR } from '../../common/clock';
 import { RateLimit } from '../../common/rate-limits';
 import { Route, type Input } from '../../common/route';
@@ -39,6 +40,12 @@ export class DecksController {
     @Res({ passthrough: true }) response: Response,
   ) {
     return asDownload(await this.readers.open(caller, params.id), response);
+  }
+
+  @Route(deckRoutes.review)
+  @Logged('Read a reported deck', (_, { params }) => `/projects/${String(params.id)}`, { usesNetwork: true })
+  async review({ params }: Input<typeof deckRoutes.review>, @Res({ passthrough: true }) response: Response) {
+    return asDownload(await this.readers.openReported(params.id), response);
   }
 
   @Route(deckRoutes.remove)

@@ -14,8 +14,8 @@ import {
 import { teamWith } from '@investor-network/contract/projects';
 import { escapeHtml as text, formatDay, markdownHtml } from '../../common/html';
 import type { Settings } from '../../common/settings';
-import { LINK_PREVIEW_SIZE, previewVersionOf } from './draw-link-preview';
 import { PAGE_STYLE } from './page-style';
+import { LINK_PREVIEW_SIZE, previewVersionOf } from './preview-content';
 import { publicListingOf, type PublicListing } from './public-listing';
 import type { PublicProject } from './public-projects';
 import { publicPathOf } from './public-url';
@@ -27,10 +27,13 @@ type Site = Pick<Settings, 'publicUrl' | 'appLink'>;
 const LOCK_ICON =
   '<svg width="20" height="20" viewBox="0 0 20 20" fill="none" stroke="currentColor" stroke-width="1.5" aria-hidden="true"><rect x="4" y="8.5" width="12" height="9" rx="1.5"/><path d="M6.5 8.5V6a3.5 3.5 0 0 1 7 0v2.5M10 12v2"/></svg>';
 
-const section = (title: string, content: string) => content && `<section><h2>${title}</h2>${content}</section>`;
+const section = (title: string, content: string) =>
+  content && `<section><h2>${title}</h2>${content}</section>`;
 
 const tiles = (kind: string, items: string[]) =>
-  items.length > 0 ? `<ul class="tiles">${items.map((item) => `<li class="${kind}">${item}</li>`).join('')}</ul>` : '';
+  items.length > 0
+    ? `<ul class="tiles">${items.map((item) => `<li class="${kind}">${item}</li>`).join('')}</ul>`
+    : '';
 
 function heading(project: { id: string; title: string; logoUrl: string | null }, note = ''): string {
   const { letter, color } = monogramOf(project);
@@ -96,7 +99,9 @@ function previewTags(site: Site, project: PublicProject, description: string): s
   };
   return [
     `<meta name="description" content="${text(description)}">`,
-    ...Object.entries(properties).map(([name, value]) => `<meta property="${name}" content="${text(value)}">`),
+    ...Object.entries(properties).map(
+      ([name, value]) => `<meta property="${name}" content="${text(value)}">`,
+    ),
     '<meta name="twitter:card" content="summary_large_image">',
   ].join('\n');
 }
@@ -107,12 +112,16 @@ function livePage(site: Site, project: PublicProject): string {
   const { id, owner, industry, region } = project;
   const listing = publicListingOf(project);
   const { title, oneLiner, summary, imageUrls } = listing;
-  const figures = listing.traction.map(({ value, label }) => `<b>${text(value)}</b><small>${text(label)}</small>`);
+  const figures = listing.traction.map(
+    ({ value, label }) => `<b>${text(value)}</b><small>${text(label)}</small>`,
+  );
   const pictures = imageUrls.map(
-    (url, index) => `<a href="${url}"><img src="${url}" loading="lazy" alt="Picture ${index + 1} of ${imageUrls.length}"></a>`,
+    (url, index) =>
+      `<a href="${url}"><img src="${url}" loading="lazy" alt="Picture ${index + 1} of ${imageUrls.length}"></a>`,
   );
   const links = listing.links.map(
-    (link) => `<a class="row" href="${text(link)}" rel="nofollow noopener noreferrer ugc">${text(excerpt(linkLabel(link), 60))}</a>`,
+    (link) =>
+      `<a class="row" href="${text(link)}" rel="nofollow noopener noreferrer ugc">${text(excerpt(linkLabel(link), 60))}</a>`,
   );
   return page(site, {
     title,
@@ -148,7 +157,11 @@ function endedPage(site: Site, project: PublicProject): string {
   return page(site, {
     title: card.title,
     head: previewTags(site, project, ending),
-    content: [heading({ ...card, id: project.id }), `<p class="note">${ending}</p>`, teamHtml(project.owner, [])],
+    content: [
+      heading({ ...card, id: project.id }),
+      `<p class="note">${ending}</p>`,
+      teamHtml(project.owner, []),
+    ],
     action: browseAction(site),
   });
 }
@@ -160,6 +173,9 @@ export const projectPage = (site: Site, project: PublicProject) =>
 export const missingPage = (site: Site) =>
   page(site, {
     title: 'Not available',
-    content: ['<h1>This page is not available</h1>', '<p>Its owner may have turned it off, or the link may be cut short.</p>'],
+    content: [
+      '<h1>This page is not available</h1>',
+      '<p>Its owner may have turned it off, or the link may be cut short.</p>',
+    ],
     action: browseAction(site),
   });

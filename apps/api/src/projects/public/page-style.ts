@@ -10,7 +10,9 @@ const FACES = [
 );
 
 /** The module path of each font file that the page links to, by its name. */
-export const PAGE_FONTS = new Map(FACES.map(({ source, file }) => [file, `@fontsource/${source}/files/${file}`]));
+export const PAGE_FONTS = new Map(
+  FACES.map(({ source, file }) => [file, `@fontsource/${source}/files/${file}`]),
+);
 
 const fontFaces = FACES.map(
   ({ family, weight, file }) =>

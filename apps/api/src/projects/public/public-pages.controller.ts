@@ -57,7 +57,11 @@ export class PublicPagesController {
     if (!project) throw notFound('page');
     const image = await this.previews.of(project);
     response
-      .set({ ...NOT_INDEXED, 'Cache-Control': 'public, max-age=300', 'Cross-Origin-Resource-Policy': 'cross-origin' })
+      .set({
+        ...NOT_INDEXED,
+        'Cache-Control': 'public, max-age=300',
+        'Cross-Origin-Resource-Policy': 'cross-origin',
+      })
       .type('jpeg')
       .send(image);
   }

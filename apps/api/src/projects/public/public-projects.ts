@@ -33,7 +33,9 @@ export class PublicProjects {
     const text = `SELECT ${this.records.columnsSql('p')}, ${memberSummarySql('m')} AS owner
       FROM projects p JOIN ${memberRowsSql} m ON m.id = p.owner_id WHERE p.id = $1 AND m.is_visible`;
     const row = await this.database.first<PublicProject>({ name: 'public-project', text }, [id]);
-    return row && hasPublicPage(row) ? { ...row, isLive: stateAt(row, this.clock.now()) === 'active' } : undefined;
+    return row && hasPublicPage(row)
+      ? { ...row, isLive: stateAt(row, this.clock.now()) === 'active' }
+      : undefined;
   }
 
   /** Only a number is kept, for each listing period. */

@@ -4,8 +4,10 @@ import type { SamplePerson } from '../../members/sample-members';
 /** `chart` is drawn as the listing's picture. */
 type Details = Partial<DraftFields> & { chart?: number[] };
 
-const figures = (byLabel: Record<string, string>) => Object.entries(byLabel).map(([label, value]) => ({ value, label }));
-const people = (byName: Record<string, string>) => Object.entries(byName).map(([name, role]) => ({ name, role }));
+const figures = (byLabel: Record<string, string>) =>
+  Object.entries(byLabel).map(([label, value]) => ({ value, label }));
+const people = (byName: Record<string, string>) =>
+  Object.entries(byName).map(([name, role]) => ({ name, role }));
 
 /** The optional parts of each sample project, by its owner. */
 export const SAMPLE_DETAILS: Partial<Record<SamplePerson, Details>> = {
@@ -14,7 +16,10 @@ export const SAMPLE_DETAILS: Partial<Record<SamplePerson, Details>> = {
     sector: 'medtech',
     country: 'KE',
     traction: figures({ 'Fridges leased': '140', 'Paid on time': '96%' }),
-    team: people({ 'Amara Okonjo': 'Founder · ran vaccine supply for a county', 'Brian Otieno': 'Refrigeration engineer' }),
+    team: people({
+      'Amara Okonjo': 'Founder · ran vaccine supply for a county',
+      'Brian Otieno': 'Refrigeration engineer',
+    }),
   },
   diego: {
     oneLiner: 'Truckers are paid on the day of delivery, and not sixty days later.',
@@ -35,7 +40,10 @@ export const SAMPLE_DETAILS: Partial<Record<SamplePerson, Details>> = {
     minimumTicket: 50_000,
     amountCommitted: 900_000,
     traction: figures({ 'Paying farms': '11', 'Sales a month': '€19K', 'Packs on option': '300' }),
-    team: people({ 'Lukas Brandner': 'CEO · built depots for electric buses', 'Femke de Wit': 'CTO · battery diagnostics' }),
+    team: people({
+      'Lukas Brandner': 'CEO · built depots for electric buses',
+      'Femke de Wit': 'CTO · battery diagnostics',
+    }),
     chart: [1, 2, 2, 4, 5, 7, 9, 11],
     deckAccess: 'members',
     isPublic: true,
@@ -114,8 +122,15 @@ export const SAMPLE_DETAILS: Partial<Record<SamplePerson, Details>> = {
     instrument: 'convertible-note',
     minimumTicket: 25_000,
     amountCommitted: 300_000,
-    traction: figures({ 'Sites running': '3', 'On the waiting list': '40', 'Rent to a baker, a month': '€210' }),
-    team: people({ 'Claire Dumont': 'Founder', 'Jakob Leitner': 'Heating engineer · ten years in flue design' }),
+    traction: figures({
+      'Sites running': '3',
+      'On the waiting list': '40',
+      'Rent to a baker, a month': '€210',
+    }),
+    team: people({
+      'Claire Dumont': 'Founder',
+      'Jakob Leitner': 'Heating engineer · ten years in flue design',
+    }),
     isPublic: true,
   },
 };

@@ -3,6 +3,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { DAY } from '../../common/clock';
+import { ImageProcess } from '../../common/image-process';
 import { SampleContent } from '../../common/sample-content';
 import { SAMPLE_PEOPLE, SampleMembers } from '../../members/sample-members';
 import { drawChart } from '../../posts/sample/draw-chart';
@@ -11,9 +12,10 @@ import { DeckFiles } from '../decks/deck-files';
 import { ListingFigures } from '../listing-figures';
 import { Listings } from '../listings';
 import { ProjectEditing } from '../project-editing';
-import { drawLogo, writeDeck } from './sample-files';
+import type drawSampleLogo from './draw-sample-logo.worker';
 import { SAMPLE_DETAILS } from './sample-details';
 import { SAMPLE_PROJECTS } from './sample-projects';
+import { writeDeck } from './write-deck';
 
 const VISITORS = 5;
 
@@ -26,6 +28,7 @@ export class SampleListings implements OnModuleInit {
     private readonly editing: ProjectEditing,
     private readonly listings: Listings,
     private readonly uploads: UploadsService,
+    private readonly images: ImageProcess,
     private readonly decks: DeckFiles,
     private readonly figures: ListingFigures,
   ) {}
@@ -44,7 +47,9 @@ export class SampleListings implements OnModuleInit {
         ...details,
         website: `https://${owner}.example/`,
         // Some have none, to show what stands in for a logo.
-        logoId: fields.amountSought ? await store(await drawLogo(position)) : null,
+        logoId: fields.amountSought
+          ? await store(await this.images.run<typeof drawSampleLogo>('draw-sample-logo', position))
+          : null,
         imageIds: chart ? [await store(await drawChart(chart))] : [],
       });
       if (fields.amountSought) await this.addDeck(ownerId, id, fields);
@@ -59,7 +64,11 @@ export class SampleListings implements OnModuleInit {
     }
   }
 
-  private async addDeck(ownerId: string, id: string, pitch: { title: string; summary: string }): Promise<void> {
+  private async addDeck(
+    ownerId: string,
+    id: string,
+    pitch: { title: string; summary: string },
+  ): Promise<void> {
     const folder = await mkdtemp(join(tmpdir(), 'sample-deck-'));
     const [path, content] = [join(folder, 'deck.pdf'), writeDeck(pitch)];
     try {

@@ -33,12 +33,14 @@ export function Toolbar({ onFormat, headings, onAddImages, canAddImages }: Toolb
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.buttons}
       >
-        {onAddImages && <IconButton
-          icon="add-photo-alternate"
-          label={t('posts.composer.addImages')}
-          disabled={!canAddImages}
-          onPress={onAddImages}
-        />}
+        {onAddImages && (
+          <IconButton
+            icon="add-photo-alternate"
+            label={t('posts.composer.addImages')}
+            disabled={!canAddImages}
+            onPress={onAddImages}
+          />
+        )}
         {ICONS.filter(([format]) => headings || format !== 'heading').map(([format, icon]) => (
           <IconButton
             key={format}

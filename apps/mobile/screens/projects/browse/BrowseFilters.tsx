@@ -44,7 +44,9 @@ function FacetSheet({ facet, chosen, onApply, onClose }: SheetProps) {
   const inputs: Record<Facet, ReactNode> = {
     industry: <TagPicker family="industry" {...bound('industry')} />,
     region: <TagPicker family="region" {...bound('region')} />,
-    stage: <MultipleChoice label={title} hideLabel options={optionsOf('stage', STAGES)} {...bound('stage')} />,
+    stage: (
+      <MultipleChoice label={title} hideLabel options={optionsOf('stage', STAGES)} {...bound('stage')} />
+    ),
     need: <MultipleChoice label={title} hideLabel options={optionsOf('need', NEEDS)} {...bound('need')} />,
     ticket: (
       <>
@@ -90,7 +92,9 @@ export function BrowseFilters({ filter, onChange }: BrowseFiltersProps) {
     region: choiceLabels('region', region),
     stage: stage.map((id) => labelOf('stage', id)),
     need: need.map((id) => labelOf('need', id)),
-    ticket: ticket ? [t('projects.browse.ticketUpTo', { amount: formatCompactAmount(ticket.amount, ticket.currency) })] : [],
+    ticket: ticket
+      ? [t('projects.browse.ticketUpTo', { amount: formatCompactAmount(ticket.amount, ticket.currency) })]
+      : [],
   };
   const apply = (choices: BrowseChoices) => {
     const params = paramsOf(choices);
@@ -102,7 +106,8 @@ export function BrowseFilters({ filter, onChange }: BrowseFiltersProps) {
       <ChipBar>
         {FACETS.map((facet) => {
           const [first, ...others] = labels[facet];
-          const several = first && others.length > 0 && t('projects.browse.several', { first, count: others.length });
+          const several =
+            first && others.length > 0 && t('projects.browse.several', { first, count: others.length });
           return (
             <Chip
               key={facet}
@@ -114,7 +119,9 @@ export function BrowseFilters({ filter, onChange }: BrowseFiltersProps) {
           );
         })}
       </ChipBar>
-      {opened && <FacetSheet facet={opened} chosen={chosen} onApply={apply} onClose={() => setOpened(undefined)} />}
+      {opened && (
+        <FacetSheet facet={opened} chosen={chosen} onApply={apply} onClose={() => setOpened(undefined)} />
+      )}
     </>
   );
 }

@@ -10,7 +10,16 @@ import {
 } from '@investor-network/contract/vocabulary';
 import { wholeParents } from '@/components/tags/families';
 
-const FILTER_NAMES = ['industry', 'sector', 'region', 'country', 'stage', 'need', 'ticket', 'currency'] as const;
+const FILTER_NAMES = [
+  'industry',
+  'sector',
+  'region',
+  'country',
+  'stage',
+  'need',
+  'ticket',
+  'currency',
+] as const;
 
 /** As in the link and the request: `industry=energy,climate`. */
 export type BrowseFilter = Partial<Record<(typeof FILTER_NAMES)[number] | 'q', string>>;
@@ -21,7 +30,8 @@ export const listParam = (ids: string[]) => ids.join(',') || undefined;
 
 /** A filter as the pickers hold it. What a link has that the app does not know is left out. */
 export function choicesIn(filter: BrowseFilter) {
-  const known = <Id extends string>(ids: readonly Id[], param = '') => ids.filter((id) => param.split(',').includes(id));
+  const known = <Id extends string>(ids: readonly Id[], param = '') =>
+    ids.filter((id) => param.split(',').includes(id));
   const { industries, sectors, regions, countries } = withParents({
     industries: known(INDUSTRIES, filter.industry),
     sectors: known(SECTORS, filter.sector),

@@ -45,14 +45,19 @@ export function DeckField({ editor }: { editor: Editor }) {
       {upload && !upload.error ? (
         <View style={layout.panel}>
           <Point icon="upload">
-            {t('projects.deck.sending', { name: upload.file.name, percent: Math.round(100 * upload.progress) })}
+            {t('projects.deck.sending', {
+              name: upload.file.name,
+              percent: Math.round(100 * upload.progress),
+            })}
           </Point>
           <ProgressBar label={t('projects.deck.progress')} share={upload.progress} />
           <Button compact kind="quiet" label={t('common.cancel')} onPress={upload.cancel} />
         </View>
       ) : (
         <View style={layout.stack}>
-          {upload && <ErrorBanner error={upload.error} onRetry={() => uploadDeck(id, upload.file, storeDraft)} />}
+          {upload && (
+            <ErrorBanner error={upload.error} onRetry={() => uploadDeck(id, upload.file, storeDraft)} />
+          )}
           <View style={layout.wrap}>
             <Button
               compact
@@ -63,7 +68,11 @@ export function DeckField({ editor }: { editor: Editor }) {
             />
             {deck && <Button compact kind="quiet" label={t('projects.deck.remove')} onPress={askToRemove} />}
           </View>
-          <FieldNote hint={t(isDraft ? 'projects.deck.hint' : 'projects.deck.hintListed', { megabytes: DECK_MEGABYTES })} />
+          <FieldNote
+            hint={t(isDraft ? 'projects.deck.hint' : 'projects.deck.hintListed', {
+              megabytes: DECK_MEGABYTES,
+            })}
+          />
         </View>
       )}
       <SingleChoice

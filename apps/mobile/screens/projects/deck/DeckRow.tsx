@@ -48,7 +48,7 @@ function ReadableRow({ id, fileName, note }: { id: string; fileName: string; not
   const { t } = useTranslation();
   const [progress, setProgress] = useState(0);
   const reading = useMutation({
-    mutationFn: () => saveDeck(id, fileName, setProgress),
+    mutationFn: () => saveDeck(deckRoutes.read, id, fileName, setProgress),
     onMutate: () => setProgress(0),
     // The right to read may have ended since the screen was loaded.
     onError: () => void refreshProject(id),
@@ -88,7 +88,10 @@ export function DeckRow({ project, deck }: { project: LiveProject; deck: Offered
     onSettled: () => refreshProject(id),
   });
   const ask = () => asking.mutate();
-  const note = t(`projects.deck.status.${deck.status}`, { name: owner.displayName, size: formatSize(deck.bytes) });
+  const note = t(`projects.deck.status.${deck.status}`, {
+    name: owner.displayName,
+    size: formatSize(deck.bytes),
+  });
   if (deck.status === 'open' || deck.status === 'allowed')
     return <ReadableRow id={id} fileName={`${title}.pdf`} note={note} />;
   return (
@@ -97,7 +100,13 @@ export function DeckRow({ project, deck }: { project: LiveProject; deck: Offered
       note={note}
       action={
         deck.status === 'locked' && (
-          <Button compact kind="outline" label={t('projects.deck.ask')} busy={asking.isPending} onPress={ask} />
+          <Button
+            compact
+            kind="outline"
+            label={t('projects.deck.ask')}
+            busy={asking.isPending}
+            onPress={ask}
+          />
         )
       }
       below={<ErrorBanner error={asking.error} onRetry={ask} />}
@@ -105,7 +114,15 @@ export function DeckRow({ project, deck }: { project: LiveProject; deck: Offered
   );
 }
 
-export function OwnDeckRow({ id, deck, access }: { id: string; deck: OwnDeck; access: DraftFields['deckAccess'] }) {
+export function OwnDeckRow({
+  id,
+  deck,
+  access,
+}: {
+  id: string;
+  deck: OwnDeck;
+  access: DraftFields['deckAccess'];
+}) {
   const { t } = useTranslation();
   return <ReadableRow id={id} fileName={deck.name} note={t(`projects.deck.accessHint.${access}`)} />;
 }

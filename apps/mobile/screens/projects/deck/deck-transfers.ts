@@ -32,7 +32,8 @@ export async function chooseDeck(): Promise<DocumentPickerAsset | undefined> {
 export async function uploadDeck(id: string, file: DocumentPickerAsset, prepare: () => Promise<unknown>) {
   const request = new AbortController();
   const show = (upload: Pick<DeckUpload, 'progress' | 'error'> | undefined) => {
-    if (!request.signal.aborted) deckUploads.set({ ...deckUploads.get(), [id]: upload && { ...upload, file, cancel } });
+    if (!request.signal.aborted)
+      deckUploads.set({ ...deckUploads.get(), [id]: upload && { ...upload, file, cancel } });
   };
   function cancel() {
     show(undefined);
@@ -63,12 +64,17 @@ export async function uploadDeck(id: string, file: DocumentPickerAsset, prepare:
 }
 
 /** Hands the deck to the member: a download in a browser, and the share sheet with its viewers on a phone. */
-export async function saveDeck(id: string, name: string, onProgress: (share: number) => void): Promise<void> {
-  const content = await call(deckRoutes.read, {
+export async function saveDeck(
+  route: typeof deckRoutes.read | typeof deckRoutes.review,
+  id: string,
+  name: string,
+  onProgress?: (share: number) => void,
+): Promise<void> {
+  const content = await call(route, {
     params: { id },
     responseType: 'arraybuffer',
     timeout: TRANSFER_TIME,
-    onDownloadProgress: ({ progress = 0 }) => onProgress(progress),
+    onDownloadProgress: ({ progress = 0 }) => onProgress?.(progress),
   });
   await saveFile(name, new Uint8Array(content as ArrayBuffer), PDF);
 }

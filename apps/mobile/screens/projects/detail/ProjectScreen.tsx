@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { deckRoutes } from '@investor-network/contract/decks';
 import type { OwnProject, ProjectDetail } from '@investor-network/contract/projects';
 import { IconButton } from '@/components/Button';
 import { Header } from '@/components/Header';
@@ -9,9 +10,12 @@ import { safetyMenuItems } from '@/components/safety';
 import { Screen } from '@/components/Screen';
 import { openSheet } from '@/components/Sheet';
 import { QueryView } from '@/components/states';
+import { toast } from '@/components/toast';
+import { useMe } from '@/context/me';
 import { openPath } from '@/navigation/open';
 import type { ScreenProps } from '@/navigation/routes';
 import { SaveButton } from '@/screens/feed/ReactionButtons';
+import { saveDeck } from '../deck/deck-transfers';
 import { projectQuery } from '../queries';
 import { shareProject } from '../share-project';
 import { useDeleteProject } from '../use-delete-project';
@@ -23,6 +27,7 @@ export function ProjectScreen({ route: { params }, navigation }: ScreenProps<'Pr
   const { t } = useTranslation();
   const { id } = params;
   const query = useQuery(projectQuery(id));
+  const { isModerator } = useMe();
   const askToDelete = useDeleteProject();
 
   const ownItems = (project: OwnProject): Parameters<typeof openMenu>[0]['items'] => [
@@ -36,7 +41,12 @@ export function ProjectScreen({ route: { params }, navigation }: ScreenProps<'Pr
       icon: 'event-busy',
       onPress: () => openSheet(t('projects.detail.closeTitle'), <CloseEarly id={id} />),
     },
-    { label: t('common.delete'), icon: 'delete-outline', danger: true, onPress: () => askToDelete(id, project) },
+    {
+      label: t('common.delete'),
+      icon: 'delete-outline',
+      danger: true,
+      onPress: () => askToDelete(id, project),
+    },
   ];
   const showMenu = (project: ProjectDetail) =>
     openMenu({
@@ -47,6 +57,14 @@ export function ProjectScreen({ route: { params }, navigation }: ScreenProps<'Pr
           icon: 'auto-awesome',
           onPress: () => openPath(`/assistant/new?projectId=${id}`),
         },
+        isModerator &&
+          !project.isOwn &&
+          (project.state === 'expired' || project.deck) && {
+            label: t('projects.deck.review'),
+            hint: t('projects.deck.reviewHint'),
+            icon: 'picture-as-pdf',
+            onPress: () => saveDeck(deckRoutes.review, id, `${project.title}.pdf`).catch(toast.error),
+          },
         ...(project.isOwn
           ? ownItems(project)
           : safetyMenuItems({ targetType: 'project', targetId: id }, project.owner, () =>
@@ -86,7 +104,9 @@ export function ProjectScreen({ route: { params }, navigation }: ScreenProps<'Pr
           if (project.isOwn) return <OwnProjectView project={project} />;
           if (project.state === 'expired') return <EndedProjectView project={project} />;
           const forgetContact = () => navigation.setParams({ contact: undefined });
-          return <LiveProjectView project={project} onAutoContact={params.contact ? forgetContact : undefined} />;
+          return (
+            <LiveProjectView project={project} onAutoContact={params.contact ? forgetContact : undefined} />
+          );
         }}
       </QueryView>
     </Screen>

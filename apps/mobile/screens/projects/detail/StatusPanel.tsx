@@ -58,7 +58,12 @@ export function StatusPanel({ project }: { project: OwnProject }) {
 function TimeUsed({ period }: { period: PeriodFigures }) {
   const [now] = useState(Date.now);
   const start = Date.parse(period.startedAt);
-  return <ProgressBar label={t('projects.status.progress')} share={(now - start) / (Date.parse(period.endsAt) - start)} />;
+  return (
+    <ProgressBar
+      label={t('projects.status.progress')}
+      share={(now - start) / (Date.parse(period.endsAt) - start)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ head: { justifyContent: 'space-between' } });

@@ -55,7 +55,11 @@ export function LiveProjectView({ project, onAutoContact }: LiveProps) {
       </ScrollBody>
       <Footer>
         <ErrorBanner error={contact.error} />
-        <Button label={t('projects.detail.contact')} busy={contact.isPending} onPress={() => contact.mutate()} />
+        <Button
+          label={t('projects.detail.contact')}
+          busy={contact.isPending}
+          onPress={() => contact.mutate()}
+        />
       </Footer>
     </>
   );
@@ -74,7 +78,11 @@ export function EndedProjectView({ project }: { project: EndedProject }) {
       <ListingHeading project={project} />
       <Banner inset icon="history" message={ending} />
       <OwnerRow owner={project.owner} />
-      <Button kind="outline" label={t('projects.detail.browseLive')} onPress={() => openTab('Projects', { page: 'browse' })} />
+      <Button
+        kind="outline"
+        label={t('projects.detail.browseLive')}
+        onPress={() => openTab('Projects', { page: 'browse' })}
+      />
     </ScrollBody>
   );
 }

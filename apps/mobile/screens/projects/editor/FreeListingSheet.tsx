@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { PublishOffer } from '@investor-network/contract/listing-figures';
 import type { PublishableFields } from '@investor-network/contract/project-fields';
-import { EDIT_CONFLICT, LISTING_DAYS, projectRoutes, type OwnProject } from '@investor-network/contract/projects';
+import {
+  EDIT_CONFLICT,
+  LISTING_DAYS,
+  projectRoutes,
+  type OwnProject,
+} from '@investor-network/contract/projects';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
@@ -38,7 +43,8 @@ export function FreeListingSheet({
 }: FreeListingProps) {
   const { t } = useTranslation();
   const publish = useMutation({
-    mutationFn: () => call(projectRoutes.publish, { params: { id: project.id }, body: { revision: project.revision } }),
+    mutationFn: () =>
+      call(projectRoutes.publish, { params: { id: project.id }, body: { revision: project.revision } }),
     onSuccess: onPublished,
     onError(error) {
       if (hasStatus(error, 402)) onOfferChanged();

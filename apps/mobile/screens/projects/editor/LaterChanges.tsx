@@ -10,7 +10,8 @@ import { Point } from '@/components/Point';
 import { changeProject } from '../queries';
 import { fieldLabels } from './field-words';
 
-export const laterChangesIn = ({ laterChanges }: OwnProject) => Object.keys(laterChanges ?? {}) as FieldName[];
+export const laterChangesIn = ({ laterChanges }: OwnProject) =>
+  Object.keys(laterChanges ?? {}) as FieldName[];
 
 /** What was changed while a payment was pending did not go live with it. This offers it back. */
 export function LaterChanges({ project, onRestore }: { project: OwnProject; onRestore: () => void }) {
@@ -24,7 +25,13 @@ export function LaterChanges({ project, onRestore }: { project: OwnProject; onRe
       </Point>
       <View style={layout.wrap}>
         <Button compact kind="outline" label={t('projects.unsent.restore')} onPress={onRestore} />
-        <Button compact kind="quiet" label={t('drafts.discard')} busy={forget.isPending} onPress={() => forget.mutate()} />
+        <Button
+          compact
+          kind="quiet"
+          label={t('drafts.discard')}
+          busy={forget.isPending}
+          onPress={() => forget.mutate()}
+        />
       </View>
       <ErrorBanner error={forget.error} />
     </View>

@@ -58,7 +58,10 @@ export function ProjectEditor({ id, stored }: { id: string; stored: OwnProject |
       scroll
       header={
         <>
-          <Header title={t(isDraft ? 'projects.editor.newTitle' : 'projects.editor.editTitle')} actions={remove} />
+          <Header
+            title={t(isDraft ? 'projects.editor.newTitle' : 'projects.editor.editTitle')}
+            actions={remove}
+          />
           {edit.isGone && <GoneBanner editor={editor} />}
           <ConflictSheet conflicts={conflicts} onResolve={editor.resolve} />
         </>
@@ -78,8 +81,12 @@ export function ProjectEditor({ id, stored }: { id: string; stored: OwnProject |
       }
     >
       {!isDraft && <RestoredNotice fields={editor.restored.map(fieldLabel)} onDiscard={editor.discard} />}
-      {stored && !edit.hasLaterChanges && <LaterChanges project={stored} onRestore={editor.takeLaterChanges} />}
-      {stored?.paymentPending && <Banner inset icon="schedule" message={t('projects.editor.paymentPending')} />}
+      {stored && !edit.hasLaterChanges && (
+        <LaterChanges project={stored} onRestore={editor.takeLaterChanges} />
+      )}
+      {stored?.paymentPending && (
+        <Banner inset icon="schedule" message={t('projects.editor.paymentPending')} />
+      )}
       <ProjectFields editor={editor} />
     </Screen>
   );

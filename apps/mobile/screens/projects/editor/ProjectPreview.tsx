@@ -67,7 +67,10 @@ export function ProjectPreview({ editor, fields, onEdit }: PreviewProps) {
             actions={<IconButton icon="edit" label={t('common.edit')} onPress={onEdit} />}
           />
           {changedElsewhere.length > 0 && (
-            <Banner icon="devices" message={t('projects.preview.changed', { fields: fieldLabels(changedElsewhere) })} />
+            <Banner
+              icon="devices"
+              message={t('projects.preview.changed', { fields: fieldLabels(changedElsewhere) })}
+            />
           )}
         </>
       }
@@ -88,7 +91,11 @@ export function ProjectPreview({ editor, fields, onEdit }: PreviewProps) {
       )}
       <SectionLabel>{t('projects.preview.inFeed')}</SectionLabel>
       <View style={styles.row}>
-        <ProjectRow isPreview project={{ ...cardOf(fields), id, expiresAt, saved: false }} tags={tagsOf(fields)} />
+        <ProjectRow
+          isPreview
+          project={{ ...cardOf(fields), id, expiresAt, saved: false }}
+          tags={tagsOf(fields)}
+        />
       </View>
       <SectionLabel>{t('projects.preview.onPage')}</SectionLabel>
       <ListingView

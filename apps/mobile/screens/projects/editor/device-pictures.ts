@@ -12,7 +12,8 @@ const PREFIX = 'device-';
 
 const isOnDevice = (id: string) => id.startsWith(PREFIX);
 
-export const devicePicturesIn = ({ logoId, imageIds }: ProjectForm) => [logoId ?? '', ...imageIds].filter(isOnDevice);
+export const devicePicturesIn = ({ logoId, imageIds }: ProjectForm) =>
+  [logoId ?? '', ...imageIds].filter(isOnDevice);
 
 export async function choosePictures(limit: number): Promise<string[]> {
   return Promise.all(
@@ -24,12 +25,14 @@ export async function choosePictures(limit: number): Promise<string[]> {
   );
 }
 
-export const pictureUri = async (id: string) => (isOnDevice(id) ? keptImageUri(id) : serverUrl(uploadPath(id)));
+export const pictureUri = async (id: string) =>
+  isOnDevice(id) ? keptImageUri(id) : serverUrl(uploadPath(id));
 
 /** Gives the upload's id. */
 export async function uploadPicture(id: string): Promise<string> {
   const uri = await keptImageUri(id);
-  if (!uri) throw new ApiError({ statusCode: 400, code: 'image_lost', message: t('posts.composer.imageLost') });
+  if (!uri)
+    throw new ApiError({ statusCode: 400, code: 'image_lost', message: t('posts.composer.imageLost') });
   return (await uploadImage({ uri })).id;
 }
 

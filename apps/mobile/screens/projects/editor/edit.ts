@@ -64,7 +64,8 @@ function fieldsIn(form: ProjectForm): Record<FieldName, unknown> {
 }
 
 /** The fields that the server does not have as they are here. */
-export const unsentFields = ({ form, base }: Edit): FieldName[] => changedFields(fieldsIn(form), draftFieldsOf(base as DraftFields));
+export const unsentFields = ({ form, base }: Edit): FieldName[] =>
+  changedFields(fieldsIn(form), draftFieldsOf(base as DraftFields));
 
 export const isSaved = (edit: Edit) =>
   !edit.unanswered && !edit.isDeleted && !edit.hasLaterChanges && unsentFields(edit).length === 0;
@@ -74,7 +75,8 @@ export function rebased(edit: Edit, project: OwnProject): Edit {
   const theirs = draftFieldsOf(project);
   const { unanswered = {} } = edit;
   const arrived = FIELD_NAMES.filter((name) => name in unanswered && isEqual(unanswered[name], theirs[name]));
-  const known = project.revision === edit.revision ? theirs : { ...edit.base, ...pickFields(theirs, arrived) };
+  const known =
+    project.revision === edit.revision ? theirs : { ...edit.base, ...pickFields(theirs, arrived) };
   const base = draftFieldsOf(known as DraftFields);
 
   const ours = fieldsIn(edit.form);
@@ -85,7 +87,9 @@ export function rebased(edit: Edit, project: OwnProject): Edit {
   const disputed: FieldName[] = [
     ...(edit.conflicts ?? []),
     ...mergeFields(base, ours, theirs).conflicts,
-    ...(splitsMoney(changedHere, changedThere) || splitsMoney(changedThere, changedHere) ? ['currency' as const] : []),
+    ...(splitsMoney(changedHere, changedThere) || splitsMoney(changedThere, changedHere)
+      ? ['currency' as const]
+      : []),
   ];
   const conflicts = changedFields(ours, theirs).filter((name) => disputed.includes(name));
   const taken = changedThere.filter((name) => !changedHere.includes(name) && !conflicts.includes(name));

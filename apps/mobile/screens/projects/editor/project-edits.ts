@@ -21,7 +21,8 @@ const MOST_TRIES = 4;
 
 const isRefusedAs = (error: unknown, code: string) => error instanceof ApiError && error.code === code;
 const isGone = (error: unknown) => hasStatus(error, 404) || hasStatus(error, 410);
-const isPassing = (error: unknown) => isUnreachable(error) || (error instanceof ApiError && error.status >= 500);
+const isPassing = (error: unknown) =>
+  isUnreachable(error) || (error instanceof ApiError && error.status >= 500);
 
 /** One member's project edits: kept on the device at every keystroke, until the server has them. */
 class ProjectEdits {
@@ -61,7 +62,9 @@ class ProjectEdits {
   /** Takes in a version that the app has read, unless the edit is already on it or on a later one. */
   follow(project: OwnProject): Promise<void> {
     return this.serverQueue(() =>
-      this.change(project.id, (edit) => (project.revision > (edit.revision ?? 0) ? rebased(edit, project) : edit)),
+      this.change(project.id, (edit) =>
+        project.revision > (edit.revision ?? 0) ? rebased(edit, project) : edit,
+      ),
     );
   }
 
@@ -98,7 +101,8 @@ class ProjectEdits {
   /** Sends again what failed for a reason that passes. */
   async retryDrafts(): Promise<void> {
     if (this.serverQueue.activeCount > 0) return;
-    for (const [id, failure] of Object.entries(this.failures.get())) if (isPassing(failure)) await this.sendDraft(id);
+    for (const [id, failure] of Object.entries(this.failures.get()))
+      if (isPassing(failure)) await this.sendDraft(id);
   }
 
   /** Waits for a save that is under way, which would otherwise bring the project back. A draft can go offline too. */

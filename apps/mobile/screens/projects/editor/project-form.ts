@@ -15,7 +15,8 @@ import {
 export const AMOUNTS = ['amountSought', 'minimumTicket', 'amountCommitted'] as const;
 
 /** The editor's fields. Amounts stay as they were typed, and a picture's id may be one of `device-pictures`. */
-export type ProjectForm = Omit<DraftFields, (typeof AMOUNTS)[number]> & Record<(typeof AMOUNTS)[number], string>;
+export type ProjectForm = Omit<DraftFields, (typeof AMOUNTS)[number]> &
+  Record<(typeof AMOUNTS)[number], string>;
 
 export type FieldErrors = Partial<Record<FieldName, string>>;
 
@@ -38,7 +39,11 @@ export function formOf(project: DraftFields): ProjectForm {
 
 export const blankForm = (currency: string) => formOf(blankFields(currency));
 
-function readField(schema: z.ZodObject, form: ProjectForm, name: FieldName): { value?: unknown; error?: string } {
+function readField(
+  schema: z.ZodObject,
+  form: ProjectForm,
+  name: FieldName,
+): { value?: unknown; error?: string } {
   if (name === 'amountCommitted' && form[name].trim() === '0') return { value: null };
   if (name === 'amountSought' || name === 'minimumTicket' || name === 'amountCommitted') {
     const { amount, problem } = parseAmount(form[name], form.currency);

@@ -33,7 +33,11 @@ async function readRounds(filter: Record<string, string>, signal: AbortSignal) {
 }
 
 /** Who else has raised in the listing's sector, or else its industry, by the news. Nothing while there are none. */
-export function RecentRounds({ listing: { sector, industry } }: { listing: Pick<Listing, 'sector' | 'industry'> }) {
+export function RecentRounds({
+  listing: { sector, industry },
+}: {
+  listing: Pick<Listing, 'sector' | 'industry'>;
+}) {
   const { t } = useTranslation();
   const filter = { ...(sector ? { sector } : industry && { industry }), topic: 'funding' };
   const { data: rounds = [] } = useQuery({
@@ -48,17 +52,29 @@ export function RecentRounds({ listing: { sector, industry } }: { listing: Pick<
   return (
     <Section title={t('projects.listing.rounds', { name })}>
       {rounds.map(({ id, company, amount, currency, round, source, publishedAt }) => (
-        <Touchable key={id} role="link" onPress={() => openPath(`/news/${id}`)} style={[layout.row, styles.row]}>
+        <Touchable
+          key={id}
+          role="link"
+          onPress={() => openPath(`/news/${id}`)}
+          style={[layout.row, styles.row]}
+        >
           <View style={layout.fill}>
             <Text variant="name">{company}</Text>
             <Text variant="caption" tone="faint">
               {[round && labelOf('round', round), source, longAge(publishedAt)].filter(Boolean).join(' · ')}
             </Text>
           </View>
-          {amount !== null && currency !== null && <Text variant="name">{formatCompactAmount(amount, currency)}</Text>}
+          {amount !== null && currency !== null && (
+            <Text variant="name">{formatCompactAmount(amount, currency)}</Text>
+          )}
         </Touchable>
       ))}
-      <Button compact kind="quiet" label={t('projects.listing.moreRounds')} onPress={() => openTab('Feed', filter)} />
+      <Button
+        compact
+        kind="quiet"
+        label={t('projects.listing.moreRounds')}
+        onPress={() => openTab('Feed', filter)}
+      />
     </Section>
   );
 }

@@ -109,7 +109,12 @@ export function Links({ links }: { links: string[] }) {
     <Section title={t('projects.fields.links')}>
       <View>
         {[...new Set(links)].map((link) => (
-          <Touchable key={link} role="link" onPress={() => openExternalLink(link)} style={[layout.row, styles.row]}>
+          <Touchable
+            key={link}
+            role="link"
+            onPress={() => openExternalLink(link)}
+            style={[layout.row, styles.row]}
+          >
             <Icon name="link" size="medium" tone="faint" />
             <Text tone="link" numberOfLines={1} style={layout.shrink}>
               {linkLabel(link)}
@@ -126,6 +131,11 @@ const styles = StyleSheet.create({
   figures: { flexDirection: isLargeText ? 'column' : 'row', gap: space.sm },
   figure: { ...(!isLargeText && { flex: 1, minWidth: 0 }), gap: 2, padding: space.md },
   needs: { rowGap: space.sm },
-  need: { paddingHorizontal: 14, paddingVertical: space.sm, borderRadius: radii.chip, backgroundColor: colors.raised },
+  need: {
+    paddingHorizontal: 14,
+    paddingVertical: space.sm,
+    borderRadius: radii.chip,
+    backgroundColor: colors.raised,
+  },
   row: { minHeight: sizes.target, gap: space.md },
 });

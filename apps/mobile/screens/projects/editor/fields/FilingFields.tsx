@@ -19,7 +19,11 @@ const inSector = (sector: Sector) => ({ sector, industry: industryOf(sector) });
 function inCountry(form: ProjectForm, country: Country): Partial<ProjectForm> {
   const currency = CURRENCY_OF[country] ?? '';
   const takesCurrency = CURRENCIES.includes(currency) && AMOUNTS.every((name) => form[name].trim() === '');
-  return { country, region: form.region === 'global' ? 'global' : regionOf(country), ...(takesCurrency && { currency }) };
+  return {
+    country,
+    region: form.region === 'global' ? 'global' : regionOf(country),
+    ...(takesCurrency && { currency }),
+  };
 }
 
 /** The sector and country that the text points to, where none is chosen and they fit the industry and region. */
@@ -37,7 +41,8 @@ export function useSuggestedFiling({ form, change }: Editor) {
   const names = [sector && labelOf('sector', sector), country && labelOf('country', country)].filter(Boolean);
   return {
     label: t('projects.editor.useSuggested', { names: names.join(' · ') }),
-    onPress: () => change((now) => ({ ...(sector && inSector(sector)), ...(country && inCountry(now, country)) })),
+    onPress: () =>
+      change((now) => ({ ...(sector && inSector(sector)), ...(country && inCountry(now, country)) })),
   };
 }
 
@@ -62,7 +67,10 @@ export function FilingFields({ editor: { form, errors, change } }: { editor: Edi
         optional
         label={fieldLabel('country')}
         error={errors.country}
-        value={{ parents: listOf(form.country ? regionOf(form.country) : form.region), children: listOf(form.country) }}
+        value={{
+          parents: listOf(form.country ? regionOf(form.country) : form.region),
+          children: listOf(form.country),
+        }}
         onChange={({ parents: [region = form.region], children: [country] }) =>
           change((now) => (country ? inCountry(now, country) : { region, country: null }))
         }

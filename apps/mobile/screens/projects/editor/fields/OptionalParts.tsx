@@ -89,7 +89,9 @@ const PARTS: { part: Part; fields: FieldName[]; Fields: ComponentType<PartProps>
 function contentsOf({ form, stored }: Editor, part: Part, fields: FieldName[]): string {
   if (part === 'deck') return stored?.deck?.name ?? '';
   const named = (name: FieldName, words: string) =>
-    name === 'minimumTicket' || name === 'amountCommitted' ? `${fieldLabel(name)} ${words}` : linkLabel(words);
+    name === 'minimumTicket' || name === 'amountCommitted'
+      ? `${fieldLabel(name)} ${words}`
+      : linkLabel(words);
   return fields
     .flatMap((name) =>
       fieldInWords(form, name)

@@ -24,7 +24,11 @@ interface PicturesProps {
 }
 
 function Thumbnail({ id }: { id: string }) {
-  const { data: uri } = useQuery({ queryKey: ['draft-image', id], queryFn: () => pictureUri(id), staleTime: Infinity });
+  const { data: uri } = useQuery({
+    queryKey: ['draft-image', id],
+    queryFn: () => pictureUri(id),
+    staleTime: Infinity,
+  });
   return <Image source={uri} accessibilityLabel="" style={styles.image} />;
 }
 
@@ -44,7 +48,12 @@ function Pictures({ label, addLabel, nameOf, ids, max, onChange }: PicturesProps
           icon: 'first-page',
           onPress: () => onChange((now) => (now.includes(id) ? [id, ...others(now)] : now)),
         },
-        { label: t('projects.editor.removePicture'), icon: 'delete-outline', danger: true, onPress: () => onChange(others) },
+        {
+          label: t('projects.editor.removePicture'),
+          icon: 'delete-outline',
+          danger: true,
+          onPress: () => onChange(others),
+        },
       ],
     });
   };
@@ -55,7 +64,12 @@ function Pictures({ label, addLabel, nameOf, ids, max, onChange }: PicturesProps
       </Text>
       <View style={[layout.wrap, styles.tiles]}>
         {ids.map((id, position) => (
-          <Touchable key={id} aria-label={nameOf(position + 1)} onPress={() => showMenu(id, position)} style={styles.tile}>
+          <Touchable
+            key={id}
+            aria-label={nameOf(position + 1)}
+            onPress={() => showMenu(id, position)}
+            style={styles.tile}
+          >
             <Thumbnail id={id} />
           </Touchable>
         ))}
@@ -97,8 +111,19 @@ export function PictureFields({ editor: { form, change } }: { editor: Editor }) 
 const styles = StyleSheet.create({
   field: { gap: 6 },
   tiles: { rowGap: space.sm },
-  tile: { width: sizes.avatar.large, height: sizes.avatar.large, borderRadius: radii.box, overflow: 'hidden' },
-  add: { alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderStyle: 'dashed', borderColor: colors.edge },
+  tile: {
+    width: sizes.avatar.large,
+    height: sizes.avatar.large,
+    borderRadius: radii.box,
+    overflow: 'hidden',
+  },
+  add: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.edge,
+  },
   // The ground that the server gives a transparent picture.
   image: { flex: 1, backgroundColor: 'white' },
 });

@@ -61,7 +61,11 @@ export function ProjectFields({ editor }: { editor: Editor }) {
         collapseAfter={7}
       />
       <SingleChoice {...choice('region')} onChange={chooseRegion} options={optionsOf('region', REGIONS)} />
-      <SingleChoice {...choice('stage')} options={optionsOf('stage', STAGES)} hint={t('projects.editor.stageHint')} />
+      <SingleChoice
+        {...choice('stage')}
+        options={optionsOf('stage', STAGES)}
+        hint={t('projects.editor.stageHint')}
+      />
       <MultipleChoice {...choice('needs')} options={optionsOf('need', NEEDS)} />
       <AmountField
         {...text('amountSought')}

@@ -28,7 +28,16 @@ interface RowsProps<Key extends string> {
 }
 
 /** A short list that keeps its order. It always shows a row to type in. */
-function Rows<Key extends string>({ rows, onChange, columns, max, nameOf, addLabel, hint, error }: RowsProps<Key>) {
+function Rows<Key extends string>({
+  rows,
+  onChange,
+  columns,
+  max,
+  nameOf,
+  addLabel,
+  hint,
+  error,
+}: RowsProps<Key>) {
   const { t } = useTranslation();
   const blank = Object.fromEntries(columns.map(({ key }) => [key, ''])) as Record<Key, string>;
   const shown = rows.length > 0 ? rows : [blank];
@@ -84,7 +93,13 @@ function Rows<Key extends string>({ rows, onChange, columns, max, nameOf, addLab
       <FieldNote error={error} hint={hint} />
       {shown.length < max && (
         <View style={layout.wrap}>
-          <Button compact kind="outline" icon="add" label={addLabel} onPress={() => onChange([...shown, blank])} />
+          <Button
+            compact
+            kind="outline"
+            icon="add"
+            label={addLabel}
+            onPress={() => onChange([...shown, blank])}
+          />
         </View>
       )}
     </>
