@@ -48,6 +48,10 @@ export async function readEverything(filled) {
   const readings = {};
   for (const [name, paths] of Object.entries(pathsOf(filled)))
     for (const path of paths) readings[`${name} ${path}`] = await filled[name].api.get(path);
+  // The download's lists have no stated order.
+  for (const name of ['founder', 'investor'])
+    for (const list of Object.values(readings[`${name} /me/data`]).filter(Array.isArray))
+      list.sort((a, b) => String(a.id).localeCompare(String(b.id)));
   return readings;
 }
 
@@ -55,10 +59,15 @@ export async function readEverything(filled) {
 const DERIVED = [
   // The time of the download, and cursors, whose form is private to a release.
   /\.(madeAt|nextCursor)$/,
+  // A row's excerpt of the summary. The whole text is read from each project.
+  /\/projects\?.*\.summary$/,
+  // A count of the moment, which the download no longer holds. The views' own list is read too.
+  /\/me\/data\.views\.\d+\.newCount$/,
+  // News is tagged again after an upgrade.
+  /\/news\/.*\.(industries|regions|topics|reasons)$/,
 ];
 
-/** News is tagged again after an upgrade. */
-const NEWS_TAGS = ['industries', 'regions', 'topics', 'reasons'];
+const NEWS_TAGS = ['industries', 'regions', 'topics'];
 
 /** Lists what `before` has and `after` lacks or changes. `after` may have more fields. */
 export function losses(before, after, path = '') {

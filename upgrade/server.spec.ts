@@ -46,6 +46,10 @@ async function expectUsable(server, filled) {
   await founder.api.post(`/purchases/${payment.id}/settle`, { outcome: 'paid' });
   for (const { id, title, summary } of [closed, pending])
     expect(await investor.api.get(`/projects/${id}`)).toMatchObject({ state: 'active', title, summary });
+
+  await expect
+    .poll(async () => (await investor.api.get('/feed?country=DE&sector=solar')).items.map(({ id }) => id))
+    .toContain(stories.saved.id);
 }
 
 for (const release of RELEASES)
