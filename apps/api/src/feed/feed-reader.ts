@@ -9,6 +9,7 @@ import type { JsonText } from '../common/route';
 import { Database } from '../database/database';
 import { toTsQuery } from '../search/text-search';
 import { Arrivals } from './counts/arrivals';
+import type { CountedItem } from './counts/item-set';
 import { conditionIn, FeedScopes, filterIn, keysIn, type Scope } from './feed-scopes';
 import { itemJson, type ItemRow } from './pages/item-json';
 import { PAGE_STATEMENTS } from './pages/page-statements';
@@ -20,8 +21,19 @@ interface Rows {
   rows: ItemRow[];
 }
 
+/** Testing this many items against a filter costs less than asking the term index for many names in every period. */
+export const FEW_MENTIONS = 3000;
+
 const newestFirst = (one: Position, other: Position) =>
   other.at.getTime() - one.at.getTime() || Number(one.id < other.id) - Number(one.id > other.id);
+
+const idsOfPage = (items: CountedItem[], before: Position, limit: number) =>
+  items
+    .map(({ id, publishedAt }) => ({ id, at: new Date(publishedAt) }))
+    .filter((position) => newestFirst(before, position) < 0)
+    .sort(newestFirst)
+    .slice(0, limit)
+    .map(({ id }) => id);
 
 @Injectable()
 export class FeedReader {
@@ -59,30 +71,36 @@ export class FeedReader {
   /** One row more than the page holds, if there is one. */
   private async rowsOfPage(member: string, query: FeedQuery, scope: Scope): Promise<Rows> {
     const before = positionOf(query.cursor);
+    const keys = keysIn(scope);
+    const page = {
+      member,
+      limit: query.limit + 1,
+      before_time: before.at,
+      before_id: before.id,
+      name_keys: keys,
+    };
     const filter = filterFromQuery(query);
-    const limit = query.limit + 1;
-    const page = { member, limit, before_time: before.at, before_id: before.id, name_keys: keysIn(scope) };
-    const isList = query.scope !== 'saved' && query.since === undefined;
-    if (isList && scope.companies && isAlways(filterCondition(filterIn(scope, filter))))
-      return this.read(PAGE_STATEMENTS.naming, page);
-
     const condition = conditionIn(scope, filter);
     if (query.scope === 'saved')
       return this.read(PAGE_STATEMENTS.saved, { ...page, condition: toTsQuery(condition) });
-    if (query.since === undefined) {
-      const conditions = { condition: toTsQuery(condition), period_condition: periodCondition(condition) };
-      return this.read(PAGE_STATEMENTS.matching, { ...page, ...conditions });
+
+    if (query.since !== undefined) {
+      const arrived = await this.arrivals.for(member);
+      const ids = idsOfPage(arrived.since(query.since, condition), before, page.limit);
+      return { ...(await this.read(PAGE_STATEMENTS.byId, { ...page, ids })), marker: arrived.marker };
     }
 
-    const arrived = await this.arrivals.for(member);
-    const ids = arrived
-      .since(query.since, condition)
-      .map(({ id, publishedAt }) => ({ id, at: new Date(publishedAt) }))
-      .filter((position) => newestFirst(before, position) < 0)
-      .sort(newestFirst)
-      .slice(0, limit)
-      .map(({ id }) => id);
-    return { ...(await this.read(PAGE_STATEMENTS.byId, { ...page, ids })), marker: arrived.marker };
+    const chips = filterCondition(filterIn(scope, filter));
+    if (keys && (isAlways(chips) || (await this.areSeldomNamed(keys))))
+      return this.read(PAGE_STATEMENTS.naming, { ...page, condition: toTsQuery(chips) });
+
+    const conditions = { condition: toTsQuery(condition), period_condition: periodCondition(condition) };
+    return this.read(PAGE_STATEMENTS.matching, { ...page, ...conditions });
+  }
+
+  private async areSeldomNamed(keys: string[]): Promise<boolean> {
+    const sql = `SELECT FROM feed_names WHERE key = ANY($1) OFFSET ${FEW_MENTIONS} LIMIT 1`;
+    return !(await this.database.first(sql, [keys]));
   }
 
   private async read(statement: FeedStatement, given: Parameters): Promise<Rows> {

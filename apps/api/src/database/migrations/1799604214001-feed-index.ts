@@ -123,6 +123,7 @@ export class FeedIndex1799604214001 extends SqlMigration {
     CREATE INDEX feed_follows_by_member ON feed_follows (member_id);
     CREATE INDEX feed_follows_alerting ON feed_follows USING gin (keys) WITH (fastupdate = off) WHERE alert;
 
-    ANALYZE feed_items, feed_index;
+    -- Plans made for tables known to be empty would read them whole, however they grow.
+    DO $$ BEGIN IF EXISTS (SELECT FROM feed_items) THEN ANALYZE feed_items, feed_index; END IF; END $$;
   `;
 }

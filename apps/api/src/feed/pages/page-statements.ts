@@ -59,7 +59,7 @@ const NAMING = firstRows(`
       AND published_at <= :before_time AND ${BEFORE_CURSOR}
     ${NEWEST_FIRST}
   ) named
-  WHERE (SELECT ${IS_SHOWN} FROM feed_index WHERE id = named.id)`);
+  WHERE (SELECT terms @@ :condition AND ${IS_SHOWN} FROM feed_index WHERE id = named.id)`);
 
 const SAVED = firstRows(`
   SELECT saved_at, item_id FROM feed_saves
