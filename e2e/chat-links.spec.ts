@@ -39,7 +39,7 @@ test('Connect, Contact and Message all open the pair’s one room, naming the pr
   await button(page, 'Contact').click();
   await say(page, 'May I see the numbers?');
   await expect(bubble(owner, 'May I see the numbers?')).toContainText(`About the project${title}`);
-  expect((await founder.api.get(`/projects/${project.id}`)).figures.contacts).toBe(1);
+  await expect.poll(async () => (await founder.api.get(`/projects/${project.id}`)).figures.contacts).toBe(1);
   await say(page, 'Any day suits me.');
   await expect(bubble(owner, 'Any day suits me.')).not.toContainText(title);
   await bubble(owner, title).getByRole('link').click();

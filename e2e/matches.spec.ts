@@ -56,9 +56,13 @@ test('matches show score and reasons, and can be dismissed, restored and connect
   await expect(projectRow).toBeVisible();
   await expect(button(page, 'Dismiss Ximena Quiroga')).toBeHidden();
   await button(page, 'Connect with Lithium from spent brine').click();
-  await expect.poll(async () => (await founder.api.get(`/projects/${project.id}`)).figures.contacts).toBe(1);
-  await openAs(investor, '/projects?page=matches');
-  await expect(projectRow).toContainText('Connected');
+  await expect(page).toHaveURL(/\/chats\//);
+  await founder.api.patch(`/projects/${project.id}`, {
+    oneLiner: 'Battery grade, with no ponds.',
+    revision: project.revision,
+  });
+  await button(page, 'Back').click();
+  await expect(projectRow).toContainText(/Battery grade, with no ponds.*Connected/);
 });
 
 test('an empty list fills when the profile changes, and stays readable offline', async ({
@@ -74,8 +78,14 @@ test('an empty list fills when the profile changes, and stays readable offline',
   await expectAccessible(page);
 
   await button(page, 'Edit profile').click();
-  await page.getByRole('checkbox', { name: /^Travel/ }).click();
-  await page.getByRole('checkbox', { name: 'Middle East' }).click();
+  for (const [field, choice] of [
+    [/^Industries/, /^Travel/],
+    [/^Regions/, /^Middle East/],
+  ]) {
+    await button(page, field).click();
+    await page.getByRole('checkbox', { name: choice }).click();
+    await button(page, 'Done').click();
+  }
   await button(page, 'Save').click();
   await expect(rowOf(page, 'Farid Mansour')).toContainText('45% match');
 

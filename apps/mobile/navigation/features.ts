@@ -8,6 +8,7 @@ import { chats } from '@/screens/chats/feature';
 import { deals } from '@/screens/deals/feature';
 import { federation } from '@/screens/federation/feature';
 import { feed } from '@/screens/feed/feature';
+import { investors } from '@/screens/investors/feature';
 import { matches } from '@/screens/matches/feature';
 import { moderation } from '@/screens/moderation/feature';
 import { newsSources } from '@/screens/news-sources/feature';
@@ -23,6 +24,7 @@ export const FEATURES: Feature[] = [
   feed,
   posts,
   projects,
+  investors,
   matches,
   deals,
   chats,

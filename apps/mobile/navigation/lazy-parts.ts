@@ -10,6 +10,7 @@ export * as chats from '@/screens/chats/lazy';
 export * as deals from '@/screens/deals/lazy';
 export * as federation from '@/screens/federation/lazy';
 export * as feed from '@/screens/feed/lazy';
+export * as investors from '@/screens/investors/lazy';
 export * as moderation from '@/screens/moderation/lazy';
 export * as newsSources from '@/screens/news-sources/lazy';
 export * as posts from '@/screens/posts/lazy';

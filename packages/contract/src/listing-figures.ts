@@ -2,9 +2,6 @@ import { z } from 'zod';
 import { instantSchema } from './fields';
 import { roleSchema } from './vocabulary';
 
-/** Counts of followers below this are hidden. */
-export const SMALLEST_AUDIENCE = 5;
-
 const totalsSchema = z.object({ viewers: z.int(), saves: z.int(), contacts: z.int() });
 
 /** One listing period and what it brought. The owner is never counted, and nobody is named. */
@@ -26,8 +23,6 @@ export const publishOfferSchema = z.object({
   endsAt: instantSchema,
   /** The investors whom it fits. Null for a small group. */
   fit: z.int().nullable(),
-  /** Other members who follow its industry and region. `null` stands for a small count. */
-  followers: z.object({ members: z.int().nullable(), investors: z.int().nullable() }),
 });
 
 export type PeriodFigures = z.infer<typeof periodFiguresSchema>;

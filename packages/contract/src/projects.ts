@@ -64,7 +64,7 @@ const browseQuerySchema = pageQuerySchema
     q: blankable(lineOfText('The search', PROJECT_LIMITS.search)),
     ownerId: blankable(idSchema),
     /** Only those that fit the caller, who must be an investor. */
-    fits: blankable(z.stringbool('fits must be true or false')),
+    fits: z.stringbool('fits must be true or false').optional(),
   })
   .refine(({ ticket, currency }) => !ticket || currency, {
     error: 'Send the currency of the ticket too',

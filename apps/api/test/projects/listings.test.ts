@@ -61,18 +61,20 @@ describe('the free slot', () => {
     await listFree(await api.signUp({ email: 'ada@members.example' }));
   });
 
-  it('is offered with its end and its followers, small counts hidden', async () => {
+  it('is offered with its end and the investors whom it fits, small counts hidden', async () => {
     const follower = { industries: ['education'], regions: ['africa'] };
     const owner = await api.signUp(follower);
     const project = await draft(owner, { industry: 'education', region: 'africa' });
     for (let count = 0; count < 4; count++) await api.signUp(follower);
     const earliest = api.now().getTime() + 30 * DAY;
     const offer = await offerFor(owner, project);
-    expect(offer).toMatchObject({ funding: 'free', followers: { members: null, investors: null } });
+    expect(offer).toMatchObject({ funding: 'free', fit: null });
     expect(Date.parse(offer.endsAt)).toBeGreaterThanOrEqual(earliest);
     expect(Date.parse(offer.endsAt)).toBeLessThanOrEqual(api.now().getTime() + 30 * DAY);
     await api.signUp({ ...follower, role: 'analyst' });
-    expect((await offerFor(owner, project)).followers).toEqual({ members: 5, investors: null });
+    expect((await offerFor(owner, project)).fit).toBeNull();
+    await api.signUp(follower);
+    expect((await offerFor(owner, project)).fit).toBe(5);
   });
 });
 

@@ -10,6 +10,7 @@ export { deals } from './deals';
 export { drafts } from './drafts';
 export { federation } from './federation';
 export { feed } from './feed';
+export { investors } from './investors';
 export { matches } from './matches';
 export { moderation } from './moderation';
 export { news } from './news';

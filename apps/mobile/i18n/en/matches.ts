@@ -1,7 +1,6 @@
 export const matches = {
   types: { label: 'Kind of match', all: 'All', user: 'People', project: 'Projects' },
   score: '{{percent}}% match',
-  projectBy: 'By {{name}}',
   reasons: {
     industries_one: 'Shared industry: {{list}}',
     industries_other: 'Shared industries: {{list}}',

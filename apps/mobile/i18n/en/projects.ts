@@ -2,7 +2,7 @@ import { CLOSE_REASON_LABELS } from '@investor-network/contract/project-card';
 
 export const projects = {
   title: 'Projects',
-  pages: { browse: 'Browse', mine: 'Mine', matches: 'Matches' },
+  pages: { browse: 'Browse', shortlist: 'Shortlist', mine: 'Mine', matches: 'Matches' },
   publish: 'Publish project',
   compose: 'Publish a project',
   composeHint: 'Find investors, co-founders and advisors',
@@ -157,6 +157,7 @@ export const projects = {
     chart: 'Viewers by day, from the first: {{counts}}',
     noViewers: 'No viewers yet. Sharing the link is the quickest way to get the first.',
     lastPeriod: 'What the last listing brought',
+    allPeriods: 'Over all its listings',
     roles: {
       investor_one: '{{count}} investor',
       investor_other: '{{count}} investors',
@@ -257,12 +258,6 @@ export const projects = {
     title: 'Publish your first project free',
     days: 'Free for {{count}} days',
     until: 'Until {{end}}',
-    investors_one: '{{count}} investor',
-    investors_other: '{{count}} investors',
-    members_one: '{{count}} member',
-    members_other: '{{count}} members',
-    follow: 'follow {{industry}} in {{region}}',
-    fewFollowers: 'Shown to everyone who follows {{industry}} in {{region}}',
     editable: 'You can edit it at any time',
     reminders: 'We remind you 7 days and 1 day before it ends',
     neverRenews: 'It never renews or charges by itself',

@@ -16,6 +16,7 @@ import { Point } from '@/components/Point';
 import { Sheet } from '@/components/Sheet';
 import { Spinner } from '@/components/states';
 import { Text } from '@/components/Text';
+import { FitCount } from '@/screens/investors/FitNote';
 import { call } from '@/services/api';
 import { hasStatus } from '@/services/api-error';
 import { formatDayAndTime } from '@/services/dates';
@@ -134,6 +135,7 @@ function Terms({ kind, offer, price, isWaiting }: TermsProps) {
             : t('billing.listing.until', { end: formatDayAndTime(offer.endsAt) })}
         </Text>
       </View>
+      {kind === 'new' && <FitCount count={offer.fit} />}
       <Point icon={kind === 'new' ? 'edit' : 'link'}>{t(`billing.listing.${kind}.point`)}</Point>
       <Point icon="notifications-none">{t('billing.listing.reminders')}</Point>
       <Point icon="credit-card-off">{t('billing.listing.oneTime')}</Point>

@@ -9,9 +9,9 @@ import { isLargeText, layout } from '@/components/layout';
 import { MemberRow } from '@/components/MemberRow';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { labelOf } from '@/i18n/vocabulary';
 import { openPath } from '@/navigation/open';
 import { Byline } from '@/screens/feed/FeedRow';
+import { ProjectSummary } from '@/screens/projects/ProjectRow';
 import { MatchReasons } from './MatchReasons';
 import type { ShownMatch } from './queries';
 import { useMatchActions } from './use-match-actions';
@@ -75,34 +75,25 @@ function Target({ match: { member, project, targetId, score } }: { match: ShownM
   );
   if (!project) return <MemberRow member={member}>{figure}</MemberRow>;
   return (
-    <Touchable
-      role="link"
-      onPress={() => openPath(`/projects/${targetId}`)}
-      style={[layout.tight, styles.target]}
-    >
+    <Touchable role="link" onPress={() => openPath(`/projects/${targetId}`)} style={styles.target}>
       <View style={layout.rowOrStack}>
         <View style={[layout.row, !isLargeText && layout.fill]}>
           <Icon name="rocket-launch" size="small" tone="gold" />
           <Byline
             name={t('feed.project.kind')}
             tone="gold"
-            details={[labelOf('stage', project.stage)]}
+            details={[member.displayName]}
             isSample={member.isSample}
           />
         </View>
         {figure}
       </View>
-      <Text variant="headline" numberOfLines={3}>
-        {project.title}
-      </Text>
-      <Text variant="caption" tone="faint" numberOfLines={1}>
-        {t('matches.projectBy', { name: member.displayName })}
-      </Text>
+      <ProjectSummary project={{ ...project, id: targetId }} />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.target },
+  target: { minHeight: sizes.target, gap: space.sm },
   actions: { justifyContent: 'flex-end', columnGap: space.md },
 });

@@ -5,9 +5,10 @@ import { Button } from '@/components/Button';
 import { Chip, ChipBar } from '@/components/Chip';
 import { PagedList } from '@/components/PagedList';
 import { EmptyState } from '@/components/states';
+import { useRefreshOnReturn } from '@/hooks/use-refresh-on-return';
 import { openPath } from '@/navigation/open';
 import { MatchRow } from './MatchRow';
-import { useMatches } from './queries';
+import { refreshMatches, useMatches } from './queries';
 
 interface MatchesPageProps {
   /** As the link gives it. */
@@ -19,6 +20,7 @@ export function MatchesPage({ linkedType, onChange }: MatchesPageProps) {
   const { t } = useTranslation();
   const type = MATCH_TYPES.find((known) => known === linkedType);
   const list = useMatches(type);
+  useRefreshOnReturn(refreshMatches);
   return (
     <>
       <View role="radiogroup" aria-label={t('matches.types.label')}>

@@ -4,6 +4,7 @@ import { SectionLabel } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { openPath } from '@/navigation/open';
 import { PurchaseSheet } from '@/screens/billing/PurchaseSheet';
+import { Forecast } from '@/screens/investors/report/Forecast';
 import { Totals } from './detail/ListingFigures';
 import { refreshProject } from './queries';
 import { showPublished } from './show-published';
@@ -33,7 +34,10 @@ export function ListAgainSheet({ project, onClose }: { project: OwnProject; onCl
       <UnsentChanges project={project} onLeave={onClose} />
       {project.figures && (
         <>
-          <SectionLabel>{t('projects.figures.lastPeriod')}</SectionLabel>
+          <Forecast projectId={project.id} />
+          <SectionLabel>
+            {t(project.figures.allPeriods ? 'projects.figures.allPeriods' : 'projects.figures.lastPeriod')}
+          </SectionLabel>
           <Totals figures={project.figures} />
         </>
       )}

@@ -88,7 +88,7 @@ function MineRow({ id, project, unsent, onPay }: Row & { onPay: (id: string) => 
   const { title = '', oneLiner, summary = '' } = (name === 'draft' && unsent?.form) || project || {};
   const open = () => openPath(name === 'draft' ? `/projects/${id}/edit` : `/projects/${id}`);
   const needsPayment = project && (name === 'expired' || name === 'pending');
-  const figures = project?.figures;
+  const figures = project?.figures?.allPeriods ?? project?.figures;
   const note = figures
     ? (['viewers', 'saves', 'contacts'] as const)
         .map((total) => t(`projects.figures.${total}Count`, { count: figures[total] }))

@@ -5,15 +5,16 @@ import { PageTabs } from '@/components/PageTabs';
 import { Screen } from '@/components/Screen';
 import { SearchBar } from '@/components/SearchBar';
 import type { TabProps } from '@/navigation/routes';
+import { ExportShortlistButton, ShortlistPage } from '@/screens/investors/shortlist/ShortlistPage';
 import { MatchesPage } from '@/screens/matches/MatchesPage';
 import { BrowsePage } from './browse/BrowsePage';
 import { MinePage } from './MinePage';
 
-const PAGES = ['browse', 'mine', 'matches'] as const;
+const PAGES = ['browse', 'shortlist', 'mine', 'matches'] as const;
 
 export function ProjectsScreen({ route, navigation }: TabProps<'Projects'>) {
   const { t } = useTranslation();
-  const { page: linkedPage, type, ...filter } = route.params ?? {};
+  const { page: linkedPage, type, status, ...filter } = route.params ?? {};
   const page = PAGES.find((name) => name === linkedPage) ?? 'browse';
   const isSearching = page === 'browse' && filter.q !== undefined;
   const search = (
@@ -24,7 +25,14 @@ export function ProjectsScreen({ route, navigation }: TabProps<'Projects'>) {
     />
   );
   return (
-    <Screen header={<TabHeader title={t('projects.title')} actions={search} />}>
+    <Screen
+      header={
+        <TabHeader
+          title={t('projects.title')}
+          actions={page === 'shortlist' ? <ExportShortlistButton /> : search}
+        />
+      }
+    >
       <PageTabs
         pages={PAGES.map((value) => ({ value, label: t(`projects.pages.${value}`) }))}
         value={page}
@@ -39,6 +47,12 @@ export function ProjectsScreen({ route, navigation }: TabProps<'Projects'>) {
       )}
       {page === 'browse' && (
         <BrowsePage filter={filter} onChange={(change) => navigation.setParams(change)} />
+      )}
+      {page === 'shortlist' && (
+        <ShortlistPage
+          linkedStatus={status}
+          onChange={(chosen) => navigation.setParams({ status: chosen })}
+        />
       )}
       {page === 'mine' && <MinePage />}
       {page === 'matches' && (

@@ -4,7 +4,7 @@ import type { BrowseFilter } from './browse/browse-filter';
 
 declare module '@/navigation/routes' {
   interface TabRoutes {
-    Projects: ({ page?: string; type?: string } & BrowseFilter) | undefined;
+    Projects: ({ page?: string; type?: string; status?: string } & BrowseFilter) | undefined;
   }
   interface StackRoutes {
     NewProject: { id?: string } | undefined;

@@ -19,7 +19,7 @@ export const PROJECTS_KEY = 'projects';
 export const MINE_KEY = [PROJECTS_KEY, 'list', 'mine'];
 
 /** The lists that keep a project after its listing has ended. */
-const KEEPING_ENDED = [MINE_KEY, SAVED_LISTS_KEY, ['shortlist']];
+const KEEPING_ENDED = [MINE_KEY, SAVED_LISTS_KEY];
 
 const BLANK = blankFields(DEFAULT_CURRENCY);
 

@@ -10,6 +10,7 @@ import { Sheet } from '@/components/Sheet';
 import { choiceLabels } from '@/components/tags/families';
 import { TagPicker } from '@/components/tags/TagPicker';
 import { Text } from '@/components/Text';
+import { useMe } from '@/context/me';
 import { labelOf, optionsOf } from '@/i18n/vocabulary';
 import { homeCurrency } from '@/services/home-currency';
 import { choicesIn, paramsOf, type BrowseChoices, type BrowseFilter } from './browse-filter';
@@ -84,6 +85,7 @@ interface BrowseFiltersProps {
 
 export function BrowseFilters({ filter, onChange }: BrowseFiltersProps) {
   const { t } = useTranslation();
+  const isInvestor = useMe().role === 'investor';
   const [opened, setOpened] = useState<Facet>();
   const chosen = choicesIn(filter);
   const { industry, region, stage, need, ticket } = chosen;
@@ -104,6 +106,13 @@ export function BrowseFilters({ filter, onChange }: BrowseFiltersProps) {
   return (
     <>
       <ChipBar>
+        {(isInvestor || chosen.fits) && (
+          <Chip
+            label={t('investors.fit.filter')}
+            selected={chosen.fits}
+            onPress={() => apply({ ...chosen, fits: !chosen.fits })}
+          />
+        )}
         {FACETS.map((facet) => {
           const [first, ...others] = labels[facet];
           const several =

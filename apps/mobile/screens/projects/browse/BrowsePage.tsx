@@ -5,6 +5,7 @@ import { PagedList } from '@/components/PagedList';
 import { EmptyState } from '@/components/states';
 import { useMe } from '@/context/me';
 import { usePagedRoute } from '@/hooks/use-paged-query';
+import { CriteriaPrompt } from '@/screens/investors/CriteriaPrompt';
 import { FreeOffer, PublishButton } from '../FreeOffer';
 import { ProjectRow, tagsOf } from '../ProjectRow';
 import { PROJECTS_KEY } from '../queries';
@@ -64,6 +65,7 @@ export function BrowsePage({
       header={
         <>
           {filter.q === undefined && isBuilder && <FreeOffer />}
+          {filter.q === undefined && <CriteriaPrompt />}
           <BrowseFilters filter={filter} onChange={onChange} />
         </>
       }

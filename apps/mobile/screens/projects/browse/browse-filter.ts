@@ -19,6 +19,7 @@ const FILTER_NAMES = [
   'need',
   'ticket',
   'currency',
+  'fits',
 ] as const;
 
 /** As in the link and the request: `industry=energy,climate`. */
@@ -46,13 +47,14 @@ export function choicesIn(filter: BrowseFilter) {
     stage: known(STAGES, filter.stage),
     need: known(NEEDS, filter.need),
     ticket: amount && currency ? { amount, currency } : undefined,
+    fits: filter.fits === 'true',
   };
 }
 
 export type BrowseChoices = ReturnType<typeof choicesIn>;
 
 /** A sector or a country narrows its parent, so that parent is not asked for. */
-export const paramsOf = ({ industry, region, stage, need, ticket }: BrowseChoices) => ({
+export const paramsOf = ({ industry, region, stage, need, ticket, fits }: BrowseChoices) => ({
   industry: listParam(wholeParents('industry', industry)),
   sector: listParam(industry.children),
   region: listParam(wholeParents('region', region)),
@@ -61,4 +63,5 @@ export const paramsOf = ({ industry, region, stage, need, ticket }: BrowseChoice
   need: listParam(need),
   ticket: ticket?.amount,
   currency: ticket?.currency,
+  fits: fits ? 'true' : undefined,
 });

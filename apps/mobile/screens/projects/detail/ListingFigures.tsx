@@ -9,8 +9,10 @@ import { SectionLabel, Text } from '@/components/Text';
 
 const CHART_HEIGHT = 64;
 
-export function Totals({ figures }: { figures: PeriodFigures }) {
+/** Over all periods, so that a re-list does not look like a loss. */
+export function Totals({ figures: latest }: { figures: PeriodFigures }) {
   const { t } = useTranslation();
+  const figures = latest.allPeriods ?? latest;
   return (
     <View style={styles.totals}>
       {(['viewers', 'saves', 'contacts'] as const).map((name) => (

@@ -7,6 +7,7 @@ import { layout } from '@/components/layout';
 import { Footer, ScrollBody } from '@/components/Screen';
 import { useMe } from '@/context/me';
 import { openPath } from '@/navigation/open';
+import { ReportLink } from '@/screens/investors/report/ReportLink';
 import { ProjectUpdates } from '@/screens/posts/PostList';
 import { OwnDeckRow } from '../deck/DeckRow';
 import { ListAgainSheet } from '../ListAgainSheet';
@@ -43,6 +44,7 @@ export function OwnProjectView({ project }: { project: OwnProject }) {
         <UnsentChanges project={project} />
         <StatusPanel project={project} />
         {figures && <Totals figures={figures} />}
+        {figures && <ReportLink projectId={id} />}
         {figures && (name === 'active' || figures.viewers > 0) && <ViewersByDay figures={figures} />}
         <ListingView
           id={id}

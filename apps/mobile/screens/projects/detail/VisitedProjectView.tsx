@@ -7,6 +7,8 @@ import { Button } from '@/components/Button';
 import { Footer, ScrollBody } from '@/components/Screen';
 import { openTab } from '@/navigation/open';
 import { openChatWith } from '@/screens/chats/open-chat';
+import { FitNote } from '@/screens/investors/FitNote';
+import { InvestorActions, StandingInterest } from '@/screens/investors/InvestorActions';
 import { ProjectUpdates } from '@/screens/posts/PostList';
 import { call } from '@/services/api';
 import { formatDay } from '@/services/dates';
@@ -48,6 +50,7 @@ export function LiveProjectView({ project, onAutoContact }: LiveProps) {
           listing={project}
           owner={owner}
           expiresAt={expiresAt}
+          standing={<FitNote projectId={id} />}
           deck={deck && <DeckRow project={project} deck={deck} />}
         />
         <RecentRounds listing={project} />
@@ -55,10 +58,13 @@ export function LiveProjectView({ project, onAutoContact }: LiveProps) {
       </ScrollBody>
       <Footer>
         <ErrorBanner error={contact.error} />
-        <Button
-          label={t('projects.detail.contact')}
-          busy={contact.isPending}
-          onPress={() => contact.mutate()}
+        <InvestorActions
+          project={project}
+          contact={{
+            label: t('projects.detail.contact'),
+            busy: contact.isPending,
+            onPress: () => contact.mutate(),
+          }}
         />
       </Footer>
     </>
@@ -78,6 +84,7 @@ export function EndedProjectView({ project }: { project: EndedProject }) {
       <ListingHeading project={project} />
       <Banner inset icon="history" message={ending} />
       <OwnerRow owner={project.owner} />
+      <StandingInterest projectId={project.id} />
       <Button
         kind="outline"
         label={t('projects.detail.browseLive')}

@@ -14,9 +14,9 @@ import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
-import { labelOf } from '@/i18n/vocabulary';
 import { openTab } from '@/navigation/open';
 import { Point } from '@/components/Point';
+import { FitCount } from '@/screens/investors/FitNote';
 import { call } from '@/services/api';
 import { hasStatus } from '@/services/api-error';
 import { formatDayAndTime } from '@/services/dates';
@@ -78,7 +78,7 @@ export function FreeListingSheet({
         </Text>
         <Text variant="figure">{t('projects.free.until', { end: formatDayAndTime(offer.endsAt) })}</Text>
       </View>
-      <Followers project={project} followers={offer.followers} />
+      <FitCount count={offer.fit} />
       <Point icon="edit">{t('projects.free.editable')}</Point>
       <Point icon="notifications-none">{t('projects.free.reminders')}</Point>
       <Point icon="credit-card-off">{t('projects.free.neverRenews')}</Point>
@@ -86,26 +86,5 @@ export function FreeListingSheet({
         {t('projects.free.terms')}
       </Text>
     </Sheet>
-  );
-}
-
-function Followers({
-  project,
-  followers: { investors, members },
-}: { project: PublishableFields } & Pick<PublishOffer, 'followers'>) {
-  const { t } = useTranslation();
-  const place = {
-    industry: labelOf('industry', project.industry),
-    region: labelOf('region', project.region),
-  };
-  const count = investors ?? members;
-  if (count === null) return <Point icon="groups">{t('projects.free.fewFollowers', place)}</Point>;
-  return (
-    <Point icon="groups">
-      <Text variant="name">
-        {t(investors === null ? 'projects.free.members' : 'projects.free.investors', { count })}
-      </Text>{' '}
-      {t('projects.free.follow', place)}
-    </Point>
   );
 }
