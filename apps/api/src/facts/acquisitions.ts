@@ -1,87 +1,91 @@
+import { COMPANY_NAME_LENGTH } from '@investor-network/contract/events';
+import { lineOf, type Passage } from '../tagging/tokens';
 import { amountIn } from './figures';
-import { matchParts, objectParty, partyEnding, subjectParty } from './parties';
-import { lineOf, type Passage, type Token } from './tokens';
+import { objectParty, partyEnding, subjectParty, type Party } from './parties';
+import { namedProperty, partOfCompany, stakeIn, type Target } from './partial-targets';
+import { clausePattern as pattern, matchParts, type Clause, type Parts } from './patterns';
 
 const BUY = '(?:acquire|buy(?: out)?|purchase|take over|snap up)';
-const BUYS =
-  'acquires|acquired|buys(?: out)?|bought|purchases|(?:takes|took) over|(?:snaps|snapped|scoops|gobbles) up';
+const BUYS = 'acquires|acquired|buys(?: out)?|bought|purchases|(?:takes|took) over|(?:snaps|snapped|scoops|gobbles) up';
 const DEAL = '(?:acquisition|purchase|takeover|buyout)';
-const SAYS = "(?:(?:says|said|announces|confirms) (?:that )?(?:it |co |unit )?(?:'s )?)?";
+const SAYS = "(?:(?:says|said|announces|confirms) (?:that )?(?:it |co |unit |board )?(?:'s )?)?(?:(?:has|just|quietly|officially|successfully|formally|finally) )*";
 const ADJECTIVES =
-  '(?:(?:an?|the|its|into|successful|previously|announced|definitive|binding|strategic|merger|share|stock|asset|purchase|all-cash|all-stock|cash|planned|proposed|pending|final|regulatory|<money>) )*';
-const AGREES = `(?:(?:has )?agree[sd](?: ${ADJECTIVES}deal)?|(?:signs?|signed|enters?|entered|announces|reache[sd]|strikes|inks|seals|clinches|executes|in) ${ADJECTIVES}(?:agreement|deal|pact)|(?:receives|wins|gets|secures) (?:\\S+ ){0,2}(?:approvals?|nod|clearance)|(?:pays|paid|to pay|will pay|is paying|spends) <money>)`;
-const COMPLETES = `(?:(?:complete[sd]|close[sd]|finali[sz]e[sd]|announce[sd]|agrees(?: to| on)?|seals|confirms|wraps up|makes)(?: (?:the )?(?:completion|closing|close) of)?)`;
+  '(?:(?:an?|the|its|into|successful|previously|announced|definitive|binding|strategic|transformative|transformational|accretive|friendly|recommended|major|merger|share|stock|asset|purchase|all-cash|all-stock|cash|planned|proposed|pending|final|regulatory|<money>) )*';
+const APPROVAL = '(?:receives|wins|gets|secures|announces|obtains) (?:\\S+ ){0,3}(?:approvals?|nod|clearance|go-ahead|green light)';
+const AGREES = `(?:agree[sd](?: ${ADJECTIVES}deal)?|(?:signs?|signed|enters?|entered|announces(?: (?:signing|execution) of)?|entry|reache[sd]|strikes|inks|seals|clinches|executes|in) ${ADJECTIVES}(?:agreements?|deal|pact)|${APPROVAL}|(?:pays|paid|to pay|will pay|is paying|spends) <money>)`;
+const COMPLETES = `(?:(?:complete[sd]|close[sd](?: on)?|finali[sz]e[sd]|announce[sd]|agrees(?: to| on)?|approves|seals|confirms|wraps up|makes|(?:expects )?to (?:complete|close)|(?:${APPROVAL}|announces receipt of approval)(?: from \\S+)? (?:for|of))(?: (?:the )?(?:successful )?(?:completion|closing|close) of)?)`;
 const CONTROL =
-  '(?:(?:an?|the) )?(?:(?:(?:majority|controlling|remaining) (?:<percent> )?(?:stake|interest|share|shareholding)|(?:full |majority )?(?:control|ownership)|all (?:outstanding )?(?:shares|securities)|rest) (?:in|of) )';
+  '(?:(?:an?|the) )?(?:(?:(?:majority|controlling|remaining) (?:<percent> )?(?:equity )?(?:stake|interest|share|shareholding)|(?:full |majority )?(?:control|ownership)|rest) (?:in|of) |(?:all (?:of )?)?(?:the )?(?:outstanding )?(?:shares|securities) of |(?<share><percent>) (?:of|(?:equity )?(?:stake|interest) in) )';
 
-const pattern = (source: string) => new RegExp(`^${source}$`, 'd');
-
-/** A group that ends in `Subject` stands before its verb, and one that ends in `Object` after it. */
+/** A group that ends in `Subject` stands before its verb, one in `Object` after it, and one in `Owner` before a noun. */
 const PATTERNS = [
-  pattern(
-    `(?<targetSubject>.+?) (?:${AGREES} to be |to be |will be |is being |is |was |has been |gets )?(?:acquired|bought(?: out)?|taken (?:over|private)|snapped up) by (?<buyerObject>.+)`,
-  ),
-  pattern(
-    `(?<targetSubject>.+?) (?:(?:is |to be |was )?sold|(?:sells|(?:agrees )?to sell) itself|agrees(?: to)? ${ADJECTIVES}sale) to (?<buyerObject>.+)`,
-  ),
-  pattern(
-    `(?<targetSubject>.+?) (?:agrees(?: to)?|accepts|(?:share|stock)holders (?:approve|back)) ${ADJECTIVES}${DEAL}(?: offer| bid| deal)? (?:by|from) (?<buyerObject>.+)`,
-  ),
-  pattern(
-    `(?<buyerSubject>.+?) ${SAYS}(?:(?:has |just |quietly |officially )*(?:${BUYS})|(?:${AGREES} to|to|will) ${BUY}|is (?:buying|acquiring)) (?:${CONTROL}|<(?<whole>percent)> (?:of|stake in) )?(?<targetObject>.+)`,
-  ),
+  pattern(`(?<targetSubject>.+?) ${SAYS}(?:${AGREES} to be |to be |will be |is being |is |was |been |gets )?(?:acquired|bought(?: out)?|taken (?:over|private)|snapped up) by (?<buyerObject>.+)`),
+  pattern(`(?<targetSubject>.+?) (?:(?:is |to be |was )?sold|(?:sells|(?:agrees )?to sell) itself|agrees(?: to)? ${ADJECTIVES}sale) to (?<buyerObject>.+)`),
+  pattern(`(?<targetSubject>.+?) (?:sells|goes) to (?<buyerObject>.+? for (?:\\S+ )?<money>.*)`),
+  pattern(`(?<targetSubject>.+?) (?:${COMPLETES}|accepts|(?:share|stock)holders (?:approve|back)) ${ADJECTIVES}(?:${DEAL} by|(?<=accepts.*)(?:${DEAL} )?(?:offer|bid) from) (?<buyerObject>.+)`),
+  pattern(`(?<buyerSubject>.+?) ${SAYS}(?:${BUYS}|(?:${AGREES} to|to|will) ${BUY}|is (?:buying|acquiring)) ${CONTROL}?(?<targetObject>.+)`),
   pattern(`(?<buyerSubject>.+?) (?:takes|to take|gains) ${CONTROL}(?<targetObject>.+)`),
   pattern(`(?<buyerSubject>.+?) ${SAYS}${COMPLETES} ${ADJECTIVES}${DEAL} of ${CONTROL}?(?<targetObject>.+)`),
-  pattern(`(?<buyerSubject>.+?) ${SAYS}${COMPLETES} ${ADJECTIVES}(?<targetObject>.+?) ${DEAL}(?: .*)?`),
-  pattern(
-    `(?<buyerSubject>.+?) (?:expands|strengthens|boosts|enters|grows|adds|bolsters|extends|broadens|enhances) .*?(?:with|through|via) ${ADJECTIVES}${DEAL} of (?<targetObject>.+)`,
-  ),
-  pattern(`(?<buyerSubject>.+?) (?:takes|(?:agrees )?to take) (?<targetObject>.+?) private(?: .*)?`),
-  pattern(`(?<buyerSubject>.+?) (?:picks up|nabs|snags|grabs) (?<targetObject>.+? for (?:\\S+ )?<money>.*)`),
-  pattern(
-    `.+? (?:sells|sold|offloads|divests|(?:${AGREES} )?to sell|completes (?:the )?sale of) ${CONTROL}?(?<targetObject>.+?) to (?<buyerObject>.+)`,
-  ),
-  pattern(
-    `.+ (?:clears|approves?|okays|oks) (?<buyerOwner>.+?) (?:'s )?${ADJECTIVES}${DEAL} of (?<targetObject>.+)`,
-  ),
-  pattern(
-    `(?<buyerOwner>.+?) 's ${ADJECTIVES}${DEAL} of (?<targetObject>.+?) (?:is )?(?:approved|cleared|completed?|closes)(?: .*)?`,
-  ),
+  pattern(`(?<buyerSubject>.+?) ${SAYS}${COMPLETES} ${ADJECTIVES}(?<targetOwner>.+?) ${DEAL}(?: (?:for|in|to|after|as|,) .*)?`),
+  pattern(`(?<buyerSubject>.+?) (?:to )?(?:expand|strengthen|boost|enter|grow|add|bolster|extend|broaden|enhance|accelerate)s? .*?(?:with|through|via) ${ADJECTIVES}(?:${DEAL} of (?<targetObject>.+)|(?<targetOwner>.+) ${DEAL})`),
+  pattern(`(?<buyerSubject>.+?) (?:takes|(?:agrees )?to take) (?<targetOwner>.+?) private(?: .*)?`),
+  pattern(`(?<buyerSubject>.+?) (?:picks up|nabs|snags|grabs|nets|gets|lands) (?<targetObject>[^<]+? for (?:\\S+ )?<money>.*)`),
+  pattern(`(?<buyerSubject>.+?) (?:strikes|agrees|seals|clinches|reaches) (?:an? )?(?:<money> )?deal for (?<targetObject>.+)`),
+  pattern(`(?<buyerSubject>.+?) (?:pays|to pay|will pay) (?:\\S+ )?<money> for (?<targetObject>.+)`),
+  pattern(`(?<sellerSubject>.+?) ${SAYS}(?:sells|sold|offloads|divests|(?:${AGREES} )?to sell|${COMPLETES} ${ADJECTIVES}sale of) ${CONTROL}?(?<targetObject>.+?) to (?<buyerObject>.+)`),
+  pattern(`.+ (?:clears|approves?|okays|oks) (?<buyerOwner>.+?) (?:'s )?${ADJECTIVES}${DEAL} of (?<targetObject>.+)`),
+  pattern(`.+ (?:clears|approves?) ${ADJECTIVES}${DEAL} by (?<buyerOwner>.+?) of (?<targetObject>.+)`),
+  pattern(`.+ (?:clears|approves?) ${ADJECTIVES}${DEAL} of (?<targetOwner>.+?) by (?<buyerObject>.+)`),
+  pattern(`(?<buyerOwner>.+?) 's ${ADJECTIVES}(?:${DEAL} of (?<targetObject>.+?)|(?<targetOwner>.+?) ${DEAL}) (?:is )?(?:approved|cleared|completed?|closes|official)(?: .*)?`),
 ];
 
 /** Before "to buy", these make it a wish, an offer or advice. */
 const NOT_AGREED =
-  /\b(?:talks?|offers?|bids?|plans?|proposal|proposes|seeks?|wants?|looks?|looking|aims?|hopes?|tries|tried|fail(?:s|ed)|moves?|vies|close|closer|nears?|nearing|set|poised|ready|about|likely|expected|expects|intends|intent|option|rights?|may|might|could|would|should|not|won't|never|almost|nearly|urged?s?|stocks|reasons?|time)\b/;
-/** A person buys a house, and a team a player. Only these words are kept for companies. */
+  /\b(?:talks?|offers?|bids?|plans?|proposal|proposes|seeks?|wants?|looks?|looking|aims?|hopes?|tries|tried|fail(?:s|ed)|moves?|vies|close|closer|nears?|nearing|set|poised|ready|about|likely|expected|expects|intends|intent|option|rights?|may|might|could|would|should|not|won't|never|almost|nearly|urged?s?|stocks|reasons?|time|upgraded|downgraded|race|chance)\b/;
+/** A person also buys a house, and a club a player. These words are kept for companies. */
 const ONLY_OF_COMPANIES = /\b(?:acqui|takeover|buyout|private\b)/;
+const TAKES_A_POST = /\btak\w+ over .*\bas (?:\S+ )?(?:ceo|cfo|chief|chair\w*|head|boss|president|director)\b/;
 
 const isPrice = (before: string, after: string) =>
   /\b(?:for|in|worth|at|pays?|paid|paying|spends)\b/.test(before) ||
   /\b(?:deal|acquisition|purchase|takeover|buyout|sale)\b/.test(after);
 
-function partyOf(passage: Passage, parts: Record<string, Token[]>, role: 'buyer' | 'target') {
+function partyOf(passage: Passage, parts: Parts, role: 'buyer' | 'target' | 'seller'): Party | undefined {
   const [subject, object] = [parts[`${role}Subject`], parts[`${role}Object`]];
-  if (!subject)
-    return object ? objectParty(passage, object) : partyEnding(passage, parts[`${role}Owner`] ?? []);
-  const party = subjectParty(passage, subject);
-  const isHedged = NOT_AGREED.test(lineOf(subject.slice(-4).filter((token) => !token.isCapitalChosen)));
-  return isHedged && subject.length > 1 ? undefined : party;
+  if (!subject) return object ? objectParty(passage, object) : partyEnding(passage, parts[`${role}Owner`] ?? []);
+  const ending = subject.at(-1)?.form === ',' ? [] : subject.slice(1).slice(-3);
+  const isHedged = NOT_AGREED.test(lineOf(ending.filter((token) => !token.isCapitalChosen)));
+  return isHedged ? undefined : subjectParty(passage, subject);
 }
 
-export function readAcquisition(passage: Passage, clause: Token[]) {
-  const line = lineOf(clause);
-  for (const candidate of PATTERNS) {
-    const parts = matchParts(clause, line, candidate);
-    if (!parts || (parts.whole?.[0]?.value ?? 100) <= 50) continue;
-    const [buyer, target] = [partyOf(passage, parts, 'buyer'), partyOf(passage, parts, 'target')];
-    if (!buyer || !target || buyer.key === target.key) continue;
+function targetOf(passage: Passage, parts: Parts, isAcquired: boolean): Target | undefined {
+  const party = partyOf(passage, parts, 'target');
+  const isMinority = (parts.share?.[0]?.value ?? 100) <= 50;
+  if (party) return { name: isMinority ? `${party.name} stake` : party.name, party };
+  const object = parts.targetObject ?? [];
+  return (
+    stakeIn(passage, object) ??
+    partOfCompany(passage, object, partyOf(passage, parts, 'seller')) ??
+    (isAcquired ? namedProperty(passage, object) : undefined)
+  );
+}
 
-    const figures = amountIn(clause, isPrice);
-    const signs = [buyer.isSure, target.isSure, ONLY_OF_COMPANIES.test(line), figures.amount !== null];
-    if (signs.filter(Boolean).length < 2 && !(buyer.isDescribed && /\bbuys\b/.test(line))) continue;
+export function readAcquisition(passage: Passage, clause: Clause) {
+  if (TAKES_A_POST.test(clause.line)) return undefined;
+  const isAcquired = ONLY_OF_COMPANIES.test(clause.line);
+  for (const candidate of PATTERNS) {
+    const parts = matchParts(clause, candidate);
+    if (!parts) continue;
+    const buyer = partyOf(passage, parts, 'buyer');
+    const target = buyer && targetOf(passage, parts, isAcquired);
+    if (!buyer || !target || buyer.key === target.party?.key || target.name.length > COMPANY_NAME_LENGTH.max) continue;
+
+    const figures = amountIn(clause.tokens, isPrice);
+    const signs = [buyer.isSure, target.party?.isSure, isAcquired, figures.amount !== null];
+    if (signs.filter(Boolean).length < 2 && !(buyer.isDescribed && /\bbuys\b/.test(clause.line))) continue;
     return {
       event: { type: 'acquisition' as const, buyer: buyer.name, target: target.name, ...figures },
-      parties: [buyer, target],
+      parties: target.party ? [buyer, target.party] : [buyer],
     };
   }
   return undefined;

@@ -1,10 +1,10 @@
 import { COMPANY_NAME_LENGTH, type CompanyMention } from '@investor-network/contract/events';
 import { companyKey } from './company-key';
 import { isIntroducedAsPerson, signAround } from './company-signs';
-import { knownCompany, nameOfTicker, startsKnownName } from './known-companies';
+import { knownCompany, isKnownAcronym, nameOfTicker, startKnownName, startsKnownName } from './known-companies';
 import { WORDS } from './lexicon';
-import { findNames, isAcronym, isBrandSpelling, isCoined, isEnding, isGeneric, isPlace } from './names';
-import { lineOf, writtenOf, type Passage, type Token } from './tokens';
+import { findNames, isAcronym, isBrandSpelling, isCoined, isEnding, isFirmEnding, isGeneric, isLegalForm, isPlace } from './names';
+import { lineOf, writtenOf, type Passage, type Token } from '../tagging/tokens';
 
 export interface FoundCompany extends CompanyMention {
   /** The `companyKey` of its name. */
@@ -22,18 +22,20 @@ export const COMPANY_POINTS = 3;
 export const FOLLOWABLE_POINTS = 1;
 
 const CENTRAL_BANK =
-  /^(?:(?:reserve|national|people 's) )?bank of (?:england|japan|canada|korea|france|italy|spain|mexico|israel|russia|thailand)$|^(?:world|national) bank$/;
+  /^(?:(?:reserve|national|people 's) )?bank of (?:england|japan|canada|korea|france|italy|spain|mexico|israel|russia|thailand)$|^(?:world|national) bank$|\b(?:central|reserve) bank\b/;
 
-export const isLegalForm = ({ form }: Token) => WORDS['legal-form'].has(form);
-
-/** A place, an institution or a well-known name of something else. */
-export function isSomethingElse(name: Token[]): boolean {
+/** A ministry, a court, a central bank, or a well-known name of something that is no company. */
+export function isPublicBody(name: Token[]): boolean {
   const line = lineOf(name);
-  if (WORDS['not-a-company'].has(line) || CENTRAL_BANK.test(line)) return true;
-  if (isPlace(name) || name.every((token) => isPlace([token]))) return true;
-  const last = name.at(-1);
-  if (name.length > 1 && last && isEnding(last) && last.form !== 'bank') return false;
+  if (CENTRAL_BANK.test(line)) return true;
+  if (name.length > 1 && name.slice(-1).every(isEnding)) return false;
   return name.some(({ form }) => WORDS.institution.has(form) || WORDS['not-a-company'].has(form));
+}
+
+/** A public body, a place or an occasion. */
+export function isSomethingElse(name: Token[]): boolean {
+  if (isPublicBody(name) || isPlace(name) || name.every((token) => isPlace([token]))) return true;
+  return !name.slice(-1).every(isEnding) && name.some(({ form }) => WORDS.landmark.has(form));
 }
 
 export const looksLikePerson = (name: Token[]) =>
@@ -51,16 +53,23 @@ function pointsForWords(passage: Passage, name: Token[], key: string): number | 
     return 4;
   if (known && name.length > 1 && !isPlace(name))
     return hasCoinedWord || isSpelledAsName || known.isFamous ? 4 : 2;
-  if (isSomethingElse(name) || looksLikePerson(name) || name.every(isEnding)) return undefined;
+  if (isSomethingElse(name) || (looksLikePerson(name) && !known) || name.every(isEnding)) return undefined;
   if (known?.isFamous) return hasCoinedWord || isSpelledAsName ? 3 : isGeneric(first) ? 1 : 2;
   if (known && hasCoinedWord) return isAcronym(first, passage) && first.text.length < 4 ? 2 : 3;
 
-  const endsAsCompany = name.length > 1 && name.slice(1).some(isEnding);
+  if (name.length === 1 && isAcronym(first, passage) && isKnownAcronym(first.text)) return 2;
+
+  const endsAsCompany = name.slice(1).some(isEnding) || first.form === 'bank';
+  const startsAsKnown = name.length === 2 && startKnownName(first.form, last.form);
+  if (isSpelledAsName && name.length > 1 && (startsAsKnown || isFirmEnding(last))) {
+    return name.every((token) => isGeneric(token) || isEnding(token) || isPlace([token])) ? 2 : 3;
+  }
   if (hasCoinedWord) {
     if (endsAsCompany) return passage.style === 'sentence' ? 3 : 2;
     return startsKnownName(first.form) || name.some(isBrandSpelling) ? 2 : 1;
   }
   if (isSpelledAsName) return endsAsCompany ? 2 : name.every(isGeneric) ? 0 : 1;
+  if (known && !isGeneric(first)) return 1;
   return name.every((token) => isGeneric(token) || isPlace([token])) ? undefined : 0;
 }
 
@@ -69,15 +78,17 @@ export function toCompany(passage: Passage, tokens: Token[]): FoundCompany {
   const hasLegalForm = last >= 0 && tokens.some((token, position) => position > last && isLegalForm(token));
   const mention = writtenOf(passage, tokens);
   const name = hasLegalForm ? writtenOf(passage, tokens.slice(0, last + 1)) : mention;
-  return { name, mention, key: companyKey(mention) };
+  return { name, mention, key: companyKey(name) };
 }
+
+export const isFitName = ({ name, mention, key }: FoundCompany) =>
+  key !== '' && mention.length <= COMPANY_NAME_LENGTH.max && [...name].length >= COMPANY_NAME_LENGTH.min;
 
 function assess(passage: Passage, name: Token[], first: number): Candidate | undefined {
   const { tokens } = passage;
   const last = first + name.length - 1;
   const company = toCompany(passage, name);
-  const { length } = company.name;
-  if (length < COMPANY_NAME_LENGTH.min || company.mention.length > COMPANY_NAME_LENGTH.max) return undefined;
+  if (!isFitName(company)) return undefined;
 
   const after = tokens[tokens[last + 1]?.form === "'s" ? last + 2 : last + 1];
   if (after?.kind === 'ticker' && !after.text.startsWith('$')) return { ...company, tokens: name, points: 5 };

@@ -4,7 +4,7 @@ import { isDictionaryWord, places, WORDS } from './lexicon';
 const ALWAYS_OPTIONAL = /^(?:group|holdings?|and)$/;
 
 /** Whether these words alone still name one company, as "Cisco" does and "General" does not. */
-const standAlone = (words: string[]) => words.some((word) => !isDictionaryWord(word) && !places().has(word));
+const standAlone = (words: string[]) => words.some((word) => !isDictionaryWord(word) && !places().has(word) && !WORDS.family.has(word));
 
 /**
  * What two spellings of a company's name have in common. Capitals, accents, spaces, punctuation, legal forms and
@@ -13,6 +13,7 @@ const standAlone = (words: string[]) => words.some((word) => !isDictionaryWord(w
 export function companyKey(name: string): string {
   const words =
     foldForSearch(name)
+      .replace(/ a\/s\b/, '')
       .replace(/['’]|(?<=\b\p{L})[./](?=\p{L}\b)/gu, '')
       .replaceAll('&', ' and ')
       .match(/[\p{L}\p{N}]+/gu) ?? [];

@@ -1,10 +1,10 @@
-import { toMoney } from './money';
-import { lineOf, type Token } from './tokens';
+import { toMoney } from '../tagging/money';
+import { lineOf, type Token } from '../tagging/tokens';
 
 const NO_AMOUNT = { amount: null, currency: null };
 /** A valuation, a running total or a price a share is not what changed hands. */
 const OTHER_FIGURE_BEFORE =
-  /(?:valu(?:ed|ing \S+|es \S+|ation)(?: \S+)?|total(?: \S+){0,2}|revenues?(?: \S+)?|\bat(?: an?)?)(?: over| nearly| about)?$/;
+  /(?:valu(?:ed|ing \S+|es \S+|ation)(?: \S+)?|(?<!(?:to|of) an? |^an? |^)total(?: \S+){0,2}|revenues?(?: \S+)?|\bat(?: an?)?)(?: over| nearly| about)?$/;
 const OTHER_FIGURE_AFTER =
   /^(?:(?:\S+ )?valuation|(?:an?|per|\/) (?:share|unit|ads)|(?:in )?(?:arr|revenue|sales|assets)|market|industry)\b/;
 

@@ -1,19 +1,20 @@
 import { ROUNDS, type Round } from '@investor-network/contract/events';
 import { amountIn } from './figures';
-import { matchParts, objectParty, partyEnding, subjectParty, type Party } from './parties';
-import { lineOf, type Passage, type Token } from './tokens';
+import { objectParty, partyEnding, subjectParty, type Party } from './parties';
+import { clausePattern as pattern, matchParts, type Clause, type Parts } from './patterns';
+import { lineOf, type Passage } from '../tagging/tokens';
 
 const RAISES = 'raises|raised';
 /** These also take an order or a loan, so something else must say that the money is an investment. */
 const GETS =
   'secure[sd]|land(?:s|ed)|bag(?:s|ged)|nab(?:s|bed)|snag(?:s|ged)|close[sd](?: on)?|complete[sd]|score[sd]|gets|got|receive[sd]|attract(?:s|ed)|announce[sd]|banks|nets|grabs|collects|draws|wins|obtain(?:s|ed)|clinches|garners|adds|extends|(?:picks|picked|mops|scoops|snaps|wraps|racks) up|scoops|(?:pulls|pulled|locks|hauls|rakes|reels|brings|takes) in';
+/** With one of these, a named round may come some words later: "held the first closing of its Series A". */
+const CLOSES = `${RAISES}|close[sd]|complete[sd]|secure[sd]|receive[sd]|held|increase[sd]|expand(?:s|ed)|extend(?:s|ed)|added|finali[sz]e[sd]`;
 const ROUND = String.raw`(?:pre[- ]?)?(?:seed|series[- ][a-m]\d?\+?(?:-\d)?)`;
 const FUNDING = `(?:${ROUND}|funding|financing|fundraise|fundraising|round|investment|backing|raise)`;
 const FILLER =
   '(?:(?:an?|its|their|the|of|another|additional|further|fresh|new|first|over|nearly|almost|about|around|approx(?:imately)?|more than|up to|close to|total|record|massive|huge|whopping|oversubscribed|undisclosed|strategic|growth|equity|venture|bridge|angel|in|amount|sum|closing|close|completion|\\.|~) )*';
-const WHAT = `${FILLER}(?:<money>|${FUNDING}|capital|funds)(?: .*)?`;
-
-const pattern = (source: string) => new RegExp(`^${source}$`, 'd');
+const WHAT = `${FILLER}(?:<money>|${FUNDING}|capital|funds|at (?:an? )?<money> valuation)(?: .*)?`;
 
 /** In each, `subject`, `object` or `owner` names the company, and `deal` says what it got. */
 const PATTERNS = [
@@ -32,9 +33,11 @@ const PATTERNS = [
   pattern(`.+ (?:co-)?(?:leads?|led|joins?|backs?) (?<owner>.+) 's (?<deal>${WHAT})`),
   pattern(`.+ backs? (?<object>.+?) (?:with|in) (?<deal>${WHAT})`),
   pattern(
-    `.+ (?<invests>invests?|invested|pours?|puts?|injects?|pumps?) (?<deal>${FILLER}<money>) (?:in|into) (?<object>.+)`,
+    `(?<investor>.+) (?:invests?|invested|pours?|puts?|injects?|pumps?) (?<deal>${FILLER}<money>) (?:in|into) (?<object>.+)`,
   ),
+  pattern(`(?:with|armed with|fresh (?:off|from)) (?<deal>${FILLER}<money> ${FILLER}(?:${FUNDING} )+), (?<object>.+)`),
   pattern(`(?<deal><money> (?:${FUNDING} )+)for (?<object>.+)`),
+  pattern(`(?<subject>.+?) (?:has )?(?<verb>${CLOSES}) (?<deal>(?:\\S+ ){0,9}${ROUND}(?: .*)?)`),
 ];
 
 const IS_INVESTMENT = new RegExp(
@@ -46,6 +49,9 @@ const GETS_FOR_A_PURPOSE =
 /** Money that is no round: a listing, a bond, a loan, an order, a gift, or an investor's own fund. */
 const OTHER_MONEY =
   /\b(?:ipo|listing|public offering|share sale|stake sale|qip|rights issue|bonds?|sukuk|ncds?|notes|debentures|loans?|debt|credit (?:line|facility)|facility|contracts?|orders?|grants?|subsid(?:y|ies)|bailout|aid|fines?|settlement|refund|damages|tax|charity|donations?|relief|campaign|auction|buyback|dividend|acquisition|takeover|sale|selling|purchase|fund|spac|government|federal|state|taxpayer|box office|plan|program(?:me)?|expansion|plant|factory|anchor)\b/;
+/** "Raises $2bn bid", "closes $30m plant". */
+const NOUN_AFTER_MONEY = /<money> (?!(?:in|of|for|from|at|on|with|via|through|and|by|co-led|more|so|that|just|\w+ing)\b)\w/;
+const SMALLEST_ROUND = 10_000;
 const PURPOSE = / (?:to|as|amid|after|ahead of|led by|,) .*/;
 
 export function roundIn(line: string): Round | null {
@@ -55,47 +61,55 @@ export function roundIn(line: string): Round | null {
   return ROUNDS.find((round) => round === `series-${letter}`) ?? (/\bseed\b/.test(line) ? 'seed' : null);
 }
 
-function companyOf(passage: Passage, { subject, object, owner }: Record<string, Token[]>): Party | undefined {
+function companyOf(passage: Passage, { subject, object, owner }: Parts): Party | undefined {
   if (subject) return subjectParty(passage, subject);
   return object ? objectParty(passage, object) : partyEnding(passage, owner ?? []);
 }
 
-export function readFunding(passage: Passage, clause: Token[]) {
-  const line = lineOf(clause);
-  for (const candidate of PATTERNS) {
-    const parts = matchParts(clause, line, candidate);
-    if (!parts?.deal) continue;
-    const [verb, deal] = [lineOf(parts.verb ?? []), lineOf(parts.deal)];
-    const terms = deal.replace(PURPOSE, '');
-    const round =
-      roundIn(terms.replace(/ for .*/, '')) ??
-      roundIn(
-        /\b(?:in|with) (?:an? )?(?:pre-)?(?:seed|series \S+)(?: round| funding|$)/.exec(deal)?.[0] ?? '',
-      );
-    const isNamedRound = round !== null || /\b(?:round|equity)\b/.test(terms);
-    // What a company makes may be anything: "raises $5m for its loan platform".
-    const isOtherMoney = OTHER_MONEY.test(terms.replace(/ for (?:its|an?|ai) (?!.*\bfund\b).*/, ''));
-    if (isOtherMoney && !isNamedRound) continue;
-    if (/^announce/.test(verb) && /\binvestment (?:in|to|for|at)\b/.test(deal)) continue;
-
-    const party = companyOf(passage, parts);
-    const isRaised = verb.startsWith('rais');
-    const isStated = isRaised || IS_INVESTMENT.test(deal) || line.includes('stealth');
-    const isImplied =
-      GETS_FOR_A_PURPOSE.test(`${verb} ${deal}`) ||
-      (parts.invests && party && isInvestee(parts.object ?? [], party));
-    if (!party || !(isStated ? party.isSure || isRaised || isNamedRound : isImplied && party.isSure))
-      continue;
-
-    const figures = amountIn(parts.deal);
-    if (figures.amount === null && !IS_INVESTMENT.test(terms) && !/\b(?:funds|capital) from\b/.test(terms))
-      continue;
-    return { event: { type: 'funding' as const, company: party.name, ...figures, round }, parties: [party] };
-  }
-  return undefined;
+/** "Invests $1bn in Kosha" may be a round, and "in Dahej" a factory. One side must say that it is a company's capital. */
+function isInvestedIn(party: Party, { investor = [], object = [] }: Parts): boolean {
+  const isFund = /\b(?:capital|ventures|partners|fund|vc|equity)$/.test(lineOf(investor));
+  return investor.length > 0 && object[0]?.form !== 'its' && (party.isDescribed || isFund);
 }
 
-/** "Invests $1bn in Kosha" is a round, and "in its Pune plant" or "in Dahej" is not. */
-function isInvestee(object: Token[], party: Party): boolean {
-  return party.isDescribed && object[0]?.form !== 'its';
+function roundOf(deal: string, terms: string): Round | null {
+  const [later = ''] = /\b(?:in|with) (?:an? )?(?:pre-)?(?:seed|series \S+)(?: round| funding|$)/.exec(deal) ?? [];
+  return roundIn(terms.replace(/ for .*/, '')) ?? roundIn(later);
+}
+
+/** Whether the words from the verb on are about something other than a round. */
+function isOtherDeal(verb: string, deal: string, terms: string): boolean {
+  // What a company makes may be anything: "raises $5m for its loan platform".
+  const isOtherMoney = OTHER_MONEY.test(terms.replace(/ for (?:its|an?|ai) (?!.*\bfund\b).*/, ''));
+  const isPriceOfSomething = NOUN_AFTER_MONEY.test(terms) && !IS_INVESTMENT.test(terms);
+  const isSpent = verb.startsWith('announce') && /\binvestment (?:in|to|for|at)\b/.test(deal);
+  return isOtherMoney || isPriceOfSomething || isSpent;
+}
+
+function readMatch(passage: Passage, clause: Clause, parts: Parts) {
+  const [verb, deal] = [lineOf(parts.verb ?? []), lineOf(parts.deal ?? [])];
+  const terms = deal.replace(PURPOSE, '');
+  const round = roundOf(deal, terms);
+  const isNamedRound = round !== null || /\b(?:round(?! of (?!fund|financ|invest))|equity)\b/.test(terms);
+  const party = isNamedRound || !isOtherDeal(verb, deal, terms) ? companyOf(passage, parts) : undefined;
+  if (!party) return undefined;
+
+  const isRaised = verb.startsWith('rais');
+  const isStated = isRaised || IS_INVESTMENT.test(deal) || clause.line.includes('stealth');
+  const isImplied = GETS_FOR_A_PURPOSE.test(`${verb} ${deal}`) || isInvestedIn(party, parts);
+  if (!(isStated ? party.isSure || isRaised || isNamedRound : isImplied && party.isSure)) return undefined;
+
+  const figures = amountIn(parts.deal ?? []);
+  const isFunding = isNamedRound || /\b(?:funding|financing|investment|valuation|(?:funds|capital) from)\b/.test(terms);
+  if (!isFunding && (figures.amount ?? 0) < SMALLEST_ROUND) return undefined;
+  return { event: { type: 'funding' as const, company: party.name, ...figures, round }, parties: [party] };
+}
+
+export function readFunding(passage: Passage, clause: Clause) {
+  for (const candidate of PATTERNS) {
+    const parts = matchParts(clause, candidate);
+    const found = parts && readMatch(passage, clause, parts);
+    if (found) return found;
+  }
+  return undefined;
 }

@@ -27,20 +27,23 @@ const tables = lazily(() => {
   const byTicker = new Map<string, string>();
   const firstWords = new Set<string>();
   const pairs = new Set<string>();
+  const acronyms = new Set<string>();
   const add = (name: string, company: KnownCompany) => {
     const key = companyKey(name);
     if (company.isFamous || !byKey.has(key)) byKey.set(key, company);
-    const [first = '', second] = name
+    const [first = '', second, third] = name
       .toLowerCase()
       .replace(/['’]s\b|\./g, '')
       .split(' ');
-    if (second) pairs.add(`${first} ${second === '&' ? 'and' : second}`);
     const isTelling = first.length > 2 && !isDictionaryWord(first) && !places().has(first);
+    // "Havells India" is also just "Havells".
+    if (isTelling && second && !third && places().has(second) && !byKey.has(first)) byKey.set(first, company);
+    if (second) pairs.add(`${first} ${second === '&' ? 'and' : second}`);
     if (isTelling && !WORDS['first-name'].has(first)) firstWords.add(first);
   };
 
   for (const row of LISTED.split('\n')) {
-    const [name, code, size, id, ticker] = row.split('\t');
+    const [name, code, size, id, ticker, shortNames] = row.split('\t');
     if (!name || name.startsWith('#')) continue;
     const [country, trade] = [
       COUNTRIES.find((known) => known === code),
@@ -48,14 +51,18 @@ const tables = lazily(() => {
     ];
     add(name, { isFamous: size === 'large', country, trade });
     if (ticker) byTicker.set(`$${ticker}`, name);
+    for (const acronym of shortNames?.split(' ') ?? []) acronyms.add(acronym);
   }
   for (const term of readVocabulary()) {
     if (term.strength === 'companies') for (const name of phrasesOf(term)) add(name, IN_VOCABULARY);
   }
-  return { byKey, byTicker, firstWords, pairs };
+  return { byKey, byTicker, firstWords, pairs, acronyms };
 });
 
 export const knownCompany = (key: string) => tables().byKey.get(key);
+
+/** Whether the press uses these capitals for a listed company, as it does "BHEL". */
+export const isKnownAcronym = (letters: string) => tables().acronyms.has(letters);
 
 /** The name behind a cashtag such as `$TSLA`. */
 export const nameOfTicker = (cashtag: string) => tables().byTicker.get(cashtag);

@@ -1,22 +1,28 @@
 import { createRequire } from 'node:module';
-import { fold } from '../tagging/words';
+import { fold } from '../tagging/tokens';
 import { readVocabulary, type Term } from '../tagging/vocabulary';
 import WORD_LISTS from './words.txt?raw';
 
 const KINDS = [
   'function',
-  'minor',
   'legal-form',
   'optional-ending',
+  'loose-ending',
+  'family',
+  'firm-ending',
   'ending',
   'description',
   'title',
   'not-a-name',
   'institution',
+  'landmark',
   'actor',
+  'vague',
   'not-a-company',
   'verb',
   'asset',
+  'part',
+  'property',
   'first-name',
   'ordinary',
   'up',
@@ -24,6 +30,7 @@ const KINDS = [
   'done',
   'undone',
   'stock-phrase',
+  'synonyms',
 ] as const;
 type Kind = (typeof KINDS)[number];
 

@@ -1,24 +1,32 @@
 import { companyKey } from './company-key';
 import { knownCompany, startKnownName } from './known-companies';
-import { places, trades, WORDS } from './lexicon';
-import { lineOf, writtenOf, type Passage, type Token } from './tokens';
+import { isDictionaryWord, places, trades, WORDS } from './lexicon';
+import { lineOf, writtenOf, type Passage, type Token } from '../tagging/tokens';
 
 const MAX_NAME_WORDS = 7;
 const PERIOD = /^(?:q[1-4]|[1-4]q|h[12]|fy)(?:fy)?[\d'-]*$/;
 
-export const isEnding = ({ form }: Token) =>
-  WORDS.ending.has(form) || WORDS['optional-ending'].has(form) || WORDS['legal-form'].has(form);
+export const isLegalForm = ({ form }: Token) => WORDS['legal-form'].has(form);
+
+export const isFirmEnding = (token: Token) =>
+  WORDS['firm-ending'].has(token.form) || WORDS['optional-ending'].has(token.form) || isLegalForm(token);
+
+export const isEnding = (token: Token) => WORDS.ending.has(token.form) || isFirmEnding(token);
 
 export const isPlace = (tokens: Token[]) => places().has(lineOf(tokens).replaceAll('-', ' '));
 
 export const isDescription = ({ form }: Token) => WORDS.description.has(form) || /.-?maker$/.test(form);
 
-/** A word that stands for a kind of actor or a line of business, in the singular or plural. */
-export function isGeneric({ form }: Token): boolean {
-  const isListed = (word: string) =>
-    WORDS.actor.has(word) || WORDS.description.has(word) || trades().has(word);
-  return isListed(form) || (form.endsWith('s') && isListed(form.replace(/ies$/, 'y').replace(/s$/, '')));
+function isListedIn(list: { has(word: string): boolean }, { form }: Token): boolean {
+  if (list.has(form)) return true;
+  return form.endsWith('s') && list.has(form.endsWith('ies') ? `${form.slice(0, -3)}y` : form.slice(0, -1));
 }
+
+/** "Government", "startups", "giant". */
+export const isKindOfActor = (token: Token) => isListedIn(WORDS.actor, token) || isListedIn(WORDS.description, token);
+
+/** A kind of actor or a line of business. */
+export const isGeneric = (token: Token) => isKindOfActor(token) || WORDS.vague.has(token.form) || isListedIn(trades(), token);
 
 export const isAcronym = ({ text }: Token, { style }: Passage) =>
   style !== 'caps' && text.length > 1 && text === text.toUpperCase();
@@ -28,12 +36,12 @@ export const isBrandSpelling = ({ text }: Token) =>
   /\p{Ll}\p{Lu}|\p{L}\.(?:com|io|ai|co)$|^\p{Lu}\p{Ll}+\d+$|^\p{Lu}{2,}\p{Ll}{2}/u.test(text) &&
   !/^Ma?c\p{Lu}/u.test(text);
 
-export const isNeverInName = ({ form }: Token) => WORDS['not-a-name'].has(form) || PERIOD.test(form);
+export const isNeverInName = ({ form }: Token) => WORDS['not-a-name'].has(form) || PERIOD.test(form) || (form.includes('-') && form.split('-').every((part) => WORDS['not-a-name'].has(part)));
 
 /** Neither an ordinary word, nor a place, nor an abbreviation such as "CEO". */
 export const isCoined = (token: Token) =>
   token.kind === 'word' &&
-  !token.isInDictionary &&
+  !isDictionaryWord(token.form) &&
   token.form.length > 1 &&
   !isNeverInName(token) &&
   !WORDS.function.has(token.form) &&
@@ -55,8 +63,8 @@ function knownLengthAt(passage: Passage, position: number): number {
     const isPossessive = last?.form === "'s";
     if (!last?.hasCapital && !isPossessive) continue;
     if (name.some(({ kind, form }) => kind !== 'word' && form !== '&' && form !== "'s")) continue;
-    if (knownCompany(companyKey(writtenOf(passage, name)))?.isFamous ?? false) return length;
-    if (!isPossessive && knownCompany(companyKey(writtenOf(passage, name)))) return length;
+    const known = knownCompany(companyKey(writtenOf(passage, name)));
+    if (known && (known.isFamous || !isPossessive)) return length;
   }
   return 0;
 }
@@ -65,8 +73,8 @@ function canStartName(passage: Passage, position: number): boolean {
   const token = passage.tokens[position];
   if (!token?.hasCapital || isNeverInName(token)) return false;
   const isOddlySpelled = isAcronym(token, passage) || isBrandSpelling(token);
-  if (WORDS.function.has(token.form)) return false;
-  if (isOddlySpelled || token.isCapitalChosen || !token.isInDictionary) return true;
+  if (WORDS.function.has(token.form)) return token.isCapitalChosen && token.form.length > 4;
+  if (isOddlySpelled || token.isCapitalChosen || !isDictionaryWord(token.form)) return true;
   // In Title Case an ordinary word is a name only where the subject stands, after a description, or if it is famous.
   const before = passage.tokens[position - 1];
   if (!before || before.kind === 'mark' || isDescription(before)) return !WORDS.verb.has(token.form);
@@ -75,23 +83,29 @@ function canStartName(passage: Passage, position: number): boolean {
 
 function continuesName(passage: Passage, name: Token[], token: Token): boolean {
   if (!token.hasCapital || (isNeverInName(token) && !isEnding(token))) return false;
+  if (token.form.length === 1 && passage.text[token.end] === '.') return true;
   if (passage.style === 'sentence') return !WORDS.title.has(token.form) || token.form === 'general';
   if (WORDS.function.has(token.form) || WORDS['legal-form'].has(name.at(-1)?.form ?? '')) {
     return WORDS['legal-form'].has(token.form);
   }
-  if (isEnding(token) || WORDS.institution.has(token.form) || isPlace([...name, token])) return true;
+  if (isEnding(token) || WORDS.institution.has(token.form) || WORDS.landmark.has(token.form) || isPlace([...name, token])) return true;
   if (WORDS.verb.has(token.form) || isDescription(token)) return false;
   const last = name.at(-1);
-  return !token.isInDictionary && !!last && (!last.isInDictionary || WORDS['first-name'].has(last.form));
+  return !isDictionaryWord(token.form) && !!last && (!isDictionaryWord(last.form) || WORDS['first-name'].has(last.form));
 }
+
+export const isOwnerInName = (token: Token) =>
+  isDictionaryWord(token.form) && !isGeneric(token) && !isPlace([token]) && !knownCompany(token.form)?.isFamous && !WORDS.function.has(token.form) && !/^(?:today|week|year)$/.test(token.form);
 
 /** "&" always joins two parts of a name. "of" and "and" do in "Bank of Baroda" and "Oil and Gas Corp". */
 function joinsName(name: Token[], joint: Token, next: Token | undefined): boolean {
   const last = name.at(-1);
   if (!last || !next?.hasCapital) return false;
   if (joint.form === '&') return true;
+  // An ordinary word owns nothing in a headline, so it is part of the name: "Men's Wearhouse".
+  if (joint.form === "'s") return name.length === 1 && isOwnerInName(last) && isCoined(next);
   if (joint.form === ',') return /^(?:inc|ltd|llc|lp)$/.test(next.form);
-  if (joint.form === 'and') return isEnding(last) && isEnding(next) && !WORDS['legal-form'].has(last.form);
+  if (joint.form === 'and') return next.form === 'co' || isEnding(last) && isEnding(next) && !WORDS['legal-form'].has(last.form);
   return (
     joint.form === 'of' && (/^(?:bank|corporation)$/.test(last.form) || WORDS.institution.has(last.form))
   );
@@ -101,11 +115,20 @@ function joinsName(name: Token[], joint: Token, next: Token | undefined): boolea
 function withoutLeadIn(name: Token[]): Token[] {
   const [first, ...rest] = name;
   const [second] = rest;
-  if (!first || !second || !rest.some((token) => !isEnding(token)) || second.kind !== 'word') return name;
+  if (!first || !second || !rest.some((token) => !isEnding(token)) || !second.hasCapital || WORDS.function.has(second.form)) return name;
   const leadsIn =
-    first.isInDictionary && !first.isCapitalChosen && (isCoined(second) || /(?:ing|ed|ly)$/.test(first.form));
+    isDictionaryWord(first.form) && !first.isCapitalChosen && (isCoined(second) || /(?:ing|ed|ly)$/.test(first.form));
   const isOrigin = isPlace([first]) && /(?:an|ese|ish|ch|ss|i)$/.test(first.form) && isCoined(second);
   return (leadsIn && !WORDS['first-name'].has(first.form)) || isDescription(first) || isOrigin ? rest : name;
+}
+
+/** In Title Case, the few ordinary words between a clause's start and its verb may be one name: "Blue Harbor Raises". */
+function subjectLengthAt({ tokens, style }: Passage, position: number): number {
+  if (style === 'sentence' || (position > 0 && tokens[position - 1]?.kind !== 'mark')) return 0;
+  const words = tokens.slice(position, position + 4);
+  const length = words.findIndex(({ form }) => WORDS.verb.has(form));
+  const isOrdinary = (token: Token) => isDictionaryWord(token.form) && !WORDS.function.has(token.form) && !isKindOfActor(token) && !isNeverInName(token);
+  return length > 1 && words.slice(0, length).every(isOrdinary) && !words.slice(length - 1, length).some(isGeneric) ? length : 0;
 }
 
 /** The runs of words that may be names: of companies, people, places or anything else. */
@@ -113,7 +136,7 @@ export function findNames(passage: Passage): Token[][] {
   const { tokens } = passage;
   const names: Token[][] = [];
   for (let position = 0; position < tokens.length;) {
-    const knownLength = knownLengthAt(passage, position);
+    const knownLength = knownLengthAt(passage, position) || subjectLengthAt(passage, position);
     if (knownLength === 0 && !canStartName(passage, position)) {
       position++;
       continue;

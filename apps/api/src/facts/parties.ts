@@ -1,13 +1,6 @@
-import { COMPANY_NAME_LENGTH } from '@investor-network/contract/events';
-import {
-  COMPANY_POINTS,
-  isLegalForm,
-  isSomethingElse,
-  looksLikePerson,
-  toCompany,
-  type Candidate,
-} from './companies';
-import { knownCompany } from './known-companies';
+import { lineOf, type Passage, type Token } from '../tagging/tokens';
+import { COMPANY_POINTS, isFitName, isPublicBody, isSomethingElse, looksLikePerson, toCompany, type Candidate } from './companies';
+import { knownCompany, startKnownName } from './known-companies';
 import { WORDS } from './lexicon';
 import {
   isAcronym,
@@ -15,89 +8,84 @@ import {
   isCoined,
   isDescription,
   isEnding,
+  isFirmEnding,
   isGeneric,
+  isKindOfActor,
+  isLegalForm,
   isNeverInName,
+  isOwnerInName,
   isPlace,
 } from './names';
-import { lineOf, type Passage, type Token } from './tokens';
 
 /** A company that takes part in an event. */
 export interface Party extends Candidate {
-  /** More than its place in the sentence says that it is a company: a description, a coined word or a list. */
+  /** More than its place in the sentence says that it is a company, such as a coined word or a chosen capital. */
   isSure: boolean;
   /** The sentence calls it a company, or it is famous. */
   isDescribed: boolean;
 }
 
 const MAX_WORDS = 6;
+const QUOTE = /^["“”‘’']$/;
+const DESCRIBING_PARTICIPLE = /^-?(?:based|backed|owned|listed)$/;
+const OPENS_CLAUSE = /^(?:the|an?|why|how|will|should|is|after|as|now|meanwhile|finally|and|but|so|yes)$/;
 const OBJECT_END =
-  /^(?:for|in|to|from|as|with|at|amid|after|ahead|over|via|through|by|on|and|that|which|following|despite|under|worth|valued|valuing|reportedly|creating|expanding|adding|marking|-sources?|[,.:;(|–—…-])$/;
+  /^(?:for|in|to|from|as|with|at|amid|after|ahead|over|via|through|by|on|and|but|that|which|will|is|following|despite|under|worth|valued|valuing|reportedly|creating|expanding|adding|marking|-sources?|[,.:;(|–—…-])$/;
 
-/** The parts of a headline that a pattern's named groups cover. The pattern needs the `d` flag. */
-export function matchParts(
-  tokens: Token[],
-  line: string,
-  pattern: RegExp,
-): Record<string, Token[]> | undefined {
-  const groups = pattern.exec(line)?.indices?.groups;
-  if (!groups) return undefined;
-  const positionAt = (offset: number) => line.slice(0, offset).split(' ').length - 1;
-  return Object.fromEntries(
-    Object.entries(groups).map(([name, [start, end] = [0, 0]]) => [
-      name,
-      start === end ? [] : tokens.slice(positionAt(start), positionAt(end - 1) + 1),
-    ]),
-  );
-}
+const isTelling = (token: Token) => isCoined(token) || isBrandSpelling(token);
+const isVague = (token: Token) => isGeneric(token) || isPlace([token]) || isNeverInName(token) || token.kind !== 'word';
 
 function toParty(passage: Passage, name: Token[], isDescribed: boolean): Party | undefined {
-  if (name.length === 0 || name.length > MAX_WORDS + 2) return undefined;
-  const company = { ...toCompany(passage, name), tokens: name, points: COMPANY_POINTS };
-  const { min, max } = COMPANY_NAME_LENGTH;
-  if (company.name.length < min || company.mention.length > max || !company.key) return undefined;
-  const known = knownCompany(company.key);
-  if (isDescribed || known?.isFamous)
-    return isPlace(name) && !isDescribed ? undefined : { ...company, isSure: true, isDescribed: true };
-  if (!known && isSomethingElse(name)) return undefined;
-
-  const isTelling = (token: Token) => isCoined(token) || isBrandSpelling(token);
-  const isVague = (token: Token) =>
-    isGeneric(token) || isPlace([token]) || isNeverInName(token) || token.kind !== 'word';
   const last = name.at(-1);
-  const endsAsCompany =
-    name.length > 1 && !!last && isEnding(last) && (last.isCapitalChosen || !isDescription(last));
-  if (name.every(isVague) && !endsAsCompany && !known) return undefined;
+  if (!last || name.length > MAX_WORDS) return undefined;
+  const company = { ...toCompany(passage, name), tokens: name, points: COMPANY_POINTS };
+  if (!isFitName(company)) return undefined;
+  const known = knownCompany(company.key);
+  if (isDescribed || (known?.isFamous && !isPlace(name))) return { ...company, isSure: true, isDescribed: true };
+
+  const endsAsCompany = name.length > 1 && isEnding(last) && (last.isCapitalChosen || isFirmEnding(last) || !isDescription(last));
+  // Several words may make a name though each is vague alone: "First Cobalt", "Wind River".
+  const isOneWordOrPlace = name.length === 1 || isPlace(name);
+  const isUnfit = isOneWordOrPlace ? isSomethingElse(name) || name.every(isVague) : isPublicBody(name) || (name.some((token) => isKindOfActor(token) && (token === last || !token.isCapitalChosen && !name.some(isTelling))) && !endsAsCompany);
+  if (!known && isUnfit) return undefined;
   const isSpelledAsName = name.some((token) => token.isCapitalChosen || isAcronym(token, passage));
-  return {
-    ...company,
-    isDescribed: false,
-    isSure: !looksLikePerson(name) && (name.some(isTelling) || isSpelledAsName || endsAsCompany),
-  };
+  const isSure = !looksLikePerson(name) && (name.some(isTelling) || isSpelledAsName || endsAsCompany);
+  return { ...company, isSure, isDescribed: false };
 }
 
 /** Whether a token is part of the name that goes on with `rest`. */
 function belongsToName(passage: Passage, token: Token, before: Token | undefined, rest: Token[]): boolean {
-  if (token.form === '&' || token.form === '!') return true;
-  if (token.form === "'s") return rest.every(isEnding) && !!before?.hasCapital;
-  if (token.form === 'of') return /^(?:bank|corporation)$/.test(before?.form ?? '');
-  if (token.kind !== 'word') return false;
-  if (!token.hasCapital) return rest.length === 0 && isCoined(token) && !WORDS.asset.has(token.form);
-  if (WORDS.function.has(token.form) && !token.isCapitalChosen && !isAcronym(token, passage)) {
-    return (
-      !before && rest.length > 0 && !/^(?:the|an?|why|how|will|should|is|after|as|now)$/.test(token.form)
-    );
-  }
-  if (token.isCapitalChosen || rest.every(isEnding)) return true;
-  return !isDescription(token) && !WORDS.verb.has(token.form) && !WORDS.title.has(token.form);
+  const { kind, form } = token;
+  if (form === '&' || form === '!') return true;
+  if (form === "'s") return !!before?.hasCapital && ((rest.every(isEnding) && !isPlace([before])) || (isOwnerInName(before) && rest.some(isCoined)));
+  if (form === 'of') return /^(?:bank|corporation)$/.test(before?.form ?? '');
+  if (kind === 'number') return !before && rest.length > 0 && /^\d{1,3}$/.test(token.text) && rest.some(isLegalForm);
+  if (kind !== 'word') return false;
+  if (!token.hasCapital) return rest.length === 0 && (isLegalForm(token) || (isCoined(token) && !WORDS.asset.has(form)));
+  if (token.isCapitalChosen || isAcronym(token, passage) || (form.length === 1 && passage.text[token.end] === '.')) return true;
+  if (WORDS.function.has(form)) return !before && rest.length > 0 && !OPENS_CLAUSE.test(form);
+  if (WORDS.verb.has(form) && !isEnding(token) && !(rest.length > 0 && rest.every(isEnding))) return false;
+  const isOnlyEnding = rest.every(isEnding);
+  return isOnlyEnding || !(isDescription(token) || DESCRIBING_PARTICIPLE.test(form) || (WORDS.title.has(form) && form !== 'general'));
+}
+
+/** Where capitals prove nothing, words that say what a company does or where it is may still stand before its name. */
+function withoutLeadIn(passage: Passage, name: Token[], isInsideClause: boolean): Token[] {
+  if ((name.length < 2 && !isInsideClause) || name[1]?.form === "'s" || knownCompany(toCompany(passage, name).key)) return name;
+  const famous = name.findLastIndex(({ form }) => knownCompany(form)?.isFamous);
+  if (isInsideClause && famous >= 0) return name.slice(famous);
+  const firstTelling = name.findIndex(isTelling);
+  if (firstTelling < 0) return isInsideClause ? [] : name;
+  const leadIn = name.slice(0, firstTelling);
+  const describes = (token: Token) => (isPlace([token]) && !isAcronym(token, passage)) || (!token.isCapitalChosen && isGeneric(token));
+  return leadIn.every(describes) || leadIn.length > 2 || isInsideClause ? name.slice(firstTelling) : name;
 }
 
 /** The name that ends a phrase, without its description: "Võrk Labs" of "Estonian grid software maker Võrk Labs". */
 export function partyEnding(passage: Passage, phrase: Token[]): Party | undefined {
   const tokens = phrase.filter(
     ({ kind, form }, position) =>
-      kind !== 'ticker' &&
-      !/^["“”‘’']$/.test(form) &&
-      !(form === ',' && phrase[position + 1] && phrase.slice(position + 1).every(isLegalForm)),
+      kind !== 'ticker' && !QUOTE.test(form) && !(form === ',' && phrase.slice(position + 1).every(isLegalForm)),
   );
   let start = tokens.length;
   for (let token = tokens[start - 1]; token; token = tokens[start - 1]) {
@@ -105,21 +93,12 @@ export function partyEnding(passage: Passage, phrase: Token[]): Party | undefine
     start--;
   }
   const before = tokens[start - 1];
-  let name = tokens.slice(start);
-  const isDescribed = !!before && (isDescription(before) || /^-(?:based|backed|owned)$/.test(before.form));
-
-  // Where capitals prove nothing, words that say what a company does or where it is may still stand before its name.
-  const firstCoined = name.findIndex((token) => isCoined(token) || isBrandSpelling(token));
-  const leadIn = name.slice(0, Math.max(firstCoined, 0));
-  const isLeadIn = (token: Token) => isPlace([token]) || (!token.isCapitalChosen && isGeneric(token));
-  const isKnown = knownCompany(toCompany(passage, name).key);
-  const isInsideClause = passage.style !== 'sentence' && !!before && before.kind === 'word' && !isDescribed;
-  if (!isKnown && (leadIn.every(isLeadIn) || isPlace(leadIn) || leadIn.length > 2 || isInsideClause)) {
-    name = name.slice(leadIn.length);
-  }
-  if (isInsideClause && firstCoined < 0 && !isKnown && before.form !== 'the') return undefined;
-  if (name.length > MAX_WORDS || (name.length > 0 && name.every(isEnding))) return undefined;
-  return toParty(passage, name, isDescribed && !name.every(isGeneric));
+  const isDescribed = !!before && (isDescription(before) || DESCRIBING_PARTICIPLE.test(before.form));
+  const isInsideClause =
+    passage.style !== 'sentence' && before?.kind === 'word' && !isDescribed && (start > 1 || !OPENS_CLAUSE.test(before.form));
+  const name = withoutLeadIn(passage, tokens.slice(start), isInsideClause);
+  if (name.every(isEnding) && !(name.length > 2 && name.some(isLegalForm))) return undefined;
+  return toParty(passage, name, isDescribed && !name.every(isVague));
 }
 
 /** The company that a verb's subject names. It may be followed by a description between commas. */
@@ -129,55 +108,49 @@ export function subjectParty(passage: Passage, subject: Token[]): Party | undefi
   );
   const isIntroduced = /^, (?:an?|the|which) /.test(lineOf(subject.slice(comma, comma + 3)));
   if (comma > 0 && (isIntroduced || subject.at(-1)?.form === ',')) {
-    const bracket = subject.findIndex(({ form }) => form === '(');
-    const head = subject.slice(0, bracket > 0 && bracket < comma ? bracket : comma);
-    const isBareName =
-      head.length <= MAX_WORDS &&
-      !head
-        .slice(0, -1)
-        .some(
-          (token) =>
-            (token.kind === 'mark' && token.form !== '&') ||
-            (isDescription(token) && !token.isCapitalChosen && !token.hasCapital),
-        );
-    if (isIntroduced && isBareName && passage.style === 'sentence') return toParty(passage, head, true);
-    return partyEnding(passage, head);
+    const head = subject.slice(0, subject.findIndex(({ form }, position) => (form === '(' && position > 0) || position === comma));
+    // Before ", a maker of", whatever stands there is the name, however it is spelled.
+    const isBareName = !head.some(({ kind, form, hasCapital }, position) =>
+      position < head.length - 1 && (form === "'s" || DESCRIBING_PARTICIPLE.test(form) || (kind === 'word' && !hasCapital && WORDS.description.has(form))),
+    );
+    const isClause = /^(?:after|amid|as|despite|in|with|for) /.test(lineOf(head));
+    const isNamed = isIntroduced && isBareName && !isClause && passage.style === 'sentence';
+    return (isNamed ? toParty(passage, head, true) : undefined) ?? partyEnding(passage, head);
   }
-  const isPart = /^(?:unit|arm|subsidiary|affiliate)$/.test(subject.at(-1)?.form ?? '');
-  return partyEnding(passage, isPart ? subject.slice(0, -1) : subject);
+  const isPart = /^(?:unit|arm|subsidiary|affiliate|board)$/.test(subject.at(-1)?.form ?? '');
+  return partyEnding(passage, isPart ? subject.slice(0, subject.at(-2)?.form === "'s" ? -2 : -1) : subject);
 }
 
-/** The company that a verb's object names, which runs to the next preposition, mark or verb. */
-export function objectParty(passage: Passage, object: Token[]): Party | undefined {
-  const endsAt = (from: number) => {
-    const end = object.findIndex(
-      (token, position) =>
-        position > from &&
-        (OBJECT_END.test(token.form) ||
-          (token.form === 'of' &&
-            !/^(?:bank|corporation|maker|provider|owner)$/.test(object[position - 1]?.form ?? '')) ||
-          (WORDS.verb.has(token.form) &&
-            !token.isCapitalChosen &&
-            !isEnding(token) &&
-            !isDescription(object[position - 1] ?? token))),
-    );
+function endsObject(token: Token, before: Token): boolean {
+  const { form } = token;
+  if (form === 'of') return !/^(?:bank|corporation|maker|provider|owner)$/.test(before.form);
+  if (WORDS.verb.has(form) && !token.isCapitalChosen && !isEnding(token)) return !isDescription(before);
+  // Without a comma, a second clause may start straight after the name.
+  const startsOtherName = form === 'the' || (knownCompany(form)?.isFamous && !startKnownName(before.form, form) && !isEnding(token));
+  return OBJECT_END.test(form) || (isCoined(before) && before.hasCapital && token.hasCapital && !!startsOtherName);
+}
+
+/** The words of a verb's object: up to the next preposition, mark or verb. */
+export function objectPhrase(object: Token[]): Token[] {
+  const endAfter = (from: number) => {
+    const end = object.findIndex((token, position) => position > from && endsObject(token, object[position - 1] ?? token));
     return end < 0 ? object.length : end;
   };
-  let end = endsAt(0);
+  const end = endAfter(0);
   // "and" may be inside the description: "mobile and web analytics firm Kosha".
-  if (
-    object[end]?.form === 'and' &&
-    !object.slice(0, end).some(isCoined) &&
-    object.slice(end, endsAt(end)).some(isDescription)
-  ) {
-    end = endsAt(end);
-  }
-  const phrase = object.slice(0, end);
+  const isInDescription =
+    object[end]?.form === 'and' && !object.slice(0, end).some(isCoined) && object.slice(end, endAfter(end)).some(isDescription);
+  return object.slice(object[0]?.form === 'the' ? 1 : 0, isInDescription ? endAfter(end) : end);
+}
+
+/** The company that a verb's object names. Undefined when it names goods, shares or a count of things. */
+export function objectParty(passage: Passage, object: Token[]): Party | undefined {
+  const phrase = objectPhrase(object);
   const [first, last] = [phrase[0], phrase.at(-1)];
-  if (!first || !last || (first.kind !== 'word' && first.kind !== 'mark')) return undefined;
-  const isAsset =
-    WORDS.asset.has(last.form) && !(isEnding(last) && (last.isCapitalChosen || isLegalForm(last)));
-  return isAsset || phrase.some(({ form }) => /^(?:stakes?|shares|back)$/.test(form))
-    ? undefined
-    : partyEnding(passage, phrase);
+  if (!first || !last || first.value !== undefined || phrase.some(({ form }) => /^(?:stakes?|shares|back|into)$/.test(form))) {
+    return undefined;
+  }
+  const isName = last.isCapitalChosen || isLegalForm(last) || (isFirmEnding(last) && phrase.length > 1);
+  const isFollowedByLegalForm = object.slice(phrase.length, phrase.length + 5).some(({ form }) => /^(?:ltd|inc|llc|pte)$/.test(form));
+  return WORDS.asset.has(last.form) && !isName && !isFollowedByLegalForm && !knownCompany(toCompany(passage, phrase).key) ? undefined : partyEnding(passage, phrase);
 }

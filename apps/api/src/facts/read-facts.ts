@@ -1,4 +1,5 @@
 import type { NewsEvent } from '@investor-network/contract/events';
+import { passagesOf, type ItemText } from '../tagging/passages';
 import {
   COMPANY_POINTS,
   findCandidates,
@@ -10,7 +11,6 @@ import { companyKey } from './company-key';
 import { readEvent } from './events';
 import { isCoined } from './names';
 import { signHeadline, type StorySignature } from './story-signature';
-import { readPassage } from './tokens';
 
 export interface Facts {
   /** In the text's order, each once. */
@@ -22,20 +22,8 @@ export interface Facts {
   signature: StorySignature;
 }
 
-const MAX_HEADLINE_LENGTH = 500;
-const MAX_SUMMARY_LENGTH = 5000;
 const MAX_COMPANIES = 8;
 const MAX_NAME_KEYS = 12;
-
-const WIRE_LABEL =
-  /^(?:(?:(?:update|wrapup) ?\d*|updated|exclusive|breaking(?: news)?|just in|corrected|refile|rpt|brief|analysis|press release) ?[:|–—-] ?)+/i;
-/** Some feeds end a headline with its publisher. Any other ending may be the company that it is about. */
-const PUBLISHER_SUFFIX =
-  / [|–—-] (?=.{2,40}$)(?:[^|–—-]* )?(?:Reuters|Bloomberg|AP|AFP|BBC|CNBC|CNN|CNET|WSJ|FT|Forbes|Fortune|Axios|TechCrunch|MarketWatch|Guardian|Yahoo Finance|Insider|News|Times|Post|Journal|Daily|Wire|Ledger|Herald|Tribune|\S+\.com)$/;
-
-/** A headline without the label that a wire puts before it, or the publisher's name after it. */
-export const bareHeadline = (headline: string) =>
-  headline.replace(WIRE_LABEL, '').replace(PUBLISHER_SUFFIX, '');
 
 /** An event's companies replace the names that overlap them, which were found with less to go by. */
 function withParties(candidates: Candidate[], parties: Candidate[]): Candidate[] {
@@ -70,19 +58,15 @@ function nameKeysOf(companies: FoundCompany[], candidates: Candidate[]): string[
 }
 
 /** The companies of a text, and the event and story of its headline. The work is linear in the text. */
-export function readFacts({ headline, summary }: { headline: string; summary?: string | null }): Facts {
-  const title = readPassage(bareHeadline(headline.slice(0, MAX_HEADLINE_LENGTH)));
-  const { event = null, parties = [] } = readEvent(title) ?? {};
-  const inHeadline = withParties(findCandidates(title), parties);
-  const candidates = [
-    ...inHeadline,
-    ...findCandidates(readPassage(summary?.slice(0, MAX_SUMMARY_LENGTH) ?? '')),
-  ];
+export function readFacts(text: ItemText, { headline, summary } = passagesOf(text)): Facts {
+  const { event = null, parties = [] } = readEvent(headline) ?? {};
+  const inHeadline = withParties(findCandidates(headline), parties);
+  const candidates = [...inHeadline, ...findCandidates(summary)];
   const companies = distinctCompanies(candidates);
   return {
     companies,
     nameKeys: nameKeysOf(companies, candidates),
     event,
-    signature: signHeadline(title, inHeadline, event),
+    signature: signHeadline(headline, inHeadline, event),
   };
 }

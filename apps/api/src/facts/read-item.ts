@@ -1,14 +1,16 @@
 import { industryOf, SECTORS } from '@investor-network/contract/vocabulary';
 import { toClue, type Clue } from '../tagging/clues';
+import { passagesOf, type Passages } from '../tagging/passages';
 import { tagText, type Tagging, type TextToTag } from '../tagging/tag-text';
 import type { FoundCompany } from './companies';
+import { countryOfListing } from './exchanges';
 import { knownCompany } from './known-companies';
-import { bareHeadline, readFacts, type Facts } from './read-facts';
+import { readFacts, type Facts } from './read-facts';
 
 /** A listed company speaks for its trade and its home. Any other still shows that the item is about business. */
-function clueOfCompany({ mention, key }: FoundCompany, headline: string): Clue {
-  const field = headline.includes(mention) ? 'headline' : 'summary';
-  const { trade, country } = knownCompany(key) ?? {};
+function clueOfCompany({ mention, key }: FoundCompany, passages: Passages): Clue {
+  const field = passages.headline.text.includes(mention) ? 'headline' : 'summary';
+  const { trade, country = countryOfListing(mention, passages) } = knownCompany(key) ?? {};
   const sector = SECTORS.find((known) => known === trade);
   const tag = sector ? industryOf(sector) : trade;
   const strength = trade || country ? 'listed' : 'medium';
@@ -19,20 +21,27 @@ function clueOfCompany({ mention, key }: FoundCompany, headline: string): Clue {
   );
 }
 
-function cluesOfEvent({ event }: Facts): Clue[] {
+/** What a company does, when nothing else is the topic, is mostly about its products. One more word must say so. */
+function cluesOfSubject({ companies: [subject] }: Facts, { headline }: Passages): Clue[] {
+  const opening = headline.tokens.find(({ kind }) => kind === 'word');
+  if (!subject || !opening || !headline.text.startsWith(subject.mention, opening.start)) return [];
+  return [toClue({ text: 'subject', group: 'topics', tag: 'product', strength: 'weak' }, 'headline', subject.mention, 0.75)];
+}
+
+function cluesOfEvent({ event }: Facts, headline: string): Clue[] {
   if (!event) return [];
-  const [tag, written] =
-    event.type === 'funding' ? ['funding', event.company] : ['mergers-acquisitions', event.target];
-  return [toClue({ text: event.type, group: 'topics', tag, strength: 'strong' }, 'headline', written)];
+  const tag = event.type === 'funding' ? 'funding' : 'mergers-acquisitions';
+  return [toClue({ text: event.type, group: 'topics', tag, strength: 'event' }, 'headline', headline)];
 }
 
 /** All that is read from an item's text. Its companies and its event count towards its tags. */
 export function readItem(text: TextToTag): Facts & { tagging: Tagging } {
-  const facts = readFacts(text);
-  const headline = bareHeadline(text.headline);
+  const passages = passagesOf(text);
+  const facts = readFacts(text, passages);
   const clues = [
-    ...facts.companies.map((company) => clueOfCompany(company, headline)),
-    ...cluesOfEvent(facts),
+    ...facts.companies.map((company) => clueOfCompany(company, passages)),
+    ...cluesOfEvent(facts, passages.headline.text),
+    ...cluesOfSubject(facts, passages),
   ];
-  return { ...facts, tagging: tagText({ ...text, headline }, clues) };
+  return { ...facts, tagging: tagText(text, passages, clues) };
 }

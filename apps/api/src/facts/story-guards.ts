@@ -26,6 +26,7 @@ const agreeExactly = (a: number, b: number) => a === b;
 export function contradict(a: StorySignature, b: StorySignature): boolean {
   if (differ(a.direction, b.direction) || differ(a.outcome, b.outcome) || differ(a.eventKey, b.eventKey))
     return true;
+  if ((a.eventKey && b.isTentative) || (b.eventKey && a.isTentative)) return true;
   for (const [unit, values] of a.figures) {
     if (areDisjoint(values, b.figures.get(unit), unit === 'year' ? agreeExactly : agreeRounded)) return true;
   }
@@ -33,8 +34,42 @@ export function contradict(a: StorySignature, b: StorySignature): boolean {
   return false;
 }
 
-const isNamedIn = (other: StorySignature) => (name: SignedName) =>
-  name.stems.every((stem) => other.weights.has(stem)) || other.names.some(({ key }) => key === name.key);
+function isNamedIn(other: StorySignature, name: SignedName): boolean {
+  if (other.names.some(({ key }) => key === name.key)) return true;
+  const isSibling = ({ terms, branch }: SignedName) => terms[0] === name.terms[0] && !!branch && !!name.branch && branch !== name.branch;
+  return name.terms.every((term) => other.weights.has(term)) && !other.names.some(isSibling);
+}
+
+/** How one headline's names stand to another's. */
+function compareNames({ names }: StorySignature, other: StorySignature) {
+  const [subject] = names;
+  const shared = names.filter(({ isCompany }) => isCompany).map((name) => isNamedIn(other, name));
+  return {
+    hasOwnSubject: subject !== undefined && !isNamedIn(other, subject),
+    hasOwnCompany: shared.includes(false),
+    sharesNoCompany: shared.length > 0 && !shared.includes(true),
+  };
+}
+
+function nameOthers(a: StorySignature, b: StorySignature): boolean {
+  const [ours, theirs] = [compareNames(a, b), compareNames(b, a)];
+  return (
+    ours.sharesNoCompany ||
+    theirs.sharesNoCompany ||
+    (ours.hasOwnCompany && theirs.hasOwnCompany) ||
+    (ours.hasOwnSubject && theirs.hasOwnSubject)
+  );
+}
+
+/** "Norvik Marine" is not Norvik. */
+function areRelatives(a: StorySignature, b: StorySignature): boolean {
+  const [ours, theirs] = [a.names[0], b.names[0]];
+  if (!ours?.isCompany || !theirs?.isCompany || ours.terms[0] !== theirs.terms[0]) return false;
+  return !isNamedIn(b, ours) || !isNamedIn(a, theirs);
+}
+
+const hasOwnMover = ({ mover }: StorySignature, other: StorySignature) =>
+  mover.length > 0 && !mover.some((term) => other.weights.has(term));
 
 /** The same figure in two currencies is two deals. Different figures may be one, converted. */
 function swapCurrency(a: StorySignature, b: StorySignature): boolean {
@@ -47,26 +82,12 @@ function swapCurrency(a: StorySignature, b: StorySignature): boolean {
 
 /** Whether two similar headlines are about different companies, countries or sums, or one denies the other. */
 export function concernOthers(a: StorySignature, b: StorySignature): boolean {
-  if (areDisjoint(a.countries, b.countries) || swapCurrency(a, b)) return true;
+  if (swapCurrency(a, b) || areRelatives(a, b)) return true;
   if (a.eventKey !== undefined && a.eventKey === b.eventKey) return false;
-  if ((a.outcome === 'undone') !== (b.outcome === 'undone')) return true;
-
-  const [ours, theirs] = [a, b].map((one, side) => {
-    const isShared = isNamedIn(side === 0 ? b : a);
-    const companies = one.names.filter(({ isCompany }) => isCompany);
-    const [subject] = one.names;
-    return {
-      subject,
-      hasOwnSubject: subject !== undefined && !isShared(subject),
-      hasOwnCompany: !companies.every(isShared),
-      sharesNoCompany: companies.length > 0 && !companies.some(isShared),
-    };
-  });
-  if (!ours || !theirs) return false;
   return (
-    ours.sharesNoCompany ||
-    theirs.sharesNoCompany ||
-    (ours.hasOwnCompany && theirs.hasOwnCompany) ||
-    (ours.hasOwnSubject && theirs.hasOwnSubject)
+    areDisjoint(a.countries, b.countries) ||
+    (a.outcome === 'undone') !== (b.outcome === 'undone') ||
+    (hasOwnMover(a, b) && hasOwnMover(b, a)) ||
+    nameOthers(a, b)
   );
 }

@@ -6,9 +6,12 @@ export const SAME_STORY_WITHIN = 48 * HOUR;
 /** A source that repeats its own headline a day later is running a column, not repeating a story. */
 const SAME_SOURCE_WITHIN = 12 * HOUR;
 
-export const TUNE = { MIN_SIMILARITY: 0.5, MIN_SHARED_WORDS: 3, GUARD: 20 };
+const MIN_SIMILARITY = 0.35;
+const MIN_SHARED_TERMS = 2;
 /** These bound the work for one headline, however many reports the window holds. */
-const LATEST_REPORTS_A_WORD = 100;
+const LATEST_REPORTS_A_TERM = 100;
+const STORIES_TRIED = 20;
+const REPORTS_COMPARED = 20;
 
 export interface Story {
   id: string;
@@ -24,43 +27,58 @@ interface Entry extends Report {
   story: Story;
 }
 
+/** A story with those of its reports that resemble a new one, and the sum of their similarities. */
+interface Contender {
+  story: Story;
+  alike: StorySignature[];
+  support: number;
+}
+
 function append<Value>(lists: Map<string, Value[]>, key: string, value: Value): void {
   const list = lists.get(key);
   if (list) list.push(value);
   else lists.set(key, [value]);
 }
 
-const keysOf = ({ weights, eventKey }: StorySignature) => [
-  ...weights.keys(),
-  ...(eventKey ? [eventKey] : []),
-];
+/** A company and a stock phrase make short headlines similar, and say nothing of what happened. */
+function shareEnough(a: StorySignature, b: StorySignature): boolean {
+  const inCompanies = [...a.names, ...b.names].flatMap(({ isCompany, terms }) => (isCompany ? terms : []));
+  const shared = [...a.weights.keys()].filter((term) => b.weights.has(term));
+  const others = shared.filter((term) => !inCompanies.includes(term));
+  const telling = others.filter((term) => a.telling.has(term)).length;
+  return Number(others.length < shared.length) + telling + (others.length - telling) / 2 >= MIN_SHARED_TERMS;
+}
+
+const areOneEvent = (a: StorySignature, b: StorySignature) => a.eventKey !== undefined && a.eventKey === b.eventKey;
 
 /** Holds recent reports in memory, and finds the story that a new one tells. */
 export class StoryMatcher {
-  private readonly byWord = new Map<string, Entry[]>();
+  private readonly byTerm = new Map<string, Entry[]>();
   private readonly byStory = new Map<string, Entry[]>();
 
   /** Add reports in the order of their arrival. */
   add({ signature, sourceId }: Report, story: Story): void {
     const entry = { signature, sourceId, story };
     append(this.byStory, story.id, entry);
-    for (const key of keysOf(signature)) append(this.byWord, key, entry);
+    for (const term of signature.weights.keys()) append(this.byTerm, term, entry);
+    if (signature.eventKey) append(this.byTerm, signature.eventKey, entry);
   }
 
-  /** The story of the most similar report that nothing speaks against. */
+  /** The story whose reports are most like this one, if nothing speaks against it. */
   find(report: Report, placedAt: Date): Story | undefined {
-    const refused = new Set<string>();
-    for (const { signature, story } of this.similarTo(report.signature)) {
-      if (refused.has(story.id) || concernOthers(signature, report.signature)) continue;
-      if (this.admits(story, report, placedAt) && !contradict(signature, report.signature)) return story;
-      refused.add(story.id);
-    }
-    return undefined;
+    const { signature } = report;
+    const agrees = (other: StorySignature) =>
+      (areOneEvent(signature, other) || shareEnough(signature, other)) &&
+      !contradict(signature, other) &&
+      !concernOthers(signature, other);
+    return this.contendersFor(signature, placedAt).find(
+      ({ story, alike }) => alike.some(agrees) && this.admits(story, report, placedAt),
+    )?.story;
   }
 
   /** Drops stories, such as those too old to gain a report. It walks the whole index, so call it once a batch. */
   forget(isGone: (story: Story) => boolean): void {
-    for (const lists of [this.byWord, this.byStory]) {
+    for (const lists of [this.byTerm, this.byStory]) {
       for (const [key, entries] of lists) {
         const kept = entries.filter(({ story }) => !isGone(story));
         if (kept.length > 0) lists.set(key, kept);
@@ -69,36 +87,38 @@ export class StoryMatcher {
     }
   }
 
-  /** Best first. Reports of the same event count as identical, however they are worded. */
-  private similarTo({ weights, eventKey }: StorySignature): Entry[] {
-    const scores = new Map<Entry, { similarity: number; words: number }>();
-    for (const [word, weight] of weights) {
-      for (const entry of this.byWord.get(word)?.slice(-LATEST_REPORTS_A_WORD) ?? []) {
-        const score = scores.get(entry) ?? { similarity: 0, words: 0 };
-        score.similarity += weight * (entry.signature.weights.get(word) ?? 0);
-        score.words++;
-        scores.set(entry, score);
+  /** Each report's cosine similarity, plus 1 for a report of the same event, however it is worded. */
+  private similaritiesTo({ weights, eventKey }: StorySignature): Map<Entry, number> {
+    const latest = (term: string) => this.byTerm.get(term)?.slice(-LATEST_REPORTS_A_TERM) ?? [];
+    const similarities = new Map(latest(eventKey ?? '').map((entry) => [entry, 1]));
+    for (const [term, weight] of weights) {
+      for (const entry of latest(term)) {
+        const gain = weight * (entry.signature.weights.get(term) ?? 0);
+        similarities.set(entry, (similarities.get(entry) ?? 0) + gain);
       }
     }
-    const similar = [...scores]
-      .filter(
-        ([, { similarity, words }]) => similarity >= TUNE.MIN_SIMILARITY && words >= TUNE.MIN_SHARED_WORDS,
-      )
-      .sort(([, a], [, b]) => b.similarity - a.similarity)
-      .map(([entry]) => entry);
-    return [...(this.byWord.get(eventKey ?? '') ?? []), ...similar];
+    return similarities;
   }
 
+  private contendersFor(signature: StorySignature, placedAt: Date): Contender[] {
+    const contenders = new Map<string, Contender>();
+    this.similaritiesTo(signature).forEach((similarity, { story, signature: other }) => {
+      if (similarity < MIN_SIMILARITY || distance(story, placedAt) > SAME_STORY_WITHIN) return;
+      const contender = contenders.get(story.id) ?? { story, alike: [], support: 0 };
+      contender.alike.push(other);
+      contender.support += similarity;
+      contenders.set(story.id, contender);
+    });
+    return [...contenders.values()].sort((a, b) => b.support - a.support).slice(0, STORIES_TRIED);
+  }
+
+  /** The story's first reports may not contradict the new one, or "rises" would reach "falls" through "steady". */
   private admits(story: Story, { signature, sourceId }: Report, placedAt: Date): boolean {
     const reports = this.byStory.get(story.id) ?? [];
-    // Measured from the story, not from its latest report, so that a recurring headline cannot chain on for ever.
-    const distance = Math.abs(story.placedAt.getTime() - placedAt.getTime());
-    const window = reports.some((report) => report.sourceId === sourceId)
-      ? SAME_SOURCE_WITHIN
-      : SAME_STORY_WITHIN;
-    return (
-      distance <= window &&
-      !reports.slice(0, TUNE.GUARD).some((report) => contradict(report.signature, signature))
-    );
+    const isColumn = distance(story, placedAt) > SAME_SOURCE_WITHIN && reports.some((report) => report.sourceId === sourceId);
+    return !isColumn && !reports.slice(0, REPORTS_COMPARED).some((report) => contradict(report.signature, signature));
   }
 }
+
+/** Measured from the story, not from its latest report, so that a recurring headline cannot chain on for ever. */
+const distance = (story: Story, placedAt: Date) => Math.abs(story.placedAt.getTime() - placedAt.getTime());

@@ -1,92 +1,66 @@
 import type { NewsEvent } from '@investor-network/contract/events';
 import { stemOf } from '@investor-network/contract/search-words';
-import { COMPANY_POINTS, FOLLOWABLE_POINTS, isLegalForm, type Candidate } from './companies';
+import { lineOf, type Passage, type Token } from '../tagging/tokens';
+import { COMPANY_POINTS, FOLLOWABLE_POINTS, type Candidate } from './companies';
 import { companyKey } from './company-key';
-import { roundIn } from './funding';
 import { knownCompany } from './known-companies';
 import { places, rarityOf, WORDS } from './lexicon';
-import { isEnding } from './names';
-import { lineOf, type Passage, type Token } from './tokens';
+import { isCoined, isFirmEnding, isLegalForm } from './names';
+import { figuresOf, labelsOf, directionOf, isTentative, moverOf, outcomeOf } from './story-claims';
 
 export interface SignedName {
   key: string;
-  /** The stems by which another headline names it too. */
-  stems: string[];
+  /** The terms by which another headline names it too. */
+  terms: string[];
+  /** The start of the name's second word, which tells JK Cement from JK Tyre. Empty when it has none. */
+  branch: string;
   isCompany: boolean;
 }
 
 /** What story matching knows of a headline. */
 export interface StorySignature {
-  /** Each telling word's stem, with weights whose squares add up to 1. */
+  /** Each term with its weight. The weights' squares add up to 1. */
   weights: Map<string, number>;
+  /** The terms that are neither part of a company's name nor a stock phrase. */
+  telling: Set<string>;
   names: SignedName[];
   countries: string[];
-  /** By unit: a currency, `%`, or `#` for a count. */
-  figures: Map<string, number[]>;
-  /** Quarters, months, weekdays and rounds, by kind. */
-  labels: Map<string, string[]>;
-  direction: 'up' | 'down' | undefined;
-  outcome: 'done' | 'undone' | undefined;
+  figures: ReturnType<typeof figuresOf>;
+  labels: ReturnType<typeof labelsOf>;
+  direction: ReturnType<typeof directionOf>;
+  /** The telling terms for what rose or fell. */
+  mover: string[];
+  isTentative: boolean;
+  outcome: ReturnType<typeof outcomeOf>;
   /** The event's type and companies, which two reports of it share however they are worded. */
   eventKey: string | undefined;
 }
 
-const stemsOf = (words: Iterable<string>) => new Set([...words].map(stemOf));
-const [UP, DOWN, DONE, UNDONE, STOCK_PHRASES] = (
-  ['up', 'down', 'done', 'undone', 'stock-phrase'] as const
-).map((kind) => stemsOf(WORDS[kind])) as [Set<string>, Set<string>, Set<string>, Set<string>, Set<string>];
-
-const SYNONYMS = new Map(
-  [
-    'buy acquire acquisition purchase takeover bought',
-    'launch unveil introduce debut',
-    'name appoint tap',
-    'resign quit',
-    'ceo boss chief',
-    'share stock',
-    'profit earnings',
-    'sales revenue',
-    'forecast outlook guidance',
-    'estimate expectation',
-    'probe investigation investigate inquiry',
-    'bid offer',
-    'job worker staff employee workforce',
-    'layoff axe',
-    'insolvency bankruptcy insolvent bankrupt',
-    'lawsuit sue',
-    'plant factory',
-    'forex fx',
-    'rise rose climb gain jump surge soar advance rally',
-    'fall fell slip slide drop decline tumble plunge sink slump dip',
-    'cut slash trim',
-    'beat top exceed',
-  ].flatMap((group) =>
-    group.split(' ').map((word, _, [first = word]) => [stemOf(word), stemOf(first)] as const),
-  ),
-);
-
-const NUMBER_WORDS = 'zero one two three four five six seven eight nine ten eleven twelve'.split(' ');
-const ORDINALS = ['first', 'second', 'third', 'fourth'];
+const MAX_TOKENS = 60;
+const WEIGHTS = { company: 1.7, name: 1.5, place: 1.2, figure: 1.2, rare: 1.2, common: 0.8, stockPhrase: 0.5 };
+const STOCK_PHRASES = new Set([...WORDS['stock-phrase']].map(stemOf));
 const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]{3}/u;
 
-export const WEIGHTS = { name: 1.5, place: 1.2, figure: 1.2, rare: 1.2, common: 0.9, stockPhrase: 0.5 };
+/** Each group of words.txt's synonyms goes by its first word. */
+const SYNONYMS = new Map(
+  [...WORDS.synonyms].flatMap((group) => group.split('=').map((word, _, [first = word]) => [stemOf(word), stemOf(first)] as const)),
+);
 
 function partsOf({ form }: Token): string[] {
   // Without spaces to go by, each pair of characters stands for a word.
   if (UNSPACED.test(form)) return Array.from({ length: form.length - 1 }, (_, at) => form.slice(at, at + 2));
-  return form
-    .split('-')
-    .filter((part) => part.length > 1 && !WORDS.function.has(part) && !WORDS['legal-form'].has(part));
-}
-
-function termOf(word: string): string {
-  const stemmed = stemOf(word);
-  return places().get(word)?.strength === 'strong' && /^[a-z]+$/.test(word) && countryOf(word)
-    ? `${countryOf(word)}`
-    : (SYNONYMS.get(stemmed) ?? stemmed);
+  return form.split('-').filter((part) => part.length > 1 && !WORDS.function.has(part) && !WORDS['legal-form'].has(part));
 }
 
 const countryOf = (phrase: string) => places().get(phrase)?.country;
+
+/** "Germany" and "German" are one term, as are "buys" and "acquires". */
+function termOf(word: string): string {
+  const place = places().get(word);
+  if (place?.country && place.text.includes('|')) return place.text;
+  const stem = stemOf(word);
+  return SYNONYMS.get(stem) ?? stem;
+}
 
 function weightOf(word: string, term: string): number {
   if (STOCK_PHRASES.has(term)) return WEIGHTS.stockPhrase;
@@ -95,89 +69,76 @@ function weightOf(word: string, term: string): number {
   return rarity > 10 ? WEIGHTS.rare : WEIGHTS.common;
 }
 
-function figuresOf(tokens: Token[]): Map<string, number[]> {
-  const figures = new Map<string, number[]>();
-  tokens.forEach(({ kind, form, value = NUMBER_WORDS.indexOf(form), currency, start, text }, position) => {
-    if (value < 0 || (value === 1 && kind === 'word')) return;
-    const before = tokens[position - 1];
-    const isNegative =
-      before?.form === '-' && before.end === start && tokens[position - 2]?.end !== before.start;
-    const unit = currency ?? (kind === 'percent' ? '%' : /^(?:19|20)\d\d$/.test(text) ? 'year' : '#');
-    figures.set(unit, [...(figures.get(unit) ?? []), isNegative ? -value : value]);
-  });
-  return figures;
+const isLeftOut = (token: Token) => isFirmEnding(token) || WORDS['loose-ending'].has(token.form);
+
+/** Reports shorten a name to its first word where that is enough: "Fannie" for Fannie Mae, but not "Tata". */
+function shortForm({ key, tokens }: Candidate): Token[] {
+  const [first] = tokens;
+  if (!first || WORDS.family.has(first.form)) return tokens.filter((token) => !isLegalForm(token));
+  const isEnough = isCoined(first) || tokens[1]?.form === "'s";
+  if (isEnough && knownCompany(key)) return [first];
+  const core = tokens.filter((token) => token === first || !(isEnough ? isLeftOut(token) : isLegalForm(token)));
+  return knownCompany(key) || isEnough ? core.filter((token) => partsOf(token).length > 0).slice(0, 2) : core;
 }
 
-function labelsOf(line: string): Map<string, string[]> {
-  const all = (pattern: RegExp) =>
-    [...line.matchAll(pattern)].map((match) => match.slice(1).find(Boolean) ?? '');
-  const quarters = all(/\b(?:q([1-4])|([1-4])q\b|(first|second|third|fourth)[- ]quarter)/g);
-  return new Map([
-    ['quarter', quarters.map((quarter) => String(ORDINALS.indexOf(quarter) + 1 || quarter))],
-    [
-      'month',
-      all(
-        /\b(jan|feb|apr|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|il|e|y|ust|t|tember|ober|ember)?\b|\bin (mar|may)(?:ch)?\b/g,
-      ),
-    ],
-    ['weekday', all(/\b(mon|tues|wednes|thurs|fri|satur|sun)day\b/g)],
-    ['round', [roundIn(line) ?? []].flat()],
-  ]);
+function signName(candidate: Candidate): SignedName {
+  const terms = shortForm(candidate).flatMap(partsOf).map(termOf);
+  const branch = candidate.tokens.slice(1).find((token) => token.form.length > 2 && !isLegalForm(token) && !/^(?:group|holdings?)$/.test(token.form));
+  return { key: candidate.key, terms, branch: branch?.form.slice(0, 3) ?? '', isCompany: candidate.points >= COMPANY_POINTS };
 }
 
-function signName({ key, tokens, points }: Candidate): SignedName {
-  const core = tokens.filter(
-    (token, position) => position === 0 || !(isLegalForm(token) || WORDS['optional-ending'].has(token.form)),
-  );
-  // Readers know a listed company by the start of its name, unless the rest says which of a family it is.
-  const isShortened = core.length > 2 && knownCompany(key) !== undefined && !core.slice(2).some(isEnding);
-  const stems = (isShortened ? core.slice(0, 2) : core).flatMap(partsOf).map(termOf);
-  return { key, stems, isCompany: points >= COMPANY_POINTS };
-}
-
-function eventKeyOf(event: NewsEvent | null): string | undefined {
+function eventKeyOf(event: NewsEvent | null, names: SignedName[]): string | undefined {
   if (!event) return undefined;
-  const companies = event.type === 'funding' ? [event.company] : [event.buyer, event.target];
-  return [event.type, ...companies.map(companyKey)].join(' ');
+  const keys = (event.type === 'funding' ? [event.company] : [event.buyer, event.target]).map(companyKey);
+  const shortened = keys.map((key) => names.find((name) => name.key === key)?.terms.join('') || key);
+  return [event.type, ...shortened].join(' ');
 }
 
-export function signHeadline(
-  { tokens }: Passage,
-  candidates: Candidate[],
-  event: NewsEvent | null,
-): StorySignature {
-  const names = candidates.filter(({ points }) => points >= FOLLOWABLE_POINTS);
-  const inCompanies = new Set(names.flatMap((name) => (name.points >= COMPANY_POINTS ? name.tokens : [])));
+function countriesIn(words: Token[]): string[] {
+  const countries = words.flatMap(({ form, hasCapital }, position) =>
+    hasCapital ? (countryOf(`${form} ${words[position + 1]?.form}`) ?? countryOf(form) ?? []) : [],
+  );
+  return [...new Set(countries)];
+}
+
+export function signHeadline(headline: Passage, candidates: Candidate[], event: NewsEvent | null): StorySignature {
+  const tokens = headline.tokens.slice(0, MAX_TOKENS);
+  const found = candidates.filter(({ points }) => points >= FOLLOWABLE_POINTS).slice(0, MAX_TOKENS);
+  const inCompanies = new Set(found.flatMap((name) => (name.points >= COMPANY_POINTS ? name.tokens : [])));
+  const others = tokens.filter((token) => !inCompanies.has(token));
+  const names = found.map(signName);
+
   const weights = new Map<string, number>();
-  const countries = new Set<string>();
-  const plainStems: string[] = [];
-  tokens.forEach((token, position) => {
-    if (token.value !== undefined) weights.set(String(Number(token.value.toPrecision(2))), WEIGHTS.figure);
-    if (token.kind !== 'word') return;
-    const isInCompany = inCompanies.has(token);
-    if (!isInCompany) plainStems.push(stemOf(token.form));
-    const pair = `${token.form} ${tokens[position + 1]?.form}`;
-    const country = token.hasCapital && !isInCompany && (countryOf(pair) ?? countryOf(token.form));
-    if (country) countries.add(country);
-    for (const word of partsOf(token)) {
+  for (const token of others) {
+    if (token.value !== undefined) weights.set(token.value.toPrecision(2), WEIGHTS.figure);
+    for (const word of token.kind === 'word' ? partsOf(token) : []) {
       const term = termOf(word);
-      weights.set(term, Math.max(weights.get(term) ?? 0, weightOf(word, term)));
+      weights.set(term, weightOf(word, term));
     }
-  });
+  }
+  const telling = new Set([...weights.keys()].filter((term) => !STOCK_PHRASES.has(term)));
+  // A long name counts no more than a short one.
+  for (const name of names.filter(({ isCompany }) => isCompany)) {
+    for (const term of name.terms) weights.set(term, WEIGHTS.company / Math.sqrt(name.terms.length));
+  }
   const length = Math.hypot(...weights.values());
   for (const [term, weight] of weights) weights.set(term, weight / length);
 
-  // The first such word is the subject's: gold, in "Gold rises as the dollar falls".
-  const moved = plainStems.find((word) => UP.has(word) || DOWN.has(word));
-  const isUndone = plainStems.some((word) => UNDONE.has(word));
+  const words = others.filter(({ kind }) => kind === 'word').map((token) => ({ token, stem: stemOf(token.form) }));
+  const stems = words.map(({ stem }) => stem);
+  const mover = moverOf(words).filter(({ token }) => !places().has(token.form)).flatMap(({ token }) => partsOf(token).map(termOf));
+  const line = lineOf(others);
   return {
     weights,
-    names: names.map(signName),
-    countries: [...countries],
-    figures: figuresOf(tokens),
-    labels: labelsOf(lineOf(tokens)),
-    direction: moved === undefined || event ? undefined : UP.has(moved) ? 'up' : 'down',
-    outcome: isUndone ? 'undone' : event || plainStems.some((word) => DONE.has(word)) ? 'done' : undefined,
-    eventKey: eventKeyOf(event),
+    telling,
+    names,
+    countries: countriesIn(others),
+    figures: figuresOf(others),
+    labels: labelsOf(line, event),
+    direction: event ? undefined : directionOf(stems),
+    mover: event ? [] : mover.filter((term) => telling.has(term)),
+    isTentative: !event && isTentative(line),
+    outcome: outcomeOf(stems, event),
+    eventKey: eventKeyOf(event, names),
   };
 }

@@ -51,3 +51,19 @@ export function topUp<Tag extends string>(chosen: Choice<Tag>[], more: Choice<Ta
   const added = more.filter((choice) => !chosen.some(({ tag }) => tag === choice.tag));
   return [...chosen, ...added].slice(0, MAX_TAGS_PER_FACET);
 }
+
+/** Narrows chosen tags to their children: those that the text names, or else those that the source covers. */
+export function childrenOf<Child extends string, Parent extends string>(
+  parents: Choice<Parent>[],
+  parentOf: (child: Child) => Parent,
+  named: Choice<Child>[],
+  bar: Bar,
+  hinted: readonly Child[] = [],
+): Choice<Child>[] {
+  const hasParent = (child: Child) => parents.some(({ tag }) => tag === parentOf(child));
+  const chosen = passing(
+    named.filter(({ tag }) => hasParent(tag)),
+    bar,
+  );
+  return chosen.length > 0 ? chosen : fromSource(hinted.filter(hasParent));
+}

@@ -1,4 +1,5 @@
 import { PhraseIndex, type PhraseMatch } from './phrase-index';
+import type { Passage } from './tokens';
 import { readVocabulary, type Strength, type Term } from './vocabulary';
 import { splitWords } from './words';
 
@@ -12,10 +13,13 @@ export interface Clue {
   points: number;
 }
 
-const POINTS: Record<Strength, number> = { strong: 4, companies: 3, listed: 2, medium: 2, weak: 1, not: 0 };
+const POINTS: Record<Strength, number> = { strong: 4, companies: 3, listed: 2, event: 6, medium: 2, weak: 1, not: 0 };
 const FIELD_WEIGHTS: Record<Field, number> = { headline: 1.5, category: 1.5, summary: 1 };
 const LEAD_WORDS = 5;
 const LEAD_EMPHASIS = 1.25;
+const BACKGROUND_EMPHASIS = 0.5;
+const OPENS_BACKGROUND = new Set(['as', 'amid', 'after', 'despite', 'while', 'because', 'due', 'following']);
+/** A headline's hashtags are mostly bait. */
 const HASHTAG_EMPHASIS = 0.35;
 /** Keeps a long text from earning a tag through many passing words. */
 const MAX_WEAK_POINTS = 3;
@@ -37,22 +41,26 @@ function hides(outer: PhraseMatch<Term>, inner: PhraseMatch<Term>): boolean {
     return false;
   const { strength, tag, sector = inner.value.sector } = outer.value;
   if (strength === 'not') return tag === inner.value.tag && sector === inner.value.sector;
+  // "Green hydrogen" is a term of its own, and still about hydrogen.
+  if (inner.value.sector && inner.value.strength === 'strong' && strength !== 'companies' && !outer.value.sector) return false;
   return !outer.hasGap && outer.last - outer.first > inner.last - inner.first;
 }
 
-/** A headline opens with its subject ("Stocks fall as inflation rises"), and its hashtags are mostly bait. */
-function headlineEmphasis(term: Term, position: number, isHashtag: boolean): number {
-  if (isHashtag) return HASHTAG_EMPHASIS;
-  return position < LEAD_WORDS && term.group !== 'regions' ? LEAD_EMPHASIS : 1;
+/** A headline opens with its subject and ends with the background ("Stocks fall as inflation rises"). */
+function headlineEmphasis({ group }: Term, position: number, background: number): number {
+  if (position > background) return group === 'industries' ? 1 : BACKGROUND_EMPHASIS;
+  return position < LEAD_WORDS && group !== 'regions' ? LEAD_EMPHASIS : 1;
 }
 
 export function toClue(term: Term, field: Field, written: string, emphasis = 1): Clue {
   return { term, field, written, points: POINTS[term.strength] * FIELD_WEIGHTS[field] * emphasis };
 }
 
-export function findClues(text: string, field: Field): Clue[] {
-  const words = splitWords(text);
+export function findClues(passage: Passage, field: Field): Clue[] {
+  const { text } = passage;
+  const words = splitWords(passage);
   const matches = (index ??= buildIndex()).find(words);
+  const background = words.findIndex(({ forms }, position) => position > 1 && OPENS_BACKGROUND.has(forms[0] ?? ''));
   const matchesOver = words.map((): PhraseMatch<Term>[] => []);
   for (const match of matches) {
     for (let position = match.first; position <= match.last; position++) matchesOver[position]?.push(match);
@@ -61,7 +69,8 @@ export function findClues(text: string, field: Field): Clue[] {
     .filter((match) => !matchesOver[match.first]?.some((other) => hides(other, match)))
     .map(({ value: term, first, last }) => {
       const start = words[first]?.start ?? 0;
-      const emphasis = field === 'headline' ? headlineEmphasis(term, first, text[start - 1] === '#') : 1;
+      const inHeadline = text[start - 1] === '#' ? HASHTAG_EMPHASIS : headlineEmphasis(term, first, background < 0 ? words.length : background);
+      const emphasis = field === 'headline' ? inHeadline : 1;
       return toClue(term, field, text.slice(start, words[last]?.end), emphasis);
     });
 }

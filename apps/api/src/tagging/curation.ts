@@ -13,7 +13,7 @@ const MAX_ENTERTAINMENT_POINTS = 1.5;
 function isAboutMoney(term: Term): boolean {
   const { tag, strength } = term;
   const isCompany = (strength === 'companies' || strength === 'listed') && !isEntertainment(term);
-  return tag === 'business' || isCompany || (strength === 'strong' && MONEY_TOPICS.has(tag));
+  return tag === 'business' || isCompany || strength === 'event' || (strength === 'strong' && MONEY_TOPICS.has(tag));
 }
 
 /** A harvest, a vaccine or a lawsuit may be business news, but does not show that it is. */

@@ -7,8 +7,8 @@ import {
 } from '@investor-network/contract/vocabulary';
 
 const STRENGTHS = ['strong', 'medium', 'weak', 'companies', 'not'] as const;
-/** `listed` is no heading: it marks a company that was found in the text and is not in the vocabulary. */
-export type Strength = (typeof STRENGTHS)[number] | 'listed';
+/** No file has the last two. They mark a listed company or an event that was found in the text. */
+export type Strength = (typeof STRENGTHS)[number] | 'listed' | 'event';
 
 export interface Term {
   text: string;
@@ -28,7 +28,7 @@ export const VOCABULARY_FILES = import.meta.glob<string>('./vocabulary/*/*.txt',
   eager: true,
 });
 
-const CHOICE = String.raw`(?:<(?:money|percent|number|ticker|[€£¥₹₦])>|[\p{L}\p{N}]+(?:[-'&][\p{L}\p{N}]+)*\??)`;
+const CHOICE = String.raw`(?:<(?:money|percent|number|ticker|[A-Z]{3})>|[\p{L}\p{N}]+(?:[-'&][\p{L}\p{N}]+)*\??)`;
 const SLOT = String.raw`${CHOICE}(?:\|${CHOICE})*`;
 const TERM = new RegExp(String.raw`^${SLOT}(?: (?:\.\. )?${SLOT})*$`, 'u');
 
@@ -64,6 +64,8 @@ export function parseTerms(path: string, content: string): Term[] {
   });
 }
 
-export function readVocabulary(): Term[] {
-  return Object.entries(VOCABULARY_FILES).flatMap(([path, content]) => parseTerms(path, content));
+let terms: Term[] | undefined;
+
+export function readVocabulary(): readonly Term[] {
+  return terms ??= Object.entries(VOCABULARY_FILES).flatMap(([path, content]) => parseTerms(path, content));
 }

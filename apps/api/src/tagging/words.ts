@@ -1,3 +1,6 @@
+import { fold, type Passage, type Token } from './tokens';
+
+/** A token, or a part of a compound, as the vocabulary sees it. */
 export interface Word {
   start: number;
   end: number;
@@ -6,32 +9,11 @@ export interface Word {
   forms: string[];
 }
 
-const NUMBER = String.raw`\d[\d.,]{0,15}(?<=\d)`;
-const SCALE = String.raw`(?: ?(?:k|m|mn|mm|mln|b|bn|bln|tn|cr|crore|million|billion|trillion)\b)?`;
-const LETTERS = String.raw`[\p{L}\p{M}\p{N}]+`;
-const TOKEN = new RegExp(
-  [
-    String.raw`(https?://\S+)`,
-    String.raw`((?:us|hk|nz|[acrs])?([$€£¥₹₦]) ?${NUMBER}${SCALE}|(?:usd|eur|gbp|chf|inr|rs\.?) ?${NUMBER}${SCALE})`,
-    String.raw`(${NUMBER} ?(?:%|pct\b|per ?cent\b))`,
-    String.raw`(\$[a-z]{1,5}\b)`,
-    String.raw`(\p{L}(?:\.\p{L}){1,5}(?!\p{L})\.?)`,
-    String.raw`${LETTERS}(?:&${LETTERS})?|&`,
-  ].join('|'),
-  'giu',
-);
-const SENTENCE_BREAK = /[!?:;|—–\n]| - /;
-const ABBREVIATION = /^(?:St|Mr|Ms|Mrs|Dr|Jr|Inc|Co|Corp|Ltd|No|vs|\p{Lu})$/u;
+const SENTENCE_BREAKS = new Set('.!?:;|—–\n');
 /** "IN US" names a country where "JOIN US" does not. */
 const BEFORE_ACRONYM = /^(?:THE|IN)$/;
-const ARABIC_ARTICLE = /^(?:[وب]?ال|لل)(?=...)/;
-
-/** Drops accents and the Arabic article, which writers and grammar add at will. */
-export function fold(word: string): string {
-  if (word === '&') return 'and';
-  if (!/\P{ASCII}/u.test(word)) return word;
-  return word.normalize('NFKD').replace(/\p{M}/gu, '').replace(ARABIC_ARTICLE, '');
-}
+const PART = /[^-'’.,+ ]+/g;
+const IS_DOTTED = /^(?:.\.)+.?$/u;
 
 function capitalise(word: string): string {
   return word.charAt(0).toUpperCase() + word.slice(1).toLowerCase();
@@ -43,22 +25,10 @@ function singulars(word: string): string[] {
   return /(?:[sxzo]|[cs]h)es$/.test(word) ? [word.slice(0, -1), word.slice(0, -2)] : [word.slice(0, -1)];
 }
 
-/** Whether the writer's capitals single out names, which they do not in Title Case or ALL CAPS. */
-function styleOf(text: string): 'sentence' | 'title' | 'caps' {
-  const long = text.match(/\p{L}{4,}/gu) ?? [];
-  const mostly = (pattern: RegExp) => long.filter((word) => pattern.test(word)).length >= long.length * 0.8;
-  if (long.length > 0 && mostly(/^\p{Lu}+$/u)) return 'caps';
-  return mostly(/^\p{Lu}/u) ? 'title' : 'sentence';
-}
-
-function formsOf(
-  written: string,
-  { isSureName, isSureAcronym }: Record<'isSureName' | 'isSureAcronym', boolean>,
-): string[] {
+function formsOf(written: string, isSureName: boolean, isSureAcronym: boolean): string[] {
   const lower = written.toLowerCase();
   const forms = [lower, ...singulars(lower)];
-  if (/^\d+$/.test(lower)) forms.push('<number>');
-  if (written.charAt(0) === lower.charAt(0)) return forms;
+  if (written.charAt(0) === lower.charAt(0)) return /^\d+$/.test(lower) ? [lower, '<number>'] : forms;
 
   const name = capitalise(written);
   const isAcronym = written === written.toUpperCase();
@@ -69,33 +39,37 @@ function formsOf(
   return forms;
 }
 
-export function splitWords(text: string): Word[] {
-  const style = styleOf(text);
-  const words: Word[] = [];
-  let previous = { written: '', end: 0 };
-  for (const match of text.matchAll(TOKEN)) {
-    const [written, link, money, currency, percent, ticker, dotted] = match;
-    const between = text.slice(previous.end, match.index);
-    const startsSentence =
-      words.length === 0 ||
-      SENTENCE_BREAK.test(between) ||
-      (between.includes('. ') && !ABBREVIATION.test(previous.written));
+function formsOfWhole({ kind, form, currency }: Token): string[] | undefined {
+  if (form === '&') return ['and'];
+  if (currency) return [form, `<${currency}>`];
+  return kind === 'percent' || kind === 'ticker' ? [form] : undefined;
+}
 
-    let forms: string[];
-    if (link) forms = [];
-    else if (money) forms = currency ? ['<money>', `<${currency}>`] : ['<money>'];
-    else if (percent) forms = ['<percent>'];
-    else if (ticker) forms = ['<ticker>'];
-    else {
-      forms = formsOf(fold(written.replaceAll('.', '')), {
-        isSureName: startsSentence || style === 'sentence',
-        isSureAcronym:
-          startsSentence || style !== 'caps' || dotted !== undefined || BEFORE_ACRONYM.test(previous.written),
-      });
+export function splitWords({ text, tokens, style }: Passage): Word[] {
+  const words: Word[] = [];
+  let startsSentence = true;
+  tokens.forEach((token, position) => {
+    const add = (start: number, end: number, forms: string[]) => {
+      words.push({ start, end, startsSentence, forms });
+      startsSentence = false;
+    };
+    const whole = formsOfWhole(token);
+    if (whole) return add(token.start, token.end, whole);
+    if (token.kind === 'mark' && token.form.length === 1) {
+      startsSentence ||= SENTENCE_BREAKS.has(token.form) || text.startsWith(' - ', token.start - 1);
+      return;
     }
-    previous = { written, end: match.index + written.length };
-    words.push({ start: match.index, end: previous.end, startsSentence, forms });
-  }
+
+    const isDotted = token.text[1] === '.' && IS_DOTTED.test(token.text);
+    const addPart = (part: string, start: number, length = part.length) => {
+      const isSureAcronym =
+        startsSentence || style !== 'caps' || isDotted || BEFORE_ACRONYM.test(tokens[position - 1]?.text ?? '');
+      add(start, start + length, formsOf(fold(part), startsSentence || style === 'sentence', isSureAcronym));
+    };
+    if (isDotted) addPart(token.text.replaceAll('.', ''), token.start, token.text.length);
+    else if (!/[-'’.,+ ]/.test(token.text)) addPart(token.text, token.start);
+    else for (const part of token.text.matchAll(PART)) addPart(part[0], token.start + part.index);
+  });
   return words;
 }
 

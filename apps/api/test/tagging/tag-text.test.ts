@@ -127,7 +127,8 @@ describe("a source's hints", () => {
 
   it("rank a company's home below a named place, and above the hint only from the headline", () => {
     const regions = (headline, summary = '') => tagText({ headline, summary, hints }).regions;
-    expect(regions('Siemens opens a plant in Vietnam')).toEqual(['asia-pacific']);
+    expect(regions('Siemens opens a plant in Vietnam')).toEqual(['asia-pacific', 'europe']);
+    expect(regions('Intel opens a plant in Vietnam')).toEqual(['asia-pacific']);
     expect(regions('Siemens opens a plant')).toEqual(['europe']);
     expect(regions('A new plant opens', 'Its founder once worked at Siemens.')).toEqual(['africa']);
   });

@@ -1,6 +1,7 @@
 import { INDUSTRIES, REGIONS, SECTORS, TOPICS } from '@investor-network/contract/vocabulary';
 import { describe, expect, it } from 'vitest';
 import { findClues } from '../../src/tagging/clues';
+import { readPassage } from '../../src/tagging/tokens';
 import { parseTerms, readVocabulary } from '../../src/tagging/vocabulary';
 
 const terms = readVocabulary();
@@ -12,7 +13,7 @@ function examplesOf(term) {
   const slots = term.text
     .split(' ')
     .map((slot) =>
-      slot.split('|').map((word) => EXAMPLES[word] ?? word.replace(/<(.)>/, '$15').replace('?', '')),
+      slot.split('|').map((word) => EXAMPLES[word] ?? word.replace(/<(...)>/, '$1 5').replace('?', '')),
     );
   const firsts = slots.map(([first]) => first);
   return slots.flatMap((choices, position) =>
@@ -46,7 +47,7 @@ describe('the vocabulary', () => {
       .filter((term) => term.strength !== 'not')
       .filter((term) =>
         examplesOf(term).every(
-          (text) => !findClues(text, 'summary').some((clue) => nameOf(clue.term) === nameOf(term)),
+          (text) => !findClues(readPassage(text), 'summary').some((clue) => nameOf(clue.term) === nameOf(term)),
         ),
       );
     expect(lost.map(nameOf)).toEqual([]);

@@ -1,0 +1,56 @@
+import { writtenOf, type Passage, type Token } from '../tagging/tokens';
+import { WORDS } from './lexicon';
+import { isGeneric, isPlace } from './names';
+import { objectParty, objectPhrase, partyEnding, type Party } from './parties';
+
+// When less than a whole company is bought, the target says so: "Norvik stake", "Norvik unit".
+
+export interface Target {
+  name: string;
+  /** The company that it is, or is part of. */
+  party?: Party;
+}
+
+const MAX_PROPERTY_WORDS = 4;
+
+/** "A minority stake in Norvik", "4.5 million shares in Norvik". */
+export function stakeIn(passage: Passage, object: Token[]): Target | undefined {
+  const stake = object.slice(0, 5).findIndex(({ form }) => /^(?:stake|interest|shares)$/.test(form));
+  const isBuyback = object.slice(0, stake).some(({ form }) => /^(?:back|own|its)$/.test(form));
+  const party = stake >= 0 && !isBuyback && object[stake + 1]?.form === 'in' && objectParty(passage, object.slice(stake + 2));
+  return party && party.isSure ? { name: `${party.name} stake`, party } : undefined;
+}
+
+/** The name that opens "Norvik's cable" or "Norvik engineering". */
+function ownerBefore(passage: Passage, words: Token[]): Party | undefined {
+  const possessive = words.findLastIndex(({ form }) => form === "'s");
+  const firstPlain = words.findIndex((token, position) => words[position - 1]?.hasCapital && !token.hasCapital);
+  const named = words.slice(0, [possessive, firstPlain].find((end) => end > 0));
+  const isDescription = possessive < 0 && named.some((token) => isPlace([token]) || isGeneric(token));
+  return isDescription ? undefined : partyEnding(passage, named);
+}
+
+/** "A unit of Norvik", "Norvik's cable unit", or the "cable unit" that Norvik sells. */
+export function partOfCompany(passage: Passage, object: Token[], seller: Party | undefined): Target | undefined {
+  const phrase = objectPhrase(object);
+  const part = phrase.at(-1);
+  if (!part || !WORDS.part.has(part.form)) return undefined;
+  const [link, ...rest] = object.slice(object.indexOf(part) + 1);
+  const party = [
+    ownerBefore(passage, phrase.slice(0, -1)),
+    /^(?:of|from)$/.test(link?.form ?? '') ? objectParty(passage, rest) : undefined,
+    seller,
+  ].find((owner) => owner?.isSure);
+  return party && { name: `${party.name} ${part.form}`, party };
+}
+
+/** A farm, a mine or a hotel with a name of its own. It is no company. */
+export function namedProperty(passage: Passage, object: Token[]): Target | undefined {
+  const phrase = objectPhrase(object);
+  const isNamed =
+    phrase.every(({ hasCapital }) => hasCapital) &&
+    !phrase.every((token) => isGeneric(token) || WORDS.function.has(token.form));
+  const isProperty = WORDS.property.has(phrase.at(-1)?.form ?? '');
+  const fits = phrase.length > 1 && phrase.length <= MAX_PROPERTY_WORDS;
+  return isNamed && isProperty && fits ? { name: writtenOf(passage, phrase) } : undefined;
+}
