@@ -6,12 +6,15 @@ import { namedProperty, partOfCompany, stakeIn, type Target } from './partial-ta
 import { clausePattern as pattern, matchParts, type Clause, type Parts } from './patterns';
 
 const BUY = '(?:acquire|buy(?: out)?|purchase|take over|snap up)';
-const BUYS = 'acquires|acquired|buys(?: out)?|bought|purchases|(?:takes|took) over|(?:snaps|snapped|scoops|gobbles) up';
+const BUYS =
+  'acquires|acquired|buys(?: out)?|bought|purchases|(?:takes|took) over|(?:snaps|snapped|scoops|gobbles) up';
 const DEAL = '(?:acquisition|purchase|takeover|buyout)';
-const SAYS = "(?:(?:says|said|announces|confirms) (?:that )?(?:it |co |unit |board )?(?:'s )?)?(?:(?:has|just|quietly|officially|successfully|formally|finally) )*";
+const SAYS =
+  "(?:(?:says|said|announces|confirms) (?:that )?(?:it |co |unit |board )?(?:'s )?)?(?:(?:has|just|quietly|officially|successfully|formally|finally) )*";
 const ADJECTIVES =
   '(?:(?:an?|the|its|into|successful|previously|announced|definitive|binding|strategic|transformative|transformational|accretive|friendly|recommended|major|merger|share|stock|asset|purchase|all-cash|all-stock|cash|planned|proposed|pending|final|regulatory|<money>) )*';
-const APPROVAL = '(?:receives|wins|gets|secures|announces|obtains) (?:\\S+ ){0,3}(?:approvals?|nod|clearance|go-ahead|green light)';
+const APPROVAL =
+  '(?:receives|wins|gets|secures|announces|obtains) (?:\\S+ ){0,3}(?:approvals?|nod|clearance|go-ahead|green light)';
 const AGREES = `(?:agree[sd](?: ${ADJECTIVES}deal)?|(?:signs?|signed|enters?|entered|announces(?: (?:signing|execution) of)?|entry|reache[sd]|strikes|inks|seals|clinches|executes|in) ${ADJECTIVES}(?:agreements?|deal|pact)|${APPROVAL}|(?:pays|paid|to pay|will pay|is paying|spends) <money>)`;
 const COMPLETES = `(?:(?:complete[sd]|close[sd](?: on)?|finali[sz]e[sd]|announce[sd]|agrees(?: to| on)?|approves|seals|confirms|wraps up|makes|(?:expects )?to (?:complete|close)|(?:${APPROVAL}|announces receipt of approval)(?: from \\S+)? (?:for|of))(?: (?:the )?(?:successful )?(?:completion|closing|close) of)?)`;
 const CONTROL =
@@ -19,24 +22,46 @@ const CONTROL =
 
 /** A group that ends in `Subject` stands before its verb, one in `Object` after it, and one in `Owner` before a noun. */
 const PATTERNS = [
-  pattern(`(?<targetSubject>.+?) ${SAYS}(?:${AGREES} to be |to be |will be |is being |is |was |been |gets )?(?:acquired|bought(?: out)?|taken (?:over|private)|snapped up) by (?<buyerObject>.+)`),
-  pattern(`(?<targetSubject>.+?) (?:(?:is |to be |was )?sold|(?:sells|(?:agrees )?to sell) itself|agrees(?: to)? ${ADJECTIVES}sale) to (?<buyerObject>.+)`),
+  pattern(
+    `(?<targetSubject>.+?) ${SAYS}(?:${AGREES} to be |to be |will be |is being |is |was |been |gets )?(?:acquired|bought(?: out)?|taken (?:over|private)|snapped up) by (?<buyerObject>.+)`,
+  ),
+  pattern(
+    `(?<targetSubject>.+?) (?:(?:is |to be |was )?sold|(?:sells|(?:agrees )?to sell) itself|agrees(?: to)? ${ADJECTIVES}sale) to (?<buyerObject>.+)`,
+  ),
   pattern(`(?<targetSubject>.+?) (?:sells|goes) to (?<buyerObject>.+? for (?:\\S+ )?<money>.*)`),
-  pattern(`(?<targetSubject>.+?) (?:${COMPLETES}|accepts|(?:share|stock)holders (?:approve|back)) ${ADJECTIVES}(?:${DEAL} by|(?<=accepts.*)(?:${DEAL} )?(?:offer|bid) from) (?<buyerObject>.+)`),
-  pattern(`(?<buyerSubject>.+?) ${SAYS}(?:${BUYS}|(?:${AGREES} to|to|will) ${BUY}|is (?:buying|acquiring)) ${CONTROL}?(?<targetObject>.+)`),
+  pattern(
+    `(?<targetSubject>.+?) (?:${COMPLETES}|accepts|(?:share|stock)holders (?:approve|back)) ${ADJECTIVES}(?:${DEAL} by|(?<=accepts.*)(?:${DEAL} )?(?:offer|bid) from) (?<buyerObject>.+)`,
+  ),
+  pattern(
+    `(?<buyerSubject>.+?) ${SAYS}(?:${BUYS}|(?:${AGREES} to|to|will) ${BUY}|is (?:buying|acquiring)) ${CONTROL}?(?<targetObject>.+)`,
+  ),
   pattern(`(?<buyerSubject>.+?) (?:takes|to take|gains) ${CONTROL}(?<targetObject>.+)`),
   pattern(`(?<buyerSubject>.+?) ${SAYS}${COMPLETES} ${ADJECTIVES}${DEAL} of ${CONTROL}?(?<targetObject>.+)`),
-  pattern(`(?<buyerSubject>.+?) ${SAYS}${COMPLETES} ${ADJECTIVES}(?<targetOwner>.+?) ${DEAL}(?: (?:for|in|to|after|as|,) .*)?`),
-  pattern(`(?<buyerSubject>.+?) (?:to )?(?:expand|strengthen|boost|enter|grow|add|bolster|extend|broaden|enhance|accelerate)s? .*?(?:with|through|via) ${ADJECTIVES}(?:${DEAL} of (?<targetObject>.+)|(?<targetOwner>.+) ${DEAL})`),
+  pattern(
+    `(?<buyerSubject>.+?) ${SAYS}${COMPLETES} ${ADJECTIVES}(?<targetOwner>.+?) ${DEAL}(?: (?:for|in|to|after|as|,) .*)?`,
+  ),
+  pattern(
+    `(?<buyerSubject>.+?) (?:to )?(?:expand|strengthen|boost|enter|grow|add|bolster|extend|broaden|enhance|accelerate)s? .*?(?:with|through|via) ${ADJECTIVES}(?:${DEAL} of (?<targetObject>.+)|(?<targetOwner>.+) ${DEAL})`,
+  ),
   pattern(`(?<buyerSubject>.+?) (?:takes|(?:agrees )?to take) (?<targetOwner>.+?) private(?: .*)?`),
-  pattern(`(?<buyerSubject>.+?) (?:picks up|nabs|snags|grabs|nets|gets|lands) (?<targetObject>[^<]+? for (?:\\S+ )?<money>.*)`),
-  pattern(`(?<buyerSubject>.+?) (?:strikes|agrees|seals|clinches|reaches) (?:an? )?(?:<money> )?deal for (?<targetObject>.+)`),
+  pattern(
+    `(?<buyerSubject>.+?) (?:picks up|nabs|snags|grabs|nets|gets|lands) (?<targetObject>[^<]+? for (?:\\S+ )?<money>.*)`,
+  ),
+  pattern(
+    `(?<buyerSubject>.+?) (?:strikes|agrees|seals|clinches|reaches) (?:an? )?(?:<money> )?deal for (?<targetObject>.+)`,
+  ),
   pattern(`(?<buyerSubject>.+?) (?:pays|to pay|will pay) (?:\\S+ )?<money> for (?<targetObject>.+)`),
-  pattern(`(?<sellerSubject>.+?) ${SAYS}(?:sells|sold|offloads|divests|(?:${AGREES} )?to sell|${COMPLETES} ${ADJECTIVES}sale of) ${CONTROL}?(?<targetObject>.+?) to (?<buyerObject>.+)`),
-  pattern(`.+ (?:clears|approves?|okays|oks) (?<buyerOwner>.+?) (?:'s )?${ADJECTIVES}${DEAL} of (?<targetObject>.+)`),
+  pattern(
+    `(?<sellerSubject>.+?) ${SAYS}(?:sells|sold|offloads|divests|(?:${AGREES} )?to sell|${COMPLETES} ${ADJECTIVES}sale of) ${CONTROL}?(?<targetObject>.+?) to (?<buyerObject>.+)`,
+  ),
+  pattern(
+    `.+ (?:clears|approves?|okays|oks) (?<buyerOwner>.+?) (?:'s )?${ADJECTIVES}${DEAL} of (?<targetObject>.+)`,
+  ),
   pattern(`.+ (?:clears|approves?) ${ADJECTIVES}${DEAL} by (?<buyerOwner>.+?) of (?<targetObject>.+)`),
   pattern(`.+ (?:clears|approves?) ${ADJECTIVES}${DEAL} of (?<targetOwner>.+?) by (?<buyerObject>.+)`),
-  pattern(`(?<buyerOwner>.+?) 's ${ADJECTIVES}(?:${DEAL} of (?<targetObject>.+?)|(?<targetOwner>.+?) ${DEAL}) (?:is )?(?:approved|cleared|completed?|closes|official)(?: .*)?`),
+  pattern(
+    `(?<buyerOwner>.+?) 's ${ADJECTIVES}(?:${DEAL} of (?<targetObject>.+?)|(?<targetOwner>.+?) ${DEAL}) (?:is )?(?:approved|cleared|completed?|closes|official)(?: .*)?`,
+  ),
 ];
 
 /** Before "to buy", these make it a wish, an offer or advice. */
@@ -44,7 +69,8 @@ const NOT_AGREED =
   /\b(?:talks?|offers?|bids?|plans?|proposal|proposes|seeks?|wants?|looks?|looking|aims?|hopes?|tries|tried|fail(?:s|ed)|moves?|vies|close|closer|nears?|nearing|set|poised|ready|about|likely|expected|expects|intends|intent|option|rights?|may|might|could|would|should|not|won't|never|almost|nearly|urged?s?|stocks|reasons?|time|upgraded|downgraded|race|chance)\b/;
 /** A person also buys a house, and a club a player. These words are kept for companies. */
 const ONLY_OF_COMPANIES = /\b(?:acqui|takeover|buyout|private\b)/;
-const TAKES_A_POST = /\btak\w+ over .*\bas (?:\S+ )?(?:ceo|cfo|chief|chair\w*|head|boss|president|director)\b/;
+const TAKES_A_POST =
+  /\btak\w+ over .*\bas (?:\S+ )?(?:ceo|cfo|chief|chair\w*|head|boss|president|director)\b/;
 
 const isPrice = (before: string, after: string) =>
   /\b(?:for|in|worth|at|pays?|paid|paying|spends)\b/.test(before) ||
@@ -52,7 +78,8 @@ const isPrice = (before: string, after: string) =>
 
 function partyOf(passage: Passage, parts: Parts, role: 'buyer' | 'target' | 'seller'): Party | undefined {
   const [subject, object] = [parts[`${role}Subject`], parts[`${role}Object`]];
-  if (!subject) return object ? objectParty(passage, object) : partyEnding(passage, parts[`${role}Owner`] ?? []);
+  if (!subject)
+    return object ? objectParty(passage, object) : partyEnding(passage, parts[`${role}Owner`] ?? []);
   const ending = subject.at(-1)?.form === ',' ? [] : subject.slice(1).slice(-3);
   const isHedged = NOT_AGREED.test(lineOf(ending.filter((token) => !token.isCapitalChosen)));
   return isHedged ? undefined : subjectParty(passage, subject);
@@ -78,7 +105,8 @@ export function readAcquisition(passage: Passage, clause: Clause) {
     if (!parts) continue;
     const buyer = partyOf(passage, parts, 'buyer');
     const target = buyer && targetOf(passage, parts, isAcquired);
-    if (!buyer || !target || buyer.key === target.party?.key || target.name.length > COMPANY_NAME_LENGTH.max) continue;
+    if (!buyer || !target || buyer.key === target.party?.key || target.name.length > COMPANY_NAME_LENGTH.max)
+      continue;
 
     const figures = amountIn(clause.tokens, isPrice);
     const signs = [buyer.isSure, target.party?.isSure, isAcquired, figures.amount !== null];

@@ -1,9 +1,25 @@
 import { COMPANY_NAME_LENGTH, type CompanyMention } from '@investor-network/contract/events';
 import { companyKey } from './company-key';
 import { isIntroducedAsPerson, signAround } from './company-signs';
-import { knownCompany, isKnownAcronym, nameOfTicker, startKnownName, startsKnownName } from './known-companies';
+import {
+  knownCompany,
+  isKnownAcronym,
+  nameOfTicker,
+  startKnownName,
+  startsKnownName,
+} from './known-companies';
 import { WORDS } from './lexicon';
-import { findNames, isAcronym, isBrandSpelling, isCoined, isEnding, isFirmEnding, isGeneric, isLegalForm, isPlace } from './names';
+import {
+  findNames,
+  isAcronym,
+  isBrandSpelling,
+  isCoined,
+  isEnding,
+  isFirmEnding,
+  isGeneric,
+  isLegalForm,
+  isPlace,
+} from './names';
 import { lineOf, writtenOf, type Passage, type Token } from '../tagging/tokens';
 
 export interface FoundCompany extends CompanyMention {

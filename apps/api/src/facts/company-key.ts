@@ -4,7 +4,8 @@ import { isDictionaryWord, places, WORDS } from './lexicon';
 const ALWAYS_OPTIONAL = /^(?:group|holdings?|and)$/;
 
 /** Whether these words alone still name one company, as "Cisco" does and "General" does not. */
-const standAlone = (words: string[]) => words.some((word) => !isDictionaryWord(word) && !places().has(word) && !WORDS.family.has(word));
+const standAlone = (words: string[]) =>
+  words.some((word) => !isDictionaryWord(word) && !places().has(word) && !WORDS.family.has(word));
 
 /**
  * What two spellings of a company's name have in common. Capitals, accents, spaces, punctuation, legal forms and

@@ -47,7 +47,12 @@ const STRONG_BEFORE = closing(
 const WEAK_BEFORE = closing(
   'at|rival|buy|sell|hold|accumulate|avoid|prefer|like|including|such as|joins|quits|sues|fines|led by',
 );
-const WEAK_AFTER = opening("'s", 'to \\w+', MOVES, 'is|has|will|may|could|also|said|likely|set|looking|\\w{3,}ed');
+const WEAK_AFTER = opening(
+  "'s",
+  'to \\w+',
+  MOVES,
+  'is|has|will|may|could|also|said|likely|set|looking|\\w{3,}ed',
+);
 
 const PERSON_AFTER = opening(
   ', (?:an? |the )?(?:\\S+ ){0,4}(?:analyst|economist|strategist|manager|officer|director|head|president|ceo|cio|founder|professor|chairman|partner|executive)',

@@ -13,7 +13,8 @@ export interface FoundEvent {
 const MAX_TOKENS = 80;
 /** Most headlines have none of these, and skip the patterns. */
 const MAY_BE_FUNDING = /rais|fund|round|seed|series|invest|financ|backing|<money>/;
-const MAY_BE_ACQUISITION = /acqui|buy|bought|purchas|t(?:ak|ook).*(?:over|private|majority|control)|gains .*(?:majority|control)|s(?:ell|old|ale )|deal for|offload|divest|(?:snap|scoop|gobble)|<money>/;
+const MAY_BE_ACQUISITION =
+  /acqui|buy|bought|purchas|t(?:ak|ook).*(?:over|private|majority|control)|gains .*(?:majority|control)|s(?:ell|old|ale )|deal for|offload|divest|(?:snap|scoop|gobble)|<money>/;
 
 /** Talks, rumours and questions, wherever in the headline they are marked as such. */
 const UNCONFIRMED =
@@ -39,7 +40,9 @@ export function readEvent(headline: Passage): FoundEvent | undefined {
   if (UNCONFIRMED.test(line)) return undefined;
   for (const clause of clausesOf(tokens)) {
     if (UNDONE.test(clause.line)) return undefined;
-    const found = (MAY_BE_FUNDING.test(clause.line) ? readFunding(headline, clause) : undefined) ?? (MAY_BE_ACQUISITION.test(clause.line) ? readAcquisition(headline, clause) : undefined);
+    const found =
+      (MAY_BE_FUNDING.test(clause.line) ? readFunding(headline, clause) : undefined) ??
+      (MAY_BE_ACQUISITION.test(clause.line) ? readAcquisition(headline, clause) : undefined);
     if (found) return found;
   }
   return undefined;

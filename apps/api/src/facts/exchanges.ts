@@ -11,7 +11,9 @@ const EXCHANGES: Partial<Record<Country, string>> = {
 };
 
 const COUNTRY_OF = new Map(
-  Object.entries(EXCHANGES).flatMap(([country, codes]) => codes.split(' ').map((code) => [code, country as Country])),
+  Object.entries(EXCHANGES).flatMap(([country, codes]) =>
+    codes.split(' ').map((code) => [code, country as Country]),
+  ),
 );
 
 /** The country of the exchange in the ticker that follows a company's name, as in "Norvik <NRVK.OL>". */
@@ -20,7 +22,8 @@ export function countryOfListing(mention: string, { headline, summary }: Passage
   for (const { tokens } of [headline, summary]) {
     const ticker = tokens.find(
       ({ kind }, position) =>
-        kind === 'ticker' && tokens.slice(Math.max(0, position - 7), position).some(({ form }) => form === firstWord),
+        kind === 'ticker' &&
+        tokens.slice(Math.max(0, position - 7), position).some(({ form }) => form === firstWord),
     );
     const [, name, suffix] = /^\((\w+)[\w ]*:|\.(\w+)[>)]$/.exec(ticker?.text ?? '') ?? [];
     const country = COUNTRY_OF.get((name ?? suffix ?? '').toUpperCase());

@@ -35,7 +35,9 @@ const PATTERNS = [
   pattern(
     `(?<investor>.+) (?:invests?|invested|pours?|puts?|injects?|pumps?) (?<deal>${FILLER}<money>) (?:in|into) (?<object>.+)`,
   ),
-  pattern(`(?:with|armed with|fresh (?:off|from)) (?<deal>${FILLER}<money> ${FILLER}(?:${FUNDING} )+), (?<object>.+)`),
+  pattern(
+    `(?:with|armed with|fresh (?:off|from)) (?<deal>${FILLER}<money> ${FILLER}(?:${FUNDING} )+), (?<object>.+)`,
+  ),
   pattern(`(?<deal><money> (?:${FUNDING} )+)for (?<object>.+)`),
   pattern(`(?<subject>.+?) (?:has )?(?<verb>${CLOSES}) (?<deal>(?:\\S+ ){0,9}${ROUND}(?: .*)?)`),
 ];
@@ -50,7 +52,8 @@ const GETS_FOR_A_PURPOSE =
 const OTHER_MONEY =
   /\b(?:ipo|listing|public offering|share sale|stake sale|qip|rights issue|bonds?|sukuk|ncds?|notes|debentures|loans?|debt|credit (?:line|facility)|facility|contracts?|orders?|grants?|subsid(?:y|ies)|bailout|aid|fines?|settlement|refund|damages|tax|charity|donations?|relief|campaign|auction|buyback|dividend|acquisition|takeover|sale|selling|purchase|fund|spac|government|federal|state|taxpayer|box office|plan|program(?:me)?|expansion|plant|factory|anchor)\b/;
 /** "Raises $2bn bid", "closes $30m plant". */
-const NOUN_AFTER_MONEY = /<money> (?!(?:in|of|for|from|at|on|with|via|through|and|by|co-led|more|so|that|just|\w+ing)\b)\w/;
+const NOUN_AFTER_MONEY =
+  /<money> (?!(?:in|of|for|from|at|on|with|via|through|and|by|co-led|more|so|that|just|\w+ing)\b)\w/;
 const SMALLEST_ROUND = 10_000;
 const PURPOSE = / (?:to|as|amid|after|ahead of|led by|,) .*/;
 
@@ -73,7 +76,8 @@ function isInvestedIn(party: Party, { investor = [], object = [] }: Parts): bool
 }
 
 function roundOf(deal: string, terms: string): Round | null {
-  const [later = ''] = /\b(?:in|with) (?:an? )?(?:pre-)?(?:seed|series \S+)(?: round| funding|$)/.exec(deal) ?? [];
+  const [later = ''] =
+    /\b(?:in|with) (?:an? )?(?:pre-)?(?:seed|series \S+)(?: round| funding|$)/.exec(deal) ?? [];
   return roundIn(terms.replace(/ for .*/, '')) ?? roundIn(later);
 }
 
@@ -100,7 +104,8 @@ function readMatch(passage: Passage, clause: Clause, parts: Parts) {
   if (!(isStated ? party.isSure || isRaised || isNamedRound : isImplied && party.isSure)) return undefined;
 
   const figures = amountIn(parts.deal ?? []);
-  const isFunding = isNamedRound || /\b(?:funding|financing|investment|valuation|(?:funds|capital) from)\b/.test(terms);
+  const isFunding =
+    isNamedRound || /\b(?:funding|financing|investment|valuation|(?:funds|capital) from)\b/.test(terms);
   if (!isFunding && (figures.amount ?? 0) < SMALLEST_ROUND) return undefined;
   return { event: { type: 'funding' as const, company: party.name, ...figures, round }, parties: [party] };
 }

@@ -23,10 +23,12 @@ function isListedIn(list: { has(word: string): boolean }, { form }: Token): bool
 }
 
 /** "Government", "startups", "giant". */
-export const isKindOfActor = (token: Token) => isListedIn(WORDS.actor, token) || isListedIn(WORDS.description, token);
+export const isKindOfActor = (token: Token) =>
+  isListedIn(WORDS.actor, token) || isListedIn(WORDS.description, token);
 
 /** A kind of actor or a line of business. */
-export const isGeneric = (token: Token) => isKindOfActor(token) || WORDS.vague.has(token.form) || isListedIn(trades(), token);
+export const isGeneric = (token: Token) =>
+  isKindOfActor(token) || WORDS.vague.has(token.form) || isListedIn(trades(), token);
 
 export const isAcronym = ({ text }: Token, { style }: Passage) =>
   style !== 'caps' && text.length > 1 && text === text.toUpperCase();
@@ -36,7 +38,10 @@ export const isBrandSpelling = ({ text }: Token) =>
   /\p{Ll}\p{Lu}|\p{L}\.(?:com|io|ai|co)$|^\p{Lu}\p{Ll}+\d+$|^\p{Lu}{2,}\p{Ll}{2}/u.test(text) &&
   !/^Ma?c\p{Lu}/u.test(text);
 
-export const isNeverInName = ({ form }: Token) => WORDS['not-a-name'].has(form) || PERIOD.test(form) || (form.includes('-') && form.split('-').every((part) => WORDS['not-a-name'].has(part)));
+export const isNeverInName = ({ form }: Token) =>
+  WORDS['not-a-name'].has(form) ||
+  PERIOD.test(form) ||
+  (form.includes('-') && form.split('-').every((part) => WORDS['not-a-name'].has(part)));
 
 /** Neither an ordinary word, nor a place, nor an abbreviation such as "CEO". */
 export const isCoined = (token: Token) =>
@@ -88,14 +93,29 @@ function continuesName(passage: Passage, name: Token[], token: Token): boolean {
   if (WORDS.function.has(token.form) || WORDS['legal-form'].has(name.at(-1)?.form ?? '')) {
     return WORDS['legal-form'].has(token.form);
   }
-  if (isEnding(token) || WORDS.institution.has(token.form) || WORDS.landmark.has(token.form) || isPlace([...name, token])) return true;
+  if (
+    isEnding(token) ||
+    WORDS.institution.has(token.form) ||
+    WORDS.landmark.has(token.form) ||
+    isPlace([...name, token])
+  )
+    return true;
   if (WORDS.verb.has(token.form) || isDescription(token)) return false;
   const last = name.at(-1);
-  return !isDictionaryWord(token.form) && !!last && (!isDictionaryWord(last.form) || WORDS['first-name'].has(last.form));
+  return (
+    !isDictionaryWord(token.form) &&
+    !!last &&
+    (!isDictionaryWord(last.form) || WORDS['first-name'].has(last.form))
+  );
 }
 
 export const isOwnerInName = (token: Token) =>
-  isDictionaryWord(token.form) && !isGeneric(token) && !isPlace([token]) && !knownCompany(token.form)?.isFamous && !WORDS.function.has(token.form) && !/^(?:today|week|year)$/.test(token.form);
+  isDictionaryWord(token.form) &&
+  !isGeneric(token) &&
+  !isPlace([token]) &&
+  !knownCompany(token.form)?.isFamous &&
+  !WORDS.function.has(token.form) &&
+  !/^(?:today|week|year)$/.test(token.form);
 
 /** "&" always joins two parts of a name. "of" and "and" do in "Bank of Baroda" and "Oil and Gas Corp". */
 function joinsName(name: Token[], joint: Token, next: Token | undefined): boolean {
@@ -105,7 +125,8 @@ function joinsName(name: Token[], joint: Token, next: Token | undefined): boolea
   // An ordinary word owns nothing in a headline, so it is part of the name: "Men's Wearhouse".
   if (joint.form === "'s") return name.length === 1 && isOwnerInName(last) && isCoined(next);
   if (joint.form === ',') return /^(?:inc|ltd|llc|lp)$/.test(next.form);
-  if (joint.form === 'and') return next.form === 'co' || isEnding(last) && isEnding(next) && !WORDS['legal-form'].has(last.form);
+  if (joint.form === 'and')
+    return next.form === 'co' || (isEnding(last) && isEnding(next) && !WORDS['legal-form'].has(last.form));
   return (
     joint.form === 'of' && (/^(?:bank|corporation)$/.test(last.form) || WORDS.institution.has(last.form))
   );
@@ -115,9 +136,18 @@ function joinsName(name: Token[], joint: Token, next: Token | undefined): boolea
 function withoutLeadIn(name: Token[]): Token[] {
   const [first, ...rest] = name;
   const [second] = rest;
-  if (!first || !second || !rest.some((token) => !isEnding(token)) || !second.hasCapital || WORDS.function.has(second.form)) return name;
+  if (
+    !first ||
+    !second ||
+    !rest.some((token) => !isEnding(token)) ||
+    !second.hasCapital ||
+    WORDS.function.has(second.form)
+  )
+    return name;
   const leadsIn =
-    isDictionaryWord(first.form) && !first.isCapitalChosen && (isCoined(second) || /(?:ing|ed|ly)$/.test(first.form));
+    isDictionaryWord(first.form) &&
+    !first.isCapitalChosen &&
+    (isCoined(second) || /(?:ing|ed|ly)$/.test(first.form));
   const isOrigin = isPlace([first]) && /(?:an|ese|ish|ch|ss|i)$/.test(first.form) && isCoined(second);
   return (leadsIn && !WORDS['first-name'].has(first.form)) || isDescription(first) || isOrigin ? rest : name;
 }
@@ -127,8 +157,16 @@ function subjectLengthAt({ tokens, style }: Passage, position: number): number {
   if (style === 'sentence' || (position > 0 && tokens[position - 1]?.kind !== 'mark')) return 0;
   const words = tokens.slice(position, position + 4);
   const length = words.findIndex(({ form }) => WORDS.verb.has(form));
-  const isOrdinary = (token: Token) => isDictionaryWord(token.form) && !WORDS.function.has(token.form) && !isKindOfActor(token) && !isNeverInName(token);
-  return length > 1 && words.slice(0, length).every(isOrdinary) && !words.slice(length - 1, length).some(isGeneric) ? length : 0;
+  const isOrdinary = (token: Token) =>
+    isDictionaryWord(token.form) &&
+    !WORDS.function.has(token.form) &&
+    !isKindOfActor(token) &&
+    !isNeverInName(token);
+  return length > 1 &&
+    words.slice(0, length).every(isOrdinary) &&
+    !words.slice(length - 1, length).some(isGeneric)
+    ? length
+    : 0;
 }
 
 /** The runs of words that may be names: of companies, people, places or anything else. */

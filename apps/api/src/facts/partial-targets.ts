@@ -17,21 +17,34 @@ const MAX_PROPERTY_WORDS = 4;
 export function stakeIn(passage: Passage, object: Token[]): Target | undefined {
   const stake = object.slice(0, 5).findIndex(({ form }) => /^(?:stake|interest|shares)$/.test(form));
   const isBuyback = object.slice(0, stake).some(({ form }) => /^(?:back|own|its)$/.test(form));
-  const party = stake >= 0 && !isBuyback && object[stake + 1]?.form === 'in' && objectParty(passage, object.slice(stake + 2));
+  const party =
+    stake >= 0 &&
+    !isBuyback &&
+    object[stake + 1]?.form === 'in' &&
+    objectParty(passage, object.slice(stake + 2));
   return party && party.isSure ? { name: `${party.name} stake`, party } : undefined;
 }
 
 /** The name that opens "Norvik's cable" or "Norvik engineering". */
 function ownerBefore(passage: Passage, words: Token[]): Party | undefined {
   const possessive = words.findLastIndex(({ form }) => form === "'s");
-  const firstPlain = words.findIndex((token, position) => words[position - 1]?.hasCapital && !token.hasCapital);
-  const named = words.slice(0, [possessive, firstPlain].find((end) => end > 0));
+  const firstPlain = words.findIndex(
+    (token, position) => words[position - 1]?.hasCapital && !token.hasCapital,
+  );
+  const named = words.slice(
+    0,
+    [possessive, firstPlain].find((end) => end > 0),
+  );
   const isDescription = possessive < 0 && named.some((token) => isPlace([token]) || isGeneric(token));
   return isDescription ? undefined : partyEnding(passage, named);
 }
 
 /** "A unit of Norvik", "Norvik's cable unit", or the "cable unit" that Norvik sells. */
-export function partOfCompany(passage: Passage, object: Token[], seller: Party | undefined): Target | undefined {
+export function partOfCompany(
+  passage: Passage,
+  object: Token[],
+  seller: Party | undefined,
+): Target | undefined {
   const phrase = objectPhrase(object);
   const part = phrase.at(-1);
   if (!part || !WORDS.part.has(part.form)) return undefined;

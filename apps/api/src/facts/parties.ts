@@ -1,5 +1,13 @@
 import { lineOf, type Passage, type Token } from '../tagging/tokens';
-import { COMPANY_POINTS, isFitName, isPublicBody, isSomethingElse, looksLikePerson, toCompany, type Candidate } from './companies';
+import {
+  COMPANY_POINTS,
+  isFitName,
+  isPublicBody,
+  isSomethingElse,
+  looksLikePerson,
+  toCompany,
+  type Candidate,
+} from './companies';
 import { knownCompany, startKnownName } from './known-companies';
 import { WORDS } from './lexicon';
 import {
@@ -33,7 +41,8 @@ const OBJECT_END =
   /^(?:for|in|to|from|as|with|at|amid|after|ahead|over|via|through|by|on|and|but|that|which|will|is|following|despite|under|worth|valued|valuing|reportedly|creating|expanding|adding|marking|-sources?|[,.:;(|–—…-])$/;
 
 const isTelling = (token: Token) => isCoined(token) || isBrandSpelling(token);
-const isVague = (token: Token) => isGeneric(token) || isPlace([token]) || isNeverInName(token) || token.kind !== 'word';
+const isVague = (token: Token) =>
+  isGeneric(token) || isPlace([token]) || isNeverInName(token) || token.kind !== 'word';
 
 function toParty(passage: Passage, name: Token[], isDescribed: boolean): Party | undefined {
   const last = name.at(-1);
@@ -41,12 +50,21 @@ function toParty(passage: Passage, name: Token[], isDescribed: boolean): Party |
   const company = { ...toCompany(passage, name), tokens: name, points: COMPANY_POINTS };
   if (!isFitName(company)) return undefined;
   const known = knownCompany(company.key);
-  if (isDescribed || (known?.isFamous && !isPlace(name))) return { ...company, isSure: true, isDescribed: true };
+  if (isDescribed || (known?.isFamous && !isPlace(name)))
+    return { ...company, isSure: true, isDescribed: true };
 
-  const endsAsCompany = name.length > 1 && isEnding(last) && (last.isCapitalChosen || isFirmEnding(last) || !isDescription(last));
+  const endsAsCompany =
+    name.length > 1 && isEnding(last) && (last.isCapitalChosen || isFirmEnding(last) || !isDescription(last));
   // Several words may make a name though each is vague alone: "First Cobalt", "Wind River".
   const isOneWordOrPlace = name.length === 1 || isPlace(name);
-  const isUnfit = isOneWordOrPlace ? isSomethingElse(name) || name.every(isVague) : isPublicBody(name) || (name.some((token) => isKindOfActor(token) && (token === last || !token.isCapitalChosen && !name.some(isTelling))) && !endsAsCompany);
+  const isUnfit = isOneWordOrPlace
+    ? isSomethingElse(name) || name.every(isVague)
+    : isPublicBody(name) ||
+      (name.some(
+        (token) =>
+          isKindOfActor(token) && (token === last || (!token.isCapitalChosen && !name.some(isTelling))),
+      ) &&
+        !endsAsCompany);
   if (!known && isUnfit) return undefined;
   const isSpelledAsName = name.some((token) => token.isCapitalChosen || isAcronym(token, passage));
   const isSure = !looksLikePerson(name) && (name.some(isTelling) || isSpelledAsName || endsAsCompany);
@@ -57,27 +75,51 @@ function toParty(passage: Passage, name: Token[], isDescribed: boolean): Party |
 function belongsToName(passage: Passage, token: Token, before: Token | undefined, rest: Token[]): boolean {
   const { kind, form } = token;
   if (form === '&' || form === '!') return true;
-  if (form === "'s") return !!before?.hasCapital && ((rest.every(isEnding) && !isPlace([before])) || (isOwnerInName(before) && rest.some(isCoined)));
+  if (form === "'s")
+    return (
+      !!before?.hasCapital &&
+      ((rest.every(isEnding) && !isPlace([before])) || (isOwnerInName(before) && rest.some(isCoined)))
+    );
   if (form === 'of') return /^(?:bank|corporation)$/.test(before?.form ?? '');
-  if (kind === 'number') return !before && rest.length > 0 && /^\d{1,3}$/.test(token.text) && rest.some(isLegalForm);
+  if (kind === 'number')
+    return !before && rest.length > 0 && /^\d{1,3}$/.test(token.text) && rest.some(isLegalForm);
   if (kind !== 'word') return false;
-  if (!token.hasCapital) return rest.length === 0 && (isLegalForm(token) || (isCoined(token) && !WORDS.asset.has(form)));
-  if (token.isCapitalChosen || isAcronym(token, passage) || (form.length === 1 && passage.text[token.end] === '.')) return true;
+  if (!token.hasCapital)
+    return rest.length === 0 && (isLegalForm(token) || (isCoined(token) && !WORDS.asset.has(form)));
+  if (
+    token.isCapitalChosen ||
+    isAcronym(token, passage) ||
+    (form.length === 1 && passage.text[token.end] === '.')
+  )
+    return true;
   if (WORDS.function.has(form)) return !before && rest.length > 0 && !OPENS_CLAUSE.test(form);
   if (WORDS.verb.has(form) && !isEnding(token) && !(rest.length > 0 && rest.every(isEnding))) return false;
   const isOnlyEnding = rest.every(isEnding);
-  return isOnlyEnding || !(isDescription(token) || DESCRIBING_PARTICIPLE.test(form) || (WORDS.title.has(form) && form !== 'general'));
+  return (
+    isOnlyEnding ||
+    !(
+      isDescription(token) ||
+      DESCRIBING_PARTICIPLE.test(form) ||
+      (WORDS.title.has(form) && form !== 'general')
+    )
+  );
 }
 
 /** Where capitals prove nothing, words that say what a company does or where it is may still stand before its name. */
 function withoutLeadIn(passage: Passage, name: Token[], isInsideClause: boolean): Token[] {
-  if ((name.length < 2 && !isInsideClause) || name[1]?.form === "'s" || knownCompany(toCompany(passage, name).key)) return name;
+  if (
+    (name.length < 2 && !isInsideClause) ||
+    name[1]?.form === "'s" ||
+    knownCompany(toCompany(passage, name).key)
+  )
+    return name;
   const famous = name.findLastIndex(({ form }) => knownCompany(form)?.isFamous);
   if (isInsideClause && famous >= 0) return name.slice(famous);
   const firstTelling = name.findIndex(isTelling);
   if (firstTelling < 0) return isInsideClause ? [] : name;
   const leadIn = name.slice(0, firstTelling);
-  const describes = (token: Token) => (isPlace([token]) && !isAcronym(token, passage)) || (!token.isCapitalChosen && isGeneric(token));
+  const describes = (token: Token) =>
+    (isPlace([token]) && !isAcronym(token, passage)) || (!token.isCapitalChosen && isGeneric(token));
   return leadIn.every(describes) || leadIn.length > 2 || isInsideClause ? name.slice(firstTelling) : name;
 }
 
@@ -85,7 +127,9 @@ function withoutLeadIn(passage: Passage, name: Token[], isInsideClause: boolean)
 export function partyEnding(passage: Passage, phrase: Token[]): Party | undefined {
   const tokens = phrase.filter(
     ({ kind, form }, position) =>
-      kind !== 'ticker' && !QUOTE.test(form) && !(form === ',' && phrase.slice(position + 1).every(isLegalForm)),
+      kind !== 'ticker' &&
+      !QUOTE.test(form) &&
+      !(form === ',' && phrase.slice(position + 1).every(isLegalForm)),
   );
   let start = tokens.length;
   for (let token = tokens[start - 1]; token; token = tokens[start - 1]) {
@@ -95,7 +139,10 @@ export function partyEnding(passage: Passage, phrase: Token[]): Party | undefine
   const before = tokens[start - 1];
   const isDescribed = !!before && (isDescription(before) || DESCRIBING_PARTICIPLE.test(before.form));
   const isInsideClause =
-    passage.style !== 'sentence' && before?.kind === 'word' && !isDescribed && (start > 1 || !OPENS_CLAUSE.test(before.form));
+    passage.style !== 'sentence' &&
+    before?.kind === 'word' &&
+    !isDescribed &&
+    (start > 1 || !OPENS_CLAUSE.test(before.form));
   const name = withoutLeadIn(passage, tokens.slice(start), isInsideClause);
   if (name.every(isEnding) && !(name.length > 2 && name.some(isLegalForm))) return undefined;
   return toParty(passage, name, isDescribed && !name.every(isVague));
@@ -108,10 +155,17 @@ export function subjectParty(passage: Passage, subject: Token[]): Party | undefi
   );
   const isIntroduced = /^, (?:an?|the|which) /.test(lineOf(subject.slice(comma, comma + 3)));
   if (comma > 0 && (isIntroduced || subject.at(-1)?.form === ',')) {
-    const head = subject.slice(0, subject.findIndex(({ form }, position) => (form === '(' && position > 0) || position === comma));
+    const head = subject.slice(
+      0,
+      subject.findIndex(({ form }, position) => (form === '(' && position > 0) || position === comma),
+    );
     // Before ", a maker of", whatever stands there is the name, however it is spelled.
-    const isBareName = !head.some(({ kind, form, hasCapital }, position) =>
-      position < head.length - 1 && (form === "'s" || DESCRIBING_PARTICIPLE.test(form) || (kind === 'word' && !hasCapital && WORDS.description.has(form))),
+    const isBareName = !head.some(
+      ({ kind, form, hasCapital }, position) =>
+        position < head.length - 1 &&
+        (form === "'s" ||
+          DESCRIBING_PARTICIPLE.test(form) ||
+          (kind === 'word' && !hasCapital && WORDS.description.has(form))),
     );
     const isClause = /^(?:after|amid|as|despite|in|with|for) /.test(lineOf(head));
     const isNamed = isIntroduced && isBareName && !isClause && passage.style === 'sentence';
@@ -126,20 +180,28 @@ function endsObject(token: Token, before: Token): boolean {
   if (form === 'of') return !/^(?:bank|corporation|maker|provider|owner)$/.test(before.form);
   if (WORDS.verb.has(form) && !token.isCapitalChosen && !isEnding(token)) return !isDescription(before);
   // Without a comma, a second clause may start straight after the name.
-  const startsOtherName = form === 'the' || (knownCompany(form)?.isFamous && !startKnownName(before.form, form) && !isEnding(token));
-  return OBJECT_END.test(form) || (isCoined(before) && before.hasCapital && token.hasCapital && !!startsOtherName);
+  const startsOtherName =
+    form === 'the' ||
+    (knownCompany(form)?.isFamous && !startKnownName(before.form, form) && !isEnding(token));
+  return (
+    OBJECT_END.test(form) || (isCoined(before) && before.hasCapital && token.hasCapital && !!startsOtherName)
+  );
 }
 
 /** The words of a verb's object: up to the next preposition, mark or verb. */
 export function objectPhrase(object: Token[]): Token[] {
   const endAfter = (from: number) => {
-    const end = object.findIndex((token, position) => position > from && endsObject(token, object[position - 1] ?? token));
+    const end = object.findIndex(
+      (token, position) => position > from && endsObject(token, object[position - 1] ?? token),
+    );
     return end < 0 ? object.length : end;
   };
   const end = endAfter(0);
   // "and" may be inside the description: "mobile and web analytics firm Kosha".
   const isInDescription =
-    object[end]?.form === 'and' && !object.slice(0, end).some(isCoined) && object.slice(end, endAfter(end)).some(isDescription);
+    object[end]?.form === 'and' &&
+    !object.slice(0, end).some(isCoined) &&
+    object.slice(end, endAfter(end)).some(isDescription);
   return object.slice(object[0]?.form === 'the' ? 1 : 0, isInDescription ? endAfter(end) : end);
 }
 
@@ -147,10 +209,22 @@ export function objectPhrase(object: Token[]): Token[] {
 export function objectParty(passage: Passage, object: Token[]): Party | undefined {
   const phrase = objectPhrase(object);
   const [first, last] = [phrase[0], phrase.at(-1)];
-  if (!first || !last || first.value !== undefined || phrase.some(({ form }) => /^(?:stakes?|shares|back|into)$/.test(form))) {
+  if (
+    !first ||
+    !last ||
+    first.value !== undefined ||
+    phrase.some(({ form }) => /^(?:stakes?|shares|back|into)$/.test(form))
+  ) {
     return undefined;
   }
   const isName = last.isCapitalChosen || isLegalForm(last) || (isFirmEnding(last) && phrase.length > 1);
-  const isFollowedByLegalForm = object.slice(phrase.length, phrase.length + 5).some(({ form }) => /^(?:ltd|inc|llc|pte)$/.test(form));
-  return WORDS.asset.has(last.form) && !isName && !isFollowedByLegalForm && !knownCompany(toCompany(passage, phrase).key) ? undefined : partyEnding(passage, phrase);
+  const isFollowedByLegalForm = object
+    .slice(phrase.length, phrase.length + 5)
+    .some(({ form }) => /^(?:ltd|inc|llc|pte)$/.test(form));
+  return WORDS.asset.has(last.form) &&
+    !isName &&
+    !isFollowedByLegalForm &&
+    !knownCompany(toCompany(passage, phrase).key)
+    ? undefined
+    : partyEnding(passage, phrase);
 }

@@ -25,7 +25,14 @@ function clueOfCompany({ mention, key }: FoundCompany, passages: Passages): Clue
 function cluesOfSubject({ companies: [subject] }: Facts, { headline }: Passages): Clue[] {
   const opening = headline.tokens.find(({ kind }) => kind === 'word');
   if (!subject || !opening || !headline.text.startsWith(subject.mention, opening.start)) return [];
-  return [toClue({ text: 'subject', group: 'topics', tag: 'product', strength: 'weak' }, 'headline', subject.mention, 0.75)];
+  return [
+    toClue(
+      { text: 'subject', group: 'topics', tag: 'product', strength: 'weak' },
+      'headline',
+      subject.mention,
+      0.75,
+    ),
+  ];
 }
 
 function cluesOfEvent({ event }: Facts, headline: string): Clue[] {

@@ -18,10 +18,17 @@ export function directionOf(stems: string[]): 'up' | 'down' | undefined {
 
 /** The words for what rose or fell, which stand before the word for it. */
 export function moverOf<Word extends { stem: string }>(words: Word[]): Word[] {
-  return words.slice(0, Math.max(0, words.findIndex(({ stem }) => UP.has(stem) || DOWN.has(stem))));
+  return words.slice(
+    0,
+    Math.max(
+      0,
+      words.findIndex(({ stem }) => UP.has(stem) || DOWN.has(stem)),
+    ),
+  );
 }
 
-const INTENDED = /\b(?:talks|to raise|seeks?|eyes|weighs|mulls|nears|explores|considers|may|could|reportedly|said to)\b/;
+const INTENDED =
+  /\b(?:talks|to raise|seeks?|eyes|weighs|mulls|nears|explores|considers|may|could|reportedly|said to)\b/;
 
 /** Whether the headline is about something that is only planned or rumoured. */
 export const isTentative = (line: string) => INTENDED.test(line);
@@ -32,7 +39,9 @@ export function outcomeOf(stems: string[], event: NewsEvent | null): 'done' | 'u
   return stems.some((stem) => DONE.has(stem)) ? 'done' : undefined;
 }
 
-const NUMBER_WORDS = new Map('two three four five six seven eight nine ten eleven twelve'.split(' ').map((word, at) => [word, at + 2]));
+const NUMBER_WORDS = new Map(
+  'two three four five six seven eight nine ten eleven twelve'.split(' ').map((word, at) => [word, at + 2]),
+);
 
 /** A price a share or a barrel does not contradict the sum of a deal. */
 const LARGEST_UNIT_PRICE = 10_000;
@@ -43,9 +52,12 @@ export function figuresOf(tokens: Token[]): Map<string, number[]> {
   tokens.forEach(({ kind, form, value = NUMBER_WORDS.get(form), currency, start, text }, position) => {
     if (value === undefined) return;
     const before = tokens[position - 1];
-    const isNegative = before?.form === '-' && before.end === start && tokens[position - 2]?.end !== before.start;
+    const isNegative =
+      before?.form === '-' && before.end === start && tokens[position - 2]?.end !== before.start;
     const isUnitPrice = currency !== undefined && value < LARGEST_UNIT_PRICE;
-    const unit = isUnitPrice ? `${currency} each` : currency ?? (kind === 'percent' ? '%' : /^(?:19|20)\d\d$/.test(text) ? 'year' : '#');
+    const unit = isUnitPrice
+      ? `${currency} each`
+      : (currency ?? (kind === 'percent' ? '%' : /^(?:19|20)\d\d$/.test(text) ? 'year' : '#'));
     figures.set(unit, [...(figures.get(unit) ?? []), isNegative ? -value : value]);
   });
   return figures;
@@ -58,7 +70,8 @@ const LABELS = new RegExp(
     quarter_2: 'q2|2q|second[- ]quarter',
     quarter_3: 'q3|3q|third[- ]quarter',
     quarter_4: 'q4|4q|fourth[- ]quarter',
-    month: 'jan(?:uary)?|feb(?:ruary)?|march|apr(?:il)?|(?<=in )may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?',
+    month:
+      'jan(?:uary)?|feb(?:ruary)?|march|apr(?:il)?|(?<=in )may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?',
     weekday: '(?:mon|tues|wednes|thurs|fri|satur|sun)day',
     post_ceo: 'ceo|chief executive',
     post_cfo: 'cfo|finance chief|chief financial',
@@ -70,7 +83,8 @@ const LABELS = new RegExp(
     act_close: 'shuts|to shut|to close|closure|closes (?!<|higher|lower|up|down|at|series|seed)',
     act_hire: 'appoints?|names|hires|taps|to hire',
     act_leave: 'resigns?|quits|steps? down|ousts|ousted|fires',
-    act_layoff: 'lays? off|layoffs|(?:cuts?|axes?|slash(?:es)?) (?:\\S+ ){0,3}(?:jobs|staff|workforce)|job cuts',
+    act_layoff:
+      'lays? off|layoffs|(?:cuts?|axes?|slash(?:es)?) (?:\\S+ ){0,3}(?:jobs|staff|workforce)|job cuts',
     act_insolvency: 'insolven\\w+|bankrupt\\w*|chapter <number>',
     act_lawsuit: 'sues|sued|lawsuit',
     act_fine: 'fined|fines',
@@ -88,7 +102,10 @@ export function labelsOf(line: string, event: NewsEvent | null): Map<string, str
   const labels = new Map<string, string[]>();
   const add = (kind: string, value: string) => labels.set(kind, [...(labels.get(kind) ?? []), value]);
   for (const { 0: written, groups = {} } of line.matchAll(LABELS)) {
-    const [kind = '', value = written.slice(0, 3)] = Object.keys(groups).find((name) => groups[name])?.split('_') ?? [];
+    const [kind = '', value = written.slice(0, 3)] =
+      Object.keys(groups)
+        .find((name) => groups[name])
+        ?.split('_') ?? [];
     add(kind, value);
   }
   const round = roundIn(line);

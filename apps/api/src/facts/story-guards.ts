@@ -36,7 +36,8 @@ export function contradict(a: StorySignature, b: StorySignature): boolean {
 
 function isNamedIn(other: StorySignature, name: SignedName): boolean {
   if (other.names.some(({ key }) => key === name.key)) return true;
-  const isSibling = ({ terms, branch }: SignedName) => terms[0] === name.terms[0] && !!branch && !!name.branch && branch !== name.branch;
+  const isSibling = ({ terms, branch }: SignedName) =>
+    terms[0] === name.terms[0] && !!branch && !!name.branch && branch !== name.branch;
   return name.terms.every((term) => other.weights.has(term)) && !other.names.some(isSibling);
 }
 

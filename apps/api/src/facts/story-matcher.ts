@@ -49,7 +49,8 @@ function shareEnough(a: StorySignature, b: StorySignature): boolean {
   return Number(others.length < shared.length) + telling + (others.length - telling) / 2 >= MIN_SHARED_TERMS;
 }
 
-const areOneEvent = (a: StorySignature, b: StorySignature) => a.eventKey !== undefined && a.eventKey === b.eventKey;
+const areOneEvent = (a: StorySignature, b: StorySignature) =>
+  a.eventKey !== undefined && a.eventKey === b.eventKey;
 
 /** Holds recent reports in memory, and finds the story that a new one tells. */
 export class StoryMatcher {
@@ -115,8 +116,13 @@ export class StoryMatcher {
   /** The story's first reports may not contradict the new one, or "rises" would reach "falls" through "steady". */
   private admits(story: Story, { signature, sourceId }: Report, placedAt: Date): boolean {
     const reports = this.byStory.get(story.id) ?? [];
-    const isColumn = distance(story, placedAt) > SAME_SOURCE_WITHIN && reports.some((report) => report.sourceId === sourceId);
-    return !isColumn && !reports.slice(0, REPORTS_COMPARED).some((report) => contradict(report.signature, signature));
+    const isColumn =
+      distance(story, placedAt) > SAME_SOURCE_WITHIN &&
+      reports.some((report) => report.sourceId === sourceId);
+    return (
+      !isColumn &&
+      !reports.slice(0, REPORTS_COMPARED).some((report) => contradict(report.signature, signature))
+    );
   }
 }
 

@@ -37,19 +37,31 @@ export interface StorySignature {
 }
 
 const MAX_TOKENS = 60;
-const WEIGHTS = { company: 1.7, name: 1.5, place: 1.2, figure: 1.2, rare: 1.2, common: 0.8, stockPhrase: 0.5 };
+const WEIGHTS = {
+  company: 1.7,
+  name: 1.5,
+  place: 1.2,
+  figure: 1.2,
+  rare: 1.2,
+  common: 0.8,
+  stockPhrase: 0.5,
+};
 const STOCK_PHRASES = new Set([...WORDS['stock-phrase']].map(stemOf));
 const UNSPACED = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]{3}/u;
 
 /** Each group of words.txt's synonyms goes by its first word. */
 const SYNONYMS = new Map(
-  [...WORDS.synonyms].flatMap((group) => group.split('=').map((word, _, [first = word]) => [stemOf(word), stemOf(first)] as const)),
+  [...WORDS.synonyms].flatMap((group) =>
+    group.split('=').map((word, _, [first = word]) => [stemOf(word), stemOf(first)] as const),
+  ),
 );
 
 function partsOf({ form }: Token): string[] {
   // Without spaces to go by, each pair of characters stands for a word.
   if (UNSPACED.test(form)) return Array.from({ length: form.length - 1 }, (_, at) => form.slice(at, at + 2));
-  return form.split('-').filter((part) => part.length > 1 && !WORDS.function.has(part) && !WORDS['legal-form'].has(part));
+  return form
+    .split('-')
+    .filter((part) => part.length > 1 && !WORDS.function.has(part) && !WORDS['legal-form'].has(part));
 }
 
 const countryOf = (phrase: string) => places().get(phrase)?.country;
@@ -77,14 +89,25 @@ function shortForm({ key, tokens }: Candidate): Token[] {
   if (!first || WORDS.family.has(first.form)) return tokens.filter((token) => !isLegalForm(token));
   const isEnough = isCoined(first) || tokens[1]?.form === "'s";
   if (isEnough && knownCompany(key)) return [first];
-  const core = tokens.filter((token) => token === first || !(isEnough ? isLeftOut(token) : isLegalForm(token)));
+  const core = tokens.filter(
+    (token) => token === first || !(isEnough ? isLeftOut(token) : isLegalForm(token)),
+  );
   return knownCompany(key) || isEnough ? core.filter((token) => partsOf(token).length > 0).slice(0, 2) : core;
 }
 
 function signName(candidate: Candidate): SignedName {
   const terms = shortForm(candidate).flatMap(partsOf).map(termOf);
-  const branch = candidate.tokens.slice(1).find((token) => token.form.length > 2 && !isLegalForm(token) && !/^(?:group|holdings?)$/.test(token.form));
-  return { key: candidate.key, terms, branch: branch?.form.slice(0, 3) ?? '', isCompany: candidate.points >= COMPANY_POINTS };
+  const branch = candidate.tokens
+    .slice(1)
+    .find(
+      (token) => token.form.length > 2 && !isLegalForm(token) && !/^(?:group|holdings?)$/.test(token.form),
+    );
+  return {
+    key: candidate.key,
+    terms,
+    branch: branch?.form.slice(0, 3) ?? '',
+    isCompany: candidate.points >= COMPANY_POINTS,
+  };
 }
 
 function eventKeyOf(event: NewsEvent | null, names: SignedName[]): string | undefined {
@@ -101,7 +124,11 @@ function countriesIn(words: Token[]): string[] {
   return [...new Set(countries)];
 }
 
-export function signHeadline(headline: Passage, candidates: Candidate[], event: NewsEvent | null): StorySignature {
+export function signHeadline(
+  headline: Passage,
+  candidates: Candidate[],
+  event: NewsEvent | null,
+): StorySignature {
   const tokens = headline.tokens.slice(0, MAX_TOKENS);
   const found = candidates.filter(({ points }) => points >= FOLLOWABLE_POINTS).slice(0, MAX_TOKENS);
   const inCompanies = new Set(found.flatMap((name) => (name.points >= COMPANY_POINTS ? name.tokens : [])));
@@ -124,9 +151,13 @@ export function signHeadline(headline: Passage, candidates: Candidate[], event: 
   const length = Math.hypot(...weights.values());
   for (const [term, weight] of weights) weights.set(term, weight / length);
 
-  const words = others.filter(({ kind }) => kind === 'word').map((token) => ({ token, stem: stemOf(token.form) }));
+  const words = others
+    .filter(({ kind }) => kind === 'word')
+    .map((token) => ({ token, stem: stemOf(token.form) }));
   const stems = words.map(({ stem }) => stem);
-  const mover = moverOf(words).filter(({ token }) => !places().has(token.form)).flatMap(({ token }) => partsOf(token).map(termOf));
+  const mover = moverOf(words)
+    .filter(({ token }) => !places().has(token.form))
+    .flatMap(({ token }) => partsOf(token).map(termOf));
   const line = lineOf(others);
   return {
     weights,

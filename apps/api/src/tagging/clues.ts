@@ -13,7 +13,15 @@ export interface Clue {
   points: number;
 }
 
-const POINTS: Record<Strength, number> = { strong: 4, companies: 3, listed: 2, event: 6, medium: 2, weak: 1, not: 0 };
+const POINTS: Record<Strength, number> = {
+  strong: 4,
+  companies: 3,
+  listed: 2,
+  event: 6,
+  medium: 2,
+  weak: 1,
+  not: 0,
+};
 const FIELD_WEIGHTS: Record<Field, number> = { headline: 1.5, category: 1.5, summary: 1 };
 const LEAD_WORDS = 5;
 const LEAD_EMPHASIS = 1.25;
@@ -42,7 +50,13 @@ function hides(outer: PhraseMatch<Term>, inner: PhraseMatch<Term>): boolean {
   const { strength, tag, sector = inner.value.sector } = outer.value;
   if (strength === 'not') return tag === inner.value.tag && sector === inner.value.sector;
   // "Green hydrogen" is a term of its own, and still about hydrogen.
-  if (inner.value.sector && inner.value.strength === 'strong' && strength !== 'companies' && !outer.value.sector) return false;
+  if (
+    inner.value.sector &&
+    inner.value.strength === 'strong' &&
+    strength !== 'companies' &&
+    !outer.value.sector
+  )
+    return false;
   return !outer.hasGap && outer.last - outer.first > inner.last - inner.first;
 }
 
@@ -60,7 +74,9 @@ export function findClues(passage: Passage, field: Field): Clue[] {
   const { text } = passage;
   const words = splitWords(passage);
   const matches = (index ??= buildIndex()).find(words);
-  const background = words.findIndex(({ forms }, position) => position > 1 && OPENS_BACKGROUND.has(forms[0] ?? ''));
+  const background = words.findIndex(
+    ({ forms }, position) => position > 1 && OPENS_BACKGROUND.has(forms[0] ?? ''),
+  );
   const matchesOver = words.map((): PhraseMatch<Term>[] => []);
   for (const match of matches) {
     for (let position = match.first; position <= match.last; position++) matchesOver[position]?.push(match);
@@ -69,7 +85,10 @@ export function findClues(passage: Passage, field: Field): Clue[] {
     .filter((match) => !matchesOver[match.first]?.some((other) => hides(other, match)))
     .map(({ value: term, first, last }) => {
       const start = words[first]?.start ?? 0;
-      const inHeadline = text[start - 1] === '#' ? HASHTAG_EMPHASIS : headlineEmphasis(term, first, background < 0 ? words.length : background);
+      const inHeadline =
+        text[start - 1] === '#'
+          ? HASHTAG_EMPHASIS
+          : headlineEmphasis(term, first, background < 0 ? words.length : background);
       const emphasis = field === 'headline' ? inHeadline : 1;
       return toClue(term, field, text.slice(start, words[last]?.end), emphasis);
     });

@@ -13,7 +13,12 @@ const MAX_ENTERTAINMENT_POINTS = 1.5;
 function isAboutMoney(term: Term): boolean {
   const { tag, strength } = term;
   const isCompany = (strength === 'companies' || strength === 'listed') && !isEntertainment(term);
-  return tag === 'business' || isCompany || strength === 'event' || (strength === 'strong' && MONEY_TOPICS.has(tag));
+  return (
+    tag === 'business' ||
+    isCompany ||
+    strength === 'event' ||
+    (strength === 'strong' && MONEY_TOPICS.has(tag))
+  );
 }
 
 /** A harvest, a vaccine or a lawsuit may be business news, but does not show that it is. */
@@ -25,6 +30,7 @@ function isBusinessSubject(term: Term): boolean {
 
 /** The vocabulary cannot judge a headline in Greek or Japanese, say, and silence would lose the whole source. */
 function isInUnknownScript(headline: string): boolean {
+  if (!/\P{ASCII}/u.test(headline)) return false;
   const letters = headline.replace(/\P{L}/gu, '');
   return letters.replace(/[\p{Script=Latin}\p{Script=Arabic}]/gu, '').length > letters.length / 2;
 }

@@ -16,7 +16,9 @@ const regionOfTerm = ({ country }: Term) => country && regionOf(country);
 /** Countries that an item is about whatever else it names: those in its headline, and its company's home. */
 function leadingClues(clues: Clue[]): Clue[] {
   const home = clues.find(({ term, field }) => field === 'headline' && homeOf(term));
-  const named = clues.filter(({ term, points }) => term.group === 'regions' && term.country && points >= LEADING_POINTS);
+  const named = clues.filter(
+    ({ term, points }) => term.group === 'regions' && term.country && points >= LEADING_POINTS,
+  );
   return [...named, ...(home ? [home] : [])].filter(({ term }) => !OFTEN_IN_PASSING.includes(term.country));
 }
 
@@ -37,7 +39,10 @@ export function choosePlaces(clues: Clue[], hints: Partial<FineTags> | undefined
       topUp(named, rank(leading, regionOfTerm)),
       rank(clues, (term) => term.country),
     );
-    const more = rank<Country>(leading, (term) => regions.some(({ tag }) => tag === regionOfTerm(term)) && term.country);
+    const more = rank<Country>(
+      leading,
+      (term) => regions.some(({ tag }) => tag === regionOfTerm(term)) && term.country,
+    );
     return { regions, countries: topUp(countries, more) };
   }
 

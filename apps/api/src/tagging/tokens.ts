@@ -46,7 +46,9 @@ const BEFORE_SENTENCE = new Set('.!?:;|—–"“‘*•\n-');
 const ARABIC_ARTICLE = /^(?:[وب]?ال|لل)(?=...)/;
 /** Words that Title Case leaves in lower case. */
 const MINOR_WORDS = new Set(
-  'a an the of in on at to for with from by as into over after amid and or but per via vs than about up its is de da van von der la le el bin million billion plc'.split(' '),
+  'a an the of in on at to for with from by as into over after amid and or but per via vs than about up its is de da van von der la le el bin million billion plc'.split(
+    ' ',
+  ),
 );
 
 /** Drops accents and the Arabic article, which writers and grammar add at will. */
@@ -62,7 +64,17 @@ function isAt(pattern: RegExp, text: string, position: number): boolean {
 
 function toToken(kind: Token['kind'], text: string, form: string, start: number): Token {
   const end = start + text.length;
-  return { kind, text, form, start, end, hasCapital: false, isCapitalChosen: false, value: undefined, currency: undefined };
+  return {
+    kind,
+    text,
+    form,
+    start,
+    end,
+    hasCapital: false,
+    isCapitalChosen: false,
+    value: undefined,
+    currency: undefined,
+  };
 }
 
 function figureAt(text: string, start: number): Token | undefined {
@@ -79,7 +91,12 @@ function figureAt(text: string, start: number): Token | undefined {
 
 function toWord(text: string, start: number): Token {
   const lower = text.toLowerCase();
-  const token = toToken('word', text, fold(lower[1] === '.' && /^(?:.\.)+.?$/u.test(lower) ? lower.replaceAll('.', '') : lower), start);
+  const token = toToken(
+    'word',
+    text,
+    fold(lower[1] === '.' && /^(?:.\.)+.?$/u.test(lower) ? lower.replaceAll('.', '') : lower),
+    start,
+  );
   token.hasCapital = lower !== text;
   return token;
 }
@@ -103,7 +120,8 @@ export function readPassage(text: string): Passage {
       TOKEN.lastIndex = figure.end;
     } else if (word) tokens.push(toWord(word, index));
     else if (ticker) tokens.push(toToken('ticker', ticker, '<ticker>', index));
-    else if (suffix) tokens.push(toToken('mark', suffix, suffix[0] === '-' ? suffix.toLowerCase() : "'s", index));
+    else if (suffix)
+      tokens.push(toToken('mark', suffix, suffix[0] === '-' ? suffix.toLowerCase() : "'s", index));
     else if (!link && !(written === '.' && endsAbbreviation(text, index, tokens.at(-1)))) {
       tokens.push(toToken('mark', written, written, index));
     }
@@ -118,11 +136,12 @@ export function readPassage(text: string): Passage {
 }
 
 function endsAbbreviation(text: string, position: number, previous: Token | undefined): boolean {
-  if (previous?.end !== position || !previous.hasCapital && previous.form.length > 3) return false;
+  if (previous?.end !== position || (!previous.hasCapital && previous.form.length > 3)) return false;
   return ABBREVIATION.test(previous.form) || isAt(RUNS_ON, text, position + 1);
 }
 
 /** The tokens' forms with one space between them, which is what patterns are written for. */
 export const lineOf = (tokens: Token[]) => tokens.map(({ form }) => form).join(' ');
 
-export const writtenOf = ({ text }: Passage, tokens: Token[]) => text.slice(tokens[0]?.start, tokens.at(-1)?.end ?? 0);
+export const writtenOf = ({ text }: Passage, tokens: Token[]) =>
+  text.slice(tokens[0]?.start, tokens.at(-1)?.end ?? 0);

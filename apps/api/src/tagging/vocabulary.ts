@@ -67,5 +67,5 @@ export function parseTerms(path: string, content: string): Term[] {
 let terms: Term[] | undefined;
 
 export function readVocabulary(): readonly Term[] {
-  return terms ??= Object.entries(VOCABULARY_FILES).flatMap(([path, content]) => parseTerms(path, content));
+  return (terms ??= Object.entries(VOCABULARY_FILES).flatMap(([path, content]) => parseTerms(path, content)));
 }

@@ -63,7 +63,10 @@ export function splitWords({ text, tokens, style }: Passage): Word[] {
     const isDotted = token.text[1] === '.' && IS_DOTTED.test(token.text);
     const addPart = (part: string, start: number, length = part.length) => {
       const isSureAcronym =
-        startsSentence || style !== 'caps' || isDotted || BEFORE_ACRONYM.test(tokens[position - 1]?.text ?? '');
+        startsSentence ||
+        style !== 'caps' ||
+        isDotted ||
+        BEFORE_ACRONYM.test(tokens[position - 1]?.text ?? '');
       add(start, start + length, formsOf(fold(part), startsSentence || style === 'sentence', isSureAcronym));
     };
     if (isDotted) addPart(token.text.replaceAll('.', ''), token.start, token.text.length);

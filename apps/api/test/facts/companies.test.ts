@@ -3,8 +3,10 @@ import { describe, expect, it } from 'vitest';
 import { companyKey } from '../../src/facts/company-key';
 import { readFacts } from '../../src/facts/read-facts';
 
-const namesIn = (headline, summary = '') => readFacts({ headline, summary }).companies.map(({ name }) => name);
-const isFollowed = (typed, headline, summary = '') => readFacts({ headline, summary }).nameKeys.includes(companyKey(typed));
+const namesIn = (headline, summary = '') =>
+  readFacts({ headline, summary }).companies.map(({ name }) => name);
+const isFollowed = (typed, headline, summary = '') =>
+  readFacts({ headline, summary }).nameKeys.includes(companyKey(typed));
 
 describe('companies', () => {
   it.each([
@@ -52,12 +54,21 @@ describe('companies', () => {
       headline: 'Tessel Pay Ltd opens in Ghana',
       summary: 'Tessel Pay hired ten people. Tessel’s CEO said that more will follow.',
     });
-    expect(companies).toEqual([{ name: 'Tessel Pay', mention: 'Tessel Pay Ltd', key: companyKey('Tessel Pay') }]);
+    expect(companies).toEqual([
+      { name: 'Tessel Pay', mention: 'Tessel Pay Ltd', key: companyKey('Tessel Pay') },
+    ]);
   });
 
   it('are always quoted from the text, and can always be followed', () => {
     const word = fc.oneof(
-      { weight: 6, arbitrary: fc.constantFrom(..."Kosha Apple Bank of and & Inc. Labs 's , - shares raises $5m <KO.N> $TSLA startup The".split(' ')) },
+      {
+        weight: 6,
+        arbitrary: fc.constantFrom(
+          ..."Kosha Apple Bank of and & Inc. Labs 's , - shares raises $5m <KO.N> $TSLA startup The".split(
+            ' ',
+          ),
+        ),
+      },
       fc.string({ unit: 'binary', maxLength: 8 }),
     );
     const text = fc.array(word, { maxLength: 14, size: 'max' }).map((words) => words.join(' '));

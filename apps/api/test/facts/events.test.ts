@@ -5,7 +5,9 @@ import { readFacts } from '../../src/facts/read-facts';
 
 const eventOf = (headline) => readFacts({ headline }).event;
 const titleCase = (headline) =>
-  headline.replace(/(?<= )(?!(?:a|an|the|of|in|to|for|by|as|at|from|with|and) )\p{Ll}(?!\p{Lu})/gu, (first) => first.toUpperCase());
+  headline.replace(/(?<= )(?!(?:a|an|the|of|in|to|for|by|as|at|from|with|and) )\p{Ll}(?!\p{Lu})/gu, (first) =>
+    first.toUpperCase(),
+  );
 
 describe('a funding round', () => {
   it.each([
@@ -15,7 +17,13 @@ describe('a funding round', () => {
     ['Kosha raises Series A', 'Kosha', null, null, 'series-a'],
     ['Kosha raises undisclosed funding from Arden Ventures', 'Kosha', null, null, null],
     ['Kosha raises $4m pre-Series A', 'Kosha', 4e6, 'USD', null],
-    ['Exclusive: Munich-based Halden secures €2,5 million to cut freight emissions', 'Halden', 2.5e6, 'EUR', null],
+    [
+      'Exclusive: Munich-based Halden secures €2,5 million to cut freight emissions',
+      'Halden',
+      2.5e6,
+      'EUR',
+      null,
+    ],
     ['Dutch scale-up Tenkate nabs €30M Series B for its loan platform', 'Tenkate', 30e6, 'EUR', 'series-b'],
     ['London insurtech Brolly closes £7.5m funding round', 'Brolly', 7.5e6, 'GBP', null],
     ['Sydney climate start-up Mallee banks A$15 million in Series A', 'Mallee', 15e6, 'AUD', 'series-a'],
@@ -56,7 +64,13 @@ describe('an acquisition', () => {
     ['Norvik to acquire grid software start-up Blue Harbor for $340m', 'Norvik', 'Blue Harbor', 340e6, 'USD'],
     ['Norvik snaps up rival Halden in £2.1bn deal', 'Norvik', 'Halden', 2.1e9, 'GBP'],
     ["Norway's Norvik completes €500m takeover of Spain's Solvara", 'Norvik', 'Solvara', 500e6, 'EUR'],
-    ['Norvik Inc. signs definitive agreement to acquire Halden Systems, Inc.', 'Norvik', 'Halden Systems', null, null],
+    [
+      'Norvik Inc. signs definitive agreement to acquire Halden Systems, Inc.',
+      'Norvik',
+      'Halden Systems',
+      null,
+      null,
+    ],
     ['Norvik to buy Halden for $41 a share', 'Norvik', 'Halden', null, null],
     ['Norvik to buy Halden for $41 a share in a deal valued at $3 billion', 'Norvik', 'Halden', 3e9, 'USD'],
     ['Norvik to buy Halden for $800m-$1bn', 'Norvik', 'Halden', null, null],
@@ -152,18 +166,44 @@ describe('no event', () => {
 });
 
 it('gives any amount back as it was written', () => {
-  const scales = fc.constantFrom(['k', 1e3], ['m', 1e6], [' million', 1e6], [' mln', 1e6], ['bn', 1e9], [' crore', 1e7]);
-  const signs = fc.constantFrom(['$', 'USD'], ['€', 'EUR'], ['£', 'GBP'], ['C$', 'CAD'], ['Rs ', 'INR'], ['NOK ', 'NOK']);
-  const property = fc.property(fc.integer({ min: 100, max: 99_999 }), scales, signs, (hundredths, [scale, factor], [sign, currency]) => {
-    const event = eventOf(`Kosha raises ${sign}${hundredths / 100}${scale} in a seed round`);
-    expect(event).toMatchObject({ amount: hundredths * (factor / 100), currency });
-  });
+  const scales = fc.constantFrom(
+    ['k', 1e3],
+    ['m', 1e6],
+    [' million', 1e6],
+    [' mln', 1e6],
+    ['bn', 1e9],
+    [' crore', 1e7],
+  );
+  const signs = fc.constantFrom(
+    ['$', 'USD'],
+    ['€', 'EUR'],
+    ['£', 'GBP'],
+    ['C$', 'CAD'],
+    ['Rs ', 'INR'],
+    ['NOK ', 'NOK'],
+  );
+  const property = fc.property(
+    fc.integer({ min: 100, max: 99_999 }),
+    scales,
+    signs,
+    (hundredths, [scale, factor], [sign, currency]) => {
+      const event = eventOf(`Kosha raises ${sign}${hundredths / 100}${scale} in a seed round`);
+      expect(event).toMatchObject({ amount: hundredths * (factor / 100), currency });
+    },
+  );
   fc.assert(property, { seed: 2 });
 });
 
 it('gives only events that the contract accepts, from any words', () => {
   const word = fc.oneof(
-    { weight: 8, arbitrary: fc.constantFrom(..."Kosha Norvik X raises buys acquires to by of in stake unit 's , $5m $0 $99999999bn Series A seed Inc &".split(' ')) },
+    {
+      weight: 8,
+      arbitrary: fc.constantFrom(
+        ..."Kosha Norvik X raises buys acquires to by of in stake unit 's , $5m $0 $99999999bn Series A seed Inc &".split(
+          ' ',
+        ),
+      ),
+    },
     fc.string({ unit: 'binary', maxLength: 90 }),
   );
   const property = fc.property(fc.array(word, { maxLength: 8, size: 'max' }), (words) => {

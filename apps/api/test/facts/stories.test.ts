@@ -25,12 +25,21 @@ describe('reports of one occurrence', () => {
     ['Norvik to buy Baltic Cable for $1.2 billion', 'Norvik To Acquire Baltic Cable For $1.2B'],
     ['Norvik to buy Baltic Cable for $1,180 million', 'Baltic Cable agrees to $1.2bn takeover by Norvik'],
     ['Norvik raises €1,500,000 in seed round', 'Norvik secures €1.5m seed round'],
-    ["Berlin's Solvara lands €110M from Arden Capital", 'Arden leads €110m round in German solar unicorn Solvara'],
-    ['Solvara raises €110M to put panels on rented flats', 'Solar start-up Solvara bags $120 million Series C'],
+    [
+      "Berlin's Solvara lands €110M from Arden Capital",
+      'Arden leads €110m round in German solar unicorn Solvara',
+    ],
+    [
+      'Solvara raises €110M to put panels on rented flats',
+      'Solar start-up Solvara bags $120 million Series C',
+    ],
     ['Solvara raises €110M to put panels on rented flats', "Investors pile into Solvara's €110m round"],
     ['Tessel Pay raises $3.5m', 'Lagos fintech Tessel Pay closes seed round to expand in Ghana'],
     ['UPDATE 2-Norvik’s profit rises 12 percent', "Norvik's profit rises 12% - Harbour Ledger"],
-    ['Exclusive: U.S. opens inquiry into Société Norvik, sources say', 'US opens inquiry into Societe Norvik'],
+    [
+      'Exclusive: U.S. opens inquiry into Société Norvik, sources say',
+      'US opens inquiry into Societe Norvik',
+    ],
     ['Norvik opens three battery plants in Poland', 'Norvik opens 3 new battery plants in Poland'],
     ['Slice files for insolvency', 'Card start-up Slice declares bankruptcy after funding dries up'],
     ['Halden to cut 4,000 jobs in cost drive', 'Halden lays off 4,000 staff'],
@@ -61,8 +70,14 @@ describe('similar words', () => {
     ['Norvik closes Series A for grid batteries', 'Norvik closes Series B for grid batteries'],
     ['Norvik raises $20 million for grid batteries', 'Norvik recalls its grid batteries'],
     ['Quillon in talks to raise $500 million', 'Quillon raises $500 million'],
-    ['Norvik will build battery plant in northern Poland', 'Norvik will not build battery plant in northern Poland'],
-    ['Norvik plans battery plant in northern Poland', 'Norvik scraps plans for battery plant in northern Poland'],
+    [
+      'Norvik will build battery plant in northern Poland',
+      'Norvik will not build battery plant in northern Poland',
+    ],
+    [
+      'Norvik plans battery plant in northern Poland',
+      'Norvik scraps plans for battery plant in northern Poland',
+    ],
     ['Norvik opens battery plant in Poland', 'Norvik shuts battery plant in Poland'],
     ['Norvik agrees to buy Halden in cash', 'Halden agrees to buy Norvik in cash'],
     ['Regulator clears merger of Norvik and Halden', 'Regulator blocks merger of Norvik and Halden'],
@@ -79,7 +94,10 @@ describe('similar words', () => {
   ])('do not join "%s" and "%s"', (a, b) => expect(areOneStory(a, b)).toEqual([false, false]));
 
   it('never outweigh a change of company or figure', () => {
-    const words = fc.array(fc.constantFrom('grid', 'plant', 'new', 'the', 'storage', 'coastal', 'wind'), { minLength: 5, maxLength: 9 });
+    const words = fc.array(fc.constantFrom('grid', 'plant', 'new', 'the', 'storage', 'coastal', 'wind'), {
+      minLength: 5,
+      maxLength: 9,
+    });
     const pairs = fc.constantFrom(['Norvik', 'Halden'], ['$5m', '$6m'], ['4.5%', '45%'], ['Q1', 'Q2']);
     const property = fc.property(words, fc.nat(5), pairs, (rest, at, pair) => {
       const [a, b] = pair.map((word) => rest.toSpliced(at, 0, word).join(' '));
@@ -90,7 +108,9 @@ describe('similar words', () => {
 
   it('do not chain opposite reports through a neutral one', () => {
     const cause = 'as traders weigh Fed minutes';
-    expect(group([`Gold rises ${cause}`, `Gold in focus ${cause}`, `Gold falls ${cause}`])).toEqual([0, 0, 1]);
+    expect(group([`Gold rises ${cause}`, `Gold in focus ${cause}`, `Gold falls ${cause}`])).toEqual([
+      0, 0, 1,
+    ]);
   });
 });
 

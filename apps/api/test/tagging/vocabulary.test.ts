@@ -47,7 +47,8 @@ describe('the vocabulary', () => {
       .filter((term) => term.strength !== 'not')
       .filter((term) =>
         examplesOf(term).every(
-          (text) => !findClues(readPassage(text), 'summary').some((clue) => nameOf(clue.term) === nameOf(term)),
+          (text) =>
+            !findClues(readPassage(text), 'summary').some((clue) => nameOf(clue.term) === nameOf(term)),
         ),
       );
     expect(lost.map(nameOf)).toEqual([]);
