@@ -1,26 +1,11 @@
 import { COMPANY_NAME_LENGTH, type CompanyMention } from '@investor-network/contract/events';
+import { writtenOf, type Passage, type Token } from '../tagging/tokens';
 import { companyKey } from './company-key';
 import { isIntroducedAsPerson, signAround } from './company-signs';
-import {
-  knownCompany,
-  isKnownAcronym,
-  nameOfTicker,
-  startKnownName,
-  startsKnownName,
-} from './known-companies';
-import { WORDS } from './lexicon';
-import {
-  findNames,
-  isAcronym,
-  isBrandSpelling,
-  isCoined,
-  isEnding,
-  isFirmEnding,
-  isGeneric,
-  isLegalForm,
-  isPlace,
-} from './names';
-import { lineOf, writtenOf, type Passage, type Token } from '../tagging/tokens';
+import { knownCompany, nameOfTicker } from './known-companies';
+import { pointsForWords } from './name-points';
+import { findNames } from './names';
+import { isEnding, isEnglish, isLegalForm } from './word-kinds';
 
 export interface FoundCompany extends CompanyMention {
   /** The `companyKey` of its name. */
@@ -37,58 +22,6 @@ export interface Candidate extends FoundCompany {
 export const COMPANY_POINTS = 3;
 export const FOLLOWABLE_POINTS = 1;
 
-const CENTRAL_BANK =
-  /^(?:(?:reserve|national|people 's) )?bank of (?:england|japan|canada|korea|france|italy|spain|mexico|israel|russia|thailand)$|^(?:world|national) bank$|\b(?:central|reserve) bank\b/;
-
-/** A ministry, a court, a central bank, or a well-known name of something that is no company. */
-export function isPublicBody(name: Token[]): boolean {
-  const line = lineOf(name);
-  if (CENTRAL_BANK.test(line)) return true;
-  if (name.length > 1 && name.slice(-1).every(isEnding)) return false;
-  return name.some(({ form }) => WORDS.institution.has(form) || WORDS['not-a-company'].has(form));
-}
-
-/** A public body, a place or an occasion. */
-export function isSomethingElse(name: Token[]): boolean {
-  if (isPublicBody(name) || isPlace(name) || name.every((token) => isPlace([token]))) return true;
-  return !name.slice(-1).every(isEnding) && name.some(({ form }) => WORDS.landmark.has(form));
-}
-
-export const looksLikePerson = (name: Token[]) =>
-  name.length <= 3 && WORDS['first-name'].has(name[0]?.form ?? '') && !name.some(isEnding);
-
-/** The points that a name earns by its own words. Undefined when no sign can make it a company. */
-function pointsForWords(passage: Passage, name: Token[], key: string): number | undefined {
-  const [first, last] = [name[0], name.at(-1)];
-  if (!first || !last) return undefined;
-  const known = knownCompany(key);
-  const hasCoinedWord = name.some(isCoined);
-  const isSpelledAsName = name.some((token) => token.isCapitalChosen || isAcronym(token, passage));
-
-  if (name.length > 1 && isLegalForm(last) && (hasCoinedWord || isSpelledAsName || last.form.length < 5))
-    return 4;
-  if (known && name.length > 1 && !isPlace(name))
-    return hasCoinedWord || isSpelledAsName || known.isFamous ? 4 : 2;
-  if (isSomethingElse(name) || (looksLikePerson(name) && !known) || name.every(isEnding)) return undefined;
-  if (known?.isFamous) return hasCoinedWord || isSpelledAsName ? 3 : isGeneric(first) ? 1 : 2;
-  if (known && hasCoinedWord) return isAcronym(first, passage) && first.text.length < 4 ? 2 : 3;
-
-  if (name.length === 1 && isAcronym(first, passage) && isKnownAcronym(first.text)) return 2;
-
-  const endsAsCompany = name.slice(1).some(isEnding) || first.form === 'bank';
-  const startsAsKnown = name.length === 2 && startKnownName(first.form, last.form);
-  if (isSpelledAsName && name.length > 1 && (startsAsKnown || isFirmEnding(last))) {
-    return name.every((token) => isGeneric(token) || isEnding(token) || isPlace([token])) ? 2 : 3;
-  }
-  if (hasCoinedWord) {
-    if (endsAsCompany) return passage.style === 'sentence' ? 3 : 2;
-    return startsKnownName(first.form) || name.some(isBrandSpelling) ? 2 : 1;
-  }
-  if (isSpelledAsName) return endsAsCompany ? 2 : name.every(isGeneric) ? 0 : 1;
-  if (known && !isGeneric(first)) return 1;
-  return name.every((token) => isGeneric(token) || isPlace([token])) ? undefined : 0;
-}
-
 export function toCompany(passage: Passage, tokens: Token[]): FoundCompany {
   const last = tokens.findLastIndex((token) => token.kind === 'word' && !isLegalForm(token));
   const hasLegalForm = last >= 0 && tokens.some((token, position) => position > last && isLegalForm(token));
@@ -100,7 +33,7 @@ export function toCompany(passage: Passage, tokens: Token[]): FoundCompany {
 export const isFitName = ({ name, mention, key }: FoundCompany) =>
   key !== '' && mention.length <= COMPANY_NAME_LENGTH.max && [...name].length >= COMPANY_NAME_LENGTH.min;
 
-function assess(passage: Passage, name: Token[], first: number): Candidate | undefined {
+function assess(passage: Passage, name: Token[], first: number, inEnglish: boolean): Candidate | undefined {
   const { tokens } = passage;
   const last = first + name.length - 1;
   const company = toCompany(passage, name);
@@ -110,6 +43,11 @@ function assess(passage: Passage, name: Token[], first: number): Candidate | und
   if (after?.kind === 'ticker' && !after.text.startsWith('$')) return { ...company, tokens: name, points: 5 };
   const points = pointsForWords(passage, name, company.key);
   if (points === undefined) return undefined;
+  // Outside English every noun looks coined and no sign can be read.
+  if (!inEnglish) {
+    const isSure = points > COMPANY_POINTS || (points === COMPANY_POINTS && knownCompany(company.key)?.isFamous);
+    return { ...company, tokens: name, points: isSure ? points : Math.min(points, FOLLOWABLE_POINTS) };
+  }
   if (points < COMPANY_POINTS && !name.some(isEnding) && isIntroducedAsPerson(tokens, first, last))
     return undefined;
   return { ...company, tokens: name, points: points + signAround(tokens, first, last) };
@@ -135,10 +73,11 @@ function creditLists(candidates: Candidate[], { text }: Passage): void {
 /** Every name that could be a company's, in the text's order, and then the companies behind cashtags. */
 export function findCandidates(passage: Passage): Candidate[] {
   const { tokens } = passage;
+  const inEnglish = isEnglish(passage);
   let position = 0;
-  const candidates = findNames(passage).flatMap((name) => {
+  const candidates = findNames(passage, inEnglish).flatMap((name) => {
     while (tokens[position] !== name[0]) position++;
-    return assess(passage, name, position) ?? [];
+    return assess(passage, name, position, inEnglish) ?? [];
   });
   creditLists(candidates, passage);
 

@@ -1,5 +1,5 @@
 import { WORDS } from './lexicon';
-import { isDescription } from './names';
+import { isDescription } from './word-kinds';
 import { lineOf, type Token } from '../tagging/tokens';
 
 const pattern = (...choices: string[]) => `(?:${choices.join('|')})`;

@@ -50,7 +50,7 @@ const GETS_FOR_A_PURPOSE =
   /^(?:secure|land|bag|nab|snag|score|pick|pull|haul|close|grab|scoop)\w*(?: \w+)? (?:\S+ ){0,2}<money>(?: (?:to|for|as|from) .*)?$/;
 /** Money that is no round: a listing, a bond, a loan, an order, a gift, or an investor's own fund. */
 const OTHER_MONEY =
-  /\b(?:ipo|listing|public offering|share sale|stake sale|qip|rights issue|bonds?|sukuk|ncds?|notes|debentures|loans?|debt|credit (?:line|facility)|facility|contracts?|orders?|grants?|subsid(?:y|ies)|bailout|aid|fines?|settlement|refund|damages|tax|charity|donations?|relief|campaign|auction|buyback|dividend|acquisition|takeover|sale|selling|purchase|fund|spac|government|federal|state|taxpayer|box office|plan|program(?:me)?|expansion|plant|factory|anchor)\b/;
+  /\b(?:ipo|listing|public offering|share sale|stake sale|qip|rights issue|bonds?|sukuk|ncds?|notes|debentures|loans?|debt|credit (?:line|facility)|facility|contracts?|orders?|grants?|subsid(?:y|ies)|bailout|aid|fines?|settlement|refund|damages|tax|charity|donations?|relief|campaign|auction|buyback|dividend|acquisition|takeover|sale|selling|purchase|fund|spac|government|federal|state|taxpayer|box office|plan|program(?:me)?|expansion|plant|factory|anchor|offer|bid)\b/;
 /** "Raises $2bn bid", "closes $30m plant". */
 const NOUN_AFTER_MONEY =
   /<money> (?!(?:in|of|for|from|at|on|with|via|through|and|by|co-led|more|so|that|just|\w+ing)\b)\w/;

@@ -19,7 +19,8 @@ export interface KnownCompany {
   trade?: Sector | Industry;
 }
 
-const TRADES = [...SECTORS, ...INDUSTRIES];
+const COUNTRY_BY_CODE = new Map<string | undefined, Country>(COUNTRIES.map((code) => [code, code]));
+const TRADE_BY_ID = new Map<string | undefined, Sector | Industry>([...SECTORS, ...INDUSTRIES].map((id) => [id, id]));
 const IN_VOCABULARY: KnownCompany = { isFamous: true };
 
 const tables = lazily(() => {
@@ -45,11 +46,7 @@ const tables = lazily(() => {
   for (const row of LISTED.split('\n')) {
     const [name, code, size, id, ticker, shortNames] = row.split('\t');
     if (!name || name.startsWith('#')) continue;
-    const [country, trade] = [
-      COUNTRIES.find((known) => known === code),
-      TRADES.find((known) => known === id),
-    ];
-    add(name, { isFamous: size === 'large', country, trade });
+    add(name, { isFamous: size === 'large', country: COUNTRY_BY_CODE.get(code), trade: TRADE_BY_ID.get(id) });
     if (ticker) byTicker.set(`$${ticker}`, name);
     for (const acronym of shortNames?.split(' ') ?? []) acronyms.add(acronym);
   }

@@ -24,6 +24,7 @@ const KINDS = [
   'part',
   'property',
   'first-name',
+  'surname',
   'ordinary',
   'up',
   'down',

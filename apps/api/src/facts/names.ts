@@ -1,58 +1,10 @@
+import { writtenOf, type Passage, type Token } from '../tagging/tokens';
 import { companyKey } from './company-key';
 import { knownCompany, startKnownName } from './known-companies';
-import { isDictionaryWord, places, trades, WORDS } from './lexicon';
-import { lineOf, writtenOf, type Passage, type Token } from '../tagging/tokens';
+import { isDictionaryWord, WORDS } from './lexicon';
+import { isAcronym, isBrandSpelling, isCoined, isDescription, isEnding, isGeneric, isInitial, isKindOfActor, isNeverInName, isOwnerInName, isParticle, isPlace } from './word-kinds';
 
 const MAX_NAME_WORDS = 7;
-const PERIOD = /^(?:q[1-4]|[1-4]q|h[12]|fy)(?:fy)?[\d'-]*$/;
-
-export const isLegalForm = ({ form }: Token) => WORDS['legal-form'].has(form);
-
-export const isFirmEnding = (token: Token) =>
-  WORDS['firm-ending'].has(token.form) || WORDS['optional-ending'].has(token.form) || isLegalForm(token);
-
-export const isEnding = (token: Token) => WORDS.ending.has(token.form) || isFirmEnding(token);
-
-export const isPlace = (tokens: Token[]) => places().has(lineOf(tokens).replaceAll('-', ' '));
-
-export const isDescription = ({ form }: Token) => WORDS.description.has(form) || /.-?maker$/.test(form);
-
-function isListedIn(list: { has(word: string): boolean }, { form }: Token): boolean {
-  if (list.has(form)) return true;
-  return form.endsWith('s') && list.has(form.endsWith('ies') ? `${form.slice(0, -3)}y` : form.slice(0, -1));
-}
-
-/** "Government", "startups", "giant". */
-export const isKindOfActor = (token: Token) =>
-  isListedIn(WORDS.actor, token) || isListedIn(WORDS.description, token);
-
-/** A kind of actor or a line of business. */
-export const isGeneric = (token: Token) =>
-  isKindOfActor(token) || WORDS.vague.has(token.form) || isListedIn(trades(), token);
-
-export const isAcronym = ({ text }: Token, { style }: Passage) =>
-  style !== 'caps' && text.length > 1 && text === text.toUpperCase();
-
-/** "PayU", "eBay", "JD.com", "Radian6": spelled as only a brand is. */
-export const isBrandSpelling = ({ text }: Token) =>
-  /\p{Ll}\p{Lu}|\p{L}\.(?:com|io|ai|co)$|^\p{Lu}\p{Ll}+\d+$|^\p{Lu}{2,}\p{Ll}{2}/u.test(text) &&
-  !/^Ma?c\p{Lu}/u.test(text);
-
-export const isNeverInName = ({ form }: Token) =>
-  WORDS['not-a-name'].has(form) ||
-  PERIOD.test(form) ||
-  (form.includes('-') && form.split('-').every((part) => WORDS['not-a-name'].has(part)));
-
-/** Neither an ordinary word, nor a place, nor an abbreviation such as "CEO". */
-export const isCoined = (token: Token) =>
-  token.kind === 'word' &&
-  !isDictionaryWord(token.form) &&
-  token.form.length > 1 &&
-  !isNeverInName(token) &&
-  !WORDS.function.has(token.form) &&
-  !isEnding(token) &&
-  !isGeneric(token) &&
-  !isPlace([token]);
 
 /** The length of the longest known name of several words that starts at a position. */
 function knownLengthAt(passage: Passage, position: number): number {
@@ -88,7 +40,7 @@ function canStartName(passage: Passage, position: number): boolean {
 
 function continuesName(passage: Passage, name: Token[], token: Token): boolean {
   if (!token.hasCapital || (isNeverInName(token) && !isEnding(token))) return false;
-  if (token.form.length === 1 && passage.text[token.end] === '.') return true;
+  if (isInitial(token, passage)) return true;
   if (passage.style === 'sentence') return !WORDS.title.has(token.form) || token.form === 'general';
   if (WORDS.function.has(token.form) || WORDS['legal-form'].has(name.at(-1)?.form ?? '')) {
     return WORDS['legal-form'].has(token.form);
@@ -109,20 +61,12 @@ function continuesName(passage: Passage, name: Token[], token: Token): boolean {
   );
 }
 
-export const isOwnerInName = (token: Token) =>
-  isDictionaryWord(token.form) &&
-  !isGeneric(token) &&
-  !isPlace([token]) &&
-  !knownCompany(token.form)?.isFamous &&
-  !WORDS.function.has(token.form) &&
-  !/^(?:today|week|year)$/.test(token.form);
-
 /** "&" always joins two parts of a name. "of" and "and" do in "Bank of Baroda" and "Oil and Gas Corp". */
 function joinsName(name: Token[], joint: Token, next: Token | undefined): boolean {
   const last = name.at(-1);
   if (!last || !next?.hasCapital) return false;
   if (joint.form === '&') return true;
-  // An ordinary word owns nothing in a headline, so it is part of the name: "Men's Wearhouse".
+  if (isParticle(joint)) return true;
   if (joint.form === "'s") return name.length === 1 && isOwnerInName(last) && isCoined(next);
   if (joint.form === ',') return /^(?:inc|ltd|llc|lp)$/.test(next.form);
   if (joint.form === 'and')
@@ -170,7 +114,7 @@ function subjectLengthAt({ tokens, style }: Passage, position: number): number {
 }
 
 /** The runs of words that may be names: of companies, people, places or anything else. */
-export function findNames(passage: Passage): Token[][] {
+export function findNames(passage: Passage, inEnglish: boolean): Token[][] {
   const { tokens } = passage;
   const names: Token[][] = [];
   for (let position = 0; position < tokens.length;) {
@@ -183,6 +127,7 @@ export function findNames(passage: Passage): Token[][] {
     for (position += name.length; name.length <= MAX_NAME_WORDS;) {
       const [token, next] = [tokens[position], tokens[position + 1]];
       if (!token || (name.at(-1)?.form === "'s" && !isEnding(token))) break;
+      if (!inEnglish && !(token.hasCapital && isEnding(token))) break;
       if (next && joinsName(name, token, next)) name.push(token, next);
       else if (continuesName(passage, name, token)) name.push(token);
       else break;

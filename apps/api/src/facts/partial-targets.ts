@@ -1,6 +1,6 @@
 import { writtenOf, type Passage, type Token } from '../tagging/tokens';
 import { WORDS } from './lexicon';
-import { isGeneric, isPlace } from './names';
+import { isGeneric, isPlace } from './word-kinds';
 import { objectParty, objectPhrase, partyEnding, type Party } from './parties';
 
 // When less than a whole company is bought, the target says so: "Norvik stake", "Norvik unit".

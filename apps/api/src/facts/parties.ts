@@ -1,15 +1,8 @@
 import { lineOf, type Passage, type Token } from '../tagging/tokens';
-import {
-  COMPANY_POINTS,
-  isFitName,
-  isPublicBody,
-  isSomethingElse,
-  looksLikePerson,
-  toCompany,
-  type Candidate,
-} from './companies';
+import { COMPANY_POINTS, isFitName, toCompany, type Candidate } from './companies';
 import { knownCompany, startKnownName } from './known-companies';
 import { WORDS } from './lexicon';
+import { isPublicBody, isSomethingElse, looksLikePerson } from './name-points';
 import {
   isAcronym,
   isBrandSpelling,
@@ -18,12 +11,14 @@ import {
   isEnding,
   isFirmEnding,
   isGeneric,
+  isInitial,
   isKindOfActor,
   isLegalForm,
   isNeverInName,
   isOwnerInName,
+  isParticle,
   isPlace,
-} from './names';
+} from './word-kinds';
 
 /** A company that takes part in an event. */
 export interface Party extends Candidate {
@@ -49,15 +44,15 @@ function toParty(passage: Passage, name: Token[], isDescribed: boolean): Party |
   if (!last || name.length > MAX_WORDS) return undefined;
   const company = { ...toCompany(passage, name), tokens: name, points: COMPANY_POINTS };
   if (!isFitName(company)) return undefined;
+  if (isPlace(name.filter((token) => !isLegalForm(token))) && !isDescribed) return undefined;
   const known = knownCompany(company.key);
-  if (isDescribed || (known?.isFamous && !isPlace(name)))
+  if (isDescribed || known?.isFamous)
     return { ...company, isSure: true, isDescribed: true };
 
   const endsAsCompany =
     name.length > 1 && isEnding(last) && (last.isCapitalChosen || isFirmEnding(last) || !isDescription(last));
   // Several words may make a name though each is vague alone: "First Cobalt", "Wind River".
-  const isOneWordOrPlace = name.length === 1 || isPlace(name);
-  const isUnfit = isOneWordOrPlace
+  const isUnfit = name.length === 1
     ? isSomethingElse(name) || name.every(isVague)
     : isPublicBody(name) ||
       (name.some(
@@ -78,8 +73,9 @@ function belongsToName(passage: Passage, token: Token, before: Token | undefined
   if (form === "'s")
     return (
       !!before?.hasCapital &&
-      ((rest.every(isEnding) && !isPlace([before])) || (isOwnerInName(before) && rest.some(isCoined)))
+      ((rest.every(isEnding) && !isPlace([before])) || isOwnerInName(before))
     );
+  if (isParticle(token)) return !!before?.hasCapital && rest.length > 0;
   if (form === 'of') return /^(?:bank|corporation)$/.test(before?.form ?? '');
   if (kind === 'number')
     return !before && rest.length > 0 && /^\d{1,3}$/.test(token.text) && rest.some(isLegalForm);
@@ -89,7 +85,7 @@ function belongsToName(passage: Passage, token: Token, before: Token | undefined
   if (
     token.isCapitalChosen ||
     isAcronym(token, passage) ||
-    (form.length === 1 && passage.text[token.end] === '.')
+    isInitial(token, passage)
   )
     return true;
   if (WORDS.function.has(form)) return !before && rest.length > 0 && !OPENS_CLAUSE.test(form);
@@ -212,7 +208,7 @@ export function objectParty(passage: Passage, object: Token[]): Party | undefine
   if (
     !first ||
     !last ||
-    first.value !== undefined ||
+    first.value !== undefined || /^(?:on|in|for|at|of|from|to|by|with)$/.test(first.text) ||
     phrase.some(({ form }) => /^(?:stakes?|shares|back|into)$/.test(form))
   ) {
     return undefined;

@@ -1,5 +1,5 @@
 import type { NewsEvent } from '@investor-network/contract/events';
-import { passagesOf, type ItemText } from '../tagging/passages';
+import { passagesOf, type ItemText, type Passages } from '../tagging/passages';
 import {
   COMPANY_POINTS,
   findCandidates,
@@ -9,7 +9,7 @@ import {
 } from './companies';
 import { companyKey } from './company-key';
 import { readEvent } from './events';
-import { isCoined } from './names';
+import { isCoined } from './word-kinds';
 import { signHeadline, type StorySignature } from './story-signature';
 
 export interface Facts {
@@ -58,7 +58,9 @@ function nameKeysOf(companies: FoundCompany[], candidates: Candidate[]): string[
 }
 
 /** The companies of a text, and the event and story of its headline. The work is linear in the text. */
-export function readFacts(text: ItemText, { headline, summary } = passagesOf(text)): Facts {
+export const readFacts = (text: ItemText): Facts => factsOf(passagesOf(text));
+
+export function factsOf({ headline, summary }: Passages): Facts {
   const { event = null, parties = [] } = readEvent(headline) ?? {};
   const inHeadline = withParties(findCandidates(headline), parties);
   const candidates = [...inHeadline, ...findCandidates(summary)];

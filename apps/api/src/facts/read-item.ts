@@ -1,11 +1,11 @@
 import { industryOf, SECTORS } from '@investor-network/contract/vocabulary';
 import { toClue, type Clue } from '../tagging/clues';
 import { passagesOf, type Passages } from '../tagging/passages';
-import { tagText, type Tagging, type TextToTag } from '../tagging/tag-text';
+import { tagPassages, type Tagging, type TextToTag } from '../tagging/tag-text';
 import type { FoundCompany } from './companies';
 import { countryOfListing } from './exchanges';
 import { knownCompany } from './known-companies';
-import { readFacts, type Facts } from './read-facts';
+import { factsOf, type Facts } from './read-facts';
 
 /** A listed company speaks for its trade and its home. Any other still shows that the item is about business. */
 function clueOfCompany({ mention, key }: FoundCompany, passages: Passages): Clue {
@@ -44,11 +44,11 @@ function cluesOfEvent({ event }: Facts, headline: string): Clue[] {
 /** All that is read from an item's text. Its companies and its event count towards its tags. */
 export function readItem(text: TextToTag): Facts & { tagging: Tagging } {
   const passages = passagesOf(text);
-  const facts = readFacts(text, passages);
+  const facts = factsOf(passages);
   const clues = [
     ...facts.companies.map((company) => clueOfCompany(company, passages)),
     ...cluesOfEvent(facts, passages.headline.text),
     ...cluesOfSubject(facts, passages),
   ];
-  return { ...facts, tagging: tagText(text, passages, clues) };
+  return { ...facts, tagging: tagPassages(text, passages, clues) };
 }

@@ -7,6 +7,8 @@ export const SAME_STORY_WITHIN = 48 * HOUR;
 const SAME_SOURCE_WITHIN = 12 * HOUR;
 
 const MIN_SIMILARITY = 0.35;
+/** A source seldom tells one story twice in other words, but all its headlines share a house style. */
+const MIN_SIMILARITY_IN_ONE_SOURCE = 0.8;
 const MIN_SHARED_TERMS = 2;
 /** These bound the work for one headline, however many reports the window holds. */
 const LATEST_REPORTS_A_TERM = 100;
@@ -72,7 +74,7 @@ export class StoryMatcher {
       (areOneEvent(signature, other) || shareEnough(signature, other)) &&
       !contradict(signature, other) &&
       !concernOthers(signature, other);
-    return this.contendersFor(signature, placedAt).find(
+    return this.contendersFor(report, placedAt).find(
       ({ story, alike }) => alike.some(agrees) && this.admits(story, report, placedAt),
     )?.story;
   }
@@ -101,10 +103,11 @@ export class StoryMatcher {
     return similarities;
   }
 
-  private contendersFor(signature: StorySignature, placedAt: Date): Contender[] {
+  private contendersFor({ signature, sourceId }: Report, placedAt: Date): Contender[] {
     const contenders = new Map<string, Contender>();
-    this.similaritiesTo(signature).forEach((similarity, { story, signature: other }) => {
-      if (similarity < MIN_SIMILARITY || distance(story, placedAt) > SAME_STORY_WITHIN) return;
+    this.similaritiesTo(signature).forEach((similarity, { story, signature: other, sourceId: teller }) => {
+      const needed = teller === sourceId ? MIN_SIMILARITY_IN_ONE_SOURCE : MIN_SIMILARITY;
+      if (similarity < needed || distance(story, placedAt) > SAME_STORY_WITHIN) return;
       const contender = contenders.get(story.id) ?? { story, alike: [], support: 0 };
       contender.alike.push(other);
       contender.support += similarity;

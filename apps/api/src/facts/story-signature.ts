@@ -5,7 +5,7 @@ import { COMPANY_POINTS, FOLLOWABLE_POINTS, type Candidate } from './companies';
 import { companyKey } from './company-key';
 import { knownCompany } from './known-companies';
 import { places, rarityOf, WORDS } from './lexicon';
-import { isCoined, isFirmEnding, isLegalForm } from './names';
+import { isCoined, isFirmEnding, isLegalForm } from './word-kinds';
 import { figuresOf, labelsOf, directionOf, isTentative, moverOf, outcomeOf } from './story-claims';
 
 export interface SignedName {

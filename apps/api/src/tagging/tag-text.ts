@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import type { TagReason } from '@investor-network/contract/tagging';
 import {
   industryOf,
@@ -11,9 +10,9 @@ import {
 import { childrenOf, fromSource, passing, rank, topUp, type Bar, type Choice } from './choices';
 import { findClues, type Clue } from './clues';
 import { readsAsBusiness } from './curation';
-import { passagesOf, readLimited, type ItemText } from './passages';
+import { passagesOf, readLimited, type ItemText, type Passages } from './passages';
 import { choosePlaces } from './places';
-import { VOCABULARY_FILES, type Term } from './vocabulary';
+import type { Term } from './vocabulary';
 
 export interface TextToTag extends ItemText {
   categories?: readonly string[];
@@ -23,15 +22,6 @@ export interface TextToTag extends ItemText {
 
 /** `isBusiness` is the text's own verdict, whatever the source's hints. */
 export type Tagging = FineTags & { reasons: TagReason[]; isBusiness: boolean };
-
-/** Raise this with any change to the code that can change an item's tags. */
-const RULES_REVISION = 2;
-
-/** Changes whenever the same text could get other tags. */
-export const TAGGER_VERSION = createHash('sha256')
-  .update(JSON.stringify([RULES_REVISION, VOCABULARY_FILES]))
-  .digest('hex')
-  .slice(0, 12);
 
 const MAX_CATEGORIES = 20;
 const MAX_EVIDENCE = 5;
@@ -67,7 +57,10 @@ function explain(facet: keyof FineTags, choices: Choice<TagReason['tag']>[]): Ta
 }
 
 /** Tags a story or a post, best tags first, and says why. A sector or country always comes with its parent. */
-export function tagText(text: TextToTag, passages = passagesOf(text), otherClues: Clue[] = []): Tagging {
+export const tagText = (text: TextToTag): Tagging => tagPassages(text, passagesOf(text), []);
+
+/** The same for a text that is already split into tokens, with clues found by other means. */
+export function tagPassages(text: TextToTag, passages: Passages, otherClues: Clue[]): Tagging {
   const { headline, categories = [], hints } = text;
   const clues = [
     ...findClues(passages.headline, 'headline'),

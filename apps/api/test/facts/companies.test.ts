@@ -27,6 +27,7 @@ describe('companies', () => {
     ["Domino's Pizza Bets on Drones", ["Domino's Pizza"]],
     ['Target shares slump', ['Target']],
     ['"We are hiring," said Ada Brandt, an analyst at Arden Securities.', ['Arden Securities']],
+    ['Die Börse feiert Siemens und seine neuen Prozessoren', ['Siemens']],
     ['SIEMENS WINS ORDER IN EGYPT', ['SIEMENS']],
   ])('are found in "%s"', (headline, names) => expect(namesIn(headline)).toEqual(names));
 
@@ -45,6 +46,8 @@ describe('companies', () => {
     'Trump raises tariffs',
     'Ada Brandt steps down',
     'Brandt says rates will stay high',
+    'Mueller says he will testify',
+    'Department of Energy backs a loan',
     'University of Leeds launches a fund',
     'Black Friday sales disappoint',
   ])('are not found in "%s"', (headline) => expect(namesIn(headline)).toEqual([]));

@@ -125,6 +125,12 @@ describe('time', () => {
     expect(group([0, 6, 24].map((hour) => [HEADLINE, hour, 'wire']))).toEqual([0, 0, 1]);
   });
 
+  it('asks more of two headlines from one source, which share its house style', () => {
+    const headlines = ['Monetary base and transactions of the central bank', 'Transactions of the central bank with the government'];
+    expect(group(headlines.map((headline) => [headline, 0, 'bank']))).toEqual([0, 1]);
+    expect(group(headlines)).toEqual([0, 0]);
+  });
+
   it('finds nothing in a story that was forgotten', () => {
     const matcher = new StoryMatcher();
     group([HEADLINE], matcher);
