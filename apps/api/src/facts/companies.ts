@@ -45,7 +45,8 @@ function assess(passage: Passage, name: Token[], first: number, inEnglish: boole
   if (points === undefined) return undefined;
   // Outside English every noun looks coined and no sign can be read.
   if (!inEnglish) {
-    const isSure = points > COMPANY_POINTS || (points === COMPANY_POINTS && knownCompany(company.key)?.isFamous);
+    const isSure =
+      points > COMPANY_POINTS || (points === COMPANY_POINTS && knownCompany(company.key)?.isFamous);
     return { ...company, tokens: name, points: isSure ? points : Math.min(points, FOLLOWABLE_POINTS) };
   }
   if (points < COMPANY_POINTS && !name.some(isEnding) && isIntroducedAsPerson(tokens, first, last))

@@ -20,7 +20,9 @@ export interface KnownCompany {
 }
 
 const COUNTRY_BY_CODE = new Map<string | undefined, Country>(COUNTRIES.map((code) => [code, code]));
-const TRADE_BY_ID = new Map<string | undefined, Sector | Industry>([...SECTORS, ...INDUSTRIES].map((id) => [id, id]));
+const TRADE_BY_ID = new Map<string | undefined, Sector | Industry>(
+  [...SECTORS, ...INDUSTRIES].map((id) => [id, id]),
+);
 const IN_VOCABULARY: KnownCompany = { isFamous: true };
 
 const tables = lazily(() => {

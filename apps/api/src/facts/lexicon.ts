@@ -25,6 +25,7 @@ const KINDS = [
   'property',
   'first-name',
   'surname',
+  'foreign',
   'ordinary',
   'up',
   'down',

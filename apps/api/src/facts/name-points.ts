@@ -1,7 +1,22 @@
 import { lineOf, type Passage, type Token } from '../tagging/tokens';
-import { isKnownAcronym, knownCompany, startKnownName, startsKnownName, type KnownCompany } from './known-companies';
+import {
+  isKnownAcronym,
+  knownCompany,
+  startKnownName,
+  startsKnownName,
+  type KnownCompany,
+} from './known-companies';
 import { WORDS } from './lexicon';
-import { isAcronym, isBrandSpelling, isCoined, isEnding, isFirmEnding, isGeneric, isLegalForm, isPlace } from './word-kinds';
+import {
+  isAcronym,
+  isBrandSpelling,
+  isCoined,
+  isEnding,
+  isFirmEnding,
+  isGeneric,
+  isLegalForm,
+  isPlace,
+} from './word-kinds';
 
 const CENTRAL_BANK =
   /^(?:(?:reserve|national|people 's) )?bank of (?:england|japan|canada|korea|france|italy|spain|mexico|israel|russia|thailand)$|^(?:world|national) bank$|\b(?:central|reserve) bank\b/;
@@ -9,7 +24,8 @@ const CENTRAL_BANK =
 /** A ministry, a court, a central bank, or a well-known name of something that is no company. */
 export function isPublicBody(name: Token[]): boolean {
   const line = lineOf(name);
-  if (CENTRAL_BANK.test(line) || (WORDS.institution.has(name[0]?.form ?? '') && name[1]?.form === 'of')) return true;
+  if (CENTRAL_BANK.test(line) || (WORDS.institution.has(name[0]?.form ?? '') && name[1]?.form === 'of'))
+    return true;
   if (name.length > 1 && name.slice(-1).every(isEnding)) return false;
   return name.some(({ form }) => WORDS.institution.has(form) || WORDS['not-a-company'].has(form));
 }
@@ -21,10 +37,18 @@ export function isSomethingElse(name: Token[]): boolean {
 }
 
 export const looksLikePerson = (name: Token[]) =>
-  name.length <= 3 && !name.some(isEnding) && (WORDS['first-name'].has(name[0]?.form ?? '') || (name.length > 1 && WORDS.surname.has(name.at(-1)?.form ?? '')));
+  name.length <= 3 &&
+  !name.some(isEnding) &&
+  (WORDS['first-name'].has(name[0]?.form ?? '') ||
+    (name.length > 1 && WORDS.surname.has(name.at(-1)?.form ?? '')));
 
 /** A name that a list has. */
-function pointsIfKnown(passage: Passage, name: Token[], known: KnownCompany, isMarked: boolean): number | undefined {
+function pointsIfKnown(
+  passage: Passage,
+  name: Token[],
+  known: KnownCompany,
+  isMarked: boolean,
+): number | undefined {
   const [first] = name;
   if (!first || isPlace(name)) return undefined;
   if (name.length > 1) return isMarked || known.isFamous ? 4 : 2;
@@ -52,7 +76,10 @@ export function pointsForWords(passage: Passage, name: Token[], key: string): nu
   if (name.length === 1 && isAcronym(first, passage) && isKnownAcronym(first.text)) return 2;
 
   const isVague = name.every((token) => isGeneric(token) || isEnding(token) || isPlace([token]));
-  const isFirm = isFirmEnding(last) || first.form === 'bank' || (name.length === 2 && startKnownName(first.form, last.form));
+  const isFirm =
+    isFirmEnding(last) ||
+    first.form === 'bank' ||
+    (name.length === 2 && startKnownName(first.form, last.form));
   if (name.length > 1 && isSpelledAsName && isFirm) return isVague ? 2 : 3;
   const endsAsCompany = name.length > 1 && isEnding(last);
   if (hasCoinedWord) {
@@ -61,5 +88,7 @@ export function pointsForWords(passage: Passage, name: Token[], key: string): nu
     return startsAsKnown ? 2 : name.some(isBrandSpelling) ? 1.5 : 1;
   }
   if (isSpelledAsName) return endsAsCompany ? 2 : isVague ? 0 : 1;
-  return isVague || (name.length === 1 && first.form.endsWith('ly')) ? undefined : Number(known !== undefined);
+  return isVague || (name.length === 1 && first.form.endsWith('ly'))
+    ? undefined
+    : Number(known !== undefined);
 }

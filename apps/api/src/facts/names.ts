@@ -2,7 +2,20 @@ import { writtenOf, type Passage, type Token } from '../tagging/tokens';
 import { companyKey } from './company-key';
 import { knownCompany, startKnownName } from './known-companies';
 import { isDictionaryWord, WORDS } from './lexicon';
-import { isAcronym, isBrandSpelling, isCoined, isDescription, isEnding, isGeneric, isInitial, isKindOfActor, isNeverInName, isOwnerInName, isParticle, isPlace } from './word-kinds';
+import {
+  isAcronym,
+  isBrandSpelling,
+  isCoined,
+  isDescription,
+  isEnding,
+  isGeneric,
+  isInitial,
+  isKindOfActor,
+  isNeverInName,
+  isOwnerInName,
+  isParticle,
+  isPlace,
+} from './word-kinds';
 
 const MAX_NAME_WORDS = 7;
 

@@ -46,20 +46,20 @@ function toParty(passage: Passage, name: Token[], isDescribed: boolean): Party |
   if (!isFitName(company)) return undefined;
   if (isPlace(name.filter((token) => !isLegalForm(token))) && !isDescribed) return undefined;
   const known = knownCompany(company.key);
-  if (isDescribed || known?.isFamous)
-    return { ...company, isSure: true, isDescribed: true };
+  if (isDescribed || known?.isFamous) return { ...company, isSure: true, isDescribed: true };
 
   const endsAsCompany =
     name.length > 1 && isEnding(last) && (last.isCapitalChosen || isFirmEnding(last) || !isDescription(last));
   // Several words may make a name though each is vague alone: "First Cobalt", "Wind River".
-  const isUnfit = name.length === 1
-    ? isSomethingElse(name) || name.every(isVague)
-    : isPublicBody(name) ||
-      (name.some(
-        (token) =>
-          isKindOfActor(token) && (token === last || (!token.isCapitalChosen && !name.some(isTelling))),
-      ) &&
-        !endsAsCompany);
+  const isUnfit =
+    name.length === 1
+      ? isSomethingElse(name) || name.every(isVague)
+      : isPublicBody(name) ||
+        (name.some(
+          (token) =>
+            isKindOfActor(token) && (token === last || (!token.isCapitalChosen && !name.some(isTelling))),
+        ) &&
+          !endsAsCompany);
   if (!known && isUnfit) return undefined;
   const isSpelledAsName = name.some((token) => token.isCapitalChosen || isAcronym(token, passage));
   const isSure = !looksLikePerson(name) && (name.some(isTelling) || isSpelledAsName || endsAsCompany);
@@ -71,10 +71,7 @@ function belongsToName(passage: Passage, token: Token, before: Token | undefined
   const { kind, form } = token;
   if (form === '&' || form === '!') return true;
   if (form === "'s")
-    return (
-      !!before?.hasCapital &&
-      ((rest.every(isEnding) && !isPlace([before])) || isOwnerInName(before))
-    );
+    return !!before?.hasCapital && ((rest.every(isEnding) && !isPlace([before])) || isOwnerInName(before));
   if (isParticle(token)) return !!before?.hasCapital && rest.length > 0;
   if (form === 'of') return /^(?:bank|corporation)$/.test(before?.form ?? '');
   if (kind === 'number')
@@ -82,12 +79,7 @@ function belongsToName(passage: Passage, token: Token, before: Token | undefined
   if (kind !== 'word') return false;
   if (!token.hasCapital)
     return rest.length === 0 && (isLegalForm(token) || (isCoined(token) && !WORDS.asset.has(form)));
-  if (
-    token.isCapitalChosen ||
-    isAcronym(token, passage) ||
-    isInitial(token, passage)
-  )
-    return true;
+  if (token.isCapitalChosen || isAcronym(token, passage) || isInitial(token, passage)) return true;
   if (WORDS.function.has(form)) return !before && rest.length > 0 && !OPENS_CLAUSE.test(form);
   if (WORDS.verb.has(form) && !isEnding(token) && !(rest.length > 0 && rest.every(isEnding))) return false;
   const isOnlyEnding = rest.every(isEnding);
@@ -208,7 +200,8 @@ export function objectParty(passage: Passage, object: Token[]): Party | undefine
   if (
     !first ||
     !last ||
-    first.value !== undefined || /^(?:on|in|for|at|of|from|to|by|with)$/.test(first.text) ||
+    first.value !== undefined ||
+    /^(?:on|in|for|at|of|from|to|by|with)$/.test(first.text) ||
     phrase.some(({ form }) => /^(?:stakes?|shares|back|into)$/.test(form))
   ) {
     return undefined;

@@ -67,8 +67,14 @@ export const isInitial = ({ form, end }: Token, { text }: Passage) => form.lengt
 /** "Casa do Adubo", "Van der Berg". */
 export const isParticle = ({ text }: Token) => /^(?:de|del|do|da|di|du|van|von|der|la|le)$/.test(text);
 
-/** Judged by the words without a capital, which are no names. */
+/** Judged by the small words, and by those without a capital, which are no names. */
 export function isEnglish({ tokens }: Passage): boolean {
+  const count = (list: ReadonlySet<string>) =>
+    tokens.filter(({ form }) => form.length > 1 && list.has(form)).length;
+  if (count(WORDS.foreign) > count(WORDS.function)) return false;
   const plain = tokens.filter(({ kind, hasCapital }) => kind === 'word' && !hasCapital);
-  return plain.length < 2 || plain.filter(({ form }) => form.length > 1 && isDictionaryWord(form)).length >= plain.length * 0.55;
+  return (
+    plain.length < 2 ||
+    plain.filter(({ form }) => form.length > 1 && isDictionaryWord(form)).length >= plain.length * 0.55
+  );
 }

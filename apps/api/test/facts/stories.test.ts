@@ -126,7 +126,10 @@ describe('time', () => {
   });
 
   it('asks more of two headlines from one source, which share its house style', () => {
-    const headlines = ['Monetary base and transactions of the central bank', 'Transactions of the central bank with the government'];
+    const headlines = [
+      'Monetary base and transactions of the central bank',
+      'Transactions of the central bank with the government',
+    ];
     expect(group(headlines.map((headline) => [headline, 0, 'bank']))).toEqual([0, 1]);
     expect(group(headlines)).toEqual([0, 0]);
   });
