@@ -88,11 +88,7 @@ export class ListingPayments implements Payments, OnModuleInit {
   async follow(payment: Payment): Promise<void> {
     const { id, memberId, projectId, status, checkedAt } = payment;
     const project = projectId ? await this.records.find({ id: projectId, ownerId: memberId }) : null;
-    if (project && status === 'pending') {
-      await this.assign(id, project);
-      // A receipt that came without an intent approves the text as it is now.
-      if (!project.approved) await this.listings.approve(project);
-    }
+    if (project && status === 'pending') await this.assign(id, project);
     if (project && status === 'cancelled') await this.listings.forgetApproval(project);
     await this.sockets.sendToMembers([memberId], PROJECTS_CHANGED);
 

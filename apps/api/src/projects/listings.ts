@@ -58,6 +58,12 @@ export class Listings {
     await this.records.write(project, { approved: draftFieldsOf(project) });
   }
 
+  /** Call it before an edit. A pending payment that came without an intent approved the text as it still is. */
+  async approvalOf(project: Project): Promise<Project['approved']> {
+    if (project.approved || !this.isUnlisted(project)) return project.approved;
+    return (await this.funds.payments.pendingAmong([project.id])).length > 0 ? draftFieldsOf(project) : null;
+  }
+
   forgetApproval(project: Project): Promise<void> {
     return this.records.write(project, { approved: null });
   }

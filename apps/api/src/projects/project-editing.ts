@@ -75,7 +75,7 @@ export class ProjectEditing {
       refuseIfOutdated(project, revision);
       const fields = completed(project, given);
       if (project.state !== 'draft') parseInput(publishableSchema, { ...project, ...fields });
-      await this.saveEdit(project, fields);
+      await this.saveEdit(project, { ...fields, approved: await this.listings.approvalOf(project) });
     });
   }
 
