@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { API_URL } from '@/constants/server';
+import { dropImage, keptImageKeys } from './kept-images';
 
 /** How often each member's drafts were all removed since the app started. */
 const removals = new Map<string, number>();
@@ -24,10 +25,14 @@ export function draftsOf(memberId: string) {
     },
     remove: (name: string) => AsyncStorage.removeItem(prefix + name),
     names: async () => (await keys()).map((key) => key.slice(prefix.length)),
-    /** Work that began earlier, such as a slow save, can write nothing back afterwards. */
+    /** With their pictures. Work that began earlier, such as a slow save, can write nothing back afterwards. */
     async removeAll(): Promise<void> {
       removals.set(memberId, (removals.get(memberId) ?? 0) + 1);
-      await AsyncStorage.multiRemove(await keys());
+      const drafts = await AsyncStorage.multiGet(await keys());
+      await AsyncStorage.multiRemove(drafts.map(([key]) => key));
+      // All members' pictures are kept together, and a draft names its own by their random keys.
+      for (const picture of await keptImageKeys())
+        if (drafts.some(([, draft]) => draft?.includes(picture))) await dropImage(picture);
     },
     wereRemoved,
   };

@@ -8,6 +8,12 @@ import { refusal, server } from './support/server';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
+const mockPictures = new Set(['mill-picture', 'dairy-picture']);
+jest.mock('@/services/kept-images', () => ({
+  keptImageKeys: async () => [...mockPictures],
+  dropImage: async (key) => mockPictures.delete(key),
+}));
+
 const POST = { id: 'post-1', author: ADA, images: [], industries: [], regions: [], topics: [] };
 const storedBodies = async () => {
   const drafts = draftsOf(ADA.id);
@@ -45,16 +51,17 @@ describe('a post that is still being sent when another is started', () => {
   });
 });
 
-test('removing all of a member’s drafts leaves another member’s', async () => {
+test('removing all of a member’s drafts and their pictures leaves another member’s', async () => {
   await draftsOf('one').write('chat room', 'Hello');
-  await draftsOf('one').write('deal', { title: 'A mill' });
-  await draftsOf('two').write('deal', { title: 'A dairy' });
+  await draftsOf('one').write('deal', { title: 'A mill', images: [{ key: 'mill-picture' }] });
+  await draftsOf('two').write('deal', { title: 'A dairy', images: [{ key: 'dairy-picture' }] });
   expect((await draftsOf('one').names()).sort()).toEqual(['chat room', 'deal']);
   const slowSave = draftsOf('one');
   await draftsOf('one').removeAll();
   await slowSave.write('deal', { title: 'A windmill' });
   expect(await draftsOf('one').names()).toEqual([]);
   expect(await draftsOf('two').names()).toEqual(['deal']);
+  expect([...mockPictures]).toEqual(['dairy-picture']);
 });
 
 test('a merge keeps every change, and asks only about a field that both changed differently', () => {

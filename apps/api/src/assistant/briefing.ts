@@ -39,25 +39,30 @@ interface Material {
   prompt: string;
 }
 
-const describeProject = ({
-  title,
-  summary,
-  industry,
-  region,
-  stage,
-  needs,
-  amountSought,
-  currency,
-}: Project) =>
-  JSON.stringify({
+function describeProject(project: Project): string {
+  const { title, summary, industry, sector, region, country, stage, needs, traction, team } = project;
+  const money = (amount: number | null) => amount && formatAmount(amount, project.currency);
+  const optional = {
+    oneLiner: project.oneLiner,
+    sector: sector && LABELS.sector[sector],
+    country: country && LABELS.country[country],
+    instrument: project.instrument,
+    minimumTicket: money(project.minimumTicket),
+    amountCommitted: money(project.amountCommitted),
+    tractionAsClaimed: traction.length > 0 && traction,
+    team: team.length > 0 && team,
+  };
+  return JSON.stringify({
     title,
     summary,
     industry: industry && LABELS.industry[industry],
     region: region && LABELS.region[region],
     stage: stage && LABELS.stage[stage],
     lookingFor: needs.map((need) => LABELS.need[need]),
-    amountSought: amountSought && formatAmount(amountSought, currency),
+    amountSought: money(project.amountSought),
+    ...Object.fromEntries(Object.entries(optional).filter(([, value]) => value)),
   });
+}
 
 const describeStory = ({ headline, summary, source, publishedAt, isSample }: FeedNews, position: number) =>
   `[${position + 1}] ${JSON.stringify({

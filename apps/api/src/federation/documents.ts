@@ -1,8 +1,8 @@
 import type { RemoteActor } from '@investor-network/contract/posts';
 import { PRODUCT_NAME } from '@investor-network/contract/product';
+import { uploadPath } from '@investor-network/contract/uploads';
 import { Injectable } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
-import { uploadPath } from '../uploads/uploads.service';
 import { Addresses } from './addresses';
 import { SERVER_HANDLE, type LocalActor } from './local-actors';
 import type { SharedNote } from './shared-notes';

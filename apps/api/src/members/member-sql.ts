@@ -1,4 +1,4 @@
-import { uploadPath } from '../uploads/uploads.service';
+import { uploadPath } from '@investor-network/contract/uploads';
 
 /**
  * What other features may read of members: `JOIN ${memberRowsSql} m`. It lacks the address and the password's hash,

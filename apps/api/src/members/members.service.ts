@@ -8,6 +8,7 @@ import {
   type ProfileChange,
 } from '@investor-network/contract/members';
 import type { Page } from '@investor-network/contract/paging';
+import { uploadPath } from '@investor-network/contract/uploads';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { notFound } from '../common/errors';
@@ -18,7 +19,7 @@ import { Sockets } from '../common/realtime/sockets';
 import { Settings } from '../common/settings';
 import { Database } from '../database/database';
 import { searchQueryOf, searchVectorOf } from '../search/text-search';
-import { uploadPath, UploadsService } from '../uploads/uploads.service';
+import { UploadsService } from '../uploads/uploads.service';
 import { changeInterests } from './interests';
 import { ACCESS_CHANGED, PROFILE_CHANGED } from './member-events';
 import { hiddenFromSql, memberSummarySql, readableBySql } from './member-sql';

@@ -1,3 +1,5 @@
+import { deckRoutes } from '@investor-network/contract/decks';
+import { fillPath } from '@investor-network/contract/route';
 import { uploadPath } from '@investor-network/contract/uploads';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Database } from '../database/database';
@@ -42,7 +44,12 @@ export class ProjectRegistrations implements OnModuleInit {
     });
     this.accountData.register({
       name: 'projects',
-      download: (memberId) => this.ownProjects.all(memberId),
+      download: async (memberId) =>
+        (await this.ownProjects.all(memberId)).map((project) => ({
+          ...project,
+          pictureUrls: picturesIn(project).map(uploadPath),
+          deckUrl: project.deck && fillPath(deckRoutes.read.path, { id: project.id }),
+        })),
       erase: async (memberId) => {
         await this.freeSlots.rememberMailbox(memberId);
         for (const { id } of await this.ownProjects.all(memberId)) await this.editing.delete(memberId, id);

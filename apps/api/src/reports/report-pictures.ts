@@ -1,7 +1,8 @@
 import type { Evidence } from '@investor-network/contract/moderation';
+import { uploadPath } from '@investor-network/contract/uploads';
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database';
-import { uploadPath, UploadsService } from '../uploads/uploads.service';
+import { UploadsService } from '../uploads/uploads.service';
 
 /** Filing and deciding reports on one thing happen under this lock. */
 export const reportsLockOf = (targetId: string) => `reports on ${targetId}`;

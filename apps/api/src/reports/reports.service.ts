@@ -1,5 +1,6 @@
 import type { Evidence } from '@investor-network/contract/moderation';
 import type { ReportForm, ReportTarget } from '@investor-network/contract/safety';
+import { uploadPath } from '@investor-network/contract/uploads';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock, DAY } from '../common/clock';
 import { invalid, notFound } from '../common/errors';
@@ -7,7 +8,6 @@ import { Jobs } from '../common/jobs/jobs';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
 import { memberRowsSql } from '../members/member-sql';
-import { uploadPath } from '../uploads/uploads.service';
 import { QueueWatchers } from './queue';
 import { ReportPictures, reportsLockOf } from './report-pictures';
 import { Reportables, type ReportedContent } from './reportables';

@@ -19,7 +19,6 @@ const UNCLAIMED_LIFE = 30 * DAY;
 const REMOVE_FILES = defineJob<string[]>('uploads.remove-files', 'outbound');
 
 const fileKey = (id: string) => `images/${id}.jpg`;
-export { uploadPath };
 
 const toImage = ({ id, width, height }: Pick<Upload, 'id' | 'width' | 'height'>): UploadedImage => ({
   id,

@@ -99,6 +99,7 @@ describe('an attached project', () => {
 
   test.each([
     ['its owner blocks the member', (owner, member) => owner.put(`/blocks/${member.id}`).expect(204)],
+    ['its listing ends', (owner, member, { id }) => owner.post(`/projects/${id}/close`).expect(200)],
     ['a moderator removes it', (owner, member, project) => removeAsModerator(api, project)],
   ])('is withheld once %s', async (_, hide) => {
     const [owner, member] = [await api.signUp(), await api.signUp()];

@@ -70,6 +70,8 @@ describe('reading a deck', () => {
     expect((await bodyOf(reader.get('/me/data'))).decksAskedForOrRead).toMatchObject([
       { projectId: project.id, decision: 'withdrawn', timesRead: 1 },
     ]);
+    const [{ deckUrl }] = (await bodyOf(owner.get('/me/data'))).projects;
+    expect((await owner.get(deckUrl).expect(200)).body).toEqual(body);
   });
 
   it('that is open to all names the reader, and closes again with its setting', async () => {
@@ -88,6 +90,14 @@ describe('reading a deck', () => {
 
   it.each([
     ['the owner blocks', ({ owner, reader }) => owner.put(`/blocks/${reader.id}`).expect(204), 404],
+    [
+      'the owner blocks a reader who is a moderator',
+      async ({ owner, reader }) => {
+        await api.sql('UPDATE members SET is_moderator = true WHERE id = $1', [reader.id]);
+        await owner.put(`/blocks/${reader.id}`).expect(204);
+      },
+      404,
+    ],
     ['the reader blocks', ({ owner, reader }) => reader.put(`/blocks/${owner.id}`).expect(204), 404],
     ['a moderator removes it', ({ project }) => removeAsModerator(api, project), 404],
     ['it is closed', ({ owner, project }) => owner.post(`/projects/${project.id}/close`).expect(200), 403],

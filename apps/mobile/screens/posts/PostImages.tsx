@@ -18,7 +18,14 @@ function frameOf({ width, height }: UploadedImage, count: number, isInList: bool
     : { flex: 1, aspectRatio: 1 };
 }
 
-export function PostImages({ images, isInList = false }: { images: UploadedImage[]; isInList?: boolean }) {
+interface PostImagesProps {
+  images: UploadedImage[];
+  isInList?: boolean;
+  /** Fits each picture into its frame, and does not crop it. */
+  isWhole?: boolean;
+}
+
+export function PostImages({ images, isInList = false, isWhole }: PostImagesProps) {
   const { t } = useTranslation();
   const [openedId, setOpenedId] = useState<string>();
   const opened = images.findIndex(({ id }) => id === openedId);
@@ -33,7 +40,7 @@ export function PostImages({ images, isInList = false }: { images: UploadedImage
           onPress={() => setOpenedId(image.id)}
           style={[styles.frame, frameOf(image, count, isInList)]}
         >
-          <Image source={serverUrl(image.url)} accessibilityLabel="" style={layout.fill} />
+          <Image source={serverUrl(image.url)} contentFit={isWhole ? 'contain' : 'cover'} accessibilityLabel="" style={layout.fill} />
         </Touchable>
       ))}
       {opened >= 0 && <ImageViewer images={images} first={opened} onClose={() => setOpenedId(undefined)} />}

@@ -55,7 +55,7 @@ ${MONOGRAM_COLORS.map((name) => `.on-${name} { background: ${colors[name]}; }`).
 .figure b { display: block; font-size: 1.1875rem; }
 .chip { padding: ${space.sm}px 14px; border-radius: ${radii.chip}px; font-size: .875rem; }
 .picture { flex: 1 1 40%; min-width: 0; }
-.picture img { display: block; width: 100%; aspect-ratio: 3 / 2; object-fit: cover; border-radius: ${radii.box}px; }
+.picture img { display: block; width: 100%; aspect-ratio: 16 / 9; object-fit: contain; background: ${colors.raised}; border-radius: ${radii.box}px; }
 .note { padding: ${space.md}px 14px; color: ${colors.supporting}; font-size: .875rem; }
 .note svg { flex: none; }
 footer { position: sticky; bottom: 0; padding: ${space.md}px ${space.gutter}px ${space.lg}px; background: ${colors.page};

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 
-const SIDE = 192;
+/** Drawn larger than it is stored, which smooths its edges. */
+const SIDE = 576;
 const GROUNDS = ['#1F4E5F', '#7A3E2B', '#2F5D3A', '#3B3A6B', '#8A6A1F'];
 
 /** Whether a point, from -1 to 1 each way, is part of the mark: a ring, bars, a peak and a wave. */
@@ -20,6 +21,7 @@ export default function drawSampleLogo(number: number): Promise<Buffer> {
     isMark(at(index % SIDE), at(Math.floor(index / SIDE))) ? 0xffffffff : 0,
   );
   return sharp(Buffer.from(pixels.buffer), { raw: { width: SIDE, height: SIDE, channels: 4 } })
+    .resize(SIDE / 3)
     .flatten({ background: GROUNDS[number % GROUNDS.length] })
     .png()
     .toBuffer();

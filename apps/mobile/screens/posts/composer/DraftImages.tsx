@@ -6,7 +6,7 @@ import { colors, radii, sizes, space } from '@investor-network/design-tokens';
 import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
 import { Touchable } from '@/components/Touchable';
-import { keptImageUri } from './kept-images';
+import { keptImageUri } from '@/services/kept-images';
 import type { DraftImage } from './post-draft';
 
 function Thumbnail({ image: { key }, label }: { image: DraftImage; label: string }) {

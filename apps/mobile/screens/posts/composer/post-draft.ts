@@ -8,7 +8,7 @@ import { pickImages, uploadImage } from '@/services/images';
 import { queryClient } from '@/services/query-client';
 import { POST_LISTS_KEY, postKey } from '../queries';
 import type { ChangeDraft } from '@/hooks/use-sendable-draft';
-import { dropImage, keepImage, keptImageUri } from './kept-images';
+import { dropImage, keepImage, keptImageUri } from '@/services/kept-images';
 
 export interface DraftImage {
   /** Its name on this device. */

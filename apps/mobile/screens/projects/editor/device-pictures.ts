@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 import { uploadPath } from '@investor-network/contract/uploads';
-import { dropImage, keepImage, keptImageUri } from '@/screens/posts/composer/kept-images';
+import { dropImage, keepImage, keptImageUri } from '@/services/kept-images';
 import { ApiError } from '@/services/api-error';
 import { serverUrl } from '@/services/http';
 import { pickImages, uploadImage } from '@/services/images';

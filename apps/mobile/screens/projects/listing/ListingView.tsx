@@ -46,7 +46,8 @@ interface ListingViewProps {
   deck?: ReactNode;
 }
 
-const PICTURE_SHAPE = { width: 3, height: 2 };
+/** Pictures are often slides. */
+const PICTURE_SHAPE = { width: 16, height: 9 };
 
 /** A listing, the same for a visitor, its owner and the editor's preview. It goes into a `ScrollBody`. */
 export function ListingView({ id, listing, owner, expiresAt, standing, deck }: ListingViewProps) {
@@ -68,7 +69,7 @@ export function ListingView({ id, listing, owner, expiresAt, standing, deck }: L
       <Section title={t('projects.listing.about')}>
         <RichText markdown={listing.summary} headings />
       </Section>
-      <PostImages images={listing.imageUrls.map((url) => ({ id: url, url, ...PICTURE_SHAPE }))} />
+      <PostImages isWhole images={listing.imageUrls.map((url) => ({ id: url, url, ...PICTURE_SHAPE }))} />
       <Links links={[listing.website ?? [], listing.links].flat()} />
       <Text variant="caption" tone="faint">
         {t('projects.listing.unchecked')}

@@ -6,6 +6,7 @@ import { formatCompactAmount } from '@investor-network/contract/money';
 import { PAGE_SIZE } from '@investor-network/contract/paging';
 import type { Listing } from '@investor-network/contract/projects';
 import { sizes } from '@investor-network/design-tokens';
+import { SampleMarker } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
 import { Text } from '@/components/Text';
@@ -24,7 +25,7 @@ async function readRounds(filter: Record<string, string>, signal: AbortSignal) {
   const { items } = await call(feedRoutes.page, { query, signal });
   const rounds = items.flatMap((item) =>
     item.kind === 'news' && item.event?.type === 'funding'
-      ? { ...item.event, id: item.id, source: item.source.name, publishedAt: item.publishedAt }
+      ? { ...item.event, id: item.id, source: item.source.name, publishedAt: item.publishedAt, isSample: item.isSample }
       : [],
   );
   const isFirst = ({ company }: { company: string }, position: number) =>
@@ -51,7 +52,7 @@ export function RecentRounds({
   const name = sector ? labelOf('sector', sector) : labelOf('industry', industry);
   return (
     <Section title={t('projects.listing.rounds', { name })}>
-      {rounds.map(({ id, company, amount, currency, round, source, publishedAt }) => (
+      {rounds.map(({ id, company, amount, currency, round, source, publishedAt, isSample }) => (
         <Touchable
           key={id}
           role="link"
@@ -59,7 +60,7 @@ export function RecentRounds({
           style={[layout.row, styles.row]}
         >
           <View style={layout.fill}>
-            <Text variant="name">{company}</Text>
+            <View style={layout.row}><Text variant="name" style={layout.shrink}>{company}</Text>{isSample && <SampleMarker />}</View>
             <Text variant="caption" tone="faint">
               {[round && labelOf('round', round), source, longAge(publishedAt)].filter(Boolean).join(' · ')}
             </Text>

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { linkLabel, webLinkSchema } from '@investor-network/contract/links';
 import { INSTRUMENTS, PROJECT_LIMITS, type FieldName } from '@investor-network/contract/project-fields';
 import { AmountField } from '@/components/form/AmountField';
@@ -30,6 +30,8 @@ function IntroFields({ editor }: PartProps) {
     <>
       <Field
         {...useFieldProps(editor).text('oneLiner')}
+        multiline
+        style={styles.oneLiner}
         limit={PROJECT_LIMITS.oneLiner.max}
         placeholder={t('projects.editor.oneLinerExample')}
         hint={t('projects.editor.oneLinerHint')}
@@ -129,3 +131,5 @@ export function OptionalParts({ editor }: PartProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ oneLiner: { minHeight: 72 } });

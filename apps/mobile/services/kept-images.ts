@@ -18,3 +18,8 @@ export function keptImageUri(key: string): Promise<string | null> {
 export async function dropImage(key: string): Promise<void> {
   if (await keptImageUri(key)) fileOf(key).delete();
 }
+
+export function keptImageKeys(): Promise<string[]> {
+  const files = folder().exists ? folder().list() : [];
+  return Promise.resolve(files.map(({ name }) => name.replace(/\.jpg$/, '')));
+}
