@@ -10,7 +10,9 @@ const DECK = Buffer.from('%PDF-1.7\nThe plan, for allowed readers only.\n%%EOF\n
 const picture = async (background) => ({
   name: 'picture.png',
   mimeType: 'image/png',
-  buffer: await sharp({ create: { width: 300, height: 200, channels: 3, background } }).png().toBuffer(),
+  buffer: await sharp({ create: { width: 300, height: 200, channels: 3, background } })
+    .png()
+    .toBuffer(),
 });
 const pdf = (name, buffer) => ({ name, mimeType: 'application/pdf', buffer });
 const unfold = (page, title) => page.getByRole('button', { name: title, expanded: false }).click();
@@ -22,7 +24,9 @@ async function choose(page, name, files) {
 
 async function writeFullListing(page) {
   await field(page, 'Title').fill(TITLE);
-  await field(page, 'Summary').fill('## The problem\nGerman breweries burn gas. Our battery storage **pays back in four years**.');
+  await field(page, 'Summary').fill(
+    '## The problem\nGerman breweries burn gas. Our battery storage **pays back in four years**.',
+  );
   await page.getByRole('radio', { name: 'Revenue' }).click();
   await page.getByRole('checkbox', { name: 'Investor' }).click();
   await expect(page.getByText('No deck yet')).toBeVisible();
@@ -68,7 +72,9 @@ test('a founder publishes a full listing, a stranger reaches him, and an investo
   openAs,
 }) => {
   test.slow();
-  await importNews(server, 'Grid Wire', [{ headline: 'Voltara raises €12 million Series A for grid battery storage' }]);
+  await importNews(server, 'Grid Wire', [
+    { headline: 'Voltara raises €12 million Series A for grid battery storage' },
+  ]);
   const founder = await newMember({ displayName: 'Maja Holm', role: 'founder' });
   await openAs(founder, '/projects/new');
   await writeFullListing(page);
@@ -86,7 +92,12 @@ test('a founder publishes a full listing, a stranger reaches him, and an investo
   await expect(page.getByText('Link copied')).toBeVisible();
   const link = await page.evaluate(() => navigator.clipboard.readText());
   const [project] = await mine(founder);
-  expect(project).toMatchObject({ publicUrl: link, freeSlotUsed: true, minimumTicket: 25_000, country: 'DE' });
+  expect(project).toMatchObject({
+    publicUrl: link,
+    freeSlotUsed: true,
+    minimumTicket: 25_000,
+    country: 'DE',
+  });
 
   const other = await (await browser.newContext()).newPage();
   await other.goto(link);
@@ -118,7 +129,10 @@ test('a founder publishes a full listing, a stranger reaches him, and an investo
   const [{ member: investor }] = (await founder.api.get(`/projects/${project.id}/report`)).people;
   const reader = `/projects/${project.id}/deck/readers/${investor.id}`;
   await founder.api.put(reader);
-  const [download] = await Promise.all([other.waitForEvent('download'), button(other, 'Read the deck').click()]);
+  const [download] = await Promise.all([
+    other.waitForEvent('download'),
+    button(other, 'Read the deck').click(),
+  ]);
   expect(await readFile(await download.path())).toEqual(DECK);
 
   await founder.api.delete(reader);
@@ -151,8 +165,16 @@ test("a profile lists its live projects, and Browse filters by sector and ticket
   openAs,
 }) => {
   const [solar, wind] = [await newMember({ role: 'founder' }), await newMember({ role: 'founder' })];
-  await publishFree(solar, 'Solar roofs for barns', { sector: 'solar', minimumTicket: 10_000, currency: 'GBP' });
-  const { id } = await publishFree(wind, 'Kites for ferries', { sector: 'wind', minimumTicket: 90_000, currency: 'GBP' });
+  await publishFree(solar, 'Solar roofs for barns', {
+    sector: 'solar',
+    minimumTicket: 10_000,
+    currency: 'GBP',
+  });
+  const { id } = await publishFree(wind, 'Kites for ferries', {
+    sector: 'wind',
+    minimumTicket: 90_000,
+    currency: 'GBP',
+  });
   const row = (name) => page.getByRole('link', { name });
   await openAs(await newMember({ role: 'investor' }), '/projects?sector=solar,wind');
   await expect(row('Kites for ferries')).toBeVisible();

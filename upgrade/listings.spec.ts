@@ -8,7 +8,12 @@ import { payFor } from './server-data';
 async function founderAt(server, email) {
   const { accessToken } = await apiClient(server).post('/auth/register', { email, password: PASSWORD });
   const api = apiClient(server, accessToken);
-  await api.patch('/me', { displayName: 'Lena', role: 'founder', industries: ['energy'], regions: ['europe'] });
+  await api.patch('/me', {
+    displayName: 'Lena',
+    role: 'founder',
+    industries: ['energy'],
+    regions: ['europe'],
+  });
   return { api, draft: () => api.post('/projects', FIELDS) };
 }
 
@@ -16,22 +21,33 @@ test('free listings that 7f40a41 gave one mailbox stay, and its pending payment 
   const server = await makeInstallation('PostgreSQL');
   try {
     await server.start(buildRelease('7f40a41'));
-    const [first, second] = [await founderAt(server, 'le.na+1@gmail.com'), await founderAt(server, 'lena+2@gmail.com')];
+    const [first, second] = [
+      await founderAt(server, 'le.na+1@gmail.com'),
+      await founderAt(server, 'lena+2@gmail.com'),
+    ];
     const listed = [];
-    for (const { api, draft } of [first, second]) listed.push(await api.post(`/projects/${(await draft()).id}/publish`));
+    for (const { api, draft } of [first, second])
+      listed.push(await api.post(`/projects/${(await draft()).id}/publish`));
     const waiting = await first.draft();
     const payment = await payFor(first, 'listing', waiting.id, 'pending-1');
     await server.stop();
 
     await server.start();
     const { items } = await first.api.get('/projects');
-    expect(items.map(({ id, summary }) => [id, summary]).reverse()).toEqual(listed.map(({ id }) => [id, FIELDS.summary]));
+    expect(items.map(({ id, summary }) => [id, summary]).reverse()).toEqual(
+      listed.map(({ id }) => [id, FIELDS.summary]),
+    );
     const third = await founderAt(server, 'lena@googlemail.com');
-    await expect(third.api.post(`/projects/${(await third.draft()).id}/publish`)).rejects.toThrow('answered 402');
+    await expect(third.api.post(`/projects/${(await third.draft()).id}/publish`)).rejects.toThrow(
+      'answered 402',
+    );
 
     await first.api.patch(`/projects/${waiting.id}`, { revision: waiting.revision, summary: 'Half a sen' });
     await first.api.post(`/purchases/${payment.id}/settle`, { outcome: 'paid' });
-    expect(await second.api.get(`/projects/${waiting.id}`)).toMatchObject({ state: 'active', summary: FIELDS.summary });
+    expect(await second.api.get(`/projects/${waiting.id}`)).toMatchObject({
+      state: 'active',
+      summary: FIELDS.summary,
+    });
   } finally {
     await server.remove();
   }

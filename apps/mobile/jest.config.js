@@ -9,7 +9,7 @@ const project = (platform) => ({
     '\\.m?[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller: { name: 'metro', platform } }],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!.*(react-native|expo|@react-navigation|@shopify|p-limit|yocto-queue|marked|@hookform))',
+    '/node_modules/(?!.*(react-native|expo|@react-navigation|@shopify|p-limit|yocto-queue|marked|country-to-currency|@hookform))',
   ],
 });
 

@@ -16,5 +16,7 @@ export async function keptImageUri(key: string): Promise<string | null> {
 export const dropImage = (key: string): Promise<void> => del(entryOf(key));
 
 export async function keptImageKeys(): Promise<string[]> {
-  return (await keys<string>()).flatMap((entry) => (entry.startsWith(PREFIX) ? entry.slice(PREFIX.length) : []));
+  return (await keys<string>()).flatMap((entry) =>
+    entry.startsWith(PREFIX) ? entry.slice(PREFIX.length) : [],
+  );
 }

@@ -1,15 +1,31 @@
 import fc from 'fast-check';
 import { blankFields } from '@investor-network/contract/project-fields';
-import { editOf, isSaved, rebased, resolved, restoredEdit, unsentFields } from '@/screens/projects/editor/edit';
+import {
+  editOf,
+  isSaved,
+  rebased,
+  resolved,
+  restoredEdit,
+  unsentFields,
+} from '@/screens/projects/editor/edit';
 import { checkDraft } from '@/screens/projects/editor/project-form';
 
-const STORED = { ...blankFields('EUR'), title: 'Tidal pumps', amountSought: 750_000, state: 'draft', revision: 3 };
+const STORED = {
+  ...blankFields('EUR'),
+  title: 'Tidal pumps',
+  amountSought: 750_000,
+  state: 'draft',
+  revision: 3,
+};
 
 const typed = (fields, edit = editOf(STORED)) => ({ ...edit, form: { ...edit.form, ...fields } });
 const savedElsewhere = (fields) => ({ ...STORED, ...fields, revision: 4 });
 
 test('whatever two devices change, nothing is lost, and only a field that both changed is asked about', () => {
-  const [ana, bo] = [{ name: 'Ana', role: '' }, { name: 'Bo', role: 'CTO' }];
+  const [ana, bo] = [
+    { name: 'Ana', role: '' },
+    { name: 'Bo', role: 'CTO' },
+  ];
   const changes = fc.record(
     {
       title: fc.constantFrom('Wave pumps', 'Salt pumps'),
@@ -30,7 +46,11 @@ test('whatever two devices change, nothing is lost, and only a field that both c
 
       const given = resolved(merged, disputed);
       expect(given.form).toMatchObject({ ...ours, ...theirs });
-      expect(unsentFields(given).sort()).toEqual(Object.keys(ours).filter((name) => !(name in theirs)).sort());
+      expect(unsentFields(given).sort()).toEqual(
+        Object.keys(ours)
+          .filter((name) => !(name in theirs))
+          .sort(),
+      );
     }),
     { seed: 16 },
   );
@@ -48,7 +68,9 @@ test('a currency from one device never silently meets an amount from the other',
     [{ minimumTicket: '25k' }, { currency: 'JPY' }],
   ])
     expect(rebased(typed(ours), savedElsewhere(theirs)).conflicts).toEqual(['currency']);
-  expect(checkDraft(typed({ amountSought: '€750k', currency: 'JPY' }).form).sendable).not.toContain('currency');
+  expect(checkDraft(typed({ amountSought: '€750k', currency: 'JPY' }).form).sendable).not.toContain(
+    'currency',
+  );
 });
 
 test('our own write, whose answer was lost, is no conflict with what was typed after it', () => {
@@ -58,7 +80,13 @@ test('our own write, whose answer was lost, is no conflict with what was typed a
 });
 
 describe('an edit that the released app kept, without a base', () => {
-  const form = { title: 'Tidal pumps', summary: 'Typed on a plane', industry: null, region: null, stage: null };
+  const form = {
+    title: 'Tidal pumps',
+    summary: 'Typed on a plane',
+    industry: null,
+    region: null,
+    stage: null,
+  };
   const kept = restoredEdit({
     form: { ...form, needs: [], amountSought: '750,000', currency: 'EUR', federate: false },
     revision: 3,

@@ -40,7 +40,12 @@ export function PostImages({ images, isInList = false, isWhole }: PostImagesProp
           onPress={() => setOpenedId(image.id)}
           style={[styles.frame, frameOf(image, count, isInList)]}
         >
-          <Image source={serverUrl(image.url)} contentFit={isWhole ? 'contain' : 'cover'} accessibilityLabel="" style={layout.fill} />
+          <Image
+            source={serverUrl(image.url)}
+            contentFit={isWhole ? 'contain' : 'cover'}
+            accessibilityLabel=""
+            style={layout.fill}
+          />
         </Touchable>
       ))}
       {opened >= 0 && <ImageViewer images={images} first={opened} onClose={() => setOpenedId(undefined)} />}

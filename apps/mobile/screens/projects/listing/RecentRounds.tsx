@@ -25,7 +25,13 @@ async function readRounds(filter: Record<string, string>, signal: AbortSignal) {
   const { items } = await call(feedRoutes.page, { query, signal });
   const rounds = items.flatMap((item) =>
     item.kind === 'news' && item.event?.type === 'funding'
-      ? { ...item.event, id: item.id, source: item.source.name, publishedAt: item.publishedAt, isSample: item.isSample }
+      ? {
+          ...item.event,
+          id: item.id,
+          source: item.source.name,
+          publishedAt: item.publishedAt,
+          isSample: item.isSample,
+        }
       : [],
   );
   const isFirst = ({ company }: { company: string }, position: number) =>
@@ -60,7 +66,12 @@ export function RecentRounds({
           style={[layout.row, styles.row]}
         >
           <View style={layout.fill}>
-            <View style={layout.row}><Text variant="name" style={layout.shrink}>{company}</Text>{isSample && <SampleMarker />}</View>
+            <View style={layout.row}>
+              <Text variant="name" style={layout.shrink}>
+                {company}
+              </Text>
+              {isSample && <SampleMarker />}
+            </View>
             <Text variant="caption" tone="faint">
               {[round && labelOf('round', round), source, longAge(publishedAt)].filter(Boolean).join(' · ')}
             </Text>
