@@ -20,6 +20,8 @@ import { ScreenRefresh } from './Screen';
 import { ErrorState, SkeletonRows, Spinner } from './states';
 import { useListPosition, type ListPosition } from './use-list-position';
 
+const DRAW_DISTANCE = Platform.OS === 'web' ? 500 : 250;
+
 export interface PagedListHandle {
   /** Scrolls to the top and loads the first page again. */
   refresh: () => void;
@@ -65,6 +67,8 @@ export function PagedList<Item>({
   const { items, error, hasFailedMore, hasMore, updatedAt, loadMore } = list;
   const rows = useRef<FlashListRef<Item>>(null);
   const [isRefreshing, setIsRefreshing] = useState(false);
+  // Rows beyond the screen are drawn only once those on it are painted.
+  const [isPainted, setIsPainted] = useState(false);
   const keys = useMemo(() => (position && items?.map(keyOf)) ?? [], [position, items, keyOf]);
   const { onLoad, noteOffset } = useListPosition(rows, keys, position);
 
@@ -123,7 +127,11 @@ export function PagedList<Item>({
             )}
           </View>
         }
-        onLoad={onLoad}
+        drawDistance={isPainted ? DRAW_DISTANCE : 0}
+        onLoad={() => {
+          onLoad();
+          requestAnimationFrame(() => setTimeout(() => setIsPainted(true)));
+        }}
         onScroll={(event) => {
           noteOffset(event.nativeEvent.contentOffset.y);
           onScroll?.(event);

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactNode } from 'react';
-import { memberRoutes, type Me } from '@investor-network/contract/members';
+import { memberRoutes } from '@investor-network/contract/members';
 import { Screen } from '@/components/Screen';
 import { ErrorState, Spinner } from '@/components/states';
 import { useSocketEvent } from '@/hooks/use-socket-event';
@@ -12,11 +12,6 @@ import { holdSocketOpen } from '@/services/socket';
 import { useStore } from '@/services/store';
 import { MeContext, refreshMe } from './me';
 
-const EMPTY_FIELDS = { sectors: [], countries: [], firm: null, about: null, links: [], timeZone: null };
-
-/** The saved copy may be from a version that lacked these. */
-const withAllFields = (me: Me): Me => ({ ...EMPTY_FIELDS, ...me });
-
 /** Shows the app once it is known who is signed in, from the server or from the saved copy. */
 export function SessionGate({ children }: { children: ReactNode }) {
   const memberId = useStore(signedInMemberId);
@@ -25,7 +20,6 @@ export function SessionGate({ children }: { children: ReactNode }) {
     queryFn: ({ signal }) => call(memberRoutes.me, { signal }),
     enabled: Boolean(memberId),
     meta: { saved: true },
-    select: withAllFields,
   });
 
   useEffect(() => resumeSession(), []);

@@ -1,6 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import type { ComponentType } from 'react';
 import type { Me, Profile } from '@investor-network/contract/members';
+import type { ReportForm } from '@investor-network/contract/safety';
 import type { IconName } from '@/components/Icon';
 import type { ScreenProps, StackParams, TabParams, TabProps } from './routes';
 
@@ -35,7 +36,7 @@ export interface ComposeEntry {
   path: string;
 }
 
-/** Places in shared screens that a feature can fill, with the props that its component gets. */
+/** Parts of shared screens that a feature can fill, with the props that its component gets. */
 export interface SlotProps {
   /** Mounted over every screen while a member is signed in: listeners, a call's ring. */
   background: object;
@@ -53,6 +54,8 @@ export interface SlotProps {
   settingsPrivacy: object;
   /** Whole sections of Profile, above Sign out. */
   settingsSections: object;
+  /** The body of the Report sheet. As a slot it keeps the form's libraries out of the web's first load. */
+  reportSheet: { target: Omit<ReportForm, 'reason'> };
   /** Rows of the Moderation tab's Tools page. */
   moderatorTools: object;
 }

@@ -16,10 +16,11 @@ const DAY = 24 * HOUR;
 export const formatDay = (instant: Instant) =>
   format(instant, isThisYear(instant) ? 'd MMMM' : 'd MMMM yyyy');
 
-const CLOCK = getCalendars()[0].uses24hourClock === false ? 'h:mm a' : 'HH:mm';
+let clock: string | undefined;
 
 /** "14:20" or "2:20 PM", as the device's own clock has it. */
-export const formatTime = (instant: Instant) => format(instant, CLOCK);
+export const formatTime = (instant: Instant) =>
+  format(instant, (clock ??= getCalendars()[0].uses24hourClock === false ? 'h:mm a' : 'HH:mm'));
 
 /** "5 February, 14:20" */
 export const formatDayAndTime = (instant: Instant) => `${formatDay(instant)}, ${formatTime(instant)}`;

@@ -7,9 +7,11 @@ export const SAVED_COPY_VERSION = 2;
 const ADDED_FIELDS: { has: string[]; defaults: Fields }[] = [
   { has: ['industries', 'regions'], defaults: { sectors: [], countries: [] } },
   { has: ['industries', 'goals'], defaults: { firm: null, about: null, links: [] } },
+  { has: ['email', 'isOnboarded'], defaults: { timeZone: null } },
   { has: ['topics', 'kinds'], defaults: { rounds: [] } },
   { has: ['topics', 'headline'], defaults: { companies: [], event: null } },
   { has: ['topics', 'expiresAt'], defaults: { ended: false } },
+  { has: ['title', 'stage'], defaults: { summary: '', needs: [] } },
   { has: ['filter', 'seenMarker'], defaults: { alertOnNews: false } },
 ];
 

@@ -40,6 +40,8 @@ const postCardSchema = z.object({
   /** The whole post in Markdown or, when `isExcerpt`, its beginning as plain text. */
   body: z.string(),
   isExcerpt: z.boolean(),
+  /** What a row shows, where that is not `body` itself: the same words without their marks. */
+  plainBody: z.string().optional(),
   images: z.array(uploadedImageSchema),
   quotedNews: quotedNewsSchema.nullable(),
   /** The project that the post is an update of. */

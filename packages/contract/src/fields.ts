@@ -25,7 +25,8 @@ function sizedText(label: string, { min = 0, max }: Length, tidy: (text: string)
     )
     .refine(
       (text) => characterCount(text) <= max,
-      `${label} can have at most ${max.toLocaleString('en')} characters`,
+      // Worded on demand: the first use of a locale would slow the app's start.
+      { error: () => `${label} can have at most ${max.toLocaleString('en')} characters` },
     )
     .meta({ minLength: min, maxLength: max });
 }

@@ -42,7 +42,9 @@ export const currencySchema = z
     error: ({ input }) => `Unknown currency "${String(input).slice(0, 12)}". Use a code such as USD or EUR`,
   });
 
-const grouped = (amount: number) => amount.toLocaleString('en');
+/** Not `toLocaleString`: the first use of a locale would slow the app's start. */
+const grouped = (amount: number) =>
+  String(amount).replace(/^\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 
 const HOW_TO_TYPE = 'Enter one amount, such as 750,000 or 1.5m';
 const WHOLE_UNITS = 'Enter a whole amount, without cents';

@@ -1,10 +1,7 @@
 import { z } from 'zod';
-import { excerpt, plainText } from './markdown';
 import type { PublishableFields } from './project-fields';
 import { uploadPath } from './uploads';
 import { needSchema, stageSchema } from './vocabulary';
-
-const EXCERPT_LENGTH = 280;
 
 /** A live project in a list: the feed, Browse, Matches and the shortlist. Every member may see all of it. */
 export const projectCardSchema = z.object({
@@ -52,18 +49,6 @@ export type CloseReason = (typeof CLOSE_REASONS)[number];
 
 /** A summary is Markdown with headings. */
 export const SUMMARY_FORMAT = { headings: true } as const;
-
-/** The summary's first words on one line. Headings are left out: run together they read as nonsense. */
-export function summaryExcerpt(summary: string): string {
-  const text = plainText(summary.replace(/^#{1,6} (?!\d+ ).*$/gm, '')) || plainText(summary, SUMMARY_FORMAT);
-  return excerpt(text.replace(/\s+/g, ' '), EXCERPT_LENGTH);
-}
-
-export function cardOf(project: PublishableFields): ProjectCard {
-  const { title, oneLiner, logoId, stage, needs, amountSought, amountCommitted, currency } = project;
-  const [logoUrl, summary] = [logoId && uploadPath(logoId), summaryExcerpt(project.summary)];
-  return { title, oneLiner, logoUrl, summary, stage, needs, amountSought, amountCommitted, currency };
-}
 
 export const endedCardOf = (
   project: Pick<PublishableFields, 'title' | 'logoId'> & { endReason: string | null },

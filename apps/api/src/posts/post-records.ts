@@ -35,6 +35,7 @@ function indexed(post: PostRecord): IndexedPost {
     card: {
       body: isExcerpt ? excerpt(text, ROW_TEXT_LENGTH) : post.body,
       isExcerpt,
+      ...(!isExcerpt && text !== post.body && { plainBody: text }),
       images,
       quotedNews,
       project: projectId && projectTitle ? { id: projectId, title: projectTitle } : null,

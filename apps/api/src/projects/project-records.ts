@@ -1,4 +1,5 @@
-import { cardOf, endedCardOf } from '@investor-network/contract/project-card';
+import { endedCardOf } from '@investor-network/contract/project-card';
+import { cardOf } from '@investor-network/contract/project-excerpt';
 import { publishableSchema, type DraftFields } from '@investor-network/contract/project-fields';
 import { PROJECT_EDITED, PROJECTS_CHANGED, type ProjectEdited } from '@investor-network/contract/projects';
 import { Injectable, type OnModuleInit } from '@nestjs/common';

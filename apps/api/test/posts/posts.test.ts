@@ -61,6 +61,16 @@ describe('writing', () => {
     });
   });
 
+  test('a short post’s row holds its Markdown, and its plain words where they differ', async () => {
+    const author = await api.signUp();
+    const rowOf = async (body) => read(author, `/feed/items/${(await write(author, { body })).id}`);
+    expect(await rowOf('A **bold** claim')).toMatchObject({
+      body: 'A **bold** claim',
+      plainBody: 'A bold claim',
+    });
+    expect(await rowOf('A plain claim')).not.toHaveProperty('plainBody');
+  });
+
   test('bad input is refused by its field', async () => {
     const author = await api.signUp();
     for (const [field, value, message] of [

@@ -1,4 +1,4 @@
-import { cardOf } from '@investor-network/contract/project-card';
+import { cardOf } from '@investor-network/contract/project-excerpt';
 import { describe, expect, it } from 'vitest';
 import { DAY } from '../../src/common/clock';
 import { Reportables } from '../../src/reports/reportables';

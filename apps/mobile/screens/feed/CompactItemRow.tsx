@@ -7,7 +7,6 @@ import type {
   FeedPost,
   FeedProject,
 } from '@investor-network/contract/feed';
-import { plainText } from '@investor-network/contract/markdown';
 import { useMe } from '@/context/me';
 import { labelOf } from '@/i18n/vocabulary';
 import { openPath } from '@/navigation/open';
@@ -36,7 +35,7 @@ const storyWording = (story: FeedNews): Wording => ({
 });
 
 const postWording = (post: FeedPost): Wording => ({
-  title: (post.isExcerpt ? post.body : plainText(post.body)).replace(/\s+/g, ' '),
+  title: (post.plainBody ?? post.body).replace(/\s+/g, ' '),
   details: [
     authorName(post),
     post.author && labelOf('role', post.author.role),

@@ -30,5 +30,9 @@ export const moderation: Feature = {
     Reports: { component: lazy.screen('ReportsScreen'), path: 'moderation/reports/:id' },
     SuspendedMembers: { component: lazy.screen('SuspendedScreen'), path: 'moderation/suspended' },
   },
-  slots: { background: lazy.slot('QueueListener'), memberActions: lazy.slot('SuspendButton') },
+  slots: {
+    background: lazy.slot('QueueListener'),
+    memberActions: lazy.slot('SuspendButton'),
+    reportSheet: lazy.slot('ReportSheetBody'),
+  },
 };

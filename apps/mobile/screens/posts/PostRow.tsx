@@ -1,8 +1,6 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { FeedPost } from '@investor-network/contract/feed';
-import { plainText } from '@investor-network/contract/markdown';
 import { space } from '@investor-network/design-tokens';
 import { IconButton } from '@/components/Button';
 import { Text } from '@/components/Text';
@@ -22,8 +20,7 @@ import { PostSubject } from './Subject';
 export function PostRow({ post }: { post: FeedPost }) {
   const { t } = useTranslation();
   const me = useMe();
-  const { author, body, isExcerpt, images, quotedNews, project, commentCount } = post;
-  const text = useMemo(() => (isExcerpt ? body : plainText(body)), [body, isExcerpt]);
+  const { author, body, plainBody = body, images, quotedNews, project, commentCount } = post;
   usePrefetchWholePost(post);
   const open = () => openPath(postPath(post.id));
   return (
@@ -72,7 +69,7 @@ export function PostRow({ post }: { post: FeedPost }) {
       }
     >
       <Text variant="excerpt" numberOfLines={4} style={styles.text}>
-        {text}
+        {plainBody}
       </Text>
     </FeedRow>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { summaryExcerpt } from '@investor-network/contract/project-card';
+import { summaryExcerpt } from '@investor-network/contract/project-excerpt';
 import { projectRoutes, type OwnProject } from '@investor-network/contract/projects';
 import { space } from '@investor-network/design-tokens';
 import { Button } from '@/components/Button';

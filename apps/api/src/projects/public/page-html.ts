@@ -9,8 +9,8 @@ import {
   endedCardOf,
   monogramOf,
   SUMMARY_FORMAT,
-  summaryExcerpt,
 } from '@investor-network/contract/project-card';
+import { summaryExcerpt } from '@investor-network/contract/project-excerpt';
 import { teamWith } from '@investor-network/contract/projects';
 import { escapeHtml as text, formatDay, markdownHtml } from '../../common/html';
 import type { Settings } from '../../common/settings';

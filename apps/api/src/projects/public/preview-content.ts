@@ -1,5 +1,6 @@
 import { excerpt } from '@investor-network/contract/markdown';
-import { monogramOf, summaryExcerpt } from '@investor-network/contract/project-card';
+import { monogramOf } from '@investor-network/contract/project-card';
+import { summaryExcerpt } from '@investor-network/contract/project-excerpt';
 import { PROJECT_LIMITS } from '@investor-network/contract/project-fields';
 import { publicListingOf } from './public-listing';
 import type { PublicProject } from './public-projects';

@@ -3,7 +3,7 @@ import { addHours } from 'date-fns/addHours';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { cardOf } from '@investor-network/contract/project-card';
+import { cardOf } from '@investor-network/contract/project-excerpt';
 import type { PublishableFields } from '@investor-network/contract/project-fields';
 import { LISTING_DAYS, listingOf, projectRoutes } from '@investor-network/contract/projects';
 import { space } from '@investor-network/design-tokens';
