@@ -3,11 +3,14 @@ import { SMALLEST_GROUP } from '@investor-network/contract/investors';
 // The rule of fit, and what other features read of it. Each takes SQL (an alias, a column or a placeholder), never
 // a member's input. `terms` is a row of `fit_profiles` or `fit_totals`, and `project` a row of `projects`.
 
+const amongSql = (value: string, list: string) =>
+  `CASE WHEN cardinality(${list}) > 0 THEN ${value} = ANY (${list}) END`;
+
 /** The parts that narrow an industry and region. Each is true or false, or null where either side left it out. */
 export const narrowingsSql = (terms: string, project: string) => ({
-  sector: `${project}.sector = ANY (nullif(${terms}.sectors, '{}'))`,
-  country: `${project}.country = ANY (nullif(${terms}.countries, '{}'))`,
-  stage: `${project}.stage = ANY (nullif(${terms}.stages, '{}'))`,
+  stage: amongSql(`${project}.stage`, `${terms}.stages`),
+  sector: amongSql(`${project}.sector`, `${terms}.sectors`),
+  country: amongSql(`${project}.country`, `${terms}.countries`),
   cheque: `CASE WHEN ${terms}.currency = ${project}.currency THEN ${project}.minimum_ticket <= ${terms}.cheque_max END`,
 });
 

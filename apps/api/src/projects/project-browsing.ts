@@ -80,13 +80,14 @@ export class ProjectBrowsing {
   async list(viewerId: string, query: BrowseQuery): Promise<Page<ListedProject>> {
     const before = positionOf(query.cursor);
     const values: unknown[] = [viewerId, this.clock.now(), before.at, before.id, query.limit + 1];
+    const unfilteredCount = values.length;
     const bind: Bind = (value) => `$${values.push(value)}`;
     const conditions = [isLiveSql('p', '$2'), '(p.published_at, p.id) < ($3, $4)', ...filtersOf(query, bind)];
 
-    let rows = await this.database.rows<Row>(
-      pageSql(query.q ? [...conditions, AMONG_NEWEST] : conditions, query.fits),
-      values,
-    );
+    const text = pageSql(query.q ? [...conditions, AMONG_NEWEST] : conditions, query.fits);
+    // Without filters, Fits me is always the same statement, and planning it costs as much as running it.
+    const isPlainFits = query.fits && values.length === unfilteredCount;
+    let rows = await this.database.rows<Row>(isPlainFits ? { name: 'browse-fits', text } : text, values);
     // PostgreSQL takes every prefix for a common one. An order that no index gives makes it use the word index.
     if (query.q && rows.length <= query.limit)
       rows = await this.database.rows<Row>(
