@@ -1,7 +1,6 @@
 import type { FeedItem } from '@investor-network/contract/feed';
 import { filterFromQuery, type FeedQuery } from '@investor-network/contract/feed-filter';
 import { filterCondition } from '@investor-network/contract/feed-terms';
-import { isAlways } from '@investor-network/contract/search-condition';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { positionOf, toPage, type Position } from '../common/paging';
@@ -12,7 +11,7 @@ import { Arrivals } from './counts/arrivals';
 import type { CountedItem } from './counts/item-set';
 import { conditionIn, FeedScopes, filterIn, keysIn, type Scope } from './feed-scopes';
 import { itemJson, type ItemRow } from './pages/item-json';
-import { PAGE_STATEMENTS } from './pages/page-statements';
+import { PAGE_STATEMENTS, TESTED_MENTIONS } from './pages/page-statements';
 import { periodCondition } from './pages/period-condition';
 import type { FeedStatement, Parameters } from './pages/statement';
 
@@ -20,9 +19,6 @@ interface Rows {
   marker: number;
   rows: ItemRow[];
 }
-
-/** Testing this many items against a filter costs less than asking the term index for many names in every period. */
-export const FEW_MENTIONS = 3000;
 
 const newestFirst = (one: Position, other: Position) =>
   other.at.getTime() - one.at.getTime() || Number(one.id < other.id) - Number(one.id > other.id);
@@ -90,17 +86,20 @@ export class FeedReader {
       return { ...(await this.read(PAGE_STATEMENTS.byId, { ...page, ids })), marker: arrived.marker };
     }
 
-    const chips = filterCondition(filterIn(scope, filter));
-    if (keys && (isAlways(chips) || (await this.areSeldomNamed(keys))))
-      return this.read(PAGE_STATEMENTS.naming, { ...page, condition: toTsQuery(chips) });
+    if (keys) {
+      const chips = toTsQuery(filterCondition(filterIn(scope, filter)));
+      const named = await this.read(PAGE_STATEMENTS.naming, { ...page, condition: chips });
+      if (named.rows.length === page.limit || (await this.wereAllTested(keys, before))) return named;
+    }
 
     const conditions = { condition: toTsQuery(condition), period_condition: periodCondition(condition) };
-    return this.read(PAGE_STATEMENTS.matching, { ...page, ...conditions });
+    const onlyProjects = String(filter.kinds) === 'project';
+    return this.read(PAGE_STATEMENTS.matching, { ...page, ...conditions, only_projects: onlyProjects });
   }
 
-  private async areSeldomNamed(keys: string[]): Promise<boolean> {
-    const sql = `SELECT FROM feed_names WHERE key = ANY($1) OFFSET ${FEW_MENTIONS} LIMIT 1`;
-    return !(await this.database.first(sql, [keys]));
+  private async wereAllTested(keys: string[], before: Position): Promise<boolean> {
+    const sql = `SELECT FROM feed_names WHERE key = ANY($1) AND published_at <= $2 OFFSET ${TESTED_MENTIONS} LIMIT 1`;
+    return !(await this.database.first(sql, [keys, before.at]));
   }
 
   private async read(statement: FeedStatement, given: Parameters): Promise<Rows> {

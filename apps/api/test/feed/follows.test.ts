@@ -1,7 +1,7 @@
 import { FOLLOW_LIMITS } from '@investor-network/contract/feed-follows';
 import { beforeAll, beforeEach, expect, it } from 'vitest';
 import { readFacts } from '../../src/facts/read-facts';
-import { FEW_MENTIONS } from '../../src/feed/feed-reader';
+import { TESTED_MENTIONS } from '../../src/feed/pages/page-statements';
 import { idsOf, page, read, shown, useFeed } from './items';
 
 const { api, news, post, project, put } = useFeed();
@@ -44,9 +44,9 @@ it('lists stored news, posts and projects about a company from the moment it is 
   expect(await following()).toEqual([]);
 });
 
-it('filters the items of a company that is named thousands of times', async () => {
+it('filters the items of a company that is named more often than are tested one by one', async () => {
   const [wanted] = await put(news({ nameKeys: ['kosha'], countries: ['IN'] }), news({ countries: ['IN'] }));
-  await put(...Array.from({ length: FEW_MENTIONS / 2 }, () => news({ nameKeys: ['kosha', 'nivo'] })));
+  await put(...Array.from({ length: TESTED_MENTIONS }, () => news({ nameKeys: ['kosha', 'nivo'] })));
   await follow({ name: 'Kosha', aliases: ['Nivo'] });
   expect((await page(reader, { scope: 'following', country: 'IN' })).items).toMatchObject([
     { id: wanted.id, followed: ['Kosha'] },

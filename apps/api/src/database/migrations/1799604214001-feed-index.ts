@@ -56,18 +56,20 @@ export class FeedIndex1799604214001 extends SqlMigration {
 
     -- A text index cannot give the newest matches first. So each term is indexed under the 16-day period of its
     -- item, and a page reads one period at a time. The high cost keeps the planner from working this out for each row.
+    -- The space is explained in period-condition.ts.
     CREATE FUNCTION feed_period(at timestamptz) RETURNS int IMMUTABLE
       RETURN floor(date_part('epoch', at - timestamptz 'epoch') / 86400 / 16);
     CREATE FUNCTION feed_period_start(period int) RETURNS timestamptz IMMUTABLE
       RETURN to_timestamp(period::float8 * 86400 * 16);
     CREATE FUNCTION feed_terms_in(period int, terms tsvector) RETURNS tsvector IMMUTABLE COST 10000
-      RETURN array_to_tsvector(string_to_array(
-        period || ':' || array_to_string(tsvector_to_array(terms), chr(10) || period || ':'), chr(10)
+      RETURN array_to_tsvector(ARRAY(
+        SELECT period || ':' || left(term, -1) || ' ' || right(term, 1) FROM unnest(tsvector_to_array(terms)) term
       ));
     CREATE INDEX feed_index_by_term ON feed_index USING gin (feed_terms_in(feed_period(published_at), terms))
       WITH (gin_pending_list_limit = 1024);
     ALTER INDEX feed_index_by_term ALTER 1 SET STATISTICS 0;
     CREATE INDEX feed_index_by_time ON feed_index (published_at, id);
+    CREATE INDEX feed_index_by_expiry ON feed_index (expires_at) INCLUDE (published_at) WHERE expires_at IS NOT NULL;
     CREATE INDEX feed_index_by_origin ON feed_index USING gin (origin_ids) WITH (fastupdate = off);
 
     -- The items that name each company, by date.

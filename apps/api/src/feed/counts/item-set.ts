@@ -44,8 +44,8 @@ export class ItemSet {
   private readonly slotsById = new Map<string, number>();
   private readonly current = new TypedFastBitSet();
   private readonly terms = new TermIndex();
-  /** One string for each origin, however many items name it. */
-  private readonly origins = new Map<string, string>();
+  /** Items share their lists of origins, which keeps those in the processor's cache while counting. */
+  private readonly originLists = new Map<string, string[]>();
 
   /** Replaced and removed versions included. */
   get slotCount(): number {
@@ -53,8 +53,8 @@ export class ItemSet {
   }
 
   add({ id, arrival, arrivedAt, publishedAt, expiresAt, originIds, terms }: ItemWithTerms): number {
-    for (const origin of originIds) if (!this.origins.has(origin)) this.origins.set(origin, origin);
-    const shared = originIds.map((origin) => this.origins.get(origin) ?? origin);
+    const shared = this.originLists.get(String(originIds)) ?? originIds;
+    this.originLists.set(String(originIds), shared);
     const slot = this.items.push({ id, arrival, arrivedAt, publishedAt, expiresAt, originIds: shared }) - 1;
     this.latestArrivals.push(Math.max(arrival, this.latestArrivals.at(-1) ?? 0));
     this.slotsById.set(id, slot);
@@ -85,11 +85,13 @@ export class ItemSet {
   select(condition: Condition, marker = 0): TypedFastBitSet {
     const firstSlot = lowerBound(this.latestArrivals, marker + 1);
     const within = this.current.clone();
+    within.trim();
     within.removeRange(0, firstSlot);
     const selected = evaluate<TypedFastBitSet>(condition, {
       leaf: (leaf) => this.terms.slotsWith(leaf, firstSlot),
       all: (sets) => sets.reduce((all, set) => all.intersection(set), within.clone()),
-      any: (sets) => sets.reduce((any, set) => any.union(set), new TypedFastBitSet()),
+      // All but those in none of the sets. A union would grow to twice the longest of them.
+      any: (sets) => sets.reduce((none, set) => none.difference(set), within.clone()).change(within),
       not: (set) => within.new_difference(set),
     });
     return within.intersection(selected);

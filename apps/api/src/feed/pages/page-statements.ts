@@ -9,6 +9,8 @@ import { statement } from './statement';
 
 /** Testing this many items one by one costs about as much as asking the term index for a period. */
 export const TESTED_IN_ORDER = 600;
+/** Likewise for a company's items. Asking for many names at once costs more. */
+export const TESTED_MENTIONS = 1000;
 
 const NEWEST_FIRST = 'ORDER BY 1 DESC, 2 DESC';
 const BEFORE_CURSOR = '(published_at, id) < (:before_time, :before_id)';
@@ -23,6 +25,10 @@ const firstRows = (query: string) => `SELECT * FROM (${query} LIMIT ${PAGE_SIZE.
 const newest = (columns: string) =>
   `SELECT ${columns} FROM feed_index WHERE ${BEFORE_CURSOR} ORDER BY published_at DESC, id DESC`;
 
+/** Most projects in the index have ended, and the live ones are in the last few periods. */
+const OLDEST_PERIOD = `(SELECT CASE WHEN :only_projects
+  THEN (SELECT min(feed_period(published_at)) FROM feed_index WHERE expires_at > :now) ELSE (SELECT feed_period(min(published_at)) FROM feed_index) END)`;
+
 /**
  * Tests the newest items in order, which fills the page for all but rare conditions. Then it asks the term index for
  * the older ones, a period at a time, and stops when the page is full.
@@ -33,7 +39,7 @@ export const MATCHING = firstRows(`
     SELECT feed_period(published_at) FROM last_tested
     UNION ALL
     SELECT (SELECT feed_period(max(published_at)) FROM feed_index WHERE published_at < feed_period_start(period))
-    FROM periods WHERE period IS NOT NULL
+    FROM periods WHERE period > ${OLDEST_PERIOD}
   )
   SELECT published_at, id FROM (${newest('*')} LIMIT ${TESTED_IN_ORDER}) tested
   WHERE terms @@ :condition AND ${IS_SHOWN}
@@ -48,7 +54,7 @@ export const MATCHING = firstRows(`
   ) older`);
 
 /** Reads the companies' own lists in ever longer spans of time, so that famous and obscure ones are both cheap. */
-const NAMING = firstRows(`
+const MENTIONS = `
   SELECT named.* FROM (
     SELECT least(:before_time, :now) - days * interval '1 day' AS span_start,
       coalesce(least(:before_time, :now) - lag(days) OVER () * interval '1 day', 'infinity') AS span_end
@@ -58,8 +64,11 @@ const NAMING = firstRows(`
     WHERE key = ANY (:name_keys::text[]) AND published_at >= span_start AND published_at < span_end
       AND published_at <= :before_time AND ${BEFORE_CURSOR}
     ${NEWEST_FIRST}
-  ) named
-  WHERE (SELECT terms @@ :condition AND ${IS_SHOWN} FROM feed_index WHERE id = named.id)`);
+  ) named`;
+
+const NAMING = firstRows(`
+  SELECT * FROM (${MENTIONS} LIMIT ${TESTED_MENTIONS}) tested
+  WHERE (SELECT terms @@ :condition AND ${IS_SHOWN} FROM feed_index WHERE id = tested.id)`);
 
 const SAVED = firstRows(`
   SELECT saved_at, item_id FROM feed_saves

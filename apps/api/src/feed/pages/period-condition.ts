@@ -24,15 +24,20 @@ const hasPhrase = (condition: Condition) =>
 const needsATerm = (condition: Condition) =>
   evaluate(condition, { leaf: () => true, all: some, any: every, not: () => false });
 
+/**
+ * A term is indexed with a space before its last character, so a prefix finds only longer words. The index collects
+ * every item of a prefix, but can skip through those of a whole word, and most last words of a search are whole.
+ */
+const indexedTerm = (term: string) => ({ term: PERIOD_MARK + term.replace(/.$/u, ' $&') });
+
 /** The index has no positions, so this lets through a little more than a phrase does. */
 function forIndex(condition: Condition): Condition {
   if ('all' in condition) return allOf(condition.all.map(forIndex));
   if ('any' in condition) return anyOf(condition.any.map(forIndex));
   if ('not' in condition) return hasPhrase(condition) ? ALWAYS : { not: forIndex(condition.not) };
-  if ('phrase' in condition) return allOf(condition.phrase.map((term) => forIndex({ term })));
-  return 'term' in condition
-    ? { term: PERIOD_MARK + condition.term }
-    : { prefix: PERIOD_MARK + condition.prefix };
+  if ('phrase' in condition) return allOf(condition.phrase.map(indexedTerm));
+  if ('term' in condition) return indexedTerm(condition.term);
+  return anyOf([indexedTerm(condition.prefix), { prefix: PERIOD_MARK + condition.prefix }]);
 }
 
 /** What to ask the index for in one period. A condition that only excludes would match in every period. */

@@ -6,6 +6,7 @@ const PARAMETER_TYPES = {
   limit: 'int',
   condition: 'tsquery',
   period_condition: 'text',
+  only_projects: 'boolean',
   name_keys: 'text[]',
   ids: 'uuid[]',
 };
