@@ -1,10 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { projectRoutes, type EndedProject, type LiveProject } from '@investor-network/contract/projects';
 import { Banner, ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { ConfirmEmailBanner } from '@/components/ConfirmEmailBanner';
 import { Footer, ScrollBody } from '@/components/Screen';
+import { useMe } from '@/context/me';
 import { openTab } from '@/navigation/open';
 import { openChatWith } from '@/screens/chats/open-chat';
 import { FitNote } from '@/screens/investors/FitNote';
@@ -33,7 +36,9 @@ export function LiveProjectView({ project, onAutoContact }: LiveProps) {
     onError: () => void refreshProject(id),
   });
 
-  const wantsContact = onAutoContact !== undefined;
+  // A newcomer must confirm their address first. The chat opens once they have, and are back here.
+  const { needsEmailConfirmation } = useMe();
+  const wantsContact = useIsFocused() && onAutoContact !== undefined && !needsEmailConfirmation;
   const contactNow = useEffectEvent(() => {
     onAutoContact?.();
     contact.mutate();
@@ -57,6 +62,7 @@ export function LiveProjectView({ project, onAutoContact }: LiveProps) {
         <ProjectUpdates projectId={id} canPost={false} />
       </ScrollBody>
       <Footer>
+        <ConfirmEmailBanner inset />
         <ErrorBanner error={contact.error} />
         <InvestorActions
           project={project}
