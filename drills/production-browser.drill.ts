@@ -30,7 +30,7 @@ async function newBrowser() {
 }
 
 const mailedLink = (email: string, path: string) =>
-  patiently(() => site.smtp.mails.findLast(({ to }) => to === email).raw.match(`https://\\S+/app/${path}\\S+`)[0]);
+  patiently(() => site.smtp.mails.findLast(({ to }) => to === email).raw.match(`https://\\S+/app${path}\\S+`)[0]);
 
 test('a stranger signs up from a public page, confirms the mailed address, and writes to the founder', async () => {
   const founder = await newMember(site);
