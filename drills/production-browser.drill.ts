@@ -30,7 +30,9 @@ async function newBrowser() {
 }
 
 const mailedLink = (email: string, path: string) =>
-  patiently(() => site.smtp.mails.findLast(({ to }) => to === email).raw.match(`https://\\S+/app${path}\\S+`)[0]);
+  patiently(
+    () => site.smtp.mails.findLast(({ to }) => to === email).raw.match(`https://\\S+/app${path}\\S+`)[0],
+  );
 
 test('a stranger signs up from a public page, confirms the mailed address, and writes to the founder', async () => {
   const founder = await newMember(site);
@@ -44,10 +46,11 @@ test('a stranger signs up from a public page, confirms the mailed address, and w
   await field(page, 'Display name').fill('Ines Duarte');
   await page.getByRole('radio', { name: 'Investor' }).click();
   await button(page, 'Finish').click();
-  await see(page.getByText('Confirm your email address')).toBeVisible();
+  await see(page.getByRole('alert').getByText('Confirm your email address')).toBeVisible();
 
   const isConfirmed = async () =>
-    (await site.sql('SELECT FROM members WHERE email = $1 AND email_confirmed_at IS NOT NULL', [email])).length > 0;
+    (await site.sql('SELECT FROM members WHERE email = $1 AND email_confirmed_at IS NOT NULL', [email]))
+      .length > 0;
   const mailTab = await page.context().newPage();
   await mailTab.goto(await mailedLink(email, MAILED_LINK_PATHS.confirmation));
   await see(button(mailTab, 'Confirm')).toBeVisible();
