@@ -4,7 +4,6 @@ import { InvalidArgumentError, Option } from 'commander';
 import type { z } from 'zod';
 import { causeOf, OperatorError } from '../common/operator-error';
 import { Settings } from '../common/settings';
-import { newsSettings } from '../news/news-settings';
 import type { AddCommands, CommandContext } from './command-context';
 
 const checkedBy = (schema: z.ZodType<string>) => (typed: string) => {
@@ -31,11 +30,8 @@ async function download(url: string) {
   const { OutboundHttp } = await import('../common/outbound-http');
   const { FeedFetcher } = await import('../news/polling/feed-fetcher');
   const settings = new Settings(process.env);
-  const fetcher = new FeedFetcher(
-    new OutboundHttp(settings),
-    settings.read(newsSettings).NEWS_TIMEOUT_SECONDS,
-  );
-  return (await fetcher.fetch(url)).entries ?? [];
+  const fetcher = new FeedFetcher(new OutboundHttp(settings), settings);
+  return (await fetcher.fetch(url, { maySearchPage: true })).entries ?? [];
 }
 
 async function preview(inputs: string[], baseUrl: string | undefined, context: CommandContext) {
@@ -119,8 +115,8 @@ export const addCommands: AddCommands = (program, context) => {
     .description('Tag stored news again, keeping moderators’ corrections')
     .action(() =>
       context.withServices(async (services) => {
-        const { Archive } = await import('../news/stories/archive');
-        const { stories, changed } = await services.get(Archive).retagAll();
+        const { Retagging } = await import('../news/stories/retagging');
+        const { stories, changed } = await services.get(Retagging).retagAll();
         context.print(`Tagged ${stories} stories again; ${changed} changed.`);
       }),
     );

@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeAll } from 'vitest';
 import { StoryStore } from '../../src/news/stories/story-store';
 import { useTestApi } from '../support/test-api';
 import { LOOPBACK_ONLY, startSourceServer } from './source-server';
+
+export const item = (title, fields = {}) => ({ title, link: `https://wire.example/${randomUUID()}`, ...fields });
 
 /** An API with a moderator and publishers on loopback. Each test starts without sources or news. */
 export function useNewsroom(settings = {}) {
@@ -38,6 +41,11 @@ export function useNewsroom(settings = {}) {
     feed: async (query = '', member = room.moderator) =>
       (await member.get(`/feed?limit=50&${query}`).expect(200)).body.items,
     headlines: async (query?) => (await room.feed(query)).map((item) => item.headline),
+    story: async (id, member = room.moderator) => (await member.get(`/news/${id}`).expect(200)).body,
+    async notices(member) {
+      await api.settle();
+      return (await member.get('/notices').expect(200)).body.items;
+    },
     hoursAgo: (hours) => new Date(api.now().getTime() - hours * 3_600_000).toUTCString(),
 
     /** A sign-in does not outlast a long journey. */

@@ -5,16 +5,15 @@ import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { DAY } from '../../src/common/clock';
 import { NewsStories } from '../../src/news/stories/news-stories';
+import { readAll } from '../support/pages';
 import { rss } from './feeds';
-import { useNewsroom } from './newsroom';
+import { item, useNewsroom } from './newsroom';
 
 const room = useNewsroom();
-const { api, polled, feed, headlines, hoursAgo } = room;
+const { api, polled, feed, headlines, hoursAgo, story: detail } = room;
 
-const item = (title, fields = {}) => ({ title, link: `https://wire.example/${randomUUID()}`, ...fields });
 const WIND = 'Norvik raises €40 million for offshore wind farm in Germany';
 const RECIPE = 'A lemon cake recipe for the weekend';
-const detail = async (id, member = room.moderator) => (await member.get(`/news/${id}`).expect(200)).body;
 
 describe('one item, updated in place', () => {
   const link = 'https://wire.example/norvik';
@@ -72,7 +71,7 @@ describe('separate items', () => {
   });
 });
 
-describe('place in time', () => {
+describe('the date in the feed', () => {
   it('never pins a future, missing or unreadable date on top', async () => {
     const source = await polled([]);
     await source.poll([
@@ -206,6 +205,31 @@ describe('tags and curation', () => {
     await room.moderator.patch(source.path, { isMixed: false }).expect(200);
     await source.poll();
     expect(await headlines()).toEqual([WIND, RECIPE]);
+  });
+
+  it('leaves out what is not business although the source has a hint', async () => {
+    const deal = 'Studio owner Lumen Pictures to buy Pantalla Sur for $300 million';
+    const gossip = ['Actress stuns on the red carpet at premiere', 'Season finale recap: who survived the wedding?'];
+    const hints = { industries: [], sectors: ['film-tv'], regions: [], topics: [] };
+    await polled([deal, ...gossip].map((title) => item(title)), { isMixed: true, hints });
+    expect(await headlines()).toEqual([deal]);
+  });
+
+  it('takes a sector and a country as hints, with their parents', async () => {
+    const hints = { industries: [], sectors: ['fintech'], regions: [], countries: ['IN'], topics: [] };
+    const source = await polled([item('Notice 14')], { hints });
+    const whole = { ...hints, industries: ['financial-services'], regions: ['asia-pacific'] };
+    expect((await source.health()).hints).toEqual(whole);
+    expect(await feed('sector=fintech&country=IN')).toMatchObject([whole]);
+    const refused = await room.moderator.patch(source.path, { hints: { ...hints, countries: ['XX'] } }).expect(400);
+    expect(refused.body.message).toContain('"XX"');
+  });
+
+  it('applies new hints to all of a large source’s news, over several jobs', async () => {
+    const source = await polled([...Array(430).keys()].map((n) => item(`Notice ${n + 2}`)));
+    await room.moderator.patch(source.path, { hints: { industries: ['education'], regions: [], topics: [] } });
+    await api.settle();
+    expect(await readAll(room.moderator, '/feed?industry=education', 50)).toHaveLength(430);
   });
 
   it('applies a source’s new name and hints to its stored news', async () => {

@@ -10,6 +10,7 @@ import type { Condition } from '@investor-network/contract/search-condition';
 import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
 import pLimit from 'p-limit';
 import { asyncScheduler, Subject, Subscription, throttleTime } from 'rxjs';
+import { inSlices } from '../../common/in-slices';
 import { causeOf } from '../../common/operator-error';
 import { Broadcast } from '../../common/realtime/broadcast';
 import type { Connection } from '../../common/realtime/connection';
@@ -19,7 +20,6 @@ import { CHOICES_CHANGED, INDEX_CHANGED } from '../feed-events';
 import { FeedViews } from '../feed-views';
 import { Arrivals } from './arrivals';
 import { FeedCounter } from './feed-counter';
-import { inSlices } from './in-slices';
 import type { ItemSet } from './item-set';
 import { RecentItems, type Change } from './recent-items';
 

@@ -1,10 +1,15 @@
 import { feedAddressSchema } from '@investor-network/contract/news';
+import { PRODUCT_NAME } from '@investor-network/contract/product';
+import { Injectable } from '@nestjs/common';
 import type { AxiosResponse } from 'axios';
 import { STATUS_CODES } from 'node:http';
 import { causeOf, hasErrorCode } from '../../common/operator-error';
-import type { OutboundHttp } from '../../common/outbound-http';
+import { OutboundHttp } from '../../common/outbound-http';
+import { Settings } from '../../common/settings';
+import { newsSettings } from '../news-settings';
 import { MAX_FEED_BYTES, TOO_LARGE, UnreadableFeed } from '../reading/document';
-import { readFeed, type Entry } from '../reading/read-feed';
+import { readNamedFeed, type Entry } from '../reading/read-feed';
+import { WebPage } from '../reading/web-page';
 
 const MAX_REDIRECTS = 5;
 const PERMANENT = [301, 308];
@@ -20,8 +25,16 @@ export interface Validators {
 export interface FetchedFeed extends Validators {
   /** Null when the server says that nothing changed. */
   entries: Entry[] | null;
-  /** The address to use from now on: it follows permanent redirects only. */
+  name: string;
+  /** The address to use from now on: it follows permanent redirects, and a page to the feed that it advertises. */
   url: string;
+}
+
+interface FetchOptions {
+  known?: Validators;
+  /** Whether a web page may lead to the feed that it advertises. */
+  maySearchPage?: boolean;
+  stop?: AbortSignal;
 }
 
 export class RefusedPoll extends UnreadableFeed {
@@ -48,17 +61,36 @@ function explain(error: unknown): string {
   return `The connection failed: ${cause.slice(0, 200)}`;
 }
 
+/** Some publishers, such as the US SEC, refuse a reader that gives no address to write to. */
+function userAgent(contact = ''): string {
+  const [address] = /[\w.%+-]+@[\w.-]+/.exec(contact) ?? [];
+  return `${PRODUCT_NAME.replaceAll(' ', '')}/1.0${address ? ` (${address})` : ''}`;
+}
+
+@Injectable()
 export class FeedFetcher {
+  private readonly timeoutSeconds: number;
+  private readonly userAgent: string;
+
   constructor(
     private readonly http: OutboundHttp,
-    private readonly timeoutSeconds: number,
-  ) {}
+    settings: Settings,
+  ) {
+    const { NEWS_TIMEOUT_SECONDS, NEWS_CONTACT } = settings.read(newsSettings);
+    this.timeoutSeconds = NEWS_TIMEOUT_SECONDS;
+    this.userAgent = userAgent(NEWS_CONTACT ?? settings.core.MAIL_FROM);
+  }
 
   /** Every failure is an `UnreadableFeed`. The time limit covers all redirects and the whole body. */
-  async fetch(url: string, known?: Validators, stop?: AbortSignal): Promise<FetchedFeed> {
+  async fetch(url: string, { known, maySearchPage, stop }: FetchOptions): Promise<FetchedFeed> {
     const deadline = AbortSignal.timeout(this.timeoutSeconds * 1000);
+    const signal = stop ? AbortSignal.any([deadline, stop]) : deadline;
     try {
-      return await this.follow(url, known, stop ? AbortSignal.any([deadline, stop]) : deadline);
+      return await this.follow(url, known, signal).catch((error: unknown) => {
+        const advertised = maySearchPage && error instanceof WebPage && error.advertisedFeed();
+        if (!advertised) throw error;
+        return this.follow(advertised, undefined, signal);
+      });
     } catch (cause) {
       if (cause instanceof UnreadableFeed) throw cause;
       const tooSlow = `The server did not finish answering within ${this.timeoutSeconds} s`;
@@ -80,7 +112,8 @@ export class FeedFetcher {
         maxContentLength: MAX_FEED_BYTES,
         responseType: 'arraybuffer',
         validateStatus: null,
-        headers: { Accept: ACCEPT, 'If-None-Match': known?.etag, 'If-Modified-Since': known?.lastModified },
+        headers: {
+Accept: ACCEPT, 'User-Agent': this.userAgent, 'If-None-Match': known?.etag, 'If-Modified-Since': known?.lastModified },
       });
       const { status } = response;
       const target = header(response, 'location');
@@ -96,6 +129,7 @@ export class FeedFetcher {
       if (status === 304 && (known?.etag || known?.lastModified)) {
         return {
           entries: null,
+          name: '',
           url,
           etag: etag ?? known.etag,
           lastModified: lastModified ?? known.lastModified,
@@ -103,7 +137,7 @@ export class FeedFetcher {
       }
       if (status >= 300) throw new RefusedPoll(status, header(response, 'retry-after'));
       const charset = /charset="?([\w-]+)/i.exec(header(response, 'content-type') ?? '')?.[1];
-      return { entries: readFeed(response.data, { url: location, charset }), url, etag, lastModified };
+      return { ...readNamedFeed(response.data, { url: location, charset }), url, etag, lastModified };
     }
     throw new UnreadableFeed(`The server redirects more than ${MAX_REDIRECTS} times`);
   }

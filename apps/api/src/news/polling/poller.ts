@@ -3,11 +3,11 @@ import { Clock, HOUR, MINUTE } from '../../common/clock';
 import { conflict } from '../../common/errors';
 import { Jobs } from '../../common/jobs/jobs';
 import { causeOf } from '../../common/operator-error';
-import { OutboundHttp } from '../../common/outbound-http';
 import { Settings } from '../../common/settings';
 import { Database } from '../../database/database';
 import { newsSettings } from '../news-settings';
 import { UnreadableFeed } from '../reading/document';
+import { Sources } from '../sources/sources';
 import { Ingestion } from '../stories/ingestion';
 import { waitAfterFailure } from './back-off';
 import { FeedFetcher, RefusedPoll, type FetchedFeed, type Validators } from './feed-fetcher';
@@ -29,20 +29,19 @@ interface ClaimedSource extends Validators {
 export class Poller implements OnModuleInit, OnModuleDestroy {
   private readonly logger = new Logger('News');
   private readonly stopping = new AbortController();
-  private readonly fetcher: FeedFetcher;
   private readonly interval: number;
   readonly isOn: boolean;
 
   constructor(
     private readonly database: Database,
+    private readonly fetcher: FeedFetcher,
+    private readonly sources: Sources,
     private readonly ingestion: Ingestion,
     private readonly jobs: Jobs,
     private readonly clock: Clock,
-    http: OutboundHttp,
     settings: Settings,
   ) {
-    const { NEWS_POLLING, NEWS_POLL_MINUTES, NEWS_TIMEOUT_SECONDS } = settings.read(newsSettings);
-    this.fetcher = new FeedFetcher(http, NEWS_TIMEOUT_SECONDS);
+    const { NEWS_POLLING, NEWS_POLL_MINUTES } = settings.read(newsSettings);
     this.interval = NEWS_POLL_MINUTES * MINUTE;
     this.isOn = NEWS_POLLING;
   }
@@ -91,7 +90,12 @@ export class Poller implements OnModuleInit, OnModuleDestroy {
   private async poll(source: ClaimedSource): Promise<void> {
     const isRecent = source.readAt !== null && source.readAt > this.clock.fromNow(-TRUST_VALIDATORS_FOR);
     try {
-      const feed = await this.fetcher.fetch(source.url, isRecent ? source : undefined, this.stopping.signal);
+      const feed = await this.fetcher.fetch(source.url, {
+        known: isRecent ? source : undefined,
+        // A feed that once worked and now answers with its site's home page must not turn into that site's main feed.
+        maySearchPage: source.readAt === null,
+        stop: this.stopping.signal,
+      });
       await this.refuseTakenAddress(source, feed.url);
       if (feed.entries) await this.ingestion.store(source.id, feed.entries);
       await this.recordSuccess(source, feed);
@@ -104,11 +108,8 @@ export class Poller implements OnModuleInit, OnModuleDestroy {
 
   private async refuseTakenAddress(source: ClaimedSource, url: string): Promise<void> {
     if (url === source.url) return;
-    const other = await this.database.first<{ name: string }>(
-      'SELECT name FROM news_sources WHERE url = $1 AND NOT is_removed',
-      [url],
-    );
-    if (other) throw new UnreadableFeed(`The feed has moved to the address of the source "${other.name}"`);
+    const other = await this.sources.nameAt(url);
+    if (other) throw new UnreadableFeed(`The feed has moved to the address of the source "${other}"`);
   }
 
   // Both records test the address, since a moderator may have changed it during the poll.

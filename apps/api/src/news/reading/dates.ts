@@ -59,16 +59,32 @@ const DAY_FORMS = [
 const TIME_AND_ZONE =
   /(?<hour>\d\d?):(?<minute>\d\d)(?::(?<second>\d\d(?:\.\d+)?))? ?(?:(?<half>[ap])\.?m\b\.?)? ?\(?(?<zone>[a-z]+)?\)? ?(?:(?<sign>[+-])(?<hours>\d\d?):?(?<minutes>\d\d)?(?!\d))?/;
 
-function readDay(text: string): number | null {
-  const parts = DAY_FORMS.map((form) => form.exec(text)?.groups).find(Boolean);
-  if (!parts) return null;
-  const { year = '', month = '', day } = parts;
+const SLASHED_DAY = /(?<![\d/])(\d\d?)\/(\d\d?)\/(\d{4})/;
+const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+
+function midnightOf({ year = '', month = '', day }: Partial<Record<string, string>>): number | null {
   const monthIndex = /\d/.test(month) ? Number(month) - 1 : MONTHS.findIndex((name) => name.test(month));
   const century = year.length === 4 ? 0 : Number(year) < 70 ? 2000 : 1900;
   // Years such as 0001 and 1970 are what publishing systems print for "no date".
   if (century + Number(year) <= 1970) return null;
   const midnight = new Date(Date.UTC(century + Number(year), monthIndex, Number(day)));
   return midnight.getUTCMonth() === monthIndex ? midnight.getTime() : null;
+}
+
+/** In 01/02/2026 either figure may be the month. It is read when only one order gives a day, or the named weekday. */
+function readSlashedDay(text: string): number | null {
+  const [, first, second, year] = SLASHED_DAY.exec(text) ?? [];
+  const orders = [midnightOf({ year, month: first, day: second }), midnightOf({ year, month: second, day: first })];
+  const days = [...new Set(orders)].filter((day) => day !== null);
+  const weekday = WEEKDAYS.findIndex((name) => text.startsWith(name));
+  const [day = null, other] = days.length > 1 ? days.filter((one) => new Date(one).getUTCDay() === weekday) : days;
+  return other === undefined ? day : null;
+}
+
+function readDay(text: string): number | null {
+  if (SLASHED_DAY.test(text)) return readSlashedDay(text);
+  const parts = DAY_FORMS.map((form) => form.exec(text)?.groups).find(Boolean);
+  return parts ? midnightOf(parts) : null;
 }
 
 function secondsFromUtcMidnight(time: Partial<Record<string, string>>): number | null {

@@ -25,7 +25,7 @@ export function documentOf(bytes: Buffer, charset?: string): unknown {
   }
   if (countOf(text, /[<=&{[]+/g) > MAX_MARKUP) throw new UnreadableFeed('The file has too much markup');
 
-  // feedsmith takes whatever has a `length` for a list and allocates that many places, so the name is hidden.
+  // feedsmith takes whatever has a `length` for a list and allocates that many slots, so the name is hidden.
   if (!text.startsWith('{'))
     return text.replace(BARE_BRACKET, '&lt;').replace(/(<[^\s<>]*)length(?=[\s/>])/gi, '$1size');
   try {

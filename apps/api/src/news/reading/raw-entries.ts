@@ -2,7 +2,7 @@ import type { AnyFeed, AtomFeed, JsonFeed, MediaNs, RdfFeed, RssFeed } from 'fee
 
 type Candidates = (string | undefined)[];
 
-/** An entry of any format, as written. Each list holds the places where publishers put that thing, best first. */
+/** An entry of any format, as written. Each list holds the elements where publishers put that thing, best first. */
 export interface RawEntry {
   guid: string | undefined;
   /** The entry's `xml:base`. */
@@ -18,6 +18,7 @@ export interface RawEntry {
 }
 
 interface RawFeed {
+  title: string | undefined;
   base?: string;
   /** What the feed says of where it lives, for a file that comes without an address. */
   locations: Candidates;
@@ -107,14 +108,15 @@ export function rawFeed({ format, feed }: AnyFeed): RawFeed {
   switch (format) {
     case 'rss':
     case 'rdf':
-      return { base: feed.xml?.base, locations: [feed.link], entries: (feed.items ?? []).map(fromRss) };
+      return { title: feed.title, base: feed.xml?.base, locations: [feed.link], entries: (feed.items ?? []).map(fromRss) };
     case 'atom':
       return {
+        title: feed.title?.value,
         base: feed.xml?.base,
         locations: [pageLink(feed.links), feed.links?.find(({ rel }) => rel === 'self')?.href],
         entries: (feed.entries ?? []).map(fromAtom),
       };
     case 'json':
-      return { locations: [feed.home_page_url, feed.feed_url], entries: (feed.items ?? []).map(fromJson) };
+      return { title: feed.title, locations: [feed.home_page_url, feed.feed_url], entries: (feed.items ?? []).map(fromJson) };
   }
 }

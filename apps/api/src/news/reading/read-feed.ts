@@ -1,9 +1,11 @@
+import { NEWS_LIMITS } from '@investor-network/contract/news';
 import { DetectError, parseFeed } from 'feedsmith';
 import { readDate } from './dates';
 import { documentOf, UnreadableFeed } from './document';
 import { canonicalLink, webAddress } from './links';
 import { picturesIn, plainText } from './plain-text';
 import { rawFeed, type RawEntry } from './raw-entries';
+import { isWebPage, WebPage } from './web-page';
 
 const FEED_LIMITS = {
   entries: 5000,
@@ -86,22 +88,20 @@ function cleanEntry(raw: RawEntry, feedBase: string | undefined): Entry | null {
   };
 }
 
-function parse(document: unknown) {
+function parse(document: unknown, { url }: Origin) {
   try {
     return parseFeed(document, { maxItems: FEED_LIMITS.entries });
   } catch (cause) {
-    if (typeof document === 'string' && /<(!doctype html|html|body)[\s>]/i.test(document.slice(0, 2000))) {
-      throw new UnreadableFeed('This is a web page, not a feed');
-    }
+    if (isWebPage(document)) throw new WebPage(document, url);
     const unknown = cause instanceof DetectError;
     const message = unknown ? 'This is not an RSS, Atom or JSON feed' : 'The feed is malformed or cut short';
     throw new UnreadableFeed(message, { cause });
   }
 }
 
-/** The entries of an RSS, RDF, Atom or JSON feed that have a headline and a web address, in the feed's order. */
-export function readFeed(bytes: Buffer, origin: Origin = {}): Entry[] {
-  const feed = rawFeed(parse(documentOf(bytes, origin.charset)));
+/** An RSS, RDF, Atom or JSON feed's name, and its entries that have a headline and a web address, in its order. */
+export function readNamedFeed(bytes: Buffer, origin: Origin = {}): { name: string; entries: Entry[] } {
+  const feed = rawFeed(parse(documentOf(bytes, origin.charset), origin));
   const location = origin.url ?? firstOf(feed.locations, (link) => webAddress(link, undefined)) ?? undefined;
   const base = webAddress(feed.base, location) ?? location;
 
@@ -117,5 +117,7 @@ export function readFeed(bytes: Buffer, origin: Origin = {}): Entry[] {
       `No item has both a headline and a web address${base ? '' : ' (relative links need --base-url)'}`,
     );
   }
-  return [...entries.values()];
+  return { name: plainText(feed.title, NEWS_LIMITS.sourceName.max), entries: [...entries.values()] };
 }
+
+export const readFeed = (bytes: Buffer, origin?: Origin) => readNamedFeed(bytes, origin).entries;

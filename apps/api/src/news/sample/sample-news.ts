@@ -2,8 +2,8 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock, HOUR } from '../../common/clock';
 import { SampleContent } from '../../common/sample-content';
 import { Sources } from '../sources/sources';
+import { NO_HINTS } from '../stories/assess';
 import { Ingestion } from '../stories/ingestion';
-import { NO_HINTS } from '../stories/tags';
 import { SAMPLE_STORIES } from './sample-stories';
 
 @Injectable()

@@ -1,5 +1,6 @@
 import type { NewsSource, NewsSourceQuery } from '@investor-network/contract/news';
 import type { Page } from '@investor-network/contract/paging';
+import { withParents } from '@investor-network/contract/vocabulary';
 import { Injectable } from '@nestjs/common';
 import { Clock, DAY } from '../../common/clock';
 import { notFound } from '../../common/errors';
@@ -53,6 +54,7 @@ export class SourceHealth {
     );
     return rows.map((row) => ({
       ...row,
+      hints: withParents(row.hints),
       lastPolledAt: row.lastPolledAt?.toISOString() ?? null,
       lastSuccessAt: row.lastSuccessAt?.toISOString() ?? null,
       nextPollAt: (this.poller.isOn ? row.nextPollAt?.toISOString() : null) ?? null,

@@ -7,6 +7,7 @@ import { conflict } from '../../common/errors';
 import { RateLimit } from '../../common/rate-limits';
 import { Route, type Input } from '../../common/route';
 import { Poller } from '../polling/poller';
+import { FeedPreviews } from './feed-previews';
 import { SourceHealth } from './source-health';
 import { Sources } from './sources';
 
@@ -17,12 +18,20 @@ export class SourcesController {
   constructor(
     private readonly sources: Sources,
     private readonly health: SourceHealth,
+    private readonly previews: FeedPreviews,
     private readonly poller: Poller,
   ) {}
 
   @Route(newsSourceRoutes.list)
   list({ query }: Input<typeof newsSourceRoutes.list>) {
     return this.health.list(query);
+  }
+
+  // Before `read`, whose path would take "preview" for an id.
+  @Route(newsSourceRoutes.preview)
+  @RateLimit({ limit: 30, per: MINUTE })
+  preview({ query }: Input<typeof newsSourceRoutes.preview>) {
+    return this.previews.of(query.url);
   }
 
   @Route(newsSourceRoutes.read)

@@ -4,6 +4,7 @@ import {
   type NewsSourceForm,
   type OpmlImport,
 } from '@investor-network/contract/news';
+import { withParents } from '@investor-network/contract/vocabulary';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { isDeepStrictEqual } from 'node:util';
 import { Clock } from '../../common/clock';
@@ -13,8 +14,9 @@ import { Settings } from '../../common/settings';
 import { Database } from '../../database/database';
 import { violates } from '../../database/database-errors';
 import { newsSettings } from '../news-settings';
-import { SOURCE_EDITED, SOURCE_REMOVED } from '../stories/archive';
-import { NO_HINTS } from '../stories/tags';
+import { NO_HINTS } from '../stories/assess';
+import { SOURCE_REMOVED } from '../stories/pruning';
+import { SOURCE_EDITED } from '../stories/retagging';
 import { DEFAULT_SOURCES } from './default-sources';
 import { readOpml } from './opml';
 
@@ -40,7 +42,7 @@ export class Sources implements OnModuleInit {
           name,
           url,
           isMixed,
-          hints: { ...NO_HINTS, ...hints },
+          hints: withParents(hints),
         })),
       ),
     );
@@ -59,6 +61,12 @@ export class Sources implements OnModuleInit {
       [name],
     );
     return known ?? { id: await this.add({ name, url: null, hints: NO_HINTS, isMixed: true }), url: null };
+  }
+
+  /** The name of the source that has this address. */
+  async nameAt(url: string): Promise<string | undefined> {
+    const sql = 'SELECT name FROM news_sources WHERE url = $1 AND NOT is_removed';
+    return (await this.database.first<{ name: string }>(sql, [url]))?.name;
   }
 
   async importOpml(file: Buffer): Promise<OpmlImport> {
@@ -82,14 +90,15 @@ export class Sources implements OnModuleInit {
         [id],
       );
       if (!before) throw notFound('source');
-      const { name, url, hints, isMixed, isPaused } = { ...before, ...change };
+      const { name, url, isMixed, isPaused } = { ...before, ...change };
+      const hints = withParents(change.hints ?? before.hints);
       if (url && before.isSample) throw invalid('A sample source cannot be polled', 'url');
       await this.database.rows(
         'UPDATE news_sources SET name = $2, hints = $3, is_mixed = $4, is_paused = $5 WHERE id = $1',
         [id, name, hints, isMixed, isPaused],
       );
       if (url !== before.url || isMixed !== before.isMixed) await this.startAfresh(id, url);
-      if (name !== before.name || !isDeepStrictEqual(hints, before.hints)) {
+      if (name !== before.name || !isDeepStrictEqual(hints, withParents(before.hints))) {
         await this.jobs.enqueue(SOURCE_EDITED, { sourceId: id });
       }
     });
@@ -126,7 +135,7 @@ export class Sources implements OnModuleInit {
        SELECT name, url, hints, "isMixed", "isSample" IS TRUE, $2
        FROM json_to_recordset($1) AS source (name text, url text, hints jsonb, "isMixed" boolean, "isSample" boolean)
        ON CONFLICT DO NOTHING RETURNING id`,
-      [JSON.stringify(sources), this.clock.now()],
+      [JSON.stringify(sources.map((one) => ({ ...one, hints: withParents(one.hints) }))), this.clock.now()],
     );
   }
 }

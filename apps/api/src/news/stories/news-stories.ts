@@ -1,10 +1,10 @@
 import type { NewsDetail } from '@investor-network/contract/news';
-import type { Tags } from '@investor-network/contract/vocabulary';
 import { Injectable } from '@nestjs/common';
 import { notFound } from '../../common/errors';
 import { Database } from '../../database/database';
 import { FeedMutes } from '../../feed/feed-mutes';
 import { savedBySql } from '../../feed/feed-sql';
+import { reasonsFor, summarise } from './story';
 import { StoryStore } from './story-store';
 
 @Injectable()
@@ -16,33 +16,33 @@ export class NewsStories {
   ) {}
 
   async detail(memberId: string, id: string): Promise<NewsDetail> {
-    const muted = new Set(await this.mutes.sourceIds(memberId));
-    const { card, others, placedAt, sectors, countries, ...story } = await this.toldWithout(muted, id);
+    const { story, card, others, isSourceMuted } = await this.asSeenBy(memberId, id);
+    const { tags, ...facts } = summarise(story);
     const save = await this.database.first(`SELECT WHERE ${savedBySql('$1', '$2')}`, [memberId, id]);
     return {
-      ...story,
+      id: story.id,
       ...card,
-      publishedAt: placedAt.toISOString(),
-      otherSources: others.map(({ source, headline, url }) => ({ source, headline, url })),
+      publishedAt: story.placedAt.toISOString(),
+      ...tags,
+      reasons: reasonsFor(tags, story),
+      ...facts,
+      otherSources: others.map(({ card: { source, headline, url }, ...report }) => ({
+        id: report.id,
+        source,
+        headline,
+        url,
+        publishedAt: new Date(report.publishedAt).toISOString(),
+      })),
       isSaved: save !== undefined,
-      isSourceMuted: muted.has(card.source.id),
+      isSourceMuted,
     };
   }
 
   /** What a post shows and inherits of the story that it discusses: the report that its author sees. */
   async quote(memberId: string, id: string) {
-    const muted = new Set(await this.mutes.sourceIds(memberId));
-    const { card, industries, sectors, regions, countries, topics } = await this.toldWithout(muted, id);
+    const { story, card } = await this.asSeenBy(memberId, id);
     const { headline, summary, url, imageUrl, source } = card;
-    return {
-      id,
-      headline,
-      summary,
-      url,
-      imageUrl,
-      sourceName: source.name,
-      tags: { industries, sectors, regions, countries, topics },
-    };
+    return { id, headline, summary, url, imageUrl, sourceName: source.name, tags: summarise(story).tags };
   }
 
   /** Such a story is never pruned. */
@@ -50,18 +50,15 @@ export class NewsStories {
     await this.database.rows('UPDATE news_stories SET is_discussed = true WHERE id = $1', [id]);
   }
 
-  correctTags(id: string, tags: Tags): Promise<void> {
-    return this.store.change(async () => {
-      await this.database.rows('UPDATE news_stories SET corrected_tags = $2 WHERE id = $1', [id, tags]);
-      await this.store.publish([id]);
-    });
-  }
-
-  private async toldWithout(mutedSources: Set<string>, id: string) {
+  /** Without the reports of muted sources, unless that leaves none. */
+  private async asSeenBy(memberId: string, id: string) {
+    const muted = new Set(await this.mutes.sourceIds(memberId));
     const [story] = await this.store.load([id]);
-    if (!story?.cards[0]) throw notFound('news item');
-    const { cards, reports, ...rest } = story;
-    const [card = story.cards[0], ...others] = cards.filter(({ source }) => !mutedSources.has(source.id));
-    return { ...rest, card, others };
+    const reports = story?.reports ?? [];
+    const wanted = reports.filter(({ card }) => !muted.has(card.source.id));
+    const isSourceMuted = wanted.length === 0;
+    const [shown, ...others] = isSourceMuted ? reports : wanted;
+    if (!story || !shown) throw notFound('news item');
+    return { story, card: shown.card, others, isSourceMuted };
   }
 }

@@ -1,31 +1,42 @@
-import { newsDetailSchema, newsTagsFormSchema, type NewsDetail } from '@investor-network/contract/news';
-import type { Tags } from '@investor-network/contract/vocabulary';
-import { Body, Controller, Get, Put } from '@nestjs/common';
-import { CurrentCaller, IdParam, Returns, type Caller } from '../../common/access';
+import { newsRoutes, type NewsDetail } from '@investor-network/contract/news';
+import { Controller } from '@nestjs/common';
 import { Logged } from '../../common/audit/logged';
-import { ModeratorOnly } from '../../common/audit/moderator-only';
+import { Route, type Input } from '../../common/route';
+import { Corrections } from './corrections';
 import { NewsStories } from './news-stories';
 
-@Controller('news')
-export class StoriesController {
-  constructor(private readonly stories: NewsStories) {}
+const headlineOf = ({ headline }: NewsDetail) => headline;
 
-  @Get(':id')
-  @Returns(newsDetailSchema)
-  get(@CurrentCaller() caller: Caller, @IdParam() id: string): Promise<NewsDetail> {
+@Controller()
+export class StoriesController {
+  constructor(
+    private readonly stories: NewsStories,
+    private readonly corrections: Corrections,
+  ) {}
+
+  @Route(newsRoutes.read)
+  read({ caller, params }: Input<typeof newsRoutes.read>) {
+    return this.stories.detail(caller.id, params.id);
+  }
+
+  @Route(newsRoutes.correctTags)
+  @Logged('Corrected a story’s tags', headlineOf)
+  async correctTags({ caller, params: { id }, body }: Input<typeof newsRoutes.correctTags>) {
+    await this.corrections.setTags(id, body);
     return this.stories.detail(caller.id, id);
   }
 
-  @Put(':id/tags')
-  @ModeratorOnly()
-  @Logged('Corrected a story’s tags', ({ headline }: NewsDetail) => headline)
-  @Returns(newsDetailSchema)
-  async correctTags(
-    @CurrentCaller() caller: Caller,
-    @IdParam() id: string,
-    @Body({ schema: newsTagsFormSchema }) tags: Tags,
-  ): Promise<NewsDetail> {
-    await this.stories.correctTags(id, tags);
+  @Route(newsRoutes.correctEvent)
+  @Logged('Corrected a story’s event', headlineOf)
+  async correctEvent({ caller, params: { id }, body }: Input<typeof newsRoutes.correctEvent>) {
+    await this.corrections.setEvent(id, body.event);
+    return this.stories.detail(caller.id, id);
+  }
+
+  @Route(newsRoutes.split)
+  @Logged('Split a story', headlineOf)
+  async split({ caller, params: { id }, body }: Input<typeof newsRoutes.split>) {
+    await this.corrections.split(id, body.reportIds);
     return this.stories.detail(caller.id, id);
   }
 }

@@ -1,57 +1,22 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Database } from '../../database/database';
-import { readFacts } from '../../facts/read-facts';
 import { FeedIndex } from '../../feed/feed-index';
-import type { IndexedNews } from '../../feed/index-item';
-import { storyTags, type ExplainedTags, type StoredTags } from './tags';
+import { RecentStories } from './recent-stories';
+import { toIndexItem, type StoredStory } from './story';
 
-type Card = IndexedNews['cards'][number];
+/** The index works out a call's terms without a pause, so other requests wait that long. */
+const STORIES_A_PUT = 200;
 
-interface Story extends ExplainedTags {
-  id: string;
-  placedAt: Date;
-  /** One for each source, in the order in which they reported it. */
-  cards: Card[];
-  /** All of them, a source's later ones too. */
-  reports: Card[];
-}
+/** A report's date in the feed, as SQL. */
+export const REPORT_DATE = 'least(report.published_at, report.first_seen_at)';
 
-interface StoryRow {
-  id: string;
-  placedAt: Date;
-  correctedTags: StoredTags | null;
-  reports: (Card & { tagging: ExplainedTags })[];
-}
-
-function toStory({ id, placedAt, correctedTags, reports }: StoryRow): Story {
-  const cards = new Map<string, Card>();
-  for (const { tagging, ...card } of reports) if (!cards.has(card.source.id)) cards.set(card.source.id, card);
-  const taggings = reports.map((report) => report.tagging);
-  return { id, placedAt, cards: [...cards.values()], reports, ...storyTags(taggings, correctedTags) };
-}
-
-function toItem({ placedAt, reasons, reports, ...story }: Story): IndexedNews {
-  const facts = reports.map(readFacts);
-  const companies = facts.flatMap((found) => found.companies);
-  return {
-    ...story,
-    kind: 'news',
-    publishedAt: placedAt,
-    text: reports.map(({ headline, summary }) => `${headline}\n${summary}`).join('\n'),
-    companies: companies.filter(
-      ({ key }, index) => companies.findIndex((other) => other.key === key) === index,
-    ),
-    nameKeys: facts.flatMap(({ nameKeys }) => nameKeys),
-    event: facts.find(({ event }) => event)?.event ?? null,
-  };
-}
-
-/** Assembles stories from their reports, and keeps the feed's index equal to them. */
+/** Reads stories with their reports, and keeps the feed's index equal to them. */
 @Injectable()
 export class StoryStore implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly feed: FeedIndex,
+    private readonly recent: RecentStories,
   ) {}
 
   onModuleInit(): void {
@@ -63,14 +28,17 @@ export class StoryStore implements OnModuleInit {
     return this.database.lock('news', work);
   }
 
-  async load(ids: string[]): Promise<Story[]> {
-    const rows = await this.database.rows<StoryRow>(
-      `SELECT story.id, story.placed_at AS "placedAt", story.corrected_tags AS "correctedTags",
+  load(ids: string[]): Promise<StoredStory[]> {
+    return this.database.rows<StoredStory>(
+      `SELECT story.id, placed_at AS "placedAt", corrected_tags AS "correctedTags",
+         is_event_corrected AS "isEventCorrected", corrected_event AS "correctedEvent",
          json_agg(json_build_object(
-           'source', json_build_object('id', source.id, 'name', source.name), 'isSample', source.is_sample,
-           'headline', report.headline, 'summary', report.summary, 'url', report.url,
-           'imageUrl', report.image_url, 'tagging', report.tagging
-         ) ORDER BY report.position) AS reports
+           'id', report.id, 'publishedAt', ${REPORT_DATE}, 'tagging', tagging, 'facts', facts,
+           'card', json_build_object(
+             'source', coalesce(publisher, jsonb_build_object('id', source.id, 'name', source.name)),
+             'isSample', is_sample, 'headline', headline, 'summary', summary, 'url', report.url, 'imageUrl', image_url
+           )
+         ) ORDER BY position) AS reports
        FROM news_stories story
        JOIN news_reports report ON report.story_id = story.id
        JOIN news_sources source ON source.id = report.source_id
@@ -78,16 +46,15 @@ export class StoryStore implements OnModuleInit {
        GROUP BY story.id`,
       [ids],
     );
-    return rows.map(toStory);
   }
 
   /** `fresh` are those with a report that has just come in, which may alert members. */
-  async publish(ids: string[], fresh: string[] = []): Promise<void> {
-    if (ids.length === 0) return;
-    const freshIds = new Set(fresh);
-    await this.feed.put(
-      (await this.load(ids)).map((story) => ({ ...toItem(story), isFresh: freshIds.has(story.id) })),
-    );
+  async publish(storyIds: string[], fresh = new Set<string>()): Promise<void> {
+    const ids = [...new Set(storyIds)];
+    for (let start = 0; start < ids.length; start += STORIES_A_PUT) {
+      const stories = await this.load(ids.slice(start, start + STORIES_A_PUT));
+      await this.feed.put(stories.map((story) => ({ ...toIndexItem(story), isFresh: fresh.has(story.id) })));
+    }
   }
 
   /** Those that nobody saved or discussed, locked against being discussed meanwhile. */
@@ -102,6 +69,7 @@ export class StoryStore implements OnModuleInit {
 
   async delete(ids: string[]): Promise<void> {
     await this.database.rows('DELETE FROM news_stories WHERE id = ANY($1)', [ids]);
+    await this.recent.markChanged(ids);
     await this.feed.remove('news', ids);
   }
 }
