@@ -13,7 +13,7 @@ export const NEWS_LIMITS = {
   opmlBytes: 1024 * 1024,
   opmlSources: 500,
   splitReports: 500,
-  previewItems: 10,
+  previewItems: 5,
 } as const;
 
 const reportSchema = z.object({

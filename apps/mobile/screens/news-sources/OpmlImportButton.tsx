@@ -2,23 +2,21 @@ import { useMutation } from '@tanstack/react-query';
 import { getDocumentAsync } from 'expo-document-picker';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { OpmlImport } from '@investor-network/contract/news';
+import { newsSourceRoutes, type OpmlImport } from '@investor-network/contract/news';
 import { Button } from '@/components/Button';
 import { layout } from '@/components/layout';
 import { SettingsRow, SettingsSection } from '@/components/rows';
 import { closeSheet, openSheet, SheetBody } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { formFile } from '@/services/form-file';
 import { refreshSourceList } from './queries';
 
 async function upload(uri: string) {
   const body = new FormData();
   body.append('file', await formFile(uri));
-  return api.post<OpmlImport>('/news-sources/opml', body, {
-    headers: { 'Content-Type': 'multipart/form-data' },
-  });
+  return call(newsSourceRoutes.importOpml, { body });
 }
 
 function Outcome({ added, alreadyListed, refused }: OpmlImport) {

@@ -1,58 +1,70 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
-import { Controller } from 'react-hook-form';
+import { useMutation } from '@tanstack/react-query';
+import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { newsSourceFormSchema, type NewsSource } from '@investor-network/contract/news';
+import { newsSourceFormSchema, newsSourceRoutes, type NewsSource } from '@investor-network/contract/news';
+import { withParents } from '@investor-network/contract/vocabulary';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { FormField, FormSwitch } from '@/components/form/controls';
 import { ADDRESS_INPUT } from '@/components/form/presets';
-import { useApiForm } from '@/components/form/use-api-form';
+import { revealFirstError } from '@/components/form/reveal-error';
 import { Header } from '@/components/Header';
 import { Footer, Screen, ScrollBody } from '@/components/Screen';
 import { QueryView } from '@/components/states';
 import { Text } from '@/components/Text';
-import { toast } from '@/components/toast';
-import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import type { ScreenProps } from '@/navigation/routes';
-import { api } from '@/services/api';
-import { showChanged, sourcePath, useSource } from './queries';
+import { call } from '@/services/api';
+import { ApiError } from '@/services/api-error';
+import { FeedPreviewList } from './FeedPreviewList';
+import { PUBLISHER_TIMEOUT, showChanged, useSource } from './queries';
 import { TagChoices } from './TagChoices';
+import { useSavingForm } from './use-saving-form';
 
 const withoutAddressSchema = newsSourceFormSchema.partial({ url: true });
 
 function SourceForm({ source }: { source?: NewsSource }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [isSaved, setIsSaved] = useState(false);
   const hasAddress = source?.url !== null;
-  const { form, control, submit, error, isSubmitting } = useApiForm({
+  const { form, control, submit, error, isSubmitting } = useSavingForm({
     schema: (hasAddress ? newsSourceFormSchema : withoutAddressSchema) as typeof withoutAddressSchema,
     defaultValues: {
       name: source?.name ?? '',
       url: hasAddress ? (source?.url ?? '') : undefined,
-      hints: source?.hints ?? { industries: [], regions: [], topics: [] },
+      hints: source?.hints ?? withParents({}),
       isMixed: source?.isMixed ?? true,
     },
-    async onSubmit(values) {
+    async save(values) {
       const saving = source
-        ? api.patch<NewsSource>(sourcePath(source.id), values)
-        : api.post<NewsSource>('/news-sources', values);
+        ? call(newsSourceRoutes.change, { params: { id: source.id }, body: values })
+        : call(newsSourceRoutes.add, { body: { ...values, url: values.url ?? '' } });
       showChanged(await saving);
-      toast.success(t('newsSources.saved'));
-      setIsSaved(true);
+      return t('newsSources.saved');
     },
   });
-  useDiscardGuard(form.formState.isDirty && !isSaved);
-  // Leaves only once the guard above is off.
-  useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+  const [url = '', isMixed] = useWatch({ control, name: ['url', 'isMixed'] });
+
+  function refuseAddress(message: string) {
+    form.setError('url', { message });
+    revealFirstError();
+  }
+  const preview = useMutation({
+    mutationFn: (address: string) =>
+      call(newsSourceRoutes.preview, { query: { url: address }, timeout: PUBLISHER_TIMEOUT }),
+    onSuccess({ url: feedUrl, name, listedAs }, address) {
+      if (address !== form.getValues('url')) return;
+      form.setValue('url', feedUrl, { shouldDirty: true });
+      form.clearErrors('url');
+      if (form.getValues('name').trim() === '') form.setValue('name', name, { shouldValidate: name !== '' });
+      if (listedAs && feedUrl !== source?.url) refuseAddress(t('newsSources.preview.listed', { name: listedAs }));
+    },
+    onError: (failure) => refuseAddress((failure instanceof ApiError && failure.fields.url) || failure.message),
+  });
+  const previewed = preview.data?.url === url ? preview.data : undefined;
+  const needsPreview = hasAddress && url !== source?.url && !previewed;
 
   return (
     <>
       <ScrollBody>
-        <FormField control={control} name="name" label={t('newsSources.form.name')} />
         {hasAddress && (
           <FormField
             control={control}
@@ -62,12 +74,14 @@ function SourceForm({ source }: { source?: NewsSource }) {
             {...ADDRESS_INPUT}
           />
         )}
+        <FormField control={control} name="name" label={t('newsSources.form.name')} />
         <FormSwitch
           control={control}
           name="isMixed"
           label={t('newsSources.form.mixed')}
           hint={t('newsSources.form.mixedHint')}
         />
+        {previewed && <FeedPreviewList preview={previewed} isMixed={isMixed} />}
         <Text variant="note" tone="supporting">
           {t('newsSources.form.hints')}
         </Text>
@@ -79,7 +93,19 @@ function SourceForm({ source }: { source?: NewsSource }) {
       </ScrollBody>
       <Footer>
         <ErrorBanner error={error} onRetry={submit} />
-        <Button label={t('common.save')} busy={isSubmitting} onPress={submit} />
+        {needsPreview ? (
+          <Button
+            label={t('newsSources.preview.show')}
+            busy={preview.isPending}
+            onPress={() => preview.mutate(url)}
+          />
+        ) : (
+          <Button label={t('common.save')} busy={isSubmitting} onPress={submit} />
+        )}
+        {/* A publisher may be down just now. */}
+        {needsPreview && preview.isError && (
+          <Button kind="quiet" label={t('newsSources.preview.skip')} busy={isSubmitting} onPress={submit} />
+        )}
       </Footer>
     </>
   );

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { NewsSource } from '@investor-network/contract/news';
+import { newsSourceRoutes, type NewsSource } from '@investor-network/contract/news';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
@@ -14,21 +14,21 @@ import { QueryView } from '@/components/states';
 import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import type { ScreenProps } from '@/navigation/routes';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { formatDayAndTime, longAge } from '@/services/dates';
-import { refreshSourceList, showChanged, sourcePath, useSource } from './queries';
+import { PUBLISHER_TIMEOUT, refreshSourceList, showChanged, useSource } from './queries';
 import { SourceHealth } from './SourceHealth';
 
 function Polling({ source }: { source: NewsSource }) {
   const { t } = useTranslation();
-  const path = sourcePath(source.id);
+  const params = { id: source.id };
   const pause = useMutation({
-    mutationFn: (isPaused: boolean) => api.patch<NewsSource>(path, { isPaused }),
+    mutationFn: (isPaused: boolean) => call(newsSourceRoutes.change, { params, body: { isPaused } }),
     onSuccess: showChanged,
     onError: toast.error,
   });
   const poll = useMutation({
-    mutationFn: () => api.post<NewsSource>(`${path}/poll`, undefined, { timeout: 60_000 }),
+    mutationFn: () => call(newsSourceRoutes.poll, { params, timeout: PUBLISHER_TIMEOUT }),
     onError: toast.error,
     onSuccess(polled) {
       showChanged(polled);
@@ -79,7 +79,7 @@ function SourceDetail({ source }: { source: NewsSource }) {
       confirmLabel: t('newsSources.detail.remove'),
       danger: true,
       async onConfirm() {
-        await api.delete(sourcePath(id));
+        await call(newsSourceRoutes.remove, { params: { id } });
         refreshSourceList();
         navigation.goBack();
         toast.success(t('newsSources.detail.removed', { name }));

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { NewsSource } from '@investor-network/contract/news';
+import { newsSourceRoutes, type NewsSource } from '@investor-network/contract/news';
 import { SampleMarker } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { Header } from '@/components/Header';
@@ -13,7 +13,7 @@ import { Screen } from '@/components/Screen';
 import { EmptyState } from '@/components/states';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { usePagedQuery } from '@/hooks/use-paged-query';
+import { usePagedRoute } from '@/hooks/use-paged-query';
 import { OpmlImportButton } from './OpmlImportButton';
 import { SOURCE_LIST_KEY } from './queries';
 import { SourceHealth } from './SourceHealth';
@@ -46,11 +46,7 @@ export function SourcesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [show, setShow] = useState<'all' | 'failing'>('all');
-  const list = usePagedQuery<NewsSource>({
-    queryKey: SOURCE_LIST_KEY,
-    path: '/news-sources',
-    params: { show },
-  });
+  const list = usePagedRoute(newsSourceRoutes.list, { queryKey: SOURCE_LIST_KEY, query: { show } });
   return (
     <Screen
       header={<Header title={t('newsSources.title')} />}

@@ -7,6 +7,9 @@ declare module '@/navigation/routes' {
     NewNewsSource: undefined;
     NewsSource: { id: string };
     EditNewsSource: { id: string };
+    CorrectTags: { id: string };
+    CorrectEvent: { id: string };
+    SplitStory: { id: string };
   }
 }
 
@@ -18,6 +21,9 @@ export const newsSources: Feature = {
     NewNewsSource: { component: lazy.screen('NewSourceScreen'), path: 'news-sources/new' },
     NewsSource: { component: lazy.screen('SourceScreen'), path: 'news-sources/:id' },
     EditNewsSource: { component: lazy.screen('EditSourceScreen'), path: 'news-sources/:id/edit' },
+    CorrectTags: { component: lazy.screen('CorrectTagsScreen'), path: 'news/:id/tags' },
+    SplitStory: { component: lazy.screen('SplitStoryScreen'), path: 'news/:id/split' },
+    CorrectEvent: { component: lazy.screen('CorrectEventScreen'), path: 'news/:id/event' },
   },
   slots: { moderatorTools: lazy.slot('SourcesTool') },
 };

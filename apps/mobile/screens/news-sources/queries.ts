@@ -1,15 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
-import type { NewsSource } from '@investor-network/contract/news';
-import { api } from '@/services/api';
+import { newsSourceRoutes, type NewsSource } from '@investor-network/contract/news';
+import { call } from '@/services/api';
 import { queryClient } from '@/services/query-client';
 
 export const SOURCE_LIST_KEY = ['news-sources', 'list'];
 const sourceKey = (id: string) => ['news-sources', id];
 
-export const sourcePath = (id: string) => `/news-sources/${encodeURIComponent(id)}`;
+/** The server may wait up to 50 seconds for a publisher. */
+export const PUBLISHER_TIMEOUT = 60_000;
 
 export function useSource(id: string) {
-  return useQuery({ queryKey: sourceKey(id), queryFn: () => api.get<NewsSource>(sourcePath(id)) });
+  return useQuery({ queryKey: sourceKey(id), queryFn: ({ signal }) => call(newsSourceRoutes.read, { params: { id }, signal }) });
 }
 
 export function refreshSourceList() {

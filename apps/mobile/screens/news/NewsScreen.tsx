@@ -17,7 +17,7 @@ import { useMe } from '@/context/me';
 import type { ScreenProps } from '@/navigation/routes';
 import { muteMenuItem, unmute } from '@/screens/feed/mutes';
 import { SaveButton } from '@/screens/feed/ReactionButtons';
-import { openCorrectTags } from '@/screens/news-sources/CorrectTagsSheet';
+import { correctionMenuItems } from '@/screens/news-sources/corrections/menu';
 import { longAge } from '@/services/dates';
 import { openExternalLink } from '@/services/links';
 import { discuss, shareMenuItem } from './actions';
@@ -25,18 +25,14 @@ import { EventFigures } from './EventFigures';
 import { EarlierStories, LiveProjects, OtherReports } from './Related';
 import { StoryImage } from './StoryImage';
 import { StoryTags } from './StoryTags';
-import { showCorrectedTags, useStory, type Story } from './use-story';
+import { useStory, type Story } from './use-story';
 
 function StoryActions({ story }: { story: Story }) {
   const { isModerator } = useMe();
   const items = [
     shareMenuItem(story),
     !story.isSourceMuted && muteMenuItem(story.source),
-    isModerator && {
-      label: t('newsSources.tags.correct'),
-      icon: 'edit' as const,
-      onPress: () => openCorrectTags(story, showCorrectedTags),
-    },
+    ...(isModerator ? correctionMenuItems(story) : []),
   ];
   return (
     <>

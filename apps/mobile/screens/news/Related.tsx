@@ -14,6 +14,7 @@ import { CompactRow } from '@/screens/feed/CompactRow';
 import { listTags, tagLabel, type TagLists } from '@/screens/feed/facets';
 import { FEED_LISTS_KEY } from '@/screens/feed/keys';
 import { call } from '@/services/api';
+import { shortAge } from '@/services/dates';
 import { openExternalLink } from '@/services/links';
 import type { Story } from './use-story';
 
@@ -35,15 +36,16 @@ function Section({ title, children }: { title: string; children: ReactNode }) {
 const rowsFor = (items: FeedItem[]) =>
   items.slice(0, SHOWN).map((item) => <CompactItemRow key={item.id} item={item} />);
 
+/** A copy that an earlier version saved on the device has no dates. */
 export function OtherReports({ story: { otherSources } }: { story: Story }) {
   if (otherSources.length === 0) return null;
   return (
     <Section title={t('news.otherSources')}>
-      {otherSources.map(({ source, headline, url }) => (
+      {otherSources.map(({ source, headline, url, publishedAt }) => (
         <CompactRow
           key={`${source.id} ${url}`}
           title={headline}
-          details={[source.name]}
+          details={[source.name, publishedAt && shortAge(publishedAt)]}
           icon="open-in-new"
           onOpen={() => openExternalLink(url)}
         />
