@@ -11,7 +11,7 @@ const room = useNewsroom();
 const { api, polled, feed, headlines, hoursAgo, story, notices } = room;
 
 const ROUND = [
-  'Quillory raises Series B for gold savings',
+  'Quillory raises Series B to expand',
   'Savings app Quillory bags Rs 200 crore',
   'Bengaluru fintech Quillory secures Rs 200 crore in Series B round led by Arden',
 ];
@@ -89,7 +89,7 @@ describe('reworded reports', () => {
       return path;
     });
     const lines = (await api.command('news', 'preview', ...files)).stdout.split('\n').map((line) => JSON.parse(line));
-    const previewed = [...Map.groupBy(lines, (line) => line.story).values()].map((all) => all.map(({ url }) => url));
+    const previewed = [...new Set(lines.map((line) => line.story))].map((id) => lines.filter((line) => line.story === id).map(({ url }) => url));
 
     for (const items of feeds) await polled(items);
     const stories = await Promise.all((await feed()).map(({ id }) => story(id)));
