@@ -4,7 +4,7 @@ import { inSlices } from '../../common/in-slices';
 import { defineJob } from '../../common/jobs/definitions';
 import { Jobs } from '../../common/jobs/jobs';
 import { Database } from '../../database/database';
-import { TAGGER_VERSION } from '../../tagging/tag-text';
+import { TAGGER_VERSION } from '../../facts/version';
 import type { Entry } from '../reading/read-feed';
 import { assess, type Curation, type StoredFacts, type StoredTagging } from './assess';
 import { SourceWalker, type SourceWalk, type WalkedReport } from './source-walker';
