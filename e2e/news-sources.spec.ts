@@ -18,9 +18,14 @@ test('a moderator previews, adds, polls, pauses, imports and removes sources', a
 }) => {
   const publishers = await startSourceServer();
   const headline = 'Norvik raises €40 million for a wind farm in Germany';
-  const items = [headline, 'A lemon cake recipe for the weekend'].map((title, n) => ({ title, link: `/${n}` }));
+  const items = [headline, 'A lemon cake recipe for the weekend'].map((title, n) => ({
+    title,
+    link: `/${n}`,
+  }));
   const feed = publishers.serve(items);
-  const site = publishers.serve(`<html><link rel="alternate" type="application/rss+xml" href="${feed.url}"></html>`);
+  const site = publishers.serve(
+    `<html><link rel="alternate" type="application/rss+xml" href="${feed.url}"></html>`,
+  );
   const press = (name) => page.getByRole('button', { name, exact: true }).click();
   const sourceRow = page.getByRole('button', { name: /^Grid Wire/ });
   const moderator = await newMember({ isModerator: true });
@@ -37,7 +42,6 @@ test('a moderator previews, adds, polls, pauses, imports and removes sources', a
   await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Wire');
   await expect(page.getByText('1 of 2 would be kept as business news')).toBeVisible();
   await expect(page.getByText(headline)).toBeVisible();
-  await page.screenshot({ path: '/tmp/news-shots/preview.png' });
   await page.getByRole('textbox', { name: 'Name' }).fill('Grid Wire');
   await chooseTag(page, 'Industries', 'Wind');
   await expectAccessible(page);
@@ -70,7 +74,12 @@ test('a moderator previews, adds, polls, pauses, imports and removes sources', a
   await expect(page.getByRole('button', { name: /^Port News/ })).toHaveCount(0);
 });
 
-test('a moderator corrects a story’s tags and event, and splits it', async ({ page, server, newMember, openAs }) => {
+test('a moderator corrects a story’s tags and event, and splits it', async ({
+  page,
+  server,
+  newMember,
+  openAs,
+}) => {
   const reworded = 'Savings app Quillory secures $20M';
   await importNews(server, 'Ledger Daily', ['Quillory raises $20 million for gold savings in India']);
   await importNews(server, 'Seed Wire', [reworded]);
@@ -83,12 +92,10 @@ test('a moderator corrects a story’s tags and event, and splits it', async ({ 
   }
   await openAs(moderator, `/news/${(await rows())[0].id}`);
   await expect(page.getByRole('link', { name: reworded })).toContainText('Seed Wire');
-  await page.screenshot({ path: '/tmp/news-shots/story.png' });
 
   await choose('Correct tags');
   await chooseTag(page, 'Regions', 'Singapore');
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/news-shots/tags.png' });
   await press('Save');
   await expect(page.getByRole('button', { name: /Singapore/ })).toBeVisible();
 
@@ -100,10 +107,11 @@ test('a moderator corrects a story’s tags and event, and splits it', async ({ 
   await amount.fill('2.5m');
   await page.getByRole('radio', { name: 'Series A' }).click();
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/news-shots/event.png' });
   await press('Save');
   await expect(page.getByText('$2.5M', { exact: true })).toBeVisible();
-  expect(await rows()).toMatchObject([{ countries: ['IN', 'SG'], event: { amount: 2.5e6, round: 'series-a' } }]);
+  expect(await rows()).toMatchObject([
+    { countries: ['IN', 'SG'], event: { amount: 2.5e6, round: 'series-a' } },
+  ]);
 
   await choose('Correct event');
   await page.getByRole('radio', { name: 'No event' }).click();
@@ -114,7 +122,6 @@ test('a moderator corrects a story’s tags and event, and splits it', async ({ 
   await choose('Split story');
   await page.getByRole('checkbox', { name: reworded }).click();
   await expectAccessible(page);
-  await page.screenshot({ path: '/tmp/news-shots/split.png' });
   await press('Split story');
   await expect(page.getByText('Story split')).toBeVisible();
   await expect(page.getByText('Also reported')).toHaveCount(0);

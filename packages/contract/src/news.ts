@@ -5,7 +5,15 @@ import { blankable, choices, idSchema, instantSchema, lineOfText } from './field
 import { pageOf, pageQuerySchema } from './paging';
 import { route } from './route';
 import { MAX_TAGS_PER_FACET, tagReasonSchema } from './tagging';
-import { countrySchema, fineTagsSchema, industrySchema, oneOf, regionSchema, sectorSchema, topicSchema } from './vocabulary';
+import {
+  countrySchema,
+  fineTagsSchema,
+  industrySchema,
+  oneOf,
+  regionSchema,
+  sectorSchema,
+  topicSchema,
+} from './vocabulary';
 
 export const NEWS_LIMITS = {
   sourceName: { min: 2, max: 80 },

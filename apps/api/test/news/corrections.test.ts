@@ -89,9 +89,9 @@ it('keeps the id with the first report, whichever side is chosen', async () => {
   await polled([item(RAISES)]);
   await polled([item(REWORDED)]);
   const [{ id }] = await feed();
-  const reportIds = (await api.sql('SELECT id FROM news_reports WHERE story_id = $1 ORDER BY position', [id])).map(
-    (report) => report.id,
-  );
+  const reportIds = (
+    await api.sql('SELECT id FROM news_reports WHERE story_id = $1 ORDER BY position', [id])
+  ).map((report) => report.id);
   await room.moderator.post(`/news/${id}/split`, { reportIds }).expect(400);
   await room.moderator.post(`/news/${id}/split`, { reportIds: [reportIds[0]] }).expect(200);
   expect(await story(id)).toMatchObject({ headline: RAISES, otherSources: [] });

@@ -36,7 +36,9 @@ describe('reworded reports', () => {
     const event = { type: 'funding', company: 'Quillory', amount: 2e9, currency: 'INR', round: 'series-b' };
     const rows = await feed('scope=following', member);
     expect(rows).toMatchObject([{ headline: ROUND[0], alsoInCount: 2, event }]);
-    expect(await notices(member)).toMatchObject([{ title: 'News about Quillory', path: `/news/${rows[0].id}` }]);
+    expect(await notices(member)).toMatchObject([
+      { title: 'News about Quillory', path: `/news/${rows[0].id}` },
+    ]);
     expect(await story(rows[0].id, member)).toMatchObject({
       event,
       companies: expect.arrayContaining([{ name: 'Quillory', mention: 'Quillory', key: 'quillory' }]),
@@ -55,12 +57,23 @@ describe('reworded reports', () => {
     await (await wire('First')).poll([item(ROUND[0], { pubDate: hoursAgo(9) })]);
     const { items, marker } = (await member.get('/feed').expect(200)).body;
     const [{ id, publishedAt }] = items;
-    const queries = ['country=IN', 'country=SG', 'sector=fintech', 'q=Bengaluru', 'q=savers', 'scope=following'];
+    const queries = [
+      'country=IN',
+      'country=SG',
+      'sector=fintech',
+      'q=Bengaluru',
+      'q=savers',
+      'scope=following',
+    ];
     for (const query of queries) expect(await feed(query, member), query).toEqual([]);
 
     const second = await polled([], { name: 'Second', hints });
-    await second.poll([item(ROUND[2]), item('Quillory raises Series B', { description: 'It has many savers.' })]);
-    for (const query of queries) expect(await feed(query, member), query).toMatchObject([{ id, publishedAt }]);
+    await second.poll([
+      item(ROUND[2]),
+      item('Quillory raises Series B', { description: 'It has many savers.' }),
+    ]);
+    for (const query of queries)
+      expect(await feed(query, member), query).toMatchObject([{ id, publishedAt }]);
     expect((await member.get(`/feed/new?since=${marker}`).expect(200)).body.count).toBe(0);
     expect(await notices(member)).toHaveLength(1);
     expect((await story(id)).otherSources).toHaveLength(2);
@@ -88,8 +101,12 @@ describe('reworded reports', () => {
       writeFileSync(path, rss(items));
       return path;
     });
-    const lines = (await api.command('news', 'preview', ...files)).stdout.split('\n').map((line) => JSON.parse(line));
-    const previewed = [...new Set(lines.map((line) => line.story))].map((id) => lines.filter((line) => line.story === id).map(({ url }) => url));
+    const lines = (await api.command('news', 'preview', ...files)).stdout
+      .split('\n')
+      .map((line) => JSON.parse(line));
+    const previewed = [...new Set(lines.map((line) => line.story))].map((id) =>
+      lines.filter((line) => line.story === id).map(({ url }) => url),
+    );
 
     for (const items of feeds) await polled(items);
     const stories = await Promise.all((await feed()).map(({ id }) => story(id)));
@@ -99,7 +116,9 @@ describe('reworded reports', () => {
   });
 
   it('do not join a story whose storing was rolled back', async () => {
-    const failing = vi.spyOn(api.service(FeedIndex), 'put').mockRejectedValueOnce(new Error('The disk is full'));
+    const failing = vi
+      .spyOn(api.service(FeedIndex), 'put')
+      .mockRejectedValueOnce(new Error('The disk is full'));
     expect(await (await room.addSource([item(ROUND[1])])).poll()).toMatchObject({ health: 'failing' });
     failing.mockRestore();
     await polled([item(ROUND[2])]);

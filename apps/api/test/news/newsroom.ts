@@ -4,7 +4,11 @@ import { StoryStore } from '../../src/news/stories/story-store';
 import { useTestApi } from '../support/test-api';
 import { LOOPBACK_ONLY, startSourceServer } from './source-server';
 
-export const item = (title, fields = {}) => ({ title, link: `https://wire.example/${randomUUID()}`, ...fields });
+export const item = (title, fields = {}) => ({
+  title,
+  link: `https://wire.example/${randomUUID()}`,
+  ...fields,
+});
 
 /** An API with a moderator and publishers on loopback. Each test starts without sources or news. */
 export function useNewsroom(settings = {}) {

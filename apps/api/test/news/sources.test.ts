@@ -39,8 +39,12 @@ it('has sample news for every tag, labelled and never polled', async () => {
 it('has sample rounds, acquisitions and reworded reports on the first page', async () => {
   const read = async (query) => (await moderator.get(`/feed?kind=news&${query}`).expect(200)).body.items;
   const newest = await read('limit=10');
-  expect(newest.filter(({ alsoInCount }) => alsoInCount > 0).map(({ alsoInCount }) => alsoInCount)).toEqual([2, 2, 1, 1, 1]);
-  expect(new Set(newest.flatMap(({ event }) => event?.type ?? []))).toEqual(new Set(['funding', 'acquisition']));
+  expect(newest.filter(({ alsoInCount }) => alsoInCount > 0).map(({ alsoInCount }) => alsoInCount)).toEqual([
+    2, 2, 1, 1, 1,
+  ]);
+  expect(new Set(newest.flatMap(({ event }) => event?.type ?? []))).toEqual(
+    new Set(['funding', 'acquisition']),
+  );
   for (const round of ['pre-seed', 'seed', 'series-a', 'series-b', 'series-c'])
     expect(await read(`round=${round}`), round).not.toEqual([]);
   expect((await read('sector=fintech&country=IN')).length).toBeGreaterThanOrEqual(4);

@@ -209,9 +209,15 @@ describe('tags and curation', () => {
 
   it('leaves out what is not business although the source has a hint', async () => {
     const deal = 'Studio owner Lumen Pictures to buy Pantalla Sur for $300 million';
-    const gossip = ['Actress stuns on the red carpet at premiere', 'Season finale recap: who survived the wedding?'];
+    const gossip = [
+      'Actress stuns on the red carpet at premiere',
+      'Season finale recap: who survived the wedding?',
+    ];
     const hints = { industries: [], sectors: ['film-tv'], regions: [], topics: [] };
-    await polled([deal, ...gossip].map((title) => item(title)), { isMixed: true, hints });
+    await polled(
+      [deal, ...gossip].map((title) => item(title)),
+      { isMixed: true, hints },
+    );
     expect(await headlines()).toEqual([deal]);
   });
 
@@ -221,13 +227,19 @@ describe('tags and curation', () => {
     const whole = { ...hints, industries: ['financial-services'], regions: ['asia-pacific'] };
     expect((await source.health()).hints).toEqual(whole);
     expect(await feed('sector=fintech&country=IN')).toMatchObject([whole]);
-    const refused = await room.moderator.patch(source.path, { hints: { ...hints, countries: ['XX'] } }).expect(400);
+    const refused = await room.moderator
+      .patch(source.path, { hints: { ...hints, countries: ['XX'] } })
+      .expect(400);
     expect(refused.body.message).toContain('"XX"');
   });
 
   it('applies new hints to all of a large source’s news, over several jobs', async () => {
-    const source = await polled([...Array(430).keys()].map((n) => item(`Notice ${n + 2}`)));
-    await room.moderator.patch(source.path, { hints: { industries: ['education'], regions: [], topics: [] } });
+    const source = await polled(
+      [...Array(430).keys()].map((n) => item(`Notice ${n}`, { pubDate: hoursAgo(n * 24) })),
+    );
+    await room.moderator.patch(source.path, {
+      hints: { industries: ['education'], regions: [], topics: [] },
+    });
     await api.settle();
     expect(await readAll(room.moderator, '/feed?industry=education', 50)).toHaveLength(430);
   });

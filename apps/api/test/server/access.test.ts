@@ -40,7 +40,8 @@ const OPEN_TO_STRANGERS = [
 ];
 /** These want a signature or a token of their own. */
 const FOR_OTHER_SERVERS = /\/inbox$|^GET \/metrics$|\/_matrix\/|\/unsubscribe$/;
-const FOR_MODERATORS = /^\w+ \/(moderation|blocked-servers|news-sources|ads\/)|^POST \/ads$|^(PUT|POST) \/news\//;
+const FOR_MODERATORS =
+  /^\w+ \/(moderation|blocked-servers|news-sources|ads\/)|^POST \/ads$|^(PUT|POST) \/news\//;
 
 /** A body that passes validation, so that the request gets as far as asking whose the thing is. */
 const BODIES = {

@@ -55,9 +55,11 @@ function SourceForm({ source }: { source?: NewsSource }) {
       form.setValue('url', feedUrl, { shouldDirty: true });
       form.clearErrors('url');
       if (form.getValues('name').trim() === '') form.setValue('name', name, { shouldValidate: name !== '' });
-      if (listedAs && feedUrl !== source?.url) refuseAddress(t('newsSources.preview.listed', { name: listedAs }));
+      if (listedAs && feedUrl !== source?.url)
+        refuseAddress(t('newsSources.preview.listed', { name: listedAs }));
     },
-    onError: (failure) => refuseAddress((failure instanceof ApiError && failure.fields.url) || failure.message),
+    onError: (failure) =>
+      refuseAddress((failure instanceof ApiError && failure.fields.url) || failure.message),
   });
   const previewed = preview.data?.url === url ? preview.data : undefined;
   const needsPreview = hasAddress && url !== source?.url && !previewed;

@@ -10,7 +10,10 @@ const sourceKey = (id: string) => ['news-sources', id];
 export const PUBLISHER_TIMEOUT = 60_000;
 
 export function useSource(id: string) {
-  return useQuery({ queryKey: sourceKey(id), queryFn: ({ signal }) => call(newsSourceRoutes.read, { params: { id }, signal }) });
+  return useQuery({
+    queryKey: sourceKey(id),
+    queryFn: ({ signal }) => call(newsSourceRoutes.read, { params: { id }, signal }),
+  });
 }
 
 export function refreshSourceList() {

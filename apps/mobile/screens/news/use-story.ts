@@ -30,7 +30,8 @@ export function useStory(id = '') {
 
 /** Shows the answer to a moderator's correction in the story and in its rows. */
 export function showCorrected(story: Story) {
-  const { id, industries, sectors, regions, countries, topics, companies, event, source, otherSources } = story;
+  const { id, industries, sectors, regions, countries, topics, companies, event, source, otherSources } =
+    story;
   const sources = new Set([source.id, ...otherSources.map((report) => report.source.id)]);
   const alsoInCount = sources.size - 1;
   patchCached(id, { industries, sectors, regions, countries, topics, companies, event, alsoInCount });

@@ -113,7 +113,11 @@ export class FeedFetcher {
         responseType: 'arraybuffer',
         validateStatus: null,
         headers: {
-Accept: ACCEPT, 'User-Agent': this.userAgent, 'If-None-Match': known?.etag, 'If-Modified-Since': known?.lastModified },
+          Accept: ACCEPT,
+          'User-Agent': this.userAgent,
+          'If-None-Match': known?.etag,
+          'If-Modified-Since': known?.lastModified,
+        },
       });
       const { status } = response;
       const target = header(response, 'location');

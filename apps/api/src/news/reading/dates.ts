@@ -74,10 +74,14 @@ function midnightOf({ year = '', month = '', day }: Partial<Record<string, strin
 /** In 01/02/2026 either figure may be the month. It is read when only one order gives a day, or the named weekday. */
 function readSlashedDay(text: string): number | null {
   const [, first, second, year] = SLASHED_DAY.exec(text) ?? [];
-  const orders = [midnightOf({ year, month: first, day: second }), midnightOf({ year, month: second, day: first })];
+  const orders = [
+    midnightOf({ year, month: first, day: second }),
+    midnightOf({ year, month: second, day: first }),
+  ];
   const days = [...new Set(orders)].filter((day) => day !== null);
   const weekday = WEEKDAYS.findIndex((name) => text.startsWith(name));
-  const [day = null, other] = days.length > 1 ? days.filter((one) => new Date(one).getUTCDay() === weekday) : days;
+  const [day = null, other] =
+    days.length > 1 ? days.filter((one) => new Date(one).getUTCDay() === weekday) : days;
   return other === undefined ? day : null;
 }
 

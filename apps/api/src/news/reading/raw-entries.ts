@@ -108,7 +108,12 @@ export function rawFeed({ format, feed }: AnyFeed): RawFeed {
   switch (format) {
     case 'rss':
     case 'rdf':
-      return { title: feed.title, base: feed.xml?.base, locations: [feed.link], entries: (feed.items ?? []).map(fromRss) };
+      return {
+        title: feed.title,
+        base: feed.xml?.base,
+        locations: [feed.link],
+        entries: (feed.items ?? []).map(fromRss),
+      };
     case 'atom':
       return {
         title: feed.title?.value,
@@ -117,6 +122,10 @@ export function rawFeed({ format, feed }: AnyFeed): RawFeed {
         entries: (feed.entries ?? []).map(fromAtom),
       };
     case 'json':
-      return { title: feed.title, locations: [feed.home_page_url, feed.feed_url], entries: (feed.items ?? []).map(fromJson) };
+      return {
+        title: feed.title,
+        locations: [feed.home_page_url, feed.feed_url],
+        entries: (feed.items ?? []).map(fromJson),
+      };
   }
 }

@@ -8,7 +8,8 @@ import { WebPage } from '../reading/web-page';
 import { assess, NO_HINTS } from '../stories/assess';
 import { Sources } from './sources';
 
-const NO_FEED_ON_PAGE = 'This page advertises no feed. Look for an RSS link on the site, and enter its address';
+const NO_FEED_ON_PAGE =
+  'This page advertises no feed. Look for an RSS link on the site, and enter its address';
 
 /** What a source would bring, before a moderator adds it. */
 @Injectable()

@@ -80,7 +80,12 @@ export class RecentStories {
 
   private async loaded(): Promise<Memory> {
     const trimmedAt = this.clock.now().getTime();
-    const memory = { matcher: new StoryMatcher(), seenAt: new Map<string, number>(), trimmedAt, lastChange: 0 };
+    const memory = {
+      matcher: new StoryMatcher(),
+      seenAt: new Map<string, number>(),
+      trimmedAt,
+      lastChange: 0,
+    };
     await this.read(memory, null);
     return memory;
   }

@@ -51,7 +51,11 @@ export class ReportRecords {
     );
   }
 
-  async save(sourceId: string, { newStories, reports, stillListed }: ReadingToSave, now: Date): Promise<void> {
+  async save(
+    sourceId: string,
+    { newStories, reports, stillListed }: ReadingToSave,
+    now: Date,
+  ): Promise<void> {
     await this.database.rows(
       `WITH listed AS (UPDATE news_reports SET pruned_listed_at = $2 WHERE id = ANY($3))
        UPDATE news_sources SET read_at = $2 WHERE id = $1`,
@@ -91,7 +95,9 @@ export class ReportRecords {
     const guidKeys = reports.flatMap(({ arrival: { guid } }) => (guid ? guidKey(sourceId, guid) : []));
     if (guidKeys.length > 0)
       await this.database.rows('DELETE FROM news_report_keys WHERE key = ANY($1)', [guidKeys]);
-    const keys = reports.flatMap(({ id, arrival }) => lookupKeys(sourceId, arrival).map((key) => ({ key, id })));
+    const keys = reports.flatMap(({ id, arrival }) =>
+      lookupKeys(sourceId, arrival).map((key) => ({ key, id })),
+    );
     await this.database.rows(
       'INSERT INTO news_report_keys SELECT * FROM unnest($1::bigint[], $2::uuid[]) ON CONFLICT DO NOTHING',
       [keys.map(({ key }) => key), keys.map(({ id }) => id)],

@@ -9,6 +9,10 @@ export function correctionMenuItems({ id, otherSources }: NewsDetail): (MenuItem
   return [
     { label: t('newsSources.tags.correct'), icon: 'label-outline', onPress: open('tags') },
     { label: t('newsSources.event.correct'), icon: 'edit', onPress: open('event') },
-    otherSources.length > 0 && { label: t('newsSources.split.title'), icon: 'call-split', onPress: open('split') },
+    otherSources.length > 0 && {
+      label: t('newsSources.split.title'),
+      icon: 'call-split',
+      onPress: open('split'),
+    },
   ];
 }
