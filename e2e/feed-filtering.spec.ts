@@ -182,7 +182,7 @@ test('a view counts what is new, alerts to a project, and can be changed and del
   await button(page, 'Views, 1 new').click();
   await expectAccessible(page);
   await button(page, /^Clean heat.*1 new/).click();
-  await expectRows(page, 'MVP · Seeks investor · €750K');
+  await expectRows(page, '€750K · MVP');
 
   await button(page, 'Views: Clean heat').click();
   await button(page, 'Edit Clean heat').click();

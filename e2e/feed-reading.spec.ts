@@ -33,7 +33,7 @@ test('new items wait behind the pill, late ones too, and a line marks where the 
   await expect(rowOf(page, 'Solar farm 1 lifts')).toBeVisible();
   await scrollList(page, 500);
   const reading = rowOf(page, 'Solar farm 6 lifts');
-  const place = await topOf(reading);
+  const top = await topOf(reading);
 
   await importNews(server, 'Grid Letter', [
     { headline: 'Wind turbine maker raises funding', minutesAgo: 0 },
@@ -41,7 +41,7 @@ test('new items wait behind the pill, late ones too, and a line marks where the 
     { headline: 'Hotel chain raises funding', minutesAgo: 0 },
   ]);
   await expect(button(page, '2 new')).toBeVisible();
-  expect(await topOf(reading)).toBe(place);
+  expect(await topOf(reading)).toBe(top);
   await expect(rowOf(page, 'Wind turbine')).toHaveCount(0);
 
   await button(page, '2 new').click();
@@ -54,7 +54,7 @@ test('new items wait behind the pill, late ones too, and a line marks where the 
   expect(tops).toEqual(tops.toSorted((a, b) => a - b));
   await expectAccessible(page);
 
-  // The late story keeps its place by date, and the line leads to it.
+  // The late story stays where its date puts it, and the line leads to it.
   await expect(rowOf(page, 'Gas pipeline')).toHaveCount(0);
   await button(page, /^Show all 2 new/).click();
   await expect(rowOf(page, 'Gas pipeline')).toBeInViewport();
@@ -105,7 +105,7 @@ test('blocking and posting change the open list in place, and let in nothing tha
   await expect(rowOf(page, 'Dairy farm')).toHaveCount(0);
 
   const reading = rowOf(page, 'Wheat farmer 30 lifts');
-  // A recycled row has its new text a moment before its new place.
+  // A recycled row has its new text a moment before its new position.
   await expect(async () => {
     await scrollUntil(page, 'Wheat farmer 30 lifts', 500);
     await reading.evaluate((row) => row.scrollIntoView({ block: 'center' }), undefined, { timeout: 1000 });
@@ -156,7 +156,7 @@ test('an old copy that the member has started to read is not replaced', async ({
   await expect(page.getByText('You are offline')).toBeHidden();
 });
 
-test('a story opens with its reasons and sources, and the list keeps its place', async ({
+test('a story opens with its reasons and sources, and the list keeps its position', async ({
   page,
   context,
   server,
@@ -175,7 +175,7 @@ test('a story opens with its reasons and sources, and the list keeps its place',
   const row = rowOf(page, headline);
   await row.scrollIntoViewIfNeeded();
   await expect(row).toContainText('also in 1 source');
-  const place = await topOf(row);
+  const top = await topOf(row);
 
   await row.getByRole('link').click();
   await expect(page.getByRole('heading', { name: headline })).toBeVisible();
@@ -206,7 +206,7 @@ test('a story opens with its reasons and sources, and the list keeps its place',
   await page.goBack();
   await button(page, 'Back').click();
   await expect(button(row, 'Remove from saved')).toBeVisible();
-  expect(await topOf(row)).toBe(place);
+  expect(await topOf(row)).toBe(top);
 });
 
 test('a muted source leaves the feed but not Saved, and comes back from the settings', async ({

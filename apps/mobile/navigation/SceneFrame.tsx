@@ -8,7 +8,7 @@ const COVERED = Platform.select<ViewStyle>({ web: { visibility: 'hidden' } });
 
 /**
  * On the web, a covered screen keeps its layout and is only made invisible. Under `display: none`
- * FlashList measures every row as empty, mounts them all and loses its place.
+ * FlashList measures every row as empty, mounts them all and loses its position.
  */
 function SceneFrame({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();

@@ -65,9 +65,14 @@ export function formatAmount(amount: number, currency: string): string {
   return withCurrency(grouped(amount), currency);
 }
 
-/** `€750K`, to three significant digits. Hermes on iOS has no compact notation. */
+const [LAKH, CRORE] = [10 ** 5, 10 ** 7];
+
+/** `€750K` or `₹200 crore`, to three significant digits. Hermes on iOS has no compact notation. */
 export function formatCompactAmount(amount: number, currency: string): string {
   const rounded = Number(amount.toPrecision(3));
+  if (currency === 'INR' && rounded >= LAKH) {
+    return withCurrency(rounded < CRORE ? `${rounded / LAKH} lakh` : `${rounded / CRORE} crore`, currency);
+  }
   const thousands = Math.floor((String(rounded).length - 1) / 3);
   return withCurrency(`${rounded / 1000 ** thousands}${' KMBT'.charAt(thousands).trim()}`, currency);
 }

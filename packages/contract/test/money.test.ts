@@ -104,6 +104,8 @@ describe('showing an amount', () => {
     [999_999, 'USD', '$999,999', '$1M'],
     [1_250_000, 'CHF', 'CHF\u00a01,250,000', 'CHF\u00a01.25M'],
     [950, 'GBP', '£950', '£950'],
+    [2_500_000, 'INR', '₹2,500,000', '₹25 lakh'],
+    [2_000_000_000, 'INR', '₹2,000,000,000', '₹200 crore'],
   ])('shows %i %s', (amount, currency, full, compact) => {
     expect([formatAmount(amount, currency), formatCompactAmount(amount, currency)]).toEqual([full, compact]);
   });

@@ -13,6 +13,7 @@ import { openPath } from '@/navigation/open';
 import { openStoryMenu } from '@/screens/news/actions';
 import { authorName } from '@/screens/posts/Author';
 import { openPostMenu } from '@/screens/posts/menus';
+import { usePrefetchWholePost } from '@/screens/posts/queries';
 import { timeLeft } from '@/screens/projects/ProjectRow';
 import { shortAge } from '@/services/dates';
 import { CompactRow } from './CompactRow';
@@ -71,6 +72,7 @@ function wordingOf(item: FeedItem) {
 /** Any item of the feed as a compact row. A long press opens its menu. */
 export const CompactItemRow = memo(function CompactItemRow({ item }: { item: FeedItem }) {
   const me = useMe();
+  usePrefetchWholePost(item);
   const { title, lead = [], details } = wordingOf(item);
   function openMenu() {
     if (item.kind === 'news') openStoryMenu(item);

@@ -39,7 +39,7 @@ export function usePost(id: string) {
 }
 
 /** Fetches the rest of a long post whose row is shown, so that it can be read offline. Posts are never edited. */
-export function usePrefetchWholePost({ id, isExcerpt }: FeedPost) {
+export function usePrefetchWholePost({ id, isExcerpt }: { id: string; isExcerpt?: boolean }) {
   useEffect(() => {
     if (isExcerpt) void queryClient.prefetchQuery({ ...postQuery(id), staleTime: DAY });
   }, [id, isExcerpt]);

@@ -2,7 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { COUNTED_DAYS, FACETS, NO_FILTER, type Facet } from '@investor-network/contract/feed-filter';
+import {
+  COUNTED_DAYS,
+  FACETS,
+  NO_FILTER,
+  type Facet,
+  type FeedFilter,
+} from '@investor-network/contract/feed-filter';
 import { space } from '@investor-network/design-tokens';
 import { ActionPair } from '@/components/ActionPair';
 import { ErrorBanner } from '@/components/Banner';
@@ -47,6 +53,12 @@ export function FilterScreen({ route: { params = {} } }: ScreenProps<'FeedFilter
     facetToShow.current = undefined;
     scroller.current?.scrollTo({ y: nativeEvent.layout.y, animated: false });
   };
+
+  function choose(next: FeedFilter) {
+    // Funding opens its rounds beneath the topics, where they would be out of sight.
+    if (next.topics.includes('funding') && !chosen.topics.includes('funding')) facetToShow.current = 'topics';
+    setChosen(next);
+  }
 
   function show() {
     const asSaved = view && selectionOf({ page: view.id, filter: NO_FILTER }, [view]);
@@ -104,7 +116,7 @@ export function FilterScreen({ route: { params = {} } }: ScreenProps<'FeedFilter
         )}
         {FACETS.map((facet) => (
           <View key={facet} onLayout={(event) => showIfAsked(facet, event)}>
-            <FacetChoices facet={facet} filter={chosen} onChange={setChosen} counts={counts} typed={typed} />
+            <FacetChoices facet={facet} filter={chosen} onChange={choose} counts={counts} typed={typed} />
           </View>
         ))}
         {typed.trim() !== '' && <CompanySearch typed={typed} />}
