@@ -70,7 +70,7 @@ test('compact rows fit eight on a phone, and are remembered', async ({ page, ser
   await expectRows(page, 'Wheat farmer 2 lifts');
 });
 
-test('a member follows an unlisted company, and three reports of its round give one notice and one row', async ({
+test('a member follows an unlisted company, and three reports of its round give one notice, one row and the same in her brief', async ({
   page,
   server,
   newMember,
@@ -134,4 +134,10 @@ test('a member follows an unlisted company, and three reports of its round give 
   await button(page, 'Follow Fjellkraft').click();
   await expect(button(page, 'Following Fjellkraft')).toBeVisible();
   expect((await member.api.get('/feed/follows')).items).toMatchObject([{ name: 'Fjellkraft', alert: true }]);
+
+  await page.goto('/app/feed');
+  await button(page, /^Your brief/).click();
+  await expect(page.getByRole('heading', { name: 'Companies you follow' })).toBeVisible();
+  await expect(rowOf(page, /Fjellkraft.*€20M Series A.*3 sources/)).toBeVisible();
+  await expect(rowOf(page, '€20M')).toHaveCount(1);
 });

@@ -6,6 +6,7 @@ import { AuthModule } from './auth/auth.module';
 import { BillingModule } from './billing/billing.module';
 import { GrantsModule } from './billing/grants/grants.module';
 import { StoreUpdatesModule } from './billing/stores/store-updates.module';
+import { BriefModule } from './brief/brief.module';
 import { CallsModule } from './calls/calls.module';
 import { ChatModule } from './chat/chat.module';
 import { DealsModule } from './deals/deals.module';
@@ -31,6 +32,7 @@ import { UploadsModule } from './uploads/uploads.module';
     AssistantModule,
     AuthModule,
     BillingModule,
+    BriefModule,
     CallsModule,
     ChatModule,
     DealsModule,

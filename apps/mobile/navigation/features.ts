@@ -3,6 +3,7 @@ import { ads } from '@/screens/ads/feature';
 import { assistant } from '@/screens/assistant/feature';
 import { auth } from '@/screens/auth/feature';
 import { billing } from '@/screens/billing/feature';
+import { brief } from '@/screens/brief/feature';
 import { calls } from '@/screens/calls/feature';
 import { chats } from '@/screens/chats/feature';
 import { deals } from '@/screens/deals/feature';
@@ -12,6 +13,7 @@ import { investors } from '@/screens/investors/feature';
 import { matches } from '@/screens/matches/feature';
 import { moderation } from '@/screens/moderation/feature';
 import { newsSources } from '@/screens/news-sources/feature';
+import { notices } from '@/screens/notices/feature';
 import { posts } from '@/screens/posts/feature';
 import { privacy } from '@/screens/privacy/feature';
 import { projects } from '@/screens/projects/feature';
@@ -21,6 +23,8 @@ import type { Feature } from './feature';
 export const FEATURES: Feature[] = [
   auth,
   account,
+  notices,
+  brief,
   feed,
   posts,
   projects,

@@ -20,8 +20,6 @@ export const criteriaSchema = z
     chequeMin: amountSchema.nullable().default(null),
     chequeMax: amountSchema.nullable().default(null),
     currency: currencySchema.default(DEFAULT_CURRENCY),
-    /** A notice for each new listing that fits. Without it they are only in the brief. */
-    wantsNotices: z.boolean('wantsNotices must be true or false').default(false),
   })
   .refine(({ chequeMin, chequeMax }) => !chequeMin || !chequeMax || chequeMin <= chequeMax, {
     path: ['chequeMax'],

@@ -11,6 +11,7 @@ export const noticeSchema = z.object({
     'reply',
     'alert',
     'listing',
+    'deck',
     'interest',
     'fit',
     'shortlist',

@@ -59,6 +59,6 @@ export class CallChanges implements OnModuleInit {
     await this.pushes.signalCall(stoppedRinging, { kind: 'ring-over', callId: call.id });
     const missed = movedTo('missed', 'busy');
     await this.chats.noteCall(call.roomId, { missed, joined: movedTo('joined') });
-    await this.pushes.alert(missed, { title: 'Missed call', path: chatPath(call.roomId) });
+    await this.pushes.alert(missed, 'call', { title: 'Missed call', path: chatPath(call.roomId) });
   }
 }

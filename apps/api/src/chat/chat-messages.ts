@@ -81,7 +81,7 @@ export class ChatMessages {
       [roomId, memberIds, readerIds, this.clock.now(), eventId],
     );
     await this.sockets.sendToMembers(memberIds, CHAT_EVENTS.message, { roomId } satisfies RoomNotice);
-    await this.pushes.alert(readerIds, { title: 'New message', path: chatPath(roomId) });
+    await this.pushes.alert(readerIds, 'message', { title: 'New message', path: chatPath(roomId) });
   }
 
   async setTyping({ memberId, userId }: AttachedDevice, { roomId, isTyping }: TypingChange): Promise<void> {

@@ -11,3 +11,13 @@ export const lockedItemSql = (itemId: string) =>
   `(SELECT id FROM feed_items WHERE id = ${itemId} FOR KEY SHARE)`;
 
 export const isInFeedSql = (itemId: string) => `EXISTS (SELECT FROM feed_items WHERE id = ${itemId})`;
+
+/** A member's follows as a JSON array of `name` and `keys`. */
+export const followsJsonSql = (memberId: string) =>
+  `to_json(ARRAY(SELECT json_build_object('name', name, 'keys', keys) FROM feed_follows
+    WHERE member_id = ${memberId} ORDER BY keys[1], id))`;
+
+/** A member's views as a JSON array of `name` and the stored `filter`, which `wholeFilter` completes. */
+export const viewsJsonSql = (memberId: string) =>
+  `to_json(ARRAY(SELECT json_build_object('name', name, 'filter', filter) FROM feed_views
+    WHERE member_id = ${memberId} ORDER BY position))`;

@@ -11,6 +11,9 @@ export const INDEX_VERSION = 1;
 /** No word begins with `@`. The database finds an item's companies by it. */
 export const nameTerm = (key: string) => `@${key}`;
 
+/** A story whose event is a funding round. The topic Funding is wider. */
+export const FUNDING_TERM = '#e.funding';
+
 /** The member who wrote or owns it. */
 export function memberIdOf(item: IndexItem): string | null {
   if (item.kind === 'news') return null;
@@ -45,6 +48,7 @@ export function indexRow(item: IndexItem, batchId: number, memberName = '') {
   const sources = item.kind === 'news' ? item.cards.map(({ source }) => source) : [];
   const terms = termsOf([item.text, memberName, ...sources.map(({ name }) => name)].join('\n'));
   for (const term of [...tagTermsOf(item), ...nameKeysOf(item).map(nameTerm)]) terms.set(term, []);
+  if (item.kind === 'news' && item.event?.type === 'funding') terms.set(FUNDING_TERM, []);
   return {
     id,
     kind,

@@ -40,7 +40,7 @@ export class Fits implements OnModuleInit {
 
   async criteriaOf(memberId: string): Promise<Criteria | null> {
     const found = await this.database.first<Criteria>(
-      `SELECT stages, cheque_min AS "chequeMin", cheque_max AS "chequeMax", currency, wants_notices AS "wantsNotices"
+      `SELECT stages, cheque_min AS "chequeMin", cheque_max AS "chequeMax", currency
        FROM investor_criteria WHERE member_id = $1`,
       [memberId],
     );
@@ -48,14 +48,14 @@ export class Fits implements OnModuleInit {
   }
 
   saveCriteria(memberId: string, criteria: Criteria): Promise<Criteria> {
-    const { stages, chequeMin, chequeMax, currency, wantsNotices } = criteria;
+    const { stages, chequeMin, chequeMax, currency } = criteria;
     return this.database.transaction(async () => {
       // A change to the profile rewrites the same rows, under this lock.
       await this.members.get(memberId, { lock: true });
       await this.database.rows(
-        `INSERT INTO investor_criteria VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT (member_id)
-         DO UPDATE SET stages = $2, cheque_min = $3, cheque_max = $4, currency = $5, wants_notices = $6`,
-        [memberId, stages, chequeMin, chequeMax, currency, wantsNotices],
+        `INSERT INTO investor_criteria VALUES ($1, $2, $3, $4, $5) ON CONFLICT (member_id)
+         DO UPDATE SET stages = $2, cheque_min = $3, cheque_max = $4, currency = $5`,
+        [memberId, stages, chequeMin, chequeMax, currency],
       );
       await this.database.rows('SELECT fit_refresh($1)', [[memberId]]);
       return criteria;

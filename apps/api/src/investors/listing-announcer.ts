@@ -6,6 +6,7 @@ import { Jobs } from '../common/jobs/jobs';
 import { Database } from '../database/database';
 import { SAVES_SQL } from '../feed/feed-sql';
 import { memberRowsSql } from '../members/member-sql';
+import { optInsSql } from '../notices/choice-sql';
 import { NoticesService, type NewNotice } from '../notices/notices.service';
 import { POST_CHANGED } from '../posts/post-events';
 import { projectUpdateRowsSql } from '../posts/post-sql';
@@ -33,7 +34,7 @@ const UPDATE_LENGTH = 200;
 /** Each gives the `member_id` of those to tell about the project `$1`. */
 const AUDIENCES = {
   fitting: `SELECT member_id FROM ${listingRowsSql} p JOIN fit_profiles terms ON ${fitsSql('terms', 'p')}
-    JOIN investor_criteria USING (member_id) WHERE p.id = $1 AND wants_notices`,
+    JOIN ${optInsSql('fit')} opt_in USING (member_id) WHERE p.id = $1`,
   shortlisting: `SELECT member_id FROM ${SAVES_SQL} save WHERE item_id = $1
     EXCEPT SELECT member_id FROM shortlist_notes WHERE project_id = $1 AND status = 'passed'`,
 };

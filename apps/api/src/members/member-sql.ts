@@ -32,11 +32,16 @@ export const readableBySql = (member: string, viewerId: string) =>
     WHERE (blocker_id, blocked_id) IN ((${member}.id, ${viewerId}), (${viewerId}, ${member}.id))
       AND (blocker_id = ${viewerId} OR ${HIDES_BLOCKER})))`;
 
-/** The ids of the members whom the viewer may not read. For long lists it is cheaper than a join. */
-export const hiddenFromSql = (viewerId: string) =>
+/** The ids of the members whom nobody may read. */
+export const INVISIBLE_SQL = 'SELECT id FROM members WHERE NOT is_visible';
+
+/** The ids of the members whom a block hides from the viewer. */
+export const hiddenByBlockSql = (viewerId: string) =>
   `SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
-   UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId} AND ${HIDES_BLOCKER}
-   UNION ALL SELECT id FROM members WHERE NOT is_visible`;
+   UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId} AND ${HIDES_BLOCKER}`;
+
+/** The ids of the members whom the viewer may not read. For long lists it is cheaper than a join. */
+export const hiddenFromSql = (viewerId: string) => `${hiddenByBlockSql(viewerId)} UNION ALL ${INVISIBLE_SQL}`;
 
 /** The ids of the viewers from whom a block hides this member. */
 export const blockedFromSql = (memberId: string) =>

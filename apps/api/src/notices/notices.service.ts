@@ -1,14 +1,17 @@
+import { CHANNELS } from '@investor-network/contract/notice-settings';
 import { NOTICES_CHANGED, type Notice } from '@investor-network/contract/notices';
 import type { Page, PageQuery } from '@investor-network/contract/paging';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { batchesOf } from '../common/batches';
 import { Clock, DAY, HOUR } from '../common/clock';
-import { defineEvent } from '../common/jobs/definitions';
 import { Jobs } from '../common/jobs/jobs';
 import { positionOf, toPage } from '../common/paging';
 import { Sockets } from '../common/realtime/sockets';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
 import { hiddenFromSql, memberRowsSql, visibleToSql } from '../members/member-sql';
+import { wantsSql } from './choice-sql';
+import { FEW_MEMBERS, NOTICE_SENT } from './notice-events';
 
 export interface NewNotice extends Pick<Notice, 'kind' | 'body' | 'path'> {
   title: string | ((memberId: string) => string);
@@ -36,14 +39,25 @@ export interface Fold {
   afterPerHour?: number;
 }
 
-export const NOTICES_SENT = defineEvent<{ key: string; memberIds: string[] }>('notices.sent');
+type StoredNotice = Omit<Notice, 'createdAt'> & { createdAt: Date };
+
+interface Recipient {
+  memberId: string;
+  app: boolean;
+  push: boolean;
+  mail: boolean;
+  isQuiet: boolean;
+}
 
 const NOTICE_LIFE = 180 * DAY;
-/** A notice is not pushed if it joins an unread one that is younger than this. */
+const MEMBERS_A_JOB = 50;
+/** A notice is not pushed or mailed if it joins an unread one that is younger than this. */
 const FOLD_QUIET = HOUR;
 const COLUMNS = 'id, kind, title, body, path, created_at AS "createdAt", is_read AS "isRead"';
-const SHOWN = `member_id = $1 AND (about_member_id IS NULL
+const VISIBLE = `member_id = $1 AND (about_member_id IS NULL
   OR about_member_id NOT IN (${hiddenFromSql('$1')}))`;
+/** One that is wanted only by push or mail is stored too, so that it is sent once and can be withdrawn. */
+const SHOWN = `${VISIBLE} AND is_listed`;
 const SAME_FOLD = `notices WHERE ${SHOWN} AND fold_key = n.fold_key AND is_read = n.is_read`;
 const PAGE = `SELECT n.id, kind, body, path, created_at AS "createdAt", is_read AS "isRead", coalesce(
     (SELECT sum(fold_size) || ' ' || n.fold_noun FROM ${SAME_FOLD} HAVING count(*) > 1), title) AS title
@@ -52,6 +66,26 @@ const PAGE = `SELECT n.id, kind, body, path, created_at AS "createdAt", is_read 
       AND (fold_key IS NULL OR id = (SELECT id FROM ${SAME_FOLD} ORDER BY created_at DESC, id DESC LIMIT 1))
     ORDER BY created_at DESC, id DESC LIMIT $4
   ) n ORDER BY created_at DESC, id DESC`;
+
+/** `$14` is a fold's `afterPerHour`, and `$13` the time an hour ago. */
+const insertSql = (kind: Notice['kind']) => `
+  WITH recipient AS MATERIALIZED (
+    SELECT id, title, ${CHANNELS.map((channel) => `${wantsSql('given.id', kind, channel)} AS ${channel}`).join()}
+    FROM unnest($1::uuid[], $5::text[]) given (id, title) JOIN ${memberRowsSql} member USING (id)
+    WHERE $3::uuid IS NULL OR EXISTS (SELECT FROM ${memberRowsSql} m WHERE m.id = $3 AND ${visibleToSql('m', 'given.id')})
+  ), stored AS (
+    INSERT INTO notices AS n
+      (id, member_id, key, about_member_id, kind, title, body, path, created_at, is_listed, fold_key, fold_noun, fold_size)
+    SELECT coalesce($9, gen_random_uuid()), id, $2, $3, $4, title, $6, $7, $8, app,
+      CASE WHEN $14 = (SELECT count(*) FROM (
+        SELECT FROM notices WHERE member_id = recipient.id AND kind = $4 AND created_at > $13 LIMIT $14
+      ) recent) THEN $10 END, $11, $12
+    FROM recipient WHERE app OR push OR mail
+    ON CONFLICT DO NOTHING RETURNING member_id AS id, EXISTS (
+      SELECT FROM notices WHERE member_id = n.member_id AND fold_key = n.fold_key AND NOT is_read AND created_at > $13
+    ) AS "isQuiet"
+  )
+  SELECT id AS "memberId", app, push, mail, "isQuiet" FROM stored JOIN recipient USING (id)`;
 
 const memberIdsOf = (rows: { memberId: string }[]) => [...new Set(rows.map(({ memberId }) => memberId))];
 
@@ -68,39 +102,37 @@ export class NoticesService implements OnModuleInit {
   onModuleInit(): void {
     this.accountData.register({
       name: 'notices',
-      download: (memberId) => this.database.rows(`SELECT ${COLUMNS} FROM notices WHERE ${SHOWN}`, [memberId]),
+      download: (memberId) =>
+        this.database.rows(`SELECT ${COLUMNS} FROM notices WHERE ${VISIBLE}`, [memberId]),
     });
     this.jobs.schedule('notices.prune', '30 3 * * *', () =>
       this.database.rows('DELETE FROM notices WHERE created_at < $1', [this.clock.fromNow(-NOTICE_LIFE)]),
     );
   }
 
-  /** Gives the ids of the members who had not had it yet. */
+  /** Reaches each member as their settings say. Gives the ids of those whom it reached for the first time. */
   send(memberIds: string[], notice: NewNotice): Promise<string[]> {
     const { id, key, aboutMemberId, kind, title, body, path, fold } = notice;
     const titles = memberIds.map(typeof title === 'string' ? () => title : title);
     return this.database.transaction(async () => {
-      const sent = await this.database.rows<{ memberId: string; isQuiet: boolean }>(
-        `INSERT INTO notices AS n
-           (id, member_id, key, about_member_id, kind, title, body, path, created_at, fold_key, fold_noun, fold_size)
-         SELECT coalesce($9, gen_random_uuid()), recipient.id, $2, $3, $4, given.title, $6, $7, $8,
-           CASE WHEN $14 = (SELECT count(*) FROM (
-             SELECT FROM notices WHERE member_id = recipient.id AND kind = $4 AND created_at > $13 LIMIT $14
-           ) recent) THEN $10 END, $11, $12
-         FROM unnest($1::uuid[], $5::text[]) given (id, title) JOIN ${memberRowsSql} recipient USING (id) WHERE ($3::uuid IS NULL
-           OR EXISTS (SELECT FROM ${memberRowsSql} m WHERE m.id = $3 AND ${visibleToSql('m', 'recipient.id')}))
-         ON CONFLICT DO NOTHING RETURNING member_id AS "memberId", EXISTS (
-           SELECT FROM notices WHERE member_id = n.member_id AND fold_key = n.fold_key AND NOT is_read AND created_at > $13
-         ) AS "isQuiet"`,
+      const sent = await this.database.rows<Recipient>(
+        insertSql(kind),
         // prettier-ignore
         [memberIds, key, aboutMemberId, kind, titles, body, path, this.clock.now(), id,
           fold?.key, fold?.noun, fold?.size ?? 1, this.clock.fromNow(-FOLD_QUIET), fold?.afterPerHour ?? 0],
       );
-      await this.tellApps(sent);
-      const pushed = memberIdsOf(sent.filter(({ isQuiet }) => !isQuiet));
-      if (pushed.length > 0) await this.jobs.publish(NOTICES_SENT, { key, memberIds: pushed });
+      await this.tellApps(sent.filter(({ app }) => app));
+      for (const channel of ['push', 'mail'] as const) await this.passOn(channel, key, sent);
       return memberIdsOf(sent);
     });
+  }
+
+  /** Nothing once it is withdrawn, or hidden with the member whom it is about. */
+  find(memberId: string, key: string): Promise<StoredNotice | undefined> {
+    return this.database.first(`SELECT ${COLUMNS} FROM notices WHERE ${VISIBLE} AND key = $2`, [
+      memberId,
+      key,
+    ]);
   }
 
   /** Takes notices back, from everyone or from one member, for when what they quote is deleted or removed. */
@@ -118,12 +150,7 @@ export class NoticesService implements OnModuleInit {
 
   async list(memberId: string, { cursor, limit }: PageQuery): Promise<Page<Notice>> {
     const before = positionOf(cursor);
-    const rows = await this.database.rows<Omit<Notice, 'createdAt'> & { createdAt: Date }>(PAGE, [
-      memberId,
-      before.at,
-      before.id,
-      limit + 1,
-    ]);
+    const rows = await this.database.rows<StoredNotice>(PAGE, [memberId, before.at, before.id, limit + 1]);
     return toPage(
       rows,
       limit,
@@ -145,6 +172,13 @@ export class NoticesService implements OnModuleInit {
       [memberId, upTo],
     );
     await this.sockets.sendToMembers([memberId], NOTICES_CHANGED);
+  }
+
+  private async passOn(channel: keyof typeof NOTICE_SENT, key: string, sent: Recipient[]): Promise<void> {
+    const wanting = memberIdsOf(sent.filter((recipient) => recipient[channel] && !recipient.isQuiet));
+    const event = NOTICE_SENT[channel][wanting.length > FEW_MEMBERS ? 'many' : 'few'];
+    for (const memberIds of batchesOf(wanting, MEMBERS_A_JOB))
+      await this.jobs.publish(event, { key, memberIds });
   }
 
   private tellApps(changed: { memberId: string }[]) {

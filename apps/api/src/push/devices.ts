@@ -4,6 +4,7 @@ import type { Caller } from '../common/access';
 import { Clock } from '../common/clock';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
+import { memberRowsSql } from '../members/member-sql';
 import type { Device } from './push-sender';
 
 const DEVICES_PER_MEMBER = 20;
@@ -43,8 +44,7 @@ export class Devices implements OnModuleInit {
 
   /** A token that another sign-in held moves here: the phone has changed hands, or signed out offline. */
   register({ id, signInId }: Caller, { platform, pushToken, voipToken }: DeviceForm): Promise<void> {
-    return this.database.transaction(async () => {
-      await this.database.rows('SELECT pg_advisory_xact_lock(hashtext($1))', [`push ${pushToken}`]);
+    return this.database.lock(`push ${pushToken}`, async () => {
       await this.database.rows(
         'DELETE FROM push_devices WHERE sign_in_id <> $1 AND (push_token = $2 OR voip_token = $3)',
         [signInId, pushToken, voipToken],
@@ -82,7 +82,7 @@ export class Devices implements OnModuleInit {
 
   private select(condition: string, value: unknown): Promise<Device[]> {
     return this.database.rows<Device>(
-      `SELECT ${COLUMNS} FROM push_devices d JOIN members m ON m.id = d.member_id AND m.is_visible WHERE ${condition}`,
+      `SELECT ${COLUMNS} FROM push_devices d JOIN ${memberRowsSql} m ON m.id = d.member_id AND m.is_visible WHERE ${condition}`,
       [value],
     );
   }

@@ -11,8 +11,8 @@ export const WIRE = source('Harbour Wire');
 export const idsOf = (items) => items.map(({ id }) => id);
 
 /** An API whose feed is empty at the start of each test, and makers of items that are dated a moment apart. */
-export function useFeed() {
-  const api = useTestApi();
+export function useFeed(settings?) {
+  const api = useTestApi(settings);
   beforeEach(() => api.sql('DELETE FROM feed_items'));
 
   function item(kind, { text = 'Grid batteries get cheaper', ...given }) {

@@ -1,7 +1,8 @@
 import { beforeAll, expect, test } from 'vitest';
 import { HOUR } from '../../src/common/clock';
 import { Jobs } from '../../src/common/jobs/jobs';
-import { NOTICES_SENT, NoticesService } from '../../src/notices/notices.service';
+import { NOTICE_SENT } from '../../src/notices/notice-events';
+import { NoticesService } from '../../src/notices/notices.service';
 import { COMMENTS_FOLLOWED } from '../../src/posts/comment-notices';
 import { readAll } from '../support/pages';
 import { useTestApi } from '../support/test-api';
@@ -10,7 +11,9 @@ import { comment, itemsOf, read, write } from './writing';
 const api = useTestApi();
 const pushed = [];
 beforeAll(() =>
-  api.service(Jobs).subscribe(NOTICES_SENT, 'test', async ({ memberIds }) => void pushed.push(...memberIds)),
+  api
+    .service(Jobs)
+    .subscribe(NOTICE_SENT.push.few, 'test', async ({ memberIds }) => void pushed.push(...memberIds)),
 );
 
 const noticesOf = async (member) =>

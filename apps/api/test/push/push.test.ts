@@ -22,7 +22,7 @@ const RING = {
 const devicesOf = (member) => api.sql('SELECT * FROM push_devices WHERE member_id = $1', [member.id]);
 
 async function alert(member) {
-  await api.service(Pushes).alert([member.id], ALERT);
+  await api.service(Pushes).alert([member.id], 'message', ALERT);
   await api.settle();
 }
 

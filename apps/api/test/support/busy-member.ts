@@ -67,6 +67,8 @@ export async function busyMember(api) {
   await friend
     .post('/reports', { targetType: 'member', targetId: member.id, reason: 'Too keen' })
     .expect(succeeded);
+  await member.patch('/me/notice-settings', { brief: { mail: true } }).expect(succeeded);
+  await member.put('/feed/brief/schedule', { hour: 9 }).expect(succeeded);
   await member.post('/devices', { platform: 'android', pushToken: secret }).expect(succeeded);
 
   const rooms = [await openDirect(member, friend), await openGroup(member, [friend])];
@@ -97,6 +99,7 @@ export async function busyMember(api) {
     view: (await create('/feed/views', { name: secret, filter: { industries: ['energy'] } })).id,
     follow: (await create('/feed/follows', { name: secret })).id,
   };
+  await member.get('/feed/brief').expect(succeeded);
   await news();
   return {
     member,

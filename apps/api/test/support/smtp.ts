@@ -2,9 +2,17 @@ import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
+function bodyOf(sent: string) {
+  const body = sent.slice(sent.indexOf('\r\n\r\n') + 4);
+  const bytes = /^Content-Transfer-Encoding: quoted-printable/m.test(sent)
+    ? body.replaceAll('=\r\n', '').replace(/=(..)/g, (_, hex) => String.fromCharCode(parseInt(hex, 16)))
+    : body;
+  return Buffer.from(bytes, 'latin1').toString().replaceAll('\r\n', '\n');
+}
+
 /**
- * A mail server on loopback that refuses `unknown@`. Each mail is `{to, sent, raw}`,
- * where `raw` has quoted-printable line breaks undone.
+ * A mail server on loopback that refuses `unknown@`. Each mail is `{to, sent, raw, text}`,
+ * where `raw` has quoted-printable line breaks undone, and `text` is its body as a reader sees it.
  */
 export async function startSmtp() {
   const mails = [];
@@ -19,7 +27,7 @@ export async function startSmtp() {
     async onData(stream, { envelope }, done) {
       const sent = await text(stream);
       const raw = sent.replaceAll('=\r\n', '').replaceAll('=3D', '=');
-      mails.push({ to: envelope.rcptTo[0].address, sent, raw });
+      mails.push({ to: envelope.rcptTo[0].address, sent, raw, text: bodyOf(sent) });
       done();
     },
   });

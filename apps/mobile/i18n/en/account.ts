@@ -148,10 +148,4 @@ export const account = {
         'Your chats could not be backed up just now, because you are offline or they are open in another tab. Messages could be lost.',
     },
   },
-  notices: {
-    title: 'Notices',
-    unread: 'New',
-    none: 'No notices yet',
-    noneHint: 'Comments on your posts, alerts and news of your listings arrive here.',
-  },
 } as const;

@@ -5,7 +5,6 @@ import { useMe } from '@/context/me';
 import { call } from '@/services/api';
 import { socketIsReady } from '@/services/socket';
 import { useStore } from '@/services/store';
-import { NoticesListener } from './NoticesScreen';
 
 /** Reports on connecting and when the device's zone changes. Following the profile would make two devices fight. */
 function useTimeZoneReport() {
@@ -23,5 +22,5 @@ function useTimeZoneReport() {
 
 export function AccountBackground() {
   useTimeZoneReport();
-  return <NoticesListener />;
+  return null;
 }

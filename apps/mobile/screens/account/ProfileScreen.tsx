@@ -37,7 +37,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
         <SettingsSection title={t('account.profile.activity')}>
           <SettingsRow
             icon="notifications-none"
-            label={t('account.notices.title')}
+            label={t('notices.title')}
             trailing={unread > 0 ? <Badge count={unread} /> : undefined}
             onPress={() => navigation.navigate('Notices')}
           />

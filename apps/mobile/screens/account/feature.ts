@@ -9,7 +9,6 @@ declare module '@/navigation/routes' {
     ChangePassword: undefined;
     Blocked: undefined;
     Member: { id: string };
-    Notices: undefined;
   }
 }
 
@@ -23,7 +22,6 @@ export const account: Feature = {
     ChangePassword: { component: lazy.screen('ChangePasswordScreen'), path: 'settings/password' },
     Blocked: { component: lazy.screen('BlockedScreen'), path: 'settings/blocked' },
     Member: { component: lazy.screen('MemberScreen'), path: 'members/:id' },
-    Notices: { component: lazy.screen('NoticesScreen'), path: 'notices' },
   },
   slots: { background: lazy.slot('AccountBackground') },
 };

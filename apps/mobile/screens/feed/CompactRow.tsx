@@ -17,6 +17,8 @@ interface CompactRowProps {
   onLongPress?: () => void;
   /** Says where a press leads, at the right. */
   icon?: IconName;
+  /** At the right, as a part of the link. */
+  trailing?: ReactNode;
   /** At the right, with a press of its own. */
   action?: ReactNode;
 }
@@ -31,6 +33,7 @@ export function CompactRow({
   onOpen,
   onLongPress,
   icon,
+  trailing,
   action,
 }: CompactRowProps) {
   const [gold, faint] = [joined(lead), joined(details)];
@@ -56,6 +59,7 @@ export function CompactRow({
             {gold && faint ? ` · ${faint}` : faint}
           </Text>
         </View>
+        {trailing}
         {icon && (
           <View style={styles.icon}>
             <Icon name={icon} size="medium" tone="faint" />

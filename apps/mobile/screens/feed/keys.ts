@@ -11,6 +11,7 @@ export const FEED_COUNTS_KEY = [...FEED_KEY, 'counts'];
 export const FEED_NEW_KEY = [...FEED_KEY, 'new'];
 export const FEED_VIEWS_KEY = [...FEED_KEY, 'views'];
 export const FEED_FOLLOWS_KEY = [...FEED_KEY, 'follows'];
+export const FEED_BRIEF_KEY = [...FEED_KEY, 'brief'];
 export const FEED_MUTES_KEY = [...FEED_KEY, 'mutes'];
 
 /** News details, by id. */

@@ -5,7 +5,7 @@ import { toast } from '@/components/toast';
 import { call } from '@/services/api';
 import { dropRow, patchCached, rowsOf } from '@/services/cached-rows';
 import { queryClient } from '@/services/query-client';
-import { FEED_KEY, FEED_LISTS_KEY, SAVED_LISTS_KEY, STORIES_KEY } from './keys';
+import { FEED_BRIEF_KEY, FEED_KEY, FEED_LISTS_KEY, SAVED_LISTS_KEY, STORIES_KEY } from './keys';
 import { loadedLists, withoutRepeats } from './pages';
 
 type Source = FeedNews['source'];
@@ -27,7 +27,7 @@ async function mute({ id, name }: Source) {
   const stories = rows.filter((row) => row.kind === 'news').filter(({ source }) => source.id === id);
   await Promise.allSettled(stories.map(retellOrDrop));
   void queryClient.invalidateQueries({ queryKey: FEED_LISTS_KEY, refetchType: 'none' });
-  void queryClient.invalidateQueries({ queryKey: STORIES_KEY });
+  for (const queryKey of [STORIES_KEY, FEED_BRIEF_KEY]) void queryClient.invalidateQueries({ queryKey });
 }
 
 export const muteMenuItem = (source: Source): MenuItem => ({

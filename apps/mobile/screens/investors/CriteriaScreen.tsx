@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { criteriaSchema, investorRoutes, type Criteria } from '@investor-network/contract/investors';
 import { STAGES, stageSchema } from '@investor-network/contract/vocabulary';
 import { AmountField } from '@/components/form/AmountField';
-import { FormMultipleChoice, FormSwitch } from '@/components/form/controls';
+import { FormMultipleChoice } from '@/components/form/controls';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useApiForm } from '@/components/form/use-api-form';
 import { Header } from '@/components/Header';
@@ -18,6 +18,7 @@ import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { useDiscardGuard } from '@/hooks/use-discard-guard';
 import { optionsOf } from '@/i18n/vocabulary';
+import { NoticeSwitch } from '@/screens/notices/NoticeSwitch';
 import { refreshProjects } from '@/screens/projects/queries';
 import { call } from '@/services/api';
 import { homeCurrency } from '@/services/home-currency';
@@ -33,7 +34,6 @@ const formSchema = z
     chequeMin: z.string(),
     chequeMax: z.string(),
     currency: z.string(),
-    wantsNotices: z.boolean(),
   })
   .transform((form, context): z.input<typeof criteriaSchema> => {
     const [chequeMin, chequeMax] = CHEQUES.map((name) =>
@@ -55,7 +55,6 @@ function CriteriaForm({ stored }: { stored: Criteria | null }) {
       chequeMin: typedAmount(stored?.chequeMin),
       chequeMax: typedAmount(stored?.chequeMax),
       currency: stored && hasCheque ? stored.currency : homeCurrency(),
-      wantsNotices: stored?.wantsNotices ?? false,
     },
     async onSubmit(body) {
       const criteria = await call(investorRoutes.saveCriteria, { body });
@@ -105,9 +104,8 @@ function CriteriaForm({ stored }: { stored: Criteria | null }) {
           )}
         />
       ))}
-      <FormSwitch
-        control={control}
-        name="wantsNotices"
+      <NoticeSwitch
+        topic="fit"
         label={t('investors.criteria.notices')}
         hint={t('investors.criteria.noticesHint')}
       />

@@ -14,7 +14,15 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  /** A POST to it must stop such mail, and a GET must not. */
+  unsubscribeUrl?: string;
 }
+
+/** RFC 8058. The address stays on its header's line, since some mail apps miss a folded one. */
+const unsubscribeHeaders = (url: string) => ({
+  'List-Unsubscribe': { prepared: true, value: `<${url}>` },
+  'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+});
 
 const SEND_MAIL = defineJob<Mail>('mail.send', 'outbound');
 
@@ -40,11 +48,14 @@ export class Mailer implements OnModuleInit {
   async deliver(mail: Mail): Promise<void> {
     const { SMTP_URL, MAIL_FROM = 'mail@localhost' } = this.settings.core;
     if (!SMTP_URL) return this.writeToOutbox(mail);
+    const { to, subject, text, unsubscribeUrl } = mail;
     await createTransport(SMTP_URL)
       .sendMail({
         from: MAIL_FROM.includes('<') ? MAIL_FROM : { name: PRODUCT_NAME, address: MAIL_FROM },
-        ...mail,
-        to: { name: '', address: mail.to },
+        to: { name: '', address: to },
+        subject,
+        text,
+        headers: unsubscribeUrl ? unsubscribeHeaders(unsubscribeUrl) : undefined,
       })
       .catch((error: unknown) => {
         // A refusal repeats the recipient, and a job's failure is logged.

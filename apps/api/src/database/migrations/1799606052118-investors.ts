@@ -18,8 +18,7 @@ export class Investors1799606052118 extends SqlMigration {
       stages text[] NOT NULL,
       cheque_min bigint,
       cheque_max bigint,
-      currency text NOT NULL,
-      wants_notices boolean NOT NULL
+      currency text NOT NULL
     );
 
     -- Each sector's industry and each country's region. The server fills it from the vocabulary.

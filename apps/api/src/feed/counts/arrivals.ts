@@ -2,12 +2,17 @@ import type { Condition } from '@investor-network/contract/search-condition';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
-import { blockedFromSql, memberRowsSql } from '../../members/member-sql';
-import { unwantedBySql } from '../visibility-sql';
+import { blockedFromSql, hiddenByBlockSql, INVISIBLE_SQL, memberRowsSql } from '../../members/member-sql';
+import { mutedBySql, unwantedBySql } from '../visibility-sql';
 import type { CountedItem, ItemSet } from './item-set';
-import { NEW_FOR, RecentItems } from './recent-items';
+import { NEW_FOR, RecentItems, type Recent } from './recent-items';
 
 const UNWANTED = { name: 'feed-unwanted', text: `SELECT to_json(ARRAY(${unwantedBySql('$1')})) AS ids` };
+/** Those whom nobody may read are listed once, under a null id. */
+const UNWANTED_BY_EACH = `
+  SELECT reader.id, to_json(ARRAY(${hiddenByBlockSql('reader.id')} UNION ALL ${mutedBySql('reader.id')})) AS ids
+  FROM unnest($1::uuid[]) reader (id)
+  UNION ALL SELECT NULL, to_json(ARRAY(${INVISIBLE_SQL}))`;
 
 /** For each source or member, who is not shown their items. Null stands for everyone. */
 const UNWANTED_BY_WHOM = `
@@ -43,23 +48,19 @@ export class Arrivals {
   /** For one member and many items. */
   async for(memberId: string): Promise<MemberArrivals> {
     const unwanted = new Set((await this.database.one<{ ids: string[] }>(UNWANTED, [memberId])).ids);
-    const { items, marker } = await this.recent.current();
-    const now = this.clock.now().getTime();
-    const isUnwanted = (origin: string) => unwanted.has(origin);
-    return {
-      items,
-      marker,
-      isShown: (item) => isShown(item, now, isUnwanted),
-      since(seen, condition, limit = Infinity) {
-        const found = [];
-        for (const slot of items.select(condition, seen)) {
-          const item = items.at(slot);
-          if (item.arrival > seen && isNewTo(memberId, item, now) && isShown(item, now, isUnwanted))
-            found.push(item);
-          if (found.length === limit) break;
-        }
-        return found;
-      },
+    return this.seenBy(memberId, (origin) => unwanted.has(origin), await this.recent.current());
+  }
+
+  /** The same for each of several members. */
+  async forEach(memberIds: string[]): Promise<(memberId: string) => MemberArrivals> {
+    const rows = await this.database.rows<{ id: string | null; ids: string[] }>(UNWANTED_BY_EACH, [
+      memberIds,
+    ]);
+    const unwanted = new Map(rows.map(({ id, ids }) => [id, new Set(ids)]));
+    const recent = await this.recent.current();
+    return (memberId) => {
+      const sets = [unwanted.get(memberId), unwanted.get(null)];
+      return this.seenBy(memberId, (origin) => sets.some((set) => set?.has(origin)), recent);
     };
   }
 
@@ -78,5 +79,28 @@ export class Arrivals {
         const members = unwantedBy.get(origin);
         return members === null || members?.has(memberId) === true;
       });
+  }
+
+  private seenBy(
+    memberId: string,
+    isUnwanted: (origin: string) => boolean,
+    { items, marker }: Recent,
+  ): MemberArrivals {
+    const now = this.clock.now().getTime();
+    return {
+      items,
+      marker,
+      isShown: (item) => isShown(item, now, isUnwanted),
+      since(seen, condition, limit = Infinity) {
+        const found = [];
+        for (const slot of items.select(condition, seen)) {
+          const item = items.at(slot);
+          if (item.arrival > seen && isNewTo(memberId, item, now) && isShown(item, now, isUnwanted))
+            found.push(item);
+          if (found.length === limit) break;
+        }
+        return found;
+      },
+    };
   }
 }

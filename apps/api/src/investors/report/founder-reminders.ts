@@ -4,8 +4,6 @@ import { LISTING_DAYS } from '@investor-network/contract/projects';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { ApiError } from '../../common/errors';
 import { Jobs } from '../../common/jobs/jobs';
-import { Mailer } from '../../common/mail/mailer';
-import { Settings } from '../../common/settings';
 import { Database } from '../../database/database';
 import { MembersService } from '../../members/members.service';
 import { NoticesService } from '../../notices/notices.service';
@@ -30,7 +28,7 @@ function inZone(instant: string, timeZone: string): string {
   return new Date(instant).toLocaleString('en-GB', { ...day, ...time, timeZone });
 }
 
-/** Reminds a founder of a listing's end, by notice and mail, with what it has brought. */
+/** Reminds a founder of a listing's end, with what it has brought. This kind of notice is mailed by default. */
 @Injectable()
 export class FounderReminders implements OnModuleInit {
   constructor(
@@ -38,8 +36,6 @@ export class FounderReminders implements OnModuleInit {
     private readonly reports: ListingReports,
     private readonly members: MembersService,
     private readonly notices: NoticesService,
-    private readonly mailer: Mailer,
-    private readonly settings: Settings,
     private readonly jobs: Jobs,
   ) {}
 
@@ -55,7 +51,7 @@ export class FounderReminders implements OnModuleInit {
     });
     if (report?.period.number !== periodNumber || report.period.isLive !== days > 0) return;
 
-    const { email, isVisible, timeZone } = await this.members.get(ownerId);
+    const { timeZone } = await this.members.get(ownerId);
     const reminder = REMINDERS[days];
     const title = `Your listing “${isolated(report.title)}” ${HEADLINES[reminder]}`;
     const body = report.period.isLive
@@ -63,12 +59,6 @@ export class FounderReminders implements OnModuleInit {
       : `In all, ${figuresOf(report)}. See whom another ${LISTING_DAYS} days could reach before you re-list it.`;
     const path = `/projects/${projectId}/report`;
     const key = `listing ${projectId} ${periodNumber} ${reminder}`;
-    const reached = await this.notices.send([ownerId], { key, kind: 'listing', title, body, path });
-    if (reached.length > 0 && isVisible)
-      await this.mailer.enqueue({
-        to: email,
-        subject: title,
-        text: `${body}\n\n${this.settings.appLink(path)}`,
-      });
+    await this.notices.send([ownerId], { key, kind: 'listing', title, body, path });
   }
 }

@@ -96,7 +96,7 @@ export class DeckReaders implements OnModuleInit {
       const { displayName } = await this.members.get(memberId);
       await this.notices.send([ownerId], {
         key: `deck asked ${projectId} ${memberId}`,
-        kind: 'listing',
+        kind: 'deck',
         aboutMemberId: memberId,
         title: `${isolated(displayName ?? '')} asks for your deck`,
         body: `You decide who reads the deck of “${isolated(title)}”.`,
@@ -128,7 +128,7 @@ export class DeckReaders implements OnModuleInit {
       if (decision === 'withdrawn' || !reader.hasAsked) return;
       await this.notices.send([memberId], {
         key: `deck allowed ${projectId} ${memberId}`,
-        kind: 'listing',
+        kind: 'deck',
         aboutMemberId: ownerId,
         title: 'You can read the deck',
         body: `The founder of “${isolated(title)}” has allowed your request.`,

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { noticeRoutes, NOTICES_CHANGED, type Notice } from '@investor-network/contract/notices';
 import { space } from '@investor-network/design-tokens';
 import { Marker } from '@/components/Badge';
+import { IconButton } from '@/components/Button';
 import { Header } from '@/components/Header';
 import { Icon, type IconName } from '@/components/Icon';
 import { layout } from '@/components/layout';
@@ -18,6 +19,7 @@ import { usePagedRoute } from '@/hooks/use-paged-query';
 import { useSocketEvent } from '@/hooks/use-socket-event';
 import { NOTICES_KEY } from '@/hooks/use-unread-notices';
 import { openPath } from '@/navigation/open';
+import type { ScreenProps } from '@/navigation/routes';
 import { NotificationsOffer } from '@/screens/calls/notification-settings';
 import { call } from '@/services/api';
 import { shortAge } from '@/services/dates';
@@ -28,6 +30,7 @@ const ICONS: Record<Notice['kind'], IconName> = {
   reply: 'public',
   alert: 'notifications-none',
   listing: 'rocket-launch',
+  deck: 'description',
   interest: 'waving-hand',
   fit: 'check-circle',
   shortlist: 'bookmark-border',
@@ -67,7 +70,7 @@ function NoticeRow({
         <Text variant="caption" tone="faint">
           {shortAge(createdAt)}
         </Text>
-        {isNew && <Marker label={t('account.notices.unread')} tone="gold" />}
+        {isNew && <Marker label={t('notices.unread')} tone="gold" />}
       </View>
     </>
   );
@@ -97,12 +100,25 @@ function useNewNotices(notices: readonly Notice[] | undefined) {
   return newIds;
 }
 
-export function NoticesScreen() {
+export function NoticesScreen({ navigation }: ScreenProps<'Notices'>) {
   const { t } = useTranslation();
   const list = usePagedRoute(noticeRoutes.list, { queryKey: NOTICES_KEY, saved: true });
   const newIds = useNewNotices(list.items);
   return (
-    <Screen header={<Header title={t('account.notices.title')} />}>
+    <Screen
+      header={
+        <Header
+          title={t('notices.title')}
+          actions={
+            <IconButton
+              icon="tune"
+              label={t('notices.settings.title')}
+              onPress={() => navigation.navigate('NoticeSettings')}
+            />
+          }
+        />
+      }
+    >
       <NotificationsOffer />
       <PagedList
         list={list}
@@ -112,11 +128,7 @@ export function NoticesScreen() {
           <NoticeRow notice={notice} isNew={!notice.isRead || newIds.includes(notice.id)} />
         )}
         empty={
-          <EmptyState
-            icon="notifications-none"
-            title={t('account.notices.none')}
-            message={t('account.notices.noneHint')}
-          />
+          <EmptyState icon="notifications-none" title={t('notices.none')} message={t('notices.noneHint')} />
         }
       />
     </Screen>

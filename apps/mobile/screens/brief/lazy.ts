@@ -1,0 +1,1 @@
+export { BriefScreen, BriefSettingsRow } from './BriefScreen';

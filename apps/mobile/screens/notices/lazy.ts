@@ -1,0 +1,2 @@
+export { NoticeSettingsRow, NoticeSettingsScreen } from './NoticeSettingsScreen';
+export { NoticesListener, NoticesScreen } from './NoticesScreen';
