@@ -155,3 +155,22 @@ test('rows and views saved before sectors and events open offline', async () => 
   await press(/Wind farm opens/, 'link');
   expect(await screen.findByRole('button', { name: 'Read article' })).toBeOnTheScreen();
 });
+
+test('Saved keeps an ended project, and has a later save offline', async () => {
+  const ended = { ...story(1, ''), id: 'kiln', kind: 'project', title: 'Sand kilns', ended: true, saved: true };
+  server.routes['GET /feed'] = ({ params }) => ({
+    items: params.scope === 'saved' ? [ended] : [story(2, 'Dam opens')],
+    nextCursor: null,
+    marker: 2,
+  });
+  server.routes['GET /feed/new'] = () => ({ count: 0, marker: 2 });
+  server.routes['PUT /feed/saves/story-2'] = () => void (server.isDown = true);
+  await launchSignedIn('/feed?page=saved');
+  await screen.findByText('Project · ended');
+  await press('All', 'tab');
+  await press('Save');
+  await act(() => jest.advanceTimersByTimeAsync(10));
+  await press('Saved', 'tab');
+  await screen.findByText('Sand kilns');
+  expect(screen.getByText('Dam opens')).toBeOnTheScreen();
+});

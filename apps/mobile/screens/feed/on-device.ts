@@ -18,10 +18,10 @@ function pageTest(page: FixedPage): (item: FeedItem) => boolean {
   const isListed = (item: FeedItem) =>
     !(item.kind === 'project' && item.ended) && !(item.kind === 'news' && item.isSourceMuted);
   if (page !== 'following') return isListed;
-  const keys = (queryClient.getQueryData<Follow[]>(FEED_FOLLOWS_KEY) ?? []).flatMap((follow) => follow.keys);
-  const namesFollowed = (item: FeedItem) =>
-    item.kind === 'news' && item.companies.some(({ key }) => keys.includes(key));
-  return (item) => isListed(item) && (item.followed !== undefined || namesFollowed(item));
+  const follows = queryClient.getQueryData<Follow[]>(FEED_FOLLOWS_KEY) ?? [];
+  const names = (item: FeedItem, { name, keys }: Follow) =>
+    item.followed?.includes(name) || (item.kind === 'news' && item.companies.some(({ key }) => keys.includes(key)));
+  return (item) => isListed(item) && follows.some((follow) => names(item, follow));
 }
 
 /** The items of every list on this device that fit a selection, and the age of the oldest list that gave one. */
