@@ -157,7 +157,14 @@ test('rows and views saved before sectors and events open offline', async () => 
 });
 
 test('Saved keeps an ended project, and has a later save offline', async () => {
-  const ended = { ...story(1, ''), id: 'kiln', kind: 'project', title: 'Sand kilns', ended: true, saved: true };
+  const ended = {
+    ...story(1, ''),
+    id: 'kiln',
+    kind: 'project',
+    title: 'Sand kilns',
+    ended: true,
+    saved: true,
+  };
   server.routes['GET /feed'] = ({ params }) => ({
     items: params.scope === 'saved' ? [ended] : [story(2, 'Dam opens')],
     nextCursor: null,

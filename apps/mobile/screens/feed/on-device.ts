@@ -20,7 +20,8 @@ function pageTest(page: FixedPage): (item: FeedItem) => boolean {
   if (page !== 'following') return isListed;
   const follows = queryClient.getQueryData<Follow[]>(FEED_FOLLOWS_KEY) ?? [];
   const names = (item: FeedItem, { name, keys }: Follow) =>
-    item.followed?.includes(name) || (item.kind === 'news' && item.companies.some(({ key }) => keys.includes(key)));
+    item.followed?.includes(name) ||
+    (item.kind === 'news' && item.companies.some(({ key }) => keys.includes(key)));
   return (item) => isListed(item) && follows.some((follow) => names(item, follow));
 }
 
