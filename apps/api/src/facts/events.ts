@@ -14,7 +14,7 @@ const MAX_TOKENS = 80;
 /** Most headlines have none of these, and skip the patterns. */
 const MAY_BE_FUNDING = /rais|fund|round|seed|series|invest|financ|backing|<money>/;
 const MAY_BE_ACQUISITION =
-  /acqui|buy|bought|purchas|t(?:ak|ook).*(?:over|private|majority|control)|gains .*(?:majority|control)|s(?:ell|old|ale )|deal for|offload|divest|(?:snap|scoop|gobble)|<money>/;
+  /acqui|buy|bought|purchas|t(?:ak|ook).*(?:over|private|majority|control)|gains .*(?:majority|control)|s(?:ell|old|ale )|deal for|part of|stake in|swallow|absorb|snatch|auction|bidding|startup|offload|divest|(?:snap|scoop|gobble)|<money>/;
 
 /** Talks, rumours and questions, wherever in the headline they are marked as such. */
 const UNCONFIRMED =

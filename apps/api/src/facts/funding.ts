@@ -1,6 +1,7 @@
 import { ROUNDS, type Round } from '@investor-network/contract/events';
 import { amountIn } from './figures';
-import { objectParty, partyEnding, subjectParty, type Party } from './parties';
+import { objectParty } from './objects';
+import { partyEnding, subjectParty, type Party } from './parties';
 import { clausePattern as pattern, matchParts, type Clause, type Parts } from './patterns';
 import { lineOf, type Passage } from '../tagging/tokens';
 
@@ -38,6 +39,8 @@ const PATTERNS = [
   pattern(
     `(?:with|armed with|fresh (?:off|from)) (?<deal>${FILLER}<money> ${FILLER}(?:${FUNDING} )+), (?<object>.+)`,
   ),
+  pattern(`(?<owner>.+?) 's (?<deal><money> (?:${FUNDING} )+(?:values|brings|lifts|closes) .*)`),
+  pattern(`(?<owner>.+?) (?:'s )?valuation .*?(?:after|with|in) (?<deal>${WHAT})`),
   pattern(`(?<deal><money> (?:${FUNDING} )+)for (?<object>.+)`),
   pattern(`(?<subject>.+?) (?:has )?(?<verb>${CLOSES}) (?<deal>(?:\\S+ ){0,9}${ROUND}(?: .*)?)`),
 ];
@@ -47,7 +50,7 @@ const IS_INVESTMENT = new RegExp(
 );
 /** "Lands €5M to expand" is a round. "Gets $5m to build a bridge" may be a subsidy. */
 const GETS_FOR_A_PURPOSE =
-  /^(?:secure|land|bag|nab|snag|score|pick|pull|haul|close|grab|scoop)\w*(?: \w+)? (?:\S+ ){0,2}<money>(?: (?:to|for|as|from) .*)?$/;
+  /^(?:secure|land|bag|nab|snag|score|pick|pull|haul|close|grab|scoop|net|attract|bank)\w*(?: \w+)? (?:\S+ ){0,2}<money>(?: (?:to|for|as|from) .*)?$/;
 /** Money that is no round: a listing, a bond, a loan, an order, a gift, or an investor's own fund. */
 const OTHER_MONEY =
   /\b(?:ipo|listing|public offering|share sale|stake sale|qip|rights issue|bonds?|sukuk|ncds?|notes|debentures|loans?|debt|credit (?:line|facility)|facility|contracts?|orders?|grants?|subsid(?:y|ies)|bailout|aid|fines?|settlement|refund|damages|tax|charity|donations?|relief|campaign|auction|buyback|dividend|acquisition|takeover|sale|selling|purchase|fund|spac|government|federal|state|taxpayer|box office|plan|program(?:me)?|expansion|plant|factory|anchor|offer|bid)\b/;
@@ -77,7 +80,7 @@ function isInvestedIn(party: Party, { investor = [], object = [] }: Parts): bool
 
 function roundOf(deal: string, terms: string): Round | null {
   const [later = ''] =
-    /\b(?:in|with) (?:an? )?(?:pre-)?(?:seed|series \S+)(?: round| funding|$)/.exec(deal) ?? [];
+    /\b(?:in|with|to) (?:an? |its )?(?:pre-)?(?:seed|series \S+)(?: round| funding|$)/.exec(deal) ?? [];
   return roundIn(terms.replace(/ for .*/, '')) ?? roundIn(later);
 }
 
@@ -100,7 +103,7 @@ function readMatch(passage: Passage, clause: Clause, parts: Parts) {
 
   const isRaised = verb.startsWith('rais');
   const isStated = isRaised || IS_INVESTMENT.test(deal) || clause.line.includes('stealth');
-  const isImplied = GETS_FOR_A_PURPOSE.test(`${verb} ${deal}`) || isInvestedIn(party, parts);
+  const isImplied = GETS_FOR_A_PURPOSE.test(`${verb} ${deal}`) || isInvestedIn(party, parts) || (party.isDescribed && /^(?:gets|receives) <money> from /.test(`${verb} ${deal}`));
   if (!(isStated ? party.isSure || isRaised || isNamedRound : isImplied && party.isSure)) return undefined;
 
   const figures = amountIn(parts.deal ?? []);

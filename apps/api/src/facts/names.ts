@@ -6,7 +6,7 @@ import {
   isAcronym,
   isBrandSpelling,
   isCoined,
-  isDescription,
+  isDemonym, isDescription,
   isEnding,
   isGeneric,
   isInitial,
@@ -105,7 +105,7 @@ function withoutLeadIn(name: Token[]): Token[] {
     isDictionaryWord(first.form) &&
     !first.isCapitalChosen &&
     (isCoined(second) || /(?:ing|ed|ly)$/.test(first.form));
-  const isOrigin = isPlace([first]) && /(?:an|ese|ish|ch|ss|i)$/.test(first.form) && isCoined(second);
+  const isOrigin = isDemonym(first) && isCoined(second);
   return (leadsIn && !WORDS['first-name'].has(first.form)) || isDescription(first) || isOrigin ? rest : name;
 }
 

@@ -1,9 +1,10 @@
 import { writtenOf, type Passage, type Token } from '../tagging/tokens';
 import { WORDS } from './lexicon';
-import { isGeneric, isPlace } from './word-kinds';
-import { objectParty, objectPhrase, partyEnding, type Party } from './parties';
+import { isDemonym, isGeneric, isPlace } from './word-kinds';
+import { objectParty, objectPhrase } from './objects';
+import { partyEnding, type Party } from './parties';
 
-// When less than a whole company is bought, the target says so: "Norvik stake", "Norvik unit".
+// When less than a whole company is bought, the target says so: "Norvik stake", "Norvik's cable unit".
 
 export interface Target {
   name: string;
@@ -22,7 +23,7 @@ export function stakeIn(passage: Passage, object: Token[]): Target | undefined {
     !isBuyback &&
     object[stake + 1]?.form === 'in' &&
     objectParty(passage, object.slice(stake + 2));
-  return party && party.isSure ? { name: `${party.name} stake`, party } : undefined;
+  return party && (party.isSure || party.tokens.length > 1) ? { name: `${party.name} stake`, party } : undefined;
 }
 
 /** The name that opens "Norvik's cable" or "Norvik engineering". */
@@ -49,21 +50,22 @@ export function partOfCompany(
   const part = phrase.at(-1);
   if (!part || !WORDS.part.has(part.form)) return undefined;
   const [link, ...rest] = object.slice(object.indexOf(part) + 1);
+  const owner = ownerBefore(passage, phrase.slice(0, -1));
+  if (owner?.isSure) return { name: writtenOf(passage, phrase.slice(phrase.findIndex((token) => token === owner.tokens[0]))), party: owner };
   const party = [
-    ownerBefore(passage, phrase.slice(0, -1)),
     /^(?:of|from)$/.test(link?.form ?? '') ? objectParty(passage, rest) : undefined,
     seller,
-  ].find((owner) => owner?.isSure);
+  ].find((other) => other?.isSure || (other?.tokens.length ?? 0) > 1);
   return party && { name: `${party.name} ${part.form}`, party };
 }
 
 /** A farm, a mine or a hotel with a name of its own. It is no company. */
 export function namedProperty(passage: Passage, object: Token[]): Target | undefined {
-  const phrase = objectPhrase(object);
+  const phrase = objectPhrase(object[0]?.kind === 'money' ? object.slice(1) : object);
   const isNamed =
-    phrase.every(({ hasCapital }) => hasCapital) &&
-    !phrase.every((token) => isGeneric(token) || WORDS.function.has(token.form));
+    phrase.every(({ hasCapital, kind }) => hasCapital || kind === 'mark') &&
+    !phrase.some((token) => isDemonym(token) || /^(?:additional|advanced|new|certain|second|another)$/.test(token.form));
   const isProperty = WORDS.property.has(phrase.at(-1)?.form ?? '');
-  const fits = phrase.length > 1 && phrase.length <= MAX_PROPERTY_WORDS;
+  const fits = phrase.length > 1 && phrase.filter(({ hasCapital }) => hasCapital).length <= MAX_PROPERTY_WORDS;
   return isNamed && isProperty && fits ? { name: writtenOf(passage, phrase) } : undefined;
 }

@@ -1,12 +1,12 @@
 import { lineOf, type Passage, type Token } from '../tagging/tokens';
 import { COMPANY_POINTS, isFitName, toCompany, type Candidate } from './companies';
-import { knownCompany, startKnownName } from './known-companies';
+import { knownCompany } from './known-companies';
 import { WORDS } from './lexicon';
 import { isPublicBody, isSomethingElse, looksLikePerson } from './name-points';
 import {
   isAcronym,
-  isBrandSpelling,
   isCoined,
+  isDemonym,
   isDescription,
   isEnding,
   isFirmEnding,
@@ -18,6 +18,7 @@ import {
   isOwnerInName,
   isParticle,
   isPlace,
+  isTelling,
 } from './word-kinds';
 
 /** A company that takes part in an event. */
@@ -32,12 +33,16 @@ const MAX_WORDS = 6;
 const QUOTE = /^["“”‘’']$/;
 const DESCRIBING_PARTICIPLE = /^-?(?:based|backed|owned|listed)$/;
 const OPENS_CLAUSE = /^(?:the|an?|why|how|will|should|is|after|as|now|meanwhile|finally|and|but|so|yes)$/;
-const OBJECT_END =
-  /^(?:for|in|to|from|as|with|at|amid|after|ahead|over|via|through|by|on|and|but|that|which|will|is|following|despite|under|worth|valued|valuing|reportedly|creating|expanding|adding|marking|-sources?|[,.:;(|–—…-])$/;
 
-const isTelling = (token: Token) => isCoined(token) || isBrandSpelling(token);
 const isVague = (token: Token) =>
   isGeneric(token) || isPlace([token]) || isNeverInName(token) || token.kind !== 'word';
+
+/** Several words may make a name though each is vague alone: "First Cobalt", "Wind River". */
+function namesNoCompany(name: Token[], endsAsCompany: boolean): boolean {
+  if (name.length === 1) return isSomethingElse(name) || name.every(isVague);
+  const doubted = name.some(isTelling) ? name.slice(-1) : name.filter((token) => !token.isCapitalChosen || token === name.at(-1));
+  return isPublicBody(name) || (!endsAsCompany && doubted.some(isKindOfActor));
+}
 
 function toParty(passage: Passage, name: Token[], isDescribed: boolean): Party | undefined {
   const last = name.at(-1);
@@ -50,19 +55,9 @@ function toParty(passage: Passage, name: Token[], isDescribed: boolean): Party |
 
   const endsAsCompany =
     name.length > 1 && isEnding(last) && (last.isCapitalChosen || isFirmEnding(last) || !isDescription(last));
-  // Several words may make a name though each is vague alone: "First Cobalt", "Wind River".
-  const isUnfit =
-    name.length === 1
-      ? isSomethingElse(name) || name.every(isVague)
-      : isPublicBody(name) ||
-        (name.some(
-          (token) =>
-            isKindOfActor(token) && (token === last || (!token.isCapitalChosen && !name.some(isTelling))),
-        ) &&
-          !endsAsCompany);
-  if (!known && isUnfit) return undefined;
+  if (!known && namesNoCompany(name, endsAsCompany)) return undefined;
   const isSpelledAsName = name.some((token) => token.isCapitalChosen || isAcronym(token, passage));
-  const isSure = !looksLikePerson(name) && (name.some(isTelling) || isSpelledAsName || endsAsCompany);
+  const isSure = !looksLikePerson(name) && (!!known || name.some(isTelling) || isSpelledAsName || endsAsCompany);
   return { ...company, isSure, isDescribed: false };
 }
 
@@ -79,9 +74,9 @@ function belongsToName(passage: Passage, token: Token, before: Token | undefined
   if (kind !== 'word') return false;
   if (!token.hasCapital)
     return rest.length === 0 && (isLegalForm(token) || (isCoined(token) && !WORDS.asset.has(form)));
-  if (token.isCapitalChosen || isAcronym(token, passage) || isInitial(token, passage)) return true;
+  if (token.isCapitalChosen || isAcronym(token, passage) || isInitial(token, passage) || rest[0]?.form === 'of') return true;
   if (WORDS.function.has(form)) return !before && rest.length > 0 && !OPENS_CLAUSE.test(form);
-  if (WORDS.verb.has(form) && !isEnding(token) && !(rest.length > 0 && rest.every(isEnding))) return false;
+  if (WORDS.verb.has(form) && !isEnding(token)) return false;
   const isOnlyEnding = rest.every(isEnding);
   return (
     isOnlyEnding ||
@@ -106,8 +101,7 @@ function withoutLeadIn(passage: Passage, name: Token[], isInsideClause: boolean)
   const firstTelling = name.findIndex(isTelling);
   if (firstTelling < 0) return isInsideClause ? [] : name;
   const leadIn = name.slice(0, firstTelling);
-  const describes = (token: Token) =>
-    (isPlace([token]) && !isAcronym(token, passage)) || (!token.isCapitalChosen && isGeneric(token));
+  const describes = (token: Token) => isDemonym(token) || (!token.isCapitalChosen && isGeneric(token) && !WORDS.vague.has(token.form));
   return leadIn.every(describes) || leadIn.length > 2 || isInsideClause ? name.slice(firstTelling) : name;
 }
 
@@ -161,59 +155,4 @@ export function subjectParty(passage: Passage, subject: Token[]): Party | undefi
   }
   const isPart = /^(?:unit|arm|subsidiary|affiliate|board)$/.test(subject.at(-1)?.form ?? '');
   return partyEnding(passage, isPart ? subject.slice(0, subject.at(-2)?.form === "'s" ? -2 : -1) : subject);
-}
-
-function endsObject(token: Token, before: Token): boolean {
-  const { form } = token;
-  if (form === 'of') return !/^(?:bank|corporation|maker|provider|owner)$/.test(before.form);
-  if (WORDS.verb.has(form) && !token.isCapitalChosen && !isEnding(token)) return !isDescription(before);
-  // Without a comma, a second clause may start straight after the name.
-  const startsOtherName =
-    form === 'the' ||
-    (knownCompany(form)?.isFamous && !startKnownName(before.form, form) && !isEnding(token));
-  return (
-    OBJECT_END.test(form) || (isCoined(before) && before.hasCapital && token.hasCapital && !!startsOtherName)
-  );
-}
-
-/** The words of a verb's object: up to the next preposition, mark or verb. */
-export function objectPhrase(object: Token[]): Token[] {
-  const endAfter = (from: number) => {
-    const end = object.findIndex(
-      (token, position) => position > from && endsObject(token, object[position - 1] ?? token),
-    );
-    return end < 0 ? object.length : end;
-  };
-  const end = endAfter(0);
-  // "and" may be inside the description: "mobile and web analytics firm Kosha".
-  const isInDescription =
-    object[end]?.form === 'and' &&
-    !object.slice(0, end).some(isCoined) &&
-    object.slice(end, endAfter(end)).some(isDescription);
-  return object.slice(object[0]?.form === 'the' ? 1 : 0, isInDescription ? endAfter(end) : end);
-}
-
-/** The company that a verb's object names. Undefined when it names goods, shares or a count of things. */
-export function objectParty(passage: Passage, object: Token[]): Party | undefined {
-  const phrase = objectPhrase(object);
-  const [first, last] = [phrase[0], phrase.at(-1)];
-  if (
-    !first ||
-    !last ||
-    first.value !== undefined ||
-    /^(?:on|in|for|at|of|from|to|by|with)$/.test(first.text) ||
-    phrase.some(({ form }) => /^(?:stakes?|shares|back|into)$/.test(form))
-  ) {
-    return undefined;
-  }
-  const isName = last.isCapitalChosen || isLegalForm(last) || (isFirmEnding(last) && phrase.length > 1);
-  const isFollowedByLegalForm = object
-    .slice(phrase.length, phrase.length + 5)
-    .some(({ form }) => /^(?:ltd|inc|llc|pte)$/.test(form));
-  return WORDS.asset.has(last.form) &&
-    !isName &&
-    !isFollowedByLegalForm &&
-    !knownCompany(toCompany(passage, phrase).key)
-    ? undefined
-    : partyEnding(passage, phrase);
 }

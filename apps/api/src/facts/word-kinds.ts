@@ -13,6 +13,9 @@ export const isEnding = (token: Token) => WORDS.ending.has(token.form) || isFirm
 
 export const isPlace = (tokens: Token[]) => places().has(lineOf(tokens).replaceAll('-', ' '));
 
+/** "German", "Dutch". A city or province often starts a company's name, and these seldom do. */
+export const isDemonym = (token: Token) => isPlace([token]) && /(?:an|ese|ish|ch|ss|eli|udi|ati|ani|ic)$/.test(token.form);
+
 export const isDescription = ({ form }: Token) => WORDS.description.has(form) || /.-?maker$/.test(form);
 
 function isListedIn(list: { has(word: string): boolean }, { form }: Token): boolean {
@@ -51,6 +54,9 @@ export const isCoined = (token: Token) =>
   !isEnding(token) &&
   !isGeneric(token) &&
   !isPlace([token]);
+
+/** A word that can hardly be anything but a name. */
+export const isTelling = (token: Token) => isCoined(token) || isBrandSpelling(token);
 
 /** An ordinary word owns nothing in a headline, so it is part of the name: "Men's Wearhouse". */
 export const isOwnerInName = (token: Token) =>

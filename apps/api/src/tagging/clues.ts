@@ -19,7 +19,7 @@ const POINTS: Record<Strength, number> = {
   listed: 2,
   event: 6,
   medium: 2,
-  weak: 1,
+  weak: 1, fallback: 1,
   not: 0,
 };
 const FIELD_WEIGHTS: Record<Field, number> = { headline: 1.5, category: 1.5, summary: 1 };
@@ -54,7 +54,7 @@ function hides(outer: PhraseMatch<Term>, inner: PhraseMatch<Term>): boolean {
     inner.value.sector &&
     inner.value.strength === 'strong' &&
     strength !== 'companies' &&
-    !outer.value.sector
+    outer.value.sector !== inner.value.sector
   )
     return false;
   return !outer.hasGap && outer.last - outer.first > inner.last - inner.first;
@@ -111,7 +111,7 @@ export function totalPoints(clues: Clue[]): number {
   let firm = 0;
   let weak = 0;
   for (const { term, points } of distinct(clues)) {
-    if (term.strength === 'weak') weak += points;
+    if (term.strength === 'weak' || term.strength === 'fallback') weak += points;
     else firm += points;
   }
   return firm + Math.min(weak, MAX_WEAK_POINTS);

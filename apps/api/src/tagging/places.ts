@@ -3,7 +3,7 @@ import { childrenOf, fromSource, passing, rank, topUp, type Bar, type Choice } f
 import type { Clue } from './clues';
 import type { Term } from './vocabulary';
 
-const REGION_BAR: Bar = { first: 2, further: 3, share: 0.5 };
+const REGION_BAR: Bar = { first: 2, further: 3, share: 0.6 };
 const COUNTRY_BAR: Bar = { first: 2, further: 4, share: 0.4 };
 /** A strong term in a headline's main clause. */
 const LEADING_POINTS = 6;
@@ -22,7 +22,7 @@ function leadingClues(clues: Clue[]): Clue[] {
   return [...named, ...(home ? [home] : [])].filter(({ term }) => !OFTEN_IN_PASSING.includes(term.country));
 }
 
-/** With no place in the text, the home of a company in the headline decides, then the source's hint, then any company's home. */
+/** With no place in the text, the home of a company in the headline decides, then the source's hint, then a fallback term or any company's home. */
 export function choosePlaces(clues: Clue[], hints: Partial<FineTags> | undefined) {
   const withCountries = (regions: Choice<Region>[], named: Choice<Country>[]) => ({
     regions,
@@ -49,6 +49,9 @@ export function choosePlaces(clues: Clue[], hints: Partial<FineTags> | undefined
   const companies = clues.filter(({ term }) => homeOf(term));
   const inHeadline = companies.filter(({ field }) => field === 'headline');
   if (inHeadline.length === 0 && hints?.regions?.length) return withCountries(fromSource(hints.regions), []);
-  const telling = inHeadline.length > 0 ? inHeadline : companies.slice(0, 1);
-  return withCountries(topUp([], rank(telling, regionOfTerm)), rank(telling, homeOf));
+  const fallbacks = clues.filter(({ term }) => term.strength === 'fallback');
+  const telling = inHeadline.length > 0 ? inHeadline : [...fallbacks, ...companies].slice(0, 1);
+  const regions = topUp([], rank<Region>(telling, regionOfTerm));
+  const countries = rank<Country>(telling, (term) => regions.some(({ tag }) => tag === regionOfTerm(term)) && term.country);
+  return { regions, countries: topUp([], countries) };
 }

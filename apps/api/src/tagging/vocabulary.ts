@@ -6,7 +6,7 @@ import {
   type Sector,
 } from '@investor-network/contract/vocabulary';
 
-const STRENGTHS = ['strong', 'medium', 'weak', 'companies', 'not'] as const;
+const STRENGTHS = ['strong', 'medium', 'weak', 'fallback', 'companies', 'not'] as const;
 /** No file has the last two. They mark a listed company or an event that was found in the text. */
 export type Strength = (typeof STRENGTHS)[number] | 'listed' | 'event';
 

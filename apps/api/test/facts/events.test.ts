@@ -77,7 +77,12 @@ describe('an acquisition', () => {
     ['Norvik takes majority stake in Halden', 'Norvik', 'Halden', null, null],
     ['Norvik buys 80% of Halden', 'Norvik', 'Halden', null, null],
     ['Norvik buys 10% stake in Halden for $50m', 'Norvik', 'Halden stake', 50e6, 'USD'],
-    ["Norvik to buy Halden's cable unit for $90m", 'Norvik', 'Halden unit', 90e6, 'USD'],
+    ['Norvik to buy a cable unit of Halden for $90m', 'Norvik', 'Halden unit', 90e6, 'USD'],
+    ['Bank of Norvik buys Halden', 'Bank of Norvik', 'Halden', null, null],
+    ['Norvik takes a stake in Halden', 'Norvik', 'Halden stake', null, null],
+    ['Norvik signs deal with Arden to buy Halden', 'Norvik', 'Halden', null, null],
+    ['Norvik buys Halden a heat pump start-up', 'Norvik', 'Halden', null, null],
+    ['Norvik wins auction for Halden', 'Norvik', 'Halden', null, null],
     ['Halden sells its cable business to Norvik', 'Norvik', 'Halden business', null, null],
     ['Halden acquired by Norvik', 'Norvik', 'Halden', null, null],
     ['Meal kit firm Halden sold to Norvik for £12m', 'Norvik', 'Halden', 12e6, 'GBP'],
@@ -93,6 +98,13 @@ describe('an acquisition', () => {
   ])('is read from "%s", also in Title Case', (headline, buyer, target, amount, currency) => {
     const event = { type: 'acquisition', buyer, target, amount, currency };
     expect([eventOf(headline), eventOf(titleCase(headline))]).toEqual([event, event]);
+  });
+});
+
+it('names a part of a company as the headline does, and follows its owner', () => {
+  expect(readFacts({ headline: "Norvik to buy Halden's cable unit" })).toMatchObject({
+    event: { buyer: 'Norvik', target: "Halden's cable unit" },
+    companies: [{ name: 'Norvik' }, { name: 'Halden' }],
   });
 });
 

@@ -1,8 +1,11 @@
 import { MAX_TAGS_PER_FACET, tagReasonSchema } from '@investor-network/contract/tagging';
-import { INDUSTRIES, REGIONS, TOPICS, fineTagsSchema } from '@investor-network/contract/vocabulary';
+import { INDUSTRIES, REGIONS, TOPICS, fineTagsSchema, withParents } from '@investor-network/contract/vocabulary';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { readItem } from '../../src/facts/read-item';
+import { findClues } from '../../src/tagging/clues';
 import { tagText } from '../../src/tagging/tag-text';
+import { readPassage } from '../../src/tagging/tokens';
 import { readVocabulary } from '../../src/tagging/vocabulary';
 
 const RUNS = { seed: 3, numRuns: 300 };
@@ -35,6 +38,23 @@ it('gives at most three distinct tags a facet, each with one reason', () => {
     }),
     RUNS,
   );
+});
+
+it('never gives a sector or a country without its parent', () => {
+  fc.assert(
+    fc.property(item, (input) => {
+      const tags = fineTagsSchema.parse(readItem(input).tagging);
+      expect(withParents(tags)).toEqual(tags);
+    }),
+    RUNS,
+  );
+});
+
+it('makes no tag of any one weak word', () => {
+  const weakWords = readVocabulary().filter(({ strength, text }) => strength === 'weak' && /^[a-z]+$/.test(text));
+  const firmTags = (word) => findClues(readPassage(word), 'headline').flatMap(({ term }) => (term.strength === 'weak' ? [] : term.tag));
+  const tagged = weakWords.filter(({ text, group, tag }) => tagText({ headline: text })[group]?.includes(tag) && !firmTags(text).includes(tag));
+  expect([weakWords.length > 100, tagged]).toEqual([true, []]);
 });
 
 it('only gives reasons that the item bears out', () => {
