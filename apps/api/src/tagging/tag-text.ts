@@ -92,5 +92,3 @@ export function tagPassages(text: TextToTag, passages: Passages, otherClues: Clu
     isBusiness: readsAsBusiness(headline, clues),
   };
 }
-
-export { TAGGER_VERSION } from '../facts/version';
