@@ -37,9 +37,13 @@ const PATTERNS = [
   pattern(
     `(?<buyerSubject>.+?) ${SAYS}(?:${BUYS}|(?:${AGREES} to|to|will) ${BUY}|is (?:buying|acquiring)) ${CONTROL}?(?<targetObject>.+)`,
   ),
-  pattern(`(?<targetSubject>.+?) (?:accepts|agrees to) (?<buyerOwner>.+?) 's ${ADJECTIVES}(?:${DEAL} )?(?:offer|bid|${DEAL})(?: .*)?`),
+  pattern(
+    `(?<targetSubject>.+?) (?:accepts|agrees to) (?<buyerOwner>.+?) 's ${ADJECTIVES}(?:${DEAL} )?(?:offer|bid|${DEAL})(?: .*)?`,
+  ),
   pattern(`(?<targetSubject>.+?) (?:is )?(?:now|becomes) part of (?<buyerObject>.+)`),
-  pattern(`(?<buyerSubject>.+?) (?:takes|to take|gains) (?:${CONTROL}|(?=(?:\\S+ ){0,3}stake in ))(?<targetObject>.+)`),
+  pattern(
+    `(?<buyerSubject>.+?) (?:takes|to take|gains) (?:${CONTROL}|(?=(?:\\S+ ){0,3}stake in ))(?<targetObject>.+)`,
+  ),
   pattern(`(?<buyerSubject>.+?) ${SAYS}${COMPLETES} ${ADJECTIVES}${DEAL} of ${CONTROL}?(?<targetObject>.+)`),
   pattern(
     `(?<buyerSubject>.+?) ${SAYS}${COMPLETES} ${ADJECTIVES}(?<targetOwner>.+?) ${DEAL}(?: (?:for|in|to|after|as|,) .*)?`,
@@ -54,7 +58,9 @@ const PATTERNS = [
   pattern(
     `(?<buyerSubject>.+?) (?:(?:strikes|agrees|seals|clinches|reaches|closes|completes) (?:an? )?(?:<money> )?deal|wins (?:the )?(?:<money> )?(?:auction|bidding war|takeover battle)) for (?<targetObject>.+)`,
   ),
-  pattern(`(?<buyerSubject>.+?) (?:pays|paid|to pay|will pay|shells out|forks out) (?:\\S+ )?<money> for (?<targetObject>.+)`),
+  pattern(
+    `(?<buyerSubject>.+?) (?:pays|paid|to pay|will pay|shells out|forks out) (?:\\S+ )?<money> for (?<targetObject>.+)`,
+  ),
   pattern(
     `(?<sellerSubject>.+?) ${SAYS}(?:sells|sold|offloads|divests|(?:${AGREES} )?to sell|${COMPLETES} ${ADJECTIVES}sale of) ${CONTROL}?(?<targetObject>.+?) to (?<buyerObject>.+)`,
   ),

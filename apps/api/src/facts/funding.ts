@@ -103,7 +103,10 @@ function readMatch(passage: Passage, clause: Clause, parts: Parts) {
 
   const isRaised = verb.startsWith('rais');
   const isStated = isRaised || IS_INVESTMENT.test(deal) || clause.line.includes('stealth');
-  const isImplied = GETS_FOR_A_PURPOSE.test(`${verb} ${deal}`) || isInvestedIn(party, parts) || (party.isDescribed && /^(?:gets|receives) <money> from /.test(`${verb} ${deal}`));
+  const isImplied =
+    GETS_FOR_A_PURPOSE.test(`${verb} ${deal}`) ||
+    isInvestedIn(party, parts) ||
+    (party.isDescribed && /^(?:gets|receives) <money> from /.test(`${verb} ${deal}`));
   if (!(isStated ? party.isSure || isRaised || isNamedRound : isImplied && party.isSure)) return undefined;
 
   const figures = amountIn(parts.deal ?? []);

@@ -16,7 +16,11 @@ function endsObject(token: Token, before: Token): boolean {
   if (WORDS.verb.has(form) && !token.isCapitalChosen && !isEnding(token)) return !isDescription(before);
   if (OBJECT_END.test(form)) return true;
   // Where a comma is missing, a second clause starts straight after the name.
-  const isOtherName = token.hasCapital && knownCompany(form)?.isFamous && !startKnownName(before.form, form) && !isEnding(token);
+  const isOtherName =
+    token.hasCapital &&
+    knownCompany(form)?.isFamous &&
+    !startKnownName(before.form, form) &&
+    !isEnding(token);
   return before.hasCapital && isTelling(before) && (OPENS_NOUN_PHRASE.test(form) || !!isOtherName);
 }
 
@@ -31,7 +35,8 @@ export function objectPhrase(object: Token[]): Token[] {
   const end = endAfter(0);
   // "Kosha Maker Of Tills" has its name before the description.
   const maker = object.slice(0, end).findIndex(({ form }) => form === 'of');
-  if (maker > 1 && object[maker - 1]?.form === 'maker' && object.slice(0, maker).some(isTelling)) return object.slice(0, maker);
+  if (maker > 1 && object[maker - 1]?.form === 'maker' && object.slice(0, maker).some(isTelling))
+    return object.slice(0, maker);
   // "and" may be inside the description: "mobile and web analytics firm Kosha".
   const isInDescription =
     object[end]?.form === 'and' &&
@@ -57,9 +62,14 @@ export function objectParty(passage: Passage, object: Token[]): Party | undefine
   if (!first || !last || first.value !== undefined || PREPOSITION.test(first.text)) return undefined;
   if (phrase.some(({ form }) => /^(?:stakes?|shares|back|into|additional)$/.test(form))) return undefined;
 
-  const hasLegalForm = /^(?:\( [^)]* \) )?(?:ltd|inc|llc|pte)\b/.test(lineOf(object.slice(phrase.length, phrase.length + 5))) || isLegalForm(last);
+  const hasLegalForm =
+    /^(?:\( [^)]* \) )?(?:ltd|inc|llc|pte)\b/.test(lineOf(object.slice(phrase.length, phrase.length + 5))) ||
+    isLegalForm(last);
   const isName =
-    last.isCapitalChosen || hasLegalForm || (phrase.length > 1 && isFirmEnding(last)) || knownCompany(toCompany(passage, phrase).key);
+    last.isCapitalChosen ||
+    hasLegalForm ||
+    (phrase.length > 1 && isFirmEnding(last)) ||
+    knownCompany(toCompany(passage, phrase).key);
   const party = WORDS.asset.has(last.form) && !isName ? undefined : partyEnding(passage, phrase);
   return party ?? nameBeforeDescription(passage, phrase);
 }

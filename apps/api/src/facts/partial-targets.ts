@@ -23,7 +23,9 @@ export function stakeIn(passage: Passage, object: Token[]): Target | undefined {
     !isBuyback &&
     object[stake + 1]?.form === 'in' &&
     objectParty(passage, object.slice(stake + 2));
-  return party && (party.isSure || party.tokens.length > 1) ? { name: `${party.name} stake`, party } : undefined;
+  return party && (party.isSure || party.tokens.length > 1)
+    ? { name: `${party.name} stake`, party }
+    : undefined;
 }
 
 /** The name that opens "Norvik's cable" or "Norvik engineering". */
@@ -51,7 +53,11 @@ export function partOfCompany(
   if (!part || !WORDS.part.has(part.form)) return undefined;
   const [link, ...rest] = object.slice(object.indexOf(part) + 1);
   const owner = ownerBefore(passage, phrase.slice(0, -1));
-  if (owner?.isSure) return { name: writtenOf(passage, phrase.slice(phrase.findIndex((token) => token === owner.tokens[0]))), party: owner };
+  if (owner?.isSure)
+    return {
+      name: writtenOf(passage, phrase.slice(phrase.findIndex((token) => token === owner.tokens[0]))),
+      party: owner,
+    };
   const party = [
     /^(?:of|from)$/.test(link?.form ?? '') ? objectParty(passage, rest) : undefined,
     seller,
@@ -64,8 +70,11 @@ export function namedProperty(passage: Passage, object: Token[]): Target | undef
   const phrase = objectPhrase(object[0]?.kind === 'money' ? object.slice(1) : object);
   const isNamed =
     phrase.every(({ hasCapital, kind }) => hasCapital || kind === 'mark') &&
-    !phrase.some((token) => isDemonym(token) || /^(?:additional|advanced|new|certain|second|another)$/.test(token.form));
+    !phrase.some(
+      (token) => isDemonym(token) || /^(?:additional|advanced|new|certain|second|another)$/.test(token.form),
+    );
   const isProperty = WORDS.property.has(phrase.at(-1)?.form ?? '');
-  const fits = phrase.length > 1 && phrase.filter(({ hasCapital }) => hasCapital).length <= MAX_PROPERTY_WORDS;
+  const fits =
+    phrase.length > 1 && phrase.filter(({ hasCapital }) => hasCapital).length <= MAX_PROPERTY_WORDS;
   return isNamed && isProperty && fits ? { name: writtenOf(passage, phrase) } : undefined;
 }

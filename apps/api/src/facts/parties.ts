@@ -40,7 +40,9 @@ const isVague = (token: Token) =>
 /** Several words may make a name though each is vague alone: "First Cobalt", "Wind River". */
 function namesNoCompany(name: Token[], endsAsCompany: boolean): boolean {
   if (name.length === 1) return isSomethingElse(name) || name.every(isVague);
-  const doubted = name.some(isTelling) ? name.slice(-1) : name.filter((token) => !token.isCapitalChosen || token === name.at(-1));
+  const doubted = name.some(isTelling)
+    ? name.slice(-1)
+    : name.filter((token) => !token.isCapitalChosen || token === name.at(-1));
   return isPublicBody(name) || (!endsAsCompany && doubted.some(isKindOfActor));
 }
 
@@ -57,7 +59,8 @@ function toParty(passage: Passage, name: Token[], isDescribed: boolean): Party |
     name.length > 1 && isEnding(last) && (last.isCapitalChosen || isFirmEnding(last) || !isDescription(last));
   if (!known && namesNoCompany(name, endsAsCompany)) return undefined;
   const isSpelledAsName = name.some((token) => token.isCapitalChosen || isAcronym(token, passage));
-  const isSure = !looksLikePerson(name) && (!!known || name.some(isTelling) || isSpelledAsName || endsAsCompany);
+  const isSure =
+    !looksLikePerson(name) && (!!known || name.some(isTelling) || isSpelledAsName || endsAsCompany);
   return { ...company, isSure, isDescribed: false };
 }
 
@@ -74,7 +77,13 @@ function belongsToName(passage: Passage, token: Token, before: Token | undefined
   if (kind !== 'word') return false;
   if (!token.hasCapital)
     return rest.length === 0 && (isLegalForm(token) || (isCoined(token) && !WORDS.asset.has(form)));
-  if (token.isCapitalChosen || isAcronym(token, passage) || isInitial(token, passage) || rest[0]?.form === 'of') return true;
+  if (
+    token.isCapitalChosen ||
+    isAcronym(token, passage) ||
+    isInitial(token, passage) ||
+    rest[0]?.form === 'of'
+  )
+    return true;
   if (WORDS.function.has(form)) return !before && rest.length > 0 && !OPENS_CLAUSE.test(form);
   if (WORDS.verb.has(form) && !isEnding(token)) return false;
   const isOnlyEnding = rest.every(isEnding);
@@ -101,7 +110,8 @@ function withoutLeadIn(passage: Passage, name: Token[], isInsideClause: boolean)
   const firstTelling = name.findIndex(isTelling);
   if (firstTelling < 0) return isInsideClause ? [] : name;
   const leadIn = name.slice(0, firstTelling);
-  const describes = (token: Token) => isDemonym(token) || (!token.isCapitalChosen && isGeneric(token) && !WORDS.vague.has(token.form));
+  const describes = (token: Token) =>
+    isDemonym(token) || (!token.isCapitalChosen && isGeneric(token) && !WORDS.vague.has(token.form));
   return leadIn.every(describes) || leadIn.length > 2 || isInsideClause ? name.slice(firstTelling) : name;
 }
 

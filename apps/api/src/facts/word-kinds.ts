@@ -14,7 +14,8 @@ export const isEnding = (token: Token) => WORDS.ending.has(token.form) || isFirm
 export const isPlace = (tokens: Token[]) => places().has(lineOf(tokens).replaceAll('-', ' '));
 
 /** "German", "Dutch". A city or province often starts a company's name, and these seldom do. */
-export const isDemonym = (token: Token) => isPlace([token]) && /(?:an|ese|ish|ch|ss|eli|udi|ati|ani|ic)$/.test(token.form);
+export const isDemonym = (token: Token) =>
+  isPlace([token]) && /(?:an|ese|ish|ch|ss|eli|udi|ati|ani|ic)$/.test(token.form);
 
 export const isDescription = ({ form }: Token) => WORDS.description.has(form) || /.-?maker$/.test(form);
 

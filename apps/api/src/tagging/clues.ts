@@ -19,7 +19,8 @@ const POINTS: Record<Strength, number> = {
   listed: 2,
   event: 6,
   medium: 2,
-  weak: 1, fallback: 1,
+  weak: 1,
+  fallback: 1,
   not: 0,
 };
 const FIELD_WEIGHTS: Record<Field, number> = { headline: 1.5, category: 1.5, summary: 1 };

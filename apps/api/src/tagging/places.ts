@@ -52,6 +52,9 @@ export function choosePlaces(clues: Clue[], hints: Partial<FineTags> | undefined
   const fallbacks = clues.filter(({ term }) => term.strength === 'fallback');
   const telling = inHeadline.length > 0 ? inHeadline : [...fallbacks, ...companies].slice(0, 1);
   const regions = topUp([], rank<Region>(telling, regionOfTerm));
-  const countries = rank<Country>(telling, (term) => regions.some(({ tag }) => tag === regionOfTerm(term)) && term.country);
+  const countries = rank<Country>(
+    telling,
+    (term) => regions.some(({ tag }) => tag === regionOfTerm(term)) && term.country,
+  );
   return { regions, countries: topUp([], countries) };
 }

@@ -33,12 +33,16 @@ const TOPIC_BAR: Bar = { first: 2, further: 3, share: 0.7 };
 const tagIn = (facet: keyof Tags) => (term: Term) => term.group === facet && term.tag;
 
 /** A sector that the headline names outright is never a passing mention. */
-const leadsToSector = ({ term, field }: Clue) => term.sector && term.strength === 'strong' && field === 'headline';
+const leadsToSector = ({ term, field }: Clue) =>
+  term.sector && term.strength === 'strong' && field === 'headline';
 
 function chooseIndustries(clues: Clue[], hints: TextToTag['hints']) {
   const named = passing(rank<Industry>(clues, tagIn('industries')), INDUSTRY_BAR);
   // A trade paper's stories belong to its industry whatever else they touch, but not to its place or usual topic.
-  const industries = topUp(topUp(named, rank(clues.filter(leadsToSector), tagIn('industries'))), fromSource(hints?.industries));
+  const industries = topUp(
+    topUp(named, rank(clues.filter(leadsToSector), tagIn('industries'))),
+    fromSource(hints?.industries),
+  );
   const ranked = rank<Sector>(clues, (term) => term.sector);
   return { industries, sectors: childrenOf(industries, industryOf, ranked, SECTOR_BAR, hints?.sectors) };
 }

@@ -1,5 +1,11 @@
 import { MAX_TAGS_PER_FACET, tagReasonSchema } from '@investor-network/contract/tagging';
-import { INDUSTRIES, REGIONS, TOPICS, fineTagsSchema, withParents } from '@investor-network/contract/vocabulary';
+import {
+  INDUSTRIES,
+  REGIONS,
+  TOPICS,
+  fineTagsSchema,
+  withParents,
+} from '@investor-network/contract/vocabulary';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { readItem } from '../../src/facts/read-item';
@@ -51,9 +57,17 @@ it('never gives a sector or a country without its parent', () => {
 });
 
 it('makes no tag of any one weak word', () => {
-  const weakWords = readVocabulary().filter(({ strength, text }) => strength === 'weak' && /^[a-z]+$/.test(text));
-  const firmTags = (word) => findClues(readPassage(word), 'headline').flatMap(({ term }) => (term.strength === 'weak' ? [] : term.tag));
-  const tagged = weakWords.filter(({ text, group, tag }) => tagText({ headline: text })[group]?.includes(tag) && !firmTags(text).includes(tag));
+  const weakWords = readVocabulary().filter(
+    ({ strength, text }) => strength === 'weak' && /^[a-z]+$/.test(text),
+  );
+  const firmTags = (word) =>
+    findClues(readPassage(word), 'headline').flatMap(({ term }) =>
+      term.strength === 'weak' ? [] : term.tag,
+    );
+  const tagged = weakWords.filter(
+    ({ text, group, tag }) =>
+      tagText({ headline: text })[group]?.includes(tag) && !firmTags(text).includes(tag),
+  );
   expect([weakWords.length > 100, tagged]).toEqual([true, []]);
 });
 
