@@ -116,3 +116,23 @@ test('restoring brings back a purchase, and restoring again adds no time', async
   await expectAccessible(page);
   expect((await member.api.get('/me')).premiumUntil).toBe(premiumUntil);
 });
+
+test('a moderator grants a month of Premium, and revokes it', async ({ page, newMember, openAs }) => {
+  const [member, moderator] = [
+    await newMember({ displayName: 'Invoiced Ines' }),
+    await newMember({ isModerator: true }),
+  ];
+  await openAs(moderator, '/moderation/grants');
+  await button(page, 'New grant').click();
+  await page.getByRole('textbox', { name: 'The member’s email' }).fill(member.email);
+  await page.getByRole('radio', { name: 'A month of Premium' }).click();
+  await expectAccessible(page);
+  await button(page, /^Grant$/).dblclick();
+  await expect(page.getByRole('article').filter({ hasText: 'Invoiced Ines' })).toContainText('Until');
+  expect((await member.api.get('/purchases')).items).toMatchObject([{ status: 'granted' }]);
+
+  await page.getByRole('button', { name: /^Revoke the grant to .?Invoiced/ }).click();
+  await button(page, /^Revoke$/).click();
+  await expect(page.getByText(/Revoked/)).toBeVisible();
+  expect((await member.api.get('/me')).isPremium).toBe(false);
+});

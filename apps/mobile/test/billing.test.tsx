@@ -34,7 +34,7 @@ function record({ body }) {
 
 beforeEach(() => {
   localBehaviour.set('succeed');
-  project = { id: ORDER.projectId, state: 'draft', publishedAt: null };
+  project = { id: ORDER.projectId, isOwn: true, state: 'draft', publishedAt: null };
   purchases = [];
   Object.assign(server.routes, {
     'GET /health': () => ({ status: 'ok', mode: 'local' }),

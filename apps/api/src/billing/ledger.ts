@@ -95,6 +95,7 @@ export class Ledger {
           : ((await this.namedBy(fact))?.projectId ?? claimedProjectId);
         await this.listingPayments.follow({
           ...entry,
+          store: fact.store,
           memberId,
           projectId,
           wasGranted: Boolean(known?.grantedAt),

@@ -1,4 +1,4 @@
-import type { PurchaseStatus } from '@investor-network/contract/billing';
+import type { PurchaseSource, PurchaseStatus } from '@investor-network/contract/billing';
 import { publishableSchema } from '@investor-network/contract/project-fields';
 import { LISTING_DAYS, PROJECTS_CHANGED } from '@investor-network/contract/projects';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
@@ -16,6 +16,7 @@ import type { Project } from '../projects/project.entity';
 
 interface Payment {
   id: string;
+  store: PurchaseSource;
   memberId: string;
   projectId: string | null | undefined;
   status: PurchaseStatus;
@@ -94,7 +95,9 @@ export class ListingPayments implements Payments, OnModuleInit {
 
     const outcome = await this.carryOut(payment, project);
     if (!outcome) return;
-    const [title, body] = NEWS[outcome];
+    const [paidTitle, body] = NEWS[outcome];
+    const isRevoked = payment.store === 'operator' && status === 'refunded';
+    const title = isRevoked ? 'Your listing credit was taken back' : paidTitle;
     const path = project && outcome !== 'credited' ? `/projects/${project.id}` : '/projects';
     await this.notices.send([memberId], {
       key: `purchase ${id} ${checkedAt.getTime()}`,

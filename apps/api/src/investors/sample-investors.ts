@@ -91,10 +91,10 @@ export class SampleInvestors implements OnModuleInit {
     await this.loadMonth();
 
     const memberId = await this.members.idOf('member');
-    for (const [turn, [owner, change]] of SHORTLIST.entries()) {
+    for (const [index, [owner, change]] of SHORTLIST.entries()) {
       const sql = `SELECT id FROM ${listingRowsSql} p WHERE owner_id = $1`;
       const { id } = await this.database.one<{ id: string }>(sql, [await this.members.idOf(owner)]);
-      await this.samples.inThePast((5 - turn / 4) * DAY, async () => {
+      await this.samples.inThePast((5 - index / 4) * DAY, async () => {
         await this.projects.view(memberId, id);
         await this.shortlist.change(memberId, id, change);
       });
@@ -123,10 +123,10 @@ export class SampleInvestors implements OnModuleInit {
         this.projects.view(memberId, id).then(() => act(memberId)),
       );
     };
-    for (const [turn, [person, reason]] of PASSES.entries())
-      await visit(person, 10 - 2 * turn, (memberId) => this.standings.pass(memberId, id, reason));
-    for (const [turn, [person, note, amount]] of INTERESTED.entries())
-      await visit(person, 6 - 5 * turn, async (memberId) => {
+    for (const [index, [person, reason]] of PASSES.entries())
+      await visit(person, 10 - 2 * index, (memberId) => this.standings.pass(memberId, id, reason));
+    for (const [index, [person, note, amount]] of INTERESTED.entries())
+      await visit(person, 6 - 5 * index, async (memberId) => {
         await this.shortlist.change(memberId, id, {});
         await this.standings.showInterest(memberId, id, { note, amount });
       });

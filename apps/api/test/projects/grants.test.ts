@@ -58,6 +58,7 @@ it('grants once from Moderation, however often the request is sent', async () =>
 
   await moderator.delete(`/moderation/grants/${answers[0].id}`).expect(204);
   expect((await bodyOf(founder.get('/purchases'))).items).toMatchObject([{ isCredit: false }]);
+  expect((await bodyOf(founder.get('/notices'))).items[0].title).toBe('Your listing credit was taken back');
   expect((await bodyOf(moderator.get('/moderation/grants'))).items[0].state).toBe('revoked');
 });
 

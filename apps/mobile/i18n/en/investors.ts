@@ -10,7 +10,7 @@ export const investors = {
     chequeMax: 'Largest cheque',
     notices: 'Tell me at once about a new project that fits',
     noticesHint: 'Otherwise they are in your brief',
-    privacy: 'A founder sees your cheque range only once you show interest or ask for their deck.',
+    privacy: 'A founder sees your cheque range only once you show interest, or ask for or open their deck.',
     saved: 'Saved. Fits me now follows it',
     prompt: 'Add your stages and cheque, and see only the projects that fit.',
     add: 'Add them',

@@ -1,8 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import type { PublishOffer } from '@investor-network/contract/listing-figures';
-import type { OwnProject } from '@investor-network/contract/projects';
-import { api } from '@/services/api';
+import { projectRoutes, type OwnProject } from '@investor-network/contract/projects';
+import { call } from '@/services/api';
 import { PAYMENTS_KEY } from './queries';
 
 /** What listing a project takes now. Reports when it is live, by whatever way its payment reached the server. */
@@ -12,9 +11,9 @@ export function useListingOffer(projectId: string, onPublished: (project: OwnPro
     // An earlier "active" must not pass for the result of this payment.
     gcTime: 0,
     async queryFn({ signal }) {
-      const project = await api.get<OwnProject>(`/projects/${projectId}`, { signal });
-      if (project.state === 'active') return { live: project };
-      return { offer: await api.get<PublishOffer>(`/projects/${projectId}/offer`, { signal }) };
+      const project = await call(projectRoutes.read, { params: { id: projectId }, signal });
+      if (project.isOwn && project.state === 'active') return { live: project };
+      return { offer: await call(projectRoutes.offer, { params: { id: projectId }, signal }) };
     },
   });
 

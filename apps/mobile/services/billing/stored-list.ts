@@ -1,20 +1,20 @@
+import pLimit from 'p-limit';
 import { draftsOf } from '../drafts';
-import { oneAtATime } from '../one-at-a-time';
 
 interface Entry {
   storeTransactionId: string;
 }
 
-const inTurn = oneAtATime();
+const queue = pLimit(1);
 
 /** One member's transactions on this device, by id. They outlive the app's process and sign-out. */
 export function storedList<Item extends Entry>(memberId: string, name: string) {
   const storage = draftsOf(memberId);
   const read = async () => (await storage.read<Item[]>(name)) ?? [];
 
-  // Changes take turns, so that two at once cannot drop each other's entry.
+  // Changes are queued, so that two at once cannot drop each other's entry.
   function replace(id: string, items: Item[]) {
-    return inTurn(async () => {
+    return queue(async () => {
       const others = (await read()).filter(({ storeTransactionId }) => storeTransactionId !== id);
       await storage.write(name, [...others, ...items]);
     });
