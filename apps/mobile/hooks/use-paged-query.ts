@@ -7,13 +7,9 @@ import {
 import { useMemo } from 'react';
 import type { z } from 'zod';
 import type { Page } from '@investor-network/contract/paging';
-import {
-  fillPath,
-  type Answer,
-  type RouteDefinition,
-  type RouteRequest,
-} from '@investor-network/contract/route';
-import { api } from '@/services/api';
+import type { Answer, RouteDefinition, RouteRequest } from '@investor-network/contract/route';
+import { sendAsMember } from '@/services/api';
+import { requestFor } from '@/services/http';
 import { queryClient } from '@/services/query-client';
 
 /** What `PagedList` shows. Spread it to replace a part, such as `items` with ads among them. */
@@ -31,10 +27,8 @@ export interface Paged<Item> {
 }
 
 interface Options<Answer> {
-  /** `params` is appended to it. */
+  /** The route's `query` is appended to it. */
   queryKey: QueryKey;
-  path: string;
-  params?: Record<string, string | number | boolean | undefined>;
   /** Keep the first pages on the device, for reading offline. */
   saved?: boolean;
   enabled?: boolean;
@@ -47,22 +41,32 @@ interface Options<Answer> {
 
 const NO_REFETCHING = { refetchOnMount: false, refetchOnReconnect: false, refetchOnWindowFocus: false };
 
+export type PagedRoute = RouteDefinition & { method: 'GET'; answer: z.ZodType<Page<unknown>> };
+export type ItemOf<Route> = Answer<Route> extends Page<infer Item> ? Item : never;
+
 /** Reads a route that answers `{items, nextCursor}`. */
-export function usePagedQuery<Item, Answer extends Page<Item> = Page<Item>>({
-  queryKey,
-  path,
-  params = {},
-  saved,
-  manual,
-  readFirstPage,
-  ...rest
-}: Options<Answer>): Paged<Item> & { pages: Answer[] | undefined } {
+export function usePagedRoute<
+  Route extends PagedRoute,
+  Loaded extends Page<ItemOf<Route>> = Answer<Route> & Page<ItemOf<Route>>,
+>(
+  route: Route,
+  input: RouteRequest<Route> & Options<Loaded>,
+): Paged<ItemOf<Route>> & { pages: Loaded[] | undefined } {
+  const {
+    queryKey,
+    params,
+    query: filter = {},
+    saved,
+    manual,
+    readFirstPage,
+    ...rest
+  } = input as Options<Loaded> & { params?: object; query?: object };
   const options = infiniteQueryOptions({
-    queryKey: [...queryKey, params],
-    queryFn: ({ pageParam, signal }) =>
-      readFirstPage && pageParam === null
+    queryKey: [...queryKey, filter],
+    queryFn: ({ pageParam: cursor, signal }) =>
+      readFirstPage && cursor === null
         ? readFirstPage(signal)
-        : api.get<Answer>(path, { params: { ...params, cursor: pageParam }, signal }),
+        : sendAsMember<Loaded>(requestFor(route, { params, query: { ...filter, cursor }, signal })),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     meta: { saved },
@@ -85,25 +89,6 @@ export function usePagedQuery<Item, Answer extends Page<Item> = Page<Item>>({
       await queryClient.prefetchInfiniteQuery({ ...options, pages: 1, staleTime: 0 });
     },
   };
-}
-
-export type PagedRoute = RouteDefinition & { method: 'GET'; answer: z.ZodType<Page<unknown>> };
-export type ItemOf<Route> = Answer<Route> extends Page<infer Item> ? Item : never;
-
-/** Reads a route that answers `{items, nextCursor}`. Its `query` is appended to `queryKey`. */
-export function usePagedRoute<
-  Route extends PagedRoute,
-  Loaded extends Page<ItemOf<Route>> = Answer<Route> & Page<ItemOf<Route>>,
->(route: Route, input: RouteRequest<Route> & Omit<Options<Loaded>, 'path' | 'params'>) {
-  const { params, query, ...options } = input as Omit<Options<Loaded>, 'path' | 'params'> & {
-    params?: Record<string, string>;
-    query?: Options<Loaded>['params'];
-  };
-  return usePagedQuery<ItemOf<Route>, Loaded>({
-    ...options,
-    path: fillPath(route.path, params),
-    params: query,
-  });
 }
 
 /** Changes the loaded items of every paged list under a key, without a request. Return null to drop one. */

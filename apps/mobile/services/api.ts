@@ -4,7 +4,8 @@ import { hasStatus } from './api-error';
 import { requestFor, send, type CallArguments, type CallResult } from './http';
 import { currentAccess, renewAccessToken } from './session';
 
-async function sendAsMember<Result>(request: AxiosRequestConfig): Promise<Result> {
+/** Only for `call` and `usePagedRoute`, which take the answer's type from the contract. */
+export async function sendAsMember<Result>(request: AxiosRequestConfig): Promise<Result> {
   const access = currentAccess();
   try {
     return await send<Result>(request, access?.accessToken);
@@ -19,17 +20,3 @@ async function sendAsMember<Result>(request: AxiosRequestConfig): Promise<Result
 export function call<Route extends RouteDefinition>(route: Route, ...[input]: CallArguments<Route>) {
   return sendAsMember<CallResult<Route>>(requestFor(route, input));
 }
-
-const withBody =
-  (method: string) =>
-  <Result = void>(url: string, data?: unknown, options?: AxiosRequestConfig) =>
-    sendAsMember<Result>({ ...options, method, url, data });
-
-/** Requests as the signed-in member. Each resolves to the answer's body, or throws an ApiError. */
-export const api = {
-  get: <Result>(url: string, options?: AxiosRequestConfig) => sendAsMember<Result>({ ...options, url }),
-  post: withBody('POST'),
-  put: withBody('PUT'),
-  patch: withBody('PATCH'),
-  delete: withBody('DELETE'),
-};

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { z } from 'zod';
 import { authRoutes, tokensSchema, type Tokens } from '@investor-network/contract/auth';
 import { memberRoutes, type Me } from '@investor-network/contract/members';
@@ -7,7 +8,6 @@ import { callPublic, callWithToken } from './http';
 import { ME_KEY, queryClient } from './query-client';
 import { openSavedCopy, wipeSavedCopy } from './saved-copy';
 import { createStore } from './store';
-import { oneAtATime } from './one-at-a-time';
 import { vault } from './vault';
 
 const KEY = 'sign-in';
@@ -23,11 +23,11 @@ export const signedInMemberId = createStore<string | null | undefined>(undefined
 export const suspensionNotice = createStore<string | undefined>(undefined);
 
 let current: Stored | null = null;
-const takeTurn = oneAtATime();
+const queue = pLimit(1);
 
 /** A refresh token works once, so the sign-in is changed under a lock, also across browser tabs. */
 function withSignInLock<Result>(task: () => Promise<Result>) {
-  return takeTurn(() => vault.lock(KEY, task));
+  return queue(() => vault.lock(KEY, task));
 }
 
 async function readStored() {

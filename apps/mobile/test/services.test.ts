@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { openURL } from 'expo-linking';
 import { t } from 'i18next';
-import { api } from '@/services/api';
+import { call } from '@/services/api';
 import { longAge, shortAge } from '@/services/dates';
 import { draftsOf } from '@/services/drafts';
 import { openExternalLink } from '@/services/links';
@@ -12,6 +12,7 @@ import { holdSocketOpen, socket } from '@/services/socket';
 import { ADA, TOKENS } from './support/app';
 import { refusal, server } from './support/server';
 
+const THING = { method: 'GET', path: '/thing' };
 const RENEWED = { accessToken: 'access-2', refreshToken: 'refresh-2' };
 
 describe('an expired access token', () => {
@@ -25,7 +26,7 @@ describe('an expired access token', () => {
 
   test('is renewed once for many requests', async () => {
     server.routes['POST /auth/refresh'] = () => RENEWED;
-    expect(await Promise.all([1, 2, 3].map(() => api.get('/thing')))).toEqual(['thing', 'thing', 'thing']);
+    expect(await Promise.all([1, 2, 3].map(() => call(THING)))).toEqual(['thing', 'thing', 'thing']);
     expect(server.requestsTo('POST /auth/refresh')).toHaveLength(1);
   });
 
@@ -36,7 +37,9 @@ describe('an expired access token', () => {
       await signIn(RENEWED);
       throw refusal(401, 'Sign in');
     };
-    await expect(api.post('/posts', { body: 'By Ada' })).rejects.toThrow('Sign in');
+    await expect(call({ method: 'POST', path: '/posts' }, { body: { body: 'By Ada' } })).rejects.toThrow(
+      'Sign in',
+    );
     expect(signedInMemberId.get()).toBe('another');
   });
 
@@ -47,7 +50,7 @@ describe('an expired access token', () => {
     ['a refusal', refusal(401, 'Sign in'), null],
   ])('signs out only when renewing is refused: %s', async (_name, failure, member) => {
     server.routes['POST /auth/refresh'] = () => Promise.reject(failure);
-    await expect(api.get('/thing')).rejects.toThrow();
+    await expect(call(THING)).rejects.toThrow();
     expect(signedInMemberId.get()).toBe(member);
   });
 });

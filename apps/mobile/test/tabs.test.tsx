@@ -8,10 +8,10 @@ jest.mock('@/navigation/features', () => {
   const { PagedList } = require('@/components/PagedList');
   const { Screen } = require('@/components/Screen');
   const { Text } = require('@/components/Text');
-  const { usePagedQuery } = require('@/hooks/use-paged-query');
+  const { usePagedRoute } = require('@/hooks/use-paged-query');
 
   function ListTab({ route: { name } }) {
-    const list = usePagedQuery({ queryKey: [name], path: `/${name}` });
+    const list = usePagedRoute({ method: 'GET', path: `/${name}` }, { queryKey: [name] });
     return (
       <Screen header={<TabHeader title={name} />}>
         <PagedList list={list} empty={<Text>{name} is empty</Text>} />

@@ -1,6 +1,7 @@
+import type { Access } from '@investor-network/contract/route';
 import { Injectable, type CanActivate, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { ACCESS, requireContributor, type Access, type CallerRequest } from '../common/access';
+import { ACCESS, requireContributor, type CallerRequest } from '../common/access';
 import { forbidden, unauthorized } from '../common/errors';
 import { SignInsService } from './sign-ins.service';
 

@@ -1,15 +1,7 @@
-import { idSchema } from '@investor-network/contract/fields';
 import type { Access } from '@investor-network/contract/route';
-import {
-  applyDecorators,
-  createParamDecorator,
-  Param,
-  SetMetadata,
-  type ExecutionContext,
-} from '@nestjs/common';
-import { ApiExtension, ApiResponse, ApiSecurity } from '@nestjs/swagger';
+import { applyDecorators, SetMetadata } from '@nestjs/common';
+import { ApiExtension, ApiSecurity } from '@nestjs/swagger';
 import type { Request } from 'express';
-import type { z } from 'zod';
 import { forbidden } from './errors';
 
 /** The signed-in member behind a request or a socket. */
@@ -23,7 +15,6 @@ export interface Caller {
 }
 
 export type CallerRequest = Request & { caller?: Caller };
-export type { Access };
 export const ACCESS = Symbol('access');
 
 export const access = (level: Access) =>
@@ -31,9 +22,6 @@ export const access = (level: Access) =>
 
 /** Opens a route to anyone. Every other route needs a signed-in member. */
 export const Public = () => applyDecorators(access('public'), ApiSecurity({}));
-
-/** For routes that put something in front of other members. */
-export const ContributorOnly = () => access('contributor');
 
 export function requireContributor(caller: Caller): void {
   if (!caller.isOnboarded)
@@ -45,13 +33,3 @@ export function requireContributor(caller: Caller): void {
   if (caller.isLeaving)
     throw forbidden('Your account is to be deleted. Cancel that in Settings first', 'deletion_pending');
 }
-
-export const CurrentCaller = createParamDecorator(
-  (_: unknown, context: ExecutionContext) => context.switchToHttp().getRequest<CallerRequest>().caller,
-);
-
-/** A UUID in the path, in the lower case that the database gives back. */
-export const IdParam = (name = 'id') => Param(name, { schema: idSchema.toLowerCase() });
-
-/** Documents a route's answer in OpenAPI. */
-export const Returns = (schema: z.ZodType, status = 200) => ApiResponse({ status, standardSchema: schema });

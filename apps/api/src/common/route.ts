@@ -13,11 +13,12 @@ import {
   HttpCode,
   RequestMapping,
   RequestMethod,
+  UseInterceptors,
   type ExecutionContext,
 } from '@nestjs/common';
 import { z } from 'zod';
 import { access, Public, type Caller, type CallerRequest } from './access';
-import { ModeratorOnly } from './audit/moderator-only';
+import { AuditInterceptor } from './audit/audit.interceptor';
 import { receivedFile, ReceivesFile, type ReceivedFile } from './http/uploaded-files';
 import { parseInput } from './validation';
 
@@ -70,7 +71,11 @@ function inputParameter(definition: RouteDefinition): ParameterDecorator {
 
 function accessDecorator({ access: level = 'member' }: RouteDefinition) {
   if (level === 'public') return Public();
-  return level === 'moderator' ? ModeratorOnly() : access(level);
+  // Moderators' writes are logged. A global interceptor would slow every route.
+  return applyDecorators(
+    access(level),
+    ...(level === 'moderator' ? [UseInterceptors(AuditInterceptor)] : []),
+  );
 }
 
 /**

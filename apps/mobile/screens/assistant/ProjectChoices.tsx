@@ -1,32 +1,34 @@
 import { t } from 'i18next';
+import { feedRoutes } from '@investor-network/contract/feed';
+import { projectRoutes } from '@investor-network/contract/projects';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { SettingsRow, SettingsSection } from '@/components/rows';
 import { closeSheet, openSheet, SheetBody } from '@/components/Sheet';
 import { Spinner } from '@/components/states';
 import { Text } from '@/components/Text';
-import { usePagedQuery } from '@/hooks/use-paged-query';
+import { usePagedRoute, type Paged } from '@/hooks/use-paged-query';
 import type { AttachedProject } from './use-prompt';
 
 type Choose = (project: AttachedProject) => void;
 
-const LISTS = {
-  own: { path: '/projects/mine' },
-  saved: { path: '/feed', params: { scope: 'saved', kind: 'project' } },
-};
-
 export const nameOf = ({ title }: AttachedProject) => title || t('projects.mine.untitled');
 
-function Choices({ list, onChoose }: { list: keyof typeof LISTS; onChoose: Choose }) {
-  const { items, error, hasMore, loadMore, refresh } = usePagedQuery<AttachedProject>({
-    queryKey: ['assistant', 'projects', list],
-    ...LISTS[list],
-  });
+function Choices({
+  heading,
+  list,
+  onChoose,
+}: {
+  heading: string;
+  list: Paged<AttachedProject>;
+  onChoose: Choose;
+}) {
+  const { items, error, hasMore, loadMore, refresh } = list;
   if (error) return <ErrorBanner error={error} onRetry={refresh} />;
   if (!items) return <Spinner />;
   if (items.length === 0) return null;
   return (
-    <SettingsSection title={t(`assistant.project.${list}`)}>
+    <SettingsSection title={heading}>
       {items.map(({ id, title }) => (
         <SettingsRow
           key={id}
@@ -40,6 +42,25 @@ function Choices({ list, onChoose }: { list: keyof typeof LISTS; onChoose: Choos
   );
 }
 
+function OwnAndSavedChoices({ onChoose }: { onChoose: Choose }) {
+  const own = usePagedRoute(projectRoutes.mine, { queryKey: ['assistant', 'projects', 'own'] });
+  const saved = usePagedRoute(feedRoutes.page, {
+    queryKey: ['assistant', 'projects', 'saved'],
+    query: { scope: 'saved', kind: 'project' },
+  });
+  const savedProjects = saved.items?.filter((item) => item.kind === 'project');
+  return (
+    <>
+      <Choices heading={t('assistant.project.own')} list={own} onChoose={onChoose} />
+      <Choices
+        heading={t('assistant.project.saved')}
+        list={{ ...saved, items: savedProjects }}
+        onChoose={onChoose}
+      />
+    </>
+  );
+}
+
 export function chooseProject(onChoose: Choose) {
   const choose: Choose = (project) => {
     closeSheet();
@@ -48,8 +69,7 @@ export function chooseProject(onChoose: Choose) {
   openSheet(
     t('assistant.project.attach'),
     <SheetBody>
-      <Choices list="own" onChoose={choose} />
-      <Choices list="saved" onChoose={choose} />
+      <OwnAndSavedChoices onChoose={choose} />
       <Text variant="note" tone="supporting">
         {t('assistant.project.others')}
       </Text>
