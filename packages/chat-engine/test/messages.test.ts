@@ -81,9 +81,9 @@ describe('a room', () => {
     const keyFrames = ada.frames
       .slice(before)
       .filter((frame) => frame.includes('/sendToDevice/m.room.encrypted'));
-    expect(keyFrames.flatMap((frame) => Object.keys(JSON.parse(frame).data.body.messages))).toEqual([
-      bo.userId,
-    ]);
+    const recipients = keyFrames.flatMap((frame) => Object.keys(JSON.parse(frame).data.body.messages));
+    // The sender's own recovery device gets the key too, once she knows of it.
+    expect(recipients.filter((userId) => userId !== ada.userId)).toEqual([bo.userId]);
   });
 });
 
