@@ -166,14 +166,14 @@ describe('one row a story', () => {
     expect(await feed()).toMatchObject([{ alsoInCount: 3 }]);
   });
 
-  it('lets another source tell a muted source’s story, and hides it when all are muted', async () => {
+  it('shows another source’s report of a muted source’s story, and hides it when all are muted', async () => {
     const [first, ...others] = await threeSources();
     const member = await api.signUp();
     await member.put(`/feed/mutes/${first.id}`).expect(204);
     const [row] = await feed('', member);
-    const told = { source: { name: 'Second' }, headline: row.headline, isSourceMuted: false };
+    const shown = { source: { name: 'Second' }, headline: row.headline, isSourceMuted: false };
     expect(await detail(row.id, member)).toMatchObject({
-      ...told,
+      ...shown,
       otherSources: [{ source: { name: 'Third' } }],
     });
     const discussed = await member.post('/posts', { body: 'Big news', newsId: row.id }).expect(201);

@@ -5,9 +5,9 @@ import { Database } from '../../database/database';
 import { StoryStore } from './story-store';
 
 /** Few enough that a poll, or anything else on the embedded database, waits only a moment for the transaction. */
-const REPORTS_A_BATCH = 50;
+const REPORTS_A_BATCH = 20;
 /** The rest goes to the back of the queue, so that a large source does not keep a worker from other jobs. */
-const BATCHES_A_JOB = 4;
+const BATCHES_A_JOB = 10;
 
 export interface SourceWalk {
   sourceId: string;
