@@ -47,6 +47,7 @@ export function TagField<Name extends FamilyName>(props: TagFieldProps<Name>) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const choices = choiceLabels(picker.family, picker.value).join(', ');
+  const shown = choices || (hideLabel ? '' : t('feed.tags.choose'));
   const close = () => setIsOpen(false);
   const reset = () => picker.onChange({ parents: [], children: [] });
   return (
@@ -56,8 +57,8 @@ export function TagField<Name extends FamilyName>(props: TagFieldProps<Name>) {
         <Chip
           dropdown
           selected={choices !== ''}
-          label={choices || (hideLabel ? label : t('feed.tags.choose'))}
-          aria-label={choices ? t('feed.chip.chosen', { facet: label, choices }) : label}
+          label={shown || label}
+          aria-label={shown ? t('feed.chip.chosen', { facet: label, choices: shown }) : label}
           onPress={() => setIsOpen(true)}
         />
       </View>
