@@ -126,16 +126,16 @@ test('a founder publishes a full listing, a stranger reaches him, and an investo
   await button(other, 'Ask for it').click();
   await expect(other.getByText(/You have asked/)).toBeVisible();
 
-  const [{ member: investor }] = (await founder.api.get(`/projects/${project.id}/report`)).people;
-  const reader = `/projects/${project.id}/deck/readers/${investor.id}`;
-  await founder.api.put(reader);
+  await openAs(founder, `/projects/${project.id}/report`);
+  await page.getByRole('button', { name: /^Allow .*Ines Duarte.*deck/ }).click();
   const [download] = await Promise.all([
     other.waitForEvent('download'),
     button(other, 'Read the deck').click(),
   ]);
   expect(await readFile(await download.path())).toEqual(DECK);
 
-  await founder.api.delete(reader);
+  await page.getByRole('button', { name: /^Status of/ }).click();
+  await page.getByRole('button', { name: /^Withdraw the deck/ }).click();
   await expect(other.getByText(/is not sharing it with you/)).toBeVisible();
   await expect(button(other, 'Read the deck')).toBeHidden();
   await other.context().close();

@@ -89,6 +89,14 @@ test('a visit counts for the owner, who closes early, and the link then says so'
   await expect(button(page, 'Contact')).toBeVisible();
   await expectAccessible(page);
 
+  await openAs(owner, '/projects?page=mine');
+  await expect(page.getByText(/1.? viewer .* 0.? saves/)).toBeVisible();
+  await investor.api.put(`/feed/saves/${id}`);
+  await page.getByRole('link', { name: /Cold-chain tracking/ }).click();
+  await expect(page.getByRole('group', { name: /1.? save/ })).toBeVisible();
+  await page.goBack();
+  await expect(page.getByText(/1.? viewer .* 1.? save/)).toBeVisible();
+
   await openAs(owner, `/projects/${id}`);
   await expect(page.getByText('1 investor', { exact: true })).toBeVisible();
   await button(page, 'More options').last().click();

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { readAnswer } from '../../src/assistant/answer-text';
 import { useNewsroom } from '../news/newsroom';
-import { bodyOf, FIELDS, listFree } from '../projects/founders';
+import { bodyOf, DETAILS, FIELDS, listFree } from '../projects/founders';
 import { ask, useOllama } from './asking';
 
 const ollama = await useOllama();
@@ -71,9 +71,9 @@ describe('the context', () => {
 
   test('of a proposal has the project as it is now, and its industry’s news', async () => {
     const owner = await room.api.signUp();
-    const { id, revision } = await listFree(owner);
+    const { id, revision } = await listFree(owner, { traction: DETAILS.traction });
     const { thread } = await ask(member, { job: 'proposal', projectId: id, content: 'Draft a proposal.' });
-    for (const fact of ['Draft a proposal from', FIELDS.title, FIELDS.summary, 'Energy', 'MVP', '€750,000'])
+    for (const fact of ['Draft a proposal from', FIELDS.title, FIELDS.summary, 'Energy', 'MVP', '€750,000', 'Paid pilots'])
       expect(briefing()).toContain(fact);
     expect(storiesSent()).toEqual([SOLAR]);
 
