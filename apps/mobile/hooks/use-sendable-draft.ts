@@ -73,7 +73,9 @@ export function useSendableDraft<Draft extends object, Result>({
   useEffect(() => {
     let isCurrent = true;
     void newestUnsent<Draft>(memberId, name).then((found) => {
-      if (isCurrent) show(latest.current.entry ?? found);
+      if (!isCurrent) return;
+      latest.current.entry ??= found;
+      setShown({ name, entry: latest.current.entry });
     }, toast.error);
     return () => void (isCurrent = false);
   }, [memberId, name, allBeingSent]);
@@ -94,11 +96,13 @@ export function useSendableDraft<Draft extends object, Result>({
     return { key, draft: next, isRestored: isRestored && !isEmpty(next) };
   }
 
-  const change: ChangeDraft<Draft> = (given) => {
+  function applyChange(given: Parameters<ChangeDraft<Draft>>[0]): Entry<Draft> {
     const entry = changed(latest.current.entry, given);
     keep(entry);
     show(entry);
-  };
+    return entry;
+  }
+  const change: ChangeDraft<Draft> = applyChange;
 
   function clear() {
     const { entry } = latest.current;
@@ -107,9 +111,8 @@ export function useSendableDraft<Draft extends object, Result>({
   }
 
   async function send(last: Partial<Draft>): Promise<Result> {
-    change(last);
     const screen = latest.current;
-    const { key, draft } = screen.entry!;
+    const { key, draft } = applyChange(last);
     const changeSent: ChangeDraft<Draft> = (given) => {
       if (screen.entry?.key !== key) return;
       keep((screen.entry = changed(screen.entry, given)));

@@ -16,7 +16,8 @@ const PAUSE_BEFORE_SENDING = 800;
 export function useEditor(id: string, stored: OwnProject | undefined) {
   const { edits, all } = useProjectEdits();
   const untouched = () => (stored ? editOf(stored) : newEdit(homeCurrency()));
-  const edit = all?.[id] ?? untouched();
+  const kept = all?.[id];
+  const edit = kept ?? untouched();
   const isDraft = edit.isDraft && (!stored || stored.state === 'draft');
   const unsent = unsentFields(edit);
 
@@ -39,7 +40,7 @@ export function useEditor(id: string, stored: OwnProject | undefined) {
   useEffect(() => {
     const pause = setTimeout(autosave, PAUSE_BEFORE_SENDING);
     return () => clearTimeout(pause);
-  }, [all?.[id]?.form, edit.conflicts]);
+  }, [kept?.form, kept?.conflicts]);
   useEffect(() => () => autosave(), []);
 
   const [restored] = useState(unsent);
@@ -70,7 +71,7 @@ export function useEditor(id: string, stored: OwnProject | undefined) {
     change: changeForm,
     discard: () => update(() => undefined),
     resolve: (takeTheirs: FieldName[]) => update((now) => resolved(now, takeTheirs)),
-    takeLaterChanges() {
+    takeLaterChanges: () => {
       if (!stored?.laterChanges) return;
       const names = Object.keys(stored.laterChanges) as FieldName[];
       changeForm(pickFields(formOf({ ...stored, ...stored.laterChanges }), names));
@@ -78,7 +79,7 @@ export function useEditor(id: string, stored: OwnProject | undefined) {
     },
     refresh: () => edits.refresh(id),
     /** Gives the edit afterwards. The server has the project then, unless that is in conflict or gone. */
-    async send(): Promise<Edit> {
+    send: async (): Promise<Edit> => {
       update((now) => now);
       await edits.send(id);
       return edits.get(id) ?? edit;
