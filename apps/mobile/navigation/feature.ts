@@ -46,6 +46,8 @@ export interface SlotProps {
   forYouTop: object;
   /** Buttons on another member's profile. */
   memberActions: { member: Profile };
+  /** What matters most about any member, straight under their name. */
+  memberHighlights: { member: Profile };
   /** Whole sections at the end of any member's profile. */
   memberSections: { member: Profile };
   /** Rows of Profile, by section. */

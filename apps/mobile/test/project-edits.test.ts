@@ -9,6 +9,7 @@ import {
   unsentFields,
 } from '@/screens/projects/editor/edit';
 import { checkDraft } from '@/screens/projects/editor/project-form';
+import { upgraded } from '@/services/saved-copy-upgrade';
 
 const STORED = {
   ...blankFields('EUR'),
@@ -104,4 +105,12 @@ describe('an edit that the released app kept, without a base', () => {
     expect(merged.conflicts).toEqual(['title', 'summary']);
     expect(merged.form).toMatchObject({ ...form, oneLiner: 'No diesel' });
   });
+});
+
+test('a project in the released app’s saved copy opens in the editor with every field, and nothing unsent', () => {
+  const { title, summary, industry, region, stage, needs, amountSought, currency, federate } = STORED;
+  const saved = { title, summary, industry, region, stage, needs, amountSought, currency, federate };
+  const edit = editOf(upgraded({ ...saved, isOwn: true, state: 'draft', revision: 3 }));
+  expect(edit).toEqual(editOf(STORED));
+  expect(isSaved(edit)).toBe(true);
 });

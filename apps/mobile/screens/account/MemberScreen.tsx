@@ -73,6 +73,7 @@ export function MemberScreen({
               </Text>
             </Identity>
             {!isMe && <Slot name="memberActions" props={{ member }} />}
+            <Slot name="memberHighlights" props={{ member }} />
             <Interests member={member} />
             <Slot name="memberSections" props={{ member }} />
           </ScrollBody>

@@ -20,7 +20,7 @@ import { isSaved, type Edit } from './editor/edit';
 import { useProjectEdits } from './editor/use-project-edits';
 import { FreeOffer, PublishButton } from './FreeOffer';
 import { ListAgainSheet } from './ListAgainSheet';
-import { MINE_KEY, withAllFields } from './queries';
+import { MINE_KEY } from './queries';
 import { statusOf } from './status';
 
 /** The server's project, this device's unsent edit of it, or both. */
@@ -45,7 +45,7 @@ export function MinePage() {
   );
   const listed: Row[] = (list.items ?? []).map((project) => ({
     id: project.id,
-    project: withAllFields(project),
+    project,
     unsent: unsent.get(project.id),
   }));
   const onlyHere = [...unsent]

@@ -36,5 +36,5 @@ export const projects: Feature = {
   compose: [
     { label: 'projects.compose', hint: 'projects.composeHint', icon: 'rocket-launch', path: '/projects/new' },
   ],
-  slots: { background: lazy.slot('ProjectsListener'), memberSections: lazy.slot('MemberProjects') },
+  slots: { background: lazy.slot('ProjectsListener'), memberHighlights: lazy.slot('MemberProjects') },
 };

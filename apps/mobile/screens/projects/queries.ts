@@ -1,8 +1,5 @@
 import { queryOptions } from '@tanstack/react-query';
-import { DEFAULT_CURRENCY } from '@investor-network/contract/money';
-import { blankFields } from '@investor-network/contract/project-fields';
 import {
-  listingOf,
   projectRoutes,
   type OwnProject,
   type ProjectChange,
@@ -20,16 +17,6 @@ export const MINE_KEY = [PROJECTS_KEY, 'list', 'mine'];
 
 /** The lists that keep a project after its listing has ended. */
 const KEEPING_ENDED = [MINE_KEY, SAVED_LISTS_KEY];
-
-const BLANK = blankFields(DEFAULT_CURRENCY);
-
-/** The device's saved copy may hold a project as an earlier version of the app read it, with fewer fields. */
-export const withAllFields = <Project extends ProjectDetail>(project: Project): Project => ({
-  ...(project.isOwn ? { ...BLANK, laterChanges: null } : listingOf(BLANK)),
-  deck: null,
-  publicUrl: null,
-  ...project,
-});
 
 /** Brings the lists in line with what the app has just learnt of a project. */
 function updateLists(project: ProjectDetail) {
@@ -57,7 +44,6 @@ export const projectQuery = (id: string) =>
     queryFn: ({ signal }) => readProject(id, signal),
     initialData: (): ProjectDetail | undefined => findCachedRow<OwnProject>(MINE_KEY, id)?.row,
     initialDataUpdatedAt: () => findCachedRow(MINE_KEY, id)?.updatedAt,
-    select: withAllFields<ProjectDetail>,
     meta: { saved: true },
   });
 
