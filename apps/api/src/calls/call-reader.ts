@@ -5,14 +5,12 @@ import { Clock, DAY } from '../common/clock';
 import { Jobs } from '../common/jobs/jobs';
 import { positionOf, toPage } from '../common/paging';
 import { Database } from '../database/database';
+import { instantSql } from '../database/instant-sql';
 import { AccountData } from '../members/account-data';
 import { memberRowsSql, memberSummarySql, visibleToSql } from '../members/member-sql';
 import { ENGAGED } from './call-store';
 
 const HISTORY_LIFE = 365 * DAY;
-
-const instantSql = (column: string) =>
-  `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 /** A call for each seat `own`, as the holder of that seat sees it. */
 const VIEWS = `SELECT own.member_id AS "viewerId", json_build_object(

@@ -1,21 +1,19 @@
 import type { Page } from '@investor-network/contract/paging';
-import type { ProjectCard } from '@investor-network/contract/project-card';
 import type { BrowseQuery, ListedProject } from '@investor-network/contract/projects';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
-import { positionOf, toPage } from '../common/paging';
+import { positionOf, toPage, type Position } from '../common/paging';
+import type { JsonText } from '../common/route';
 import { Database } from '../database/database';
+import { instantSql } from '../database/instant-sql';
 import { savedBySql } from '../feed/feed-sql';
 import { eachFittingSql, passedBySql } from '../investors/investor-sql';
 import { hiddenFromSql, memberRowsSql, memberSummarySql } from '../members/member-sql';
 import { searchQueryOf } from '../search/text-search';
-import { isLiveSql, projectCardSql } from './project-sql';
+import { cardFieldsSql, isLiveSql } from './project-sql';
 
-type Row = Omit<ListedProject, keyof ProjectCard | 'publishedAt' | 'expiresAt'> & {
-  card: ProjectCard;
-  publishedAt: Date;
-  expiresAt: Date;
-};
+/** `item` is a `ListedProject` as JSON. Taking it apart and writing it again would cost as much as the query. */
+type Row = Position & { item: string };
 
 /** Adds a value to the statement, and gives its placeholder. */
 type Bind = (value: unknown) => string;
@@ -39,10 +37,12 @@ function chosenSql(conditions: string[], onlyFits = false, time = 'p.published_a
 }
 
 const pageSql = (...choice: Parameters<typeof chosenSql>) =>
-  `SELECT p.id, p.owner_id AS "ownerId", p.state, p.industry, p.sector, p.region, p.country,
-     p.published_at AS "publishedAt", p.expires_at AS "expiresAt", ${projectCardSql('p')} AS card,
-     ${savedBySql('$1', 'p.id')} AS saved,
-     (SELECT ${memberSummarySql('m')} FROM ${memberRowsSql} m WHERE m.id = p.owner_id) AS owner
+  `SELECT p.id, p.published_at AS at, json_build_object(
+     'id', p.id, 'ownerId', p.owner_id, 'state', p.state, ${cardFieldsSql('p')},
+     'industry', p.industry, 'sector', p.sector, 'region', p.region, 'country', p.country,
+     'publishedAt', ${instantSql('p.published_at')}, 'expiresAt', ${instantSql('p.expires_at')},
+     'saved', ${savedBySql('$1', 'p.id')},
+     'owner', (SELECT ${memberSummarySql('m')} FROM ${memberRowsSql} m WHERE m.id = p.owner_id))::text AS item
    FROM (${chosenSql(...choice)}) page JOIN projects p USING (id) ORDER BY p.published_at DESC, p.id DESC`;
 
 /** Within a group, any chosen value matches. */
@@ -77,7 +77,7 @@ export class ProjectBrowsing {
     private readonly clock: Clock,
   ) {}
 
-  async list(viewerId: string, query: BrowseQuery): Promise<Page<ListedProject>> {
+  async pageAsJson(viewerId: string, query: BrowseQuery): Promise<JsonText> {
     const before = positionOf(query.cursor);
     const values: unknown[] = [viewerId, this.clock.now(), before.at, before.id, query.limit + 1];
     const unfilteredCount = values.length;
@@ -94,16 +94,11 @@ export class ProjectBrowsing {
         pageSql(conditions, query.fits, `p.published_at + interval '0'`),
         values,
       );
-    return toPage(
-      rows,
-      query.limit,
-      ({ publishedAt, id }) => ({ at: publishedAt, id }),
-      ({ card, publishedAt, expiresAt, ...row }) => ({
-        ...row,
-        ...card,
-        publishedAt: publishedAt.toISOString(),
-        expiresAt: expiresAt.toISOString(),
-      }),
-    );
+    const { items, nextCursor } = toPage(rows, query.limit, (row) => row, ({ item }) => item);
+    return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}` as JsonText;
+  }
+
+  async list(viewerId: string, query: BrowseQuery): Promise<Page<ListedProject>> {
+    return JSON.parse(await this.pageAsJson(viewerId, query)) as Page<ListedProject>;
   }
 }

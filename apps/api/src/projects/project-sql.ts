@@ -14,7 +14,8 @@ export const isLiveSql = (project: string, now: string) =>
 const titleAndLogo = (project: string) =>
   `'title', ${project}.title, 'logoUrl', '${uploadPath('')}' || ${project}.logo_id`;
 
-const liveCard = (project: string) =>
+/** A live project's `ProjectCard`, as the arguments of `json_build_object`. */
+export const cardFieldsSql = (project: string) =>
   `${titleAndLogo(project)}, 'oneLiner', ${project}.one_liner, 'summary', ${project}.excerpt,
    'stage', ${project}.stage, 'needs', ${project}.needs, 'currency', ${project}.currency,
    'amountSought', ${project}.amount_sought, 'amountCommitted', ${project}.amount_committed`;
@@ -24,11 +25,11 @@ const endedCard = (project: string) =>
    CASE WHEN ${project}.end_reason IN ('${CLOSE_REASONS.join("', '")}') THEN ${project}.end_reason END`;
 
 /** A `ProjectCard` as JSON. Only for a live project. */
-export const projectCardSql = (project: string) => `json_build_object(${liveCard(project)})`;
+export const projectCardSql = (project: string) => `json_build_object(${cardFieldsSql(project)})`;
 
 /** A `ShownCard` as JSON, for a live or ended project. */
 export const shownCardSql = (project: string, now: string) =>
-  `CASE WHEN ${isLiveSql(project, now)} THEN json_build_object('ended', false, ${liveCard(project)})
+  `CASE WHEN ${isLiveSql(project, now)} THEN json_build_object('ended', false, ${cardFieldsSql(project)})
    ELSE json_build_object('ended', true, ${endedCard(project)}) END`;
 
 export const projectExistsSql = (id: string) => `EXISTS (SELECT FROM projects WHERE projects.id = ${id})`;

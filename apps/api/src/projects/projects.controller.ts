@@ -23,7 +23,7 @@ export class ProjectsController {
 
   @Route(projectRoutes.browse)
   browse({ caller, query }: Input<typeof projectRoutes.browse>) {
-    return this.browsing.list(caller.id, query);
+    return this.browsing.pageAsJson(caller.id, query);
   }
 
   @Route(projectRoutes.mine)

@@ -75,7 +75,7 @@ describe('drafts', () => {
 });
 
 describe('a live project', () => {
-  it('keeps its dates and its place in the feed when edited, and cannot be made invalid', async () => {
+  it('keeps its dates and its position in the feed when edited, and cannot be made invalid', async () => {
     const owner = await api.signUp();
     const { id, revision, publishedAt, expiresAt } = await listFree(owner);
     api.travel(HOUR);

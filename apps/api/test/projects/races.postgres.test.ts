@@ -9,9 +9,9 @@ import { bodyOf, draft, lengthOf, listFree, pay, publish, read, receipt } from '
 let place, servers;
 const sql = (text, values?) => queryAt(place.env.DATABASE_URL, text, values);
 const periodsOf = (member) => sql('SELECT * FROM listing_periods WHERE member_id = $1', [member.id]);
-const via = (turn, member) => clientAt(servers[turn % 2].url, member.accessToken);
+const via = (index, member) => clientAt(servers[index % 2].url, member.accessToken);
 const signUp = () => signUpAt(servers[0].url);
-const times = (count, work) => Promise.all(Array.from({ length: count }, (_, turn) => work(turn)));
+const times = (count, work) => Promise.all(Array.from({ length: count }, (_, index) => work(index)));
 
 beforeAll(async () => {
   place = await makePlace();
@@ -39,7 +39,7 @@ async function hold(statement, values?) {
 it('gives one free listing when 50 drafts are published at once', async () => {
   const owner = await signUp();
   const drafts = await times(50, () => draft(owner));
-  const answers = await times(50, (turn) => publish(via(turn, owner), drafts[turn]));
+  const answers = await times(50, (index) => publish(via(index, owner), drafts[index]));
   expect(answers.map(({ status }) => status).sort()).toEqual([200, ...Array(49).fill(402)]);
   expect(await periodsOf(owner)).toHaveLength(1);
 });
@@ -48,16 +48,16 @@ it('changes nothing, and spends no credit, on a repeated publish', async () => {
   const owner = await signUp();
   await pay(owner);
   const project = await draft(owner);
-  const answers = await times(20, (turn) => bodyOf(publish(via(turn, owner), project)));
+  const answers = await times(20, (index) => bodyOf(publish(via(index, owner), project)));
   expect(new Set(answers.map(({ expiresAt }) => expiresAt)).size).toBe(1);
   expect(await periodsOf(owner)).toMatchObject([{ purchase_id: null }]);
 });
 
 it('grants once a transaction that two members send many times', async () => {
   const members = await times(2, signUp);
-  const drafts = await times(20, (turn) => draft(members[turn % 2]));
-  const answers = await times(20, (turn) =>
-    via(turn >> 1, members[turn % 2]).post('/purchases', receipt(drafts[turn], 'the-same')),
+  const drafts = await times(20, (index) => draft(members[index % 2]));
+  const answers = await times(20, (index) =>
+    via(index >> 1, members[index % 2]).post('/purchases', receipt(drafts[index], 'the-same')),
   );
   expect(answers.map(({ status }) => status).sort()).toEqual([
     ...Array(10).fill(201),

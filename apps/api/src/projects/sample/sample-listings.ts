@@ -56,10 +56,10 @@ export class SampleListings implements OnModuleInit {
       await this.samples.inThePast(daysAgo * DAY, () => this.listings.publish(ownerId, id));
 
       const visitors = SAMPLE_PEOPLE.filter((person) => person !== owner).slice(-VISITORS);
-      for (const [turn, visitor] of visitors.entries()) {
+      for (const [index, visitor] of visitors.entries()) {
         const visitorId = await this.people.idOf(visitor);
-        const visit = () => this.figures.countVisit(visitorId, id, turn === 0 ? ownerId : undefined);
-        await this.samples.inThePast((daysAgo * DAY * turn) / VISITORS, visit);
+        const visit = () => this.figures.countVisit(visitorId, id, index === 0 ? ownerId : undefined);
+        await this.samples.inThePast((daysAgo * DAY * index) / VISITORS, visit);
       }
     }
   }
