@@ -186,7 +186,10 @@ test("a profile lists its live projects, and Browse filters by sector and ticket
   await wind.api.delete(`/projects/${id}`);
   await row('Kites for ferries').click();
   await expect(page.getByRole('heading', { name: 'This is not available' })).toBeVisible();
-  while (!new URL(page.url()).search.includes('sector')) await page.goBack();
+  for (const screenBeneath of [/\/members\//, new RegExp(id), /sector=/]) {
+    await button(page, 'Back').last().click();
+    await expect(page).toHaveURL(screenBeneath);
+  }
   await expect(row('Solar roofs for barns')).toBeVisible();
   await expect(row('Kites for ferries')).toBeHidden();
 
