@@ -20,7 +20,14 @@ const ADDED_FIELDS: { has: string[]; defaults: Fields }[] = [
   { has: ['isOwn', 'owner'], defaults: { ...LISTING_PARTS, logoUrl: null, imageUrls: [] } },
   {
     has: ['isOwn', 'revision'],
-    defaults: { ...LISTING_PARTS, logoId: null, imageIds: [], deckAccess: 'on-request', isPublic: false, laterChanges: null },
+    defaults: {
+      ...LISTING_PARTS,
+      logoId: null,
+      imageIds: [],
+      deckAccess: 'on-request',
+      isPublic: false,
+      laterChanges: null,
+    },
   },
   { has: ['filter', 'seenMarker'], defaults: { alertOnNews: false } },
 ];

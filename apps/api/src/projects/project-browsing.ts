@@ -1,5 +1,4 @@
-import type { Page } from '@investor-network/contract/paging';
-import type { BrowseQuery, ListedProject } from '@investor-network/contract/projects';
+import type { BrowseQuery } from '@investor-network/contract/projects';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { positionOf, toPage, type Position } from '../common/paging';
@@ -94,11 +93,12 @@ export class ProjectBrowsing {
         pageSql(conditions, query.fits, `p.published_at + interval '0'`),
         values,
       );
-    const { items, nextCursor } = toPage(rows, query.limit, (row) => row, ({ item }) => item);
+    const { items, nextCursor } = toPage(
+      rows,
+      query.limit,
+      (row) => row,
+      ({ item }) => item,
+    );
     return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}` as JsonText;
-  }
-
-  async list(viewerId: string, query: BrowseQuery): Promise<Page<ListedProject>> {
-    return JSON.parse(await this.pageAsJson(viewerId, query)) as Page<ListedProject>;
   }
 }

@@ -73,7 +73,15 @@ describe('the context', () => {
     const owner = await room.api.signUp();
     const { id, revision } = await listFree(owner, { traction: DETAILS.traction });
     const { thread } = await ask(member, { job: 'proposal', projectId: id, content: 'Draft a proposal.' });
-    for (const fact of ['Draft a proposal from', FIELDS.title, FIELDS.summary, 'Energy', 'MVP', '€750,000', 'Paid pilots'])
+    for (const fact of [
+      'Draft a proposal from',
+      FIELDS.title,
+      FIELDS.summary,
+      'Energy',
+      'MVP',
+      '€750,000',
+      'Paid pilots',
+    ])
       expect(briefing()).toContain(fact);
     expect(storiesSent()).toEqual([SOLAR]);
 
