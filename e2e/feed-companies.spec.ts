@@ -135,7 +135,7 @@ test('a member follows an unlisted company, and three reports of its round give 
   await expect(button(page, 'Following Fjellkraft')).toBeVisible();
   expect((await member.api.get('/feed/follows')).items).toMatchObject([{ name: 'Fjellkraft', alert: true }]);
 
-  await page.goto('/app/feed');
+  await page.goto('/app/feed?page=for-you');
   await button(page, /^Your brief/).click();
   await expect(page.getByRole('heading', { name: 'Companies you follow' })).toBeVisible();
   await expect(rowOf(page, /Fjellkraft.*€20M Series A.*3 sources/)).toBeVisible();

@@ -15,8 +15,8 @@ import { BriefsService } from './briefs.service';
 import { Editions, type Edition, type EditionKey } from './editions';
 
 const SEND = {
-  mail: defineJob<EditionKey[]>('briefs.mail', 'mass'),
-  push: defineJob<EditionKey[]>('briefs.push', 'mass'),
+  mail: defineJob<EditionKey[]>('briefs.mail', 'briefs'),
+  push: defineJob<EditionKey[]>('briefs.push', 'briefs'),
 };
 
 /** Few enough that one step holds up no request. */

@@ -10,6 +10,7 @@ import { Sockets } from '../common/realtime/sockets';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
 import { hiddenFromSql, memberRowsSql, visibleToSql } from '../members/member-sql';
+import { hasDeviceSql } from '../push/device-sql';
 import { wantsSql } from './choice-sql';
 import { FEW_MEMBERS, NOTICE_SENT } from './notice-events';
 
@@ -85,7 +86,8 @@ const insertSql = (kind: Notice['kind']) => `
       SELECT FROM notices WHERE member_id = n.member_id AND fold_key = n.fold_key AND NOT is_read AND created_at > $13
     ) AS "isQuiet"
   )
-  SELECT id AS "memberId", app, push, mail, "isQuiet" FROM stored JOIN recipient USING (id)`;
+  SELECT id AS "memberId", app, push AND ${hasDeviceSql('stored.id')} AS push, mail, "isQuiet"
+  FROM stored JOIN recipient USING (id)`;
 
 const memberIdsOf = (rows: { memberId: string }[]) => [...new Set(rows.map(({ memberId }) => memberId))];
 

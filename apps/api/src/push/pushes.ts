@@ -74,7 +74,7 @@ export class Pushes implements OnModuleInit {
       await this.queue(SEND_ALERT, device, { alert });
   }
 
-  /** For a job in the `mass` lane, with an alert for each member. Only a push that fails becomes a job of its own. */
+  /** For a job, with an alert for each member. Only a push that fails becomes a job of its own. */
   async alertNow(alerts: Map<string, Alert>, topic: NoticeTopic): Promise<void> {
     const devices = await this.devicesWanting([...alerts.keys()], topic);
     await pLimit(PARALLEL_PUSHES).map(devices, async (device) => {

@@ -4,6 +4,7 @@ import { Jobs } from '../../src/common/jobs/jobs';
 import { NOTICE_SENT } from '../../src/notices/notice-events';
 import { NoticesService } from '../../src/notices/notices.service';
 import { COMMENTS_FOLLOWED } from '../../src/posts/comment-notices';
+import { addDevice } from '../push/gateway';
 import { readAll } from '../support/pages';
 import { useTestApi } from '../support/test-api';
 import { comment, itemsOf, read, write } from './writing';
@@ -29,6 +30,7 @@ async function discussion() {
   const [author, bo, cy] = await Promise.all(
     ['Ada', 'Bo Berg', 'Cy Cole'].map((displayName) => api.signUp({ displayName })),
   );
+  for (const member of [author, bo, cy]) await addDevice(member, 'web');
   const post = await write(author);
   return { author, bo, cy, say: (member, body) => comment(member, post, { body }) };
 }

@@ -12,8 +12,10 @@ export const LANES = {
   outbound: { workers: 6, queue: { ...RETRIED, retryLimit: 18, retryDelay: 5, retryDelayMax: 6 * 3600 } },
   /** Deliveries to followers' servers, which come by the hundred and must not hold up mail or push. */
   federation: { workers: 6, queue: { ...RETRIED, retryLimit: 18, retryDelay: 5, retryDelayMax: 3600 } },
-  /** Mail and pushes that go to many members at once, such as the brief, and must not hold up those for one. */
-  mass: { workers: 4, queue: { ...RETRIED, retryLimit: 10, retryDelay: 30, expireInSeconds: 4 * 3600 } },
+  /** The mails and pushes of a notice for many members, which must not hold up those for one. */
+  mass: { workers: 4, queue: { ...RETRIED, retryLimit: 10, retryDelay: 30 } },
+  /** Batches of morning briefs, which can keep a lane busy for an hour. */
+  briefs: { workers: 4, queue: { ...RETRIED, retryLimit: 10, retryDelay: 30, expireInSeconds: 4 * 3600 } },
   /** At most one run of each name is waiting or under way, across all instances. */
   scheduled: {
     workers: 3,
