@@ -163,6 +163,11 @@ describe('blocking one remote person', () => {
     expect(await followerCount(member)).toBe(0);
     expect(await comments()).toMatchObject([{ body: 'Fair' }]);
     expect(await read(member, `/posts/${post.id}`)).toMatchObject({ commentCount: 1, likeCount: 0 });
+    const inFeed = async (reader) => (await itemsOf(reader, '/feed')).find(({ id }) => id === post.id);
+    expect([await inFeed(member), await inFeed(await api.signUp())]).toMatchObject([
+      { commentCount: 1 },
+      { commentCount: 2 },
+    ]);
     expect(await itemsOf(member, '/notices')).toMatchObject([{ body: 'Fair' }]);
     await comment(member, post, { body: `${fan.handle} no`, federate: true });
     expect((await news())[0].object.tag).toBeUndefined();
