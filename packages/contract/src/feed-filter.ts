@@ -70,6 +70,15 @@ export const filterQuerySchema = z.object({
   company: blankable(companyNameSchema),
 });
 
+/** A filter to save. It also takes `sector` and `country` as a query does, and adds them to its lists. */
+export const givenFilterSchema = feedFilterSchema
+  .extend(filterQuerySchema.pick({ sector: true, country: true }).shape)
+  .transform(({ sector, country, ...filter }) => ({
+    ...filter,
+    sectors: [...new Set([...filter.sectors, ...sector])],
+    countries: [...new Set([...filter.countries, ...country])],
+  }));
+
 const SINCE_RULE = 'since must be the marker of an earlier page';
 const sinceSchema = z.coerce.number(SINCE_RULE).int(SINCE_RULE).min(0, SINCE_RULE);
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { markerSchema } from './feed';
-import { feedFilterSchema } from './feed-filter';
+import { feedFilterSchema, givenFilterSchema } from './feed-filter';
 import { idSchema, lineOfText } from './fields';
 import { route } from './route';
 
@@ -8,7 +8,7 @@ export const VIEW_LIMITS = { name: { min: 1, max: 40 }, perMember: 20 } as const
 
 const viewShape = {
   name: lineOfText('The name', VIEW_LIMITS.name),
-  filter: feedFilterSchema,
+  filter: givenFilterSchema,
   /** Send a notice when a new project fits the view. */
   alert: z.boolean(),
   /** With `alert`, also when a story does. */
@@ -28,6 +28,7 @@ export const viewChangeSchema = z.object({ ...viewShape, seenMarker: markerSchem
 export const feedViewSchema = z.object({
   id: idSchema,
   ...viewShape,
+  filter: feedFilterSchema,
   seenMarker: markerSchema,
   /** Items that fit and arrived after `seenMarker`. */
   newCount: z.int(),

@@ -23,6 +23,17 @@ const FOLD = { key: 'alerts', noun: 'more alerts', afterPerHour: 5 };
 
 const keyOf = (itemId: string) => `alert ${itemId}`;
 
+/** The row's lock makes a removal wait, so that it finds the notices to withdraw. */
+const ORIGIN_CARDS = `
+  SELECT card::json, to_json(ARRAY(SELECT member_id FROM feed_mutes WHERE source_id = origin_id)) AS "mutedBy"
+  FROM feed_items JOIN feed_index USING (id), unnest(cards, origin_ids) WITH ORDINALITY report (card, origin_id, rank)
+  WHERE id = $1 AND origin_id IS NOT NULL ORDER BY rank FOR KEY SHARE OF feed_items`;
+
+interface OriginCard {
+  card: { headline?: string; title?: string };
+  mutedBy: string[];
+}
+
 interface AlertingView {
   memberId: string;
   name: string;
@@ -86,7 +97,9 @@ export class FeedAlerts implements OnModuleInit {
     if (follows.length + groups.length === 0) return;
 
     const { items } = await this.recent.current();
-    const slots = ids.map((id) => items.slotOf(id)).filter((slot) => slot !== undefined);
+    // After an outage the job may have waited for days.
+    const oldest = this.clock.fromNow(-OLDEST).getTime();
+    const slots = ids.flatMap((id) => items.slotOf(id) ?? []).filter((slot) => items.at(slot).publishedAt > oldest);
     const candidates = slots.map((slot): Candidate => ({ slot, item: items.at(slot), titles: new Map() }));
     const canBeNew = await this.arrivals.audienceOf(candidates.map(({ item }) => item));
     const offer = ({ item, titles }: Candidate, memberId: string, title: string) => {
@@ -119,21 +132,22 @@ export class FeedAlerts implements OnModuleInit {
   private send(candidate: Candidate): Promise<void> {
     const { item, titles } = candidate;
     return this.database.lock('feed alerts', async () => {
-      // The row's lock makes a removal wait, so that it finds these notices to withdraw.
-      const stored = await this.database.first<{ card: { headline?: string; title?: string } }>(
-        'SELECT cards[1]::json AS card FROM feed_items JOIN feed_index USING (id) WHERE id = $1 FOR KEY SHARE OF feed_items',
-        [item.id],
-      );
-      if (!stored) return;
-      await this.notices.send([...titles.keys()], {
-        key: keyOf(item.id),
-        kind: 'alert',
-        title: (memberId) => titles.get(memberId) ?? '',
-        body: stored.card.headline ?? stored.card.title ?? '',
-        path: `/${isProject(candidate) ? 'projects' : 'news'}/${item.id}`,
-        aboutMemberId: isProject(candidate) ? item.originIds[0] : undefined,
-        fold: FOLD,
-      });
+      const waiting = new Set(titles.keys());
+      // Each member is told in the words of the first source that they have not muted, as their feed shows it.
+      for (const { card, mutedBy } of await this.database.rows<OriginCard>(ORIGIN_CARDS, [item.id])) {
+        const muting = new Set(mutedBy);
+        const memberIds = [...waiting].filter((memberId) => !muting.has(memberId) && waiting.delete(memberId));
+        if (memberIds.length === 0) continue;
+        await this.notices.send(memberIds, {
+          key: keyOf(item.id),
+          kind: 'alert',
+          title: (memberId) => titles.get(memberId) ?? '',
+          body: card.headline ?? card.title ?? '',
+          path: `/${isProject(candidate) ? 'projects' : 'news'}/${item.id}`,
+          aboutMemberId: isProject(candidate) ? item.originIds[0] : undefined,
+          fold: FOLD,
+        });
+      }
     });
   }
 

@@ -1,5 +1,7 @@
+import { NO_FILTER } from '@investor-network/contract/feed-filter';
 import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { DAY, HOUR } from '../../src/common/clock';
+import { Database } from '../../src/database/database';
 import { FeedIndex } from '../../src/feed/feed-index';
 import { read, source, useFeed, WIRE } from './items';
 
@@ -101,6 +103,38 @@ describe('alerts on news', () => {
       fresh({ industries: [], nameKeys: ['kosha'] }),
     );
     expect(await alerts(reader)).toMatchObject([{ body: '47 hours old' }]);
+  });
+
+  it('quotes the first source that the member has not muted', async () => {
+    const [other, muted] = [await api.signUp(), source('Dock Daily')];
+    await put(news({ sources: [muted] }));
+    await reader.put(`/feed/mutes/${muted.id}`).expect(204);
+    for (const member of [reader, other])
+      await member.post('/feed/follows', { name: 'Kosha', alert: true }).expect(201);
+    const story = fresh({ text: 'Kosha is doomed', sources: [muted, WIRE], nameKeys: ['kosha'] });
+    story.cards[1].headline = 'Kosha files for insolvency';
+    await put(story);
+    expect(await alerts(reader)).toMatchObject([{ body: 'Kosha files for insolvency' }]);
+    expect(await alerts(other)).toMatchObject([{ body: 'Kosha is doomed' }]);
+  });
+
+  it('is silent for a story that grew old while its job waited', async () => {
+    await create(reader, { name: 'All', filter: {}, alert: true });
+    await api.service(Database).transaction(async () => {
+      await put(fresh({ publishedAt: new Date(api.now() - 47 * HOUR) }), fresh({ text: 'Still news' }));
+      api.travel(2 * HOUR);
+    });
+    expect(await alerts(reader)).toMatchObject([{ body: 'Still news' }]);
+  });
+
+  it('narrows a view by `sector` and `country`, as a page takes them', async () => {
+    const filter = { sector: 'solar,wind', country: ['de'], countries: ['FR'] };
+    const view = await create(reader, { name: 'Power', filter, alert: true });
+    expect(view.filter).toEqual({ ...NO_FILTER, sectors: ['solar', 'wind'], countries: ['FR', 'DE'] });
+    await put(fresh(), fresh({ text: 'Fits', sectors: ['wind'], countries: ['DE'] }));
+    expect(await alerts(reader)).toMatchObject([{ body: 'Fits' }]);
+    const refused = await reader.patch(`/feed/views/${view.id}`, { filter: { sector: 'tulips' } }).expect(400);
+    expect(refused.body.message).toContain('tulips');
   });
 
   it('follows each change of a view', async () => {
