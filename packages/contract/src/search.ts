@@ -87,8 +87,11 @@ export function parseSearch(typed: string, options: SearchOptions = {}): Conditi
   if (typed.trim() === '') return ALWAYS;
   const clauses = clausesOf(typed);
   const groups: Condition[][] = [];
+  let isAlternative = false;
   for (const clause of clauses) {
-    const { isPhrase, isExcluded, isAlternative } = clause;
+    const { isPhrase, isExcluded } = clause;
+    // An OR reaches past words that are left out, as in "ECB OR the Fed".
+    isAlternative ||= clause.isAlternative;
     const words =
       isPhrase || options.isForNames ? clause.words : clause.words.filter((word) => !isFiller(word));
     if (words.length === 0) continue;
@@ -99,6 +102,7 @@ export function parseSearch(typed: string, options: SearchOptions = {}): Conditi
       : allOf(words.map((word) => wordOf(word, mayBeUnfinished(word), options)));
     if (!isAlternative || groups.length === 0) groups.push([]);
     groups.at(-1)?.push(isExcluded ? { not: wanted } : wanted);
+    isAlternative = false;
   }
   if (groups.length > 0) return allOf(groups.map(anyOf));
   // Stop words are searched for when there is nothing else.

@@ -36,6 +36,7 @@ export const SEARCH_CASES: [typed: string, found: string[], passed: string[]][] 
   ['shares -steel', ['Bank shares rise'], ['Steel shares rise']],
   ['shares -"steel shares"', ['Shares of steel'], ['Steel shares rise']],
   ['Kosha OR Solvara', ['Kosha grows', 'Solvara hires'], ['Nivo grows']],
+  ['ECB OR the Fed', ['ECB cuts', 'Fed holds'], ['Nivo grows']],
   ['hires Kosha OR Solvara', ['Solvara hires'], ['Kosha grows', 'Nivo hires']],
   ['"interest rate', ['The rate of interest'], ['The rate of growth']],
   ['Kosha OR', ['Kosha grows'], ['Nivo grows']],
