@@ -2,6 +2,8 @@ import { foldForSearch } from '@investor-network/contract/search-words';
 import { isDictionaryWord, places, WORDS } from './lexicon';
 
 const ALWAYS_OPTIONAL = /^(?:group|holdings?|and)$/;
+/** Some ligatures fold into many letters, and PostgreSQL refuses a term of over 2,046 bytes. */
+const LONGEST_KEY = 200;
 
 /** Whether these words alone still name one company, as "Cisco" does and "General" does not. */
 const standAlone = (words: string[]) =>
@@ -28,5 +30,6 @@ export function companyKey(name: string): string {
     if (!isOptional) break;
     words.pop();
   }
-  return words.join('');
+  const key = words.join('');
+  return key.length > LONGEST_KEY ? [...key].slice(0, LONGEST_KEY).join('') : key;
 }

@@ -99,7 +99,9 @@ export class FeedAlerts implements OnModuleInit {
     const { items } = await this.recent.current();
     // After an outage the job may have waited for days.
     const oldest = this.clock.fromNow(-OLDEST).getTime();
-    const slots = ids.flatMap((id) => items.slotOf(id) ?? []).filter((slot) => items.at(slot).publishedAt > oldest);
+    const slots = ids
+      .flatMap((id) => items.slotOf(id) ?? [])
+      .filter((slot) => items.at(slot).publishedAt > oldest);
     const candidates = slots.map((slot): Candidate => ({ slot, item: items.at(slot), titles: new Map() }));
     const canBeNew = await this.arrivals.audienceOf(candidates.map(({ item }) => item));
     const offer = ({ item, titles }: Candidate, memberId: string, title: string) => {
@@ -136,7 +138,9 @@ export class FeedAlerts implements OnModuleInit {
       // Each member is told in the words of the first source that they have not muted, as their feed shows it.
       for (const { card, mutedBy } of await this.database.rows<OriginCard>(ORIGIN_CARDS, [item.id])) {
         const muting = new Set(mutedBy);
-        const memberIds = [...waiting].filter((memberId) => !muting.has(memberId) && waiting.delete(memberId));
+        const memberIds = [...waiting].filter(
+          (memberId) => !muting.has(memberId) && waiting.delete(memberId),
+        );
         if (memberIds.length === 0) continue;
         await this.notices.send(memberIds, {
           key: keyOf(item.id),

@@ -133,7 +133,9 @@ describe('alerts on news', () => {
     expect(view.filter).toEqual({ ...NO_FILTER, sectors: ['solar', 'wind'], countries: ['FR', 'DE'] });
     await put(fresh(), fresh({ text: 'Fits', sectors: ['wind'], countries: ['DE'] }));
     expect(await alerts(reader)).toMatchObject([{ body: 'Fits' }]);
-    const refused = await reader.patch(`/feed/views/${view.id}`, { filter: { sector: 'tulips' } }).expect(400);
+    const refused = await reader
+      .patch(`/feed/views/${view.id}`, { filter: { sector: 'tulips' } })
+      .expect(400);
     expect(refused.body.message).toContain('tulips');
   });
 

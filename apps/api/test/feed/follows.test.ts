@@ -78,6 +78,13 @@ it('finds a company by its other spellings, which change nothing for anyone else
   expect(await following()).toEqual([old.id]);
 });
 
+it('stores and follows a name whose ligatures fold into thousands of letters', async () => {
+  const name = `Z${'\uFDFA'.repeat(70)}`;
+  const [raised] = await put(story(`${name} Ltd raises $5M`));
+  await follow({ name });
+  expect(await following()).toEqual([raised.id]);
+});
+
 it('keeps one follow for a company, however it is typed', async () => {
   const first = await follow({ name: 'Tessel Pay', aliases: ['Rupio'] });
   await Promise.all([
