@@ -2,11 +2,13 @@ import type { Page } from '@investor-network/contract/paging';
 import type { RemoteActor } from '@investor-network/contract/posts';
 import type { UploadedImage } from '@investor-network/contract/uploads';
 import { Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock';
+import { paragraphHtml } from '../common/html';
 import { positionOf, toPage } from '../common/paging';
 import { Database } from '../database/database';
 import { memberRowsSql } from '../members/member-sql';
 import { isFederatedPostSql } from '../posts/post-sql';
-import { federatedProjectsSql } from '../projects/project-sql';
+import { federatedProjectsSql, isLiveSql, projectRowsSql } from '../projects/project-sql';
 
 const PAGE_LENGTH = 20;
 
@@ -52,9 +54,12 @@ const IS_STILL_SHARED = `CASE n.kind WHEN 'post' THEN ${isFederatedPostSql('n.so
 const PUBLIC_NOTES = `${NOTES} JOIN ${memberRowsSql} m ON m.fedi_handle = a.handle
   WHERE m.is_visible AND ${IS_STILL_SHARED}`;
 
+export const endedListingHtml = (title: string) =>
+  paragraphHtml({ text: title, bold: true }) + paragraphHtml({ text: 'This listing has ended.' });
+
 @Injectable()
 export class SharedNotes {
-  constructor(private readonly database: Database) {}
+  constructor(private readonly database: Database, private readonly clock: Clock) {}
 
   /** Public or not. */
   of({ kind, sourceId }: Source): Promise<SharedNote | undefined> {
@@ -66,8 +71,9 @@ export class SharedNotes {
     return this.database.rows(`${NOTES} WHERE n.actor_id = $1`, [actorId]);
   }
 
-  shown(id: string): Promise<SharedNote | undefined> {
-    return this.database.first(`${PUBLIC_NOTES} AND n.id = $1`, [id]);
+  async shown(id: string): Promise<SharedNote | undefined> {
+    const notes = await this.database.rows<SharedNote>(`${PUBLIC_NOTES} AND n.id = $1`, [id]);
+    return (await this.withoutEndedPitches(notes))[0];
   }
 
   /** Even while its member is hidden. */
@@ -94,7 +100,7 @@ export class SharedNotes {
       [actorId, before.at, before.id],
     );
     return toPage(
-      notes,
+      await this.withoutEndedPitches(notes),
       PAGE_LENGTH,
       ({ publishedAt, id }) => ({ at: publishedAt, id }),
       (note) => note,
@@ -104,5 +110,19 @@ export class SharedNotes {
   async countBy(actorId: string): Promise<number> {
     const sql = 'SELECT count(*) FROM shared_notes WHERE actor_id = $1';
     return (await this.database.one<{ count: number }>(sql, [actorId])).count;
+  }
+
+  /** A listing that runs out keeps its stored note until the hourly job records the end. */
+  private async withoutEndedPitches(notes: SharedNote[]): Promise<SharedNote[]> {
+    const projectIds = notes.filter(({ kind }) => kind === 'project').map(({ sourceId }) => sourceId);
+    if (projectIds.length === 0) return notes;
+    const ended = await this.database.rows<{ id: string; title: string }>(
+      `SELECT id, title FROM ${projectRowsSql} p WHERE id = ANY($1) AND NOT ${isLiveSql('p', '$2')}`,
+      [projectIds, this.clock.now()],
+    );
+    return notes.map((note) => {
+      const project = ended.find(({ id }) => id === note.sourceId);
+      return project ? { ...note, content: { ...note.content, html: endedListingHtml(project.title) } } : note;
+    });
   }
 }

@@ -221,6 +221,15 @@ describe('projects', () => {
     await editProject(member, project, { summary: 'Now with <sails>' });
     await expectUpdate('Now with &#60;sails');
     api.travel(30 * DAY);
+    for (const [url, accept] of [
+      [note.id, 'application/activity+json'],
+      [`${member.actor.outbox}?page=true`, 'application/activity+json'],
+      [member.actor.id, 'text/html'],
+    ]) {
+      const shown = await (await fetch(url, { headers: { accept } })).text();
+      expect(shown).toContain('This listing has ended');
+      expect(shown).not.toContain('sails');
+    }
     await api.runJob('projects.expire');
     await expectUpdate('has ended');
     await pay(member, project);

@@ -9,7 +9,7 @@ import { stateAt } from '../../projects/project-state';
 import { listingNoteHtml } from '../../projects/public/public-listing';
 import { publicPathOf } from '../../projects/public/public-url';
 import { Addresses } from '../addresses';
-import { SharedNotes, type NoteContent, type Source } from '../shared-notes';
+import { endedListingHtml, SharedNotes, type NoteContent, type Source } from '../shared-notes';
 import { mentionsIn } from './mentions';
 
 /** How far back a comment's mentions are looked for. */
@@ -89,11 +89,10 @@ export class Sources {
     const project = await this.projects.find({ id });
     if (!project?.federate || !project.expiresAt || project.state === 'removed') return undefined;
     const isOver = stateAt(project, this.clock.now()) !== 'active';
-    const html =
-      paragraphHtml({ text: project.title, bold: true }) +
-      (isOver
-        ? paragraphHtml({ text: 'This listing has ended.' })
-        : listingNoteHtml(project, project.expiresAt, this.addresses.origin + publicPathOf(id)));
+    const html = isOver
+      ? endedListingHtml(project.title)
+      : paragraphHtml({ text: project.title, bold: true }) +
+        listingNoteHtml(project, project.expiresAt, this.addresses.origin + publicPathOf(id));
     return { memberId: project.ownerId, threadId: id, content: { html, images: [] }, isOver };
   }
 }
