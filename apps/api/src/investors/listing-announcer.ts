@@ -40,6 +40,9 @@ const AUDIENCES = {
 };
 
 const fitKey = (projectId: string) => `fit ${projectId}`;
+const fitBodyOf = (listing: LiveListing | undefined) =>
+  listing ? listing.oneLiner || 'It has just been listed.' : 'This listing has ended.';
+const pathOf = (projectId: string) => `/projects/${projectId}`;
 const updateKey = (postId: string) => `update ${postId}`;
 const quoted = (title: string) => `“${isolated(title)}”`;
 
@@ -57,9 +60,13 @@ export class ListingAnnouncer implements OnModuleInit {
     this.jobs.subscribe(
       PROJECT_CHANGED,
       'investors',
-      async ({ projectId, change }) => {
+      async ({ projectId, ownerId, change }) => {
+        // The notice quotes the one-liner, which closes with the listing.
+        if (change === 'published' || change === 'ended')
+          await this.notices.changeBody(fitKey(projectId), fitBodyOf(await this.findLive(projectId)));
         if (change === 'published') await this.announceListing(projectId);
-        if (change === 'removed' || change === 'deleted') await this.notices.withdraw([fitKey(projectId)]);
+        if (change === 'removed' || change === 'deleted')
+          await this.notices.withdrawAbout(ownerId, pathOf(projectId));
       },
       'bulk',
     );
@@ -93,11 +100,11 @@ export class ListingAnnouncer implements OnModuleInit {
           body: 'It is on your shortlist.',
         },
     );
-    await this.tell('fitting', projectId, ({ title, oneLiner }) => ({
+    await this.tell('fitting', projectId, (listing) => ({
       key: fitKey(projectId),
       kind: 'fit',
-      title: `${quoted(title)} fits what you invest in`,
-      body: oneLiner || 'It has just been listed.',
+      title: `${quoted(listing.title)} fits what you invest in`,
+      body: fitBodyOf(listing),
     }));
   }
 
@@ -152,7 +159,7 @@ export class ListingAnnouncer implements OnModuleInit {
       const ids = members.slice(start, start + MEMBERS_A_STEP).map(({ id }) => id);
       await this.notices.send(
         ids.filter((id) => id !== listing.ownerId),
-        { path: `/projects/${projectId}`, ...wording, aboutMemberId: listing.ownerId },
+        { path: pathOf(projectId), ...wording, aboutMemberId: listing.ownerId },
       );
     }
   }

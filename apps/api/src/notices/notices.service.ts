@@ -144,6 +144,12 @@ export class NoticesService implements OnModuleInit {
     await this.tellApps(await this.database.rows(sql, [keys, memberId]));
   }
 
+  /** Takes back every notice that leads to one of a member's things, whatever its key. */
+  async withdrawAbout(memberId: string, path: string): Promise<void> {
+    const sql = 'DELETE FROM notices WHERE about_member_id = $1 AND path = $2 RETURNING member_id AS "memberId"';
+    await this.tellApps(await this.database.rows(sql, [memberId, path]));
+  }
+
   /** For when what a notice quotes is edited. */
   async changeBody(key: string, body: string): Promise<void> {
     const sql = 'UPDATE notices SET body = $2 WHERE key = $1 RETURNING member_id AS "memberId"';

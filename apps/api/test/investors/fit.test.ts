@@ -140,6 +140,8 @@ it('tells the fitting investors who asked for it of a new listing, once', async 
   await pass(passing, project).expect(200);
   await askForNotices(passing);
   api.travel(31 * DAY);
+  await api.runJob('projects.expire');
+  expect(await noticesOf(api, eager, 'fit')).toMatchObject([{ body: 'This listing has ended.' }]);
   await pay(founder, project);
   expect(await noticesOf(api, eager, 'fit')).toMatchObject([
     { body: 'Fridges that need no grid', path: `/projects/${project.id}` },

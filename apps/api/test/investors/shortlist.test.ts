@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { DAY, HOUR } from '../../src/common/clock';
 import { write } from '../posts/writing';
-import { bodyOf, deleteAccount, pay } from '../projects/founders';
+import { bodyOf, deleteAccount, pay, removeAsModerator } from '../projects/founders';
 import { useTestApi } from '../support/test-api';
 import { listed, noticesOf, pass, shortlist, signUpMany } from './parties';
 
@@ -112,4 +112,7 @@ it('tells its members of an update, the last days and a re-list, each once', asy
     '“Tidal pumps” is listed again',
   ]);
   for (const member of [done, passing, blocking, viewer, founder]) expect(await told(member)).toEqual([]);
+
+  await removeAsModerator(api, project);
+  expect(await told()).toEqual([]);
 });
