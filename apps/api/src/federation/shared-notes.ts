@@ -59,7 +59,10 @@ export const endedListingHtml = (title: string) =>
 
 @Injectable()
 export class SharedNotes {
-  constructor(private readonly database: Database, private readonly clock: Clock) {}
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
 
   /** Public or not. */
   of({ kind, sourceId }: Source): Promise<SharedNote | undefined> {
@@ -122,7 +125,9 @@ export class SharedNotes {
     );
     return notes.map((note) => {
       const project = ended.find(({ id }) => id === note.sourceId);
-      return project ? { ...note, content: { ...note.content, html: endedListingHtml(project.title) } } : note;
+      return project
+        ? { ...note, content: { ...note.content, html: endedListingHtml(project.title) } }
+        : note;
     });
   }
 }

@@ -10,6 +10,8 @@ const PARTS = {
   interests: `SELECT project_id AS "projectId", shown_at IS NULL AS "isWithdrawn", shown_at AS "shownAt", amount, currency, note
     FROM project_interests WHERE member_id = $1`,
   passes: `SELECT project_id AS "projectId", passed_at AS "passedAt", reason FROM project_passes WHERE member_id = $1`,
+  undonePasses: `SELECT project_id AS "projectId", undone_at AS "undoneAt", reason, is_kept AS "staysInTotals"
+    FROM undone_passes WHERE member_id = $1`,
   shortlist: `SELECT project_id AS "projectId", status, note FROM shortlist_notes WHERE member_id = $1`,
   // The member is left out of a note once the founder may no longer see them.
   notesOnPeople: `SELECT p.id AS "projectId", status, note,

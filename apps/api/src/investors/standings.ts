@@ -9,7 +9,7 @@ import { isolated } from '@investor-network/contract/isolated';
 import type { Page, PageQuery } from '@investor-network/contract/paging';
 import { PROJECTS_CHANGED, type LiveProject } from '@investor-network/contract/projects';
 import { Injectable } from '@nestjs/common';
-import { Clock } from '../common/clock';
+import { Clock, HOUR } from '../common/clock';
 import { positionOf, toPage } from '../common/paging';
 import { Sockets } from '../common/realtime/sockets';
 import { Database } from '../database/database';
@@ -21,6 +21,9 @@ import { VisitedProjects } from '../projects/visited-projects';
 import { Fits } from './fits';
 
 const OWN_ROW = 'member_id = $1 AND project_id = $2';
+
+/** Interest that comes this soon after undoing a pass is the same change of mind. */
+const CHANGE_OF_MIND = HOUR;
 
 const interestNoticeKey = (projectId: string, memberId: string) => `interest ${projectId} ${memberId}`;
 
@@ -45,6 +48,11 @@ export class Standings {
   showInterest(memberId: string, projectId: string, { note, amount }: NewInterest): Promise<Standing> {
     return this.lockLive(memberId, projectId, async ({ ownerId, title, currency }) => {
       await this.undoPass(memberId, projectId);
+      // A founder who saw a total fall as a name appeared would know that member's reason.
+      await this.database.rows(
+        `UPDATE undone_passes SET is_kept = true WHERE ${OWN_ROW} AND undone_at > $3`,
+        [memberId, projectId, this.clock.fromNow(-CHANGE_OF_MIND)],
+      );
       await this.database.rows(
         `INSERT INTO project_interests AS stored (member_id, project_id, shown_at, amount, currency, note)
          VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT (project_id, member_id)
@@ -105,7 +113,13 @@ export class Standings {
   }
 
   async undoPass(memberId: string, projectId: string): Promise<void> {
-    await this.database.rows(`DELETE FROM project_passes WHERE ${OWN_ROW}`, [memberId, projectId]);
+    await this.database.rows(
+      `WITH undone AS (DELETE FROM project_passes WHERE ${OWN_ROW} RETURNING *)
+       INSERT INTO undone_passes AS stored (member_id, project_id, reason, undone_at)
+       SELECT member_id, project_id, reason, $3 FROM undone WHERE is_counted
+       ON CONFLICT (project_id, member_id) DO UPDATE SET reason = excluded.reason, undone_at = $3 WHERE NOT stored.is_kept`,
+      [memberId, projectId, this.clock.now()],
+    );
   }
 
   async passesOf(memberId: string, { cursor, limit }: PageQuery): Promise<Page<PassedProject>> {

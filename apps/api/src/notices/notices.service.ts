@@ -146,7 +146,8 @@ export class NoticesService implements OnModuleInit {
 
   /** Takes back every notice that leads to one of a member's things, whatever its key. */
   async withdrawAbout(memberId: string, path: string): Promise<void> {
-    const sql = 'DELETE FROM notices WHERE about_member_id = $1 AND path = $2 RETURNING member_id AS "memberId"';
+    const sql =
+      'DELETE FROM notices WHERE about_member_id = $1 AND path = $2 RETURNING member_id AS "memberId"';
     await this.tellApps(await this.database.rows(sql, [memberId, path]));
   }
 

@@ -1,7 +1,7 @@
 import { PASS_REASONS } from '@investor-network/contract/investors';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { DAY } from '../../src/common/clock';
+import { DAY, HOUR } from '../../src/common/clock';
 import { bodyOf, deleteAccount, pay, read } from '../projects/founders';
 import { useTestApi } from '../support/test-api';
 import { addDeck, listed, pass, reportOf, shortlist, showInterest } from './parties';
@@ -26,6 +26,11 @@ const setSuspended = (member, isSuspended) => {
     isSuspended ? api.now() : null,
   ]);
 };
+
+function forgetPass(member) {
+  if (member.pass?.isCounted) member.undone = { reason: member.pass.reason, at: api.now() };
+  member.pass = undefined;
+}
 
 /** Each acts through the API and on the model, which shares no code with the product. */
 function actsFor(founder, project, world) {
@@ -59,11 +64,13 @@ function actsFor(founder, project, world) {
   };
   const show = async (member) => {
     if (!(await succeeds(member, showInterest(member.client, project)))) return;
-    Object.assign(member, {
-      interested: member.interested || world.period,
-      wasInterested: true,
-      pass: undefined,
-    });
+    forgetPass(member);
+    if (member.undone && api.now() - member.undone.at < HOUR) member.keptReason ??= member.undone.reason;
+    Object.assign(member, { interested: member.interested || world.period, wasInterested: true });
+  };
+  const undoPass = async (member) => {
+    await member.client.delete(`${path}/pass`).expect(204);
+    forgetPass(member);
   };
   const undoing = (what, change) => async (member) => {
     await member.client.delete(what).expect(204);
@@ -89,7 +96,7 @@ function actsFor(founder, project, world) {
   return [
     ...[open, open, open, decline, decline, decline, decline, save, save, show, noteOn, rarely(askAndRead)],
     undoing(`${path}/interest`, { interested: 0 }),
-    rarely(undoing(`${path}/pass`, { pass: undefined })),
+    rarely(undoPass),
     undoing(`/feed/saves/${project.id}`, { saved: 0 }),
     (member, die) => (member.blocker || die % 2 === 0) && toggleBlock(member, die >> 1),
     rarely((member) => setSuspended(member, true)),
@@ -124,7 +131,9 @@ function recount({ members, period }) {
     );
     return { investors, others, publicVisits: 0 };
   };
-  const reasons = present.filter((member) => member.pass?.isCounted).map((member) => member.pass.reason);
+  const reasons = present
+    .map(({ keptReason, pass }) => keptReason ?? (pass?.isCounted && pass.reason))
+    .filter(Boolean);
   const totals = PASS_REASONS.map((reason) => [reason, reasons.filter((given) => given === reason).length]);
   return {
     thisPeriod: tally((when) => when === period),

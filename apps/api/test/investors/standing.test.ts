@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { DAY } from '../../src/common/clock';
-import { bodyOf, draft, idsAt, removeAsModerator } from '../projects/founders';
+import { bodyOf, draft, idsAt, listFree, removeAsModerator } from '../projects/founders';
 import { useTestApi } from '../support/test-api';
 import { invest, listed, namedIn, noticesOf, pass, reportOf, showInterest, signUpMany } from './parties';
 
@@ -36,6 +36,17 @@ describe('interest', () => {
     const data = JSON.stringify(await bodyOf(founder.get('/me/data')));
     expect(data).toContain('Met in Oslo');
     for (const trace of [investor.id, 'Claire', 'meter data']) expect(data).not.toContain(trace);
+  });
+
+  it('ends with a block, also when the founder is a moderator', async () => {
+    const founder = await api.signUpModerator();
+    const [project, investor] = [await listFree(founder), await api.signUp()];
+    await showInterest(investor, project).expect(200);
+    await investor.put(`/blocks/${founder.id}`).expect(204);
+    expect(await reportOf(founder, project)).toMatchObject({
+      people: [],
+      allPeriods: { investors: { interested: 0 } },
+    });
   });
 
   it('is refused with the cause, as is a pass', async () => {
@@ -104,5 +115,34 @@ describe('a pass', () => {
     expect([await namedIn(founder, project), await passes()]).toEqual([[], five]);
     await pass(last, project, 'market').expect(200);
     expect(await passes()).toEqual({ ...five, team: 1, market: 1 });
+  });
+
+  it('stays in the totals when its member turns to interest, so that no total falls as a name appears', async () => {
+    const { founder, project } = await listed(api);
+    const [direct, undoing, leaving, last, ...three] = await signUpMany(api, 7);
+    const passes = async () => (await reportOf(founder, project)).passes;
+    const undo = (member) => member.delete(`/projects/${project.id}/pass`).expect(204);
+    for (const member of [leaving, ...three]) await pass(member, project, 'market').expect(200);
+    await pass(direct, project, 'team').expect(200);
+    await pass(undoing, project, 'thesis').expect(200);
+    const six = { 'too-early': 0, ticket: 0, thesis: 1, team: 1, market: 4, other: 0 };
+
+    await undo(undoing);
+    for (const member of [direct, undoing]) {
+      expect((await bodyOf(showInterest(member, project))).pass).toBeNull();
+      expect(await idsAt(member, '/projects')).toContain(project.id);
+    }
+    expect(await passes()).toEqual(six);
+
+    await pass(direct, project, 'ticket').expect(200);
+    await pass(last, project, 'market').expect(200);
+    expect(await passes()).toEqual({ ...six, market: 5 });
+
+    await undo(leaving);
+    expect(await passes()).toEqual(six);
+    api.travel(DAY);
+    await showInterest(leaving, project).expect(200);
+    expect(await passes()).toEqual(six);
+    expect((await bodyOf(undoing.get('/me/data'))).undonePasses).toMatchObject([{ reason: 'thesis' }]);
   });
 });

@@ -5,7 +5,7 @@ import { Injectable } from '@nestjs/common';
 import { notFound } from '../../common/errors';
 import { positionOf, toPage } from '../../common/paging';
 import { Database } from '../../database/database';
-import { hiddenFromSql, memberRowsSql, memberSummarySql } from '../../members/member-sql';
+import { blockedFromSql, hiddenFromSql, memberRowsSql, memberSummarySql } from '../../members/member-sql';
 import { listingRowsSql } from '../../projects/listing-sql';
 import { deckReadersSql } from '../../projects/project-sql';
 
@@ -14,6 +14,10 @@ interface Row extends Omit<Person, 'interest' | 'namedAt'> {
   interestAt: Date | null;
   namedAt: Date;
 }
+
+/** The ids of the members whom a founder may not deal with. Here a block holds against a moderator too. */
+export const outOfContactSql = (ownerId: string) =>
+  `${hiddenFromSql(ownerId)} UNION ALL ${blockedFromSql(ownerId)}`;
 
 /**
  * The only source of names in the report: members who chose to be named to this founder, and whom the founder may
@@ -25,7 +29,7 @@ export const namedPeopleSql = (projectId: string, ownerId: string) =>
      UNION ALL
      SELECT member_id, coalesce(asked_at, first_read_at), status = 'asked'
      FROM ${deckReadersSql} reader WHERE project_id = ${projectId} AND is_named
-   ) acts WHERE at IS NOT NULL AND member_id NOT IN (${hiddenFromSql(ownerId)}) GROUP BY member_id`;
+   ) acts WHERE at IS NOT NULL AND member_id NOT IN (${outOfContactSql(ownerId)}) GROUP BY member_id`;
 
 /** `$1` is the owner and `$2` the project. */
 const peopleSql = (

@@ -2,12 +2,12 @@ import { SMALLEST_GROUP } from '@investor-network/contract/investors';
 import { REPORT_STEPS } from '@investor-network/contract/listing-report';
 import { LISTING_DAYS } from '@investor-network/contract/projects';
 import { SAVES_SQL } from '../../feed/feed-sql';
-import { hiddenFromSql, memberRowsSql } from '../../members/member-sql';
+import { memberRowsSql } from '../../members/member-sql';
 import { projectUpdateRowsSql } from '../../posts/post-sql';
 import { hasDeckSql, listingRowsSql, periodRowsSql, visitRowsSql } from '../../projects/listing-sql';
 import { deckReadersSql, isLiveSql, pageVisitsSql } from '../../projects/project-sql';
 import { fitCountSql, fitsMemberSql, fitsSql } from '../investor-sql';
-import { namedPeopleSql } from './people';
+import { namedPeopleSql, outOfContactSql } from './people';
 
 // `$1` is the owner, `$2` the project's id, `$3` the present time, and `p` the project's row. Subqueries take ids from
 // `p`: given the parameters, PostgreSQL would plan the statement anew each time, which costs as much as running it.
@@ -32,7 +32,7 @@ const forEachStep = (sqlOf: (step: string) => string) => REPORT_STEPS.map(sqlOf)
 /** For each member, a step is null if never taken, and true if taken in the latest period. */
 const STEPS_BY_MEMBER = `
   SELECT member_id, ${forEachStep((step) => `bool_or(is_current) FILTER (WHERE step = '${step}') AS "${step}"`)}
-  FROM (${UNNAMED_ACTS} UNION ALL SELECT * FROM (${NAMED_ACTS}) named WHERE member_id NOT IN (${hiddenFromSql('p.owner_id')})) acts
+  FROM (${UNNAMED_ACTS} UNION ALL SELECT * FROM (${NAMED_ACTS}) named WHERE member_id NOT IN (${outOfContactSql('p.owner_id')})) acts
   WHERE member_id <> p.owner_id GROUP BY member_id`;
 
 const STEP_COUNTS = `
@@ -41,9 +41,18 @@ const STEP_COUNTS = `
     json_build_object(${forEachStep((step) => `'${step}', count("${step}")`)}) AS "allPeriods"
   FROM (${STEPS_BY_MEMBER}) steps JOIN ${memberRowsSql} m ON m.id = member_id WHERE m.is_visible GROUP BY 1`;
 
+const KEPT_PASSES = 'undone_passes WHERE project_id = p.id AND is_kept';
+
+/** One for each member. A pass that was kept when its member turned to interest stands for any later one. */
+const COUNTED_PASSES = `
+  SELECT member_id, reason FROM ${KEPT_PASSES}
+  UNION ALL
+  SELECT member_id, reason FROM project_passes
+  WHERE project_id = p.id AND is_counted AND member_id NOT IN (SELECT member_id FROM ${KEPT_PASSES})`;
+
 const PASS_COUNTS = `
-  SELECT coalesce(reason, 'other') AS reason, count(*) FROM project_passes JOIN ${memberRowsSql} m ON m.id = member_id
-  WHERE project_id = p.id AND is_counted AND m.is_visible GROUP BY 1`;
+  SELECT coalesce(reason, 'other') AS reason, count(*) FROM (${COUNTED_PASSES}) pass
+  JOIN ${memberRowsSql} m ON m.id = member_id WHERE m.is_visible GROUP BY 1`;
 
 const DAY = `least(${LISTING_DAYS}, 1 + greatest(0, extract(day FROM least($3, p.expires_at) - p.published_at)))::integer`;
 
