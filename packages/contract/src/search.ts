@@ -9,7 +9,7 @@ const QUOTES = /[“”„«»]/g;
 const CLAUSE = /(-?)"([^"]*)"|(-(?=\p{L}))?([^\s"]+)/gu;
 
 export interface SearchOptions {
-  /** For people's names and short labels: every word may be unfinished, and none is left out. */
+  /** For people's names and short labels: every word may be unfinished, and the first and last always count. */
   isForNames?: boolean;
 }
 
@@ -92,8 +92,8 @@ export function parseSearch(typed: string, options: SearchOptions = {}): Conditi
     const { isPhrase, isExcluded } = clause;
     // An OR reaches past words that are left out, as in "ECB OR the Fed".
     isAlternative ||= clause.isAlternative;
-    const words =
-      isPhrase || options.isForNames ? clause.words : clause.words.filter((word) => !isFiller(word));
+    const isKept = isPhrase || (options.isForNames && (clause === clauses[0] || clause === clauses.at(-1)));
+    const words = isKept ? clause.words : clause.words.filter((word) => !isFiller(word));
     if (words.length === 0) continue;
     const mayBeUnfinished = (word: Word) =>
       !isExcluded && (options.isForNames === true || word === clauses.at(-1)?.words.at(-1));

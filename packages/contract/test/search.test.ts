@@ -16,6 +16,9 @@ describe('search', () => {
   it.each([
     ['j sm', ['J.Smith', 'Jo Smart'], ['Jo Nesmith']],
     ['an', ['An Nguyen', 'Anna Berg'], ['Jan Berg']],
+    ['an berg', ['An Berg'], ['Jan Berg']],
+    ['oil and gas', ['Oil & gas'], ['Oil']],
+    ['storage for the breweries', ['Heat storage for Zürich breweries'], ['Storage for the grid']],
     ['th', ['Thea Berg', 'The Seed Fund'], ['Ruth Berg']],
     ['jean-l', ['Jean-Luc Roy', 'Jean Leclerc'], ['Jean Roy']],
     ['obri', ["Pat O'Brien"], ['Brian Ott']],
