@@ -115,7 +115,7 @@ export class FeedViews implements OnModuleInit {
     const arrived = await this.arrivals.for(memberId);
     return views.map((view) => ({
       ...view,
-      newCount: arrived.since(view.seenMarker, filterCondition(view.filter), NEW_COUNT_MAX).length,
+      newCount: arrived.count(view.seenMarker, filterCondition(view.filter), NEW_COUNT_MAX),
     }));
   }
 }

@@ -1,5 +1,6 @@
 import type { Condition } from '@investor-network/contract/search-condition';
 import { Injectable } from '@nestjs/common';
+import type { TypedFastBitSet } from 'typedfastbitset';
 import { Clock } from '../../common/clock';
 import { Database } from '../../database/database';
 import { blockedFromSql, hiddenByBlockSql, INVISIBLE_SQL, memberRowsSql } from '../../members/member-sql';
@@ -33,7 +34,9 @@ export interface MemberArrivals {
   marker: number;
   isShown: (item: CountedItem) => boolean;
   /** Others' items that meet the condition and arrived after the marker, in about the order of their arrival. */
-  since(marker: number, condition: Condition, limit?: number): CountedItem[];
+  since(marker: number, condition: Condition): CountedItem[];
+  /** How many those are, up to `most`. */
+  count(marker: number, condition: Condition, most: number): number;
 }
 
 /** What is new to whom. Counts, lists of new items and alerts all ask here. Do not call it in a transaction. */
@@ -87,19 +90,21 @@ export class Arrivals {
     { items, marker }: Recent,
   ): MemberArrivals {
     const now = this.clock.now().getTime();
+    const isNewSince = (seen: number) => (item: CountedItem) =>
+      item.arrival > seen && isNewTo(memberId, item, now) && isShown(item, now, isUnwanted);
+    const itemsIn = (slots: TypedFastBitSet) => slots.array().map((slot) => items.at(slot));
+    let doubtful: TypedFastBitSet | undefined;
     return {
       items,
       marker,
       isShown: (item) => isShown(item, now, isUnwanted),
-      since(seen, condition, limit = Infinity) {
-        const found = [];
-        for (const slot of items.select(condition, seen)) {
-          const item = items.at(slot);
-          if (item.arrival > seen && isNewTo(memberId, item, now) && isShown(item, now, isUnwanted))
-            found.push(item);
-          if (found.length === limit) break;
-        }
-        return found;
+      since: (seen, condition) => itemsIn(items.select(condition, seen)).filter(isNewSince(seen)),
+      count(seen, condition, most) {
+        doubtful ??= items.doubtful((origin) => origin === memberId || isUnwanted(origin));
+        const selected = items.select(condition, seen);
+        const certain = selected.difference_size(doubtful);
+        if (certain >= most) return most;
+        return Math.min(most, certain + itemsIn(selected.intersection(doubtful)).filter(isNewSince(seen)).length);
       },
     };
   }

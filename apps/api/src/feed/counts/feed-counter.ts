@@ -79,7 +79,7 @@ export class FeedCounter {
   async newCount(memberId: string, query: NewCountQuery): Promise<NewCount> {
     const condition = await this.conditionOfNew(memberId, query);
     const arrived = await this.arrivals.for(memberId);
-    return { count: arrived.since(query.since, condition, NEW_COUNT_MAX).length, marker: arrived.marker };
+    return { count: arrived.count(query.since, condition, NEW_COUNT_MAX), marker: arrived.marker };
   }
 
   private async recent(memberId: string): Promise<Countable> {

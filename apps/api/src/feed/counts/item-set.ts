@@ -47,6 +47,13 @@ export class ItemSet {
   /** Items share their lists of origins, which keeps those in the processor's cache while counting. */
   private readonly originLists = new Map<string, string[]>();
 
+  private readonly slotsByFirstOrigin = new Map<string, number[]>();
+  /** Those that can stop being new with time, or that have an earlier arrival than a slot before them. */
+  private readonly irregular = new TypedFastBitSet();
+
+  /** What arrived before `agingBefore` may grow too old to be new while the set is in use. */
+  constructor(private readonly agingBefore = 0) {}
+
   /** Replaced and removed versions included. */
   get slotCount(): number {
     return this.items.length;
@@ -56,7 +63,13 @@ export class ItemSet {
     const shared = this.originLists.get(String(originIds)) ?? originIds;
     this.originLists.set(String(originIds), shared);
     const slot = this.items.push({ id, arrival, arrivedAt, publishedAt, expiresAt, originIds: shared }) - 1;
-    this.latestArrivals.push(Math.max(arrival, this.latestArrivals.at(-1) ?? 0));
+    const latest = Math.max(arrival, this.latestArrivals.at(-1) ?? 0);
+    this.latestArrivals.push(latest);
+    if (expiresAt !== null || arrivedAt < this.agingBefore || arrival < latest) this.irregular.add(slot);
+    const [origin = id] = shared;
+    const ofOrigin = this.slotsByFirstOrigin.get(origin) ?? [];
+    ofOrigin.push(slot);
+    this.slotsByFirstOrigin.set(origin, ofOrigin);
     this.slotsById.set(id, slot);
     this.current.add(slot);
     this.terms.add(slot, terms);
@@ -95,6 +108,15 @@ export class ItemSet {
       not: (set) => within.new_difference(set),
     });
     return within.intersection(selected);
+  }
+
+  /** The slots to test one by one. Any other that `select` gives for a marker is new to the reader. */
+  doubtful(isExcluded: (origin: string) => boolean): TypedFastBitSet {
+    const doubtful = this.irregular.clone();
+    this.slotsByFirstOrigin.forEach((slots, origin) => {
+      if (isExcluded(origin)) for (const slot of slots) doubtful.add(slot);
+    });
+    return doubtful;
   }
 
   countWithTag(slots: TypedFastBitSet, tag: string): number {

@@ -128,7 +128,7 @@ export class LiveCountsGateway implements OnModuleInit, OnModuleDestroy {
     const arrived = await this.arrivals.for(memberId);
     watch.counts = wanted.map((count) => ({
       ...count,
-      value: arrived.since(count.since, count.condition, TOO_MANY).length,
+      value: arrived.count(count.since, count.condition, TOO_MANY),
     }));
   }
 

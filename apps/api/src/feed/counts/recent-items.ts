@@ -107,9 +107,9 @@ export class RecentItems {
     const { snapshot, marker, ids } = await this.database.one<Reading>(RECENT, [
       this.clock.fromNow(-NEW_FOR),
     ]);
-    const items = new ItemSet();
-    for await (const row of this.read(ids.reverse(), marker)) items.add(row);
     const usableUntil = this.clock.fromNow(DAY);
+    const items = new ItemSet(usableUntil.getTime() - NEW_FOR);
+    for await (const row of this.read(ids.reverse(), marker)) items.add(row);
     this.loaded = { items, marker, snapshot, usableUntil, mostSlots: items.slotCount + SPARE_SLOTS };
     this.changed.next({ items });
     return this.loaded;
