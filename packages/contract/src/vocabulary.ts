@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { COUNTRY_TABLE } from './country-table';
 import { SECTOR_TABLE } from './sector-table';
 
-// Ids are stored and appear in links. Positions are stored too, in the feed's index: only ever append.
+// Ids are stored and appear in links. Their order is only the order in which they are shown.
 
 export const INDUSTRIES = [
   'energy',

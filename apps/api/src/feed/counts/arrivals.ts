@@ -104,7 +104,10 @@ export class Arrivals {
         const selected = items.select(condition, seen);
         const certain = selected.difference_size(doubtful);
         if (certain >= most) return most;
-        return Math.min(most, certain + itemsIn(selected.intersection(doubtful)).filter(isNewSince(seen)).length);
+        return Math.min(
+          most,
+          certain + itemsIn(selected.intersection(doubtful)).filter(isNewSince(seen)).length,
+        );
       },
     };
   }
