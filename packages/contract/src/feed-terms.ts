@@ -2,7 +2,7 @@ import type { NewsEvent } from './events';
 import type { FeedItem } from './feed';
 import { CHILDREN_OF, FACETS, type Facet, type FeedFilter, type FeedKind, type TagList } from './feed-filter';
 import { parseSearch } from './search';
-import { allOf, ALWAYS, anyTerm, meets, type Condition } from './search-condition';
+import { allOf, ALWAYS, anyOf, meets, type Condition } from './search-condition';
 import { termsOf } from './search-words';
 import { withParents, type FineTags } from './vocabulary';
 
@@ -29,7 +29,16 @@ export function tagTermsOf(item: Partial<FineTags> & { kind: FeedKind; event?: N
   return Object.entries(lists).flatMap(([list, ids]) => ids.map((id) => tagTerm(list as TagList, id)));
 }
 
-const anyOrAll = (terms: string[]) => (terms.length > 0 ? anyTerm(terms) : ALWAYS);
+/** One for each tag, which the server's many thousands of watched filters share. */
+const tagConditions = new Map<string, Condition>();
+
+function tagCondition(term: string): Condition {
+  const condition = tagConditions.get(term) ?? { term };
+  tagConditions.set(term, condition);
+  return condition;
+}
+
+const anyOrAll = (terms: string[]) => (terms.length > 0 ? anyOf(terms.map(tagCondition)) : ALWAYS);
 
 export function facetCondition(filter: FeedFilter, facet: Facet): Condition {
   const children = CHILDREN_OF[facet];

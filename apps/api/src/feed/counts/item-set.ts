@@ -1,9 +1,4 @@
-import {
-  evaluate,
-  type Condition,
-  type Evaluator,
-  type Leaf,
-} from '@investor-network/contract/search-condition';
+import { evaluate, type Condition, type Leaf } from '@investor-network/contract/search-condition';
 import { TypedFastBitSet } from 'typedfastbitset';
 import { lowerBound, TermIndex } from './term-index';
 
@@ -127,33 +122,35 @@ export class ItemSet {
   matcher<Subject extends { slot: number }>(subjects: Subject[]): (condition: Condition) => Subject[] {
     const groups = Array.from({ length: Math.ceil(subjects.length / GROUP_SIZE) }, (_, index) => {
       const group = subjects.slice(index * GROUP_SIZE, (index + 1) * GROUP_SIZE);
-      return { group, evaluator: this.asBits(group.map(({ slot }) => slot)) };
+      return { group, bitsOf: this.asBits(group.map(({ slot }) => slot)) };
     });
     return (condition) => {
       const matched: Subject[] = [];
-      for (const { group, evaluator } of groups) {
-        const bits = evaluate(condition, evaluator);
+      for (const { group, bitsOf } of groups) {
+        const bits = bitsOf(condition);
         if (bits !== 0) matched.push(...group.filter((_, index) => bits & (1 << index)));
       }
       return matched;
     };
   }
 
-  private asBits(slots: number[]): Evaluator<number> {
+  /** Not through `evaluate`: most conditions fail on their first part, and stopping there saves most of the work. */
+  private asBits(slots: number[]): (condition: Condition) => number {
     const known = new Map<string, number>();
-    return {
-      leaf: (leaf) => {
-        const key = keyOf(leaf);
-        let bits = known.get(key);
-        if (bits === undefined) {
-          bits = this.terms.test(leaf, slots).reduce((all, has, index) => all | (Number(has) << index), 0);
-          known.set(key, bits);
-        }
-        return bits;
-      },
-      all: (values) => values.reduce((all, bits) => all & bits, ~0),
-      any: (values) => values.reduce((any, bits) => any | bits, 0),
-      not: (bits) => ~bits,
+    const bitsOfLeaf = (leaf: Leaf) => {
+      const key = keyOf(leaf);
+      let bits = known.get(key);
+      if (bits === undefined) {
+        bits = this.terms.test(leaf, slots).reduce((all, has, index) => all | (Number(has) << index), 0);
+        known.set(key, bits);
+      }
+      return bits;
     };
+    const bitsOf = (condition: Condition): number => {
+      if ('all' in condition) return condition.all.reduce((bits, part) => bits && bits & bitsOf(part), ~0);
+      if ('any' in condition) return condition.any.reduce((bits, part) => bits | bitsOf(part), 0);
+      return 'not' in condition ? ~bitsOf(condition.not) : bitsOfLeaf(condition);
+    };
+    return bitsOf;
   }
 }

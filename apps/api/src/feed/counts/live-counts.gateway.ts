@@ -26,7 +26,7 @@ import { RecentItems, type Change } from './recent-items';
 /** A burst of changes is read once a second. */
 const PAUSE = 1000;
 /** Thousands of apps reconnect at once after an outage. They wait here, and leave the database's connections to pages. */
-const COUNTING_AT_ONCE = 2;
+const COUNTING_AT_ONCE = 4;
 /** A count that has passed the most that is shown is not known exactly, so it stays there. */
 const TOO_MANY = NEW_COUNT_MAX + 1;
 
