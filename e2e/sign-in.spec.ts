@@ -219,8 +219,8 @@ test('browser tabs share one refresh of the sign-in, and one sign-out', async ({
   await button(page, 'Sign out').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   for (const tab of [page, other]) await expect(button(tab, 'Create account')).toBeVisible();
-  const keptOfTheSignIn = () =>
-    Object.keys(localStorage).filter((key) => !/^(draft |chat-store\.)/.test(key));
+  // These two lists say whose chat databases are here, and whose are still to be deleted.
+  const keptOfTheSignIn = () => Object.keys(localStorage).filter((key) => !/^chat (members|erased) /.test(key));
   await expect.poll(() => page.evaluate(keptOfTheSignIn)).toEqual([]);
 });
 
