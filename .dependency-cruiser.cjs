@@ -11,7 +11,8 @@ module.exports = {
     {
       name: 'common-knows-no-feature',
       severity: 'error',
-      from: { path: '^apps/api/src/(common|database)/' },
+      comment: 'A migration may call a feature to fill a column that SQL cannot work out.',
+      from: { path: '^apps/api/src/(common|database)/', pathNot: '/migrations/' },
       to: { path: '^apps/api/src/(?!common/|database/)' },
     },
     {

@@ -11,7 +11,7 @@ const UNTYPED = [
   'interop/**',
   'upgrade/**',
   'bench/**',
-  '**/*.config.*',
+  '**/*.config.{js,ts}',
   '**/*.{js,mjs,cjs}',
 ];
 

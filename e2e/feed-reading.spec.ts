@@ -196,7 +196,7 @@ test('a story opens with its reasons and sources, and the list keeps its positio
 
   await button(page, 'Save').click();
   await button(page, 'More options').click();
-  await button(page, /^Correct/).click();
+  await button(page, 'Correct tags').click();
   await page.getByRole('checkbox', { name: 'Africa' }).click();
   await button(page.getByRole('dialog'), 'Save').click();
   await expect(button(page, 'Africa Set by a moderator')).toBeVisible();

@@ -112,7 +112,7 @@ test('markup, emoji, right-to-left text and long words stay text and keep the la
   await expectHarmless(page, TITLE);
   await visit('/projects', 'Projects', TITLE);
   await visit('/deals', 'Deals', TITLE);
-  await visit('/projects?page=matches', 'Projects', /^By .*planted/);
+  await visit('/projects?page=matches', 'Projects', /^· .*planted/);
   await visit('/chats', 'Chats', NAME);
   await visit('/moderation?page=reports', 'Moderation', BODY);
   await visit(`/members/${author.id}`, 'Member', NAME);

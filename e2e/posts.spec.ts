@@ -177,7 +177,7 @@ test('Discuss quotes the story and takes its tags', async ({ page, newMember, op
   const [story] = (await member.api.get('/feed?kind=news&industry=energy&region=europe&topic=funding')).items;
   await openAs(member, `/news/${story.id}`);
   await button(page, 'Discuss').click();
-  await expect(page.getByText(/^Tagged .*Energy.*Europe/)).toBeVisible();
+  await expect(page.getByText(/^Tagged Wind .*Norway/)).toBeVisible();
   await editor(page).fill('Who lends to these?');
   await expectAccessible(page);
   await button(page, 'Post').click();

@@ -59,12 +59,12 @@ export function useListPosition<Item>(
   useLayoutEffect(() => void followRows(), [keys]);
 
   return {
-    onLoad() {
+    onLoad: () => {
       if (!position) return;
       setHasLoaded(true);
       restore(true);
     },
-    noteOffset(offset: number) {
+    noteOffset: (offset: number) => {
       const rows = list.current;
       if (!position || !rows) return;
       if (offset <= 0) return position.set(undefined);

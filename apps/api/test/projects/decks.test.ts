@@ -52,11 +52,11 @@ describe('reading a deck', () => {
     expect(await status()).toBe('locked');
     await getDeck(reader, project).expect(403);
     await getDeck(api.stranger, project).expect(401);
-    for (const _ of [1, 2]) expect((await ask()).status).toBe('asked');
+    for (let time = 0; time < 2; time++) expect((await ask()).status).toBe('asked');
     await getDeck(reader, project).expect(403);
     expect(await noticeTitles(owner)).toEqual([expect.stringContaining('Rita Reader')]);
 
-    for (const _ of [1, 2]) await allow();
+    for (let time = 0; time < 2; time++) await allow();
     expect(await noticeTitles(reader)).toHaveLength(1);
     const { body, headers } = await getDeck(reader, project).expect(200);
     expect(body).toEqual(pdfOf('The plan'));

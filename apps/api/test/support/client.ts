@@ -19,9 +19,8 @@ const USUAL_PROFILE = {
 /** Requests as the holder of a token, or as a stranger. Each gives a supertest request. */
 export function clientAt(url: string, accessToken?: string) {
   const send = (method: string) => (path: string, body?: object) => {
-    const request = supertest(url)
-      [method](path)
-      .expect((response) => checkAnswer(method, path, response));
+    const request = supertest(url)[method](path);
+    request.expect((response) => checkAnswer(method, path, response));
     if (accessToken) request.auth(accessToken, { type: 'bearer' });
     return body === undefined ? request : request.send(body);
   };

@@ -19,7 +19,7 @@ export function TagPicker<Name extends FamilyName>(props: TagPickerProps<Name>) 
   return (
     <View style={layout.tight}>
       <SearchField
-        label={t(`feed.tags.${props.family as FamilyName}.find`)}
+        label={t(`feed.tags.${props.family}.find`)}
         value={search}
         onChangeText={setSearch}
       />

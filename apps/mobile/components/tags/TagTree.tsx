@@ -92,13 +92,13 @@ export function TagTree<Name extends FamilyName>(props: TagTreeProps<Name>) {
   }
 
   return (
-    <View role="group" aria-label={t(`feed.tags.${family as FamilyName}.name`)}>
+    <View role="group" aria-label={t(`feed.tags.${family}.name`)}>
       {shown.map(({ parent, children, hasFoundChildren }) => {
         const isChosen = value.parents.includes(parent);
         const isNarrowed = isChosen && !whole.includes(parent);
         const isBarred = !isChosen && value.parents.length >= maxParents;
         const label = parentLabel(parent);
-        const childrenLabel = t(`feed.tags.${family as FamilyName}.children`, { parent: label });
+        const childrenLabel = t(`feed.tags.${family}.children`, { parent: label });
         return (
           <TagBranch
             key={`${parent} ${hasFoundChildren}`}

@@ -1,5 +1,4 @@
 import { t } from 'i18next';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NO_FILTER } from '@investor-network/contract/feed-filter';
 import type { FeedView } from '@investor-network/contract/feed-views';

@@ -1,6 +1,6 @@
 import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { FeedItem, FeedPost } from '@investor-network/contract/feed';
+import type { FeedItem } from '@investor-network/contract/feed';
 import { postRoutes, type Post } from '@investor-network/contract/posts';
 import { FEED_LISTS_KEY } from '@/screens/feed/keys';
 import { call } from '@/services/api';
