@@ -2,9 +2,9 @@ import { beforeAll, expect, test } from 'vitest';
 import { attachDevice, dataOf, encode, openDirect } from '../apps/api/test/chat/chatter';
 import { upload, write } from '../apps/api/test/posts/writing';
 import { listFree } from '../apps/api/test/projects/founders';
-import { queryAt } from '../apps/api/test/support/places';
+import { queryAt } from '../apps/api/test/support/environments';
 import { runCommand } from '../apps/api/test/support/processes';
-import { placesThatHold } from '../apps/api/test/support/traces';
+import { tracesOf } from '../apps/api/test/support/traces';
 import { startDeployment, type Deployment } from './support/deployment';
 import { newMember } from './support/members';
 import { newFolder, patiently, requirePrograms } from './support/programs';
@@ -23,7 +23,7 @@ beforeAll(async () => {
 });
 
 const tablesThatHold = (databaseUrl: string, texts: string[]) =>
-  placesThatHold(
+  tracesOf(
     { sql: (text, values) => queryAt(databaseUrl, text, values), env: { DATA_DIR: newFolder() } },
     texts,
   );

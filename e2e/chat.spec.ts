@@ -1,7 +1,7 @@
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
-import { placesThatHold } from '../apps/api/test/support/traces';
+import { tracesOf } from '../apps/api/test/support/traces';
 import { expect, expectAccessible } from './support';
 import {
   bubble,
@@ -34,7 +34,7 @@ function recordTraffic(page, traffic) {
 }
 
 async function placesOnServer(server, texts) {
-  const places = await placesThatHold({ sql: server.sql, env: { DATA_DIR: server.dataDir } }, texts);
+  const places = await tracesOf({ sql: server.sql, env: { DATA_DIR: server.dataDir } }, texts);
   for (const entry of await readdir(server.dataDir, { recursive: true, withFileTypes: true })) {
     // The embedded database removes files as it runs.
     const content = await readFile(join(entry.parentPath, entry.name)).catch(() => '');

@@ -220,7 +220,8 @@ test('browser tabs share one refresh of the sign-in, and one sign-out', async ({
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   for (const tab of [page, other]) await expect(button(tab, 'Create account')).toBeVisible();
   // These two lists say whose chat databases are here, and whose are still to be deleted.
-  const keptOfTheSignIn = () => Object.keys(localStorage).filter((key) => !/^chat (members|erased) /.test(key));
+  const keptOfTheSignIn = () =>
+    Object.keys(localStorage).filter((key) => !/^chat (members|erased) /.test(key));
   await expect.poll(() => page.evaluate(keptOfTheSignIn)).toEqual([]);
 });
 

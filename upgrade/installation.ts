@@ -1,13 +1,13 @@
 import { startOllama } from '../apps/api/test/assistant/ollama-server';
 import { freePort } from '../apps/api/test/support/loopback';
-import { makePlace } from '../apps/api/test/support/places';
+import { makeEnvironment } from '../apps/api/test/support/environments';
 import { runCommand, startProcess } from '../apps/api/test/support/processes';
 
 /** One address and one set of data, which a release serves first and today's build after it. */
 export async function makeInstallation(database: 'embedded' | 'PostgreSQL') {
   if (database === 'PostgreSQL' && !process.env.TEST_DATABASE_URL)
     throw new Error('Set TEST_DATABASE_URL to a PostgreSQL in which the test may create databases.');
-  const [storage, ollama] = [await makePlace(), await startOllama()];
+  const [storage, ollama] = [await makeEnvironment(), await startOllama()];
   const env = {
     ...storage.env,
     ...ollama.settings,

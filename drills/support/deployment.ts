@@ -1,7 +1,7 @@
 import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { startGooglePlay } from '../../apps/api/test/stores/support/google-play';
-import { queryAt } from '../../apps/api/test/support/places';
+import { queryAt } from '../../apps/api/test/support/environments';
 import { startProcess } from '../../apps/api/test/support/processes';
 import { startSmtp } from '../../apps/api/test/support/smtp';
 import { freePort } from '../../apps/api/test/support/loopback';

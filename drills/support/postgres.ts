@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { chownSync, readFileSync } from 'node:fs';
-import { queryAt } from '../../apps/api/test/support/places';
+import { queryAt } from '../../apps/api/test/support/environments';
 import { freePort } from '../../apps/api/test/support/loopback';
 import { secret } from '../../interop/support/synapse';
 import { infra, newFolder, startProgram } from './programs';

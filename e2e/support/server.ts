@@ -3,17 +3,17 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import { expect } from '@playwright/test';
 import { freePort } from '../../apps/api/test/support/loopback';
-import { makePlace, outboxMailTo, queryAt } from '../../apps/api/test/support/places';
+import { makeEnvironment, outboxMailTo, queryAt } from '../../apps/api/test/support/environments';
 import { runCommand, startProcess } from '../../apps/api/test/support/processes';
 
 /** The built server with data of its own: on PostgreSQL where TEST_DATABASE_URL names one, or else embedded. `main` names another build. */
 export async function startServer(settings = {}, { main = undefined } = {}) {
-  const place = await makePlace();
+  const environment = await makeEnvironment();
   const folder = await mkdtemp(join(tmpdir(), 'e2e-'));
   const env = {
-    ...place.env,
+    ...environment.env,
     // On disk rather than in memory, so that commands reach it.
-    DATABASE_URL: process.env.TEST_DATABASE_URL && place.env.DATABASE_URL,
+    DATABASE_URL: process.env.TEST_DATABASE_URL && environment.env.DATABASE_URL,
     PORT: String(await freePort()),
     TMPDIR: folder,
     LOG_LEVEL: undefined,
@@ -59,7 +59,7 @@ export async function startServer(settings = {}, { main = undefined } = {}) {
 
     async stop() {
       await server.stop();
-      await place.remove();
+      await environment.remove();
       await rm(folder, { recursive: true, force: true });
     },
   };

@@ -1,23 +1,23 @@
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { makePlace } from '../../../apps/api/test/support/places';
+import { makeEnvironment } from '../../../apps/api/test/support/environments';
 import { startProcess } from '../../../apps/api/test/support/processes';
 import { startTestApi } from '../../../apps/api/test/support/test-api';
-import { placesThatHold } from '../../../apps/api/test/support/traces';
+import { tracesOf } from '../../../apps/api/test/support/traces';
 import { directRoom, eventually, PASSPHRASE, storedBy, useDevices } from './support/devices';
 
-let place, server, env;
+let environment, server, env;
 const { writer } = useDevices(() => server.url);
 
 // A process of its own, so that its whole log can be read.
 beforeAll(async () => {
-  place = await makePlace();
-  const { DATABASE_URL, ...others } = place.env;
+  environment = await makeEnvironment();
+  const { DATABASE_URL, ...others } = environment.env;
   env = { ...others, DATABASE_URL: DATABASE_URL === 'memory' ? undefined : DATABASE_URL };
   server = await startProcess({ ...env, LOG_LEVEL: 'debug' });
 });
 afterAll(async () => {
   await server.stop();
-  await place.remove();
+  await environment.remove();
 });
 
 it('shows both members the text, and leaves it in no frame, table, file, log or device store', async () => {
@@ -47,8 +47,8 @@ it('shows both members the text, and leaves it in no frame, table, file, log or 
 
   const api = await startTestApi(env);
   try {
-    expect(await placesThatHold({ ...api, env }, [roomId])).not.toEqual([]);
-    expect(await placesThatHold({ ...api, env }, secrets)).toEqual([]);
+    expect(await tracesOf({ ...api, env }, [roomId])).not.toEqual([]);
+    expect(await tracesOf({ ...api, env }, secrets)).toEqual([]);
   } finally {
     await api.stop();
   }

@@ -5,7 +5,7 @@ import { ALLOW_LOOPBACK } from '../federation/remote-server';
 import { read } from '../posts/writing';
 import { busyMember } from '../support/busy-member';
 import { useTestApi } from '../support/test-api';
-import { placesThatHold } from '../support/traces';
+import { tracesOf } from '../support/traces';
 
 const ollama = await useOllama();
 const api = useTestApi({ ...ollama.settings, ...ALLOW_LOOPBACK });
@@ -30,7 +30,7 @@ test('after the deletion job no table or file names the member', async () => {
     ...[member.id, member.id.replaceAll('-', ''), member.email, member.handle, displayName, secret],
     ...images.map(({ id }) => id),
   ];
-  expect(await placesThatHold(api, names)).toEqual(
+  expect(await tracesOf(api, names)).toEqual(
     expect.arrayContaining([`public.members: ${member.email}`, `file: ${secret}`, `file: ${images[0].id}`]),
   );
 
@@ -38,11 +38,11 @@ test('after the deletion job no table or file names the member', async () => {
   await api.runJob('accounts.delete');
   expect(await news()).toContainEqual(expect.objectContaining({ type: 'Delete', object: member.actor.id }));
   // The report that they made waits for a moderator, and goes with the decision.
-  expect(await placesThatHold(api, names)).toEqual([`public.reports: ${secret}`]);
+  expect(await tracesOf(api, names)).toEqual([`public.reports: ${secret}`]);
   const { items } = await read(moderator, '/moderation/reports');
   const { id, lastReportedAt: upTo } = items.find(({ reports }) => reports[0].reason === secret);
   await moderator.post(`/moderation/reports/${id}/dismiss`, { upTo }).expect(204);
-  expect(await placesThatHold(api, names)).toEqual([]);
+  expect(await tracesOf(api, names)).toEqual([]);
   // Others keep the messages that they received, under a sender's id that is random and now leads nowhere.
-  expect(await placesThatHold(api, [member.userId])).toEqual([`messaging.events: ${member.userId}`]);
+  expect(await tracesOf(api, [member.userId])).toEqual([`messaging.events: ${member.userId}`]);
 });

@@ -1,7 +1,7 @@
 import { afterAll, expect, it } from 'vitest';
 import { HOUR, MINUTE } from '../../src/common/clock';
 import { newEmail, PASSWORD } from '../support/client';
-import { PRODUCTION } from '../support/places';
+import { PRODUCTION } from '../support/environments';
 import { startSmtp } from '../support/smtp';
 import { useTestApi } from '../support/test-api';
 

@@ -17,7 +17,7 @@ import { deleteAccount } from '../projects/founders';
 import { addDevice, useGateway } from '../push/gateway';
 import { eventually } from '../support/client';
 import { useTestApi } from '../support/test-api';
-import { placesThatHold } from '../support/traces';
+import { tracesOf } from '../support/traces';
 import {
   accept,
   answer,
@@ -300,7 +300,7 @@ describe('who may', () => {
     await deleteAccount(api, ada);
     await api.retryJobs();
     expect(await currentCallOf(bo)).toBeNull();
-    const places = await placesThatHold(api, [ada.id, ada.deviceId]);
+    const places = await tracesOf(api, [ada.id, ada.deviceId]);
     expect(places.filter((place) => /call|push|pgboss/.test(place))).toEqual([]);
   });
 });

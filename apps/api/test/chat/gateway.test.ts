@@ -6,7 +6,7 @@ import { RateLimits } from '../../src/common/rate-limits';
 import { Settings } from '../../src/common/settings';
 import { deleteAccount } from '../projects/founders';
 import { useTestApi } from '../support/test-api';
-import { placesThatHold } from '../support/traces';
+import { tracesOf } from '../support/traces';
 import {
   attachDevice,
   chatOf,
@@ -113,7 +113,7 @@ describe('a socket', () => {
     expect(await refusalOf(ada.ask('PUT', '/sendToDevice/m.room.message/1', { body: { messages } }))).toBe(
       'invalid_input',
     );
-    expect(await placesThatHold(api, [text.body])).toEqual([]);
+    expect(await tracesOf(api, [text.body])).toEqual([]);
   });
 
   it('is held to the size of a message and of a frame, and to the rate of messages', async () => {
@@ -245,11 +245,11 @@ describe('devices', () => {
       .attach('file', Buffer.from('file-of-ada'), 'x')
       .expect(201);
     const traces = [Object.values(keys.keys)[0], 'backup-of-ada', 'file-of-ada'];
-    expect(await placesThatHold(api, traces)).toHaveLength(3);
+    expect(await tracesOf(api, traces)).toHaveLength(3);
 
     await deleteAccount(api, ada);
     await api.settle();
-    expect(await placesThatHold(api, [...traces, ada.id])).toEqual([]);
+    expect(await tracesOf(api, [...traces, ada.id])).toEqual([]);
   });
 
   async function byMagicLink({ email }) {

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { PRODUCTION } from '../support/places';
+import { PRODUCTION } from '../support/environments';
 import { runCommand, startProcess } from '../support/processes';
 import { useTestApi } from '../support/test-api';
 import {

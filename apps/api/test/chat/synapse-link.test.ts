@@ -4,7 +4,7 @@ import { afterAll, expect, it } from 'vitest';
 import { readSynapseSettings } from '../../src/chat/messaging/synapse/synapse-settings';
 import { Settings } from '../../src/common/settings';
 import { deleteAccount } from '../projects/founders';
-import { PRODUCTION } from '../support/places';
+import { PRODUCTION } from '../support/environments';
 import { useTestApi } from '../support/test-api';
 import { chatOf, dataOf, newChatter, newChatters, openDirect, randomBase64, refusalOf } from './chatter';
 

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { BlockedServers } from '../../src/federation/blocked-servers';
 import { itemsOf, read, write } from '../posts/writing';
 import { listFree } from '../projects/founders';
-import { placesThatHold } from '../support/traces';
+import { tracesOf } from '../support/traces';
 import { useTestApi } from '../support/test-api';
 import { DIALECTS } from './dialects';
 import { ALLOW_LOOPBACK, EVERYONE, newKeys, signedPost } from './remote-server';
@@ -112,7 +112,7 @@ describe('replies and likes', () => {
     await member.patch(`/posts/${post.id}`, { federate: false }).expect(204);
     await fan.reply(note, 'Hush too late');
     expect(await bodies(comments)).toEqual(['Nested', 'Unlisted']);
-    expect(await placesThatHold(api, ['Hush'])).toEqual([]);
+    expect(await tracesOf(api, ['Hush'])).toEqual([]);
   });
 
   it('can be reported and removed, and stay removed', async () => {
@@ -182,7 +182,7 @@ describe('a remote actor', () => {
       await fan.send(note.id, 'Delete', { id: fan.id, type: 'Person' });
       expect(await read(member, `/posts/${post.id}`)).toMatchObject({ likeCount: 0, commentCount: 0 });
       await api.settle();
-      expect(await placesThatHold(api, [fan.handle, 'Soon gone'])).toEqual([]);
+      expect(await tracesOf(api, [fan.handle, 'Soon gone'])).toEqual([]);
       expect(await followerCount(member)).toBe(0);
     },
   );

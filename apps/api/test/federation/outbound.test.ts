@@ -4,7 +4,7 @@ import { DAY } from '../../src/common/clock';
 import { LocalActors } from '../../src/federation/local-actors';
 import { comment, read, upload, write } from '../posts/writing';
 import { deleteAccount, draft, FIELDS, listFree, pay, read as readProject } from '../projects/founders';
-import { placesThatHold } from '../support/traces';
+import { tracesOf } from '../support/traces';
 import { useTestApi } from '../support/test-api';
 import { ALLOW_LOOPBACK, EVERYONE, fetchDocument, lookUp } from './remote-server';
 import { followedMember, followerCount, publicMember, remoteForTest, removeOnReport } from './scene';
@@ -74,7 +74,7 @@ describe('a public profile', () => {
     await write(member, { federate: true });
     await api.settle();
     expect(opening).toHaveBeenCalled();
-    expect(await placesThatHold(api, [member.id])).toEqual([]);
+    expect(await tracesOf(api, [member.id])).toEqual([]);
   });
 
   it('can be closed, which deletes all that it shared from other servers and nothing here', async () => {
@@ -89,7 +89,7 @@ describe('a public profile', () => {
     const deleted = summary(await news());
     expect(deleted.pop()).toEqual(['Delete', member.actor.id]);
     expect(deleted.sort()).toEqual([note.id, listing.id].map((id) => ['Delete', id]).sort());
-    expect(await placesThatHold(api, [member.handle])).toEqual([]);
+    expect(await tracesOf(api, [member.handle])).toEqual([]);
     expect(await read(member, `/posts/${post.id}`)).toMatchObject({ federate: false });
     expect(await readProject(member, project)).toMatchObject({ state: 'active', federate: false });
     expect(await readProject(member, unpublished)).toMatchObject({ federate: false });
@@ -296,7 +296,7 @@ describe('a member who is hidden or deleted', () => {
       ['Delete', member.actor.id],
     ]);
     const key = member.actor.publicKey.publicKeyPem.split('\n')[3];
-    expect(await placesThatHold(api, [member.id, member.handle, 'Vera Gone', key])).toEqual([]);
+    expect(await tracesOf(api, [member.id, member.handle, 'Vera Gone', key])).toEqual([]);
     await (await api.signUp()).post('/me/federation', { handle: member.handle }).expect(409);
   });
 });

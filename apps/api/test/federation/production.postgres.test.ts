@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { InboxMemory } from '../../src/federation/inbound/inbox-memory';
-import { PRODUCTION } from '../support/places';
+import { PRODUCTION } from '../support/environments';
 import { useTestApi } from '../support/test-api';
 import { ALLOW_LOOPBACK, newKeys, signedPost } from './remote-server';
 import { remoteForTest } from './scene';

@@ -1,17 +1,17 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { read, write } from '../posts/writing';
 import { eventually, signUpAt } from '../support/client';
-import { makePlace } from '../support/places';
+import { makeEnvironment } from '../support/environments';
 import { startProcess } from '../support/processes';
 import { ALLOW_LOOPBACK } from './remote-server';
 import { publicMember, remoteForTest } from './scene';
 
 it('delivers in order what was queued while the other server was down, after our own restart', async () => {
-  const place = await makePlace();
+  const environment = await makeEnvironment();
   const onDisk = !process.env.TEST_DATABASE_URL && { DATABASE_URL: undefined };
-  const env = { ...place.env, ...onDisk, ...ALLOW_LOOPBACK, LOG_LEVEL: 'warn' };
+  const env = { ...environment.env, ...onDisk, ...ALLOW_LOOPBACK, LOG_LEVEL: 'warn' };
   let server = await startProcess(env);
-  onTestFinished(() => server.stop().then(place.remove));
+  onTestFinished(() => server.stop().then(environment.remove));
   const remote = await remoteForTest();
   const member = await publicMember({ signUp: () => signUpAt(server.url) });
   await remote.person().follow(member.actor);

@@ -5,7 +5,7 @@ import { approve, DEAL, listDeal } from '../deals/dealers';
 import { deleteAccount } from '../projects/founders';
 import { readAll } from '../support/pages';
 import { useTestApi } from '../support/test-api';
-import { placesThatHold } from '../support/traces';
+import { tracesOf } from '../support/traces';
 
 const api = useTestApi();
 let moderator, reporter;
@@ -154,7 +154,7 @@ test('a report outlives its author’s and its reporter’s accounts, and goes w
     { isMemberDeleted: true, subject: null },
   ]);
   expect(await api.sql('SELECT FROM reports')).toEqual([]);
-  expect(await placesThatHold(api, ['Quillfeather', author.id, witness.id])).toEqual([]);
+  expect(await tracesOf(api, ['Quillfeather', author.id, witness.id])).toEqual([]);
 });
 
 test('blocking a moderator ends contact, and hides nothing from them', async () => {

@@ -7,7 +7,7 @@ import { deleteAccount } from '../projects/founders';
 import { PASSWORD } from '../support/client';
 import { readAll } from '../support/pages';
 import { useTestApi } from '../support/test-api';
-import { placesThatHold } from '../support/traces';
+import { tracesOf } from '../support/traces';
 
 const api = useTestApi({ SAMPLE_CONTENT: 'on' });
 let moderator, second, reporter, samples;
@@ -255,9 +255,9 @@ test('after an account is deleted, the log keeps what was done and nothing that 
   await api.settle();
   expect((await log()).map(({ isMemberDeleted }) => isMemberDeleted)).toEqual([true, true, true]);
   // Their own report waits for its decision.
-  expect(await placesThatHold(api, ['Quillfeather', member.id])).toEqual(['public.reports: quillfeather']);
+  expect(await tracesOf(api, ['Quillfeather', member.id])).toEqual(['public.reports: quillfeather']);
   await dismiss((await queue())[0]).expect(204);
-  expect(await placesThatHold(api, ['Quillfeather', member.id])).toEqual([]);
+  expect(await tracesOf(api, ['Quillfeather', member.id])).toEqual([]);
 });
 
 test('the command makes a moderator, and unmakes one', async () => {

@@ -5,12 +5,12 @@ import { expect, onTestFinished, test } from 'vitest';
 import { idsOf, itemsOf, read, upload, write } from '../posts/writing';
 import { draft, getDeck, listFree, pdfOf, publish, sendDeck } from '../projects/founders';
 import { clientAt, signUpAt } from '../support/client';
-import { makePlace } from '../support/places';
+import { makeEnvironment } from '../support/environments';
 import { runCommand, startProcess } from '../support/processes';
 
 /** On PostgreSQL where the tests have one, and else on the embedded database's folder. */
 async function newPlace() {
-  const { env, remove } = await makePlace();
+  const { env, remove } = await makeEnvironment();
   onTestFinished(remove);
   return { ...env, DATABASE_URL: env.DATABASE_URL.replace(/^memory$/, '') };
 }

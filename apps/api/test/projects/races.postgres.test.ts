@@ -2,29 +2,29 @@ import pg from 'pg';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { DAY } from '../../src/common/clock';
 import { clientAt, eventually, signUpAt } from '../support/client';
-import { makePlace, queryAt } from '../support/places';
+import { makeEnvironment, queryAt } from '../support/environments';
 import { runCommand, startProcess } from '../support/processes';
 import { bodyOf, draft, lengthOf, listFree, pay, publish, read, receipt } from './founders';
 
-let place, servers;
-const sql = (text, values?) => queryAt(place.env.DATABASE_URL, text, values);
+let environment, servers;
+const sql = (text, values?) => queryAt(environment.env.DATABASE_URL, text, values);
 const periodsOf = (member) => sql('SELECT * FROM listing_periods WHERE member_id = $1', [member.id]);
 const via = (index, member) => clientAt(servers[index % 2].url, member.accessToken);
 const signUp = () => signUpAt(servers[0].url);
 const times = (count, work) => Promise.all(Array.from({ length: count }, (_, index) => work(index)));
 
 beforeAll(async () => {
-  place = await makePlace();
-  servers = await times(2, () => startProcess(place.env));
+  environment = await makeEnvironment();
+  servers = await times(2, () => startProcess(environment.env));
 });
 afterAll(async () => {
   await Promise.all(servers.map((server) => server.stop()));
-  await place.remove();
+  await environment.remove();
 });
 
 /** Holds a lock, so that the test decides where other transactions stand. */
 async function hold(statement, values?) {
-  const client = new pg.Client(place.env.DATABASE_URL);
+  const client = new pg.Client(environment.env.DATABASE_URL);
   await client.connect();
   await client.query('BEGIN');
   await client.query(statement, values);
@@ -74,7 +74,8 @@ it.each(['the re-list', 'the job'])(
     await sql(`UPDATE projects SET expires_at = now() - interval '1 minute' WHERE id = $1`, [project.id]);
     const racers = [
       () => pay(via(1, owner), project),
-      async () => expect((await runCommand(['jobs', 'run', 'projects.expire'], place.env)).exitCode).toBe(0),
+      async () =>
+        expect((await runCommand(['jobs', 'run', 'projects.expire'], environment.env)).exitCode).toBe(0),
     ];
     const lock = await hold('SELECT FROM members WHERE id = $1 FOR NO KEY UPDATE', [owner.id]);
     const running = [];

@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, it } from 'vitest';
 import { describeError } from '../../src/common/http/error.filter';
 import { Database } from '../../src/database/database';
-import { queryAt } from '../support/places';
+import { queryAt } from '../support/environments';
 import { useTestApi } from '../support/test-api';
 
 const api = useTestApi({ LOG_LEVEL: 'silent' });

@@ -1,7 +1,7 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import manifest from '../../../../package.json';
 import { clientAt, PASSWORD, signUpAt } from '../support/client';
-import { makePlace, PRODUCTION } from '../support/places';
+import { makeEnvironment, PRODUCTION } from '../support/environments';
 import { nodeOptionsOf, runCommand, startProcess } from '../support/processes';
 
 const oneLine = (text) => ({
@@ -11,16 +11,16 @@ const oneLine = (text) => ({
 });
 
 describe('the server on its embedded database', () => {
-  let place, env, server;
+  let environment, env, server;
 
   beforeAll(async () => {
-    place = await makePlace();
-    env = { ...place.env, DATABASE_URL: '', SAMPLE_CONTENT: 'on' };
+    environment = await makeEnvironment();
+    env = { ...environment.env, DATABASE_URL: '', SAMPLE_CONTENT: 'on' };
     server = await startProcess(env);
   });
   afterAll(async () => {
     await server.stop();
-    await place.remove();
+    await environment.remove();
   });
 
   it('prints sample sign-ins that work', async () => {
@@ -38,7 +38,7 @@ describe('the server on its embedded database', () => {
   it('says in one line that the data folder or the port is taken', async () => {
     expect(await runCommand(['start'], env)).toEqual(oneLine('is in use by another process'));
     const { port } = new URL(server.url);
-    expect(await runCommand(['start'], { ...place.env, PORT: port })).toEqual(
+    expect(await runCommand(['start'], { ...environment.env, PORT: port })).toEqual(
       oneLine(`Port ${port} is taken`),
     );
   });

@@ -1,6 +1,6 @@
 import { afterAll, expect, it } from 'vitest';
 import { newEmail, PASSWORD } from '../support/client';
-import { PRODUCTION } from '../support/places';
+import { PRODUCTION } from '../support/environments';
 import { runCommand } from '../support/processes';
 import { startSmtp } from '../support/smtp';
 import { useTestApi } from '../support/test-api';

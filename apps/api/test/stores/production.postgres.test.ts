@@ -1,5 +1,5 @@
 import { afterAll, describe, expect, it } from 'vitest';
-import { PRODUCTION } from '../support/places';
+import { PRODUCTION } from '../support/environments';
 import { startSmtp } from '../support/smtp';
 import { useTestApi } from '../support/test-api';
 import { startAppStore } from './support/app-store';

@@ -9,7 +9,7 @@ import { Jobs } from '../../src/common/jobs/jobs';
 import { Settings } from '../../src/common/settings';
 import { Database } from '../../src/database/database';
 import { clientAt, eventually, openSocketAt, signUpAt } from './client';
-import { makePlace, outboxMailTo } from './places';
+import { makeEnvironment, outboxMailTo } from './environments';
 
 /** While this is held, V8 gives each file's database the code that it compiled for the first. */
 export const compiledDatabase = await WebAssembly.compile(
@@ -18,8 +18,8 @@ export const compiledDatabase = await WebAssembly.compile(
 
 /** The real API in this process, on loopback. Jobs run by themselves; schedules only through `runJob`. */
 export async function startTestApi(overrides = {}) {
-  const place = await makePlace();
-  const env = { ...place.env, ...overrides };
+  const environment = await makeEnvironment();
+  const env = { ...environment.env, ...overrides };
   const { nest, close } = await startServer(new Settings(env), { schedules: false });
   const url = `http://127.0.0.1:${nest.getHttpServer().address().port}`;
   const sql = (text: string, values?: unknown[]) => nest.get(Database).rows(text, values);
@@ -97,7 +97,7 @@ export async function startTestApi(overrides = {}) {
 
     async stop() {
       await close();
-      await place.remove();
+      await environment.remove();
     },
   };
 }

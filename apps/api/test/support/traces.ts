@@ -2,7 +2,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 /** The tables, in any schema, and the stored files that hold one of the texts, in any letter case. */
-export async function placesThatHold(api, texts: string[]): Promise<string[]> {
+export async function tracesOf(api, texts: string[]): Promise<string[]> {
   const wanted = texts.map((text) => text.toLowerCase());
   const places = [];
   const tables = await api.sql(

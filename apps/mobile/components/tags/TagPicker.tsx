@@ -18,11 +18,7 @@ export function TagPicker<Name extends FamilyName>(props: TagPickerProps<Name>) 
   const [search, setSearch] = useState('');
   return (
     <View style={layout.tight}>
-      <SearchField
-        label={t(`feed.tags.${props.family}.find`)}
-        value={search}
-        onChangeText={setSearch}
-      />
+      <SearchField label={t(`feed.tags.${props.family}.find`)} value={search} onChangeText={setSearch} />
       <TagTree {...props} search={search} />
       {findBranches(props.family, search).length === 0 && (
         <Text tone="supporting">{t('feed.tags.noneFound', { words: search.trim() })}</Text>

@@ -60,6 +60,8 @@ export function TagTree<Name extends FamilyName>(props: TagTreeProps<Name>) {
   const [isExpanded, setIsExpanded] = useState(false);
   const isSearching = search.trim() !== '';
 
+  // Widened, because i18next cannot check a key that holds a type parameter.
+  const familyName: FamilyName = family;
   const rank = (parent: Parent<Name>) =>
     chosenAtFirst.includes(parent) ? 0 : props.favourites?.includes(parent) ? 1 : 2;
   const branches = findBranches(family, search).sort((a, b) => rank(a.parent) - rank(b.parent));
@@ -92,13 +94,13 @@ export function TagTree<Name extends FamilyName>(props: TagTreeProps<Name>) {
   }
 
   return (
-    <View role="group" aria-label={t(`feed.tags.${family}.name`)}>
+    <View role="group" aria-label={t(`feed.tags.${familyName}.name`)}>
       {shown.map(({ parent, children, hasFoundChildren }) => {
         const isChosen = value.parents.includes(parent);
         const isNarrowed = isChosen && !whole.includes(parent);
         const isBarred = !isChosen && value.parents.length >= maxParents;
         const label = parentLabel(parent);
-        const childrenLabel = t(`feed.tags.${family}.children`, { parent: label });
+        const childrenLabel = t(`feed.tags.${familyName}.children`, { parent: label });
         return (
           <TagBranch
             key={`${parent} ${hasFoundChildren}`}

@@ -15,7 +15,7 @@ export async function queryAt(database: string | pg.ClientConfig, sql: string, v
 }
 
 /** Settings for a server with a data folder and a database of its own: on TEST_DATABASE_URL, or in memory. */
-export async function makePlace() {
+export async function makeEnvironment() {
   const server = process.env.TEST_DATABASE_URL;
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   if (server) await queryAt(server, `CREATE DATABASE ${name}`);
