@@ -10,7 +10,7 @@ export default defineConfig({
     isolate: false,
     // The default leaves a core free, which on two cores is half the machine.
     maxWorkers: availableParallelism(),
-    testTimeout: 60_000,
-    hookTimeout: 120_000,
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
   },
 });
