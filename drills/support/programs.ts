@@ -20,7 +20,7 @@ export function requirePrograms(...names: string[]) {
   const folders = process.env.PATH.split(delimiter);
   const missing = names.filter((name) => !folders.some((folder) => existsSync(join(folder, name))));
   if (missing.length > 0)
-    throw new Error(`This drill needs ${missing.join(', ')} on PATH. See docs/deployment.md.`);
+    throw new Error(`This drill needs ${missing.join(', ')} on PATH. See docs/testing.md.`);
 }
 
 export const infra = (name: string) => join(import.meta.dirname, '../../infra', name);

@@ -11,7 +11,7 @@ import { startTestApi } from '../../apps/api/test/support/test-api';
 import { freePort } from '../../apps/api/test/support/loopback';
 
 const NOT_INSTALLED =
-  'These tests need a program named "synapse" on PATH that takes the arguments of "python -m synapse.app.homeserver". See docs/chat.md.';
+  'These tests need a program named "synapse" on PATH that takes the arguments of "python -m synapse.app.homeserver". See docs/testing.md.';
 const UNLIMITED = { per_second: 1000, burst_count: 1000 };
 
 /** Synapse ignores `ip_range_whitelist` for a server named by its address, so the ranges around 127.0.0.1 are listed. */
