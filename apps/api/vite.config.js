@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import { defineConfig } from 'vite';
+import installed from '../../package.json' with { type: 'json' };
 
 // Each runs on a thread or in a process of its own.
 const workers = readdirSync(new URL('src', import.meta.url), { recursive: true })
@@ -17,6 +18,6 @@ export default defineConfig({
       output: { keepNames: true, chunkFileNames: '[name]-[hash].js' },
     },
   },
-  // The installed package has only the root's dependencies, so the workspaces and their own come inside.
-  ssr: { noExternal: [/^@investor-network\//, 'marked'] },
+  // The installed package has only the root's dependencies, so everything else comes inside.
+  ssr: { noExternal: true, external: Object.keys(installed.dependencies) },
 });

@@ -92,8 +92,9 @@ export function parseSearch(typed: string, options: SearchOptions = {}): Conditi
     const { isPhrase, isExcluded } = clause;
     // An OR reaches past words that are left out, as in "ECB OR the Fed".
     isAlternative ||= clause.isAlternative;
-    const isKept = isPhrase || (options.isForNames && (clause === clauses[0] || clause === clauses.at(-1)));
-    const words = isKept ? clause.words : clause.words.filter((word) => !isFiller(word));
+    const keepsFillers =
+      isPhrase || (options.isForNames && (clause === clauses[0] || clause === clauses.at(-1)));
+    const words = keepsFillers ? clause.words : clause.words.filter((word) => !isFiller(word));
     if (words.length === 0) continue;
     const mayBeUnfinished = (word: Word) =>
       !isExcluded && (options.isForNames === true || word === clauses.at(-1)?.words.at(-1));
