@@ -25,7 +25,7 @@ export class ImageProcess implements OnApplicationShutdown {
     env: { HOME: homedir(), UV_THREADPOOL_SIZE: '1', MALLOC_MMAP_THRESHOLD_: '131072' },
   }).on('error', (error) => this.logger.warn(causeOf(error)));
 
-  /** Calls the default export of `<name>.worker.ts`. */
+  /** Calls the default export of `<name>.worker.ts`. A Buffer crosses between the processes as a plain Uint8Array. */
   run<Task extends (input: never) => Promise<unknown>>(name: string, input: Parameters<Task>[0]) {
     return this.pool.run(input, {
       filename: join(API_BUILD_FOLDER, `${name}.worker.js`),
