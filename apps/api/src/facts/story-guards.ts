@@ -72,6 +72,15 @@ function areRelatives(a: StorySignature, b: StorySignature): boolean {
 const hasOwnMover = ({ mover }: StorySignature, other: StorySignature) =>
   mover.length > 0 && !mover.some((term) => other.weights.has(term));
 
+/** "Dairy group files for IPO" and "Housebuilder files for IPO" name nobody, and share only what happened. */
+function describeOthers(a: StorySignature, b: StorySignature): boolean {
+  const opensOtherwise = ({ weights }: StorySignature, other: StorySignature) =>
+    !other.weights.has([...weights.keys()][0] ?? '');
+  const shared = [...a.weights.keys()].filter((term) => b.weights.has(term));
+  const sharesName = a.names.some((name) => isNamedIn(b, name));
+  return !sharesName && shared.length <= 2 && opensOtherwise(a, b) && opensOtherwise(b, a);
+}
+
 /** The same figure in two currencies is two deals. Different figures may be one, converted. */
 function swapCurrency(a: StorySignature, b: StorySignature): boolean {
   const amounts = ({ figures }: StorySignature) => [...figures].filter(([unit]) => /^[A-Z]{3}$/.test(unit));
@@ -89,6 +98,7 @@ export function concernOthers(a: StorySignature, b: StorySignature): boolean {
     areDisjoint(a.countries, b.countries) ||
     (a.outcome === 'undone') !== (b.outcome === 'undone') ||
     (hasOwnMover(a, b) && hasOwnMover(b, a)) ||
-    nameOthers(a, b)
+    nameOthers(a, b) ||
+    describeOthers(a, b)
   );
 }

@@ -54,6 +54,8 @@ describe('reports of one occurrence', () => {
 
 describe('similar words', () => {
   it.each([
+    ['Dairy farm group files for IPO', 'Nuclear reactor builder files for IPO'],
+    ['Housebuilder files for IPO', 'Lithium mine in Chile files for IPO'],
     ['Pfizer beats first-quarter profit estimates', 'Merck beats first-quarter profit estimates'],
     ['Pfizer Beats First-Quarter Profit Estimates', 'Halden Beats First-Quarter Profit Estimates'],
     ['Pfizer beats first-quarter profit estimates', 'Pfizer misses first-quarter revenue estimates'],
