@@ -1,6 +1,7 @@
 import { cutOffApi, expect, expectAccessible, test } from './support';
 import {
   button,
+  chooseTag,
   filterBy,
   importNews,
   numbered,
@@ -197,7 +198,7 @@ test('a story opens with its reasons and sources, and the list keeps its positio
   await button(page, 'Save').click();
   await button(page, 'More options').click();
   await button(page, 'Correct tags').click();
-  await page.getByRole('checkbox', { name: 'Africa' }).click();
+  await chooseTag(page, 'Regions', 'Africa');
   await button(page.getByRole('dialog'), 'Save').click();
   await expect(button(page, 'Africa Set by a moderator')).toBeVisible();
 

@@ -1,15 +1,8 @@
 import { LOOPBACK_ONLY, startSourceServer } from '../apps/api/test/news/source-server';
 import { expect, expectAccessible, test } from './support';
-import { importNews } from './support/feed';
+import { chooseTag, importNews } from './support/feed';
 
 test.use({ serverSettings: LOOPBACK_ONLY });
-
-async function chooseTag(page, field, tag) {
-  await page.getByRole('button', { name: new RegExp(`^${field}`) }).click();
-  await page.getByRole('searchbox').fill(tag);
-  await page.getByRole('checkbox', { name: tag, exact: true }).click();
-  await page.getByRole('button', { name: 'Done', exact: true }).click();
-}
 
 test('a moderator previews, adds, polls, pauses, imports and removes sources', async ({
   page,

@@ -275,7 +275,7 @@ test('short and long posts open offline, and Discuss keeps its story', async ({
   await page.goBack();
   await page.getByRole('link', { name: story.headline }).click();
   await button(page, 'Discuss').click();
-  await expect(page.getByText(/^Tagged .*Education/)).toBeVisible();
+  await expect(page.getByText(/^Tagged Edtech/)).toBeVisible();
   await expect(page.getByText(story.headline).filter({ visible: true })).toBeVisible();
 });
 

@@ -93,3 +93,11 @@ export const tab = (page, name) => page.getByRole('tab', { name, exact: typeof n
 
 export const expectRows = (page, ...texts) =>
   expect.poll(() => shownRows(page)).toEqual(texts.map((text) => expect.stringContaining(text)));
+
+/** In a form's field of tags. */
+export async function chooseTag(page, field, tag) {
+  await page.getByRole('button', { name: new RegExp(`^${field}`) }).click();
+  await page.getByRole('searchbox').fill(tag);
+  await page.getByRole('checkbox', { name: tag, exact: true }).click();
+  await page.getByRole('button', { name: 'Done', exact: true }).click();
+}
