@@ -199,7 +199,7 @@ test('a story opens with its reasons and sources, and the list keeps its positio
   await button(page, 'More options').click();
   await button(page, 'Correct tags').click();
   await chooseTag(page, 'Regions', 'Africa');
-  await button(page.getByRole('dialog'), 'Save').click();
+  await button(page, 'Save').click();
   await expect(button(page, 'Africa Set by a moderator')).toBeVisible();
 
   await button(page, 'Discuss').click();
