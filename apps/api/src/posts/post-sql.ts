@@ -19,13 +19,6 @@ export const isRemoteCommentSql = (url: string) =>
 export const blocksRemoteSql = (memberId: string, url: string) =>
   `EXISTS (SELECT FROM remote_blocks b WHERE b.member_id = ${memberId} AND b.remote_url = ${url})`;
 
-/** How many of a post's comments are by people on other servers whom the member has blocked. */
-export const blockedRemoteCommentsSql = (memberId: string, postId: string) =>
-  `SELECT count(*) FROM posts WHERE in_reply_to = ${postId} AND state = 'visible'
-     AND remote_actor ->> 'url' = ANY (ARRAY(SELECT remote_url FROM remote_blocks WHERE member_id = ${memberId}))
-     -- Tested once for the statement, so that no comment is read for a member without such blocks.
-     AND EXISTS (SELECT FROM remote_blocks WHERE member_id = ${memberId})`;
-
 /** Founders' visible updates on their projects. It is indexed by project and time. */
 export const projectUpdateRowsSql = `(SELECT id, project_id, body, created_at FROM posts
   WHERE project_id IS NOT NULL AND state = 'visible')`;

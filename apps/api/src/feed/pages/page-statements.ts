@@ -1,6 +1,5 @@
 import { PAGE_SIZE } from '@investor-network/contract/paging';
 import { hiddenFromSql, memberRowsSql, memberSummarySql } from '../../members/member-sql';
-import { blockedRemoteCommentsSql } from '../../posts/post-sql';
 import { MARKER_SQL, mutedBySql } from '../visibility-sql';
 import { PERIOD_MARK } from './period-condition';
 import { statement } from './statement';
@@ -91,8 +90,8 @@ const isMarkedIn = (table: string) =>
   `(SELECT true FROM ${table} WHERE item_id = chosen.id AND member_id = :member) IS NOT NULL`;
 
 const HIDDEN_COMMENTS = `
-  SELECT coalesce(sum(comment_count), 0) + (${blockedRemoteCommentsSql(':member', 'chosen.id')}) FROM feed_commenters
-  WHERE item_id = chosen.id AND (member_id IN (TABLE hidden_members)) IS TRUE`;
+  SELECT coalesce(sum(comment_count), 0) + (SELECT comments FROM blocked_remote_comments(:member, chosen.id))
+  FROM feed_commenters WHERE item_id = chosen.id AND (member_id IN (TABLE hidden_members)) IS TRUE`;
 
 /** In one snapshot with the marker. An empty page is one row of nulls. */
 const rowsOf = (name: string, chosen: string) =>
