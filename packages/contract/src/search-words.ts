@@ -73,13 +73,16 @@ export function wordsOf(line: string, shouted = isShouted(line)): Word[] {
   return (written.match(WORD) ?? []).map((word) => {
     if (word.search(UNSPACED) === 0) return { parts: [...word], isName: [] };
     const pieces = word.split(JOINER);
-    const parts = pieces.map((piece) => [...lowerCase(piece)].slice(0, LONGEST_WORD).join(''));
+    const parts = pieces.map((piece) => shortened(lowerCase(piece)));
     const isName = pieces.map((piece) => piece === piece.toUpperCase() && (!shouted || piece === 'US'));
     return { parts, isName, joined: parts.length > 1 ? joinParts(parts) : undefined };
   });
 }
 
-const joinParts = (parts: string[]) => [...parts.join('')].slice(0, LONGEST_WORD).join('');
+const shortened = (word: string) =>
+  word.length > LONGEST_WORD ? [...word].slice(0, LONGEST_WORD).join('') : word;
+
+const joinParts = (parts: string[]) => shortened(parts.join(''));
 
 export const isStopWord = (part: string) => STOP_WORDS.has(part);
 

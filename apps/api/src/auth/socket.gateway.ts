@@ -11,6 +11,7 @@ import { WebSocketServer, type RawData, type WebSocket } from 'ws';
 import { z } from 'zod';
 import { ApiError } from '../common/errors';
 import { refusalInLocalMode } from '../common/http/local-only';
+import { inSlices } from '../common/in-slices';
 import { Broadcast } from '../common/realtime/broadcast';
 import { Connection } from '../common/realtime/connection';
 import { Sockets } from '../common/realtime/sockets';
@@ -56,7 +57,7 @@ export class SocketGateway implements BeforeApplicationShutdown {
       if (!this.settings.isProduction && refusalInLocalMode(request)) return void stream.destroy();
       this.server.handleUpgrade(request, stream, head, (socket) => this.awaitToken(socket));
     });
-    this.heartbeat = setInterval(() => this.dropSilent(), HEARTBEAT);
+    this.heartbeat = setInterval(() => void this.dropSilent(), HEARTBEAT);
     this.broadcast.on(ACCESS_CHANGED, ({ memberId }) =>
       Promise.all(this.sockets.connectionsOf(memberId).map((connection) => this.recheck(connection))),
     );
@@ -113,11 +114,11 @@ export class SocketGateway implements BeforeApplicationShutdown {
     else connection.close(SOCKET_CLOSE_CODES.unauthorized);
   }
 
-  private dropSilent(): void {
-    for (const socket of this.server.clients) {
+  private dropSilent(): Promise<void> {
+    return inSlices(this.server.clients, (socket) => {
       if (this.silent.has(socket)) socket.terminate();
       this.silent.add(socket);
       socket.ping();
-    }
+    });
   }
 }

@@ -27,6 +27,14 @@ export interface Report {
 
 interface Entry extends Report {
   story: Story;
+  /** To the report that is being matched. It is summed here, since a map for each report cost more than all the rest. */
+  similarity: number;
+}
+
+/** A report that has a term, with the term's weight in it. */
+interface Posting {
+  entry: Entry;
+  weight: number;
 }
 
 /** A story with those of its reports that resemble a new one, and the sum of their similarities. */
@@ -54,17 +62,28 @@ function shareEnough(a: StorySignature, b: StorySignature): boolean {
 const areOneEvent = (a: StorySignature, b: StorySignature) =>
   a.eventKey !== undefined && a.eventKey === b.eventKey;
 
+/** A report of the same event gains 1, however it is worded. */
+const weightsOf = ({ weights, eventKey }: StorySignature): Iterable<[string, number]> =>
+  eventKey ? [[eventKey, 1], ...weights] : weights;
+
+function keepOnly<Value>(lists: Map<string, Value[]>, isKept: (value: Value) => boolean): void {
+  for (const [key, values] of lists) {
+    const kept = values.filter(isKept);
+    if (kept.length > 0) lists.set(key, kept);
+    else lists.delete(key);
+  }
+}
+
 /** Holds recent reports in memory, and finds the story that a new one tells. */
 export class StoryMatcher {
-  private readonly byTerm = new Map<string, Entry[]>();
+  private readonly byTerm = new Map<string, Posting[]>();
   private readonly byStory = new Map<string, Entry[]>();
 
   /** Add reports in the order of their arrival. */
   add({ signature, sourceId }: Report, story: Story): void {
-    const entry = { signature, sourceId, story };
+    const entry = { signature, sourceId, story, similarity: 0 };
     append(this.byStory, story.id, entry);
-    for (const term of signature.weights.keys()) append(this.byTerm, term, entry);
-    if (signature.eventKey) append(this.byTerm, signature.eventKey, entry);
+    for (const [term, weight] of weightsOf(signature)) append(this.byTerm, term, { entry, weight });
   }
 
   /** The story whose reports are most like this one, if nothing speaks against it. */
@@ -81,31 +100,28 @@ export class StoryMatcher {
 
   /** Drops stories, such as those too old to gain a report. It walks the whole index, so call it once a batch. */
   forget(isGone: (story: Story) => boolean): void {
-    for (const lists of [this.byTerm, this.byStory]) {
-      for (const [key, entries] of lists) {
-        const kept = entries.filter(({ story }) => !isGone(story));
-        if (kept.length > 0) lists.set(key, kept);
-        else lists.delete(key);
-      }
-    }
+    keepOnly(this.byTerm, ({ entry }) => !isGone(entry.story));
+    keepOnly(this.byStory, ({ story }) => !isGone(story));
   }
 
-  /** Each report's cosine similarity, plus 1 for a report of the same event, however it is worded. */
-  private similaritiesTo({ weights, eventKey }: StorySignature): Map<Entry, number> {
-    const latest = (term: string) => this.byTerm.get(term)?.slice(-LATEST_REPORTS_A_TERM) ?? [];
-    const similarities = new Map(latest(eventKey ?? '').map((entry) => [entry, 1]));
-    for (const [term, weight] of weights) {
-      for (const entry of latest(term)) {
-        const gain = weight * (entry.signature.weights.get(term) ?? 0);
-        similarities.set(entry, (similarities.get(entry) ?? 0) + gain);
+  /** Visits each report that shares a term, with its cosine similarity. */
+  private forEachSimilar(signature: StorySignature, visit: (entry: Entry) => void): void {
+    const similar: Entry[] = [];
+    for (const [term, ownWeight] of weightsOf(signature)) {
+      for (const { entry, weight } of this.byTerm.get(term)?.slice(-LATEST_REPORTS_A_TERM) ?? []) {
+        if (entry.similarity === 0) similar.push(entry);
+        entry.similarity += ownWeight * weight;
       }
     }
-    return similarities;
+    for (const entry of similar) {
+      visit(entry);
+      entry.similarity = 0;
+    }
   }
 
   private contendersFor({ signature, sourceId }: Report, placedAt: Date): Contender[] {
     const contenders = new Map<string, Contender>();
-    this.similaritiesTo(signature).forEach((similarity, { story, signature: other, sourceId: teller }) => {
+    this.forEachSimilar(signature, ({ story, signature: other, sourceId: teller, similarity }) => {
       const needed = teller === sourceId ? MIN_SIMILARITY_IN_ONE_SOURCE : MIN_SIMILARITY;
       if (similarity < needed || distance(story, placedAt) > SAME_STORY_WITHIN) return;
       const contender = contenders.get(story.id) ?? { story, alike: [], support: 0 };

@@ -1,7 +1,4 @@
-import type { FeedFilter } from '@investor-network/contract/feed-filter';
-import { filterCondition } from '@investor-network/contract/feed-terms';
 import { isolated } from '@investor-network/contract/isolated';
-import type { Condition } from '@investor-network/contract/search-condition';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock, DAY } from '../common/clock';
 import { inSlices } from '../common/in-slices';
@@ -9,13 +6,13 @@ import { defineJob } from '../common/jobs/definitions';
 import { Jobs } from '../common/jobs/jobs';
 import { Database } from '../database/database';
 import { NoticesService } from '../notices/notices.service';
+import { AlertingViews } from './alerting-views';
 import { Arrivals } from './counts/arrivals';
 import type { CountedItem } from './counts/item-set';
 import { RecentItems } from './counts/recent-items';
-import { wholeFilter } from './feed-views';
 import type { IndexItem } from './index-item';
 
-const ALERT = defineJob<{ ids: string[] }>('feed.alerts');
+const ALERT = defineJob<{ ids: string[] }>('feed.alerts', 'alerts');
 const ITEMS_A_JOB = 64;
 /** An older item is no longer news, however late it arrives. */
 const OLDEST = 2 * DAY;
@@ -34,18 +31,6 @@ interface OriginCard {
   mutedBy: string[];
 }
 
-interface AlertingView {
-  memberId: string;
-  name: string;
-  alertOnNews: boolean;
-}
-
-/** Views with the same filter, which is tested once for all of them. */
-interface ViewGroup {
-  condition: Condition;
-  views: AlertingView[];
-}
-
 interface Candidate {
   slot: number;
   item: CountedItem;
@@ -58,12 +43,11 @@ const isProject = ({ item }: Candidate) => item.expiresAt !== null;
 /** Tells members when a story or a newly listed project fits one of their follows or views. */
 @Injectable()
 export class FeedAlerts implements OnModuleInit {
-  private loadedViews?: { revisions: string; groups: ViewGroup[] };
-
   constructor(
     private readonly database: Database,
     private readonly recent: RecentItems,
     private readonly arrivals: Arrivals,
+    private readonly views: AlertingViews,
     private readonly notices: NoticesService,
     private readonly jobs: Jobs,
     private readonly clock: Clock,
@@ -93,8 +77,8 @@ export class FeedAlerts implements OnModuleInit {
        ) follow WHERE item.id = ANY($1) ORDER BY name`,
       [ids],
     );
-    const groups = await this.viewGroups();
-    if (follows.length + groups.length === 0) return;
+    const views = await this.views.current();
+    if (follows.length + views.size === 0) return;
 
     const { items } = await this.recent.current();
     // After an outage the job may have waited for days.
@@ -119,12 +103,12 @@ export class FeedAlerts implements OnModuleInit {
         );
     });
     const meeting = items.matcher(candidates);
-    await inSlices(groups, ({ condition, views }) => {
+    const possible = views.candidates(slots.map((slot) => items.tagsAt(slot)));
+    possible.sort((one, other) => (one.name < other.name ? -1 : 1));
+    await inSlices(possible, ({ condition, memberId, name, alertOnNews }) => {
       for (const candidate of meeting(condition)) {
-        for (const { memberId, name, alertOnNews } of views) {
-          if (isProject(candidate)) offer(candidate, memberId, `New project in ${isolated(name)}`);
-          else if (alertOnNews) offer(candidate, memberId, `News in ${isolated(name)}`);
-        }
+        if (isProject(candidate)) offer(candidate, memberId, `New project in ${isolated(name)}`);
+        else if (alertOnNews) offer(candidate, memberId, `News in ${isolated(name)}`);
       }
     });
     for (const candidate of candidates) if (candidate.titles.size > 0) await this.send(candidate);
@@ -153,24 +137,5 @@ export class FeedAlerts implements OnModuleInit {
         });
       }
     });
-  }
-
-  /** Read again only when one has been added, changed or deleted. */
-  private async viewGroups(): Promise<ViewGroup[]> {
-    const { revisions } = await this.database.one<{ revisions: string }>(
-      `SELECT concat(count(*), ' ', sum(revision)) AS revisions FROM feed_views WHERE alert`,
-    );
-    if (this.loadedViews?.revisions === revisions) return this.loadedViews.groups;
-    const rows = await this.database.rows<{ filter: Partial<FeedFilter>; views: AlertingView[] }>(
-      `SELECT filter::jsonb,
-         json_agg(json_build_object('memberId', member_id, 'name', name, 'alertOnNews', alert_on_news) ORDER BY name) AS views
-       FROM feed_views WHERE alert GROUP BY 1 ORDER BY min(name)`,
-    );
-    const groups: ViewGroup[] = [];
-    await inSlices(rows, ({ filter, views }) =>
-      groups.push({ condition: filterCondition(wholeFilter(filter)), views }),
-    );
-    this.loadedViews = { revisions, groups };
-    return groups;
   }
 }

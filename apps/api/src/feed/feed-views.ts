@@ -62,46 +62,52 @@ export class FeedViews implements OnModuleInit {
   }
 
   async create(memberId: string, { name, filter, alert, alertOnNews }: ViewForm): Promise<FeedView> {
-    const created = await this.database
-      .lock(`views of ${memberId}`, () =>
-        this.database.first<{ id: string }>(
-          `INSERT INTO feed_views (member_id, name, filter, alert, alert_on_news, seen_marker)
-           SELECT $1, $2, $3, $4, $5, ${MARKER_SQL}
-           WHERE (SELECT count(*) FROM feed_views WHERE member_id = $1) < $6 RETURNING id`,
-          [memberId, name, filter, alert, alertOnNews, VIEW_LIMITS.perMember],
-        ),
-      )
-      .catch(explainTakenName);
+    const created = await this.lockViews(memberId, () =>
+      this.database.first<{ id: string }>(
+        `INSERT INTO feed_views (member_id, name, filter, alert, alert_on_news, seen_marker)
+         SELECT $1, $2, $3, $4, $5, ${MARKER_SQL}
+         WHERE (SELECT count(*) FROM feed_views WHERE member_id = $1) < $6 RETURNING id`,
+        [memberId, name, filter, alert, alertOnNews, VIEW_LIMITS.perMember],
+      ),
+    );
     if (!created)
       throw conflict(`You can keep ${VIEW_LIMITS.perMember} views. Delete one first`, 'too_many_views');
-    return this.changed(memberId, created.id);
+    return this.get(memberId, created.id);
   }
 
   async change(memberId: string, id: string, { seenMarker = 0, ...change }: ViewChange): Promise<FeedView> {
-    // A new revision tells the alerts to read the view again, which being seen does not call for.
-    const revision = Object.keys(change).length > 0 ? ', revision = DEFAULT' : '';
-    await this.database
-      .rows(
+    await this.lockViews(memberId, () =>
+      this.database.rows(
         `UPDATE feed_views SET name = coalesce($3, name), filter = coalesce($4, filter), alert = coalesce($5, alert),
            alert_on_news = coalesce($6, alert_on_news),
-           seen_marker = greatest(seen_marker, least($7::bigint, ${MARKER_SQL})) ${revision}
+           seen_marker = greatest(seen_marker, least($7::bigint, ${MARKER_SQL}))
          WHERE member_id = $1 AND id = $2`,
         [memberId, id, change.name, change.filter, change.alert, change.alertOnNews, seenMarker],
-      )
-      .catch(explainTakenName);
-    return this.changed(memberId, id);
+      ),
+    );
+    return this.get(memberId, id);
   }
 
   async delete(memberId: string, id: string): Promise<void> {
-    await this.database.rows('DELETE FROM feed_views WHERE member_id = $1 AND id = $2', [memberId, id]);
-    await this.broadcast.send(CHOICES_CHANGED, { memberId });
+    await this.lockViews(memberId, () =>
+      this.database.rows('DELETE FROM feed_views WHERE member_id = $1 AND id = $2', [memberId, id]),
+    );
   }
 
-  private async changed(memberId: string, id: string): Promise<FeedView> {
+  /** Alerts and live counts hear of the change in the same commit. */
+  private lockViews<Result>(memberId: string, change: () => Promise<Result>): Promise<Result> {
+    return this.database
+      .lock(`views of ${memberId}`, async () => {
+        await this.broadcast.send(CHOICES_CHANGED, { memberId });
+        return change();
+      })
+      .catch(explainTakenName);
+  }
+
+  private async get(memberId: string, id: string): Promise<FeedView> {
     const stored = (await this.stored(memberId)).filter((view) => view.id === id);
     const [view] = await this.withCounts(memberId, stored);
     if (!view) throw notFound('view');
-    await this.broadcast.send(CHOICES_CHANGED, { memberId });
     return view;
   }
 

@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { NoticesModule } from '../notices/notices.module';
+import { AlertingViews } from './alerting-views';
 import { Arrivals } from './counts/arrivals';
 import { FeedCounter } from './counts/feed-counter';
 import { LiveCountsGateway } from './counts/live-counts.gateway';
@@ -23,7 +24,15 @@ const EXPORTED = [Arrivals, FeedFollows, FeedIndex, FeedMarks, FeedMutes, FeedRe
 @Module({
   imports: [NoticesModule],
   controllers: [FeedController, FeedFollowsController, FeedMarksController, FeedViewsController],
-  providers: [...EXPORTED, FeedAlerts, FeedCounter, FeedRebuild, LiveCountsGateway, RecentItems],
+  providers: [
+    ...EXPORTED,
+    AlertingViews,
+    FeedAlerts,
+    FeedCounter,
+    FeedRebuild,
+    LiveCountsGateway,
+    RecentItems,
+  ],
   exports: EXPORTED,
 })
 export class FeedModule {}

@@ -4,8 +4,10 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../common/clock';
 import { invalid, notFound } from '../common/errors';
 import { positionOf, toPage } from '../common/paging';
+import { Broadcast } from '../common/realtime/broadcast';
 import { Database } from '../database/database';
 import { AccountData } from './account-data';
+import { BLOCK_CHANGED } from './member-events';
 import { memberSummarySql } from './member-sql';
 
 @Injectable()
@@ -13,6 +15,7 @@ export class BlocksService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly accountData: AccountData,
+    private readonly broadcast: Broadcast,
     private readonly clock: Clock,
   ) {}
 
@@ -35,6 +38,7 @@ export class BlocksService implements OnModuleInit {
       [blockerId, blockedId, this.clock.now()],
     );
     if (!block) throw notFound('member');
+    await this.broadcast.send(BLOCK_CHANGED, { memberIds: [blockerId, blockedId] });
   }
 
   async unblock(blockerId: string, blockedId: string): Promise<void> {
@@ -42,6 +46,7 @@ export class BlocksService implements OnModuleInit {
       blockerId,
       blockedId,
     ]);
+    await this.broadcast.send(BLOCK_CHANGED, { memberIds: [blockerId, blockedId] });
   }
 
   async list(blockerId: string, { cursor, limit }: PageQuery): Promise<Page<MemberSummary>> {

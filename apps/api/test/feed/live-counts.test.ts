@@ -1,7 +1,8 @@
 import { FEED_COUNTS, FEED_WATCH } from '@investor-network/contract/feed-live';
 import fc from 'fast-check';
-import { beforeAll, beforeEach, expect, it, onTestFinished } from 'vitest';
+import { beforeAll, beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { DAY } from '../../src/common/clock';
+import { Arrivals } from '../../src/feed/counts/arrivals';
 import { RecentItems } from '../../src/feed/counts/recent-items';
 import { FeedIndex } from '../../src/feed/feed-index';
 import { eventually } from '../support/client';
@@ -56,6 +57,28 @@ it('counts again when the member sees a view, follows, mutes or changes the prof
   await shows({ lists: { following: 0, mine: 1 } });
   await reader.patch('/me', { industries: ['education'] }).expect(200);
   await shows({ lists: { mine: 0 } });
+});
+
+it('counts again after a block in either direction, and after it is lifted', async () => {
+  const other = await api.signUp();
+  await put(post(author), post(other));
+  const { shows } = await watch({ open: { since } });
+  await reader.put(`/blocks/${author.id}`).expect(204);
+  await shows({ lists: { open: 1 } });
+  await other.put(`/blocks/${reader.id}`).expect(204);
+  await shows({ lists: { open: 0 } });
+  await reader.delete(`/blocks/${author.id}`).expect(204);
+  await shows({ lists: { open: 1 } });
+});
+
+it('counts again when a change could not be delivered', async () => {
+  const { shows } = await watch({ open: { since } });
+  const audienceOf = vi.spyOn(api.service(Arrivals), 'audienceOf');
+  onTestFinished(() => audienceOf.mockRestore());
+  audienceOf.mockRejectedValueOnce(new Error('The database is away'));
+  await put(news());
+  await shows({ lists: { open: 1 } });
+  expect(audienceOf).toHaveBeenCalledOnce();
 });
 
 it('goes on counting when the recent items are loaded afresh', async () => {

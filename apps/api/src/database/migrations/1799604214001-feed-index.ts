@@ -110,9 +110,8 @@ export class FeedIndex1799604214001 extends SqlMigration {
     CREATE INDEX feed_mutes_by_source ON feed_mutes (source_id);
 
     ALTER TABLE feed_views DROP kind_bits, DROP industry_bits, DROP region_bits, DROP topic_bits, DROP words,
-      ADD alert_on_news boolean NOT NULL DEFAULT true, ADD revision bigint GENERATED ALWAYS AS IDENTITY;
+      ADD alert_on_news boolean NOT NULL DEFAULT true;
     UPDATE feed_views SET alert_on_news = false WHERE alert;
-    CREATE INDEX feed_views_alerting ON feed_views (revision) WHERE alert;
 
     CREATE TABLE feed_follows (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -89,6 +89,10 @@ export class ItemSet {
     return item;
   }
 
+  tagsAt(slot: number): string[] {
+    return this.terms.tagsAt(slot);
+  }
+
   /** The slots that meet the condition. With a marker, those before the first later arrival are left out. */
   select(condition: Condition, marker = 0): TypedFastBitSet {
     const firstSlot = lowerBound(this.latestArrivals, marker + 1);

@@ -15,7 +15,7 @@ import { causeOf } from '../../common/operator-error';
 import { Broadcast } from '../../common/realtime/broadcast';
 import type { Connection } from '../../common/realtime/connection';
 import { Sockets } from '../../common/realtime/sockets';
-import { ACCESS_CHANGED } from '../../members/member-events';
+import { ACCESS_CHANGED, BLOCK_CHANGED } from '../../members/member-events';
 import { CHOICES_CHANGED, INDEX_CHANGED } from '../feed-events';
 import { FeedViews } from '../feed-views';
 import { Arrivals } from './arrivals';
@@ -83,6 +83,9 @@ export class LiveCountsGateway implements OnModuleInit, OnModuleDestroy {
     });
     for (const channel of [CHOICES_CHANGED, ACCESS_CHANGED])
       this.broadcast.on(channel, ({ memberId }) => this.recount(this.sockets.connectionsOf(memberId)));
+    this.broadcast.on(BLOCK_CHANGED, ({ memberIds }) =>
+      this.recount(memberIds.flatMap((memberId) => this.sockets.connectionsOf(memberId))),
+    );
     this.broadcast.on(INDEX_CHANGED, () => this.indexChanges.next());
     this.broadcast.onGap(() => this.indexChanges.next());
 
@@ -96,9 +99,13 @@ export class LiveCountsGateway implements OnModuleInit, OnModuleDestroy {
       this.recent.changed.subscribe(({ items, changes }) => {
         // Counts that are taken from here on include these changes.
         const counted = [...this.watches.values()].filter(({ counts }) => counts);
-        if (!changes) this.recount(counted.map(({ connection }) => connection));
+        const recountAll = () => this.recount(counted.map(({ connection }) => connection));
+        if (!changes) recountAll();
         else if (counted.length > 0)
-          this.inBackground(this.deliveryLock(() => this.deliver(items, changes, counted)));
+          this.inBackground(
+            this.deliveryLock(() => this.deliver(items, changes, counted)),
+            recountAll,
+          );
       }),
     );
   }
@@ -177,7 +184,10 @@ export class LiveCountsGateway implements OnModuleInit, OnModuleDestroy {
       watch.connection.send({ event: FEED_COUNTS, data: toLiveCounts(watch.counts) });
   }
 
-  private inBackground(work: Promise<unknown>): void {
-    work.catch((error: unknown) => this.logger.warn(`Live counts: ${causeOf(error)}`));
+  private inBackground(work: Promise<unknown>, afterFailure?: () => void): void {
+    work.catch((error: unknown) => {
+      this.logger.warn(`Live counts: ${causeOf(error)}`);
+      afterFailure?.();
+    });
   }
 }

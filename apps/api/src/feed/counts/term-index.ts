@@ -51,6 +51,10 @@ export class TermIndex {
     return slots;
   }
 
+  tagsAt(slot: number): string[] {
+    return [...this.slotsByTag.keys()].filter((tag) => this.slotsOfTag(tag).has(slot));
+  }
+
   /** For each of a few slots, whether it has the leaf. */
   test(leaf: Leaf, slots: number[]): boolean[] {
     if ('term' in leaf && isTagTerm(leaf.term))
