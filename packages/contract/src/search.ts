@@ -50,6 +50,10 @@ function clausesOf(typed: string): Clause[] {
 const isFiller = ({ parts: [part = '', ...others], isName }: Word) =>
   others.length === 0 && isStopWord(part) && !isName[0] && part !== 'us';
 
+/** "IT" and "WHO" are whole names, and begin neither "Italo" nor "Wholesale". One capital may be an initial. */
+const isShortName = ({ parts: [part = ''], joined, isName }: Word) =>
+  !joined && isName[0] === true && part.length > 1 && isStopWord(part);
+
 /** The words in this order. A compound is also found as one word. */
 function phraseOf(words: Word[]): Condition {
   const termsIn = ({ parts, joined, isName }: Word) =>
@@ -69,7 +73,7 @@ function phraseOf(words: Word[]): Condition {
 function wordOf(word: Word, mayBeUnfinished: boolean, { isForNames }: SearchOptions): Condition {
   const [part = '', ...others] = word.parts;
   if (others.length > 0 && !word.joined) return phraseOf([word]);
-  if (isForNames && mayBeUnfinished) {
+  if (isForNames && mayBeUnfinished && !isShortName(word)) {
     const beginning = (prefix: string) => anyOf([{ prefix }, { prefix: stopTerm(prefix) }]);
     const spelled = allOf(word.parts.map(beginning));
     return word.joined ? anyOf([spelled, { prefix: word.joined }]) : spelled;

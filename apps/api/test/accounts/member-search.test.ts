@@ -27,6 +27,15 @@ it('takes plain letters for special ones, and the operators of the feed’s sear
   expect(await namesFor(viewer, '"an weiß" OR orst')).toEqual(['An Weiss', 'Łukasz Ørsted']);
 });
 
+it('takes IT and WHO in capitals for whole names', async () => {
+  const viewer = await api.signUp();
+  for (const displayName of ['Kosha IT', 'Italo Rossi', 'WHO Foundation', 'Women Who Invest'])
+    await api.signUp({ displayName });
+  expect(await namesFor(viewer, 'IT')).toEqual(['Kosha IT']);
+  expect(await namesFor(viewer, 'WHO')).toEqual(['WHO Foundation']);
+  expect(await namesFor(viewer, 'It')).toEqual(['Italo Rossi', 'Kosha IT']);
+});
+
 it('pages through everyone who can be written to, and nobody else', async () => {
   const [viewer, blocked, blocker, suspended, leaving, sample, ...others] = await Promise.all(
     Array.from({ length: 9 }, () => api.signUp({ displayName: 'Quentin Vale' })),

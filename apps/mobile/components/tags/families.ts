@@ -89,7 +89,8 @@ export function toggleChild<Name extends FamilyName>(name: Name, choice: TagChoi
 /** Finds a tag by the beginnings of its words, by another name such as "UK", or among several: "India fintech". */
 export function tagTest(typed: string): (id: string, label: string) => boolean {
   if (typed.trim() === '') return () => true;
-  const beginsLabel = searchFor(typed, { isForNames: true });
+  // In this box "IT" begins Italy, and is no name.
+  const beginsLabel = searchFor(typed.replace(/^[A-Z]+$/, (code) => code.toLowerCase()), { isForNames: true });
   const named: string[] = chipsInSearch(typed).chips.map(({ id }) => id);
   return (id, label) => named.includes(id) || beginsLabel(label);
 }
