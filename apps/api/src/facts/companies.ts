@@ -1,4 +1,5 @@
 import { COMPANY_NAME_LENGTH, type CompanyMention } from '@investor-network/contract/events';
+import { perSpelling } from '../tagging/spellings';
 import { writtenOf, type Passage, type Token } from '../tagging/tokens';
 import { companyKey } from './company-key';
 import { isIntroducedAsPerson, signAround } from './company-signs';
@@ -22,12 +23,15 @@ export interface Candidate extends FoundCompany {
 export const COMPANY_POINTS = 3;
 export const FOLLOWABLE_POINTS = 1;
 
+const keyOfWord = perSpelling(({ text }) => companyKey(text));
+
 export function toCompany(passage: Passage, tokens: Token[]): FoundCompany {
   const last = tokens.findLastIndex((token) => token.kind === 'word' && !isLegalForm(token));
   const hasLegalForm = last >= 0 && tokens.some((token, position) => position > last && isLegalForm(token));
   const mention = writtenOf(passage, tokens);
-  const name = hasLegalForm ? writtenOf(passage, tokens.slice(0, last + 1)) : mention;
-  return { name, mention, key: companyKey(name) };
+  const bare = hasLegalForm ? writtenOf(passage, tokens.slice(0, last + 1)) : mention;
+  const name = bare.length < COMPANY_NAME_LENGTH.min ? mention : bare;
+  return { name, mention, key: tokens.length === 1 && tokens[0] ? keyOfWord(tokens[0]) : companyKey(name) };
 }
 
 export const isFitName = ({ name, mention, key }: FoundCompany) =>

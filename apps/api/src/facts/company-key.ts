@@ -23,11 +23,13 @@ export function companyKey(name: string): string {
   if (words.length > 1 && words[0] === 'the') words.shift();
   while (words.length > 1) {
     const last = words.at(-1) ?? '';
-    const isOptional =
-      WORDS['legal-form'].has(last) ||
-      ALWAYS_OPTIONAL.test(last) ||
-      (WORDS['optional-ending'].has(last) && standAlone(words.slice(0, -1)));
-    if (!isOptional) break;
+    const isSuffix = WORDS['legal-form'].has(last) || ALWAYS_OPTIONAL.test(last);
+    // One letter is no name, so "X Corp" and "X Holdings" keep a suffix, the same for both.
+    if (words.length === 2 && words[0]?.length === 1) {
+      if (isSuffix) words[1] = 'corp';
+      break;
+    }
+    if (!isSuffix && !(WORDS['optional-ending'].has(last) && standAlone(words.slice(0, -1)))) break;
     words.pop();
   }
   const key = words.join('');

@@ -6,6 +6,7 @@ import {
   type Industry,
   type Sector,
 } from '@investor-network/contract/vocabulary';
+import { perSpelling, type Spelling } from '../tagging/spellings';
 import { readVocabulary } from '../tagging/vocabulary';
 import { companyKey } from './company-key';
 import { isDictionaryWord, lazily, phrasesOf, places, WORDS } from './lexicon';
@@ -25,11 +26,15 @@ const TRADE_BY_ID = new Map<string | undefined, Sector | Industry>(
 );
 const IN_VOCABULARY: KnownCompany = { isFamous: true };
 
+const NONE: string[] = [];
+
+const spelledOut = (word: string) => (word === '&' ? 'and' : word);
+
 const tables = lazily(() => {
   const byKey = new Map<string, KnownCompany>();
   const byTicker = new Map<string, string>();
   const firstWords = new Set<string>();
-  const pairs = new Set<string>();
+  const secondWords = new Map<string, string[]>();
   const acronyms = new Set<string>();
   const add = (name: string, company: KnownCompany) => {
     const key = companyKey(name);
@@ -41,7 +46,7 @@ const tables = lazily(() => {
     const isTelling = first.length > 2 && !isDictionaryWord(first) && !places().has(first);
     // "Havells India" is also just "Havells".
     if (isTelling && second && !third && places().has(second) && !byKey.has(first)) byKey.set(first, company);
-    if (second) pairs.add(`${first} ${second === '&' ? 'and' : second}`);
+    if (second) secondWords.set(first, (secondWords.get(first) ?? NONE).concat(spelledOut(second)));
     if (isTelling && !WORDS['first-name'].has(first)) firstWords.add(first);
   };
 
@@ -55,7 +60,7 @@ const tables = lazily(() => {
   for (const term of readVocabulary()) {
     if (term.strength === 'companies') for (const name of phrasesOf(term)) add(name, IN_VOCABULARY);
   }
-  return { byKey, byTicker, firstWords, pairs, acronyms };
+  return { byKey, byTicker, firstWords, secondWords, acronyms };
 });
 
 export const knownCompany = (key: string) => tables().byKey.get(key);
@@ -69,6 +74,8 @@ export const nameOfTicker = (cashtag: string) => tables().byTicker.get(cashtag);
 /** Whether a known company's name starts with this word, which is no ordinary word, place or first name. */
 export const startsKnownName = (word: string) => tables().firstWords.has(word);
 
+const secondWordsAfter = perSpelling(({ form }) => tables().secondWords.get(form) ?? NONE);
+
 /** Whether a known company's name starts with these two words. */
-export const startKnownName = (first: string, second: string) =>
-  tables().pairs.has(`${first} ${second === '&' ? 'and' : second}`);
+export const startKnownName = (first: Spelling, second: Spelling) =>
+  secondWordsAfter(first).includes(spelledOut(second.form));

@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
-import { fold } from '../tagging/tokens';
+import { fold } from '../tagging/spellings';
 import { readVocabulary, type Term } from '../tagging/vocabulary';
 import WORD_LISTS from './words.txt?raw';
 

@@ -21,6 +21,9 @@ import {
 const CENTRAL_BANK =
   /^(?:(?:reserve|national|people 's) )?bank of (?:england|japan|canada|korea|france|italy|spain|mexico|israel|russia|thailand)$|^(?:world|national) bank$|\b(?:central|reserve) bank\b/;
 
+/** A certificate, and two tax statuses. */
+const KIND_OF_FIRM = /^[bcs] corp(?:oration)?$/;
+
 /** A ministry, a court, a central bank, or a well-known name of something that is no company. */
 export function isPublicBody(name: Token[]): boolean {
   const line = lineOf(name);
@@ -63,7 +66,7 @@ function pointsIfKnown(
 /** The points that a name earns by its own words. Undefined when no sign can make it a company. */
 export function pointsForWords(passage: Passage, name: Token[], key: string): number | undefined {
   const [first, last] = [name[0], name.at(-1)];
-  if (!first || !last) return undefined;
+  if (!first || !last || KIND_OF_FIRM.test(lineOf(name))) return undefined;
   const hasCoinedWord = name.some(isCoined);
   const isSpelledAsName = name.some((token) => token.isCapitalChosen || isAcronym(token, passage));
   const isMarked = hasCoinedWord || isSpelledAsName;
@@ -77,9 +80,7 @@ export function pointsForWords(passage: Passage, name: Token[], key: string): nu
 
   const isVague = name.every((token) => isGeneric(token) || isEnding(token) || isPlace([token]));
   const isFirm =
-    isFirmEnding(last) ||
-    first.form === 'bank' ||
-    (name.length === 2 && startKnownName(first.form, last.form));
+    isFirmEnding(last) || first.form === 'bank' || (name.length === 2 && startKnownName(first, last));
   if (name.length > 1 && isSpelledAsName && isFirm) return isVague ? 2 : 3;
   const endsAsCompany = name.length > 1 && isEnding(last);
   if (hasCoinedWord) {

@@ -1,7 +1,7 @@
 import { writtenOf, type Passage, type Token } from '../tagging/tokens';
 import { companyKey } from './company-key';
 import { knownCompany, startKnownName } from './known-companies';
-import { isDictionaryWord, WORDS } from './lexicon';
+import { WORDS } from './lexicon';
 import {
   isAcronym,
   isBrandSpelling,
@@ -12,7 +12,9 @@ import {
   isGeneric,
   isInitial,
   isKindOfActor,
+  isLegalForm,
   isNeverInName,
+  isOrdinary,
   isOwnerInName,
   isParticle,
   isPlace,
@@ -23,11 +25,11 @@ const MAX_NAME_WORDS = 7;
 /** The length of the longest known name of several words that starts at a position. */
 function knownLengthAt(passage: Passage, position: number): number {
   const { tokens } = passage;
-  const [first, second, third] = tokens.slice(position, position + 3);
-  const next = second?.form === "'s" ? third : second;
+  const first = tokens[position];
+  const second = tokens[position + 1];
   if (!first?.hasCapital || !second) return 0;
-  const longest =
-    next && startKnownName(first.form, next.form) ? MAX_NAME_WORDS : second.form === "'s" ? 2 : 0;
+  const next = second.form === "'s" ? tokens[position + 2] : second;
+  const longest = next && startKnownName(first, next) ? MAX_NAME_WORDS : second.form === "'s" ? 2 : 0;
   for (let length = Math.min(longest, tokens.length - position); length > 1; length--) {
     const name = tokens.slice(position, position + length);
     const last = name.at(-1);
@@ -45,7 +47,8 @@ function canStartName(passage: Passage, position: number): boolean {
   if (!token?.hasCapital || isNeverInName(token)) return false;
   const isOddlySpelled = isAcronym(token, passage) || isBrandSpelling(token);
   if (WORDS.function.has(token.form)) return token.isCapitalChosen && token.form.length > 4;
-  if (isOddlySpelled || token.isCapitalChosen || !isDictionaryWord(token.form)) return true;
+  if (token.form.length === 1 && isLegalForm(passage.tokens[position + 1] ?? token)) return true;
+  if (isOddlySpelled || token.isCapitalChosen || !isOrdinary(token)) return true;
   // In Title Case an ordinary word is a name only where the subject stands, after a description, or if it is famous.
   const before = passage.tokens[position - 1];
   if (!before || before.kind === 'mark' || isDescription(before)) return !WORDS.verb.has(token.form);
@@ -68,11 +71,7 @@ function continuesName(passage: Passage, name: Token[], token: Token): boolean {
     return true;
   if (WORDS.verb.has(token.form) || isDescription(token)) return false;
   const last = name.at(-1);
-  return (
-    !isDictionaryWord(token.form) &&
-    !!last &&
-    (!isDictionaryWord(last.form) || WORDS['first-name'].has(last.form))
-  );
+  return !isOrdinary(token) && !!last && (!isOrdinary(last) || WORDS['first-name'].has(last.form));
 }
 
 /** "&" always joins two parts of a name. "of" and "and" do in "Bank of Baroda" and "Oil and Gas Corp". */
@@ -103,9 +102,7 @@ function withoutLeadIn(name: Token[]): Token[] {
   )
     return name;
   const leadsIn =
-    isDictionaryWord(first.form) &&
-    !first.isCapitalChosen &&
-    (isCoined(second) || /(?:ing|ed|ly)$/.test(first.form));
+    isOrdinary(first) && !first.isCapitalChosen && (isCoined(second) || /(?:ing|ed|ly)$/.test(first.form));
   const isOrigin = isDemonym(first) && isCoined(second);
   return (leadsIn && !WORDS['first-name'].has(first.form)) || isDescription(first) || isOrigin ? rest : name;
 }
@@ -115,13 +112,10 @@ function subjectLengthAt({ tokens, style }: Passage, position: number): number {
   if (style === 'sentence' || (position > 0 && tokens[position - 1]?.kind !== 'mark')) return 0;
   const words = tokens.slice(position, position + 4);
   const length = words.findIndex(({ form }) => WORDS.verb.has(form));
-  const isOrdinary = (token: Token) =>
-    isDictionaryWord(token.form) &&
-    !WORDS.function.has(token.form) &&
-    !isKindOfActor(token) &&
-    !isNeverInName(token);
+  const mayBeInName = (token: Token) =>
+    isOrdinary(token) && !WORDS.function.has(token.form) && !isKindOfActor(token) && !isNeverInName(token);
   return length > 1 &&
-    words.slice(0, length).every(isOrdinary) &&
+    words.slice(0, length).every(mayBeInName) &&
     !words.slice(length - 1, length).some(isGeneric)
     ? length
     : 0;

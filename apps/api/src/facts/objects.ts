@@ -17,10 +17,7 @@ function endsObject(token: Token, before: Token): boolean {
   if (OBJECT_END.test(form)) return true;
   // Where a comma is missing, a second clause starts straight after the name.
   const isOtherName =
-    token.hasCapital &&
-    knownCompany(form)?.isFamous &&
-    !startKnownName(before.form, form) &&
-    !isEnding(token);
+    token.hasCapital && knownCompany(form)?.isFamous && !startKnownName(before, token) && !isEnding(token);
   return before.hasCapital && isTelling(before) && (OPENS_NOUN_PHRASE.test(form) || !!isOtherName);
 }
 

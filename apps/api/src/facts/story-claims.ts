@@ -101,7 +101,9 @@ const LABELS = new RegExp(
 export function labelsOf(line: string, event: NewsEvent | null): Map<string, string[]> {
   const labels = new Map<string, string[]>();
   const add = (kind: string, value: string) => labels.set(kind, [...(labels.get(kind) ?? []), value]);
-  for (const { 0: written, groups = {} } of line.matchAll(LABELS)) {
+  // `matchAll` would copy this long pattern at each call.
+  for (let match = LABELS.exec(line); match; match = LABELS.exec(line)) {
+    const { 0: written, groups = {} } = match;
     const [kind = '', value = written.slice(0, 3)] =
       Object.keys(groups)
         .find((name) => groups[name])

@@ -1,5 +1,6 @@
 import type { NewsEvent } from '@investor-network/contract/events';
 import { stemOf } from '@investor-network/contract/search-words';
+import { perSpelling, type Spelling } from '../tagging/spellings';
 import { lineOf, type Passage, type Token } from '../tagging/tokens';
 import { COMPANY_POINTS, FOLLOWABLE_POINTS, type Candidate } from './companies';
 import { companyKey } from './company-key';
@@ -56,7 +57,7 @@ const SYNONYMS = new Map(
   ),
 );
 
-function partsOf({ form }: Token): string[] {
+function partsOf({ form }: Spelling): string[] {
   // Without spaces to go by, each pair of characters stands for a word.
   if (UNSPACED.test(form)) return Array.from({ length: form.length - 1 }, (_, at) => form.slice(at, at + 2));
   return form
@@ -81,6 +82,15 @@ function weightOf(word: string, term: string): number {
   return rarity > 10 ? WEIGHTS.rare : WEIGHTS.common;
 }
 
+const termsIn = perSpelling((spelling) =>
+  partsOf(spelling).map((word) => {
+    const term = termOf(word);
+    return { term, weight: weightOf(word, term) };
+  }),
+);
+const bareTermsIn = (token: Token) => termsIn(token).map(({ term }) => term);
+const stemOfWord = perSpelling(({ form }) => stemOf(form));
+
 const isLeftOut = (token: Token) => isFirmEnding(token) || WORDS['loose-ending'].has(token.form);
 
 /** Reports shorten a name to its first word where that is enough: "Fannie" for Fannie Mae, but not "Tata". */
@@ -92,11 +102,11 @@ function shortForm({ key, tokens }: Candidate): Token[] {
   const core = tokens.filter(
     (token) => token === first || !(isEnough ? isLeftOut(token) : isLegalForm(token)),
   );
-  return knownCompany(key) || isEnough ? core.filter((token) => partsOf(token).length > 0).slice(0, 2) : core;
+  return knownCompany(key) || isEnough ? core.filter((token) => termsIn(token).length > 0).slice(0, 2) : core;
 }
 
 function signName(candidate: Candidate): SignedName {
-  const terms = shortForm(candidate).flatMap(partsOf).map(termOf);
+  const terms = shortForm(candidate).flatMap(bareTermsIn);
   const branch = candidate.tokens
     .slice(1)
     .find(
@@ -138,10 +148,7 @@ export function signHeadline(
   const weights = new Map<string, number>();
   for (const token of others) {
     if (token.value !== undefined) weights.set(token.value.toPrecision(2), WEIGHTS.figure);
-    for (const word of token.kind === 'word' ? partsOf(token) : []) {
-      const term = termOf(word);
-      weights.set(term, weightOf(word, term));
-    }
+    if (token.kind === 'word') for (const { term, weight } of termsIn(token)) weights.set(term, weight);
   }
   const telling = new Set([...weights.keys()].filter((term) => !STOCK_PHRASES.has(term)));
   // A long name counts no more than a short one.
@@ -153,11 +160,11 @@ export function signHeadline(
 
   const words = others
     .filter(({ kind }) => kind === 'word')
-    .map((token) => ({ token, stem: stemOf(token.form) }));
+    .map((token) => ({ token, stem: stemOfWord(token) }));
   const stems = words.map(({ stem }) => stem);
   const mover = moverOf(words)
     .filter(({ token }) => !places().has(token.form))
-    .flatMap(({ token }) => partsOf(token).map(termOf));
+    .flatMap(({ token }) => bareTermsIn(token));
   const line = lineOf(others);
   return {
     weights,

@@ -29,10 +29,13 @@ export function rank<Tag extends string>(
     if (known) known.push(clue);
     else byTag.set(tag, [clue]);
   }
-  return [...byTag]
-    .map(([tag, all]) => ({ tag: tag as Tag, clues: distinct(all), points: totalPoints(all) }))
-    .filter((choice) => choice.clues.length > 1 || choice.clues[0]?.term.strength !== 'weak')
-    .sort((a, b) => b.points - a.points);
+  const choices: Choice<Tag>[] = [];
+  byTag.forEach((all, tag) => {
+    const clues = distinct(all);
+    if (clues.length > 1 || clues[0]?.term.strength !== 'weak')
+      choices.push({ tag: tag as Tag, clues, points: totalPoints(clues) });
+  });
+  return choices.sort((a, b) => b.points - a.points);
 }
 
 export function passing<Tag extends string>(ranked: Choice<Tag>[], bar: Bar): Choice<Tag>[] {
@@ -43,11 +46,13 @@ export function passing<Tag extends string>(ranked: Choice<Tag>[], bar: Bar): Ch
 }
 
 export function fromSource<Tag extends string>(hinted: readonly Tag[] = []): Choice<Tag>[] {
+  if (hinted.length === 0) return [];
   return [...new Set(hinted)].slice(0, MAX_TAGS_PER_FACET).map((tag) => ({ tag, clues: [], points: 0 }));
 }
 
 /** The first list, then what the second adds while there is room. */
 export function topUp<Tag extends string>(chosen: Choice<Tag>[], more: Choice<Tag>[]): Choice<Tag>[] {
+  if (more.length === 0) return chosen;
   const added = more.filter((choice) => !chosen.some(({ tag }) => tag === choice.tag));
   return [...chosen, ...added].slice(0, MAX_TAGS_PER_FACET);
 }

@@ -1,7 +1,6 @@
 import { PhraseIndex, type PhraseMatch } from './phrase-index';
 import type { Passage } from './tokens';
 import { readVocabulary, type Strength, type Term } from './vocabulary';
-import { splitWords } from './words';
 
 export type Field = 'headline' | 'summary' | 'category';
 
@@ -35,12 +34,6 @@ const MAX_WEAK_POINTS = 3;
 
 let index: PhraseIndex<Term> | undefined;
 
-function buildIndex(): PhraseIndex<Term> {
-  const built = new PhraseIndex<Term>();
-  for (const term of readVocabulary()) built.add(term.text, term);
-  return built;
-}
-
 /**
  * "South America" hides "America" from every region. `[not] turkey prices` hides "turkey" only from its own file,
  * and an industry's `[not]` also covers its sectors.
@@ -73,14 +66,17 @@ export function toClue(term: Term, field: Field, written: string, emphasis = 1):
 
 export function findClues(passage: Passage, field: Field): Clue[] {
   const { text } = passage;
-  const words = splitWords(passage);
-  const matches = (index ??= buildIndex()).find(words);
+  if (text === '') return [];
+  index ??= new PhraseIndex(readVocabulary());
+  const words = index.splitWords(passage);
+  const matches = index.find(words);
   const background = words.findIndex(
-    ({ forms }, position) => position > 1 && OPENS_BACKGROUND.has(forms[0] ?? ''),
+    ({ form }, position) => field === 'headline' && position > 1 && OPENS_BACKGROUND.has(form),
   );
-  const matchesOver = words.map((): PhraseMatch<Term>[] => []);
+  const matchesOver = new Array<PhraseMatch<Term>[] | undefined>(words.length);
   for (const match of matches) {
-    for (let position = match.first; position <= match.last; position++) matchesOver[position]?.push(match);
+    for (let position = match.first; position <= match.last; position++)
+      (matchesOver[position] ??= []).push(match);
   }
   return matches
     .filter((match) => !matchesOver[match.first]?.some((other) => hides(other, match)))
@@ -97,6 +93,7 @@ export function findClues(passage: Passage, field: Field): Clue[] {
 
 /** Each term and each wording once, where it counts most, best first. */
 export function distinct(clues: Clue[]): Clue[] {
+  if (clues.length < 2) return clues;
   const seen = new Set<Term | string>();
   return clues
     .toSorted((a, b) => b.points - a.points)
@@ -108,10 +105,11 @@ export function distinct(clues: Clue[]): Clue[] {
     });
 }
 
+/** For clues that are `distinct`. */
 export function totalPoints(clues: Clue[]): number {
   let firm = 0;
   let weak = 0;
-  for (const { term, points } of distinct(clues)) {
+  for (const { term, points } of clues) {
     if (term.strength === 'weak' || term.strength === 'fallback') weak += points;
     else firm += points;
   }

@@ -1,4 +1,4 @@
-import { totalPoints, type Clue } from './clues';
+import { distinct, totalPoints, type Clue } from './clues';
 import type { Term } from './vocabulary';
 
 const MIN_BUSINESS_POINTS = 3;
@@ -28,9 +28,12 @@ function isBusinessSubject(term: Term): boolean {
   return term.strength === 'strong' || (term.strength === 'medium' && MONEY_TOPICS.has(term.tag));
 }
 
+/** Neither Latin letters nor their punctuation and currency signs. */
+const BEYOND_LATIN = /[\u0370-\u1FFF\u2C00-\uFFFF]/;
+
 /** The vocabulary cannot judge a headline in Greek or Japanese, say, and silence would lose the whole source. */
 function isInUnknownScript(headline: string): boolean {
-  if (!/\P{ASCII}/u.test(headline)) return false;
+  if (!BEYOND_LATIN.test(headline)) return false;
   const letters = headline.replace(/\P{L}/gu, '');
   return letters.replace(/[\p{Script=Latin}\p{Script=Arabic}]/gu, '').length > letters.length / 2;
 }
@@ -38,7 +41,8 @@ function isInUnknownScript(headline: string): boolean {
 /** Whether a story from a mixed source belongs in a business feed. */
 export function readsAsBusiness(headline: string, clues: Clue[]): boolean {
   if (isInUnknownScript(headline)) return true;
-  const points = (counts: (term: Term) => boolean) => totalPoints(clues.filter(({ term }) => counts(term)));
+  const points = (counts: (term: Term) => boolean) =>
+    totalPoints(distinct(clues.filter(({ term }) => counts(term))));
   const business =
     points(isAboutMoney) +
     Math.min(points(isBusinessSubject) / 2, MIN_BUSINESS_POINTS) +

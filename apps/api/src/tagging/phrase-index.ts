@@ -1,11 +1,13 @@
-import { termForms, type Word } from './words';
+import { termForms, wordSplitter, type Word } from './words';
 
 const GAP = '..';
 const MAX_GAP_WORDS = 6;
 
 interface Branch<Value> {
-  next?: Map<string, Branch<Value>>;
-  values?: Value[];
+  /** By the code of the next word's form. */
+  next: Map<number, Branch<Value>> | undefined;
+  afterGap: Branch<Value> | undefined;
+  values: Value[] | undefined;
 }
 
 export interface PhraseMatch<Value> {
@@ -16,46 +18,63 @@ export interface PhraseMatch<Value> {
   hasGap: boolean;
 }
 
-function grow<Value>(from: Branch<Value>, form: string): Branch<Value> {
-  from.next ??= new Map();
-  const branch = from.next.get(form) ?? {};
-  from.next.set(form, branch);
-  return branch;
-}
+const newBranch = <Value>(): Branch<Value> => ({ next: undefined, afterGap: undefined, values: undefined });
 
 /** A trie of words. Phrases and gaps are short, so a search is linear in the text. */
-export class PhraseIndex<Value> {
-  private readonly root: Branch<Value> = {};
+export class PhraseIndex<Value extends { text: string }> {
+  private readonly root = newBranch<Value>();
+  /** A number for each form in any term. */
+  private readonly codes = new Map<string, number>();
+  readonly splitWords = wordSplitter((form) => this.codes.get(form));
 
-  add(term: string, value: Value): void {
+  constructor(terms: readonly Value[]) {
+    for (const term of terms) this.add(term.text, term);
+  }
+
+  private add(term: string, value: Value): void {
     let ends = [this.root];
     for (const slot of term.split(' ')) {
       const choices = slot.split('|').map(termForms);
-      ends = ends.flatMap((end) => choices.map((forms) => forms.reduce(grow<Value>, end)));
+      ends = ends.flatMap((end) =>
+        slot === GAP
+          ? (end.afterGap ??= newBranch())
+          : choices.map((forms) => forms.reduce((from, form) => this.grow(from, form), end)),
+      );
     }
-    for (const end of ends) (end.values ??= []).push(value);
+    const alone = [value];
+    for (const end of ends) end.values = end.values?.concat(alone) ?? alone;
   }
 
   /** Every match, in the order of their first words. */
   find(words: Word[]): PhraseMatch<Value>[] {
     const matches: PhraseMatch<Value>[] = [];
     function follow(from: Branch<Value>, first: number, position: number, hasGap: boolean): void {
+      const { next, afterGap } = from;
       const word = words[position];
-      if (!from.next || !word || (word.startsSentence && position > first)) return;
-      for (const form of word.forms) {
-        const branch = from.next.get(form);
+      if (!word || (word.startsSentence && position > first)) return;
+      for (const code of word.codes) {
+        const branch = next?.get(code);
         if (!branch) continue;
-        for (const value of branch.values ?? []) matches.push({ value, first, last: position, hasGap });
-        follow(branch, first, position + 1, hasGap);
+        if (branch.values)
+          for (const value of branch.values) matches.push({ value, first, last: position, hasGap });
+        if (branch.next ?? branch.afterGap) follow(branch, first, position + 1, hasGap);
       }
-      const afterGap = from.next.get(GAP);
       if (!afterGap) return;
       for (let resume = position; resume <= position + MAX_GAP_WORDS; resume++) {
-        if (words[resume]?.startsSentence) break;
+        if (words[resume]?.startsSentence !== false) break;
         follow(afterGap, first, resume, true);
       }
     }
-    words.forEach((_, first) => follow(this.root, first, first, false));
+    for (let first = 0; first < words.length; first++) follow(this.root, first, first, false);
     return matches;
+  }
+
+  private grow(from: Branch<Value>, form: string): Branch<Value> {
+    const code = this.codes.get(form) ?? this.codes.size;
+    this.codes.set(form, code);
+    from.next ??= new Map();
+    const branch = from.next.get(code) ?? newBranch();
+    from.next.set(code, branch);
+    return branch;
   }
 }

@@ -1,13 +1,10 @@
 import { readQuantity } from './money';
+import { perSpelling, spellingOf, type Spelling } from './spellings';
 
-export interface Token {
+export interface Token extends Spelling {
   kind: 'word' | 'money' | 'percent' | 'number' | 'ticker' | 'mark';
-  text: string;
-  /** What patterns see: a word in lower case without accents, a mark, or a kind such as `<money>`. */
-  form: string;
   start: number;
   end: number;
-  hasCapital: boolean;
   /** The writer chose the capital: the word does not open a sentence or stand in Title Case. */
   isCapitalChosen: boolean;
   /** For a figure. */
@@ -43,7 +40,6 @@ const PERCENT = / ?(?:%|pct\b|pc\b|per ?cent\b)/iy;
 const ABBREVIATION = /^(?:st|mr|ms|mrs|dr|jr|inc|co|corp|ltd|pvt|pte|bros|no|vs|gov|sen|rep|\p{L})$/u;
 const RUNS_ON = /[,-]| \p{Ll}| \p{Lu}\./uy;
 const BEFORE_SENTENCE = new Set('.!?:;|—–"“‘*•\n-');
-const ARABIC_ARTICLE = /^(?:[وب]?ال|لل)(?=...)/;
 /** Words that Title Case leaves in lower case. */
 const MINOR_WORDS = new Set(
   'a an the of in on at to for with from by as into over after amid and or but per via vs than about up its is de da van von der la le el bin million billion plc'.split(
@@ -51,31 +47,33 @@ const MINOR_WORDS = new Set(
   ),
 );
 
-/** Drops accents and the Arabic article, which writers and grammar add at will. */
-export function fold(word: string): string {
-  if (!/\P{ASCII}/u.test(word)) return word;
-  return word.normalize('NFKD').replace(/\p{M}/gu, '').replace(ARABIC_ARTICLE, '').replaceAll('’', "'");
-}
-
 function isAt(pattern: RegExp, text: string, position: number): boolean {
   pattern.lastIndex = position;
   return pattern.test(text);
 }
 
-function toToken(kind: Token['kind'], text: string, form: string, start: number): Token {
+const isMinor = perSpelling(({ form }) => MINOR_WORDS.has(form));
+
+const isSmallLetter = (text: string) => text.charAt(0) >= 'a' && text.charAt(0) <= 'z';
+
+function place(kind: Token['kind'], { text, form, hasCapital, answers }: Spelling, start: number): Token {
   const end = start + text.length;
   return {
     kind,
     text,
     form,
+    hasCapital,
+    answers,
     start,
     end,
-    hasCapital: false,
     isCapitalChosen: false,
     value: undefined,
     currency: undefined,
   };
 }
+
+const toToken = (kind: Token['kind'], text: string, form: string, start: number) =>
+  place(kind, { text, form, hasCapital: false, answers: [] }, start);
 
 function figureAt(text: string, start: number): Token | undefined {
   const quantity = readQuantity(text, start);
@@ -89,20 +87,8 @@ function figureAt(text: string, start: number): Token | undefined {
   return Object.assign(token, { value, currency });
 }
 
-function toWord(text: string, start: number): Token {
-  const lower = text.toLowerCase();
-  const token = toToken(
-    'word',
-    text,
-    fold(lower[1] === '.' && /^(?:.\.)+.?$/u.test(lower) ? lower.replaceAll('.', '') : lower),
-    start,
-  );
-  token.hasCapital = lower !== text;
-  return token;
-}
-
 function styleOf(tokens: Token[]): Passage['style'] {
-  const telling = tokens.filter(({ kind, form }) => kind === 'word' && !MINOR_WORDS.has(form));
+  const telling = tokens.filter((token) => token.kind === 'word' && !isMinor(token));
   if (telling.filter(({ hasCapital }) => !hasCapital).length > telling.length * 0.17) return 'sentence';
   const shouted = telling.filter(({ text }) => text === text.toUpperCase()).length;
   return telling.length > 2 && shouted > telling.length * 0.8 ? 'caps' : 'title';
@@ -114,11 +100,12 @@ export function readPassage(text: string): Passage {
   TOKEN.lastIndex = 0;
   for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
     const { 0: written, 1: link, 2: ticker, 3: suffix, 4: word, index } = match;
-    const figure = isAt(MAY_START_FIGURE, text, index) ? figureAt(text, index) : undefined;
+    const figure =
+      !isSmallLetter(written) && isAt(MAY_START_FIGURE, text, index) ? figureAt(text, index) : undefined;
     if (figure) {
       tokens.push(figure);
       TOKEN.lastIndex = figure.end;
-    } else if (word) tokens.push(toWord(word, index));
+    } else if (word) tokens.push(place('word', spellingOf(word), index));
     else if (ticker) tokens.push(toToken('ticker', ticker, '<ticker>', index));
     else if (suffix)
       tokens.push(toToken('mark', suffix, suffix[0] === '-' ? suffix.toLowerCase() : "'s", index));
@@ -141,7 +128,11 @@ function endsAbbreviation(text: string, position: number, previous: Token | unde
 }
 
 /** The tokens' forms with one space between them, which is what patterns are written for. */
-export const lineOf = (tokens: Token[]) => tokens.map(({ form }) => form).join(' ');
+export function lineOf(tokens: Spelling[]): string {
+  let line = '';
+  for (const { form } of tokens) line += line === '' ? form : ` ${form}`;
+  return line;
+}
 
 export const writtenOf = ({ text }: Passage, tokens: Token[]) =>
   text.slice(tokens[0]?.start, tokens.at(-1)?.end ?? 0);

@@ -96,6 +96,8 @@ describe('a typed name', () => {
     ['Cisco', 'Cisco Systems, Inc.'],
     ['J.P. Morgan', 'JPMorgan'],
     ['Tessel Pay', 'TesselPay'],
+    ['X Corp', 'x corporation'],
+    ['Q Holdings Ltd', 'Q, Inc.'],
   ])('"%s" is the same as "%s"', (a, b) => expect(companyKey(a)).toBe(companyKey(b)));
 
   it.each([
@@ -103,6 +105,8 @@ describe('a typed name', () => {
     ['Tata Motors', 'Tata Steel'],
     ['Tata Motors', 'Tata Technologies'],
     ['Norvik', 'Norvik Marine'],
+    ['X Corp', 'X'],
+    ['X Corp', 'Q Corp'],
   ])('"%s" is not "%s"', (a, b) => expect(companyKey(a)).not.toBe(companyKey(b)));
 
   it('has no key without a letter or a digit', () => expect(companyKey(' ?! ')).toBe(''));
@@ -117,6 +121,9 @@ describe('a typed name', () => {
     ['Blue Harbor', 'What went wrong at Blue Harbor'],
     ['Blue Harbor', 'Blue Harbor Opens a Second Yard'],
     ['Warren', 'Brokerage Warren raises $20m'],
+    ['X Corp', 'X Corp. sues advertisers'],
+    ['Q Inc', 'Court Rules Against Q Corp in Pay Case'],
+    ['Q Holdings', 'Q Holdings raises $5m'],
     ['トヨタ', 'トヨタ raises $5m'],
   ])('"%s" follows "%s"', (typed, headline) => expect(isFollowed(typed, headline)).toBe(true));
 
@@ -124,6 +131,8 @@ describe('a typed name', () => {
     ['Slice', 'Banks want a slice of the market'],
     ['Slice', 'Banks Want a Slice of the Market'],
     ['Slice', 'Slice of the market goes to new lenders'],
+    ['X Corp', 'What Generation X wants from banks'],
+    ['B Corp', 'Bakery becomes a B Corp'],
     ['Target', 'Inflation stays above target'],
     ['Tata Motors', 'Tata Steel shares slide'],
   ])('"%s" does not follow "%s"', (typed, headline) => expect(isFollowed(typed, headline)).toBe(false));

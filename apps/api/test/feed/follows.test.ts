@@ -85,6 +85,12 @@ it('stores and follows a name whose ligatures fold into thousands of letters', a
   expect(await following()).toEqual([raised.id]);
 });
 
+it('follows a one-letter name with its suffix', async () => {
+  const [sued] = await put(story('X Corp sues advertisers'), story('What Generation X wants from banks'));
+  await follow({ name: 'X Corporation' });
+  expect(await following()).toEqual([sued.id]);
+});
+
 it('keeps one follow for a company, however it is typed', async () => {
   const first = await follow({ name: 'Tessel Pay', aliases: ['Rupio'] });
   await Promise.all([

@@ -97,6 +97,16 @@ it("never adds the publisher's region to a story that names a place", () => {
   );
 });
 
+it('reads an item the same whatever was read before', () => {
+  const headline = 'US watchdog lets Target buy Polish start-up Halden';
+  const first = readItem({ headline });
+  readItem({ headline: headline.toUpperCase(), summary: headline.toLowerCase() });
+  expect(readItem({ headline })).toEqual(first);
+  for (let text = 0; text < 20; text++)
+    readItem({ headline: Array.from({ length: 500 }, (_, word) => `w${text}x${word}`).join(' ') });
+  expect(readItem({ headline })).toEqual(first);
+});
+
 it('gives no more weight to a text for repeating itself', () => {
   fc.assert(
     fc.property(text, (summary) => {

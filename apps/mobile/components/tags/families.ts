@@ -90,7 +90,10 @@ export function toggleChild<Name extends FamilyName>(name: Name, choice: TagChoi
 export function tagTest(typed: string): (id: string, label: string) => boolean {
   if (typed.trim() === '') return () => true;
   // In this box "IT" begins Italy, and is no name.
-  const beginsLabel = searchFor(typed.replace(/^[A-Z]+$/, (code) => code.toLowerCase()), { isForNames: true });
+  const beginsLabel = searchFor(
+    typed.replace(/^[A-Z]+$/, (code) => code.toLowerCase()),
+    { isForNames: true },
+  );
   const named: string[] = chipsInSearch(typed).chips.map(({ id }) => id);
   return (id, label) => named.includes(id) || beginsLabel(label);
 }
