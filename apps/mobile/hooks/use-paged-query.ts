@@ -1,10 +1,12 @@
 import {
+  hashKey,
   infiniteQueryOptions,
+  replaceEqualDeep,
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { z } from 'zod';
 import type { Page } from '@investor-network/contract/paging';
 import type { Answer, RouteDefinition, RouteRequest } from '@investor-network/contract/route';
@@ -44,6 +46,13 @@ const NO_REFETCHING = { refetchOnMount: false, refetchOnReconnect: false, refetc
 export type PagedRoute = RouteDefinition & { method: 'GET'; answer: z.ZodType<Page<unknown>> };
 export type ItemOf<Route> = Answer<Route> extends Page<infer Item> ? Item : never;
 
+/** A next page comes with the earlier ones as they were when it was asked for. Rows may have changed since. */
+function keepEarlierPages(shown: unknown, fetched: unknown) {
+  const [old, next] = [shown, fetched] as [InfiniteData<unknown> | undefined, InfiniteData<unknown>];
+  const pages = old && next.pages.length > old.pages.length && [...old.pages, next.pages.at(-1)];
+  return replaceEqualDeep(old, pages ? { ...next, pages } : next);
+}
+
 /** Reads a route that answers `{items, nextCursor}`. */
 export function usePagedRoute<
   Route extends PagedRoute,
@@ -69,10 +78,20 @@ export function usePagedRoute<
         : sendAsMember<Loaded>(requestFor(route, { params, query: { ...filter, cursor }, signal })),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+    structuralSharing: keepEarlierPages,
     meta: { saved },
   });
   const query = useInfiniteQuery({ ...options, ...(manual && NO_REFETCHING), ...rest });
   const pages = query.data?.pages;
+
+  // A list asks only once for what follows its end, and a reload swallows or cancels that request. So it stands.
+  const end = hashKey([options.queryKey, pages?.length]);
+  const [askedAt, setAskedAt] = useState<string>();
+  if (askedAt && askedAt !== end) setAskedAt(undefined);
+  const fetchMore = () => void query.fetchNextPage({ cancelRefetch: false });
+  useEffect(() => {
+    if (askedAt === end && query.hasNextPage && !query.isFetching && !query.isError) fetchMore();
+  });
 
   return {
     pages,
@@ -82,9 +101,12 @@ export function usePagedRoute<
     hasMore: query.hasNextPage,
     updatedAt: query.dataUpdatedAt,
     loadMore() {
-      if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+      if (!query.hasNextPage) return;
+      setAskedAt(end);
+      fetchMore();
     },
     async refresh() {
+      setAskedAt(undefined);
       await queryClient.cancelQueries({ queryKey: options.queryKey, exact: true });
       await queryClient.prefetchInfiniteQuery({ ...options, pages: 1, staleTime: 0 });
     },
