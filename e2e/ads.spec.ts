@@ -2,7 +2,7 @@ import { expect, expectAccessible, test } from './support';
 import { button, importNews, numbered, rowOf, shownRows } from './support/feed';
 
 // Tall enough to mount more than a page of rows at once.
-test.use({ serverSettings: { FEED_TESTS: 'ads' }, viewport: { width: 390, height: 4000 } });
+test.use({ viewport: { width: 390, height: 4000 } });
 
 const adPositions = async (page) =>
   (await shownRows(page)).flatMap((text, index) => (text.startsWith('Ad\n') ? index + 1 : []));

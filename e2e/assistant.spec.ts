@@ -12,7 +12,7 @@ const test = withoutModel.extend({
     },
     { scope: 'worker' },
   ],
-  serverSettings: [({ ollama }, use) => use(ollama.settings), { scope: 'worker' }],
+  serverSettings: ({ ollama }, use) => use(ollama.settings),
   freshOllama: [({ ollama }, use) => use(ollama.reset()), { auto: true }],
 });
 

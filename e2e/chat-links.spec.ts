@@ -3,8 +3,6 @@ import { bubble, directRoom, messageField, say, test } from './support/chat';
 import { listDeal } from './support/deals';
 import { button, rowOf } from './support/feed';
 
-// A server of their own, or the project would stand in the feeds that other files read.
-test.use({ serverSettings: { CHAT_LINK_TESTS: 'on' } });
 test.describe.configure({ timeout: 180_000 });
 
 test('Connect, Contact and Message all open the pair’s one room, naming the project or deal', async ({

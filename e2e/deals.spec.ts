@@ -1,8 +1,6 @@
 import { cutOffApi, expect, expectAccessible, test } from './support';
-import { DEAL, listDeal, OWN_SERVER, sheetButton } from './support/deals';
+import { DEAL, listDeal, sheetButton } from './support/deals';
 import { button, rowOf } from './support/feed';
-
-test.use({ serverSettings: OWN_SERVER });
 
 const field = (page, name) => page.getByRole('textbox', { name });
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();

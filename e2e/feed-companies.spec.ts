@@ -1,7 +1,7 @@
 import { expect, expectAccessible, test } from './support';
 import { button, choose, expectRows, filterBy, importNews, numbered, rowOf, tab } from './support/feed';
 
-test.use({ serverSettings: { FEED_TESTS: 'companies' } });
+test.use({ serverScope: 'test' });
 
 const GOLD = 'Indian fintech Zarvi raises $12 million in seed funding';
 const LOANS = 'Payments startup Tolvan raises $40 million Series B in India';

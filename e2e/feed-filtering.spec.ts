@@ -1,9 +1,6 @@
 import { expect, expectAccessible, test } from './support';
 import { button, choose, expectRows, filterBy, importNews, rowOf, tab } from './support/feed';
 
-// These tests see the whole feed, so they have a server to themselves.
-test.use({ serverSettings: { FEED_TESTS: 'filtering' } });
-
 const WIND = 'Offshore wind farm in Denmark raises funding';
 const SOLAR = 'Solar power plant in Germany lifts quarterly profit';
 const OIL = 'Oil refinery in Nigeria lifts quarterly profit';

@@ -12,8 +12,7 @@ import {
   tab,
 } from './support/feed';
 
-// Each test reads an industry of its own.
-test.use({ serverSettings: { FEED_TESTS: 'reading' } });
+test.use({ serverScope: 'test' });
 
 const topOf = async (locator) => (await locator.boundingBox()).y;
 const expectSavedCopy = (page, text) =>

@@ -13,7 +13,7 @@ const TITLE = `${MARKUP}${EMOJI}${LONG_WORD}`;
 const RIGHT_TO_LEFT_LINE = 'مرحبا بالعالم!';
 const BODY = `${MARKUP} ${EMOJI} ${LONG_WORD.repeat(4)}\n\n${RIGHT_TO_LEFT_LINE}`;
 
-test.use({ viewport: { width: 360, height: 740 }, serverSettings: { HOSTILE_TEXT_TESTS: 'on' } });
+test.use({ viewport: { width: 360, height: 740 } });
 
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).last();
 

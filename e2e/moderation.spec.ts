@@ -1,8 +1,8 @@
 import { expect, expectAccessible, test } from './support';
-import { DEAL, listDeal, OWN_SERVER, sheetButton } from './support/deals';
+import { DEAL, listDeal, sheetButton } from './support/deals';
 import { button, rowOf } from './support/feed';
 
-test.use({ serverSettings: OWN_SERVER, viewport: { width: 360, height: 740 } });
+test.use({ viewport: { width: 360, height: 740 } });
 
 const reasonField = (page) => page.getByRole('textbox', { name: 'Reason' });
 const openPage = (page, name) => page.getByRole('tab', { name }).click();

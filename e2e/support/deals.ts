@@ -1,6 +1,3 @@
-/** Other files' deals and reports would stand in the lists and queues that these tests read. */
-export const OWN_SERVER = { DEAL_TESTS: 'on' };
-
 export const DEAL = {
   type: 'listing',
   description: 'Audited accounts are ready.',

@@ -7,17 +7,34 @@ export { expect };
 export { apiClient, newEmail, PASSWORD } from './members';
 
 export const test = base.extend({
-  /** Settings for a file's own server: `test.use({ serverSettings: { SAMPLE_CONTENT: 'on' } })`. */
-  serverSettings: [{}, { scope: 'worker', option: true }],
+  /** For a file's server: `test.use({ serverSettings: { SAMPLE_CONTENT: 'on' } })`. */
+  serverSettings: [{}, { option: true }],
 
-  /** Shared by a worker's tests, so each test makes its own members. */
-  server: [
-    async ({ serverSettings }, use) => {
-      const server = await startServer(serverSettings);
-      await use(server);
-      await server.stop();
+  /** Use `test` where one test's news could join another's stories. It costs seconds a test. */
+  serverScope: ['file', { option: true }],
+
+  /** Keeps a server for as long as the same owner asks for it. */
+  serverOf: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, use) => {
+      let current;
+      await use(async (owner, settings) => {
+        if (current?.owner === owner) return current.server;
+        await current?.server.stop();
+        current = undefined;
+        current = { owner, server: await startServer(settings) };
+        return current.server;
+      });
+      await current?.server.stop();
     },
-    { scope: 'worker', timeout: 120_000 },
+    { scope: 'worker' },
+  ],
+
+  /** Files never share one: which of them a worker runs, and in what order, differs from run to run. */
+  server: [
+    async ({ serverOf, serverScope, serverSettings }, use, { file, testId }) =>
+      use(await serverOf(serverScope === 'file' ? file : testId, serverSettings)),
+    { timeout: 120_000 },
   ],
 
   baseURL: ({ server }, use) => use(server.url),
