@@ -1,5 +1,5 @@
 import { chatReply, startOllama } from '../apps/api/test/assistant/ollama-server';
-import { expect, expectAccessible, test as withoutModel } from './support';
+import { expect, expectAccessible, stayWithinOneDay, test as withoutModel } from './support';
 import { button, importNews } from './support/feed';
 
 const test = withoutModel.extend({
@@ -15,6 +15,9 @@ const test = withoutModel.extend({
   serverSettings: ({ ollama }, use) => use(ollama.settings),
   freshOllama: [({ ollama }, use) => use(ollama.reset()), { auto: true }],
 });
+
+// The quota starts afresh at midnight.
+test.beforeEach(() => stayWithinOneDay());
 
 const field = (page) => page.getByRole('textbox', { name: 'Ask the assistant' });
 

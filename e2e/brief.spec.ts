@@ -1,4 +1,4 @@
-import { cutOffApi, expect, expectAccessible, test } from './support';
+import { cutOffApi, expect, expectAccessible, stayWithinOneDay, test } from './support';
 import { button, rowOf, shownRows } from './support/feed';
 
 test.use({ serverSettings: { SAMPLE_CONTENT: 'on' }, timezoneId: 'Asia/Kolkata' });
@@ -11,6 +11,7 @@ test('a newcomer reads her brief, has it mailed, opens it from the mail and unsu
   newMember,
   openAs,
 }) => {
+  await stayWithinOneDay('Asia/Kolkata');
   const member = await newMember({ industries: ['energy', 'climate'] });
   await member.api.post('/feed/follows', { name: 'Vestmark Wind' });
   await openAs(member, '/feed');

@@ -2,7 +2,7 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { tracesOf } from '../apps/api/test/support/traces';
-import { expect, expectAccessible } from './support';
+import { expect, expectAccessible, stayWithinOneDay } from './support';
 import {
   bubble,
   bubbles,
@@ -182,6 +182,7 @@ test('messages written offline arrive once and in order, history pages back, and
   newBrowser,
   enterRoom,
 }) => {
+  await stayWithinOneDay();
   const [adaMember, boMember] = await Promise.all([newMember(), newMember({ displayName: 'Bo Berg' })]);
   const roomId = await directRoom(adaMember, boMember);
   const bo = await newBrowser();

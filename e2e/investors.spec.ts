@@ -4,7 +4,6 @@ import { test } from './support/chat';
 import { button, rowOf } from './support/feed';
 
 const TITLE = 'Cold chain loggers for clinics';
-// Other tests' members share the server, so this one keeps to an industry and a region of its own.
 const FIELD = { industries: ['healthcare'], regions: ['middle-east'] };
 const PROJECT = {
   title: TITLE,

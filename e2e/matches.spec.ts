@@ -1,10 +1,9 @@
 import { cutOffApi, expect, expectAccessible, test } from './support';
-import { button } from './support/feed';
+import { button, rowOf } from './support/feed';
 
-const rowOf = (page, text) => page.getByRole('article').filter({ hasText: text });
 const matchesOf = async (member) => (await member.api.get('/matches')).items;
 
-// Other tests' members share the server, so each test keeps to an industry and a region of its own.
+// These tests' members share the server, so each test keeps to an industry and a region of its own.
 const interests = (industry, region) => ({ industries: [industry], regions: [region], goals: [] });
 
 async function publish(owner, title) {

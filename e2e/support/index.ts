@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
+import { DateTime } from 'luxon';
 import { createMember, openSignedIn } from './members';
 import { startServer } from './server';
 
@@ -13,16 +14,17 @@ export const test = base.extend({
   /** Use `test` where one test's news could join another's stories. It costs seconds a test. */
   serverScope: ['file', { option: true }],
 
-  /** Keeps a server for as long as the same owner asks for it. */
+  /** Keeps a server for as long as the same owner asks for the same settings. */
   serverOf: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
       let current;
       await use(async (owner, settings) => {
-        if (current?.owner === owner) return current.server;
+        const key = JSON.stringify([owner, settings]);
+        if (current?.key === key) return current.server;
         await current?.server.stop();
         current = undefined;
-        current = { owner, server: await startServer(settings) };
+        current = { key, server: await startServer(settings) };
         return current.server;
       });
       await current?.server.stop();
@@ -54,6 +56,15 @@ export const test = base.extend({
   openAs: ({ server, page }, use) =>
     use((member, path, target = page) => openSignedIn(server, target, member, path)),
 });
+
+/** For a test that counts on one date from start to end. If the day could end first, this waits for the next. */
+export async function stayWithinOneDay(zone = 'UTC') {
+  const left = DateTime.now().setZone(zone).endOf('day').diffNow().toMillis() + 1000;
+  const { timeout } = test.info();
+  if (left > timeout) return;
+  test.setTimeout(timeout + left);
+  await new Promise((resolve) => setTimeout(resolve, left));
+}
 
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
