@@ -1,4 +1,3 @@
-import { StandardSchemaValidationPipe, type ArgumentMetadata } from '@nestjs/common';
 import type { z } from 'zod';
 import { ApiError, invalid } from './errors';
 
@@ -7,16 +6,11 @@ const MAX_FIELD_ERRORS = 20;
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;
 
-interface Issue {
-  message: string;
-  path?: readonly (PropertyKey | { key: PropertyKey })[] | undefined;
-}
-
-function refusalOf(issues: readonly Issue[]): ApiError {
+function refusalOf(issues: z.core.$ZodIssue[]): ApiError {
   const fields: Record<string, string> = {};
   const sentences = new Set<string>();
-  for (const { message, path = [] } of issues.slice(0, MAX_FIELD_ERRORS)) {
-    const field = path.map((step) => String(typeof step === 'object' ? step.key : step)).join('.');
+  for (const { message, path } of issues.slice(0, MAX_FIELD_ERRORS)) {
+    const field = path.map(String).join('.');
     if (field) fields[field] ??= message;
     // Zod's stock messages do not say which field they are about.
     sentences.add(/^(Invalid|Too) /.test(message) ? `${field || 'The request'}: ${message}` : message);
@@ -40,21 +34,10 @@ function refuseUnstorable(value: unknown, path: string[]): void {
   }
 }
 
-/** Checks input as routes do, for what arrives another way or is checked later. */
+/** Checks any input, and refuses it with a 400 that names the fields. `@Route` calls it for the contract's routes. */
 export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unknown): z.output<Schema> {
   refuseUnstorable(input, []);
   const result = schema.safeParse(input);
   if (!result.success) throw refusalOf(result.error.issues);
   return result.data;
-}
-
-export class InputPipe extends StandardSchemaValidationPipe {
-  constructor() {
-    super({ exceptionFactory: refusalOf });
-  }
-
-  override transform<Value>(value: Value, metadata: ArgumentMetadata): Promise<Value> {
-    if (metadata.type !== 'custom') refuseUnstorable(value, metadata.data ? [metadata.data] : []);
-    return super.transform(value, metadata);
-  }
 }

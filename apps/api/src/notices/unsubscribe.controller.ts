@@ -6,11 +6,11 @@ import type { Response } from 'express';
 import { z } from 'zod';
 import { Public } from '../common/access';
 import { Settings } from '../common/settings';
+import { parseInput } from '../common/validation';
 import { NoticeChoices } from './notice-choices';
 import { NOTICE_SETTINGS_PATH, OptionalMail, UNSUBSCRIBE_PATH } from './optional-mail';
 
 const querySchema = z.object({ token: z.string().catch('') });
-type TokenQuery = z.infer<typeof querySchema>;
 
 const STYLE = `
   :root { color-scheme: dark; }
@@ -32,8 +32,8 @@ export class UnsubscribeController {
   ) {}
 
   @Get()
-  ask(@Query({ schema: querySchema }) { token }: TokenQuery, @Res({ passthrough: true }) response: Response) {
-    const subject = this.mail.readToken(token);
+  ask(@Query() query: unknown, @Res({ passthrough: true }) response: Response) {
+    const subject = this.mail.readToken(parseInput(querySchema, query).token);
     if (!subject) return this.refuse(response);
     return this.page(
       'Stop these mails?',
@@ -45,10 +45,10 @@ export class UnsubscribeController {
   @Post()
   @HttpCode(200)
   async unsubscribe(
-    @Query({ schema: querySchema }) { token }: TokenQuery,
+    @Query() query: unknown,
     @Res({ passthrough: true }) response: Response,
   ) {
-    const subject = this.mail.readToken(token);
+    const subject = this.mail.readToken(parseInput(querySchema, query).token);
     if (!subject) return this.refuse(response);
     await this.choices.change(subject.memberId, { [subject.topic]: { mail: false } });
     return this.page(

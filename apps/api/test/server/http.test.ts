@@ -51,6 +51,8 @@ describe('the surface', () => {
       [400, 'JSON', () => json('{"displayName":')],
       [400, 'displayName holds a character', () => json('{"displayName":"a\\u0000b"}')],
       [400, 'displayName holds a character', () => json('{"displayName":"ab\\ud800"}')],
+      [400, 'handle holds a character', () => api.stranger.get('/users/a%00b')],
+      [400, 'resource', () => api.stranger.get('/.well-known/webfinger')],
       [400, 'nested', () => json('['.repeat(50_000) + ']'.repeat(50_000))],
       [413, '512 KB', () => json(JSON.stringify({ displayName: 'a'.repeat(600_000) }))],
     ];

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { Public } from '../../common/access';
 import { MINUTE } from '../../common/clock';
 import { RateLimit } from '../../common/rate-limits';
+import { parseInput } from '../../common/validation';
 import { StoreUpdates } from './store-updates';
 
 const notificationSchema = z.object({
@@ -17,7 +18,7 @@ export class AppleNotificationsController {
   @Public()
   @HttpCode(200)
   @RateLimit({ limit: 1200, per: MINUTE })
-  receive(@Body({ schema: notificationSchema }) body: z.infer<typeof notificationSchema>): Promise<void> {
-    return this.updates.receiveFromApple(body.signedPayload);
+  receive(@Body() body: unknown): Promise<void> {
+    return this.updates.receiveFromApple(parseInput(notificationSchema, body).signedPayload);
   }
 }

@@ -6,7 +6,6 @@ import helmet from 'helmet';
 import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import type { Settings } from '../settings';
-import { InputPipe } from '../validation';
 import { trustedProxies } from './client-address';
 import { compressAnswers } from './compress-answers';
 import { ErrorFilter, JSON_BODY_KILOBYTES } from './error.filter';
@@ -55,6 +54,5 @@ export function configureHttp(app: NestExpressApplication, settings: Settings): 
   serveWebApp(app);
   serveOpenApi(app);
   app.useBodyParser('json', { limit: JSON_BODY_KILOBYTES * 1024, type: isJsonToParse });
-  app.useGlobalPipes(new InputPipe());
   app.useGlobalFilters(new ErrorFilter());
 }

@@ -1,9 +1,10 @@
-import { pageQuerySchema, type PageQuery } from '@investor-network/contract/paging';
-import { Controller, Get, Param, Query, Req, Res } from '@nestjs/common';
+import { pageQuerySchema } from '@investor-network/contract/paging';
+import { Controller, createParamDecorator, Get, Param, Req, Res } from '@nestjs/common';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { Public } from '../../common/access';
 import { notFound } from '../../common/errors';
+import { parseInput } from '../../common/validation';
 import { publicPathOf } from '../../projects/public/public-url';
 import { Addresses } from '../addresses';
 import { ACTIVITY_JSON, Documents, withContext } from '../documents';
@@ -14,7 +15,10 @@ import { PAGE_POLICY, Pages } from './pages';
 
 const outboxQuerySchema = pageQuerySchema.pick({ cursor: true }).extend({ page: z.string().optional() });
 
-const Handle = () => Param('handle', { schema: z.string().toLowerCase() });
+const pathSchema = z.object({ handle: z.string().toLowerCase() });
+const Handle = createParamDecorator(
+  (_, context) => parseInput(pathSchema, context.switchToHttp().getRequest<Request>().params).handle,
+);
 
 /** Servers ask for JSON by name, and browsers never do. */
 const wantsJson = (request: Request) => request.get('Accept')?.includes('json');
@@ -43,7 +47,6 @@ export class ActorsController {
   @Get()
   async actor(
     @Handle() handle: string,
-    @Query({ schema: pageQuerySchema }) { cursor }: PageQuery,
     @Req() request: Request,
     @Res() response: Response,
   ): Promise<void> {
@@ -52,6 +55,7 @@ export class ActorsController {
       if (!actor) throw notFound('profile');
       return sendJson(response, this.documents.actor(actor));
     }
+    const { cursor } = parseInput(pageQuerySchema, request.query);
     const actor = await this.shown(handle);
     sendPage(response, this.pages.profile(actor, await this.notes.shownBy(actor.id, cursor)));
   }
@@ -73,9 +77,10 @@ export class ActorsController {
   @Get('outbox')
   async outbox(
     @Handle() handle: string,
-    @Query({ schema: outboxQuerySchema }) { page, cursor }: z.infer<typeof outboxQuerySchema>,
+    @Req() request: Request,
     @Res() response: Response,
   ): Promise<void> {
+    const { page, cursor } = parseInput(outboxQuerySchema, request.query);
     const id = `${this.addresses.actor(handle)}/outbox`;
     const collection = { id, type: 'OrderedCollection' };
     if (handle === SERVER_HANDLE)

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { Public } from '../../common/access';
 import { MINUTE } from '../../common/clock';
 import { RateLimit } from '../../common/rate-limits';
+import { parseInput } from '../../common/validation';
 import { Database } from '../../database/database';
 import { memberRowsSql } from '../../members/member-sql';
 import { Addresses } from '../addresses';
@@ -27,9 +28,10 @@ export class DiscoveryController {
 
   @Get('.well-known/webfinger')
   webFinger(
-    @Query({ schema: querySchema }) { resource }: z.infer<typeof querySchema>,
+    @Query() query: unknown,
     @Res() response: Response,
   ): Promise<void> {
+    const { resource } = parseInput(querySchema, query);
     return this.relay(`/.well-known/webfinger?resource=${encodeURIComponent(resource)}`, response);
   }
 
