@@ -4,6 +4,7 @@ import { FeedModule } from '../feed/feed.module';
 import { NoticesModule } from '../notices/notices.module';
 import { ProjectsModule } from '../projects/projects.module';
 import { Fits } from './fits';
+import { InterestNotices } from './interest-notices';
 import { InvestorData } from './investor-data';
 import { InvestorsController } from './investors.controller';
 import { ListingAnnouncer } from './listing-announcer';
@@ -32,7 +33,7 @@ import { Standings } from './standings';
     People,
     SampleInvestors,
     Shortlist,
-    Standings,
+    Standings, InterestNotices,
   ],
   exports: [NewFits],
 })

@@ -5,7 +5,6 @@ import type {
   PassReason,
   Standing,
 } from '@investor-network/contract/investors';
-import { isolated } from '@investor-network/contract/isolated';
 import type { Page, PageQuery } from '@investor-network/contract/paging';
 import { PROJECTS_CHANGED, type LiveProject } from '@investor-network/contract/projects';
 import { Injectable } from '@nestjs/common';
@@ -14,18 +13,15 @@ import { positionOf, toPage } from '../common/paging';
 import { Sockets } from '../common/realtime/sockets';
 import { Database } from '../database/database';
 import { hiddenFromSql } from '../members/member-sql';
-import { MembersService } from '../members/members.service';
-import { NoticesService } from '../notices/notices.service';
 import { listingRowsSql } from '../projects/listing-sql';
 import { VisitedProjects } from '../projects/visited-projects';
 import { Fits } from './fits';
+import { InterestNotices } from './interest-notices';
 
 const OWN_ROW = 'member_id = $1 AND project_id = $2';
 
 /** Interest that comes this soon after undoing a pass is the same change of mind. */
 const CHANGE_OF_MIND = HOUR;
-
-const interestNoticeKey = (projectId: string, memberId: string) => `interest ${projectId} ${memberId}`;
 
 /** A member's interest in a project, or pass on it. Each replaces the other, and each call can be repeated. */
 @Injectable()
@@ -34,8 +30,7 @@ export class Standings {
     private readonly database: Database,
     private readonly projects: VisitedProjects,
     private readonly fits: Fits,
-    private readonly members: MembersService,
-    private readonly notices: NoticesService,
+    private readonly interestNotices: InterestNotices,
     private readonly sockets: Sockets,
     private readonly clock: Clock,
   ) {}
@@ -46,7 +41,8 @@ export class Standings {
   }
 
   showInterest(memberId: string, projectId: string, { note, amount }: NewInterest): Promise<Standing> {
-    return this.lockLive(memberId, projectId, async ({ ownerId, title, currency }) => {
+    return this.lockLive(memberId, projectId, async (project) => {
+      const { ownerId, currency } = project;
       await this.undoPass(memberId, projectId);
       // A founder who saw a total fall as a name appeared would know that member's reason.
       await this.database.rows(
@@ -59,16 +55,7 @@ export class Standings {
          DO UPDATE SET shown_at = coalesce(stored.shown_at, $3), amount = $4, currency = $5, note = $6`,
         [memberId, projectId, this.clock.now(), amount, currency, note ?? ''],
       );
-      const { displayName } = await this.members.get(memberId);
-      // The note stays out of the notice, because its writer may still change it.
-      await this.notices.send([ownerId], {
-        key: interestNoticeKey(projectId, memberId),
-        aboutMemberId: memberId,
-        kind: 'interest',
-        title: `${isolated(displayName ?? '')} is interested`,
-        body: `In “${isolated(title)}”. See what they said, and write to them.`,
-        path: `/projects/${projectId}/report`,
-      });
+      await this.interestNotices.send(memberId, project);
       await this.sockets.sendToMembers([ownerId], PROJECTS_CHANGED);
       return this.read(memberId, projectId);
     });
@@ -83,7 +70,7 @@ export class Standings {
         [memberId, projectId],
       );
       if (!withdrawn) return;
-      await this.notices.withdraw([interestNoticeKey(projectId, memberId)]);
+      await this.interestNotices.withdraw(memberId, projectId, withdrawn.ownerId);
       await this.sockets.sendToMembers([withdrawn.ownerId], PROJECTS_CHANGED);
     });
   }

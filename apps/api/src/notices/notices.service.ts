@@ -23,6 +23,8 @@ export interface NewNotice extends Pick<Notice, 'kind' | 'body' | 'path'> {
   fold?: Fold;
   /** For a notice to one member, whose id must be known beforehand. */
   id?: string;
+  /** Only listed: it is neither pushed nor mailed. */
+  isSilent?: boolean;
 }
 
 /**
@@ -124,7 +126,7 @@ export class NoticesService implements OnModuleInit {
           fold?.key, fold?.noun, fold?.size ?? 1, this.clock.fromNow(-FOLD_QUIET), fold?.afterPerHour ?? 0],
       );
       await this.tellApps(sent.filter(({ app }) => app));
-      for (const channel of ['push', 'mail'] as const) await this.passOn(channel, key, sent);
+      if (!notice.isSilent) for (const channel of ['push', 'mail'] as const) await this.passOn(channel, key, sent);
       return memberIdsOf(sent);
     });
   }

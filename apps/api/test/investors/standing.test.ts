@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { DAY } from '../../src/common/clock';
-import { bodyOf, draft, idsAt, listFree, removeAsModerator } from '../projects/founders';
+import { bodyOf, draft, idsAt, listFree, pay, removeAsModerator } from '../projects/founders';
 import { useTestApi } from '../support/test-api';
 import { invest, listed, namedIn, noticesOf, pass, reportOf, showInterest, signUpMany } from './parties';
 
@@ -144,5 +144,29 @@ describe('a pass', () => {
     await showInterest(leaving, project).expect(200);
     expect(await passes()).toEqual(six);
     expect((await bodyOf(undoing.get('/me/data'))).undonePasses).toMatchObject([{ reason: 'thesis' }]);
+  });
+});
+
+describe('interest that is withdrawn and shown again', () => {
+  it('is mailed once a period, and is back in the list only if it had not been read', async () => {
+    const { founder, project } = await listed(api);
+    const investor = await api.signUp({ displayName: 'Claire Dumont' });
+    await founder.patch('/me/notice-settings', { interest: { mail: true } }).expect(200);
+    async function showAgain() {
+      await investor.delete(`/projects/${project.id}/interest`).expect(204);
+      await showInterest(investor, project).expect(200);
+      const mails = (await api.mailTo(founder.email)).filter(({ subject }) => /is interested/.test(subject));
+      return { mails: mails.length, listed: (await noticesOf(api, founder, 'interest')).length };
+    }
+    expect(await showAgain()).toEqual({ mails: 1, listed: 1 });
+    expect(await showAgain()).toEqual({ mails: 1, listed: 1 });
+
+    await founder.post('/notices/read', { upTo: api.now() }).expect(204);
+    for (let turn = 0; turn < 2; turn++) expect(await showAgain()).toEqual({ mails: 1, listed: 0 });
+    expect(await namedIn(founder, project)).toEqual([investor.id]);
+
+    api.travel(30 * DAY);
+    await pay(founder, project);
+    expect(await showAgain()).toEqual({ mails: 2, listed: 1 });
   });
 });
