@@ -47,3 +47,7 @@ export const hiddenFromSql = (viewerId: string) => `${hiddenByBlockSql(viewerId)
 export const blockedFromSql = (memberId: string) =>
   `SELECT blocker_id FROM blocks WHERE blocked_id = ${memberId}
    UNION ALL SELECT blocked_id FROM blocks WHERE blocker_id = ${memberId} AND ${HIDES_BLOCKER}`;
+
+/** The ids of the members whom this one may not deal with. Here a block holds against a moderator too. */
+export const outOfContactSql = (memberId: string) =>
+  `${hiddenFromSql(memberId)} UNION ALL ${blockedFromSql(memberId)}`;

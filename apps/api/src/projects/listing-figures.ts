@@ -7,7 +7,7 @@ import { Clock, DAY } from '../common/clock';
 import { Jobs } from '../common/jobs/jobs';
 import { Database } from '../database/database';
 import { SAVES_SQL } from '../feed/feed-sql';
-import { memberRowsSql } from '../members/member-sql';
+import { memberRowsSql, outOfContactSql } from '../members/member-sql';
 import type { Project } from './project.entity';
 
 interface Activity {
@@ -22,7 +22,9 @@ interface Activity {
 }
 
 const VISITS = `project_visits JOIN ${memberRowsSql} m ON m.id = viewer_id AND m.is_visible`;
-const VISITORS = `count(DISTINCT viewer_id) AS viewers, count(DISTINCT viewer_id) FILTER (WHERE made_contact) AS contacts`;
+/** A block ends a contact. It leaves the viewers alone, since a count that fell with it would name one. */
+const VISITORS = `count(DISTINCT viewer_id) AS viewers,
+  count(DISTINCT viewer_id) FILTER (WHERE made_contact AND viewer_id NOT IN (${outOfContactSql('p.owner_id')})) AS contacts`;
 const SAVES = `SELECT count(*) FROM ${SAVES_SQL} saves JOIN ${memberRowsSql} m ON m.id = member_id AND m.is_visible
   WHERE item_id = p.id AND member_id <> p.owner_id`;
 

@@ -2,9 +2,10 @@ import { ownProjectSchema, projectDetailSchema } from '@investor-network/contrac
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { DAY, HOUR } from '../../src/common/clock';
+import { ListingFigures } from '../../src/projects/listing-figures';
 import { comment, write } from '../posts/writing';
 import { useTestApi } from '../support/test-api';
-import { bodyOf, draft, FIELDS, idsAt, listFree, listPaid, publish, read } from './founders';
+import { bodyOf, draft, FIELDS, idsAt, listFree, listPaid, pay, publish, read } from './founders';
 
 const api = useTestApi();
 
@@ -116,6 +117,19 @@ describe('a live project', () => {
       viewersByDay: [1, 0, 2],
       viewersByRole: { investor: 1, founder: 0, analyst: 1, entrepreneur: 0 },
     });
+  });
+
+  it('counts no contact across a block, as the report does, but still its viewer', async () => {
+    const [owner, blocker, blocked, other] = await Promise.all([1, 2, 3, 4].map(() => api.signUp()));
+    const project = await listFree(owner);
+    for (const { id } of [blocker, blocked, other])
+      await api.service(ListingFigures).countVisit(id, project.id, owner.id);
+    await blocker.put(`/blocks/${owner.id}`).expect(204);
+    await owner.put(`/blocks/${blocked.id}`).expect(204);
+    expect((await read(owner, project)).figures).toMatchObject({ viewers: 3, contacts: 1 });
+    await owner.post(`/projects/${project.id}/close`, { reason: 'other' }).expect(200);
+    await pay(owner, project);
+    expect((await read(owner, project)).figures.allPeriods).toMatchObject({ viewers: 3, contacts: 1 });
   });
 
   it('says that it has ended once closed, and leaves Browse and the feed', async () => {

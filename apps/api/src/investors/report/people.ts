@@ -5,7 +5,7 @@ import { Injectable } from '@nestjs/common';
 import { notFound } from '../../common/errors';
 import { positionOf, toPage } from '../../common/paging';
 import { Database } from '../../database/database';
-import { blockedFromSql, hiddenFromSql, memberRowsSql, memberSummarySql } from '../../members/member-sql';
+import { memberRowsSql, memberSummarySql, outOfContactSql } from '../../members/member-sql';
 import { listingRowsSql } from '../../projects/listing-sql';
 import { deckReadersSql } from '../../projects/project-sql';
 
@@ -14,10 +14,6 @@ interface Row extends Omit<Person, 'interest' | 'namedAt'> {
   interestAt: Date | null;
   namedAt: Date;
 }
-
-/** The ids of the members whom a founder may not deal with. Here a block holds against a moderator too. */
-export const outOfContactSql = (ownerId: string) =>
-  `${hiddenFromSql(ownerId)} UNION ALL ${blockedFromSql(ownerId)}`;
 
 /**
  * The only source of names in the report: members who chose to be named to this founder, and whom the founder may

@@ -2,12 +2,12 @@ import { SMALLEST_GROUP } from '@investor-network/contract/investors';
 import { REPORT_STEPS } from '@investor-network/contract/listing-report';
 import { LISTING_DAYS } from '@investor-network/contract/projects';
 import { SAVES_SQL } from '../../feed/feed-sql';
-import { memberRowsSql } from '../../members/member-sql';
+import { memberRowsSql, outOfContactSql } from '../../members/member-sql';
 import { projectUpdateRowsSql } from '../../posts/post-sql';
 import { hasDeckSql, listingRowsSql, periodRowsSql, visitRowsSql } from '../../projects/listing-sql';
 import { deckReadersSql, isLiveSql, pageVisitsSql } from '../../projects/project-sql';
 import { fitCountSql, fitsMemberSql, fitsSql } from '../investor-sql';
-import { namedPeopleSql, outOfContactSql } from './people';
+import { namedPeopleSql } from './people';
 
 // `$1` is the owner, `$2` the project's id, `$3` the present time, and `p` the project's row. Subqueries take ids from
 // `p`: given the parameters, PostgreSQL would plan the statement anew each time, which costs as much as running it.
