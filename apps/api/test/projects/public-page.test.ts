@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
 import { DAY } from '../../src/common/clock';
+import { escapeHtml } from '../../src/common/html';
 import { UploadsService } from '../../src/uploads/uploads.service';
 import { upload } from '../posts/writing';
 import { useTestApi } from '../support/test-api';
@@ -102,6 +103,32 @@ describe('the public page', () => {
     expect(text).toContain('<h1>&#34;&#39;&#62;&#60;script&#62;');
     expect(Buffer.byteLength(text)).toBeLessThan(40_000);
     await cardOf(project).expect(200);
+  });
+
+  it.each([
+    ['short links', 'www.a '.repeat(500), false],
+    ['links that are all escapes', `http://a.b/${'&'.repeat(2980)}`, false],
+    ['quotation marks', '"'.repeat(3000), true],
+  ])('stays under 40 KB with a summary of %s', async (_, summary, hasHeavyLinks) => {
+    const escaped = (length, mark = '"') => mark.repeat(length);
+    const link = (name) => `https://example.com/${name}${escaped(hasHeavyLinks ? 1900 : 900, hasHeavyLinks ? '&' : 'a')}`;
+    const { project } = await publicProject(
+      {
+        summary,
+        title: escaped(100),
+        oneLiner: escaped(140),
+        traction: Array(3).fill({ value: escaped(16), label: escaped(40) }),
+        team: Array(6).fill({ name: escaped(60), role: escaped(100) }),
+        website: link(0),
+        links: [1, 2, 3, 4].map(link),
+      },
+      { displayName: `A${escaped(59)}` },
+    );
+    const { text } = await pageOf(project).expect(200);
+    expect(Buffer.byteLength(text)).toBeLessThan(40_000);
+    expect(text).toContain(escapeHtml(summary.trim()));
+    expect(text).toContain('>example.com/4');
+    expect(text.includes('href="https://example.com/4')).toBe(!hasHeavyLinks);
   });
 
   it('counts people’s visits, and not robots’ or those to the card', async () => {

@@ -1,7 +1,7 @@
 import { isolated } from '@investor-network/contract/isolated';
 import { linkLabel } from '@investor-network/contract/links';
 import { LABELS } from '@investor-network/contract/labels';
-import { excerpt } from '@investor-network/contract/markdown';
+import { excerpt, plainText } from '@investor-network/contract/markdown';
 import type { MemberSummary } from '@investor-network/contract/members';
 import { PRODUCT_NAME } from '@investor-network/contract/product';
 import {
@@ -12,7 +12,7 @@ import {
 } from '@investor-network/contract/project-card';
 import { summaryExcerpt } from '@investor-network/contract/project-excerpt';
 import { teamWith } from '@investor-network/contract/projects';
-import { escapeHtml as text, formatDay, markdownHtml } from '../../common/html';
+import { escapeHtml as text, formatDay, markdownHtml, paragraphHtml } from '../../common/html';
 import type { Settings } from '../../common/settings';
 import { PAGE_STYLE } from './page-style';
 import { LINK_PREVIEW_SIZE, previewVersionOf } from './preview-content';
@@ -23,6 +23,8 @@ import { publicPathOf } from './public-url';
 // Everything that a member wrote goes through `text` or `markdownHtml`.
 
 type Site = Pick<Settings, 'publicUrl' | 'appLink'>;
+
+const MOST_BYTES = 40_000;
 
 const LOCK_ICON =
   '<svg width="20" height="20" viewBox="0 0 20 20" fill="none" stroke="currentColor" stroke-width="1.5" aria-hidden="true"><rect x="4" y="8.5" width="12" height="9" rx="1.5"/><path d="M6.5 8.5V6a3.5 3.5 0 0 1 7 0v2.5M10 12v2"/></svg>';
@@ -108,7 +110,14 @@ function previewTags(site: Site, project: PublicProject, description: string): s
 
 const browseAction = (site: Site) => ({ label: 'See live projects', href: site.appLink('/projects') });
 
-function livePage(site: Site, project: PublicProject): string {
+function linkHtml(link: string, isPlain: boolean): string {
+  const label = text(excerpt(linkLabel(link), 60));
+  return isPlain
+    ? `<p class="row">${label}</p>`
+    : `<a class="row" href="${text(link)}" rel="nofollow noopener noreferrer ugc">${label}</a>`;
+}
+
+function livePage(site: Site, project: PublicProject, plainParts: ('summary' | 'links')[]): string {
   const { id, owner, industry, region } = project;
   const listing = publicListingOf(project);
   const { title, oneLiner, summary, imageUrls } = listing;
@@ -119,10 +128,10 @@ function livePage(site: Site, project: PublicProject): string {
     (url, index) =>
       `<a href="${url}"><img src="${url}" loading="lazy" alt="Picture ${index + 1} of ${imageUrls.length}"></a>`,
   );
-  const links = listing.links.map(
-    (link) =>
-      `<a class="row" href="${text(link)}" rel="nofollow noopener noreferrer ugc">${text(excerpt(linkLabel(link), 60))}</a>`,
-  );
+  const links = listing.links.map((link) => linkHtml(link, plainParts.includes('links')));
+  const about = plainParts.includes('summary')
+    ? paragraphHtml({ text: plainText(summary, SUMMARY_FORMAT) })
+    : markdownHtml(summary, SUMMARY_FORMAT);
   return page(site, {
     title,
     head: previewTags(site, project, oneLiner ?? summaryExcerpt(summary)),
@@ -132,7 +141,7 @@ function livePage(site: Site, project: PublicProject): string {
       section('Traction, as the founder reports it', tiles('figure', figures)),
       section('Looking for', tiles('chip', listing.needs)),
       section('Team', teamHtml(owner, listing.team)),
-      section('About', `<div class="prose">${markdownHtml(summary, SUMMARY_FORMAT)}</div>`),
+      section('About', `<div class="prose">${about}</div>`),
       tiles('picture', pictures),
       section('Links', links.join('')),
       `<p class="row note">${LOCK_ICON}The round’s terms and the deck are for members.</p>`,
@@ -145,6 +154,16 @@ function livePage(site: Site, project: PublicProject): string {
       href: site.appLink(`/projects/${id}?contact=1&industry=${industry}&region=${region}`),
     },
   });
+}
+
+/** Markup can be many times its text, so a page that would be too heavy gives up some of it, and none of the words. */
+function lightLivePage(site: Site, project: PublicProject): string {
+  const ifLight = (html: string) => (Buffer.byteLength(html) < MOST_BYTES ? html : undefined);
+  return (
+    ifLight(livePage(site, project, [])) ??
+    ifLight(livePage(site, project, ['summary'])) ??
+    livePage(site, project, ['summary', 'links'])
+  );
 }
 
 function endedPage(site: Site, project: PublicProject): string {
@@ -167,7 +186,7 @@ function endedPage(site: Site, project: PublicProject): string {
 }
 
 export const projectPage = (site: Site, project: PublicProject) =>
-  project.isLive ? livePage(site, project) : endedPage(site, project);
+  project.isLive ? lightLivePage(site, project) : endedPage(site, project);
 
 /** The same whether the project is private, removed or never was, so that the page tells nothing of it. */
 export const missingPage = (site: Site) =>
