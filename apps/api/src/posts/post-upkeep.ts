@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { IsNull, Not } from 'typeorm';
+import { Clock, DAY } from '../common/clock';
 import { Jobs } from '../common/jobs/jobs';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
@@ -11,6 +12,9 @@ import { EMPTIED, PostChanges } from './post-changes';
 import { PostRecords } from './post-records';
 import { PostRecord } from './post.entity';
 
+/** A deleted post leaves an empty row, so that it is not stored anew when its sender repeats it. */
+const EMPTY_ROW_LIFE = 365 * DAY;
+
 /** How posts follow what happens elsewhere: to a report, an account or a project. */
 @Injectable()
 export class PostUpkeep implements OnModuleInit {
@@ -21,6 +25,7 @@ export class PostUpkeep implements OnModuleInit {
     private readonly reportables: Reportables,
     private readonly accountData: AccountData,
     private readonly jobs: Jobs,
+    private readonly clock: Clock,
   ) {}
 
   onModuleInit(): void {
@@ -35,6 +40,17 @@ export class PostUpkeep implements OnModuleInit {
     });
     this.jobs.subscribe(PROJECT_CHANGED, 'posts', ({ projectId, ownerId }) =>
       this.database.transaction(() => this.followProject(projectId, ownerId)),
+    );
+    this.jobs.schedule('posts.forget-deleted', '57 3 * * *', () => this.forgetDeleted());
+  }
+
+  /** A post's row stays while any of its comments has to. */
+  private async forgetDeleted(): Promise<void> {
+    const isDue = (row: string) => `${row}.state = 'deleted' AND ${row}.created_at < $1`;
+    await this.database.rows(
+      `DELETE FROM posts post WHERE ${isDue('post')}
+         AND NOT EXISTS (SELECT FROM posts reply WHERE reply.in_reply_to = post.id AND NOT (${isDue('reply')}))`,
+      [this.clock.fromNow(-EMPTY_ROW_LIFE)],
     );
   }
 

@@ -7,11 +7,12 @@ import {
 } from '@investor-network/contract/project-fields';
 import type { NewProject, ProjectChange } from '@investor-network/contract/projects';
 import { industryOf, regionOf } from '@investor-network/contract/vocabulary';
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { Clock } from '../common/clock';
+import { Clock, DAY } from '../common/clock';
 import { ApiError, conflict } from '../common/errors';
+import { Jobs } from '../common/jobs/jobs';
 import { parseInput } from '../common/validation';
 import { Database } from '../database/database';
 import { isInFeedSql } from '../feed/feed-sql';
@@ -24,6 +25,9 @@ import { ProjectRecords } from './project-records';
 import { projectExistsSql } from './project-sql';
 import { refuseIfOutdated, refuseIfRemoved } from './project-state';
 import { Project } from './project.entity';
+
+/** How long a device may still send a deleted draft. A published project's id is kept for good: links name it. */
+const DRAFT_ID_LIFE = 365 * DAY;
 
 /**
  * The given fields with what follows from them: a sector brings its industry and a country its region, and a new
@@ -43,15 +47,22 @@ function completed<Given extends Partial<DraftFields>>(stored: Partial<DraftFiel
 }
 
 @Injectable()
-export class ProjectEditing {
+export class ProjectEditing implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly records: ProjectRecords,
     private readonly listings: Listings,
     private readonly freeSlots: FreeSlots,
     private readonly decks: DeckFiles,
+    private readonly jobs: Jobs,
     private readonly clock: Clock,
   ) {}
+
+  onModuleInit(): void {
+    this.jobs.schedule('projects.forget-drafts', '55 3 * * *', () =>
+      this.database.rows('DELETE FROM deleted_projects WHERE kept_until <= $1', [this.clock.now()]),
+    );
+  }
 
   create(ownerId: string, { id = randomUUID(), ...given }: NewProject): Promise<string> {
     return this.records.withOwnerLock(ownerId, async () => {
@@ -96,7 +107,8 @@ export class ProjectEditing {
       );
       await this.decks.dropFile(id);
       await this.records.delete(project);
-      await this.database.rows('INSERT INTO deleted_projects VALUES ($1)', [id]);
+      const keptUntil = project.state === 'draft' ? this.clock.fromNow(DRAFT_ID_LIFE) : null;
+      await this.database.rows('INSERT INTO deleted_projects VALUES ($1, $2)', [id, keptUntil]);
     });
   }
 
