@@ -6,7 +6,7 @@ import { hasErrorCode } from './operator-error';
 
 /** Keys are made by the server, never by a member: `images/<id>.jpg`. */
 export abstract class FileStore {
-  abstract put(key: string, content: Uint8Array): Promise<void>;
+  abstract put(key: string, content: Buffer): Promise<void>;
   /** Stores a copy of a local file, without holding it in memory. */
   abstract putFile(key: string, source: string): Promise<void>;
   abstract read(key: string): Promise<Readable | undefined>;
@@ -19,7 +19,7 @@ export class DiskFileStore extends FileStore {
     super();
   }
 
-  async put(key: string, content: Uint8Array): Promise<void> {
+  async put(key: string, content: Buffer): Promise<void> {
     await writeFile(await this.pathToWrite(key), content, { flush: true });
   }
 

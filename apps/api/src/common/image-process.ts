@@ -7,6 +7,13 @@ import { API_BUILD_FOLDER } from './paths';
 
 const IDLE_LIFE = 10_000;
 
+/** A Buffer crosses between processes as a plain Uint8Array, which Express and the S3 client take for something else. */
+function withBuffers(value: unknown): unknown {
+  if (value instanceof Uint8Array) return Buffer.from(value.buffer, value.byteOffset, value.byteLength);
+  if (typeof value !== 'object' || value === null) return value;
+  return Object.fromEntries(Object.entries(value).map(([name, part]) => [name, withBuffers(part)]));
+}
+
 /**
  * Runs sharp in a child process, one task at a time. In the server, each of Node's threads would keep the tens of
  * megabytes that a photo took, and a fault in a decoder would end every request.
@@ -25,11 +32,10 @@ export class ImageProcess implements OnApplicationShutdown {
     env: { HOME: homedir(), UV_THREADPOOL_SIZE: '1', MALLOC_MMAP_THRESHOLD_: '131072' },
   }).on('error', (error) => this.logger.warn(causeOf(error)));
 
-  /** Calls the default export of `<name>.worker.ts`. A Buffer crosses between the processes as a plain Uint8Array. */
-  run<Task extends (input: never) => Promise<unknown>>(name: string, input: Parameters<Task>[0]) {
-    return this.pool.run(input, {
-      filename: join(API_BUILD_FOLDER, `${name}.worker.js`),
-    }) as ReturnType<Task>;
+  /** Calls the default export of `<name>.worker.ts`. */
+  async run<Task extends (input: never) => Promise<unknown>>(name: string, input: Parameters<Task>[0]) {
+    const result: unknown = await this.pool.run(input, { filename: join(API_BUILD_FOLDER, `${name}.worker.js`) });
+    return withBuffers(result) as Awaited<ReturnType<Task>>;
   }
 
   onApplicationShutdown(): Promise<void> {

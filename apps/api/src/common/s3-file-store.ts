@@ -35,8 +35,8 @@ export class S3FileStore extends FileStore {
     ));
   }
 
-  async put(key: string, content: Uint8Array): Promise<void> {
-    await (await this.client()).putObject(this.name, key, Buffer.from(content));
+  async put(key: string, content: Buffer): Promise<void> {
+    await (await this.client()).putObject(this.name, key, content);
   }
 
   /** The client reads a file of under 64 MB into memory, so here it only signs the request. */

@@ -20,7 +20,7 @@ export default async function reencodeImage(original: Buffer | string) {
       .flatten({ background: 'white' })
       .jpeg({ quality: 82 })
       .toBuffer({ resolveWithObject: true });
-    return { content: data as Uint8Array, width: info.width, height: info.height };
+    return { content: data, width: info.width, height: info.height };
   } catch (error) {
     return {
       refusal: causeOf(error).includes('pixel limit')
