@@ -16,7 +16,7 @@ import {
   type DraftFields,
 } from './project-fields';
 import { route } from './route';
-import { uploadPath } from './uploads';
+import { keyedUploadPath, uploadPath } from './uploads';
 import {
   countrySchema,
   industrySchema,
@@ -95,12 +95,12 @@ const listingSchema = projectCardSchema.required().extend({
 });
 
 /** The server answers with it and the editor previews it, so the two cannot differ. */
-export const listingOf = (project: DraftFields): Listing => ({
+export const listingOf = (project: DraftFields, pictureKey?: string): Listing => ({
   title: project.title,
   oneLiner: project.oneLiner,
   summary: project.summary,
   logoUrl: project.logoId && uploadPath(project.logoId),
-  imageUrls: project.imageIds.map(uploadPath),
+  imageUrls: project.imageIds.map((id) => keyedUploadPath(id, pictureKey)),
   industry: project.industry,
   sector: project.sector,
   region: project.region,
@@ -187,6 +187,8 @@ export const ownProjectSchema = draftFieldsSchema.extend({
   laterChanges: draftFieldsSchema.partial().nullable(),
   /** Its public page, once it is published with `isPublic` or `federate` on. */
   publicUrl: z.string().nullable(),
+  /** Given for a published project with pictures. After its end, their addresses need this as `?key=`. */
+  pictureKey: z.string().optional(),
   deck: ownDeckSchema.nullable(),
   /** The running period, or else the last one. */
   figures: periodFiguresSchema.nullable(),

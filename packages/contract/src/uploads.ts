@@ -15,6 +15,9 @@ export type UploadedImage = z.infer<typeof uploadedImageSchema>;
 
 export const uploadPath = (id: string) => `/uploads/${id}`;
 
+/** An ended listing's pictures open only with its `pictureKey`. */
+export const keyedUploadPath = (id: string, key?: string) => uploadPath(id) + (key ? `?key=${key}` : '');
+
 export const uploadRoutes = {
   upload: route({
     method: 'POST',
@@ -24,5 +27,11 @@ export const uploadRoutes = {
     status: 201,
   }),
   /** Public because an image tag cannot send a token. The id cannot be guessed. */
-  read: route({ method: 'GET', path: '/uploads/:id', access: 'public', produces: 'image/jpeg' }),
+  read: route({
+    method: 'GET',
+    path: '/uploads/:id',
+    access: 'public',
+    query: z.object({ key: z.string().optional() }),
+    produces: 'image/jpeg',
+  }),
 };

@@ -34,7 +34,9 @@ export class ImageProcess implements OnApplicationShutdown {
 
   /** Calls the default export of `<name>.worker.ts`. */
   async run<Task extends (input: never) => Promise<unknown>>(name: string, input: Parameters<Task>[0]) {
-    const result: unknown = await this.pool.run(input, { filename: join(API_BUILD_FOLDER, `${name}.worker.js`) });
+    const result: unknown = await this.pool.run(input, {
+      filename: join(API_BUILD_FOLDER, `${name}.worker.js`),
+    });
     return withBuffers(result) as Awaited<ReturnType<Task>>;
   }
 

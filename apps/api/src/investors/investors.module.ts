@@ -33,7 +33,8 @@ import { Standings } from './standings';
     People,
     SampleInvestors,
     Shortlist,
-    Standings, InterestNotices,
+    Standings,
+    InterestNotices,
   ],
   exports: [NewFits],
 })

@@ -126,7 +126,8 @@ export class NoticesService implements OnModuleInit {
           fold?.key, fold?.noun, fold?.size ?? 1, this.clock.fromNow(-FOLD_QUIET), fold?.afterPerHour ?? 0],
       );
       await this.tellApps(sent.filter(({ app }) => app));
-      if (!notice.isSilent) for (const channel of ['push', 'mail'] as const) await this.passOn(channel, key, sent);
+      if (!notice.isSilent)
+        for (const channel of ['push', 'mail'] as const) await this.passOn(channel, key, sent);
       return memberIdsOf(sent);
     });
   }

@@ -44,10 +44,7 @@ export class UnsubscribeController {
 
   @Post()
   @HttpCode(200)
-  async unsubscribe(
-    @Query() query: unknown,
-    @Res({ passthrough: true }) response: Response,
-  ) {
+  async unsubscribe(@Query() query: unknown, @Res({ passthrough: true }) response: Response) {
     const subject = this.mail.readToken(parseInput(querySchema, query).token);
     if (!subject) return this.refuse(response);
     await this.choices.change(subject.memberId, { [subject.topic]: { mail: false } });

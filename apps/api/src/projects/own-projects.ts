@@ -6,6 +6,7 @@ import { Clock } from '../common/clock';
 import { positionOf, toPage } from '../common/paging';
 import { Settings } from '../common/settings';
 import { Database } from '../database/database';
+import { UploadsService } from '../uploads/uploads.service';
 import { DeckFiles } from './decks/deck-files';
 import { ListingFigures } from './listing-figures';
 import { ListingFunds } from './listing-funds';
@@ -23,6 +24,7 @@ export class OwnProjects {
     private readonly figures: ListingFigures,
     private readonly funds: ListingFunds,
     private readonly decks: DeckFiles,
+    private readonly uploads: UploadsService,
     private readonly settings: Settings,
     private readonly clock: Clock,
   ) {}
@@ -73,6 +75,7 @@ export class OwnProjects {
         createdAt: project.createdAt.toISOString(),
         updatedAt: project.updatedAt.toISOString(),
         publicUrl: publicUrlOf(project, this.settings.publicUrl),
+        ...(state !== 'draft' && project.imageIds.length > 0 && { pictureKey: this.uploads.keyOf(ownerId) }),
         paymentPending: pending.includes(id),
         deck: decks.get(id) ?? null,
         figures: figures.get(id) ?? null,

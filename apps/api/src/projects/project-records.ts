@@ -3,6 +3,7 @@ import { cardOf } from '@investor-network/contract/project-excerpt';
 import { publishableSchema, type DraftFields } from '@investor-network/contract/project-fields';
 import { PROJECT_EDITED, PROJECTS_CHANGED, type ProjectEdited } from '@investor-network/contract/projects';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Clock } from '../common/clock';
 import { notFound } from '../common/errors';
 import { Jobs } from '../common/jobs/jobs';
 import { Sockets } from '../common/realtime/sockets';
@@ -12,6 +13,7 @@ import { MembersService } from '../members/members.service';
 import { searchVectorOf } from '../search/text-search';
 import { UploadsService } from '../uploads/uploads.service';
 import { PROJECT_CHANGED, type ProjectChanged } from './project-events';
+import { stateAt } from './project-state';
 import { searchedTextOf } from './project-text';
 import { Project } from './project.entity';
 
@@ -33,6 +35,7 @@ export class ProjectRecords implements OnModuleInit {
     private readonly feed: FeedIndex,
     private readonly jobs: Jobs,
     private readonly sockets: Sockets,
+    private readonly clock: Clock,
   ) {}
 
   onModuleInit(): void {
@@ -106,6 +109,8 @@ export class ProjectRecords implements OnModuleInit {
     if (change === 'edited') await this.tellOfEdit(project);
     else await this.sockets.sendToMembers([ownerId], PROJECTS_CHANGED);
     if (!publishedAt || !expiresAt) return;
+    await this.uploads.closeAt(project.imageIds, expiresAt);
+    if (project.logoId) await this.uploads.closeAt([project.logoId], null);
     if (change === 'removed' || change === 'deleted') await this.feed.remove('project', [id]);
     else await this.index(project, publishedAt, expiresAt);
     await this.jobs.publish(PROJECT_CHANGED, { projectId: id, ownerId, change, federate });
@@ -129,7 +134,9 @@ export class ProjectRecords implements OnModuleInit {
     const { id, ownerId } = project;
     const fields = publishableSchema.parse(project);
     const { industry, sector, region, country, needs } = fields;
-    const [card, text] = [cardOf(fields), searchedTextOf(fields)];
+    const card = cardOf(fields);
+    // Saved keeps ended listings, and its search must not give away what they no longer show.
+    const text = stateAt(project, this.clock.now()) === 'active' ? searchedTextOf(fields) : fields.title;
     const { displayName } = await this.members.get(ownerId);
     await this.database.rows('UPDATE projects SET excerpt = $2, words = $3 WHERE id = $1', [
       id,

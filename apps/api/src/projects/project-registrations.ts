@@ -1,6 +1,6 @@
 import { deckRoutes } from '@investor-network/contract/decks';
 import { fillPath } from '@investor-network/contract/route';
-import { uploadPath } from '@investor-network/contract/uploads';
+import { keyedUploadPath, uploadPath } from '@investor-network/contract/uploads';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
@@ -47,7 +47,7 @@ export class ProjectRegistrations implements OnModuleInit {
       download: async (memberId) =>
         (await this.ownProjects.all(memberId)).map((project) => ({
           ...project,
-          pictureUrls: picturesIn(project).map(uploadPath),
+          pictureUrls: picturesIn(project).map((id) => keyedUploadPath(id, project.pictureKey)),
           deckUrl: project.deck && fillPath(deckRoutes.read.path, { id: project.id }),
         })),
       erase: async (memberId) => {

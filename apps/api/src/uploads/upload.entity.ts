@@ -8,5 +8,7 @@ export class Upload {
   @Column('integer') height!: number;
   /** A profile or a post uses it. */
   @Column('boolean', { default: false }) isClaimed!: boolean;
+  /** From then on its address works only with its owner's key. */
+  @Column('timestamptz', { nullable: true }) closesAt!: Date | null;
   @Column('timestamptz') createdAt!: Date;
 }

@@ -17,8 +17,11 @@ export class UploadsController {
   }
 
   @Route(uploadRoutes.read)
-  async read({ params }: Input<typeof uploadRoutes.read>, @Res({ passthrough: true }) response: Response) {
-    const file = await this.uploads.read(params.id);
+  async read(
+    { params, query }: Input<typeof uploadRoutes.read>,
+    @Res({ passthrough: true }) response: Response,
+  ) {
+    const file = await this.uploads.serve(params.id, query.key);
     response.once('close', () => file.destroy());
     response.setHeader('Cache-Control', 'private, max-age=604800, immutable');
     response.setHeader('Cross-Origin-Resource-Policy', 'cross-origin');

@@ -11,12 +11,18 @@ import { FileStore } from '../common/file-store';
 import { ImageProcess } from '../common/image-process';
 import { defineJob } from '../common/jobs/definitions';
 import { Jobs } from '../common/jobs/jobs';
+import { Secrets } from '../common/secrets';
 import { Database } from '../database/database';
 import type reencodeImage from './reencode-image.worker';
 import { Upload } from './upload.entity';
 
 const UNCLAIMED_LIFE = 30 * DAY;
 const REMOVE_FILES = defineJob<string[]>('uploads.remove-files', 'outbound');
+
+const CLOSED = {
+  name: 'closed-upload',
+  text: 'SELECT owner_id AS "ownerId" FROM uploads WHERE id = $1 AND closes_at <= $2',
+};
 
 const fileKey = (id: string) => `images/${id}.jpg`;
 
@@ -34,6 +40,7 @@ export class UploadsService implements OnModuleInit {
     private readonly files: FileStore,
     private readonly images: ImageProcess,
     private readonly jobs: Jobs,
+    private readonly secrets: Secrets,
     private readonly clock: Clock,
   ) {}
 
@@ -64,13 +71,30 @@ export class UploadsService implements OnModuleInit {
     return file;
   }
 
+  /** For whoever has its address. A closed image is not found without its owner's key. */
+  async serve(id: string, key?: string): Promise<Readable> {
+    const closed = await this.database.first<{ ownerId: string }>(CLOSED, [id, this.clock.now()]);
+    if (closed && key !== this.keyOf(closed.ownerId)) throw notFound('image');
+    return this.read(id);
+  }
+
+  /** Opens a member's closed images. It goes in their address, because an image tag cannot send a token. */
+  keyOf(ownerId: string): string {
+    return this.secrets.keyedHash('own-pictures', ownerId);
+  }
+
+  /** With null, they stay open. */
+  async closeAt(ids: string[], closesAt: Date | null): Promise<void> {
+    if (ids.length > 0) await this.database.manager.update(Upload, ids, { closesAt });
+  }
+
   /** Gives the id of a copy that belongs to nobody and stays until discarded, or nothing if `url` is no stored image. */
   async copy(url: string): Promise<string | undefined> {
     const id = idSchema.safeParse(url.replace(uploadPath(''), '')).data;
     const original = id && (await this.database.manager.findOneBy(Upload, { id }));
     const file = original && (await this.files.read(fileKey(original.id)));
     if (!file) return undefined;
-    const copy = { ...original, id: randomUUID(), ownerId: null, isClaimed: true };
+    const copy = { ...original, id: randomUUID(), ownerId: null, isClaimed: true, closesAt: null };
     await this.files.put(fileKey(copy.id), await buffer(file));
     await this.database.manager.insert(Upload, copy);
     return copy.id;

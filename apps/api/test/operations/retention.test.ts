@@ -1,4 +1,3 @@
-
 import { expect, test } from 'vitest';
 import { DAY } from '../../src/common/clock';
 import { Jobs } from '../../src/common/jobs/jobs';

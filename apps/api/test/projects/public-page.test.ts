@@ -111,7 +111,8 @@ describe('the public page', () => {
     ['quotation marks', '"'.repeat(3000), true],
   ])('stays under 40 KB with a summary of %s', async (_, summary, hasHeavyLinks) => {
     const escaped = (length, mark = '"') => mark.repeat(length);
-    const link = (name) => `https://example.com/${name}${escaped(hasHeavyLinks ? 1900 : 900, hasHeavyLinks ? '&' : 'a')}`;
+    const link = (name) =>
+      `https://example.com/${name}${escaped(hasHeavyLinks ? 1900 : 900, hasHeavyLinks ? '&' : 'a')}`;
     const { project } = await publicProject(
       {
         summary,

@@ -45,11 +45,7 @@ export class ActorsController {
   ) {}
 
   @Get()
-  async actor(
-    @Handle() handle: string,
-    @Req() request: Request,
-    @Res() response: Response,
-  ): Promise<void> {
+  async actor(@Handle() handle: string, @Req() request: Request, @Res() response: Response): Promise<void> {
     if (wantsJson(request)) {
       const actor = await this.actors.reachable(handle);
       if (!actor) throw notFound('profile');
@@ -75,11 +71,7 @@ export class ActorsController {
   }
 
   @Get('outbox')
-  async outbox(
-    @Handle() handle: string,
-    @Req() request: Request,
-    @Res() response: Response,
-  ): Promise<void> {
+  async outbox(@Handle() handle: string, @Req() request: Request, @Res() response: Response): Promise<void> {
     const { page, cursor } = parseInput(outboxQuerySchema, request.query);
     const id = `${this.addresses.actor(handle)}/outbox`;
     const collection = { id, type: 'OrderedCollection' };

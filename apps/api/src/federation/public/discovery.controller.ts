@@ -27,10 +27,7 @@ export class DiscoveryController {
   ) {}
 
   @Get('.well-known/webfinger')
-  webFinger(
-    @Query() query: unknown,
-    @Res() response: Response,
-  ): Promise<void> {
+  webFinger(@Query() query: unknown, @Res() response: Response): Promise<void> {
     const { resource } = parseInput(querySchema, query);
     return this.relay(`/.well-known/webfinger?resource=${encodeURIComponent(resource)}`, response);
   }

@@ -48,7 +48,7 @@ export function OwnProjectView({ project }: { project: OwnProject }) {
         {figures && (name === 'active' || figures.viewers > 0) && <ViewersByDay figures={figures} />}
         <ListingView
           id={id}
-          listing={listingOf(project)}
+          listing={listingOf(project, project.pictureKey)}
           owner={me}
           deck={deck && <OwnDeckRow id={id} deck={deck} access={project.deckAccess} />}
         />

@@ -100,7 +100,7 @@ export function ProjectPreview({ editor, fields, onEdit }: PreviewProps) {
       <SectionLabel>{t('projects.preview.onPage')}</SectionLabel>
       <ListingView
         id={id}
-        listing={listingOf(fields)}
+        listing={listingOf(fields, stored?.pictureKey)}
         owner={me}
         expiresAt={expiresAt}
         deck={stored?.deck && <OwnDeckRow id={id} deck={stored.deck} access={fields.deckAccess} />}

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
-import { uploadPath } from '@investor-network/contract/uploads';
+import { keyedUploadPath } from '@investor-network/contract/uploads';
 import { dropImage, keepImage, keptImageUri } from '@/services/kept-images';
 import { ApiError } from '@/services/api-error';
 import { serverUrl } from '@/services/http';
@@ -25,8 +25,8 @@ export async function choosePictures(limit: number): Promise<string[]> {
   );
 }
 
-export const pictureUri = async (id: string) =>
-  isOnDevice(id) ? keptImageUri(id) : serverUrl(uploadPath(id));
+export const pictureUri = async (id: string, pictureKey?: string) =>
+  isOnDevice(id) ? keptImageUri(id) : serverUrl(keyedUploadPath(id, pictureKey));
 
 /** Gives the upload's id. */
 export async function uploadPicture(id: string): Promise<string> {

@@ -20,19 +20,20 @@ interface PicturesProps {
   nameOf: (position: number) => string;
   ids: string[];
   max: number;
+  pictureKey?: string;
   onChange: (change: (ids: string[]) => string[]) => void;
 }
 
-function Thumbnail({ id }: { id: string }) {
+function Thumbnail({ id, pictureKey }: { id: string; pictureKey?: string }) {
   const { data: uri } = useQuery({
-    queryKey: ['draft-image', id],
-    queryFn: () => pictureUri(id),
+    queryKey: ['draft-image', id, pictureKey],
+    queryFn: () => pictureUri(id, pictureKey),
     staleTime: Infinity,
   });
   return <Image source={uri} accessibilityLabel="" style={styles.image} />;
 }
 
-function Pictures({ label, addLabel, nameOf, ids, max, onChange }: PicturesProps) {
+function Pictures({ label, addLabel, nameOf, ids, max, pictureKey, onChange }: PicturesProps) {
   const { t } = useTranslation();
   const picking = useMutation({
     mutationFn: () => choosePictures(max - ids.length),
@@ -70,7 +71,7 @@ function Pictures({ label, addLabel, nameOf, ids, max, onChange }: PicturesProps
             onPress={() => showMenu(id, position)}
             style={styles.tile}
           >
-            <Thumbnail id={id} />
+            <Thumbnail id={id} pictureKey={pictureKey} />
           </Touchable>
         ))}
         {ids.length < max && (
@@ -84,7 +85,7 @@ function Pictures({ label, addLabel, nameOf, ids, max, onChange }: PicturesProps
   );
 }
 
-export function PictureFields({ editor: { form, change } }: { editor: Editor }) {
+export function PictureFields({ editor: { form, change, stored } }: { editor: Editor }) {
   const { t } = useTranslation();
   return (
     <>
@@ -102,6 +103,7 @@ export function PictureFields({ editor: { form, change } }: { editor: Editor }) 
         nameOf={(position) => t('projects.editor.picture', { position })}
         ids={form.imageIds}
         max={PROJECT_LIMITS.images}
+        pictureKey={stored?.pictureKey}
         onChange={(edited) => change(({ imageIds }) => ({ imageIds: edited(imageIds) }))}
       />
     </>
