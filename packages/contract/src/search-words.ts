@@ -32,6 +32,7 @@ const UNSPACED =
   /[\u0E00-\u0EFF\u1780-\u17FF\u3040-\u30FA\u30FC-\u30FF\u3400-\u9FFF\uAC00-\uD7A3\u{20000}-\u{3134F}]+/gu;
 const UNSEEN = /[\u00AD\u200B-\u200D\u2060]/g;
 const DOTTED_LETTERS = /\b(?:[a-z]\.)+[a-z]\b/gi;
+const PLAIN_WORD = new RegExp(`^[A-Z]?[a-z]{1,${LONGEST_WORD - 1}}$`);
 const JOINER = /[-\u2010'’]/;
 /** Letters and digits, with what belongs inside a word: e-commerce, L'Oréal, AT&T, 3.5, C++, C#. */
 const WORD =
@@ -44,8 +45,10 @@ export interface Word {
   /** A compound's parts as one word. */
   joined?: string;
   /** For each part, whether its capitals make it a name, as in "IT" and "Series A". */
-  isName: boolean[];
+  isName: readonly boolean[];
 }
+
+const NO_NAMES: Word['isName'] = [];
 
 const withoutAccents = (text: string) =>
   text
@@ -71,7 +74,9 @@ export function wordsOf(line: string, shouted = isShouted(line)): Word[] {
     .replace(/(\d),(?=\d{3})/g, '$1')
     .replace(UNSPACED, ' $& ');
   return (written.match(WORD) ?? []).map((word) => {
-    if (word.search(UNSPACED) === 0) return { parts: [...word], isName: [] };
+    // Nearly all words are such, and need none of the steps below.
+    if (PLAIN_WORD.test(word)) return { parts: [word.toLowerCase()], isName: NO_NAMES };
+    if (word.search(UNSPACED) === 0) return { parts: [...word], isName: NO_NAMES };
     const pieces = word.split(JOINER);
     const parts = pieces.map((piece) => shortened(lowerCase(piece)));
     const isName = pieces.map((piece) => piece === piece.toUpperCase() && (!shouted || piece === 'US'));
@@ -100,7 +105,7 @@ export function termsOf(text: string): Terms {
   const add = (term: string, position: number) => {
     const positions = terms.get(term);
     if (!positions) terms.set(term, [position]);
-    else if (!positions.includes(position)) positions.push(position);
+    else if (positions.at(-1) !== position) positions.push(position);
   };
   // The written form serves unfinished words: "regulat" begins "regulation", but not its stem.
   const addWord = (part: string, position: number) => {
@@ -111,12 +116,12 @@ export function termsOf(text: string): Terms {
   let position = 1;
   for (const line of text.split('\n')) {
     for (const { parts, joined, isName } of wordsOf(line)) {
-      parts.forEach((part, index) => {
+      for (const [index, part] of parts.entries()) {
         if (isStopWord(part)) add(stopTerm(part), position + index);
         if (!isStopWord(part) || isName[index]) addWord(part, position + index);
         if (joined && parts.length > 2 && index > 0)
           addWord(joinParts(parts.slice(index - 1, index + 1)), position + index);
-      });
+      }
       // At both ends, so that a phrase can lead into it or go on from it.
       if (joined) for (const end of [0, parts.length - 1]) addWord(joined, position + end);
       position += parts.length;

@@ -14,6 +14,8 @@ const MIN_SHARED_TERMS = 2;
 const LATEST_REPORTS_A_TERM = 100;
 const STORIES_TRIED = 20;
 const REPORTS_COMPARED = 20;
+/** Each report that joins has the whole story indexed again, and PostgreSQL numbers only 16,383 words of a text. */
+export const MOST_REPORTS_A_STORY = 200;
 
 export interface Story {
   id: string;
@@ -140,6 +142,7 @@ export class StoryMatcher {
       reports.some((report) => report.sourceId === sourceId);
     return (
       !isColumn &&
+      reports.length < MOST_REPORTS_A_STORY &&
       !reports.slice(0, REPORTS_COMPARED).some((report) => contradict(report.signature, signature))
     );
   }

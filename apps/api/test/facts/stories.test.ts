@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { readFacts } from '../../src/facts/read-facts';
-import { StoryMatcher } from '../../src/facts/story-matcher';
+import { MOST_REPORTS_A_STORY, StoryMatcher } from '../../src/facts/story-matcher';
 
 const HOUR = 3_600_000;
 
@@ -144,4 +144,9 @@ describe('time', () => {
     matcher.forget(({ id }) => id === '0');
     expect(matcher.find(report, new Date(0))).toBeUndefined();
   });
+});
+
+it('begins a second story once the first is full', () => {
+  const stories = group(Array(MOST_REPORTS_A_STORY + 2).fill('Norvik to buy Baltic Cable for $1.2 billion'));
+  expect(stories).toEqual([...Array(MOST_REPORTS_A_STORY).fill(0), 1, 1]);
 });

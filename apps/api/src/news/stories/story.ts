@@ -117,7 +117,8 @@ export function toIndexItem(story: StoredStory): IndexedNews {
     companies,
     event,
     cards: distinct(cards, ({ source }) => source.id),
-    text: cards.map(({ headline, summary }) => `${headline}\n${summary}`).join('\n'),
+    // Many sources carry one wire's text unchanged.
+    text: [...new Set(cards.flatMap(({ headline, summary }) => [headline, summary]))].join('\n'),
     nameKeys: story.reports.flatMap(({ facts }) => facts.nameKeys),
   };
 }
