@@ -114,6 +114,16 @@ export class FeedIndex implements OnModuleInit {
     );
   }
 
+  /** Counts one more, without reading the earlier ones. */
+  async addComment(postId: string, authorId: string | null): Promise<void> {
+    await this.database.rows(
+      `WITH post AS (UPDATE feed_items SET comment_count = comment_count + 1 WHERE id = $1 RETURNING id)
+       INSERT INTO feed_commenters AS known SELECT id, $2, 1 FROM post WHERE $2::uuid IS NOT NULL
+       ON CONFLICT (item_id, member_id) DO UPDATE SET comment_count = known.comment_count + 1`,
+      [postId, authorId],
+    );
+  }
+
   /** Only the ids that someone has saved are in the map. */
   async saveCounts(ids: string[]): Promise<Map<string, number>> {
     const counts = await this.database.rows<{ id: string; count: number }>(

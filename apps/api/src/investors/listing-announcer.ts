@@ -2,6 +2,7 @@ import { isolated } from '@investor-network/contract/isolated';
 import { excerpt, plainText } from '@investor-network/contract/markdown';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Clock } from '../common/clock';
+import { only } from '../common/jobs/definitions';
 import { Jobs } from '../common/jobs/jobs';
 import { Database } from '../database/database';
 import { SAVES_SQL } from '../feed/feed-sql';
@@ -71,11 +72,9 @@ export class ListingAnnouncer implements OnModuleInit {
       'bulk',
     );
     this.jobs.subscribe(
-      POST_CHANGED,
+      only(POST_CHANGED, ({ projectId, change }) => projectId !== null && change !== 'federate-changed'),
       'investors',
-      async ({ postId, inReplyTo, change }) => {
-        if (!inReplyTo && change !== 'federate-changed') await this.announceUpdate(postId);
-      },
+      ({ postId }) => this.announceUpdate(postId),
       'bulk',
     );
     this.jobs.subscribe(

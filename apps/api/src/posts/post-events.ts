@@ -4,6 +4,8 @@ export interface PostChanged {
   /** A post's id, or a comment's. */
   postId: string;
   inReplyTo: string | null;
+  /** The project that it is an update on. */
+  projectId: string | null;
   /** As it was then: the account may be gone by the time the job runs. */
   authorId: string | null;
   change: 'created' | 'deleted' | 'removed' | 'federate-changed';

@@ -119,7 +119,7 @@ export class PostRecords implements OnModuleInit {
     const { manager } = this.database;
     await manager.insert(PostRecord, { ...content, id, createdAt: this.clock.now() });
     const record = await manager.findOneByOrFail(PostRecord, { id });
-    if (record.inReplyTo) await this.recount(record.inReplyTo);
+    if (record.inReplyTo) await this.index.addComment(record.inReplyTo, record.authorId);
     else await this.index.put([indexed(record)]);
     await this.announce([record], 'created');
     return record;
@@ -155,8 +155,8 @@ export class PostRecords implements OnModuleInit {
   }
 
   async announce(records: PostRecord[], change: PostChanged['change']): Promise<void> {
-    for (const { id: postId, inReplyTo, authorId, federate, remoteId } of records) {
-      if (!remoteId) await this.jobs.publish(POST_CHANGED, { postId, inReplyTo, authorId, change, federate });
+    for (const { id: postId, inReplyTo, projectId, authorId, federate, remoteId } of records) {
+      if (!remoteId) await this.jobs.publish(POST_CHANGED, { postId, inReplyTo, projectId, authorId, change, federate });
     }
   }
 }

@@ -37,6 +37,7 @@ export interface Job<Data> {
 export interface JobEvent<Data> {
   event: string;
   data?: Data;
+  matters?(data: Data): boolean;
 }
 
 /** Work to do after a commit. It can run more than once, and its data is stored as JSON: pass ids. */
@@ -44,3 +45,9 @@ export const defineJob = <Data>(name: string, lane: Lane = 'quick'): Job<Data> =
 
 /** Something that happened. Each subscriber gets a job of its own, and the publisher knows none of them. */
 export const defineEvent = <Data>(event: string): JobEvent<Data> => ({ event });
+
+/** The part of an event that a subscriber wants. For the rest no job is stored, which costs more than most writes. */
+export const only = <Data>({ event }: JobEvent<Data>, matters: (data: Data) => boolean): JobEvent<Data> => ({
+  event,
+  matters,
+});

@@ -17,7 +17,7 @@ export class Jobs implements OnModuleDestroy {
   private readonly logger = new Logger('Jobs');
   private readonly boss: PgBoss;
   private readonly handlers = new Map<string, Handler<never>>();
-  private readonly subscribers = new Map<string, Job<unknown>[]>();
+  private readonly subscribers = new Map<string, (Job<unknown> & JobEvent<unknown>)[]>();
   private readonly crons = new Map<string, string>();
   private readonly workers: { lane: Lane; id: string }[] = [];
 
@@ -51,14 +51,16 @@ export class Jobs implements OnModuleDestroy {
     this.database.afterCommit(() => this.wake(job.lane));
   }
 
-  subscribe<Data>({ event }: JobEvent<Data>, subscriber: string, handler: Handler<Data>, lane?: Lane): void {
+  subscribe<Data>(wanted: JobEvent<Data>, subscriber: string, handler: Handler<Data>, lane?: Lane): void {
+    const { event } = wanted;
     const job = defineJob<Data>(`${event}>${subscriber}`, lane);
     this.handle(job, handler);
-    this.subscribers.set(event, [...(this.subscribers.get(event) ?? []), job]);
+    this.subscribers.set(event, [...(this.subscribers.get(event) ?? []), { ...job, ...wanted }]);
   }
 
   async publish<Data>({ event }: JobEvent<Data>, data: Data): Promise<void> {
-    for (const job of this.subscribers.get(event) ?? []) await this.enqueue(job, data);
+    for (const job of this.subscribers.get(event) ?? [])
+      if (job.matters?.(data) ?? true) await this.enqueue(job, data);
   }
 
   /** Runs on one instance at the cron's times, in UTC. Enqueue the returned job for an extra run. */

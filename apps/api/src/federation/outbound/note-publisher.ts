@@ -1,6 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { isDeepStrictEqual } from 'node:util';
 import { Clock } from '../../common/clock';
+import { only } from '../../common/jobs/definitions';
 import { Jobs } from '../../common/jobs/jobs';
 import { Database } from '../../database/database';
 import { POST_CHANGED } from '../../posts/post-events';
@@ -32,8 +33,8 @@ export class NotePublisher implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.jobs.subscribe(POST_CHANGED, 'federation', async ({ postId, inReplyTo, change, federate }) => {
-      if (!federate && change !== 'federate-changed') return;
+    const sharedChanged = only(POST_CHANGED, ({ change, federate }) => federate || change === 'federate-changed');
+    this.jobs.subscribe(sharedChanged, 'federation', async ({ postId, inReplyTo }) => {
       // A comment names its post's note, so that must exist first.
       if (inReplyTo) await this.publish({ kind: 'post', sourceId: inReplyTo });
       await this.publish({ kind: 'post', sourceId: postId });
