@@ -6,7 +6,6 @@ import {
   type RemoteActor,
 } from '@investor-network/contract/posts';
 import { Injectable } from '@nestjs/common';
-import { IsNull } from 'typeorm';
 import { invalid, notFound } from '../common/errors';
 import { Database } from '../database/database';
 import { CommentNotices } from './comment-notices';
@@ -36,7 +35,7 @@ export class CommentsService {
     const form = { clientId, postId, body, federate };
     const write = async (sender: Partial<PostRecord>) => {
       await this.reader.row(authorId, postId);
-      const [post] = await this.records.lock({ id: postId });
+      const post = await this.records.lockPost(postId);
       if (!post) throw notFound('post');
       if (federate && !post.federate) throw postIsNotPublic();
       const comment = await this.records.add({ ...sender, inReplyTo: postId, body, federate });
@@ -49,9 +48,9 @@ export class CommentsService {
   /** Stores a reply from another server once. Gives nothing if it is known, or if its post is not public. */
   receive(postId: string, { body, ...origin }: RemoteComment): Promise<PostRecord | undefined> {
     return this.database.transaction(async () => {
-      const [post] = await this.records.lock({ id: postId, inReplyTo: IsNull(), federate: true });
+      const post = await this.records.lockPost(postId);
       const [known] = await this.records.find({ remoteId: origin.remoteId });
-      if (!post || known) return undefined;
+      if (!post?.federate || known) return undefined;
       const comment = await this.records.add({
         ...origin,
         inReplyTo: postId,

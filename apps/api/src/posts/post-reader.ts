@@ -18,6 +18,7 @@ const NEXT_PAGE = '(p.created_at, p.id) < ($3, $4) ORDER BY p.created_at DESC, p
 const COMMENTS = `SELECT p.id, p.in_reply_to AS "postId", p.remote_actor AS "remoteActor", p.body, p.federate,
   p.created_at AS at, CASE WHEN m.id IS NOT NULL THEN ${memberSummarySql('m')} END AS author FROM ${SHOWN}`;
 const PAGE_OF_COMMENTS = { name: 'comments', text: `${COMMENTS} AND p.in_reply_to = $2 AND ${NEXT_PAGE}` };
+const ONE_COMMENT = { name: 'comment', text: `${COMMENTS} AND p.id = $2` };
 
 type CommentRow = Omit<Comment, 'createdAt'> & Position;
 
@@ -70,7 +71,7 @@ export class PostReader {
   }
 
   async comment(memberId: string, id: string): Promise<Comment> {
-    const row = await this.database.first<CommentRow>(`${COMMENTS} AND p.id = $2`, [memberId, id]);
+    const row = await this.database.first<CommentRow>(ONE_COMMENT, [memberId, id]);
     if (!row) throw notFound('comment');
     return toComment(row);
   }

@@ -2,7 +2,7 @@ import { excerpt, plainText } from '@investor-network/contract/markdown';
 import { ALREADY_SENT, type RemoteActor } from '@investor-network/contract/posts';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { createHash, randomUUID } from 'node:crypto';
-import { Any, LessThanOrEqual, Not, type FindOptionsWhere } from 'typeorm';
+import { Any, IsNull, LessThanOrEqual, Not, type FindOptionsWhere } from 'typeorm';
 import { Clock } from '../common/clock';
 import { conflict } from '../common/errors';
 import { Jobs } from '../common/jobs/jobs';
@@ -88,6 +88,14 @@ export class PostRecords implements OnModuleInit {
     return this.find(visible);
   }
 
+  /** The same for one post, in a third of the statements. */
+  lockPost(id: string): Promise<PostRecord | null> {
+    return this.database.manager.findOne(PostRecord, {
+      where: { id, inReplyTo: IsNull(), state: 'visible' },
+      lock: { mode: 'for_no_key_update' },
+    });
+  }
+
   /**
    * Runs `write`, unless this very form was sent before. The answer is read in the same transaction, so that
    * nothing is stored for a request that fails.
@@ -156,7 +164,8 @@ export class PostRecords implements OnModuleInit {
 
   async announce(records: PostRecord[], change: PostChanged['change']): Promise<void> {
     for (const { id: postId, inReplyTo, projectId, authorId, federate, remoteId } of records) {
-      if (!remoteId) await this.jobs.publish(POST_CHANGED, { postId, inReplyTo, projectId, authorId, change, federate });
+      if (!remoteId)
+        await this.jobs.publish(POST_CHANGED, { postId, inReplyTo, projectId, authorId, change, federate });
     }
   }
 }

@@ -1,6 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { CommentsService } from '../../src/posts/comments.service';
-import { MOST_WAITING } from '../../src/posts/post-queue.middleware';
+import { LONGEST_WAIT, MOST_WAITING } from '../../src/posts/post-queue.middleware';
 import { PostReader } from '../../src/posts/post-reader';
 import { eventually } from '../support/client';
 import { useTestApi } from '../support/test-api';
@@ -73,6 +73,20 @@ test('nothing is stored for those who gave up waiting', async () => {
   leaving.abort();
   await read(member, path);
   await resume();
+  await comment(member, post);
+  expect(await itemsOf(member, path)).toHaveLength(2);
+});
+
+test('those whose turn comes too late are refused, and nothing is stored for them', async () => {
+  const member = await api.signUp();
+  const post = await write(member);
+  const resume = await stallOn(post, member);
+  const path = `/posts/${post.id}/comments`;
+  const { answers } = await overfill(() => send(member, 'POST', path));
+  api.travel(LONGEST_WAIT);
+  await resume();
+  const late = await Promise.all(answers);
+  expect(late.filter(({ status, headers }) => status !== 429 || !headers.has('retry-after'))).toEqual([]);
   await comment(member, post);
   expect(await itemsOf(member, path)).toHaveLength(2);
 });

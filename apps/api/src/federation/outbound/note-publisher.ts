@@ -33,7 +33,10 @@ export class NotePublisher implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    const sharedChanged = only(POST_CHANGED, ({ change, federate }) => federate || change === 'federate-changed');
+    const sharedChanged = only(
+      POST_CHANGED,
+      ({ change, federate }) => federate || change === 'federate-changed',
+    );
     this.jobs.subscribe(sharedChanged, 'federation', async ({ postId, inReplyTo }) => {
       // A comment names its post's note, so that must exist first.
       if (inReplyTo) await this.publish({ kind: 'post', sourceId: inReplyTo });
