@@ -5,11 +5,11 @@ export const MOST_WATCHED_LISTS = 4;
 
 /**
  * Socket request, answered with `LiveCounts`. From then on `FEED_COUNTS` comes whenever one of them changes. A new
- * request replaces the last. Send it on every `ready`, when the list or its marker changes, and after a block.
+ * request replaces the last. Send it on every `ready`, and when the list or its marker changes.
  */
 export const FEED_WATCH = 'feed.watch';
 
-/** Socket event, with `LiveCounts`. Changes of the member's views, follows, mutes and profile also bring one. */
+/** Socket event, with `LiveCounts`. Changes of the member's views, follows, mutes, blocks and profile also bring one. */
 export const FEED_COUNTS = 'feed.counts';
 
 export const feedWatchSchema = z.object({

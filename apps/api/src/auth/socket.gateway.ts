@@ -7,6 +7,7 @@ import {
 } from '@investor-network/contract/socket';
 import { Injectable, type BeforeApplicationShutdown } from '@nestjs/common';
 import type { Server } from 'node:http';
+import pLimit from 'p-limit';
 import { WebSocketServer, type RawData, type WebSocket } from 'ws';
 import { z } from 'zod';
 import { ApiError } from '../common/errors';
@@ -22,6 +23,8 @@ import { SignInsService } from './sign-ins.service';
 
 const HEARTBEAT = 45_000;
 const SOCKETS_PER_MEMBER = 20;
+/** Thousands of apps reconnect at once after an outage. They wait here, and leave the database's connections to pages. */
+const SIGNING_IN_AT_ONCE = 3;
 const TRY_AGAIN_LATER = 1013;
 
 const firstFrameSchema = z.object({ event: z.literal('auth'), data: z.object({ token: z.string() }) });
@@ -43,6 +46,7 @@ export class SocketGateway implements BeforeApplicationShutdown {
     maxPayload: SOCKET_LIMITS.frameBytes,
   });
   private readonly silent = new WeakSet<WebSocket>();
+  private readonly signingIn = pLimit(SIGNING_IN_AT_ONCE);
   private heartbeat?: NodeJS.Timeout;
 
   constructor(
@@ -81,13 +85,14 @@ export class SocketGateway implements BeforeApplicationShutdown {
     socket.once('close', () => clearTimeout(deadline));
     socket.once('message', (raw) => {
       clearTimeout(deadline);
-      this.authenticate(socket, raw).catch((error: unknown) =>
+      this.signingIn(() => this.authenticate(socket, raw)).catch((error: unknown) =>
         socket.close(error instanceof ApiError ? SOCKET_CLOSE_CODES.unauthorized : TRY_AGAIN_LATER),
       );
     });
   }
 
   private async authenticate(socket: WebSocket, firstFrame: RawData): Promise<void> {
+    if (socket.readyState !== socket.OPEN) return;
     const { token } = parseInput(firstFrameSchema, readFrame(firstFrame)).data;
     const connection = new Connection(socket, await this.signIns.identify(token));
     if (socket.readyState !== socket.OPEN) return;

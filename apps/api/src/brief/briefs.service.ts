@@ -19,15 +19,12 @@ function isCurrent({ madeAt, sentAt }: Edition, { hour, zone }: Reader, now: Dat
   return sentAt ? sentAt >= lastTimeOf(hour, zone, now) : madeAt >= lastTimeOf(NEW_DAY_HOUR, zone, now);
 }
 
-function editionOf(
-  reader: Reader,
-  [last, beforeLast]: Edition[],
-  arrived: MemberArrivals,
-  now: Date,
-): Edition {
+function editionOf(reader: Reader, latest: Edition[], arrived: MemberArrivals, now: Date): Edition {
+  const [last] = latest;
   const current = last && isCurrent(last, reader, now) ? last : undefined;
   if (current?.sentAt) return current;
-  const previous = current ? beforeLast : last;
+  const earlier = latest.filter((edition) => edition !== current);
+  const [previous] = earlier;
   const edition = current ?? {
     memberId: reader.id,
     number: (previous?.number ?? 0) + 1,
@@ -38,9 +35,9 @@ function editionOf(
     picks: [],
     sentAt: null,
   };
-  // The previous brief may have taken in items that arrived after its marker.
-  const told = new Set(previous?.picks.map(({ id }) => id));
-  const candidates = candidatesOf(reader, edition, arrived).filter(({ id }) => !told.has(id));
+  // An earlier brief may have taken in items that arrived after its marker.
+  const told = new Set(earlier.flatMap(({ picks }) => picks.map(({ id }) => id)));
+  const candidates = candidatesOf(reader, edition, previous, arrived).filter(({ id }) => !told.has(id));
   return { ...edition, picks: choosePicks(candidates, edition.picks) };
 }
 

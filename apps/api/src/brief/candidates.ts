@@ -34,22 +34,41 @@ const mostReportedFirst = (one: CountedItem, other: CountedItem) =>
   other.publishedAt - one.publishedAt ||
   Number(one.id > other.id) - Number(one.id < other.id);
 
-/** All that could be in a member's brief, in the order that `choosePicks` takes. An item may come several times. */
-export function candidatesOf(reader: Reader, window: BriefWindow, arrived: MemberArrivals): BriefPick[] {
-  const ranked = (...conditions: Condition[]) =>
-    itemsIn(window, arrived, allOf(conditions)).sort(mostReportedFirst);
-
+/** Takes the companies in turn. Last come stories of the previous brief's time, to which a later report may have added one. */
+function ofCompanies(
+  { follows }: Reader,
+  window: BriefWindow,
+  previous: BriefWindow | undefined,
+  arrived: MemberArrivals,
+): BriefPick[] {
+  const both = { madeAt: window.madeAt, sinceMarker: (previous ?? window).sinceMarker };
+  const isNew = ({ arrival }: CountedItem) => arrival > window.sinceMarker;
+  const wasJoined = (item: CountedItem) => !isNew(item) && item.originIds.length > 1;
   const followedIn = new Map<string, string[]>();
-  const byCompany = reader.follows.map((follow) => {
-    const items = ranked(companyCondition({ companies: [follow] }));
+  const byCompany = follows.map((follow) => {
+    const items = itemsIn(both, arrived, companyCondition({ companies: [follow] })).sort(mostReportedFirst);
     for (const { id } of items) followedIn.set(id, [...(followedIn.get(id) ?? []), follow.name]);
     return items;
   });
-  const companies = interleave(byCompany).map(({ id }): BriefPick => ({
+  const ordered = [isNew, wasJoined].flatMap((test) =>
+    interleave(byCompany.map((items) => items.filter(test))),
+  );
+  return ordered.map(({ id }) => ({
     id,
     section: 'companies',
     followed: followedIn.get(id),
   }));
+}
+
+/** All that could be in a member's brief, in the order that `choosePicks` takes. An item may come several times. */
+export function candidatesOf(
+  reader: Reader,
+  window: BriefWindow,
+  previous: BriefWindow | undefined,
+  arrived: MemberArrivals,
+): BriefPick[] {
+  const ranked = (...conditions: Condition[]) =>
+    itemsIn(window, arrived, allOf(conditions)).sort(mostReportedFirst);
 
   const profile = withInterests(NO_FILTER, reader.interests);
   const interests = [
@@ -82,7 +101,7 @@ export function candidatesOf(reader: Reader, window: BriefWindow, arrived: Membe
   });
 
   return [
-    ...companies,
+    ...ofCompanies(reader, window, previous, arrived),
     ...ofInterest('raised', FUNDING),
     ...otherRounds,
     ...ofInterest('stories', NEWS),

@@ -68,11 +68,11 @@ export class Editions implements OnModuleInit {
     ]);
   }
 
-  /** The last two of each member, the later one first. */
+  /** The last three of each member, the latest first. */
   latest(memberIds: string[]): Promise<Edition[]> {
     return this.database.rows(
       `SELECT ${COLUMNS} FROM unnest($1::uuid[]) reader (id),
-         LATERAL (SELECT * FROM briefs WHERE member_id = reader.id ORDER BY number DESC LIMIT 2) brief
+         LATERAL (SELECT * FROM briefs WHERE member_id = reader.id ORDER BY number DESC LIMIT 3) brief
        ORDER BY number DESC`,
       [memberIds],
     );

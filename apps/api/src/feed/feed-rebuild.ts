@@ -22,6 +22,11 @@ const REBUILD_SOME = defineJob<{ items: Listed[] }>('feed.reindex-some', 'bulk')
 const ITEMS_A_CALL = 100;
 const BATCHES_A_READ = 200;
 
+/** The trigger lists the names of a row that changes. This lists those of the others. */
+const LIST_NAMES = `
+  INSERT INTO feed_names SELECT unnest(feed_name_keys(terms)), published_at, id
+  FROM (SELECT * FROM feed_index WHERE id = ANY($1) FOR SHARE SKIP LOCKED) indexed ON CONFLICT DO NOTHING`;
+
 /** Has each feature put its items again. Dates, arrivals, saves and likes are not part of the index, so they stay. */
 @Injectable()
 export class FeedRebuild implements OnModuleInit {
@@ -85,6 +90,7 @@ export class FeedRebuild implements OnModuleInit {
       for (let start = 0; start < ids.length; start += ITEMS_A_CALL) {
         const some = ids.slice(start, start + ITEMS_A_CALL);
         await rebuilder(some);
+        await this.database.rows(LIST_NAMES, [some]);
         onDone?.(some.length);
       }
     }

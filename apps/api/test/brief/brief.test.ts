@@ -95,6 +95,24 @@ it('keeps for tomorrow what a full brief has no room for, but takes in a followe
   expect(await contents(member)).toEqual({ stories: [big.id] });
 });
 
+it('tells, once, of a story that named a followed company only after the last brief', async () => {
+  const member = await api.signUp();
+  await follow(member, 'Kosha');
+  const [told, unrelated] = await put(about('kosha', carriedBy(2)), news(ELSEWHERE));
+  expect(await contents(member)).toEqual({ companies: [told.id] });
+  const [toldLate] = await put(about('kosha', carriedBy(2)));
+  expect((await contents(member)).companies).toContain(toldLate.id);
+
+  api.travel(DAY);
+  const [, fresh] = await put(
+    about('kosha', { id: unrelated.id, ...ELSEWHERE, ...carriedBy(2) }),
+    about('kosha'),
+  );
+  expect(await contents(member)).toEqual({ companies: [fresh.id, unrelated.id] });
+  api.travel(DAY);
+  expect(await contents(member)).toEqual({});
+});
+
 it('leaves out what is muted, blocked or removed, also from a brief that was already made', async () => {
   const member = await api.signUp();
   const [noisy, other] = [source('Noisy'), source('Other')];

@@ -45,16 +45,18 @@ interface Watch {
   counted: Promise<void>;
   /** Missing until they are taken. */
   counts?: Count[];
+  /** The same as the app is sent them. */
+  shown: LiveCounts;
 }
 
-function toLiveCounts(counts: Count[]): LiveCounts {
-  const of = (wanted: Count['group']) =>
-    Object.fromEntries(
-      counts
-        .filter(({ group }) => group === wanted)
-        .map(({ name, value }) => [name, Math.min(value, NEW_COUNT_MAX)]),
-    );
-  return { lists: of('lists'), views: of('views') };
+/** Without prototypes, V8 keeps the groups as hash tables, and does not make a class for each member's view ids. */
+const noCounts = (): LiveCounts => ({
+  lists: Object.create(null) as LiveCounts['lists'],
+  views: Object.create(null) as LiveCounts['views'],
+});
+
+function show({ shown }: Watch, { group, name, value }: Count): void {
+  shown[group][name] = Math.min(value, NEW_COUNT_MAX);
 }
 
 /** Keeps the counts of new items in open apps current. They are taken once, and then moved by each change. */
@@ -117,7 +119,12 @@ export class LiveCountsGateway implements OnModuleInit, OnModuleDestroy {
 
   /** Replaces the connection's watch, and takes its counts. */
   private watch(connection: Connection, lists: Watch['lists']): Watch {
-    const watch: Watch = { connection, lists, counted: this.counting(() => this.count(watch)) };
+    const watch: Watch = {
+      connection,
+      lists,
+      shown: noCounts(),
+      counted: this.counting(() => this.count(watch)),
+    };
     this.watches.set(connection, watch);
     return watch;
   }
@@ -133,19 +140,18 @@ export class LiveCountsGateway implements OnModuleInit, OnModuleDestroy {
     for (const { id, condition, seenMarker } of await this.views.conditions(memberId))
       wanted.push({ group: 'views', name: id, condition, since: seenMarker });
     const arrived = await this.arrivals.for(memberId);
-    watch.counts = wanted.map((count) => ({
-      ...count,
-      value: arrived.count(count.since, count.condition, TOO_MANY),
-    }));
+    watch.counts = wanted.map(({ group, name, condition, since }) => {
+      const value = arrived.count(since, condition, TOO_MANY);
+      return { group, name, condition, since, value };
+    });
+    for (const count of watch.counts) show(watch, count);
   }
 
   /** Those of the connection's last watch, so that the answer to an earlier one cannot undo them. */
   private async latestCounts(connection: Connection): Promise<LiveCounts> {
     const watch = this.watches.get(connection);
     await watch?.counted;
-    return watch && !this.isCurrent(watch)
-      ? this.latestCounts(connection)
-      : toLiveCounts(watch?.counts ?? []);
+    return watch && !this.isCurrent(watch) ? this.latestCounts(connection) : (watch?.shown ?? noCounts());
   }
 
   private isCurrent(watch: Watch): boolean {
@@ -173,7 +179,9 @@ export class LiveCountsGateway implements OnModuleInit, OnModuleDestroy {
         for (const { item, step } of meeting(count.condition))
           if (item.arrival > count.since && canBeNew(item, watch.connection.caller.id)) count.value += step;
         count.value = Math.max(0, count.value);
-        hasMoved ||= count.value !== before;
+        if (count.value === before) continue;
+        show(watch, count);
+        hasMoved = true;
       }
       if (hasMoved) this.send(watch);
     });
@@ -181,7 +189,7 @@ export class LiveCountsGateway implements OnModuleInit, OnModuleDestroy {
 
   private send(watch: Watch): void {
     if (watch.counts && this.isCurrent(watch))
-      watch.connection.send({ event: FEED_COUNTS, data: toLiveCounts(watch.counts) });
+      watch.connection.send({ event: FEED_COUNTS, data: watch.shown });
   }
 
   private inBackground(work: Promise<unknown>, afterFailure?: () => void): void {
