@@ -70,18 +70,23 @@ const PAGE = `SELECT n.id, kind, body, path, created_at AS "createdAt", is_read 
     ORDER BY created_at DESC, id DESC LIMIT $4
   ) n ORDER BY created_at DESC, id DESC`;
 
-/** `$14` is a fold's `afterPerHour`, and `$13` the time an hour ago. */
+/**
+ * `$14` is a fold's `afterPerHour`, and `$13` the time an hour ago. `OFFSET 0` and `ORDER BY` make the planner look up
+ * each recipient, where it would read all members and all of a member's notices.
+ */
 const insertSql = (kind: Notice['kind']) => `
   WITH recipient AS MATERIALIZED (
     SELECT id, title, ${CHANNELS.map((channel) => `${wantsSql('given.id', kind, channel)} AS ${channel}`).join()}
-    FROM unnest($1::uuid[], $5::text[]) given (id, title) JOIN ${memberRowsSql} member USING (id)
+    FROM unnest($1::uuid[], $5::text[]) given (id, title),
+      LATERAL (SELECT FROM ${memberRowsSql} member WHERE member.id = given.id OFFSET 0) member
     WHERE $3::uuid IS NULL OR EXISTS (SELECT FROM ${memberRowsSql} m WHERE m.id = $3 AND ${visibleToSql('m', 'given.id')})
   ), stored AS (
     INSERT INTO notices AS n
       (id, member_id, key, about_member_id, kind, title, body, path, created_at, is_listed, fold_key, fold_noun, fold_size)
     SELECT coalesce($9, gen_random_uuid()), id, $2, $3, $4, title, $6, $7, $8, app,
       CASE WHEN $14 = (SELECT count(*) FROM (
-        SELECT FROM notices WHERE member_id = recipient.id AND kind = $4 AND created_at > $13 LIMIT $14
+        SELECT FROM notices WHERE member_id = recipient.id AND kind = $4 AND created_at > $13
+        ORDER BY created_at DESC LIMIT $14
       ) recent) THEN $10 END, $11, $12
     FROM recipient WHERE app OR push OR mail
     ON CONFLICT DO NOTHING RETURNING member_id AS id, EXISTS (

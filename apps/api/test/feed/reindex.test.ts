@@ -51,6 +51,11 @@ it('builds a lost index again, with progress, and keeps saves, likes, views, cor
   });
   expect(await seen()).toEqual(before);
   expect((await read(reader, '/feed/companies', { q: 'nor' })).items).toMatchObject([{ name: 'Norvik' }]);
+
+  await api.sql('DELETE FROM feed_names');
+  expect(await shown(reader, { scope: 'following' })).toEqual([]);
+  await api.command('feed', 'reindex');
+  expect(await seen()).toEqual(before);
 });
 
 it('finds a member’s items by their present name, and by none once the account is deleted', async () => {
