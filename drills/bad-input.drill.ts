@@ -4,10 +4,12 @@ import { expect, onTestFinished, test } from 'vitest';
 import { useOllama } from '../apps/api/test/assistant/asking';
 import { attachDevice, ciphertext } from '../apps/api/test/chat/chatter';
 import { ALLOW_LOOPBACK } from '../apps/api/test/federation/remote-server';
+import { rss } from '../apps/api/test/news/feeds';
 import { read, write } from '../apps/api/test/posts/writing';
-import { bodyOf } from '../apps/api/test/projects/founders';
+import { bodyOf, pdfOf } from '../apps/api/test/projects/founders';
 import { busyMember } from '../apps/api/test/support/busy-member';
 import { clientAt, PASSWORD } from '../apps/api/test/support/client';
+import { serve } from '../apps/api/test/support/loopback';
 import { startProcess } from '../apps/api/test/support/processes';
 import { routesOf } from '../apps/api/test/support/routes';
 import { useTestApi } from '../apps/api/test/support/test-api';
@@ -17,7 +19,7 @@ if (!process.env.TEST_DATABASE_URL) throw new Error('Set TEST_DATABASE_URL to a 
 
 const LONGEST_WAIT = 20_000;
 /** These answer 400 to a wrong code or signature too. */
-const CHECKS_A_PROOF = /redeem$|apple\/notifications$/;
+const CHECKS_A_PROOF = /redeem$|links\/inspect$|apple\/notifications$/;
 /** A small heap, which a signal collects. */
 const NODE_OPTIONS = `--max-old-space-size=256 --expose-gc --import=data:text/javascript,process.on('SIGUSR2',()=>gc())`;
 /** The server never calls an ad's address. */
@@ -35,7 +37,9 @@ const api = useTestApi({
 /** Real ids and values, so that a request with one bad field is otherwise good and gets past validation. */
 async function makeScene() {
   const { member, friend, moderator, ownIds, rooms, images, attachment } = await busyMember(api);
-  const url = `${ollama.settings.OLLAMA_URL}/${randomUUID()}`;
+  const publisher = await serve((_, response) => response.end(rss([{ title: 'Rates fall', link: '/1' }])));
+  onTestFinished(publisher.close);
+  const url = `${publisher.url}/${randomUUID()}`;
   const made = async (path, body) => (await bodyOf(moderator.post(path, body), 201)).id;
   const { items, marker } = await read(member, '/feed?kind=news');
   const ids = Object.entries({
@@ -44,7 +48,9 @@ async function makeScene() {
     '/news': items[0].id,
     '/assistant': ownIds.thread,
     '/feed/views': ownIds.view,
+    '/feed/follows': ownIds.follow,
     '/projects': ownIds.project,
+    '/shortlist': (await read(member, '/projects')).items.find(({ owner }) => owner.id === friend.id).id,
     '/purchases': ownIds.payment,
     '/deals': ownIds.deal,
     '/moderation/deals': ownIds.waitingDeal,
@@ -78,6 +84,8 @@ async function makeScene() {
       since: marker,
       seenMarker: marker,
     },
+    ...{ sector: 'solar', country: 'DE', timeZone: 'UTC', website: AD.url, links: [AD.url] },
+    ...{ logoId: null, laterChanges: null },
     ...{ avatarId: null, imageIds: [], projectId: null, clientId: null, threadId: null, newsId: null },
   };
   const picture = (await member.get(images[0].url)).body;
@@ -85,7 +93,7 @@ async function makeScene() {
   const valuesFor = (path) => ({
     known: { ...known, url: path.startsWith('/ads') ? AD.url : `${url}/other` },
     id: ids.find(([start]) => path.startsWith(start))?.[1] ?? ownIds.post,
-    goodFile: path.endsWith('/opml') ? opml : picture,
+    goodFile: { opml, deck: pdfOf('The plan') }[path.split('/').at(-1)] ?? picture,
   });
   return { member, moderator, rooms, valuesFor };
 }
@@ -101,7 +109,7 @@ const turnOf = ({ name }) =>
 
 async function overHttp(url, scene, note) {
   for (const route of (await routesOf(api)).sort((a, b) => turnOf(a) - turnOf(b))) {
-    let outcome;
+    let outcome, answer;
     const signedIn = turnOf(route) === 3 ? await api.signUp() : scene.member;
     const { accessToken } = route['x-access'] === 'moderator' ? scene.moderator : signedIn;
     for (const { address, body, ...headers } of requestsFor(route, scene)) {
@@ -116,23 +124,37 @@ async function overHttp(url, scene, note) {
           ...headers,
         },
       }).then(
-        (response) => response.arrayBuffer().then(() => response.status),
+        async (response) => {
+ answer = await response.text();
+ return response.status;
+},
         (error) => String(error.cause ?? error),
       );
       note(outcome, `${route.name}: ${address.slice(0, 200)} ${String(body).slice(0, 300)}`);
     }
     // Otherwise the example is wrong, and nothing behind the route's validation was tried.
-    if (outcome === 400 && !CHECKS_A_PROOF.test(route.name)) note('good request refused', route.name);
+    if (outcome === 400 && !CHECKS_A_PROOF.test(route.name)) note('good request refused', `${route.name}: ${answer}`);
   }
 }
 
 async function overSocket(url, { member, rooms: [roomId] }, note) {
   const signal = { callId: randomUUID(), toDeviceId: member.deviceId, payload: 'sealed' };
+  const deviceId = 'A'.repeat(43);
+  const dehydrated = {
+    device_id: deviceId,
+    device_data: { algorithm: 'example', device_pickle: 'sealed' },
+    device_keys: { user_id: member.userId, device_id: deviceId },
+    one_time_keys: {},
+    fallback_keys: {},
+  };
   const matrix = (method, path, body?, query?) => ['chat.request', { method, path, body, query }];
   const frames = [
     ['chat.attach', { credentials: member.credentials }],
     ['message', { roomId, transactionId: randomUUID(), content: ciphertext() }],
     ['typing', { roomId, isTyping: true }],
+    ['feed.watch', { lists: { open: { industry: 'energy', q: 'gold', company: 'Norvik', since: 1 } } }],
+    ['chat.dehydrated.replace', { replaces: null, device: dehydrated }],
+    ['chat.dehydrated.inbox', { deviceId, since: '1' }],
     ['call.invite', { roomId, isVideo: false }],
     ...['call.invite', 'call.accept', 'call.end'].map((event) => [event, signal]),
     matrix('GET', '/sync', undefined, { since: '1' }),

@@ -6,7 +6,8 @@ const MARK = 'the place of the bad value';
 /** A value that the OpenAPI schema accepts. `known` has values by name, where the schema cannot say enough. */
 function exampleOf(schema, known, name = '') {
   if (name in known) return known[name];
-  if (schema.anyOf) return exampleOf(schema.anyOf[0], known);
+  const [first] = schema.anyOf ?? schema.oneOf ?? [];
+  if (first) return exampleOf(first, known);
   if (schema.enum) return schema.enum[0];
   if (schema.properties) {
     const members = Object.entries(schema.properties).map(([key, inner]) => [
@@ -21,6 +22,9 @@ function exampleOf(schema, known, name = '') {
   return { string: 'example1', integer: 1, number: 1, boolean: false }[schema.type];
 }
 
+/** The server fetches a `url`, and takes a bare word for a host. So bad text goes after the good address. */
+const beneath = (url: string) => `${url}/`;
+
 function* marked(value) {
   for (const [key, inner] of Object.entries(value && typeof value === 'object' ? value : {})) {
     for (const change of [MARK, ...marked(inner)])
@@ -32,14 +36,15 @@ function* marked(value) {
 export function* spoilt(value) {
   for (const variant of marked(value)) {
     const json = JSON.stringify(variant);
-    for (const bad of BAD_JSON) yield json.replace(`"${MARK}"`, () => bad);
+    const start = variant.url === MARK ? beneath(value.url) : '';
+    for (const bad of BAD_JSON) yield json.replace(`"${MARK}"`, () => bad.replace(/^"/, `"${start}`));
   }
 }
 
 /** Each is `{address, body?, ...headers}`. Last comes the good request that they were made from. */
 export function* requestsFor({ path, method, parameters = [], requestBody }, scene) {
   const { known, id, goodFile } = scene.valuesFor(path);
-  const valueOf = ({ name, schema }) => String(name === 'id' ? id : exampleOf(schema, known, name));
+  const valueOf = ({ name, schema }) => String(name === 'id' || name === 'projectId' ? id : exampleOf(schema, known, name));
   const good = Object.fromEntries(
     parameters
       .filter((each) => each.required || each.name === 'authorId')
@@ -59,8 +64,9 @@ export function* requestsFor({ path, method, parameters = [], requestBody }, sce
 
   for (const { name } of parameters) {
     const raw = ['%', '%ff', '%ed%a0%80', `a&${name}=b`, `&${name}[x]=1`];
+    const start = name === 'url' ? encodeURIComponent(beneath(known.url)) : '';
     for (const bad of [...BAD_TEXTS.map(encodeURIComponent), ...raw])
-      yield { address: addressWith({ ...good, [name]: bad }), body: clean(JSON.stringify(example)) };
+      yield { address: addressWith({ ...good, [name]: start + bad }), body: clean(JSON.stringify(example)) };
   }
   for (const body of spoilt(example)) yield { address, body: clean(body) };
   if (method !== 'get') for (const bad of BAD_BODIES) yield { address, ...bad };

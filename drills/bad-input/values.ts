@@ -3,7 +3,7 @@ import sharp from 'sharp';
 
 const NOBODY = '00000000-0000-4000-8000-000000000000';
 
-/** For a path, a query or a JSON string. None is an address that the server could be led to call. */
+/** For a path, a query or a JSON string. */
 export const BAD_TEXTS = [
   '',
   ' \n\t',
