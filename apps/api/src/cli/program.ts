@@ -8,7 +8,7 @@ const commandFiles = import.meta.glob<AddCommands>('./*.command.ts', { eager: tr
 
 export function makeProgram(context: CommandContext): Command {
   const program = new Command('investor-network')
-    .description(`Runs and looks after a ${PRODUCT_NAME} server. Settings are environment variables.`)
+    .description(`Runs and looks after the ${PRODUCT_NAME} server. Settings are environment variables.`)
     .configureOutput({
       writeOut: (text) => context.print(text.trimEnd()),
       writeErr: (text) => context.printError(text.trimEnd()),
