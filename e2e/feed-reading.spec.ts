@@ -204,6 +204,7 @@ test('a story opens with its reasons and sources, and the list keeps its positio
   await button(page, 'Discuss').click();
   await expect(page).toHaveURL(/\/posts\/new\?newsId=/);
   await page.goBack();
+  await expect(page.getByRole('heading', { name: 'Story', exact: true })).toBeVisible();
   await button(page, 'Back').click();
   await expect(button(row, 'Remove from saved')).toBeVisible();
   expect(await topOf(row)).toBe(top);
