@@ -125,15 +125,16 @@ async function overHttp(url, scene, note) {
         },
       }).then(
         async (response) => {
- answer = await response.text();
- return response.status;
-},
+          answer = await response.text();
+          return response.status;
+        },
         (error) => String(error.cause ?? error),
       );
       note(outcome, `${route.name}: ${address.slice(0, 200)} ${String(body).slice(0, 300)}`);
     }
     // Otherwise the example is wrong, and nothing behind the route's validation was tried.
-    if (outcome === 400 && !CHECKS_A_PROOF.test(route.name)) note('good request refused', `${route.name}: ${answer}`);
+    if (outcome === 400 && !CHECKS_A_PROOF.test(route.name))
+      note('good request refused', `${route.name}: ${answer}`);
   }
 }
 

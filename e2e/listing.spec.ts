@@ -141,6 +141,27 @@ test('a founder publishes a full listing, a stranger reaches him, and an investo
   await other.context().close();
 });
 
+test('the advice of the preview and of the report opens the editor at the missing part', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
+  const member = await newMember({ role: 'founder' });
+  const { id } = await member.api.post('/projects', { ...FIELDS, title: 'Kilns that run on sunlight' });
+  await openAs(member, `/projects/${id}/edit`);
+  await button(page, 'Preview').click();
+  await expect(page.getByText(/Investors will look for .*one-liner, .* and .?a deck/)).toBeVisible();
+  await button(page, 'Add').click();
+  await expect(field(page, 'One-liner')).toBeInViewport({ ratio: 1 });
+
+  await member.api.post(`/projects/${id}/publish`);
+  await openAs(member, `/projects/${id}/report`);
+  await button(page, /^Add a one-liner/).click();
+  await expect(field(page, 'One-liner')).toBeInViewport({ ratio: 1 });
+  await page.goto(`/app/projects/${id}/edit?part=round`);
+  await expect(field(page, 'Minimum ticket')).toBeInViewport({ ratio: 1 });
+});
+
 test('a picture that was chosen offline outlasts a restart, and reaches the draft later', async ({
   page,
   newMember,

@@ -44,7 +44,8 @@ export function* spoilt(value) {
 /** Each is `{address, body?, ...headers}`. Last comes the good request that they were made from. */
 export function* requestsFor({ path, method, parameters = [], requestBody }, scene) {
   const { known, id, goodFile } = scene.valuesFor(path);
-  const valueOf = ({ name, schema }) => String(name === 'id' || name === 'projectId' ? id : exampleOf(schema, known, name));
+  const valueOf = ({ name, schema }) =>
+    String(name === 'id' || name === 'projectId' ? id : exampleOf(schema, known, name));
   const good = Object.fromEntries(
     parameters
       .filter((each) => each.required || each.name === 'authorId')

@@ -65,7 +65,7 @@ export function AmountField({ currency, onChangeCurrency, ...field }: AmountFiel
           hint={
             amount
               ? t('common.amount.understood', { amount: formatAmount(amount, currency) })
-              : t('common.amount.hint')
+              : t('common.amount.hint', { currency })
           }
           {...field}
         />

@@ -6,6 +6,7 @@ import { Icon } from '../Icon';
 import { layout } from '../layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { useRevealedPart } from './reveal-error';
 
 interface FoldProps {
   title: string;
@@ -13,6 +14,8 @@ interface FoldProps {
   note: string;
   /** Draws the eye to the note. */
   isMissed?: boolean;
+  /** The member came for this part, so it starts open and in view. */
+  isWanted?: boolean;
   /** Opens it, so that no error is hidden. */
   hasError?: boolean;
   /** A way to fill it without opening it. */
@@ -21,11 +24,12 @@ interface FoldProps {
 }
 
 /** An optional part of a form, closed until it is wanted. */
-export function Fold({ title, note, isMissed, hasError, offer, children }: FoldProps) {
-  const [isOpen, setIsOpen] = useState(false);
+export function Fold({ title, note, isMissed, isWanted = false, hasError, offer, children }: FoldProps) {
+  const [isOpen, setIsOpen] = useState(isWanted);
+  const revealing = useRevealedPart(isWanted);
   if (hasError && !isOpen) setIsOpen(true);
   return (
-    <View style={styles.fold}>
+    <View {...revealing} style={styles.fold}>
       <Touchable aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={[layout.row, styles.head]}>
         <View style={layout.fill}>
           <Text>{title}</Text>

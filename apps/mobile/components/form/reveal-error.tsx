@@ -6,9 +6,15 @@ const ROOM_ABOVE = 160;
 /** Long enough for the errors of a refused form to be drawn. */
 const DRAWING_TIME = 80;
 
-type Errors = Set<RefObject<View | null>>;
+type Place = RefObject<View | null>;
 
-const ShownErrors = createContext<Errors | null>(null);
+interface ScrollingForm {
+  errors: Set<Place>;
+  /** Scrolls to the highest of these, if that is off screen. */
+  reveal: (places: Place[]) => Promise<void>;
+}
+
+const Form = createContext<ScrollingForm | null>(null);
 const revealers = new Set<() => Promise<void>>();
 
 const measure = (view: Pick<View, 'measureInWindow'>) =>
@@ -23,7 +29,7 @@ export function revealFirstError() {
 
 /** Gives the ref for the view that shows an error. */
 export function useRevealableError(isShown: boolean) {
-  const errors = use(ShownErrors);
+  const errors = use(Form)?.errors;
   const ref = useRef<View>(null);
   useEffect(() => {
     if (!isShown) return;
@@ -33,15 +39,27 @@ export function useRevealableError(isShown: boolean) {
   return ref;
 }
 
-/** A `ScrollView` in which `revealFirstError` works. */
+/** Gives the props for the part of a form that the member came for, which is scrolled to once it is laid out. */
+export function useRevealedPart(isWanted: boolean) {
+  const form = use(Form);
+  const ref = useRef<View>(null);
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  useEffect(() => {
+    if (!isLaidOut) return;
+    const timer = setTimeout(() => void form?.reveal([ref]), DRAWING_TIME);
+    return () => clearTimeout(timer);
+  }, [form, isLaidOut]);
+  return isWanted ? { ref, onLayout: () => setIsLaidOut(true) } : {};
+}
+
+/** A `ScrollView` in which `revealFirstError` and `useRevealedPart` work. */
 export function FormScrollView(props: ScrollViewProps) {
-  const [errors] = useState<Errors>(() => new Set());
   const scroller = useRef<ScrollView>(null);
   const offset = useRef(0);
-
-  useEffect(() => {
-    async function reveal() {
-      const views = [...errors].flatMap(({ current }) => current ?? []);
+  const [form] = useState<ScrollingForm>(() => ({
+    errors: new Set(),
+    async reveal(places) {
+      const views = places.flatMap(({ current }) => current ?? []);
       const frame = views.length > 0 && scroller.current?.getNativeScrollRef();
       if (!frame) return;
       const [visible, ...boxes] = await Promise.all([measure(frame), ...views.map(measure)]);
@@ -49,13 +67,17 @@ export function FormScrollView(props: ScrollViewProps) {
       if (first.top >= visible.top && first.bottom <= visible.bottom) return;
       const room = Math.min(ROOM_ABOVE, (visible.bottom - visible.top) / 2);
       scroller.current?.scrollTo({ y: Math.max(0, offset.current + first.top - visible.top - room) });
-    }
-    revealers.add(reveal);
-    return () => void revealers.delete(reveal);
-  }, [errors]);
+    },
+  }));
+
+  useEffect(() => {
+    const revealErrors = () => form.reveal([...form.errors]);
+    revealers.add(revealErrors);
+    return () => void revealers.delete(revealErrors);
+  }, [form]);
 
   return (
-    <ShownErrors value={errors}>
+    <Form value={form}>
       <ScrollView
         ref={scroller}
         tabIndex={0}
@@ -64,6 +86,6 @@ export function FormScrollView(props: ScrollViewProps) {
         onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
         {...props}
       />
-    </ShownErrors>
+    </Form>
   );
 }

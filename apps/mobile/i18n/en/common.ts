@@ -27,8 +27,9 @@ export const common = {
   unreadNotices_one: 'Notices, {{count}} unread',
   unreadNotices_other: 'Notices, {{count}} unread',
   tabWithBadge: '{{label}}, {{count}} new',
+  list: '{{first}} and {{last}}',
   amount: {
-    hint: 'Such as 750,000 or 1.5m',
+    hint: 'In {{currency}}, such as 25,000 or 1.5m',
     understood: 'Understood as {{amount}}',
     currency: 'Currency',
     currencyIs: 'Currency: {{code}}',

@@ -20,7 +20,6 @@ export const investors = {
     filter: 'Fits me',
     fits: 'Fits your {{parts}}',
     misses: 'Outside your {{parts}}',
-    list: '{{first}} and {{last}}',
     parts: {
       industry: 'industry',
       sector: 'sector',

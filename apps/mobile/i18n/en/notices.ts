@@ -21,7 +21,7 @@ export const notices = {
     hints: {
       alert: 'Turn them on for each company and view.',
       fit: 'Without a notice, you find them in your brief.',
-      shortlist: 'Updates, the last days and a new listing.',
+      shortlist: 'Updates, the last days and a re-listing.',
       deck: 'Someone asks for your deck, or lets you read theirs.',
       interest: 'An investor tells you that they are interested.',
       listing: 'A week before, a day before, and when it has ended.',
@@ -32,6 +32,7 @@ export const notices = {
       purchase: 'Credits, premium and refunds.',
       moderation: 'About what you published.',
     },
+    noPushHere: 'A browser gets no pushes. They go to the app on your phone.',
     alwaysMailed: 'Sign-in codes, and mail about suspending or deleting your account, are always sent.',
   },
 } as const;

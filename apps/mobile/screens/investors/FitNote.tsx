@@ -5,6 +5,7 @@ import { Icon } from '@/components/Icon';
 import { layout } from '@/components/layout';
 import { Point } from '@/components/Point';
 import { Text } from '@/components/Text';
+import { listInWords } from '@/i18n/lists';
 import { standingQuery } from './queries';
 
 /** Why a live listing fits this investor, or where it does not. */
@@ -14,8 +15,7 @@ export function FitNote({ projectId }: { projectId: string }) {
   if (!fit) return null;
   const fits = fit.missed.length === 0;
   const words = (fits ? fit.met : fit.missed).map((part) => t(`investors.fit.parts.${part}`));
-  const [last = '', first] = [words.pop(), words.join(', ')];
-  const parts = first ? t('investors.fit.list', { first, last }) : last;
+  const parts = listInWords(words);
   const tone = fits ? 'link' : 'faint';
   return (
     <View style={layout.row}>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { channelsOf, NOTICE_RULES, type NoticeTopic } from '@investor-network/contract/notice-settings';
 import { space } from '@investor-network/design-tokens';
 import { Chip } from '@/components/Chip';
@@ -88,7 +88,13 @@ export function NoticeSettingsScreen() {
               {t('notices.settings.alwaysMailed')}
             </Text>
             <SettingsSection title={t('notices.settings.groups.device')}>
-              <NotificationsRow />
+              {Platform.OS === 'web' ? (
+                <Text variant="note" tone="faint">
+                  {t('notices.settings.noPushHere')}
+                </Text>
+              ) : (
+                <NotificationsRow />
+              )}
             </SettingsSection>
           </ScrollBody>
         )}

@@ -8,7 +8,8 @@ declare module '@/navigation/routes' {
   }
   interface StackRoutes {
     NewProject: { id?: string } | undefined;
-    EditProject: { id: string };
+    /** `part` names an optional part of the form to open at. */
+    EditProject: { id: string; part?: string };
     /** `contact` and `report` come from the public page's links. */
     Project: { id: string; contact?: string; report?: string };
     ProjectPublished: { id: string };

@@ -68,7 +68,12 @@ function Follows({ follows }: { follows: Follow[] }) {
   return (
     <>
       <View style={layout.gutter}>
-        <SearchField label={t('feed.follows.find')} value={typed} onChangeText={setTyped} />
+        <SearchField
+          label={t('feed.follows.find')}
+          value={typed}
+          onChangeText={setTyped}
+          autoFocus={follows.length === 0}
+        />
       </View>
       <ScrollBody>
         {shown.length > 0 && (

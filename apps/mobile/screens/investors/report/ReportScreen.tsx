@@ -20,6 +20,7 @@ import { useRefreshOnReturn } from '@/hooks/use-refresh-on-return';
 import { openPath } from '@/navigation/open';
 import type { ScreenProps } from '@/navigation/routes';
 import { ProjectSuggestions } from '@/screens/matches/ProjectSuggestions';
+import type { Part } from '@/screens/projects/editor/missing-parts';
 import { ListAgainSheet } from '@/screens/projects/ListAgainSheet';
 import { projectQuery } from '@/screens/projects/queries';
 import { shareProject } from '@/screens/projects/share-project';
@@ -64,14 +65,14 @@ function Report({ id, report }: { id: string; report: ListingReport }) {
   const [isPaying, setIsPaying] = useState(false);
   const { period, nextStep, passes } = report;
 
-  const edit = () => openPath(`/projects/${id}/edit`);
+  const edit = (part: Part) => () => openPath(`/projects/${id}/edit?part=${part}`);
   const postUpdate = () => openPath(`/posts/new?projectId=${id}`);
   const share = () => project && shareProject(project);
   const relist = () => setIsPaying(true);
   const actions: Partial<Record<NextStep['step'], () => unknown>> = {
-    'lower-ticket': edit,
-    'add-one-liner': edit,
-    'add-deck': edit,
+    'lower-ticket': edit('round'),
+    'add-one-liner': edit('intro'),
+    'add-deck': edit('deck'),
     'post-update': postUpdate,
     'consider-relisting': relist,
     share,

@@ -19,10 +19,10 @@ export function NewProjectScreen({ route, navigation }: ScreenProps<'NewProject'
 }
 
 export function EditProjectScreen({ route: { params } }: ScreenProps<'EditProject'>) {
-  return <LoadedEditor key={params.id} id={params.id} />;
+  return <LoadedEditor key={params.id} id={params.id} part={params.part} />;
 }
 
-function LoadedEditor({ id, isNew }: { id: string; isNew?: boolean }) {
+function LoadedEditor({ id, isNew, part }: { id: string; isNew?: boolean; part?: string }) {
   const { t } = useTranslation();
   const { all } = useProjectEdits();
   const kept = all?.[id];
@@ -33,7 +33,8 @@ function LoadedEditor({ id, isNew }: { id: string; isNew?: boolean }) {
   });
   const stored = data?.isOwn ? data : undefined;
 
-  if (all && !kept?.isDeleted && (stored || kept || isNew)) return <ProjectEditor id={id} stored={stored} />;
+  if (all && !kept?.isDeleted && (stored || kept || isNew))
+    return <ProjectEditor id={id} stored={stored} part={part} />;
   return (
     <Screen header={<Header title={t('projects.editor.editTitle')} />}>
       {error || data ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows count={2} />}

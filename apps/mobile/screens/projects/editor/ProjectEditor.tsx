@@ -25,11 +25,19 @@ import { ProjectPreview } from './ProjectPreview';
 import { useEditor, type Editor } from './use-editor';
 import { useProjectEdits } from './use-project-edits';
 
-export function ProjectEditor({ id, stored }: { id: string; stored: OwnProject | undefined }) {
+interface EditorProps {
+  id: string;
+  stored: OwnProject | undefined;
+  /** The optional part to open at. */
+  part?: string;
+}
+
+export function ProjectEditor({ id, stored, part }: EditorProps) {
   const { t } = useTranslation();
   const editor = useEditor(id, stored);
   const { edit, form, isDraft } = editor;
   const [wantsPreview, setWantsPreview] = useState(false);
+  const [wantedPart, setWantedPart] = useState(part);
   const askToDelete = useDeleteProject();
 
   // The preview shows pictures as the server has them, so any that wait here go first.
@@ -39,8 +47,13 @@ export function ProjectEditor({ id, stored }: { id: string; stored: OwnProject |
   });
   const preview = () => editor.check() && openPreview.mutate();
 
+  const leavePreview = (forPart?: string) => {
+    setWantedPart(forPart);
+    setWantsPreview(false);
+  };
+
   const fields = wantsPreview && !edit.conflicts && !edit.isGone && publishableFieldsOf(form);
-  if (fields) return <ProjectPreview editor={editor} fields={fields} onEdit={() => setWantsPreview(false)} />;
+  if (fields) return <ProjectPreview editor={editor} fields={fields} onEdit={leavePreview} />;
   // Another device has changed it into something that cannot be published, and the form says why.
   if (wantsPreview) setWantsPreview(false);
 
@@ -87,7 +100,7 @@ export function ProjectEditor({ id, stored }: { id: string; stored: OwnProject |
       {stored?.paymentPending && (
         <Banner inset icon="schedule" message={t('projects.editor.paymentPending')} />
       )}
-      <ProjectFields editor={editor} />
+      <ProjectFields editor={editor} wantedPart={wantedPart} />
     </Screen>
   );
 }

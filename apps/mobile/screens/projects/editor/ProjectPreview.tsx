@@ -14,6 +14,7 @@ import { Screen } from '@/components/Screen';
 import { SectionLabel } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { useMe } from '@/context/me';
+import { listInWords } from '@/i18n/lists';
 import { PurchaseSheet } from '@/screens/billing/PurchaseSheet';
 import { call } from '@/services/api';
 import { changedFields } from '@/services/merge-fields';
@@ -23,13 +24,13 @@ import { ProjectRow, tagsOf } from '../ProjectRow';
 import { showPublished } from '../show-published';
 import { fieldLabels } from './field-words';
 import { FreeListingSheet } from './FreeListingSheet';
-import { missingParts } from './missing-parts';
+import { missingParts, type Part } from './missing-parts';
 import type { Editor } from './use-editor';
 
 interface PreviewProps {
   editor: Editor;
   fields: PublishableFields;
-  onEdit: () => void;
+  onEdit: (part?: Part) => void;
 }
 
 export function ProjectPreview({ editor, fields, onEdit }: PreviewProps) {
@@ -55,7 +56,8 @@ export function ProjectPreview({ editor, fields, onEdit }: PreviewProps) {
     editor.refresh().catch(toast.error);
   };
 
-  const missing = missingParts(editor).map((part) => t(`projects.editor.parts.${part}.missed`));
+  const missing = missingParts(editor);
+  const parts = listInWords(missing.map((part) => t(`projects.editor.parts.${part}.missed`)));
   return (
     <Screen
       scroll
@@ -63,8 +65,8 @@ export function ProjectPreview({ editor, fields, onEdit }: PreviewProps) {
         <>
           <Header
             title={t('projects.preview.title')}
-            onBack={onEdit}
-            actions={<IconButton icon="edit" label={t('common.edit')} onPress={onEdit} />}
+            onBack={() => onEdit()}
+            actions={<IconButton icon="edit" label={t('common.edit')} onPress={() => onEdit()} />}
           />
           {changedElsewhere.length > 0 && (
             <Banner
@@ -85,8 +87,8 @@ export function ProjectPreview({ editor, fields, onEdit }: PreviewProps) {
         <Banner
           inset
           icon="lightbulb-outline"
-          message={t('projects.preview.missing', { parts: missing.join(', ') })}
-          action={{ label: t('projects.preview.add'), onPress: onEdit }}
+          message={t('projects.preview.missing', { parts })}
+          action={{ label: t('projects.preview.add'), onPress: () => onEdit(missing[0]) }}
         />
       )}
       <SectionLabel>{t('projects.preview.inFeed')}</SectionLabel>

@@ -104,7 +104,7 @@ function contentsOf({ form, stored }: Editor, part: Part, fields: FieldName[]): 
     .join(' · ');
 }
 
-export function OptionalParts({ editor }: PartProps) {
+export function OptionalParts({ editor, wantedPart }: PartProps & { wantedPart?: string }) {
   const { t } = useTranslation();
   const missing = missingParts(editor);
   const suggested = useSuggestedFiling(editor);
@@ -120,6 +120,7 @@ export function OptionalParts({ editor }: PartProps) {
               title={t(`projects.editor.parts.${part}.title`)}
               note={contents || t(`projects.editor.parts.${part}.none`)}
               isMissed={contents === '' && missing.includes(part)}
+              isWanted={part === wantedPart}
               hasError={editor.checks > 0 && fields.some((name) => editor.errors[name])}
               offer={part === 'filing' ? suggested : undefined}
             >

@@ -24,7 +24,7 @@ import { OptionalParts } from './OptionalParts';
 import { useFieldProps } from './use-field-props';
 
 /** The few fields that publishing needs, then the optional parts folded away, then who else may see it. */
-export function ProjectFields({ editor }: { editor: Editor }) {
+export function ProjectFields({ editor, wantedPart }: { editor: Editor; wantedPart?: string }) {
   const { t } = useTranslation();
   const { form, change } = editor;
   const { text, choice } = useFieldProps(editor);
@@ -73,7 +73,7 @@ export function ProjectFields({ editor }: { editor: Editor }) {
         currency={form.currency}
         onChangeCurrency={(currency) => change({ currency })}
       />
-      <OptionalParts editor={editor} />
+      <OptionalParts editor={editor} wantedPart={wantedPart} />
       <View>
         <SwitchRow {...choice('isPublic')} hint={t('projects.editor.publicHint')} />
         <FederateSwitch {...choice('federate')} hint={t('projects.editor.federateHint')} />
