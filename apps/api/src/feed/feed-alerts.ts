@@ -5,6 +5,7 @@ import { inSlices } from '../common/in-slices';
 import { defineJob } from '../common/jobs/definitions';
 import { Jobs } from '../common/jobs/jobs';
 import { Database } from '../database/database';
+import type { Occasion } from '../notices/new-notice';
 import { NoticesService } from '../notices/notices.service';
 import { AlertingViews } from './alerting-views';
 import { Arrivals } from './counts/arrivals';
@@ -14,6 +15,7 @@ import type { IndexItem } from './index-item';
 
 const ALERT = defineJob<{ ids: string[] }>('feed.alerts', 'alerts');
 const ITEMS_A_JOB = 64;
+const NOTICES_A_COMMIT = 2000;
 /** An older item is no longer news, however late it arrives. */
 const OLDEST = 2 * DAY;
 const FOLD = { key: 'alerts', noun: 'more alerts', afterPerHour: 5 };
@@ -22,11 +24,12 @@ const keyOf = (itemId: string) => `alert ${itemId}`;
 
 /** The row's lock makes a removal wait, so that it finds the notices to withdraw. */
 const ORIGIN_CARDS = `
-  SELECT card::json, to_json(ARRAY(SELECT member_id FROM feed_mutes WHERE source_id = origin_id)) AS "mutedBy"
+  SELECT id, card::json, to_json(ARRAY(SELECT member_id FROM feed_mutes WHERE source_id = origin_id)) AS "mutedBy"
   FROM feed_items JOIN feed_index USING (id), unnest(cards, origin_ids) WITH ORDINALITY report (card, origin_id, rank)
-  WHERE id = $1 AND origin_id IS NOT NULL ORDER BY rank FOR KEY SHARE OF feed_items`;
+  WHERE id = ANY($1) AND origin_id IS NOT NULL ORDER BY id, rank FOR KEY SHARE OF feed_items`;
 
 interface OriginCard {
+  id: string;
   card: { headline?: string; title?: string };
   mutedBy: string[];
 }
@@ -39,6 +42,37 @@ interface Candidate {
 }
 
 const isProject = ({ item }: Candidate) => item.expiresAt !== null;
+
+/** Each member is told in the words of the first source that they have not muted, as their feed shows it. */
+function occasionsOf(candidate: Candidate, cards: OriginCard[], told: string[]): Occasion[] {
+  const { item } = candidate;
+  const settled = new Set(told);
+  return cards.flatMap(({ card, mutedBy }) => {
+    const muting = new Set(mutedBy);
+    const titles = new Map([...candidate.titles].filter(([id]) => !settled.has(id) && !muting.has(id)));
+    if (titles.size === 0) return [];
+    for (const memberId of titles.keys()) settled.add(memberId);
+    return {
+      key: keyOf(item.id),
+      titles,
+      body: card.headline ?? card.title ?? '',
+      path: `/${isProject(candidate) ? 'projects' : 'news'}/${item.id}`,
+      aboutMemberId: isProject(candidate) ? item.originIds[0] : undefined,
+    };
+  });
+}
+
+/** Splits the candidates into runs that stop soon after `NOTICES_A_COMMIT`, and leaves out those for nobody. */
+function* runsOf(candidates: Candidate[]): Generator<Candidate[]> {
+  let run: Candidate[] = [];
+  for (const candidate of candidates.filter(({ titles }) => titles.size > 0)) {
+    run.push(candidate);
+    if (run.reduce((sum, { titles }) => sum + titles.size, 0) < NOTICES_A_COMMIT) continue;
+    yield run;
+    run = [];
+  }
+  if (run.length > 0) yield run;
+}
 
 /** Tells members when a story or a newly listed project fits one of their follows or views. */
 @Injectable()
@@ -111,31 +145,23 @@ export class FeedAlerts implements OnModuleInit {
         else if (alertOnNews) offer(candidate, memberId, `News in ${isolated(name)}`);
       }
     });
-    for (const candidate of candidates) if (candidate.titles.size > 0) await this.send(candidate);
+    for (const run of runsOf(candidates)) await this.send(run);
   }
 
-  /** One item at a time across all instances, so that each member's alerts of the hour are counted right. */
-  private send(candidate: Candidate): Promise<void> {
-    const { item, titles } = candidate;
+  /** Under one lock for all instances, so that each member's alerts of the hour are counted right. */
+  private send(candidates: Candidate[]): Promise<void> {
+    const ids = candidates.map(({ item }) => item.id);
     return this.database.lock('feed alerts', async () => {
-      const waiting = new Set(titles.keys());
-      // Each member is told in the words of the first source that they have not muted, as their feed shows it.
-      for (const { card, mutedBy } of await this.database.rows<OriginCard>(ORIGIN_CARDS, [item.id])) {
-        const muting = new Set(mutedBy);
-        const memberIds = [...waiting].filter(
-          (memberId) => !muting.has(memberId) && waiting.delete(memberId),
-        );
-        if (memberIds.length === 0) continue;
-        await this.notices.send(memberIds, {
-          key: keyOf(item.id),
-          kind: 'alert',
-          title: (memberId) => titles.get(memberId) ?? '',
-          body: card.headline ?? card.title ?? '',
-          path: `/${isProject(candidate) ? 'projects' : 'news'}/${item.id}`,
-          aboutMemberId: isProject(candidate) ? item.originIds[0] : undefined,
-          fold: FOLD,
-        });
-      }
+      const cards = await this.database.rows<OriginCard>(ORIGIN_CARDS, [ids]);
+      const told = await this.notices.recipientsOf(ids.map(keyOf));
+      const occasions = candidates.flatMap((candidate) =>
+        occasionsOf(
+          candidate,
+          cards.filter(({ id }) => id === candidate.item.id),
+          told.find(({ key }) => key === keyOf(candidate.item.id))?.memberIds ?? [],
+        ),
+      );
+      if (occasions.length > 0) await this.notices.sendAll({ kind: 'alert', fold: FOLD }, occasions);
     });
   }
 }

@@ -1,61 +1,22 @@
-import { CHANNELS } from '@investor-network/contract/notice-settings';
 import { NOTICES_CHANGED, type Notice } from '@investor-network/contract/notices';
 import type { Page, PageQuery } from '@investor-network/contract/paging';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { batchesOf } from '../common/batches';
-import { Clock, DAY, HOUR } from '../common/clock';
+import { Clock, DAY } from '../common/clock';
 import { Jobs } from '../common/jobs/jobs';
 import { positionOf, toPage } from '../common/paging';
 import { Sockets } from '../common/realtime/sockets';
 import { Database } from '../database/database';
 import { AccountData } from '../members/account-data';
-import { hiddenFromSql, memberRowsSql, visibleToSql } from '../members/member-sql';
-import { hasDeviceSql } from '../push/device-sql';
-import { wantsSql } from './choice-sql';
+import { hiddenFromSql } from '../members/member-sql';
+import type { NewNotice, NoticeKind, Occasion } from './new-notice';
 import { FEW_MEMBERS, NOTICE_SENT } from './notice-events';
-
-export interface NewNotice extends Pick<Notice, 'kind' | 'body' | 'path'> {
-  title: string | ((memberId: string) => string);
-  /** Names the occasion, such as `comment <id>`. A member gets one notice for it, however often it is sent. */
-  key: string;
-  /** The other member whom it names or quotes. It is hidden with them, and deleted with them. */
-  aboutMemberId?: string;
-  fold?: Fold;
-  /** For a notice to one member, whose id must be known beforehand. */
-  id?: string;
-  /** Only listed: it is neither pushed nor mailed. */
-  isSilent?: boolean;
-}
-
-/**
- * A member's unread notices with one fold key show as one, and so do their read ones: the newest, under a title such
- * as "12 comments on your post". Each is still stored, so withdrawing or hiding one corrects the number and the text.
- */
-export interface Fold {
-  /** Such as `post <id>`. */
-  key: string;
-  /** The plural that follows the number in the title. */
-  noun: string;
-  /** How many things this notice adds to the number. 1 unless given. */
-  size?: number;
-  /** This many notices of the kind within an hour stay apart, and only further ones fold. */
-  afterPerHour?: number;
-}
+import { storeNotices, type Delivery } from './store-notices';
 
 type StoredNotice = Omit<Notice, 'createdAt'> & { createdAt: Date };
 
-interface Recipient {
-  memberId: string;
-  app: boolean;
-  push: boolean;
-  mail: boolean;
-  isQuiet: boolean;
-}
-
 const NOTICE_LIFE = 180 * DAY;
 const MEMBERS_A_JOB = 50;
-/** A notice is not pushed or mailed if it joins an unread one that is younger than this. */
-const FOLD_QUIET = HOUR;
 const COLUMNS = 'id, kind, title, body, path, created_at AS "createdAt", is_read AS "isRead"';
 const VISIBLE = `member_id = $1 AND (about_member_id IS NULL
   OR about_member_id NOT IN (${hiddenFromSql('$1')}))`;
@@ -69,32 +30,6 @@ const PAGE = `SELECT n.id, kind, body, path, created_at AS "createdAt", is_read 
       AND (fold_key IS NULL OR id = (SELECT id FROM ${SAME_FOLD} ORDER BY created_at DESC, id DESC LIMIT 1))
     ORDER BY created_at DESC, id DESC LIMIT $4
   ) n ORDER BY created_at DESC, id DESC`;
-
-/**
- * `$14` is a fold's `afterPerHour`, and `$13` the time an hour ago. `OFFSET 0` and `ORDER BY` make the planner look up
- * each recipient, where it would read all members and all of a member's notices.
- */
-const insertSql = (kind: Notice['kind']) => `
-  WITH recipient AS MATERIALIZED (
-    SELECT id, title, ${CHANNELS.map((channel) => `${wantsSql('given.id', kind, channel)} AS ${channel}`).join()}
-    FROM unnest($1::uuid[], $5::text[]) given (id, title),
-      LATERAL (SELECT FROM ${memberRowsSql} member WHERE member.id = given.id OFFSET 0) member
-    WHERE $3::uuid IS NULL OR EXISTS (SELECT FROM ${memberRowsSql} m WHERE m.id = $3 AND ${visibleToSql('m', 'given.id')})
-  ), stored AS (
-    INSERT INTO notices AS n
-      (id, member_id, key, about_member_id, kind, title, body, path, created_at, is_listed, fold_key, fold_noun, fold_size)
-    SELECT coalesce($9, gen_random_uuid()), id, $2, $3, $4, title, $6, $7, $8, app,
-      CASE WHEN $14 = (SELECT count(*) FROM (
-        SELECT FROM notices WHERE member_id = recipient.id AND kind = $4 AND created_at > $13
-        ORDER BY created_at DESC LIMIT $14
-      ) recent) THEN $10 END, $11, $12
-    FROM recipient WHERE app OR push OR mail
-    ON CONFLICT DO NOTHING RETURNING member_id AS id, EXISTS (
-      SELECT FROM notices WHERE member_id = n.member_id AND fold_key = n.fold_key AND NOT is_read AND created_at > $13
-    ) AS "isQuiet"
-  )
-  SELECT id AS "memberId", app, push AND ${hasDeviceSql('stored.id')} AS push, mail, "isQuiet"
-  FROM stored JOIN recipient USING (id)`;
 
 const memberIdsOf = (rows: { memberId: string }[]) => [...new Set(rows.map(({ memberId }) => memberId))];
 
@@ -121,20 +56,27 @@ export class NoticesService implements OnModuleInit {
 
   /** Reaches each member as their settings say. Gives the ids of those whom it reached for the first time. */
   send(memberIds: string[], notice: NewNotice): Promise<string[]> {
-    const { id, key, aboutMemberId, kind, title, body, path, fold } = notice;
-    const titles = memberIds.map(typeof title === 'string' ? () => title : title);
+    const { title } = notice;
+    const titles = new Map(memberIds.map((id) => [id, typeof title === 'string' ? title : title(id)]));
+    return this.sendAll(notice, [{ ...notice, titles }]);
+  }
+
+  /** The same for several occasions, oldest first, at little more than the cost of one. */
+  sendAll(kind: NoticeKind, occasions: Occasion[]): Promise<string[]> {
     return this.database.transaction(async () => {
-      const sent = await this.database.rows<Recipient>(
-        insertSql(kind),
-        // prettier-ignore
-        [memberIds, key, aboutMemberId, kind, titles, body, path, this.clock.now(), id,
-          fold?.key, fold?.noun, fold?.size ?? 1, this.clock.fromNow(-FOLD_QUIET), fold?.afterPerHour ?? 0],
-      );
-      await this.tellApps(sent.filter(({ app }) => app));
-      if (!notice.isSilent)
-        for (const channel of ['push', 'mail'] as const) await this.passOn(channel, key, sent);
-      return memberIdsOf(sent);
+      const stored = await storeNotices(this.database, kind, occasions, this.clock.now());
+      await this.tellApps(stored.filter(({ app }) => app));
+      if (!kind.isSilent) for (const channel of ['push', 'mail'] as const) await this.passOn(channel, stored);
+      return memberIdsOf(stored);
     });
+  }
+
+  /** Who already has a notice with one of these keys. */
+  recipientsOf(keys: string[]): Promise<{ key: string; memberIds: string[] }[]> {
+    return this.database.rows(
+      'SELECT key, json_agg(member_id) AS "memberIds" FROM notices WHERE key = ANY($1) GROUP BY key',
+      [keys],
+    );
   }
 
   /** Nothing once it is withdrawn, or hidden with the member whom it is about. */
@@ -191,11 +133,14 @@ export class NoticesService implements OnModuleInit {
     await this.sockets.sendToMembers([memberId], NOTICES_CHANGED);
   }
 
-  private async passOn(channel: keyof typeof NOTICE_SENT, key: string, sent: Recipient[]): Promise<void> {
-    const wanting = memberIdsOf(sent.filter((recipient) => recipient[channel] && !recipient.isQuiet));
-    const event = NOTICE_SENT[channel][wanting.length > FEW_MEMBERS ? 'many' : 'few'];
-    for (const memberIds of batchesOf(wanting, MEMBERS_A_JOB))
-      await this.jobs.publish(event, { key, memberIds });
+  private async passOn(channel: keyof typeof NOTICE_SENT, stored: Delivery[]): Promise<void> {
+    const wanted = stored.filter((delivery) => delivery[channel]);
+    const event = NOTICE_SENT[channel][wanted.length > FEW_MEMBERS ? 'many' : 'few'];
+    for (const key of new Set(wanted.map((delivery) => delivery.key))) {
+      const wanting = memberIdsOf(wanted.filter((delivery) => delivery.key === key));
+      for (const memberIds of batchesOf(wanting, MEMBERS_A_JOB))
+        await this.jobs.publish(event, { key, memberIds });
+    }
   }
 
   private tellApps(changed: { memberId: string }[]) {

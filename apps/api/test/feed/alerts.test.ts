@@ -158,6 +158,20 @@ describe('alerts on news', () => {
     expect(await alertsAfter({ alert: false })).toBe(2);
   });
 
+  it('lists the alerts of one poll newest first, and counts a story that comes again only once', async () => {
+    await create(reader, { name: 'All', filter: {}, alert: true });
+    const stories = [5, 4, 3, 2, 1].map((hours) =>
+      fresh({ publishedAt: new Date(api.now() - hours * HOUR) }),
+    );
+    await put(...stories.slice(0, 3));
+    await api.settle();
+    api.travel(1000);
+    await put(...stories);
+    expect((await alerts(reader)).map(({ title, path }) => [title, path])).toEqual(
+      stories.map(({ id }) => ['News in All', `/news/${id}`]).reverse(),
+    );
+  });
+
   it('folds all past five in an hour into one', async () => {
     await create(reader, { name: 'All', filter: {}, alert: true });
     await put(...Array.from({ length: 9 }, () => fresh()));

@@ -84,7 +84,7 @@ test('folds add up their sizes, and page once each among other notices', async (
   const member = await api.signUp();
   for (const [index, name] of ['a', 'b', 'a', null, 'b', 'a'].entries()) {
     api.travel(1);
-    const fold = name && { key: name, noun: `in ${name}`, size: 2 };
+    const fold = name ? { key: name, noun: `in ${name}`, size: 2 } : undefined;
     await api
       .service(NoticesService)
       .send([member.id], { key: `${index}`, kind: 'alert', title: 'Alone', body: '', path: null, fold });
