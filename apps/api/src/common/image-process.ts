@@ -7,13 +7,6 @@ import { API_BUILD_FOLDER } from './paths';
 
 const IDLE_LIFE = 10_000;
 
-/** A Buffer crosses between processes as a plain Uint8Array, which Express and the S3 client take for something else. */
-function withBuffers(value: unknown): unknown {
-  if (value instanceof Uint8Array) return Buffer.from(value.buffer, value.byteOffset, value.byteLength);
-  if (typeof value !== 'object' || value === null) return value;
-  return Object.fromEntries(Object.entries(value).map(([name, part]) => [name, withBuffers(part)]));
-}
-
 /**
  * Runs sharp in a child process, one task at a time. In the server, each of Node's threads would keep the tens of
  * megabytes that a photo took, and a fault in a decoder would end every request.
@@ -28,8 +21,8 @@ export class ImageProcess implements OnApplicationShutdown {
     maxThreads: 1,
     idleTimeout: IDLE_LIFE,
     execArgv: ['--max-semi-space-size=1'],
-    // It reads members' files, so it gets none of the server's secrets. The threshold makes glibc free large buffers.
-    env: { HOME: homedir(), UV_THREADPOOL_SIZE: '1', MALLOC_MMAP_THRESHOLD_: '131072' },
+    // It reads members' files, so it gets none of the server's secrets. The threshold makes glibc give back a photo's rows.
+    env: { HOME: homedir(), UV_THREADPOOL_SIZE: '1', MALLOC_MMAP_THRESHOLD_: '16384' },
   }).on('error', (error) => this.logger.warn(causeOf(error)));
 
   /** Calls the default export of `<name>.worker.ts`. */
@@ -37,7 +30,8 @@ export class ImageProcess implements OnApplicationShutdown {
     const result: unknown = await this.pool.run(input, {
       filename: join(API_BUILD_FOLDER, `${name}.worker.js`),
     });
-    return withBuffers(result) as Awaited<ReturnType<Task>>;
+    // A Buffer arrives as a plain Uint8Array, which Express and the S3 client take for something else.
+    return (result instanceof Uint8Array ? Buffer.from(result) : result) as Awaited<ReturnType<Task>>;
   }
 
   onApplicationShutdown(): Promise<void> {

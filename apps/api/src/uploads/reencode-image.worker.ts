@@ -7,11 +7,14 @@ sharp.cache(false);
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp', 'Nsgif'].map((format) => `VipsForeignLoad${format}`) });
 
-/** An upright JPEG within the size limit. Only pixels are kept, so location and other metadata are gone. */
-export default async function reencodeImage(original: Buffer | string) {
+/**
+ * Writes an upright JPEG within the size limit. Only pixels are kept, so location and other metadata are gone.
+ * It goes to a file, because buffers would pile up in both processes until they were collected.
+ */
+export default async function reencodeImage({ original, target }: { original: Buffer | string; target: string }) {
   const { longestSide, pixels } = IMAGE_LIMITS;
   try {
-    const { data, info } = await sharp(original, {
+    const { width, height } = await sharp(original, {
       limitInputPixels: pixels,
       autoOrient: true,
       failOn: 'error',
@@ -19,9 +22,11 @@ export default async function reencodeImage(original: Buffer | string) {
       .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .jpeg({ quality: 82 })
-      .toBuffer({ resolveWithObject: true });
-    return { content: data, width: info.width, height: info.height };
+      .toFile(target);
+    return { width, height };
   } catch (error) {
+    // Such as a full disk, which is no fault of the image.
+    if (causeOf(error).includes('system error')) throw error;
     return {
       refusal: causeOf(error).includes('pixel limit')
         ? `The image has more than ${pixels / 1e6} megapixels`

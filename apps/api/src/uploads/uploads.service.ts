@@ -2,6 +2,8 @@ import { idSchema } from '@investor-network/contract/fields';
 import { uploadPath, type UploadedImage } from '@investor-network/contract/uploads';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { In, LessThan, type FindOptionsWhere } from 'typeorm';
@@ -12,6 +14,7 @@ import { ImageProcess } from '../common/image-process';
 import { defineJob } from '../common/jobs/definitions';
 import { Jobs } from '../common/jobs/jobs';
 import { Secrets } from '../common/secrets';
+import { Settings } from '../common/settings';
 import { Database } from '../database/database';
 import type reencodeImage from './reencode-image.worker';
 import { Upload } from './upload.entity';
@@ -41,6 +44,7 @@ export class UploadsService implements OnModuleInit {
     private readonly images: ImageProcess,
     private readonly jobs: Jobs,
     private readonly secrets: Secrets,
+    private readonly settings: Settings,
     private readonly clock: Clock,
   ) {}
 
@@ -55,14 +59,19 @@ export class UploadsService implements OnModuleInit {
 
   /** Takes an image's bytes or its file's path. */
   async store(ownerId: string, original: Buffer | string): Promise<UploadedImage> {
-    const image = await this.images.run<typeof reencodeImage>('reencode-image', original);
-    if (image.refusal !== undefined) throw invalid(image.refusal, 'file');
-    const { content, width, height } = image;
-    const upload = { id: randomUUID(), ownerId, width, height, createdAt: this.clock.now() };
-    // The record comes first, so that a crash leaves no file that nothing would prune.
-    await this.database.manager.insert(Upload, upload);
-    await this.files.put(fileKey(upload.id), content);
-    return toImage(upload);
+    const id = randomUUID();
+    const target = join(this.settings.paths.incoming, id);
+    try {
+      const size = await this.images.run<typeof reencodeImage>('reencode-image', { original, target });
+      if (size.refusal !== undefined) throw invalid(size.refusal, 'file');
+      const upload = { id, ownerId, ...size, createdAt: this.clock.now() };
+      // The record comes first, so that a crash leaves no file that nothing would prune.
+      await this.database.manager.insert(Upload, upload);
+      await this.files.putFile(fileKey(id), target);
+      return toImage(upload);
+    } finally {
+      await rm(target, { force: true });
+    }
   }
 
   async read(id: string): Promise<Readable> {
