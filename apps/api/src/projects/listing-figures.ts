@@ -78,9 +78,9 @@ export class ListingFigures implements OnModuleInit {
 
   /** The latest period's figures, by project. A draft has none. */
   async of(projects: Project[]): Promise<Map<string, PeriodFigures | null>> {
-    const rows = await this.database.rows<Activity>({ name: 'project-activity', text: ACTIVITY }, [
-      projects.map(({ id }) => id),
-    ]);
+    const ids = projects.filter(({ publishedAt }) => publishedAt).map(({ id }) => id);
+    if (ids.length === 0) return new Map();
+    const rows = await this.database.rows<Activity>({ name: 'project-activity', text: ACTIVITY }, [ids]);
     const activityById = new Map(rows.map((row) => [row.id, row]));
     return new Map(
       projects.map((project) => {

@@ -11,7 +11,13 @@ sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp', 'Nsgif'].map((format) => `Vip
  * Writes an upright JPEG within the size limit. Only pixels are kept, so location and other metadata are gone.
  * It goes to a file, because buffers would pile up in both processes until they were collected.
  */
-export default async function reencodeImage({ original, target }: { original: Buffer | string; target: string }) {
+export default async function reencodeImage({
+  original,
+  target,
+}: {
+  original: Buffer | string;
+  target: string;
+}) {
   const { longestSide, pixels } = IMAGE_LIMITS;
   try {
     const { width, height } = await sharp(original, {

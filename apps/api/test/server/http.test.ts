@@ -1,8 +1,9 @@
 import { errorBodySchema } from '@investor-network/contract/errors';
 import { describe, expect, it } from 'vitest';
-import { defineJob } from '../../src/common/jobs/definitions';
+import { defineJob, LANES } from '../../src/common/jobs/definitions';
 import { Jobs } from '../../src/common/jobs/jobs';
 import { Database } from '../../src/database/database';
+import { eventually } from '../support/client';
 import { useTestApi } from '../support/test-api';
 
 const api = useTestApi({ RATE_LIMITS: 'on' });
@@ -92,6 +93,21 @@ describe('jobs', () => {
     await api.settle();
     await api.retryJobs();
     expect(runs).toEqual(['committed', 'committed']);
+  });
+
+  it("gives jobs that come together to all of a lane's workers, and the rest to whichever is done", async () => {
+    const [jobs, job] = [api.service(Jobs), defineJob<number>('test.hold', 'outbound')];
+    const { workers } = LANES.outbound;
+    const held = [];
+    jobs.handle(job, () => new Promise((release) => held.push(release)));
+    await api.service(Database).transaction(async () => {
+      for (let n = 0; n <= workers; n++) await jobs.enqueue(job, n);
+    });
+    await eventually(() => expect(held).toHaveLength(workers));
+    held[workers - 1]();
+    await eventually(() => expect(held).toHaveLength(workers + 1));
+    for (const release of held) release();
+    await api.settle();
   });
 
   it('runs every scheduled job by name', async () => {

@@ -19,7 +19,7 @@ export class Jobs implements OnModuleDestroy {
   private readonly handlers = new Map<string, Handler<never>>();
   private readonly subscribers = new Map<string, (Job<unknown> & JobEvent<unknown>)[]>();
   private readonly crons = new Map<string, string>();
-  private readonly workers: { lane: Lane; id: string }[] = [];
+  private readonly workers: { lane: Lane; id: string; isBusy: boolean }[] = [];
 
   constructor(private readonly database: Database) {
     this.boss = new PgBoss({
@@ -89,14 +89,20 @@ export class Jobs implements OnModuleDestroy {
       for (let count = 0; count < LANES[lane].workers; count++) {
         // Workers are woken for this instance's jobs; polling finds retries and what other processes left.
         const pollingIntervalSeconds = count === 0 ? 2 : 30;
-        const id = await this.boss.work<StoredJob>(lane, { pollingIntervalSeconds }, async ([stored]) => {
-          this.wake(lane);
+        const worker = { lane, id: '', isBusy: false };
+        worker.id = await this.boss.work<StoredJob>(lane, { pollingIntervalSeconds }, async ([stored]) => {
           if (!stored) return;
-          await this.run(stored.data);
+          // More may be waiting: another worker looks now, and this one when it is done.
+          worker.isBusy = true;
+          this.wake(lane);
+          await this.run(stored.data).finally(() => {
+            worker.isBusy = false;
+            this.boss.notifyWorker(worker.id);
+          });
           // A job's data can hold a mail or name a member, so it is not kept once the work is done.
           if (lane !== 'scheduled') await this.boss.deleteJob(lane, stored.id);
         });
-        this.workers.push({ lane, id });
+        this.workers.push(worker);
       }
     }
   }
@@ -114,8 +120,10 @@ export class Jobs implements OnModuleDestroy {
     }
   }
 
+  /** One worker is enough, since each that finds a job wakes the next. Every look costs a query. */
   wake(lane: Lane): void {
-    for (const worker of this.workers) if (worker.lane === lane) this.boss.notifyWorker(worker.id);
+    const idle = this.workers.find((worker) => worker.lane === lane && !worker.isBusy);
+    if (idle) this.boss.notifyWorker(idle.id);
   }
 
   async onModuleDestroy(): Promise<void> {
