@@ -44,11 +44,13 @@ export class FeedReader {
   async page(memberId: string, query: FeedQuery): Promise<JsonText> {
     const scope = await this.scopes.of(memberId, query);
     const { marker, rows } = await this.rowsOfPage(memberId, query, scope);
+    const keys = new Set(rows.flatMap((row) => row.name_keys ?? []));
+    const companies = scope.companies?.filter((company) => company.keys.some((key) => keys.has(key)));
     const { items, nextCursor } = toPage(
       rows,
       query.limit,
       ({ time, id }) => ({ at: new Date(time), id }),
-      (row) => itemJson(row, scope),
+      (row) => itemJson(row, { companies }),
     );
     return `{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)},"marker":${marker}}` as JsonText;
   }
@@ -76,6 +78,12 @@ export class FeedReader {
       name_keys: keys,
     };
     const filter = filterFromQuery(query);
+    if (keys && query.scope !== 'saved' && query.since === undefined) {
+      const chips = toTsQuery(filterCondition(filterIn(scope, filter)));
+      const named = await this.read(PAGE_STATEMENTS.naming, { ...page, condition: chips });
+      if (named.rows.length === page.limit || (await this.wereAllTested(keys, before))) return named;
+    }
+
     const condition = conditionIn(scope, filter);
     if (query.scope === 'saved')
       return this.read(PAGE_STATEMENTS.saved, { ...page, condition: toTsQuery(condition) });
@@ -84,12 +92,6 @@ export class FeedReader {
       const arrived = await this.arrivals.for(member);
       const ids = idsOfPage(arrived.since(query.since, condition), before, page.limit);
       return { ...(await this.read(PAGE_STATEMENTS.byId, { ...page, ids })), marker: arrived.marker };
-    }
-
-    if (keys) {
-      const chips = toTsQuery(filterCondition(filterIn(scope, filter)));
-      const named = await this.read(PAGE_STATEMENTS.naming, { ...page, condition: chips });
-      if (named.rows.length === page.limit || (await this.wereAllTested(keys, before))) return named;
     }
 
     const conditions = { condition: toTsQuery(condition), period_condition: periodCondition(condition) };
