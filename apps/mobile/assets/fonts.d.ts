@@ -4,6 +4,11 @@ declare module '*.woff2' {
   export default url;
 }
 
+declare module '@/assets/dist/sans-range.json' {
+  const unicodeRange: string;
+  export default unicodeRange;
+}
+
 declare module '@/assets/dist/icons.json' {
   const codePoints: Record<string, number>;
   export default codePoints;

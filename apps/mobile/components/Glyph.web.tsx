@@ -8,7 +8,7 @@ interface GlyphProps extends TextProps {
   color: string;
 }
 
-/** From the small font that `scripts/cut-icon-font.js` makes. */
+/** From the small font that `scripts/cut-fonts.js` makes. */
 export function Glyph({ name, size, color, style, ...rest }: GlyphProps) {
   const look = { fontFamily: fonts.icons, fontSize: size, lineHeight: size, color };
   return (

@@ -12,7 +12,8 @@ declare module 'i18next' {
 // Hermes has no Intl.PluralRules. For a plain language code, i18next then applies the English rule.
 void i18next.use(initReactI18next).init({
   lng: 'en',
-  resources: { en: { translation: { ...en } } },
+  // Not copied, so that on the web a feature's text is loaded when it is first shown.
+  resources: { en: { translation: en } },
   interpolation: { escape: isolated },
   initAsync: false,
 });
