@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { Text as NativeText, type TextProps as NativeProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeProps } from 'react-native';
 import { colors, typeScale, type ColorName, type TypeName } from '@investor-network/design-tokens';
 import { enlarged, textScale } from '@/services/text-size';
 
@@ -42,11 +42,11 @@ export function Text({
       {...rest}
       style={enlarged(
         [
-          type && typeScale[type],
-          color && { color: colors[color] },
+          type && variants[type],
+          color && tones[color],
           // A right-to-left name stays beside its avatar.
-          numberOfLines === 1 && { textAlign: 'left' },
-          centered && { textAlign: 'center' },
+          numberOfLines === 1 && styles.left,
+          centered && styles.centered,
           style,
         ],
         most,
@@ -64,3 +64,10 @@ export function SectionLabel({ children, tone = 'faint' }: { children: string; t
     </Text>
   );
 }
+
+// In a browser these become classes once, where a plain object would be converted for every text.
+const variants = StyleSheet.create(typeScale);
+const tones = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+const styles = StyleSheet.create({ left: { textAlign: 'left' }, centered: { textAlign: 'center' } });

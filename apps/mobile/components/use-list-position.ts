@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffectEvent, useLayoutEffect, useState, type RefObject } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import { createStore, type Store } from '@/services/store';
 
 /** Where a list is scrolled to, in terms that hold when its rows change. */
@@ -54,14 +54,14 @@ export function useListPosition<Item>(
     void list.current.scrollToIndex({ index: anchor.index, viewOffset: anchor.hidden, animated: false });
   }
 
-  const [hasLoaded, setHasLoaded] = useState(false);
-  const followRows = useEffectEvent(() => hasLoaded && restore(false));
+  const hasLoaded = useRef(false);
+  const followRows = useEffectEvent(() => hasLoaded.current && restore(false));
   useLayoutEffect(() => void followRows(), [keys]);
 
   return {
     onLoad: () => {
       if (!position) return;
-      setHasLoaded(true);
+      hasLoaded.current = true;
       restore(true);
     },
     noteOffset: (offset: number) => {

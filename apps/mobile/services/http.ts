@@ -17,6 +17,8 @@ const client = axios.create({
   baseURL: API_URL,
   timeout: 20_000,
   validateStatus: null,
+  // The API uses no cookies, and a browser would hold each request back until it had looked for this one.
+  withXSRFToken: false,
   // A list in a query repeats its name, without brackets.
   paramsSerializer: { indexes: null },
 });
