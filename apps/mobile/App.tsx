@@ -9,6 +9,7 @@ import { ToastHost } from '@/components/toast';
 import { FeaturesContext } from '@/context/features';
 import { SessionGate } from '@/context/SessionGate';
 import { FEATURES } from '@/navigation/features';
+import { takeHeadStart } from '@/navigation/head-start';
 import { LazyPartsLoader } from '@/navigation/lazy';
 import { Navigation } from '@/navigation/Navigation';
 import { watchForCallsAtLaunch } from '@/services/calls/launch';
@@ -16,14 +17,17 @@ import { watchForRemovedDevices } from '@/services/chat/erase';
 import { watchConnection } from '@/services/connection';
 import { loadFonts } from '@/services/fonts';
 import { queryClient } from '@/services/query-client';
+import { resumeSession } from '@/services/session';
 
 void preventAutoHideAsync();
 watchForCallsAtLaunch();
 watchForRemovedDevices();
+takeHeadStart();
 
 export function App() {
   const [isReady, setIsReady] = useState(false);
 
+  useEffect(() => resumeSession(), []);
   useEffect(() => watchConnection(), []);
   useEffect(() => {
     // A font that fails to load leaves the system's in its place.

@@ -1,6 +1,15 @@
+import { queryOptions } from '@tanstack/react-query';
 import { createContext, use } from 'react';
-import type { Me } from '@investor-network/contract/members';
-import { ME_KEY, queryClient } from '@/services/query-client';
+import { memberRoutes, type Me } from '@investor-network/contract/members';
+import { call } from '@/services/api';
+import { APP_STARTED_AT, ME_KEY, queryClient } from '@/services/query-client';
+
+export const meQuery = queryOptions({
+  queryKey: ME_KEY,
+  queryFn: ({ signal }) => call(memberRoutes.me, { signal }),
+  refetchOnMount: ({ state }) => state.dataUpdatedAt < APP_STARTED_AT,
+  meta: { saved: true },
+});
 
 /** Null while nobody is signed in. */
 export const MeContext = createContext<Me | null>(null);

@@ -53,14 +53,7 @@ function keepEarlierPages(shown: unknown, fetched: unknown) {
   return replaceEqualDeep(old, pages ? { ...next, pages } : next);
 }
 
-/** Reads a route that answers `{items, nextCursor}`. */
-export function usePagedRoute<
-  Route extends PagedRoute,
-  Loaded extends Page<ItemOf<Route>> = Answer<Route> & Page<ItemOf<Route>>,
->(
-  route: Route,
-  input: RouteRequest<Route> & Options<Loaded>,
-): Paged<ItemOf<Route>> & { pages: Loaded[] | undefined } {
+function optionsFor<Loaded extends Page<unknown>>(route: PagedRoute, input: Options<Loaded>) {
   const {
     queryKey,
     params,
@@ -70,7 +63,7 @@ export function usePagedRoute<
     readFirstPage,
     ...rest
   } = input as Options<Loaded> & { params?: object; query?: object };
-  const options = infiniteQueryOptions({
+  return infiniteQueryOptions({
     queryKey: [...queryKey, filter],
     queryFn: ({ pageParam: cursor, signal }) =>
       readFirstPage && cursor === null
@@ -80,8 +73,29 @@ export function usePagedRoute<
     getNextPageParam: (page) => page.nextCursor,
     structuralSharing: keepEarlierPages,
     meta: { saved },
+    ...(manual && NO_REFETCHING),
+    ...rest,
   });
-  const query = useInfiniteQuery({ ...options, ...(manual && NO_REFETCHING), ...rest });
+}
+
+/** Loads a list before its screen opens, unless the device has a copy of it. */
+export function prefetchPagedRoute<Route extends PagedRoute>(
+  route: Route,
+  input: RouteRequest<Route> & Options<Page<ItemOf<Route>>>,
+) {
+  return queryClient.prefetchInfiniteQuery({ ...optionsFor(route, input), staleTime: 'static' });
+}
+
+/** Reads a route that answers `{items, nextCursor}`. */
+export function usePagedRoute<
+  Route extends PagedRoute,
+  Loaded extends Page<ItemOf<Route>> = Answer<Route> & Page<ItemOf<Route>>,
+>(
+  route: Route,
+  input: RouteRequest<Route> & Options<Loaded>,
+): Paged<ItemOf<Route>> & { pages: Loaded[] | undefined } {
+  const options = optionsFor<Loaded>(route, input);
+  const query = useInfiniteQuery(options);
   const pages = query.data?.pages;
 
   // A list asks only once for what follows its end, and a reload swallows or cancels that request. So it stands.

@@ -1,3 +1,4 @@
+import { hasLazyParts } from '@/hooks/use-has-lazy-parts';
 import { unreachableError } from '@/services/api-error';
 import { createStore } from '@/services/store';
 import type { LazyState } from './lazy-store';
@@ -7,7 +8,10 @@ export const lazyState = createStore<LazyState>({});
 export function loadLazyParts() {
   if (lazyState.get().parts) return;
   import('./lazy-parts').then(
-    (parts) => lazyState.set({ parts }),
+    (parts) => {
+      lazyState.set({ parts });
+      hasLazyParts.set(true);
+    },
     () => lazyState.set({ error: unreachableError() }),
   );
 }

@@ -1,19 +1,19 @@
 import { useIsFetching } from '@tanstack/react-query';
-import { createElement, useEffect, type ComponentType, type ReactNode } from 'react';
+import { createElement, useDeferredValue, useEffect, type ComponentType, type ReactNode } from 'react';
 import { Header } from '@/components/Header';
 import { Screen } from '@/components/Screen';
 import { ErrorState, Spinner } from '@/components/states';
+import { useHasLazyParts } from '@/hooks/use-has-lazy-parts';
 import { useIsOnline } from '@/services/connection';
 import { useStore } from '@/services/store';
 import { lazyState, loadLazyParts, type LazyParts } from './lazy-store';
 
 const WAIT_MS = { afterRequests: 300, duringRequests: 3000 };
 
-export const useHasLazyParts = () => Boolean(useStore(lazyState).parts);
-
 /** Loads the rest of the web app once the first screen has its data, so that the two do not compete. */
 function AfterFirstScreen() {
-  const isFetching = useIsFetching() > 0;
+  // Deferred, so that the wait starts once the data is drawn.
+  const isFetching = useDeferredValue(useIsFetching() > 0, true);
   const isOnline = useIsOnline();
   useEffect(() => {
     const timer = setTimeout(loadLazyParts, isFetching ? WAIT_MS.duringRequests : WAIT_MS.afterRequests);

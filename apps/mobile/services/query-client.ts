@@ -9,6 +9,9 @@ declare module '@tanstack/react-query' {
 
 export const ME_KEY = ['me'];
 
+/** A result from before this is the saved copy's. */
+export const APP_STARTED_AT = Date.now();
+
 // Nothing waits for the network or retries unseen: a failure is shown, and coming back online refetches.
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -2,6 +2,7 @@ import { queryOptions, useQuery, type InfiniteData } from '@tanstack/react-query
 import type { Chat } from '@investor-network/contract/chat';
 import { chatRoutes } from '@investor-network/contract/chat-routes';
 import type { Page } from '@investor-network/contract/paging';
+import { useHasLazyParts } from '@/hooks/use-has-lazy-parts';
 import { usePagedRoute } from '@/hooks/use-paged-query';
 import { call } from '@/services/api';
 import { queryClient } from '@/services/query-client';
@@ -17,6 +18,7 @@ export const useChatSummary = () =>
     queryFn: ({ signal }) => call(chatRoutes.summary, { signal }),
     // The socket says when it changes.
     staleTime: Infinity,
+    enabled: useHasLazyParts(),
   }).data;
 
 export const useUnreadMessages = () => useChatSummary()?.unreadCount ?? 0;

@@ -19,7 +19,7 @@ import { FilterBar } from './FilterBar';
 import { SearchOffers } from './SearchOffers';
 import { FIXED_PAGES, isFixedPage, requestOf, selectionOf, wholeFilter } from './selection';
 import { openSelection, TagFilterContext } from './TagLine';
-import { useFeedLocation, type Remembered } from './use-feed-location';
+import { REMEMBERED, useFeedLocation, type Remembered } from './use-feed-location';
 import { useFeedUpkeep } from './use-feed-upkeep';
 import { useRowSize } from './use-row-size';
 import { useVisit } from './use-visit';
@@ -64,11 +64,14 @@ function Feed({ memory, visit, rowSize }: FeedProps) {
     goTo({ ...location, filter: { ...location.filter, search: words } });
   }
 
-  const whole = wholeFilter(selection, me);
-  const tagFilter = {
-    isMatch: (tag: Tag) => isAskedFor(whole, tag),
-    pick: (tag: Tag) => setFilter(withTags(filter, [tag])),
-  };
+  // A new value would draw every row's tags again.
+  const tagFilter = useMemo(() => {
+    const whole = wholeFilter({ page, filter }, me);
+    return {
+      isMatch: (tag: Tag) => isAskedFor(whole, tag),
+      pick: (tag: Tag) => goTo({ page, filter: withTags(filter, [tag]) }),
+    };
+  }, [page, filter, me, goTo]);
 
   return (
     <Screen
@@ -123,6 +126,6 @@ function Feed({ memory, visit, rowSize }: FeedProps) {
 
 /** Waits for what the device remembers, so that the first list asked for is the right one. */
 export function FeedScreen() {
-  const stored = { memory: useDraft<Remembered>('feed-place'), visit: useVisit(), rowSize: useRowSize() };
+  const stored = { memory: useDraft<Remembered>(REMEMBERED), visit: useVisit(), rowSize: useRowSize() };
   return Object.values(stored).every(({ isLoaded }) => isLoaded) ? <Feed {...stored} /> : null;
 }

@@ -2,17 +2,16 @@ import { onlineManager, type InfiniteData, type QueryState } from '@tanstack/rea
 import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { feedRoutes, type FeedItem } from '@investor-network/contract/feed';
 import { useMe } from '@/context/me';
-import { usePagedRoute, type Paged } from '@/hooks/use-paged-query';
+import { prefetchPagedRoute, usePagedRoute, type Paged } from '@/hooks/use-paged-query';
 import { isUnreachable } from '@/services/api-error';
 import { useIsOnline } from '@/services/connection';
-import { queryClient } from '@/services/query-client';
+import { APP_STARTED_AT, queryClient } from '@/services/query-client';
 import { FEED_LISTS_KEY } from './keys';
 import { transition, type Command, type Copy, type ListEvent, type Phase } from './list-machine';
 import { filterOnDevice } from './on-device';
 import { readAgain, readTop, withoutRepeats, type LoadedPage } from './pages';
 import { requestOf, type Selection } from './selection';
 
-const APP_STARTED_AT = Date.now();
 const RECENT_MS = 5 * 60 * 1000;
 
 type ListState = QueryState<InfiniteData<LoadedPage>> | undefined;
@@ -30,6 +29,19 @@ function seenMarker(state: ListState, { page, filter, view }: Selection, lastVis
   const known = [state?.data?.pages[0]?.marker, view?.seenMarker].flatMap((marker) => marker ?? []);
   if (known.length > 0) return Math.max(...known);
   return filter.search ? undefined : lastVisit;
+}
+
+function listOf(selection: Selection) {
+  const query = requestOf(selection);
+  return { queryKey: FEED_LISTS_KEY, query, saved: !query.q || Boolean(selection.view), manual: true };
+}
+
+export function prefetchFeedList(selection: Selection, lastVisit: number | undefined) {
+  const list = listOf(selection);
+  return prefetchPagedRoute(feedRoutes.page, {
+    ...list,
+    readFirstPage: (signal) => readTop(list.query, seenMarker(undefined, selection, lastVisit), signal),
+  });
 }
 
 interface Visit {
@@ -54,10 +66,7 @@ export function useFeedList(selection: Selection, { lastVisit, isMidList }: Visi
   const machine = useRef<{ phase: Phase; loadingTop?: Promise<void> }>({ phase: 'steady' });
 
   const { pages, ...paged } = usePagedRoute<typeof feedRoutes.page, LoadedPage>(feedRoutes.page, {
-    queryKey: FEED_LISTS_KEY,
-    query: request,
-    saved: !request.q || Boolean(selection.view),
-    manual: true,
+    ...listOf(selection),
     async readFirstPage(signal) {
       const shown = state()?.data?.pages[0];
       const keepsRows = machine.current.phase === 'steady' && !isSavedPage && shown?.items.length;

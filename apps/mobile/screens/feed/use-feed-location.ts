@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { TabProps } from '@/navigation/routes';
 import { LINK_NAMES, linkOf, locationOf, type FeedLocation, type FeedParams } from './location';
 
@@ -9,6 +9,8 @@ const FIRST_VISIT: FeedParams = { page: 'for-you' };
 /** All and Community are two cuts of the same filter. Every other page has its own. */
 const filterOwner = (page: string) => (page === 'community' ? 'all' : page);
 
+export const REMEMBERED = 'feed-place';
+
 export interface Remembered {
   /** The link that was open last, without its search. */
   last: FeedParams;
@@ -16,15 +18,21 @@ export interface Remembered {
   shared: FeedParams;
 }
 
+const isBareLink = (params: FeedParams) => !LINK_NAMES.some((name) => params[name]);
+
+/** The link that the feed shows first when it is opened by this one. */
+export const openingLink = (params: FeedParams, stored: Remembered | null) =>
+  isBareLink(params) ? (stored?.last ?? FIRST_VISIT) : params;
+
 /** The page and filter, kept in the link. A bare `/feed` opens what was remembered. */
 export function useFeedLocation(stored: Remembered | null, remember: (value: Remembered) => void) {
   const navigation = useNavigation<TabProps<'Feed'>['navigation']>();
-  const { params } = useRoute<TabProps<'Feed'>['route']>();
-  const [fallback, setFallback] = useState(stored?.last ?? FIRST_VISIT);
+  const { params = NO_PARAMS } = useRoute<TabProps<'Feed'>['route']>();
+  const [fallback, setFallback] = useState(openingLink(params, stored));
   const filters = useRef<Record<string, FeedParams>>({ all: stored?.shared ?? {} });
 
-  const isBare = !LINK_NAMES.some((name) => params?.[name]);
-  const shown = params && !isBare ? params : fallback;
+  const isBare = isBareLink(params);
+  const shown = isBare ? fallback : params;
   const location = useMemo(() => locationOf(shown), [shown]);
   if (shown !== fallback) setFallback(shown);
 
@@ -38,7 +46,10 @@ export function useFeedLocation(stored: Remembered | null, remember: (value: Rem
     if (isBare) navigation.setParams(linkOf(location));
   }, [isBare, location, navigation]);
 
-  const goTo = (next: FeedLocation) => navigation.setParams({ ...NO_PARAMS, ...linkOf(next) });
+  const goTo = useCallback(
+    (next: FeedLocation) => navigation.setParams({ ...NO_PARAMS, ...linkOf(next) }),
+    [navigation],
+  );
 
   /** With the filter that the page last had, and the present search. */
   function openPage(page: string) {
