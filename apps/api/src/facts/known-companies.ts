@@ -35,6 +35,7 @@ const tables = lazily(() => {
   const byTicker = new Map<string, string>();
   const firstWords = new Set<string>();
   const secondWords = new Map<string, string[]>();
+  const homes = new Map<string, Country[]>();
   const acronyms = new Set<string>();
   const add = (name: string, company: KnownCompany) => {
     const key = companyKey(name);
@@ -48,6 +49,7 @@ const tables = lazily(() => {
     if (isTelling && second && !third && places().has(second) && !byKey.has(first)) byKey.set(first, company);
     if (second) secondWords.set(first, (secondWords.get(first) ?? NONE).concat(spelledOut(second)));
     if (isTelling && !WORDS['first-name'].has(first)) firstWords.add(first);
+    if (isTelling && second && company.country) homes.set(first, (homes.get(first) ?? []).concat(company.country));
   };
 
   for (const row of LISTED.split('\n')) {
@@ -60,10 +62,18 @@ const tables = lazily(() => {
   for (const term of readVocabulary()) {
     if (term.strength === 'companies') for (const name of phrasesOf(term)) add(name, IN_VOCABULARY);
   }
-  return { byKey, byTicker, firstWords, secondWords, acronyms };
+  const groupHomes = new Map(
+    [...homes].flatMap(([word, [home, ...others]]) =>
+      others.length > 1 && word.length > 3 && others.every((other) => other === home) && !WORDS['first-name'].has(word) ? [[word, home]] : [],
+    ),
+  );
+  return { groupHomes, byKey, byTicker, firstWords, secondWords, acronyms };
 });
 
 export const knownCompany = (key: string) => tables().byKey.get(key);
+
+/** The home of a group whose listed companies all start with this word, as with "Mitsui". */
+export const homeOfGroup = (word: string) => tables().groupHomes.get(word);
 
 /** Whether the press uses these capitals for a listed company, as it does "BHEL". */
 export const isKnownAcronym = (letters: string) => tables().acronyms.has(letters);

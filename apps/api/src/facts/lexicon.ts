@@ -18,6 +18,7 @@ const KINDS = [
   'landmark',
   'actor',
   'vague',
+  'trade',
   'not-a-company',
   'verb',
   'asset',
@@ -96,9 +97,9 @@ export const places = lazily(() =>
   termsByPhrase(({ group, tag, strength }) => group === 'regions' && tag !== 'global' && strength !== 'not'),
 );
 
-/** Words for a line of business, such as "steel" or "luxury". */
+/** Sure words for a line of business, such as "steel". Looser ones, such as "lime" or "harbor", also name companies. */
 export const trades = lazily(() =>
   termsByPhrase(
-    ({ group, strength }) => group === 'industries' && strength !== 'companies' && strength !== 'not',
+    ({ group, strength }) => group === 'industries' && strength === 'strong',
   ),
 );

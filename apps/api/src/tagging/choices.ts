@@ -1,5 +1,5 @@
 import { MAX_TAGS_PER_FACET } from '@investor-network/contract/tagging';
-import { distinct, totalPoints, type Clue } from './clues';
+import { distinct, isFaint, totalPoints, type Clue } from './clues';
 import type { Term } from './vocabulary';
 
 /** A tag with the clues behind it. It has none when it comes from the source. */
@@ -16,26 +16,27 @@ export interface Bar {
   share: number;
 }
 
-/** Every tag that the clues speak for, best first. One weak word speaks for none. */
+const isFirm = ({ clues }: Choice<string>) => clues.some(({ term }) => !isFaint(term));
+
+/** Every tag that the clues speak for, best first. Where none is firm, a fallback term or two weak words will do. */
 export function rank<Tag extends string>(
   clues: Clue[],
   tagOf: (term: Term) => string | false | undefined,
 ): Choice<Tag>[] {
-  const byTag = new Map<string, Clue[]>();
+  const choices: Choice<Tag>[] = [];
   for (const clue of clues) {
     const tag = tagOf(clue.term);
     if (!tag) continue;
-    const known = byTag.get(tag);
-    if (known) known.push(clue);
-    else byTag.set(tag, [clue]);
+    const known = choices.find((choice) => choice.tag === tag);
+    if (known) known.clues.push(clue);
+    else choices.push({ tag: tag as Tag, clues: [clue], points: 0 });
   }
-  const choices: Choice<Tag>[] = [];
-  byTag.forEach((all, tag) => {
-    const clues = distinct(all);
-    if (clues.length > 1 || clues[0]?.term.strength !== 'weak')
-      choices.push({ tag: tag as Tag, clues, points: totalPoints(clues) });
-  });
-  return choices.sort((a, b) => b.points - a.points);
+  for (const choice of choices) {
+    choice.clues = distinct(choice.clues);
+    choice.points = totalPoints(choice.clues);
+  }
+  const ranked = choices.some(isFirm) ? choices.filter(isFirm) : choices.filter(({ clues }) => clues.length > 1 || clues[0]?.term.strength === 'fallback');
+  return ranked.length > 1 ? ranked.sort((a, b) => b.points - a.points) : ranked;
 }
 
 export function passing<Tag extends string>(ranked: Choice<Tag>[], bar: Bar): Choice<Tag>[] {
@@ -43,6 +44,17 @@ export function passing<Tag extends string>(ranked: Choice<Tag>[], bar: Bar): Ch
   return ranked
     .filter(({ points }, position) => points >= (position === 0 ? bar.first : further))
     .slice(0, MAX_TAGS_PER_FACET);
+}
+
+/** The tags that pass, and then those that are seldom a passing mention beside the best one. */
+export function withCompanions<Tag extends string>(
+  ranked: Choice<Tag>[],
+  bar: Bar,
+  companions: Partial<Record<Tag, Tag[]>>,
+): Choice<Tag>[] {
+  const chosen = passing(ranked, bar);
+  const usual = chosen[0] && companions[chosen[0].tag];
+  return usual ? topUp(chosen, ranked.filter(({ tag }) => usual.includes(tag))) : chosen;
 }
 
 export function fromSource<Tag extends string>(hinted: readonly Tag[] = []): Choice<Tag>[] {

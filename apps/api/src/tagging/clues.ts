@@ -22,13 +22,15 @@ const POINTS: Record<Strength, number> = {
   fallback: 1,
   not: 0,
 };
+/** Enough for an industry or a topic in a headline, but not in a summary. */
+const SUBJECT_FALLBACK_POINTS = 1.5;
 const FIELD_WEIGHTS: Record<Field, number> = { headline: 1.5, category: 1.5, summary: 1 };
 const LEAD_WORDS = 5;
 const LEAD_EMPHASIS = 1.25;
 const BACKGROUND_EMPHASIS = 0.5;
 const OPENS_BACKGROUND = new Set(['as', 'amid', 'after', 'despite', 'while', 'because', 'due', 'following']);
-/** A headline's hashtags are mostly bait. */
-const HASHTAG_EMPHASIS = 0.35;
+/** The hashtags that end a headline are mostly bait. */
+const HASHTAG_EMPHASIS = 0.15;
 /** Keeps a long text from earning a tag through many passing words. */
 const MAX_WEAK_POINTS = 3;
 
@@ -61,7 +63,8 @@ function headlineEmphasis({ group }: Term, position: number, background: number)
 }
 
 export function toClue(term: Term, field: Field, written: string, emphasis = 1): Clue {
-  return { term, field, written, points: POINTS[term.strength] * FIELD_WEIGHTS[field] * emphasis };
+  const points = term.strength === 'fallback' && term.group !== 'regions' ? SUBJECT_FALLBACK_POINTS : POINTS[term.strength];
+  return { term, field, written, points: points * FIELD_WEIGHTS[field] * emphasis };
 }
 
 export function findClues(passage: Passage, field: Field): Clue[] {
@@ -73,6 +76,7 @@ export function findClues(passage: Passage, field: Field): Clue[] {
   const background = words.findIndex(
     ({ form }, position) => field === 'headline' && position > 1 && OPENS_BACKGROUND.has(form),
   );
+  const lastPlain = words.findLastIndex(({ start, form }) => text[start - 1] !== '#' && form !== '<ticker>');
   const matchesOver = new Array<PhraseMatch<Term>[] | undefined>(words.length);
   for (const match of matches) {
     for (let position = match.first; position <= match.last; position++)
@@ -83,7 +87,7 @@ export function findClues(passage: Passage, field: Field): Clue[] {
     .map(({ value: term, first, last }) => {
       const start = words[first]?.start ?? 0;
       const inHeadline =
-        text[start - 1] === '#'
+        text[start - 1] === '#' && first > lastPlain
           ? HASHTAG_EMPHASIS
           : headlineEmphasis(term, first, background < 0 ? words.length : background);
       const emphasis = field === 'headline' ? inHeadline : 1;
@@ -91,26 +95,27 @@ export function findClues(passage: Passage, field: Field): Clue[] {
     });
 }
 
+const repeats = (a: Clue, b: Clue) =>
+  a.term === b.term || (a.written.length === b.written.length && a.written.toLowerCase() === b.written.toLowerCase());
+
 /** Each term and each wording once, where it counts most, best first. */
 export function distinct(clues: Clue[]): Clue[] {
   if (clues.length < 2) return clues;
-  const seen = new Set<Term | string>();
-  return clues
-    .toSorted((a, b) => b.points - a.points)
-    .filter(({ term, written }) => {
-      const wording = written.toLowerCase();
-      const isNew = !seen.has(term) && !seen.has(wording);
-      seen.add(term).add(wording);
-      return isNew;
-    });
+  const kept: Clue[] = [];
+  for (const clue of clues.toSorted((a, b) => b.points - a.points)) {
+    if (!kept.some((other) => repeats(other, clue))) kept.push(clue);
+  }
+  return kept;
 }
+
+export const isFaint = ({ strength }: Term) => strength === 'weak' || strength === 'fallback';
 
 /** For clues that are `distinct`. */
 export function totalPoints(clues: Clue[]): number {
   let firm = 0;
   let weak = 0;
   for (const { term, points } of clues) {
-    if (term.strength === 'weak' || term.strength === 'fallback') weak += points;
+    if (isFaint(term)) weak += points;
     else firm += points;
   }
   return firm + Math.min(weak, MAX_WEAK_POINTS);

@@ -2,6 +2,8 @@ import { termForms, wordSplitter, type Word } from './words';
 
 const GAP = '..';
 const MAX_GAP_WORDS = 6;
+/** A gap stays within its clause: "plans IPO as sales climb" plans no sale. */
+const OPENS_CLAUSE = new Set(['as', 'amid', 'while', 'but', 'despite']);
 
 interface Branch<Value> {
   /** By the code of the next word's form. */
@@ -63,6 +65,7 @@ export class PhraseIndex<Value extends { text: string }> {
       for (let resume = position; resume <= position + MAX_GAP_WORDS; resume++) {
         if (words[resume]?.startsSentence !== false) break;
         follow(afterGap, first, resume, true);
+        if (OPENS_CLAUSE.has(words[resume]?.form ?? '')) break;
       }
     }
     for (let first = 0; first < words.length; first++) follow(this.root, first, first, false);

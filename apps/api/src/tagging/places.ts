@@ -13,6 +13,9 @@ const OFTEN_IN_PASSING: (Country | undefined)[] = ['US', 'GB'];
 const homeOf = (term: Term) => term.group !== 'regions' && term.country;
 const regionOfTerm = ({ country }: Term) => country && regionOf(country);
 
+/** Deals and talks from everywhere are struck in London, and Britain's papers add what they mean at home. */
+const isHomeAngle = ({ term, field }: Clue) => field === 'summary' && term.country === 'GB';
+
 /** Countries that an item is about whatever else it names: those in its headline, and its company's home. */
 function leadingClues(clues: Clue[]): Clue[] {
   const home = clues.find(({ term, field }) => field === 'headline' && homeOf(term));
@@ -29,10 +32,11 @@ export function choosePlaces(clues: Clue[], hints: Partial<FineTags> | undefined
     countries: childrenOf(regions, regionOf, named, COUNTRY_BAR, hints?.countries),
   });
 
+  const hasHeadlinePlace = clues.some(({ term, field }) => term.group === 'regions' && field === 'headline');
   const named = passing(
     rank<Region>(clues, (term) => term.group === 'regions' && term.tag),
     REGION_BAR,
-  );
+  ).filter((choice, position) => position === 0 || !hasHeadlinePlace || !choice.clues.every(isHomeAngle));
   if (named.length > 0) {
     const leading = leadingClues(clues);
     const { regions, countries } = withCountries(

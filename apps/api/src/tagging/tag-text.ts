@@ -5,13 +5,13 @@ import {
   type Industry,
   type Sector,
   type Tags,
-  type Topic,
 } from '@investor-network/contract/vocabulary';
-import { childrenOf, fromSource, passing, rank, topUp, type Bar, type Choice } from './choices';
+import { childrenOf, fromSource, rank, topUp, withCompanions, type Bar, type Choice } from './choices';
 import { findClues, type Clue } from './clues';
 import { readsAsBusiness } from './curation';
 import { passagesOf, readLimited, type ItemText, type Passages } from './passages';
 import { choosePlaces } from './places';
+import { chooseTopics } from './topics';
 import type { Term } from './vocabulary';
 
 export interface TextToTag extends ItemText {
@@ -28,19 +28,24 @@ const MAX_EVIDENCE = 5;
 
 const INDUSTRY_BAR: Bar = { first: 2, further: 4, share: 0.5 };
 const SECTOR_BAR: Bar = { first: 2, further: 3, share: 0.25 };
-const TOPIC_BAR: Bar = { first: 2, further: 3, share: 0.7 };
 
-const tagIn = (facet: keyof Tags) => (term: Term) => term.group === facet && term.tag;
+/** A carmaker's plant is manufacturing, and a supermarket's eggs are food. */
+const INDUSTRY_COMPANIONS: Partial<Record<Industry, Industry[]>> = {
+  transport: ['industrials'],
+  'consumer-retail': ['agriculture-food'],
+};
+
+const industryOfTerm = (term: Term) => term.group === 'industries' && term.tag;
 
 /** A sector that the headline names outright is never a passing mention. */
-const leadsToSector = ({ term, field }: Clue) =>
-  term.sector && term.strength === 'strong' && field === 'headline';
+const leadsToSector = ({ term, field, points }: Clue) =>
+  term.sector && term.strength === 'strong' && field === 'headline' && points >= INDUSTRY_BAR.further;
 
 function chooseIndustries(clues: Clue[], hints: TextToTag['hints']) {
-  const named = passing(rank<Industry>(clues, tagIn('industries')), INDUSTRY_BAR);
+  const named = withCompanions(rank<Industry>(clues, industryOfTerm), INDUSTRY_BAR, INDUSTRY_COMPANIONS);
   // A trade paper's stories belong to its industry whatever else they touch, but not to its place or usual topic.
   const industries = topUp(
-    topUp(named, rank(clues.filter(leadsToSector), tagIn('industries'))),
+    topUp(named, rank(clues.filter(leadsToSector), industryOfTerm)),
     fromSource(hints?.industries),
   );
   const ranked = rank<Sector>(clues, (term) => term.sector);
@@ -78,8 +83,7 @@ export function tagPassages(text: TextToTag, passages: Passages, otherClues: Clu
 
   const { industries, sectors } = chooseIndustries(clues, hints);
   const { regions, countries } = choosePlaces(clues, hints);
-  const named = passing(rank<Topic>(clues, tagIn('topics')), TOPIC_BAR);
-  const topics = named.length > 0 ? named : fromSource(hints?.topics);
+  const topics = chooseTopics(clues, hints?.topics);
   return {
     industries: industries.map(({ tag }) => tag),
     sectors: sectors.map(({ tag }) => tag),

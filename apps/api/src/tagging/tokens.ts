@@ -26,8 +26,8 @@ const PARTICIPLE = String.raw`-(?:[Bb]ased|[Bb]acked|[Oo]wned|[Ll]ed|[Ll]isted|[
 const JOINT = String.raw`(?!${PARTICIPLE})(?:[-&]|['’](?![sS]\b)|\.(?=\p{Ll}|\p{Lu}{1,3}\b))`;
 const TOKEN = new RegExp(
   [
-    // Links, and the codes by which a wire refers to its other stories.
-    String.raw`(https?://\S+|\[n?L\dN\w{1,9}\])`,
+    // Links, and the codes by which a wire refers to an index or to its other stories.
+    String.raw`(https?://\S+|\[n?L\dN\w{1,9}\]|<\.\w{1,9}>)`,
     String.raw`(<[A-Z\d][\w-]{0,9}\.\w{0,3}>|\((?:${EXCHANGE})[\w ]{0,9}: ?[\w.]{1,12}\)|\([A-Z\d]{1,8}\.[A-Z]{1,2}\)|\$[A-Za-z]{1,5}\b)`,
     String.raw`(${PARTICIPLE}|['’][sS]\b|(?<=s)['’](?= \p{L}))`,
     String.raw`((?:\p{L}\.){2,6}(?!\p{L})|${PART}(?:${JOINT}${PART}){0,5}\+?)`,

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { readItem } from '../../src/facts/read-item';
 import { tagText } from '../../src/tagging/tag-text';
 
 const NO_HINTS = { industries: [], regions: [], topics: [] };
@@ -159,6 +160,21 @@ describe('what a text is mainly about', () => {
     );
     const summary = 'Berlin and Paris back the plan, which the EU drafted after a visit to Chile.';
     expect(tagText({ headline: 'Germany caps power prices', summary }).regions).toEqual(['europe']);
+  });
+
+  it.each([
+    ['Stocks slide as inflation returns', 'topics', ['markets', 'economy']],
+    ['Nike shares slide as margins shrink', 'topics', ['earnings']],
+    ['Parcelbee posts a quarterly profit and record revenue as it files for an IPO', 'topics', ['earnings', 'ipo']],
+    ['#Copper is scarce #crypto', 'industries', ['materials-mining']],
+    ['A quiet morning #economy #stocks', 'topics', []],
+    ['Carmaker halts its hybrid vehicles', 'industries', ['transport', 'industrials']],
+    ['Central bank meets on Tuesday', 'industries', ['financial-services']],
+    ['Central bank warns on house prices', 'industries', ['real-estate']],
+    ['Mitsubishi Norvik Ltd sets a date', 'countries', ['JP']],
+    ['Strike raises $5m', 'countries', []],
+  ])('weighs the clues of "%s"', (headline, facet, tags) => {
+    expect(readItem({ headline }).tagging[facet]).toEqual(tags);
   });
 
   it("is read to the end of a member's longest post", () => {
