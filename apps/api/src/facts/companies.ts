@@ -26,7 +26,9 @@ export const FOLLOWABLE_POINTS = 1;
 const keyOfWord = perSpelling(({ text }) => companyKey(text));
 
 export function toCompany(passage: Passage, tokens: Token[]): FoundCompany {
-  const last = tokens.findLastIndex((token) => token.kind === 'word' && !isLegalForm(token));
+  const last = tokens.findLastIndex(
+    (token) => token.kind === 'word' && token.form !== 'and' && !isLegalForm(token),
+  );
   const hasLegalForm = last >= 0 && tokens.some((token, position) => position > last && isLegalForm(token));
   const mention = writtenOf(passage, tokens);
   const bare = hasLegalForm ? writtenOf(passage, tokens.slice(0, last + 1)) : mention;

@@ -14,7 +14,7 @@ const MAX_TOKENS = 80;
 /** Most headlines have none of these, and skip the patterns. */
 const MAY_BE_FUNDING = /rais|fund|round|seed|series|invest|financ|backing|<money>/;
 const MAY_BE_ACQUISITION =
-  /acqui|buy|bought|purchas|t(?:ak|ook).*(?:over|private|majority|control)|gains .*(?:majority|control)|s(?:ell|old|ale )|deal for|part of|stake in|swallow|absorb|snatch|auction|bidding|startup|offload|divest|(?:snap|scoop|gobble)|<money>/;
+  /acqui|buy|bought|purchas|t(?:ak|ook).*(?:over|private|majority|control)|gains .*(?:majority|control)|s(?:ell|old|ale )|deal for|part of|stake in|swallow|absorb|snatch|auction|bidding|battle|startup|offload|divest|(?:snap|scoop|gobble)|<money>/;
 
 /** Talks, rumours and questions, wherever in the headline they are marked as such. */
 const UNCONFIRMED =
@@ -23,13 +23,19 @@ const UNCONFIRMED =
 const UNDONE =
   /\b(?:terminat\w+|called off|calls off|collapse[sd]|falls? (?:through|apart)|fell (?:through|apart)|blocked|scrapped|abandon\w*|years? (?:ago|after))\b|^(?:why|how|when|if|should|will|could|would|can|did|is) /;
 
+/** Wires put a mark between a company and its news: "Norvik - to acquire Halden". */
+const OPENS_WITH_VERB = /^(?:to acquire|(?:acquire|complete|raise|close|sign|agree|enter)[sd]|buys)\b/;
+
 /** The parts of a headline that each say something whole: around a colon, a semicolon or a full stop. */
 function clausesOf(tokens: Token[]): Clause[] {
   const clauses: Token[][] = [[]];
-  for (const token of tokens) {
+  tokens.forEach((token, position) => {
+    const joinsSubject =
+      /^[:–-]$/.test(token.form) && OPENS_WITH_VERB.test(lineOf(tokens.slice(position + 1, position + 3)));
+    if (joinsSubject) return;
     if (/^[:;|.]$/.test(token.form)) clauses.push([]);
     else clauses.at(-1)?.push(token);
-  }
+  });
   return clauses.map((some) => ({ tokens: some, line: lineOf(some) }));
 }
 

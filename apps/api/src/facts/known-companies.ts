@@ -49,7 +49,8 @@ const tables = lazily(() => {
     if (isTelling && second && !third && places().has(second) && !byKey.has(first)) byKey.set(first, company);
     if (second) secondWords.set(first, (secondWords.get(first) ?? NONE).concat(spelledOut(second)));
     if (isTelling && !WORDS['first-name'].has(first)) firstWords.add(first);
-    if (isTelling && second && company.country) homes.set(first, (homes.get(first) ?? []).concat(company.country));
+    if (isTelling && second && company.country)
+      homes.set(first, (homes.get(first) ?? []).concat(company.country));
   };
 
   for (const row of LISTED.split('\n')) {
@@ -64,7 +65,12 @@ const tables = lazily(() => {
   }
   const groupHomes = new Map(
     [...homes].flatMap(([word, [home, ...others]]) =>
-      others.length > 1 && word.length > 3 && others.every((other) => other === home) && !WORDS['first-name'].has(word) ? [[word, home]] : [],
+      others.length > 1 &&
+      word.length > 3 &&
+      others.every((other) => other === home) &&
+      !WORDS['first-name'].has(word)
+        ? [[word, home]]
+        : [],
     ),
   );
   return { groupHomes, byKey, byTicker, firstWords, secondWords, acronyms };

@@ -99,7 +99,5 @@ export const places = lazily(() =>
 
 /** Sure words for a line of business, such as "steel". Looser ones, such as "lime" or "harbor", also name companies. */
 export const trades = lazily(() =>
-  termsByPhrase(
-    ({ group, strength }) => group === 'industries' && strength === 'strong',
-  ),
+  termsByPhrase(({ group, strength }) => group === 'industries' && strength === 'strong'),
 );

@@ -3,18 +3,49 @@ import { toCompany } from './companies';
 import { knownCompany, startKnownName } from './known-companies';
 import { WORDS } from './lexicon';
 import { partyEnding, type Party } from './parties';
-import { isCoined, isDescription, isEnding, isFirmEnding, isLegalForm, isTelling } from './word-kinds';
+import {
+  isCoined,
+  isDescription,
+  isEnding,
+  isFirmEnding,
+  isGeneric,
+  isLegalForm,
+  isOrdinary,
+  isTelling,
+} from './word-kinds';
 
 const PREPOSITION = /^(?:on|in|for|at|of|from|to|by|with)$/;
 const OBJECT_END =
   /^(?:for|in|to|from|as|with|at|amid|after|ahead|over|via|through|by|on|and|but|that|which|will|is|following|despite|under|worth|deal|valued|valuing|reportedly|creating|expanding|adding|marking|-sources?|[,.:;(|–—…-])$/;
+const OPENS_REMARK =
+  /^(?:its|their|his|her|all|this|another|two|three|four|five|just|now|so|here|who|has|not|more|into)$/;
 const OPENS_NOUN_PHRASE = /^(?:the|an?|its|their|plus)$/;
 
-function endsObject(token: Token, before: Token): boolean {
+const mayDescribe = (word: Token) => isEnding(word) || isGeneric(word) || WORDS.asset.has(word.form);
+
+/** Where a comma is missing, a verb may follow the name: "Halden Doubling Its Size". A description has a noun to come. */
+const startsClause = (token: Token, rest: Token[]) =>
+  token.hasCapital &&
+  !token.isCapitalChosen &&
+  /(?:ing|[^s]s)$/.test(token.form) &&
+  isOrdinary(token) &&
+  ![token, ...(WORDS.verb.has(token.form.replace(/ing$/, 's')) ? [] : rest.slice(0, 2))].some(mayDescribe) &&
+  rest.length > 0;
+
+function endsObject(token: Token, before: Token, rest: Token[]): boolean {
   const { form } = token;
   if (form === 'of') return !/^(?:bank|corporation|maker|provider|owner)$/.test(before.form);
   if (WORDS.verb.has(form) && !token.isCapitalChosen && !isEnding(token)) return !isDescription(before);
+  if (form === '-' && before.kind === 'number') return false;
   if (OBJECT_END.test(form)) return true;
+  if (before.hasCapital && isTelling(before) && startsClause(token, rest)) return true;
+  if (
+    before.hasCapital &&
+    !isDescription(before) &&
+    OPENS_REMARK.test(form) &&
+    !/^\p{Lu}+$/u.test(token.text)
+  )
+    return true;
   // Where a comma is missing, a second clause starts straight after the name.
   const isOtherName =
     token.hasCapital && knownCompany(form)?.isFamous && !startKnownName(before, token) && !isEnding(token);
@@ -25,7 +56,8 @@ function endsObject(token: Token, before: Token): boolean {
 export function objectPhrase(object: Token[]): Token[] {
   const endAfter = (from: number) => {
     const end = object.findIndex(
-      (token, position) => position > from && endsObject(token, object[position - 1] ?? token),
+      (token, position) =>
+        position > from && endsObject(token, object[position - 1] ?? token, object.slice(position + 1)),
     );
     return end < 0 ? object.length : end;
   };
@@ -66,6 +98,7 @@ export function objectParty(passage: Passage, object: Token[]): Party | undefine
     last.isCapitalChosen ||
     hasLegalForm ||
     (phrase.length > 1 && isFirmEnding(last)) ||
+    (isEnding(last) && phrase.slice(-3, -2).some(isDescription)) ||
     knownCompany(toCompany(passage, phrase).key);
   const party = WORDS.asset.has(last.form) && !isName ? undefined : partyEnding(passage, phrase);
   return party ?? nameBeforeDescription(passage, phrase);

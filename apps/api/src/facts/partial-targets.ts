@@ -1,6 +1,7 @@
 import { writtenOf, type Passage, type Token } from '../tagging/tokens';
+import { COMPANY_POINTS, isFitName, toCompany } from './companies';
 import { WORDS } from './lexicon';
-import { isDemonym, isGeneric, isPlace } from './word-kinds';
+import { isDemonym, isFirmEnding, isGeneric, isKindOfActor, isPlace } from './word-kinds';
 import { objectParty, objectPhrase } from './objects';
 import { partyEnding, type Party } from './parties';
 
@@ -13,6 +14,7 @@ export interface Target {
 }
 
 const MAX_PROPERTY_WORDS = 4;
+const UNNAMED = /^(?:additional|advanced|new|certain|second|another|exclusive|rare)$/;
 
 /** "A minority stake in Norvik", "4.5 million shares in Norvik". */
 export function stakeIn(passage: Passage, object: Token[]): Target | undefined {
@@ -38,7 +40,9 @@ function ownerBefore(passage: Passage, words: Token[]): Party | undefined {
     0,
     [possessive, firstPlain].find((end) => end > 0),
   );
-  const isDescription = possessive < 0 && named.some((token) => isPlace([token]) || isGeneric(token));
+  const isDescription =
+    possessive < 0 &&
+    named.some((token) => isPlace([token]) || isGeneric(token) || /^(?:its|their)$/.test(token.form));
   return isDescription ? undefined : partyEnding(passage, named);
 }
 
@@ -58,10 +62,8 @@ export function partOfCompany(
       name: writtenOf(passage, phrase.slice(phrase.findIndex((token) => token === owner.tokens[0]))),
       party: owner,
     };
-  const party = [
-    /^(?:of|from)$/.test(link?.form ?? '') ? objectParty(passage, rest) : undefined,
-    seller,
-  ].find((other) => other?.isSure || (other?.tokens.length ?? 0) > 1);
+  const named = /^(?:of|from)$/.test(link?.form ?? '') ? objectParty(passage, rest) : undefined;
+  const party = named && (named.isSure || named.tokens.length > 1) ? named : seller;
   return party && { name: `${party.name} ${part.form}`, party };
 }
 
@@ -69,12 +71,29 @@ export function partOfCompany(
 export function namedProperty(passage: Passage, object: Token[]): Target | undefined {
   const phrase = objectPhrase(object[0]?.kind === 'money' ? object.slice(1) : object);
   const isNamed =
-    phrase.every(({ hasCapital, kind }) => hasCapital || kind === 'mark') &&
-    !phrase.some(
-      (token) => isDemonym(token) || /^(?:additional|advanced|new|certain|second|another)$/.test(token.form),
-    );
+    phrase.every(
+      ({ hasCapital, kind }, position) =>
+        hasCapital || kind === 'mark' || (kind === 'number' && position === 0),
+    ) && !phrase.some((token) => isDemonym(token) || UNNAMED.test(token.form));
   const isProperty = WORDS.property.has(phrase.at(-1)?.form ?? '');
   const fits =
     phrase.length > 1 && phrase.filter(({ hasCapital }) => hasCapital).length <= MAX_PROPERTY_WORDS;
   return isNamed && isProperty && fits ? { name: writtenOf(passage, phrase) } : undefined;
+}
+
+/** After "acquires", a few ordinary words with capitals are a name too, unless they end in a kind of thing: "Village Nurseries". */
+export function plainName(passage: Passage, object: Token[]): Target | undefined {
+  const phrase = objectPhrase(object);
+  const [first, last] = [phrase[0], phrase.at(-1)];
+  if (!first || !last || phrase.length < 2 || phrase.length > MAX_PROPERTY_WORDS) return undefined;
+  const isName =
+    phrase.every(({ hasCapital, form }) => hasCapital && !WORDS.function.has(form) && !UNNAMED.test(form)) &&
+    !isDemonym(first) &&
+    !isPlace(phrase) &&
+    (isFirmEnding(last) || !isKindOfActor(last)) &&
+    !WORDS.asset.has(last.form);
+  const party = isName && { ...toCompany(passage, phrase), tokens: phrase, points: COMPANY_POINTS };
+  return party && isFitName(party)
+    ? { name: party.name, party: { ...party, isSure: false, isDescribed: false } }
+    : undefined;
 }

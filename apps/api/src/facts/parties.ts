@@ -15,6 +15,7 @@ import {
   isKindOfActor,
   isLegalForm,
   isNeverInName,
+  isOwnAct,
   isOwnerInName,
   isParticle,
   isPlace,
@@ -56,7 +57,9 @@ function toParty(passage: Passage, name: Token[], isDescribed: boolean): Party |
   if (isDescribed || known?.isFamous) return { ...company, isSure: true, isDescribed: true };
 
   const endsAsCompany =
-    name.length > 1 && isEnding(last) && (last.isCapitalChosen || isFirmEnding(last) || !isDescription(last));
+    name.length > 1 &&
+    isEnding(last) &&
+    (last.isCapitalChosen || isFirmEnding(last) || !isDescription(last) || name.some(isTelling));
   if (!known && namesNoCompany(name, endsAsCompany)) return undefined;
   const isSpelledAsName = name.some((token) => token.isCapitalChosen || isAcronym(token, passage));
   const isSure =
@@ -67,7 +70,7 @@ function toParty(passage: Passage, name: Token[], isDescribed: boolean): Party |
 /** Whether a token is part of the name that goes on with `rest`. */
 function belongsToName(passage: Passage, token: Token, before: Token | undefined, rest: Token[]): boolean {
   const { kind, form } = token;
-  if (form === '&' || form === '!') return true;
+  if (form === '&' || form === '!' || (form === 'and' && rest[0]?.form === 'co')) return true;
   if (form === "'s")
     return !!before?.hasCapital && ((rest.every(isEnding) && !isPlace([before])) || isOwnerInName(before));
   if (isParticle(token)) return !!before?.hasCapital && rest.length > 0;
@@ -84,6 +87,7 @@ function belongsToName(passage: Passage, token: Token, before: Token | undefined
     rest[0]?.form === 'of'
   )
     return true;
+  if (form === 'one' && before?.hasCapital && !WORDS.function.has(before.form)) return true;
   if (WORDS.function.has(form)) return !before && rest.length > 0 && !OPENS_CLAUSE.test(form);
   if (WORDS.verb.has(form) && !isEnding(token)) return false;
   const isOnlyEnding = rest.every(isEnding);
@@ -112,7 +116,9 @@ function withoutLeadIn(passage: Passage, name: Token[], isInsideClause: boolean)
   const leadIn = name.slice(0, firstTelling);
   const describes = (token: Token) =>
     isDemonym(token) || (!token.isCapitalChosen && isGeneric(token) && !WORDS.vague.has(token.form));
-  return leadIn.every(describes) || leadIn.length > 2 || isInsideClause ? name.slice(firstTelling) : name;
+  const describesIt =
+    leadIn.length > (leadIn.some(describes) && leadIn[1]?.form !== 'of' ? 1 : 2) || leadIn.every(describes);
+  return describesIt || isInsideClause ? name.slice(firstTelling) : name;
 }
 
 /** The name that ends a phrase, without its description: "Võrk Labs" of "Estonian grid software maker Võrk Labs". */
@@ -123,6 +129,11 @@ export function partyEnding(passage: Passage, phrase: Token[]): Party | undefine
       !QUOTE.test(form) &&
       !(form === ',' && phrase.slice(position + 1).every(isLegalForm)),
   );
+  const isWholeName =
+    tokens.length > 1 &&
+    tokens.length <= MAX_WORDS &&
+    tokens.every(({ hasCapital, form }) => hasCapital || form === "'s" || form === '&');
+  if (isWholeName && knownCompany(toCompany(passage, tokens).key)) return toParty(passage, tokens, false);
   let start = tokens.length;
   for (let token = tokens[start - 1]; token; token = tokens[start - 1]) {
     if (!belongsToName(passage, token, tokens[start - 2], tokens.slice(start))) break;
@@ -161,7 +172,12 @@ export function subjectParty(passage: Passage, subject: Token[]): Party | undefi
     );
     const isClause = /^(?:after|amid|as|despite|in|with|for) /.test(lineOf(head));
     const isNamed = isIntroduced && isBareName && !isClause && passage.style === 'sentence';
-    return (isNamed ? toParty(passage, head, true) : undefined) ?? partyEnding(passage, head);
+    // "Norvik takes on Arden, buys Halden".
+    const verb = head.findIndex((token, position) => position > 0 && isOwnAct(token) && !isEnding(token));
+    return (
+      (isNamed ? toParty(passage, head, true) : undefined) ??
+      partyEnding(passage, verb > 0 ? head.slice(0, verb) : head)
+    );
   }
   const isPart = /^(?:unit|arm|subsidiary|affiliate|board)$/.test(subject.at(-1)?.form ?? '');
   return partyEnding(passage, isPart ? subject.slice(0, subject.at(-2)?.form === "'s" ? -2 : -1) : subject);

@@ -19,7 +19,9 @@ function clueOfCompany({ mention, key }: FoundCompany, passages: Passages): Clue
   const listed = known?.isFamous || !isDictionaryWord(key) ? known : undefined;
   const trade = listed?.trade;
   const country =
-    listed?.country ?? countryOfListing(mention, passages) ?? (known ? undefined : homeOfGroup(firstWord.toLowerCase()));
+    listed?.country ??
+    countryOfListing(mention, passages) ??
+    (known ? undefined : homeOfGroup(firstWord.toLowerCase()));
   const sector = SECTORS.find((known) => known === trade);
   const tag = sector ? industryOf(sector) : trade;
   const strength = trade || country ? 'listed' : 'medium';

@@ -4,7 +4,7 @@ import LISTED from './listed-companies.tsv?raw';
 import WORD_LISTS from './words.txt?raw';
 
 /** Raise this with any change to the code of tagging or facts that can change what is read from an item. */
-const RULES_REVISION = 3;
+const RULES_REVISION = 4;
 
 /** Changes whenever the same text could get other tags, companies or an event. */
 export const TAGGER_VERSION = createHash('sha256')

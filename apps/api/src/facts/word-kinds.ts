@@ -40,7 +40,11 @@ export const isKindOfActor = perSpelling(
 
 /** A kind of actor or a line of business. */
 export const isGeneric = perSpelling(
-  (token) => isKindOfActor(token) || WORDS.vague.has(token.form) || isListedIn(trades(), token),
+  (token) =>
+    isKindOfActor(token) ||
+    WORDS.vague.has(token.form) ||
+    isListedIn(WORDS.trade, token) ||
+    isListedIn(trades(), token),
 );
 
 export const isAcronym = ({ text }: Token, { style }: Passage) =>
@@ -85,6 +89,10 @@ export const isOwnerInName = (token: Token) =>
   !knownCompany(token.form)?.isFamous &&
   !WORDS.function.has(token.form) &&
   !/^(?:today|week|year)$/.test(token.form);
+
+/** A headline's verb whose subject also does what follows. After "says", someone else may. */
+export const isOwnAct = ({ form }: { form: string }) =>
+  WORDS.verb.has(form) && !/^(?:says|said|sees|reports|confirms|reveals|claims)$/.test(form);
 
 /** The dot of an initial does not end a name: "B. Riley". */
 export const isInitial = ({ form, end }: Token, { text }: Passage) => form.length === 1 && text[end] === '.';

@@ -35,7 +35,9 @@ export function rank<Tag extends string>(
     choice.clues = distinct(choice.clues);
     choice.points = totalPoints(choice.clues);
   }
-  const ranked = choices.some(isFirm) ? choices.filter(isFirm) : choices.filter(({ clues }) => clues.length > 1 || clues[0]?.term.strength === 'fallback');
+  const ranked = choices.some(isFirm)
+    ? choices.filter(isFirm)
+    : choices.filter(({ clues }) => clues.length > 1 || clues[0]?.term.strength === 'fallback');
   return ranked.length > 1 ? ranked.sort((a, b) => b.points - a.points) : ranked;
 }
 
@@ -54,7 +56,12 @@ export function withCompanions<Tag extends string>(
 ): Choice<Tag>[] {
   const chosen = passing(ranked, bar);
   const usual = chosen[0] && companions[chosen[0].tag];
-  return usual ? topUp(chosen, ranked.filter(({ tag }) => usual.includes(tag))) : chosen;
+  return usual
+    ? topUp(
+        chosen,
+        ranked.filter(({ tag }) => usual.includes(tag)),
+      )
+    : chosen;
 }
 
 export function fromSource<Tag extends string>(hinted: readonly Tag[] = []): Choice<Tag>[] {

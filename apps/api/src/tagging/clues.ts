@@ -63,7 +63,10 @@ function headlineEmphasis({ group }: Term, position: number, background: number)
 }
 
 export function toClue(term: Term, field: Field, written: string, emphasis = 1): Clue {
-  const points = term.strength === 'fallback' && term.group !== 'regions' ? SUBJECT_FALLBACK_POINTS : POINTS[term.strength];
+  const points =
+    term.strength === 'fallback' && term.group !== 'regions'
+      ? SUBJECT_FALLBACK_POINTS
+      : POINTS[term.strength];
   return { term, field, written, points: points * FIELD_WEIGHTS[field] * emphasis };
 }
 
@@ -96,7 +99,8 @@ export function findClues(passage: Passage, field: Field): Clue[] {
 }
 
 const repeats = (a: Clue, b: Clue) =>
-  a.term === b.term || (a.written.length === b.written.length && a.written.toLowerCase() === b.written.toLowerCase());
+  a.term === b.term ||
+  (a.written.length === b.written.length && a.written.toLowerCase() === b.written.toLowerCase());
 
 /** Each term and each wording once, where it counts most, best first. */
 export function distinct(clues: Clue[]): Clue[] {

@@ -10,7 +10,12 @@ const COMPANIONS: Partial<Record<Topic, Topic[]>> = { markets: ['economy'] };
 const BACKDROP_EMPHASIS = 0.6;
 
 /** Stands for a headline's opening company. What a company does is mostly about its products, if one more word says so. */
-export const COMPANY_AS_SUBJECT: Term = { text: 'subject', group: 'topics', tag: 'product', strength: 'weak' };
+export const COMPANY_AS_SUBJECT: Term = {
+  text: 'subject',
+  group: 'topics',
+  tag: 'product',
+  strength: 'weak',
+};
 
 const topicOf = (term: Term) => term.group === 'topics' && term.tag;
 const isBackdrop = ({ term }: Clue) => term.tag === 'markets' || term.tag === 'economy';

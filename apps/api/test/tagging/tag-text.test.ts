@@ -165,7 +165,11 @@ describe('what a text is mainly about', () => {
   it.each([
     ['Stocks slide as inflation returns', 'topics', ['markets', 'economy']],
     ['Nike shares slide as margins shrink', 'topics', ['earnings']],
-    ['Parcelbee posts a quarterly profit and record revenue as it files for an IPO', 'topics', ['earnings', 'ipo']],
+    [
+      'Parcelbee posts a quarterly profit and record revenue as it files for an IPO',
+      'topics',
+      ['earnings', 'ipo'],
+    ],
     ['#Copper is scarce #crypto', 'industries', ['materials-mining']],
     ['A quiet morning #economy #stocks', 'topics', []],
     ['Carmaker halts its hybrid vehicles', 'industries', ['transport', 'industrials']],
