@@ -1,5 +1,6 @@
 import { MATCH_TYPES, type MatchType } from '@investor-network/contract/matches';
 import { Injectable } from '@nestjs/common';
+import { inSlices } from '../common/in-slices';
 import { Database } from '../database/database';
 import { memberRowsSql } from '../members/member-sql';
 import { Candidates } from './candidates';
@@ -64,7 +65,11 @@ export class NightlyMatching {
           ranker = { industries, rank: rankerFor(industries, candidates[type]) };
         return { traits, type, depth: USUAL_DEPTH, seenThrough, ranks: ranker.rank(traits) };
       };
-      for (const step of inSteps(viewers, VIEWERS_A_STEP)) await this.lists.save(step.map(listFor));
+      for (const step of inSteps(viewers, VIEWERS_A_STEP)) {
+        const lists: MatchList[] = [];
+        await inSlices(step, (traits) => lists.push(listFor(traits)));
+        await this.lists.save(lists);
+      }
     }
     await this.dropListsExcept(viewers.map(({ key }) => key));
   }

@@ -10,6 +10,10 @@ export const memberRowsSql = `(SELECT id, display_name, role, industries, region
 
 // Each takes SQL (an alias, a column or a placeholder), never a member's input.
 
+/** `JOIN ${memberByIdSql('…')} m ON …` looks each one up. For a few hundred, PostgreSQL may otherwise read them all. */
+export const memberByIdSql = (id: string) =>
+  `LATERAL (SELECT * FROM ${memberRowsSql} m WHERE m.id = ${id} LIMIT 1)`;
+
 /** A `MemberSummary` as JSON, from a row of `members`. */
 export const memberSummarySql = (member: string) =>
   `json_build_object('id', ${member}.id, 'displayName', ${member}.display_name, 'role', ${member}.role,

@@ -6,12 +6,12 @@ import { notFound } from '../common/errors';
 import { positionOf, toPage, type Position } from '../common/paging';
 import { Database } from '../database/database';
 import { FeedReader } from '../feed/feed-reader';
-import { memberRowsSql, memberSummarySql, readableBySql } from '../members/member-sql';
+import { memberByIdSql, memberSummarySql, readableBySql } from '../members/member-sql';
 import { LiveProjects } from '../projects/live-projects';
 import { blocksRemoteSql } from './post-sql';
 
-/** The records `p` that the member `$1` may see, with their authors `m`, who are looked up one by one. */
-const SHOWN = `posts p LEFT JOIN LATERAL (SELECT * FROM ${memberRowsSql} m WHERE id = p.author_id LIMIT 1) m ON true
+/** The records `p` that the member `$1` may see, with their authors `m`. */
+const SHOWN = `posts p LEFT JOIN ${memberByIdSql('p.author_id')} m ON true
   WHERE p.state = 'visible' AND (m.id IS NULL OR ${readableBySql('m', '$1')})
     AND (p.remote_actor IS NULL OR NOT ${blocksRemoteSql('$1', `p.remote_actor ->> 'url'`)})`;
 const NEXT_PAGE = '(p.created_at, p.id) < ($3, $4) ORDER BY p.created_at DESC, p.id DESC LIMIT $5';

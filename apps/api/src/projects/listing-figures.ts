@@ -7,7 +7,7 @@ import { Clock, DAY } from '../common/clock';
 import { Jobs } from '../common/jobs/jobs';
 import { Database } from '../database/database';
 import { SAVES_SQL } from '../feed/feed-sql';
-import { memberRowsSql, outOfContactSql } from '../members/member-sql';
+import { memberByIdSql, memberRowsSql, outOfContactSql } from '../members/member-sql';
 import type { Project } from './project.entity';
 
 interface Activity {
@@ -21,11 +21,11 @@ interface Activity {
   byRole: Partial<Record<Role, number>> | null;
 }
 
-const VISITS = `project_visits JOIN ${memberRowsSql} m ON m.id = viewer_id AND m.is_visible`;
+const VISITS = `project_visits JOIN ${memberByIdSql('viewer_id')} m ON m.is_visible`;
 /** A block ends a contact. It leaves the viewers alone, since a count that fell with it would name one. */
 const VISITORS = `count(DISTINCT viewer_id) AS viewers,
   count(DISTINCT viewer_id) FILTER (WHERE made_contact AND viewer_id NOT IN (${outOfContactSql('p.owner_id')})) AS contacts`;
-const SAVES = `SELECT count(*) FROM ${SAVES_SQL} saves JOIN ${memberRowsSql} m ON m.id = member_id AND m.is_visible
+const SAVES = `SELECT count(*) FROM ${SAVES_SQL} saves JOIN ${memberByIdSql('member_id')} m ON m.is_visible
   WHERE item_id = p.id AND member_id <> p.owner_id`;
 
 const viewersBySql = (group: string) =>

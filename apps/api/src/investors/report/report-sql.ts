@@ -2,7 +2,7 @@ import { SMALLEST_GROUP } from '@investor-network/contract/investors';
 import { REPORT_STEPS } from '@investor-network/contract/listing-report';
 import { LISTING_DAYS } from '@investor-network/contract/projects';
 import { SAVES_SQL } from '../../feed/feed-sql';
-import { memberRowsSql, outOfContactSql } from '../../members/member-sql';
+import { memberByIdSql, outOfContactSql } from '../../members/member-sql';
 import { projectUpdateRowsSql } from '../../posts/post-sql';
 import { hasDeckSql, listingRowsSql, periodRowsSql, visitRowsSql } from '../../projects/listing-sql';
 import { deckReadersSql, isLiveSql, pageVisitsSql } from '../../projects/project-sql';
@@ -39,7 +39,7 @@ const STEP_COUNTS = `
   SELECT m.role = 'investor' AS "areInvestors",
     json_build_object(${forEachStep((step) => `'${step}', count(*) FILTER (WHERE "${step}")`)}) AS "thisPeriod",
     json_build_object(${forEachStep((step) => `'${step}', count("${step}")`)}) AS "allPeriods"
-  FROM (${STEPS_BY_MEMBER}) steps JOIN ${memberRowsSql} m ON m.id = member_id WHERE m.is_visible GROUP BY 1`;
+  FROM (${STEPS_BY_MEMBER}) steps JOIN ${memberByIdSql('member_id')} m ON m.is_visible GROUP BY 1`;
 
 const KEPT_PASSES = 'undone_passes WHERE project_id = p.id AND is_kept';
 
@@ -52,7 +52,7 @@ const COUNTED_PASSES = `
 
 const PASS_COUNTS = `
   SELECT coalesce(reason, 'other') AS reason, count(*) FROM (${COUNTED_PASSES}) pass
-  JOIN ${memberRowsSql} m ON m.id = member_id WHERE m.is_visible GROUP BY 1`;
+  JOIN ${memberByIdSql('member_id')} m ON m.is_visible GROUP BY 1`;
 
 const DAY = `least(${LISTING_DAYS}, 1 + greatest(0, extract(day FROM least($3, p.expires_at) - p.published_at)))::integer`;
 
