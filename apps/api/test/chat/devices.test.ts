@@ -57,8 +57,7 @@ describe('a signed-out device', () => {
 });
 
 describe('the dehydrated device', () => {
-  function replace(owner, replaces, userId = owner.userId) {
-    const device_id = randomBase64();
+  function replace(owner, replaces, userId = owner.userId, device_id = randomBase64()) {
     const device = {
       device_id,
       device_data: { algorithm: 'test', device_pickle: 'sealed' },
@@ -84,5 +83,11 @@ describe('the dehydrated device', () => {
       body: { device_keys: { [ada.userId]: [] } },
     });
     expect(Object.keys(device_keys[ada.userId])).toEqual([deviceId]);
+  });
+
+  it('refuses an id that the messaging server still holds', async () => {
+    const [ada, id] = [await newChatter(api.url), randomBase64()];
+    await api.sql('INSERT INTO messaging.devices VALUES ($1, $2)', [ada.userId, id]);
+    expect(await refusalOf(replace(ada, null, ada.userId, id))).toBe('conflict');
   });
 });

@@ -2,6 +2,7 @@ import type { MatrixResponse } from '@investor-network/contract/chat';
 import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import type { Clock } from '../../../common/clock';
+import { conflict } from '../../../common/errors';
 import type { FileStore } from '../../../common/file-store';
 import { randomToken } from '../../../common/secrets';
 import type { Database } from '../../../database/database';
@@ -55,7 +56,8 @@ export class BuiltInServer extends MessagingServer {
   }
 
   async createDevice({ userId, deviceId }: MatrixDevice): Promise<void> {
-    await this.database.rows('INSERT INTO messaging.devices VALUES ($1, $2)', [userId, deviceId]);
+    const isNew = await this.database.first('INSERT INTO messaging.devices VALUES ($1, $2) ON CONFLICT DO NOTHING RETURNING device_id', [userId, deviceId]);
+    if (!isNew) throw conflict('A device with this id exists already');
   }
 
   deleteDevice({ userId, deviceId }: MatrixDevice): Promise<void> {
