@@ -2,6 +2,7 @@ import { NOTICE_TOPIC_NAMES } from '@investor-network/contract/notice-settings';
 import { PRODUCT_NAME } from '@investor-network/contract/product';
 import { colors, radii, sizes, space } from '@investor-network/design-tokens';
 import { Controller, Get, HttpCode, Post, Query, Res } from '@nestjs/common';
+import { ApiQuery } from '@nestjs/swagger';
 import type { Response } from 'express';
 import { z } from 'zod';
 import { Public } from '../common/access';
@@ -24,6 +25,7 @@ const STYLE = `
 /** Mail scanners open every link, so a GET only asks. The page's button and mail apps send a POST. */
 @Controller(UNSUBSCRIBE_PATH)
 @Public()
+@ApiQuery({ name: 'token', type: String })
 export class UnsubscribeController {
   constructor(
     private readonly mail: OptionalMail,

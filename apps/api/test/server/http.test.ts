@@ -4,6 +4,7 @@ import { defineJob, LANES } from '../../src/common/jobs/definitions';
 import { Jobs } from '../../src/common/jobs/jobs';
 import { Database } from '../../src/database/database';
 import { eventually } from '../support/client';
+import { routesOf } from '../support/routes';
 import { useTestApi } from '../support/test-api';
 
 const api = useTestApi({ RATE_LIMITS: 'on' });
@@ -18,6 +19,13 @@ describe('the surface', () => {
       'email',
       'password',
     ]);
+  });
+
+  it('describes each parameter of every path', async () => {
+    for (const { name, path, parameters = [] } of await routesOf(api)) {
+      const described = parameters.filter((each) => each.in === 'path').map((each) => `{${each.name}}`);
+      expect(described.sort(), name).toEqual((path.match(/\{\w+\}/g) ?? []).sort());
+    }
   });
 
   it('compresses long answers for clients that accept gzip, and for no others', async () => {

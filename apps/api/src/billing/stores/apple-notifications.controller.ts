@@ -1,4 +1,5 @@
 import { Body, Controller, HttpCode, Post } from '@nestjs/common';
+import { ApiBody } from '@nestjs/swagger';
 import { z } from 'zod';
 import { Public } from '../../common/access';
 import { MINUTE } from '../../common/clock';
@@ -18,6 +19,7 @@ export class AppleNotificationsController {
   @Public()
   @HttpCode(200)
   @RateLimit({ limit: 1200, per: MINUTE })
+  @ApiBody({ schema: { type: 'object', properties: { signedPayload: { type: 'string' } } } })
   receive(@Body() body: unknown): Promise<void> {
     return this.updates.receiveFromApple(parseInput(notificationSchema, body).signedPayload);
   }

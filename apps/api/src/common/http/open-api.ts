@@ -53,6 +53,20 @@ function describe(route: RouteDefinition) {
   };
 }
 
+/** Nest knows only those that a handler takes with `@Param`. */
+function describePathParameters(path: string, { get, post }: OpenAPIObject['paths'][string]): void {
+  const names = path.match(/(?<=\{)\w+/g) ?? [];
+  for (const operation of [get, post]) {
+    if (!operation) continue;
+    const others = (operation.parameters ?? []).filter((each) => !('in' in each && each.in === 'path'));
+    const schema = { type: 'string' } as const;
+    operation.parameters = [
+      ...names.map((name) => ({ name, in: 'path' as const, required: true, schema })),
+      ...others,
+    ];
+  }
+}
+
 /** Nest lists the operations. Their inputs and answers come from the contract. */
 function openApiDocument(app: INestApplication): OpenAPIObject {
   const description = new DocumentBuilder()
@@ -62,6 +76,7 @@ function openApiDocument(app: INestApplication): OpenAPIObject {
     .build();
   const document = SwaggerModule.createDocument(app, description);
   Object.assign(document.components?.schemas ?? {}, { Error: jsonSchemaOf(errorBodySchema, 'output') });
+  for (const [path, item] of Object.entries(document.paths)) describePathParameters(path, item);
   for (const route of servedRoutes) {
     const method = route.method.toLowerCase() as Lowercase<RouteDefinition['method']>;
     const operation = document.paths[route.path.replace(PATH_PARAMETER, '{$1}')]?.[method];

@@ -1,5 +1,6 @@
 import { pageQuerySchema } from '@investor-network/contract/paging';
 import { Controller, createParamDecorator, Get, Param, Req, Res } from '@nestjs/common';
+import { ApiQuery } from '@nestjs/swagger';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { Public } from '../../common/access';
@@ -45,6 +46,7 @@ export class ActorsController {
   ) {}
 
   @Get()
+  @ApiQuery({ name: 'cursor', type: String, required: false })
   async actor(@Handle() handle: string, @Req() request: Request, @Res() response: Response): Promise<void> {
     if (wantsJson(request)) {
       const actor = await this.actors.reachable(handle);
@@ -71,6 +73,8 @@ export class ActorsController {
   }
 
   @Get('outbox')
+  @ApiQuery({ name: 'page', type: String, required: false })
+  @ApiQuery({ name: 'cursor', type: String, required: false })
   async outbox(@Handle() handle: string, @Req() request: Request, @Res() response: Response): Promise<void> {
     const { page, cursor } = parseInput(outboxQuerySchema, request.query);
     const id = `${this.addresses.actor(handle)}/outbox`;

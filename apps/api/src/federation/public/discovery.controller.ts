@@ -1,4 +1,5 @@
 import { Controller, Get, Query, Req, Res } from '@nestjs/common';
+import { ApiQuery } from '@nestjs/swagger';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { Public } from '../../common/access';
@@ -27,6 +28,7 @@ export class DiscoveryController {
   ) {}
 
   @Get('.well-known/webfinger')
+  @ApiQuery({ name: 'resource', type: String })
   webFinger(@Query() query: unknown, @Res() response: Response): Promise<void> {
     const { resource } = parseInput(querySchema, query);
     return this.relay(`/.well-known/webfinger?resource=${encodeURIComponent(resource)}`, response);

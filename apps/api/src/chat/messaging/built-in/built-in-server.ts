@@ -56,7 +56,10 @@ export class BuiltInServer extends MessagingServer {
   }
 
   async createDevice({ userId, deviceId }: MatrixDevice): Promise<void> {
-    const isNew = await this.database.first('INSERT INTO messaging.devices VALUES ($1, $2) ON CONFLICT DO NOTHING RETURNING device_id', [userId, deviceId]);
+    const isNew = await this.database.first(
+      'INSERT INTO messaging.devices VALUES ($1, $2) ON CONFLICT DO NOTHING RETURNING device_id',
+      [userId, deviceId],
+    );
     if (!isNew) throw conflict('A device with this id exists already');
   }
 
