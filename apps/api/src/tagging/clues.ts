@@ -80,8 +80,10 @@ export function findClues(passage: Passage, field: Field): Clue[] {
     ({ form }, position) => field === 'headline' && position > 1 && OPENS_BACKGROUND.has(form),
   );
   const lastPlain = words.findLastIndex(({ start, form }) => text[start - 1] !== '#' && form !== '<ticker>');
+  // Only a phrase or a `[not]` term hides another.
   const matchesOver = new Array<PhraseMatch<Term>[] | undefined>(words.length);
   for (const match of matches) {
+    if (match.first === match.last && match.value.strength !== 'not') continue;
     for (let position = match.first; position <= match.last; position++)
       (matchesOver[position] ??= []).push(match);
   }

@@ -1,4 +1,4 @@
-const MOST_KEPT = 8000;
+const KEPT_A_GENERATION = 9000;
 /** Short words are the ones that recur. A longer one is a view of its whole text, and would keep that in memory. */
 const LONGEST_KEPT = 12;
 const ARABIC_ARTICLE = /^(?:[وب]?ال|لل)(?=...)/;
@@ -20,21 +20,26 @@ export function fold(word: string): string {
   return word.normalize('NFKD').replace(/\p{M}/gu, '').replace(ARABIC_ARTICLE, '').replaceAll('’', "'");
 }
 
-const known = new Map<string, Spelling>();
+let questions = 0;
+let recent = new Map<string, Spelling>();
+let older = new Map<string, Spelling>();
 
-export function spellingOf(text: string): Spelling {
-  const found = known.get(text);
-  if (found) return found;
+function spell(text: string): Spelling {
   const lower = text.toLowerCase();
   const form = fold(IS_DOTTED.test(lower) ? lower.replaceAll('.', '') : lower);
-  const spelling = { text, form, hasCapital: lower !== text, answers: [] };
-  // Starting afresh costs less than tracking which words are in use.
-  if (known.size === MOST_KEPT) known.clear();
-  if (text.length <= LONGEST_KEPT) known.set(text, spelling);
-  return spelling;
+  return { text, form, hasCapital: lower !== text, answers: new Array<unknown>(questions) };
 }
 
-let questions = 0;
+/** A word that goes unused for a generation is forgotten, which costs less than tracking each use. */
+export function spellingOf(text: string): Spelling {
+  if (text.length > LONGEST_KEPT) return spell(text);
+  let spelling = recent.get(text);
+  if (spelling) return spelling;
+  spelling = older.get(text) ?? spell(text);
+  if (recent.size === KEPT_A_GENERATION) [older, recent] = [recent, new Map<string, Spelling>()];
+  recent.set(text, spelling);
+  return spelling;
+}
 
 /** Works an answer out once for each spelling. Most of the time for a text would otherwise go on look-ups in word lists. */
 export function perSpelling<Answer>(work: (spelling: Spelling) => NonNullable<Answer>) {

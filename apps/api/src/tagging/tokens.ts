@@ -35,6 +35,7 @@ const TOKEN = new RegExp(
   ].join('|'),
   'gu',
 );
+const PLAIN_WORD = / [A-Za-z][a-z]*(?= [A-Za-z]|$)/y;
 const MAY_START_FIGURE = /[\d$€£¥₹₦₩₪₺₱]|[A-Z][A-Za-z]{0,2}[$¥. ]{0,3}\d/y;
 const PERCENT = / ?(?:%|pct\b|pc\b|per ?cent\b)/iy;
 const ABBREVIATION = /^(?:st|mr|ms|mrs|dr|jr|inc|co|corp|ltd|pvt|pte|bros|no|vs|gov|sen|rep|\p{L})$/u;
@@ -53,8 +54,6 @@ function isAt(pattern: RegExp, text: string, position: number): boolean {
 }
 
 const isMinor = perSpelling(({ form }) => MINOR_WORDS.has(form));
-
-const isSmallLetter = (text: string) => text.charAt(0) >= 'a' && text.charAt(0) <= 'z';
 
 function place(kind: Token['kind'], { text, form, hasCapital, answers }: Spelling, start: number): Token {
   const end = start + text.length;
@@ -94,14 +93,23 @@ function styleOf(tokens: Token[]): Passage['style'] {
   return telling.length > 2 && shouted > telling.length * 0.8 ? 'caps' : 'title';
 }
 
+/** The next match of `TOKEN`. Most words are plain, and are added on the way without the cost of one. */
+function nextMatch(text: string, from: number, tokens: Token[]): RegExpExecArray | null {
+  let position = from;
+  while (isAt(PLAIN_WORD, text, position)) {
+    tokens.push(place('word', spellingOf(text.slice(position + 1, PLAIN_WORD.lastIndex)), position + 1));
+    position = PLAIN_WORD.lastIndex;
+  }
+  TOKEN.lastIndex = position;
+  return TOKEN.exec(text);
+}
+
 /** Splits a text into words, figures, tickers and marks, in one pass. */
 export function readPassage(text: string): Passage {
   const tokens: Token[] = [];
-  TOKEN.lastIndex = 0;
-  for (let match = TOKEN.exec(text); match; match = TOKEN.exec(text)) {
+  for (let match = nextMatch(text, 0, tokens); match; match = nextMatch(text, TOKEN.lastIndex, tokens)) {
     const { 0: written, 1: link, 2: ticker, 3: suffix, 4: word, index } = match;
-    const figure =
-      !isSmallLetter(written) && isAt(MAY_START_FIGURE, text, index) ? figureAt(text, index) : undefined;
+    const figure = isAt(MAY_START_FIGURE, text, index) ? figureAt(text, index) : undefined;
     if (figure) {
       tokens.push(figure);
       TOKEN.lastIndex = figure.end;

@@ -53,7 +53,8 @@ export function wordSplitter(codeOf: (form: string) => number | undefined) {
   const encode = (forms: string[]) => forms.map(codeOf).filter((code) => code !== undefined);
   const encoded = perSpelling(({ text }) => {
     const { always, asName = '', asAcronym = '' } = formsOf(fold(text));
-    return { always: encode(always), asName: codeOf(asName), asAcronym: codeOf(asAcronym) };
+    // A copy has no spare room, and thousands are kept.
+    return { always: encode(always).slice(), asName: codeOf(asName), asAcronym: codeOf(asAcronym) };
   });
 
   return ({ text, tokens, style }: Passage): Word[] => {
@@ -66,8 +67,8 @@ export function wordSplitter(codeOf: (form: string) => number | undefined) {
     function addPart(part: Spelling, start: number, length: number, mayBeAcronym: boolean): void {
       const { always, asName, asAcronym } = encoded(part);
       let codes = always;
-      if (asName !== undefined && (startsSentence || style === 'sentence')) codes = [...codes, asName];
-      if (asAcronym !== undefined && (startsSentence || mayBeAcronym)) codes = [...codes, asAcronym];
+      if (asName !== undefined && (startsSentence || style === 'sentence')) codes = codes.concat(asName);
+      if (asAcronym !== undefined && (startsSentence || mayBeAcronym)) codes = codes.concat(asAcronym);
       add(start, start + length, part.form, codes);
     }
 

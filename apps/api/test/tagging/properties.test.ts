@@ -102,7 +102,7 @@ it('reads an item the same whatever was read before', () => {
   const first = readItem({ headline });
   readItem({ headline: headline.toUpperCase(), summary: headline.toLowerCase() });
   expect(readItem({ headline })).toEqual(first);
-  for (let text = 0; text < 20; text++)
+  for (let text = 0; text < 40; text++)
     readItem({ headline: Array.from({ length: 500 }, (_, word) => `w${text}x${word}`).join(' ') });
   expect(readItem({ headline })).toEqual(first);
 });
