@@ -120,6 +120,9 @@ export class FeedAlerts implements OnModuleInit {
     const slots = ids
       .flatMap((id) => items.slotOf(id) ?? [])
       .filter((slot) => items.at(slot).publishedAt > oldest);
+    const possible = views.candidates(slots.map((slot) => items.tagsAt(slot)));
+    if (follows.length + possible.length === 0) return;
+
     const candidates = slots.map((slot): Candidate => ({ slot, item: items.at(slot), titles: new Map() }));
     const canBeNew = await this.arrivals.audienceOf(candidates.map(({ item }) => item));
     const offer = ({ item, titles }: Candidate, memberId: string, title: string) => {
@@ -137,7 +140,6 @@ export class FeedAlerts implements OnModuleInit {
         );
     });
     const meeting = items.matcher(candidates);
-    const possible = views.candidates(slots.map((slot) => items.tagsAt(slot)));
     possible.sort((one, other) => (one.name < other.name ? -1 : 1));
     await inSlices(possible, ({ condition, memberId, name, alertOnNews }) => {
       for (const candidate of meeting(condition)) {
