@@ -68,9 +68,9 @@ const areOneEvent = (a: StorySignature, b: StorySignature) =>
 const weightsOf = ({ weights, eventKey }: StorySignature): Iterable<[string, number]> =>
   eventKey ? [[eventKey, 1], ...weights] : weights;
 
-function keepOnly<Value>(lists: Map<string, Value[]>, isKept: (value: Value) => boolean): void {
+function keepOnly<Value>(lists: Map<string, Value[]>, stays: (value: Value) => boolean): void {
   for (const [key, values] of lists) {
-    const kept = values.filter(isKept);
+    const kept = values.filter(stays);
     if (kept.length > 0) lists.set(key, kept);
     else lists.delete(key);
   }
