@@ -1,4 +1,5 @@
 import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
+import { isDeepStrictEqual } from 'node:util';
 import { PgBoss } from 'pg-boss';
 import { Database } from '../../database/database';
 import { causeOf, OperatorError } from '../operator-error';
@@ -108,15 +109,15 @@ export class Jobs implements OnModuleDestroy {
   }
 
   async startSchedules(): Promise<void> {
-    for (const { key } of await this.boss.getSchedules('scheduled')) {
+    const stored = await this.boss.getSchedules('scheduled');
+    for (const { key } of stored) {
       if (!this.crons.has(key)) await this.boss.unschedule('scheduled', key);
     }
     for (const [job, cron] of this.crons) {
-      await this.boss.schedule('scheduled', cron, { job } satisfies StoredJob, {
-        key: job,
-        singletonKey: job,
-        missed: 'once',
-      });
+      const options = { key: job, singletonKey: job, missed: 'once' } as const;
+      // Writing them all again, one commit each, would slow every start.
+      if (stored.some((old) => old.cron === cron && isDeepStrictEqual(old.options, options))) continue;
+      await this.boss.schedule('scheduled', cron, { job } satisfies StoredJob, options);
     }
   }
 
