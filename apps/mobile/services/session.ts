@@ -58,9 +58,11 @@ async function keep(next: Stored | null, me?: Me) {
   await adopt(next, me);
 }
 
+export const adoptStoredSignIn = () => withSignInLock(async () => adopt(await readStored()));
+
 /** Resumes the stored sign-in, and follows what other browser tabs do to it. */
 export function resumeSession() {
-  const resume = () => void withSignInLock(async () => adopt(await readStored()));
+  const resume = () => void adoptStoredSignIn();
   resume();
   return vault.watch(KEY, resume);
 }
