@@ -19,6 +19,10 @@
         background: #0b0b0c;
         -webkit-font-smoothing: antialiased;
       }
+      /* On Linux, letters are otherwise rounded to whole pixels, and lines come out wider than on a phone. */
+      * {
+        text-rendering: geometricPrecision;
+      }
       #root {
         display: flex;
       }
