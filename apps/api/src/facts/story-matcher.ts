@@ -1,3 +1,4 @@
+import { readFacts } from './read-facts';
 import { concernOthers, contradict } from './story-guards';
 import type { StorySignature } from './story-signature';
 
@@ -23,11 +24,14 @@ export interface Story {
 }
 
 export interface Report {
+  headline: string;
   signature: StorySignature;
   sourceId: string;
 }
 
-interface Entry extends Report {
+interface Entry extends Omit<Report, 'signature'> {
+  /** Read again when it is first needed. For most reports that is never, and it takes 4 kB. */
+  signature?: StorySignature;
   story: Story;
   /** To the report that is being matched. It is summed here, since a map for each report cost more than all the rest. */
   similarity: number;
@@ -42,7 +46,7 @@ interface Posting {
 /** A story with those of its reports that resemble a new one, and the sum of their similarities. */
 interface Contender {
   story: Story;
-  alike: StorySignature[];
+  alike: Entry[];
   support: number;
 }
 
@@ -60,6 +64,8 @@ function shareEnough(a: StorySignature, b: StorySignature): boolean {
   const telling = others.filter((term) => a.telling.has(term)).length;
   return Number(others.length < shared.length) + telling + (others.length - telling) / 2 >= MIN_SHARED_TERMS;
 }
+
+const signatureOf = (entry: Entry) => (entry.signature ??= readFacts({ headline: entry.headline }).signature);
 
 const areOneEvent = (a: StorySignature, b: StorySignature) =>
   a.eventKey !== undefined && a.eventKey === b.eventKey;
@@ -82,8 +88,8 @@ export class StoryMatcher {
   private readonly byStory = new Map<string, Entry[]>();
 
   /** Add reports in the order of their arrival. */
-  add({ signature, sourceId }: Report, story: Story): void {
-    const entry = { signature, sourceId, story, similarity: 0 };
+  add({ headline, signature, sourceId }: Report, story: Story): void {
+    const entry = { headline, sourceId, story, similarity: 0 };
     append(this.byStory, story.id, entry);
     for (const [term, weight] of weightsOf(signature)) append(this.byTerm, term, { entry, weight });
   }
@@ -96,7 +102,8 @@ export class StoryMatcher {
       !contradict(signature, other) &&
       !concernOthers(signature, other);
     return this.contendersFor(report, placedAt).find(
-      ({ story, alike }) => alike.some(agrees) && this.admits(story, report, placedAt),
+      ({ story, alike }) =>
+        alike.some((entry) => agrees(signatureOf(entry))) && this.admits(story, report, placedAt),
     )?.story;
   }
 
@@ -123,11 +130,12 @@ export class StoryMatcher {
 
   private contendersFor({ signature, sourceId }: Report, placedAt: Date): Contender[] {
     const contenders = new Map<string, Contender>();
-    this.forEachSimilar(signature, ({ story, signature: other, sourceId: teller, similarity }) => {
+    this.forEachSimilar(signature, (entry) => {
+      const { story, sourceId: teller, similarity } = entry;
       const needed = teller === sourceId ? MIN_SIMILARITY_IN_ONE_SOURCE : MIN_SIMILARITY;
       if (similarity < needed || distance(story, placedAt) > SAME_STORY_WITHIN) return;
       const contender = contenders.get(story.id) ?? { story, alike: [], support: 0 };
-      contender.alike.push(other);
+      contender.alike.push(entry);
       contender.support += similarity;
       contenders.set(story.id, contender);
     });
@@ -143,7 +151,7 @@ export class StoryMatcher {
     return (
       !isColumn &&
       reports.length < MOST_REPORTS_A_STORY &&
-      !reports.slice(0, REPORTS_COMPARED).some((report) => contradict(report.signature, signature))
+      !reports.slice(0, REPORTS_COMPARED).some((report) => contradict(signatureOf(report), signature))
     );
   }
 }

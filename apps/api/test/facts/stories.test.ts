@@ -10,7 +10,7 @@ function group(reports, matcher = new StoryMatcher()) {
   let stories = 0;
   return reports.map((given, position) => {
     const [headline, hour = 0, sourceId = `source ${position}`] = [given].flat();
-    const report = { signature: readFacts({ headline }).signature, sourceId };
+    const report = { headline, signature: readFacts({ headline }).signature, sourceId };
     const placedAt = new Date(hour * HOUR);
     const story = matcher.find(report, placedAt) ?? { id: String(stories++), placedAt };
     matcher.add(report, story);

@@ -64,7 +64,14 @@ async function changesIn(reading: Reading, known: KnownReport[]): Promise<Change
     else {
       const placedAt = dateInFeed(arrival.publishedAt, now, source.isNew ? position : null);
       const sourceId = publisher?.id ?? source.id;
-      changes.added.push({ ...report, signature, sourceId, feedId: source.id, placedAt });
+      changes.added.push({
+        ...report,
+        headline: arrival.headline,
+        signature,
+        sourceId,
+        feedId: source.id,
+        placedAt,
+      });
     }
   });
   return changes;

@@ -10,6 +10,7 @@ const CURATION = { hints: NO_HINTS, isMixed: true };
 function reportsOf(entries: Entry[], feedId: string, now: Date) {
   return arrivalsOf(entries).map((arrival, position) => ({
     arrival,
+    headline: arrival.headline,
     feedId,
     sourceId: arrival.publisher?.toLowerCase() ?? feedId,
     placedAt: dateInFeed(arrival.publishedAt, now, position),

@@ -101,7 +101,7 @@ export class RecentStories {
       [this.clock.fromNow(-SAME_STORY_WITHIN), only],
     );
     await inSlices(reports, ({ id, placedAt, sourceId, headline, ...report }) => {
-      matcher.add({ signature: readFacts({ headline }).signature, sourceId }, { id, placedAt });
+      matcher.add({ headline, signature: readFacts({ headline }).signature, sourceId }, { id, placedAt });
       seenAt.set(id, report.seenAt.getTime());
     });
   }
