@@ -6,6 +6,7 @@ import { PurchasesService } from '../billing/purchases.service';
 import { DAY } from '../common/clock';
 import { SampleContent } from '../common/sample-content';
 import { Database } from '../database/database';
+import { FeedFollows } from '../feed/feed-follows';
 import { SampleMembers, type SamplePerson } from '../members/sample-members';
 import { listingRowsSql } from '../projects/listing-sql';
 import { ProjectEditing } from '../projects/project-editing';
@@ -52,6 +53,9 @@ const SHORTLIST: [SamplePerson, ShortlistChange][] = [
   ['moderator', { status: 'talking', note: 'Ask for the meter data before Thursday.' }],
 ];
 
+/** Companies of the sample news. */
+const FOLLOWED = ['Vestmark Wind', 'Võrk Labs', 'Sonakosh'];
+
 const INTERESTED: [SamplePerson, note: string, amount?: number][] = [
   ['claire', '', 50_000],
   ['priya', 'Who services the units after year two?'],
@@ -65,7 +69,7 @@ const PASSES: [SamplePerson, PassReason][] = [
   ['tomas', 'too-early'],
 ];
 
-/** A shortlist for the sample member, and a month under way for the sample moderator. */
+/** Follows and a shortlist for the sample member, and a month under way for the sample moderator. */
 @Injectable()
 export class SampleInvestors implements OnModuleInit {
   constructor(
@@ -79,6 +83,7 @@ export class SampleInvestors implements OnModuleInit {
     private readonly standings: Standings,
     private readonly shortlist: Shortlist,
     private readonly people: People,
+    private readonly follows: FeedFollows,
   ) {}
 
   onModuleInit(): void {
@@ -91,6 +96,7 @@ export class SampleInvestors implements OnModuleInit {
     await this.loadMonth();
 
     const memberId = await this.members.idOf('member');
+    for (const name of FOLLOWED) await this.follows.create(memberId, { name, aliases: [], alert: true });
     for (const [index, [owner, change]] of SHORTLIST.entries()) {
       const sql = `SELECT id FROM ${listingRowsSql} p WHERE owner_id = $1`;
       const { id } = await this.database.one<{ id: string }>(sql, [await this.members.idOf(owner)]);

@@ -55,6 +55,7 @@ describe('reports of one occurrence', () => {
 describe('similar words', () => {
   it.each([
     ['Dairy farm group files for IPO', 'Nuclear reactor builder files for IPO'],
+    ['Vaccine maker agrees to buy a biotech rival', 'Airline in Portugal agrees to buy a regional rival'],
     ['Housebuilder files for IPO', 'Lithium mine in Chile files for IPO'],
     ['Pfizer beats first-quarter profit estimates', 'Merck beats first-quarter profit estimates'],
     ['Pfizer Beats First-Quarter Profit Estimates', 'Halden Beats First-Quarter Profit Estimates'],

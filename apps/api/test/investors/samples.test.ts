@@ -6,7 +6,7 @@ import { reportOf } from './parties';
 
 const api = useTestApi({ SAMPLE_CONTENT: 'on' });
 
-it('shows the sample member a shortlist and fits, and the sample moderator a month under way', async () => {
+it('shows the sample member followed news, a shortlist and fits, and the sample moderator a month under way', async () => {
   const signIn = async ({ email, password }) =>
     api.as((await api.stranger.post('/auth/login', { email, password })).body.accessToken);
   const [member, moderator] = await Promise.all(api.service(SampleMembers).signIns().map(signIn));
@@ -16,6 +16,9 @@ it('shows the sample member a shortlist and fits, and the sample moderator a mon
     invested: 1,
     passed: 0,
   });
+
+  const { items } = await bodyOf(member.get('/feed?scope=following'));
+  expect(new Set(items.flatMap(({ followed }) => followed)).size).toBe(3);
 
   const [id] = await idsAt(moderator, '/projects/mine');
   expect(await idsAt(member, '/projects?fits=true')).toContain(id);
