@@ -111,9 +111,11 @@ export class Standings {
 
   async passesOf(memberId: string, { cursor, limit }: PageQuery): Promise<Page<PassedProject>> {
     const before = positionOf(cursor);
+    // `OFFSET 0` makes the planner look each project up, where it would read them all.
     const rows = await this.database.rows<Omit<PassedProject, 'passedAt'> & { passedAt: Date }>(
       `SELECT p.id, p.title, reason, passed_at AS "passedAt"
-       FROM project_passes pass JOIN ${listingRowsSql} p ON p.id = project_id
+       FROM project_passes pass,
+         LATERAL (SELECT id, title, state, owner_id FROM ${listingRowsSql} p WHERE p.id = project_id OFFSET 0) p
        WHERE member_id = $1 AND (passed_at, project_id) < ($2, $3)
          AND p.state <> 'removed' AND p.owner_id NOT IN (${hiddenFromSql('$1')})
        ORDER BY passed_at DESC, project_id DESC LIMIT $4`,
