@@ -27,7 +27,8 @@ export default async function reencodeImage({
     })
       .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
-      .jpeg({ quality: 82 })
+      // Optimised coding would hold the whole picture in memory, for a few percent of the file.
+      .jpeg({ quality: 82, optimiseCoding: false })
       .toFile(target);
     return { width, height };
   } catch (error) {
