@@ -2,7 +2,7 @@ import { CHANNELS, type Channel } from '@investor-network/contract/notice-settin
 import type { Notice } from '@investor-network/contract/notices';
 import { HOUR } from '../common/clock';
 import type { Database } from '../database/database';
-import { memberRowsSql, visibleToSql } from '../members/member-sql';
+import { memberByIdSql, memberRowsSql, visibleToSql } from '../members/member-sql';
 import { hasDeviceSql } from '../push/device-sql';
 import { wantsSql } from './choice-sql';
 import type { Fold, NoticeKind, Occasion } from './new-notice';
@@ -19,9 +19,9 @@ type Recipient = Record<Channel, boolean> & {
   isFoldOpen: boolean;
 };
 
-/** `OFFSET 0` and `ORDER BY` make the planner look each one up, and not read all members or all of their notices. */
+/** `OFFSET 0` and `ORDER BY` make the planner look up a member's latest notices, and not read them all. */
 const recipientsSql = (kind: Notice['kind']) => `
-  SELECT id, ${CHANNELS.map((channel) => `${wantsSql('given.id', kind, channel)} AS ${channel}`).join()},
+  SELECT given.id, ${CHANNELS.map((channel) => `${wantsSql('given.id', kind, channel)} AS ${channel}`).join()},
     ${hasDeviceSql('given.id')} AS "hasDevice",
     (SELECT count(*) FROM (
       SELECT FROM notices WHERE member_id = given.id AND kind = '${kind}' AND created_at > $2
@@ -30,7 +30,7 @@ const recipientsSql = (kind: Notice['kind']) => `
     EXISTS (
       SELECT FROM notices WHERE member_id = given.id AND fold_key = $4 AND NOT is_read AND created_at > $2 OFFSET 0
     ) AS "isFoldOpen"
-  FROM unnest($1::uuid[]) given (id), LATERAL (SELECT FROM ${memberRowsSql} m WHERE m.id = given.id OFFSET 0) member`;
+  FROM unnest($1::uuid[]) given (id), ${memberByIdSql('given.id')} member`;
 
 /** The notices of one call are a millisecond apart, so that they are listed in their order. */
 const INSERT = `
