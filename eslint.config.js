@@ -27,7 +27,17 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },
-  { files: ['apps/mobile/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['apps/mobile/**/*.{ts,tsx}'],
+    extends: [reactHooks.configs.flat.recommended],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'invalidateQueries', message: 'Use refreshQueries, which also repeats a first load.' },
+      ],
+    },
+  },
+  { files: ['apps/mobile/services/query-client.ts'], rules: { 'no-restricted-properties': 'off' } },
   { files: UNTYPED, extends: [ts.configs.disableTypeChecked] },
   { files: ['apps/mobile/test/**'], languageOptions: { globals: globals.jest } },
   {

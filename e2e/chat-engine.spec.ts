@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from './support';
+import { expect, expectAccessible, gate, test } from './support';
 
 const engineFrame = (page) => page.locator('iframe[title="Chat encryption"]');
 
@@ -29,9 +29,8 @@ test('the engine starts after the feed, makes keys unasked, and can reach no net
   openAs,
 }) => {
   const isFeed = ({ pathname }) => pathname === '/feed';
-  let releaseFeed;
-  const released = new Promise((resolve) => (releaseFeed = resolve));
-  await page.route(isFeed, (route) => released.then(() => route.continue()));
+  const feed = gate();
+  await page.route(isFeed, (route) => feed.opened.then(() => route.continue()));
   await page.clock.install();
   const published = framesSent(page, '/keys/signatures/upload');
   const asked = page.waitForRequest((request) => isFeed(new URL(request.url())), { timeout: 40_000 });
@@ -41,7 +40,7 @@ test('the engine starts after the feed, makes keys unasked, and can reach no net
   await expect(engineFrame(page)).toHaveCount(0);
 
   const served = page.waitForResponse(/engine\.\w+\.html$/, { timeout: 40_000 });
-  releaseFeed();
+  feed.open();
   await published;
   expect((await served).headers()).toMatchObject({
     'cache-control': expect.stringContaining('immutable'),

@@ -1,4 +1,5 @@
-import { cutOffApi, expect, expectAccessible, test } from './support';
+import { DEALS_CHANGED } from '@investor-network/contract/deals';
+import { cutOffApi, expect, expectAccessible, gate, test } from './support';
 import { DEAL, listDeal, sheetButton } from './support/deals';
 import { button, rowOf } from './support/feed';
 
@@ -135,4 +136,49 @@ test('deals filter by type and industry, and stay readable offline', async ({ pa
   await rowOf(page, 'School meals').getByRole('link').click();
   await expect(page.getByText(/^Verified on/)).toBeVisible();
   await expectAccessible(page);
+});
+
+test('an approval shows although it came before the socket was open', async ({ page, newMember, openAs }) => {
+  const poster = await newMember();
+  const moderator = await newMember({ isModerator: true });
+  const { id, revision } = await poster.api.post('/deals', { ...DEAL, title: 'A cannery by the sea' });
+  const approval = gate();
+  await page.routeWebSocket(/./, async (socket) => {
+    await approval.opened;
+    socket.connectToServer();
+  });
+  await openAs(poster, `/deals/${id}`);
+  await expect(page.getByText(/Only you and the moderators can see it/)).toBeVisible();
+
+  await moderator.api.post(`/moderation/deals/${id}/approve`, { revision });
+  approval.open();
+  await expect(page.getByText(/^Verified on/)).toBeVisible();
+});
+
+test('an approval shows although it overtook the deal’s first load', async ({ page, newMember, openAs }) => {
+  const poster = await newMember();
+  const moderator = await newMember({ isModerator: true });
+  const { id, revision } = await poster.api.post('/deals', { ...DEAL, title: 'A ferry line' });
+  const [read, connected, told] = [gate(), gate(), gate()];
+  page.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => {
+      const { event } = JSON.parse(payload);
+      if (event === 'ready') connected.open();
+      if (event === DEALS_CHANGED) told.open();
+    }),
+  );
+  await page.route(
+    ({ pathname }) => pathname === `/deals/${id}`,
+    async (route) => {
+      const response = await route.fetch();
+      read.open();
+      await told.opened;
+      await route.fulfill({ response });
+    },
+  );
+  await openAs(poster, `/deals/${id}`);
+  await Promise.all([read.opened, connected.opened]);
+
+  await moderator.api.post(`/moderation/deals/${id}/approve`, { revision });
+  await expect(page.getByText(/^Verified on/)).toBeVisible();
 });

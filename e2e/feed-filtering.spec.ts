@@ -1,4 +1,4 @@
-import { expect, expectAccessible, test } from './support';
+import { expect, expectAccessible, gate, test } from './support';
 import { button, choose, expectRows, filterBy, importNews, rowOf, tab } from './support/feed';
 
 const WIND = 'Offshore wind farm in Denmark raises funding';
@@ -72,10 +72,11 @@ test('a slow reply for an old filter never lands in the new one, and an error is
   newMember,
   openAs,
 }) => {
-  let release;
-  const held = new Promise((resolve) => (release = resolve));
+  const africa = gate();
   const answered = [];
-  await page.route(/\/feed\?region=africa/, (route) => answered.push(held.then(() => route.continue())));
+  await page.route(/\/feed\?region=africa/, (route) =>
+    answered.push(africa.opened.then(() => route.continue())),
+  );
   await page.route(/\/feed\?industry=technology/, (route) => route.fulfill({ status: 500 }));
 
   await openAs(await newMember(), '/feed?page=all');
@@ -83,7 +84,7 @@ test('a slow reply for an old filter never lands in the new one, and an error is
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await filterBy(page, 'Africa', 'Europe');
   await expectRows(page, WIND, SOLAR, CHIPS);
-  release();
+  africa.open();
   expect(await Promise.allSettled(answered)).not.toEqual([]);
   await choose(page);
   await button(page, 'Close').click();

@@ -66,6 +66,13 @@ export async function stayWithinOneDay(zone = 'UTC') {
   await new Promise((resolve) => setTimeout(resolve, left));
 }
 
+/** Holds back whoever awaits `opened` until `open` is called. */
+export function gate() {
+  let open;
+  const opened = new Promise((resolve) => (open = resolve));
+  return { opened, open };
+}
+
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   expect(

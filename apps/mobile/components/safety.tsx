@@ -3,7 +3,7 @@ import { blockRoutes, type MemberSummary } from '@investor-network/contract/memb
 import { Slot } from '@/context/features';
 import type { SlotProps } from '@/navigation/feature';
 import { call } from '@/services/api';
-import { queryClient } from '@/services/query-client';
+import { refreshQueries } from '@/services/query-client';
 import { confirm, type MenuItem } from './prompts';
 import { openSheet } from './Sheet';
 import { toast } from './toast';
@@ -16,7 +16,7 @@ function reportContent(target: Target) {
 }
 
 /** A block changes what almost every list holds. */
-export const refreshAfterBlockChange = () => queryClient.invalidateQueries();
+export const refreshAfterBlockChange = () => refreshQueries();
 
 function blockMember({ id, displayName: name }: Member, onBlocked?: () => void) {
   confirm({

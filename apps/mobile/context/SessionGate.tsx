@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Screen } from '@/components/Screen';
 import { ErrorState, Spinner } from '@/components/states';
 import { useHasLazyParts } from '@/hooks/use-has-lazy-parts';
-import { useSocketEvent } from '@/hooks/use-socket-event';
+import { useServerChange } from '@/hooks/use-socket-event';
 import { signedInMemberId } from '@/services/session';
 import { holdSocketOpen } from '@/services/socket';
 import { useStore } from '@/services/store';
@@ -17,8 +17,7 @@ export function SessionGate({ children }: { children: ReactNode }) {
   // The features' listeners are lazy parts, and must not miss the socket's first events.
   const canListen = useHasLazyParts();
   useEffect(() => (memberId && canListen ? holdSocketOpen() : undefined), [memberId, canListen]);
-  useSocketEvent('me.changed', () => void refreshMe());
-  useSocketEvent('ready', () => void refreshMe());
+  useServerChange('me.changed', refreshMe);
 
   if (memberId === null || me.data) return <MeContext value={me.data ?? null}>{children}</MeContext>;
   return (

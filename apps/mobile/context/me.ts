@@ -2,7 +2,7 @@ import { queryOptions } from '@tanstack/react-query';
 import { createContext, use } from 'react';
 import { memberRoutes, type Me } from '@investor-network/contract/members';
 import { call } from '@/services/api';
-import { APP_STARTED_AT, ME_KEY, queryClient } from '@/services/query-client';
+import { APP_STARTED_AT, ME_KEY, queryClient, refreshQueries } from '@/services/query-client';
 
 export const meQuery = queryOptions({
   queryKey: ME_KEY,
@@ -21,7 +21,7 @@ export function useMe(): Me {
 }
 
 /** Call after something that changes the member's own record, such as a purchase. */
-export const refreshMe = () => queryClient.invalidateQueries({ queryKey: ME_KEY });
+export const refreshMe = () => refreshQueries(ME_KEY);
 
 /** Takes the member's record from the answer to a change. */
 export async function adoptMe(me: Me) {

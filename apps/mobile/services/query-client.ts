@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryKey } from '@tanstack/react-query';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -19,3 +19,20 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/**
+ * After a change: reads again what is shown under a key, or everything, and marks the rest as stale. The library
+ * lets a first load that is under way stand, though it may predate the change. So that one is shown, then repeated.
+ */
+export async function refreshQueries(queryKey?: QueryKey, refetchType: 'active' | 'none' = 'active') {
+  const firstLoads = queryClient
+    .getQueryCache()
+    .findAll({ queryKey, fetchStatus: 'fetching', predicate: ({ state }) => state.data === undefined });
+  await Promise.all([
+    queryClient.invalidateQueries({ queryKey, refetchType }),
+    ...firstLoads.map(async (query) => {
+      await query.promise?.catch(() => undefined);
+      await queryClient.invalidateQueries({ queryKey: query.queryKey, exact: true, refetchType });
+    }),
+  ]);
+}

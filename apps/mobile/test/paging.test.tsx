@@ -3,7 +3,7 @@ import { act, renderHook } from '@testing-library/react-native';
 import { noticeRoutes } from '@investor-network/contract/notices';
 import { usePagedRoute } from '@/hooks/use-paged-query';
 import { dropRow, patchCached } from '@/services/cached-rows';
-import { queryClient } from '@/services/query-client';
+import { queryClient, refreshQueries } from '@/services/query-client';
 import { signIn } from '@/services/session';
 import { TOKENS } from './support/app';
 import { refusal, server } from './support/server';
@@ -38,7 +38,7 @@ async function openList() {
   return { result, answerAll, ids: () => result.current.items.map(({ id }) => id).join('') };
 }
 
-const reload = () => void queryClient.invalidateQueries({ queryKey });
+const reload = () => void refreshQueries(queryKey);
 const callOff = () => void queryClient.cancelQueries({ queryKey });
 
 test.each([

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { ADS_CHANGED } from '@investor-network/contract/ads';
 import { refreshMe, useMe } from '@/context/me';
-import { useSocketEvent } from '@/hooks/use-socket-event';
+import { useServerChange } from '@/hooks/use-socket-event';
 import { refreshAds, useRunningAds } from './queries';
 
 const LAPSE_CHECK_MS = 60_000;
@@ -10,8 +10,7 @@ const LAPSE_CHECK_MS = 60_000;
 export function AdsWatcher() {
   const { isPremium, premiumUntil } = useMe();
   useRunningAds(!isPremium);
-  useSocketEvent(ADS_CHANGED, () => void refreshAds());
-  useSocketEvent('ready', () => void refreshAds());
+  useServerChange(ADS_CHANGED, refreshAds);
 
   // Premium that simply runs out is announced by nobody. The server's clock decides, so it is asked.
   useEffect(() => {

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { adRoutes } from '@investor-network/contract/ads';
 import { call } from '@/services/api';
-import { queryClient } from '@/services/query-client';
+import { refreshQueries } from '@/services/query-client';
 
 const ADS_KEY = ['ads'];
 
@@ -24,4 +24,4 @@ export function useAllAds() {
   });
 }
 
-export const refreshAds = () => queryClient.invalidateQueries({ queryKey: ADS_KEY });
+export const refreshAds = () => refreshQueries(ADS_KEY);

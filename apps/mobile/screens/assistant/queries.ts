@@ -12,7 +12,7 @@ import type { Page } from '@investor-network/contract/paging';
 import { useMe } from '@/context/me';
 import { changePagedItems, usePagedRoute } from '@/hooks/use-paged-query';
 import { call } from '@/services/api';
-import { queryClient } from '@/services/query-client';
+import { queryClient, refreshQueries } from '@/services/query-client';
 
 const MINUTE = 60_000;
 const STATUS_KEY = ['assistant', 'status'];
@@ -68,10 +68,10 @@ export async function sendPrompt(prompt: NewPrompt): Promise<AssistantReply> {
     showReply(reply);
     return reply;
   } catch (error) {
-    void queryClient.invalidateQueries({ queryKey: STATUS_KEY });
+    void refreshQueries(STATUS_KEY);
     throw error;
   } finally {
-    void queryClient.invalidateQueries({ queryKey: LIST_KEY });
+    void refreshQueries(LIST_KEY);
   }
 }
 

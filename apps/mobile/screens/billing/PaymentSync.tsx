@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PROJECTS_CHANGED } from '@investor-network/contract/projects';
 import { toast } from '@/components/toast';
-import { useSocketEvent } from '@/hooks/use-socket-event';
+import { useServerChange, useSocketEvent } from '@/hooks/use-socket-event';
 import { isGranted } from '@/services/billing/checkout';
 import { socket } from '@/services/socket';
 import { refreshAfterPayment, refreshPayments, useCheckout } from './queries';
@@ -12,7 +12,7 @@ export function PaymentSync() {
   const { t } = useTranslation();
   const checkout = useCheckout();
 
-  useSocketEvent(PROJECTS_CHANGED, () => void refreshPayments());
+  useServerChange(PROJECTS_CHANGED, refreshPayments);
   useSocketEvent('me.changed', () => void refreshPayments());
 
   useEffect(() => {

@@ -3,19 +3,19 @@ import { purchaseRoutes } from '@investor-network/contract/billing';
 import { refreshMe, useMe } from '@/context/me';
 import { call } from '@/services/api';
 import { openStore } from '@/services/billing/open-store';
-import { queryClient } from '@/services/query-client';
+import { refreshQueries } from '@/services/query-client';
 
 /** Queries under this key are fetched again whenever a payment may have changed. */
 export const PAYMENTS_KEY = 'payments';
 
-export const refreshPayments = () => queryClient.invalidateQueries({ queryKey: [PAYMENTS_KEY] });
+export const refreshPayments = () => refreshQueries([PAYMENTS_KEY]);
 
 export const refreshAfterPayment = () =>
-  Promise.all([refreshPayments(), refreshMe(), queryClient.invalidateQueries({ queryKey: ['projects'] })]);
+  Promise.all([refreshPayments(), refreshMe(), refreshQueries(['projects'])]);
 
 export const GRANTS_KEY = ['grants'];
 
-export const refreshGrants = () => queryClient.invalidateQueries({ queryKey: GRANTS_KEY });
+export const refreshGrants = () => refreshQueries(GRANTS_KEY);
 
 export function useOpenStore() {
   const { id } = useMe();

@@ -5,7 +5,7 @@ import type { Page } from '@investor-network/contract/paging';
 import { useHasLazyParts } from '@/hooks/use-has-lazy-parts';
 import { usePagedRoute } from '@/hooks/use-paged-query';
 import { call } from '@/services/api';
-import { queryClient } from '@/services/query-client';
+import { queryClient, refreshQueries } from '@/services/query-client';
 
 const CHATS_KEY = ['chats'];
 export const CHAT_LIST_KEY = [...CHATS_KEY, 'list'];
@@ -38,11 +38,11 @@ export const chatQuery = (roomId: string) =>
     meta: { saved: true },
   });
 
-export const refreshChats = () => queryClient.invalidateQueries({ queryKey: CHATS_KEY });
+export const refreshChats = () => refreshQueries(CHATS_KEY);
 
 export function showChangedChat(chat: Chat) {
   queryClient.setQueryData(chatQuery(chat.roomId).queryKey, chat);
-  void queryClient.invalidateQueries({ queryKey: CHAT_LIST_KEY });
+  void refreshQueries(CHAT_LIST_KEY);
 }
 
 export const openDirectChat = (memberId: string) => call(chatRoutes.openDirect, { body: { memberId } });

@@ -1,9 +1,9 @@
 import { queryOptions } from '@tanstack/react-query';
 import { dealRoutes, DEALS_CHANGED, type Deal } from '@investor-network/contract/deals';
-import { useSocketEvent } from '@/hooks/use-socket-event';
+import { useServerChange } from '@/hooks/use-socket-event';
 import { call } from '@/services/api';
 import { dropRow, dropRowIfGone, findCachedRow } from '@/services/cached-rows';
-import { queryClient } from '@/services/query-client';
+import { queryClient, refreshQueries } from '@/services/query-client';
 
 const DEALS_KEY = ['deals'];
 export const DEAL_LISTS_KEY = [...DEALS_KEY, 'list'];
@@ -31,7 +31,7 @@ export const dealQuery = (id: string) =>
     meta: { saved: true },
   });
 
-export const refreshDealLists = () => queryClient.invalidateQueries({ queryKey: DEAL_LISTS_KEY });
+export const refreshDealLists = () => refreshQueries(DEAL_LISTS_KEY);
 
 export function showChangedDeal(deal: Deal) {
   queryClient.setQueryData(dealQuery(deal.id).queryKey, dropUnlessListed(deal));
@@ -40,6 +40,6 @@ export function showChangedDeal(deal: Deal) {
 }
 
 export function DealsListener() {
-  useSocketEvent(DEALS_CHANGED, () => void queryClient.invalidateQueries({ queryKey: DEALS_KEY }));
+  useServerChange(DEALS_CHANGED, () => refreshQueries(DEALS_KEY));
   return null;
 }

@@ -11,7 +11,7 @@ import {
 import { refreshMe } from '@/context/me';
 import { usePagedRoute } from '@/hooks/use-paged-query';
 import { call } from '@/services/api';
-import { queryClient } from '@/services/query-client';
+import { queryClient, refreshQueries } from '@/services/query-client';
 
 const STATUS_KEY = ['federation'];
 const SERVERS_KEY = ['blocked-servers'];
@@ -37,14 +37,14 @@ export async function openPublicProfile(form: NewPublicProfile) {
 /** It also switches off sharing on the member's posts and projects, wherever those are shown. */
 export async function closePublicProfile() {
   queryClient.setQueryData(STATUS_KEY, await call(federationRoutes.closeProfile));
-  void queryClient.invalidateQueries();
+  void refreshQueries();
 }
 
 export const useBlockedServers = () => usePagedRoute(blockedServerRoutes.list, { queryKey: SERVERS_KEY });
 
 async function thenRefreshServers(request: Promise<BlockedServer>) {
   const server = await request;
-  await queryClient.invalidateQueries({ queryKey: SERVERS_KEY });
+  await refreshQueries(SERVERS_KEY);
   return server;
 }
 

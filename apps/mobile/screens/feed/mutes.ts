@@ -4,7 +4,7 @@ import type { MenuItem } from '@/components/prompts';
 import { toast } from '@/components/toast';
 import { call } from '@/services/api';
 import { dropRow, patchCached, rowsOf } from '@/services/cached-rows';
-import { queryClient } from '@/services/query-client';
+import { refreshQueries } from '@/services/query-client';
 import { FEED_BRIEF_KEY, FEED_KEY, FEED_LISTS_KEY, SAVED_LISTS_KEY, STORIES_KEY } from './keys';
 import { loadedLists, withoutRepeats } from './pages';
 
@@ -26,8 +26,8 @@ async function mute({ id, name }: Source) {
   const rows = withoutRepeats(loadedLists().flatMap(({ state }) => rowsOf<FeedItem>(state.data)));
   const stories = rows.filter((row) => row.kind === 'news').filter(({ source }) => source.id === id);
   await Promise.allSettled(stories.map(retellOrDrop));
-  void queryClient.invalidateQueries({ queryKey: FEED_LISTS_KEY, refetchType: 'none' });
-  for (const queryKey of [STORIES_KEY, FEED_BRIEF_KEY]) void queryClient.invalidateQueries({ queryKey });
+  void refreshQueries(FEED_LISTS_KEY, 'none');
+  for (const queryKey of [STORIES_KEY, FEED_BRIEF_KEY]) void refreshQueries(queryKey);
 }
 
 export const muteMenuItem = (source: Source): MenuItem => ({
@@ -39,5 +39,5 @@ export const muteMenuItem = (source: Source): MenuItem => ({
 
 export async function unmute({ id }: Source) {
   await call(feedRoutes.unmute, { params: { sourceId: id } });
-  await Promise.all([FEED_KEY, STORIES_KEY].map((queryKey) => queryClient.invalidateQueries({ queryKey })));
+  await Promise.all([FEED_KEY, STORIES_KEY].map((queryKey) => refreshQueries(queryKey)));
 }

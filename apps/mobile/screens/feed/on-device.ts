@@ -5,7 +5,7 @@ import { filterTest } from '@investor-network/contract/feed-terms';
 import type { Me } from '@investor-network/contract/members';
 import { call } from '@/services/api';
 import { findCachedRow, replaceData, rowsOf } from '@/services/cached-rows';
-import { queryClient } from '@/services/query-client';
+import { queryClient, refreshQueries } from '@/services/query-client';
 import { FEED_COUNTS_KEY, FEED_FOLLOWS_KEY, FEED_LISTS_KEY, SAVED_LISTS_KEY } from './keys';
 import { loadedLists, withoutRepeats } from './pages';
 import { wholeFilter, type FixedPage, type Selection } from './selection';
@@ -60,7 +60,7 @@ export async function refreshSaved(id: string) {
     predicate: (list) => list !== whole,
   });
   for (const queryKey of [SAVED_LISTS_KEY, [...FEED_COUNTS_KEY, { scope: 'saved' }]]) {
-    void queryClient.invalidateQueries({ queryKey });
+    void refreshQueries(queryKey);
   }
   if (first && row) return;
   await queryClient.cancelQueries({ queryKey: SAVED_LISTS_KEY, exact: true, type: 'inactive' });

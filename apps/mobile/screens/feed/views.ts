@@ -6,7 +6,7 @@ import {
   type ViewForm,
 } from '@investor-network/contract/feed-views';
 import { call } from '@/services/api';
-import { queryClient } from '@/services/query-client';
+import { queryClient, refreshQueries } from '@/services/query-client';
 import { FEED_VIEWS_KEY } from './keys';
 
 /** The socket keeps their counts current, and shows when another device has added or deleted one. */
@@ -25,7 +25,7 @@ export function showViewCounts(counts: Record<string, number>) {
   const counted = views.map((view) => ({ ...view, newCount: counts[view.id] ?? view.newCount }));
   queryClient.setQueryData(FEED_VIEWS_KEY, counted);
   const areSameViews = views.length === Object.keys(counts).length && views.every(({ id }) => id in counts);
-  if (!areSameViews) void queryClient.invalidateQueries({ queryKey: FEED_VIEWS_KEY });
+  if (!areSameViews) void refreshQueries(FEED_VIEWS_KEY);
 }
 
 async function changeViews(change: (views: FeedView[]) => FeedView[]) {
@@ -33,7 +33,7 @@ async function changeViews(change: (views: FeedView[]) => FeedView[]) {
   // An answer that is still on its way may have been read before this change.
   await queryClient.cancelQueries({ queryKey: FEED_VIEWS_KEY });
   queryClient.setQueryData<FeedView[]>(FEED_VIEWS_KEY, (views = []) => change(views));
-  if (wasReading) void queryClient.invalidateQueries({ queryKey: FEED_VIEWS_KEY });
+  if (wasReading) void refreshQueries(FEED_VIEWS_KEY);
 }
 
 export async function createView(body: ViewForm) {

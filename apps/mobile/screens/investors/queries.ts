@@ -4,7 +4,7 @@ import { listingReportRoutes } from '@investor-network/contract/listing-report';
 import { refreshMatches } from '@/screens/matches/queries';
 import { PROJECTS_KEY, refreshProjects } from '@/screens/projects/queries';
 import { call } from '@/services/api';
-import { queryClient } from '@/services/query-client';
+import { refreshQueries } from '@/services/query-client';
 
 // Under the projects' key, so that whatever refreshes projects refreshes these too.
 export const SHORTLIST_KEY = [PROJECTS_KEY, 'list', 'shortlist'];
@@ -30,9 +30,9 @@ export const reportQuery = (id: string) =>
     meta: { saved: true },
   });
 
-export const refreshReport = (id: string) => queryClient.invalidateQueries({ queryKey: reportKey(id) });
+export const refreshReport = (id: string) => refreshQueries(reportKey(id));
 
-export const refreshShortlist = () => queryClient.invalidateQueries({ queryKey: SHORTLIST_KEY });
+export const refreshShortlist = () => refreshQueries(SHORTLIST_KEY);
 
 /** Interest and a pass change the project's screen, Browse, the shortlist and Matches. */
 export const refreshAfterStanding = () => Promise.all([refreshProjects(), refreshMatches()]);

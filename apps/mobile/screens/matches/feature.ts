@@ -1,10 +1,10 @@
 import { MATCHES_CHANGED } from '@investor-network/contract/matches';
-import { useSocketEvent } from '@/hooks/use-socket-event';
+import { useServerChange } from '@/hooks/use-socket-event';
 import type { Feature } from '@/navigation/feature';
 import { refreshMatches } from './queries';
 
 function MatchesListener() {
-  useSocketEvent(MATCHES_CHANGED, () => void refreshMatches());
+  useServerChange(MATCHES_CHANGED, refreshMatches);
   return null;
 }
 

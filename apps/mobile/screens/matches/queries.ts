@@ -1,6 +1,6 @@
 import { matchRoutes, type Match, type MatchType } from '@investor-network/contract/matches';
 import { changePagedItems, usePagedRoute } from '@/hooks/use-paged-query';
-import { queryClient } from '@/services/query-client';
+import { refreshQueries } from '@/services/query-client';
 
 /** A dismissed match keeps its row until the list is loaded again, to offer Undo. */
 export type ShownMatch = Match & { isDismissed?: boolean };
@@ -18,7 +18,7 @@ export const useSuggestions = (projectId: string) =>
     query: { limit: SUGGESTIONS },
   });
 
-export const refreshMatches = () => queryClient.invalidateQueries({ queryKey: MATCHES_KEY });
+export const refreshMatches = () => refreshQueries(MATCHES_KEY);
 
 /** In every loaded list. */
 export const changeMatch = ({ targetId }: Match, change: Partial<ShownMatch>) =>

@@ -11,17 +11,17 @@ import { Text } from '@/components/Text';
 import { toast } from '@/components/toast';
 import { call } from '@/services/api';
 import { isUnreachable } from '@/services/api-error';
-import { queryClient } from '@/services/query-client';
+import { refreshQueries } from '@/services/query-client';
 
 /** A decision can change any list. A refusal means that the queue on screen is out of date. */
 export async function decide(request: Promise<unknown>, done: string) {
   try {
     await request;
   } catch (error) {
-    if (!isUnreachable(error)) void queryClient.invalidateQueries();
+    if (!isUnreachable(error)) void refreshQueries();
     throw error;
   }
-  void queryClient.invalidateQueries();
+  void refreshQueries();
   toast.success(done);
 }
 

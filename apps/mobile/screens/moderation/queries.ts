@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { moderationRoutes, QUEUE_CHANGED } from '@investor-network/contract/moderation';
 import { useMe } from '@/context/me';
-import { useSocketEvent } from '@/hooks/use-socket-event';
+import { useServerChange } from '@/hooks/use-socket-event';
 import { call } from '@/services/api';
-import { queryClient } from '@/services/query-client';
+import { refreshQueries } from '@/services/query-client';
 
 export const MODERATION_KEY = 'moderation';
 const WAITING_KEY = [MODERATION_KEY, 'waiting'];
@@ -23,8 +23,6 @@ export function useWaitingCount() {
 
 /** Keeps the counts current. The queues themselves do not move while they are read. */
 export function QueueListener() {
-  const recount = () => void queryClient.invalidateQueries({ queryKey: WAITING_KEY });
-  useSocketEvent(QUEUE_CHANGED, recount);
-  useSocketEvent('ready', recount);
+  useServerChange(QUEUE_CHANGED, () => refreshQueries(WAITING_KEY));
   return null;
 }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { newsSourceRoutes, type NewsSource } from '@investor-network/contract/news';
 import { call } from '@/services/api';
-import { queryClient } from '@/services/query-client';
+import { queryClient, refreshQueries } from '@/services/query-client';
 
 export const SOURCE_LIST_KEY = ['news-sources', 'list'];
 const sourceKey = (id: string) => ['news-sources', id];
@@ -17,7 +17,7 @@ export function useSource(id: string) {
 }
 
 export function refreshSourceList() {
-  void queryClient.invalidateQueries({ queryKey: SOURCE_LIST_KEY });
+  void refreshQueries(SOURCE_LIST_KEY);
 }
 
 /** Shows the server's answer to a change on every screen that has the source. */

@@ -5,7 +5,7 @@ import { newsRoutes, type NewsDetail } from '@investor-network/contract/news';
 import { FEED_COUNTS_KEY, FEED_LISTS_KEY, STORIES_KEY } from '@/screens/feed/keys';
 import { call } from '@/services/api';
 import { dropRowIfGone, findCachedRow, patchCached } from '@/services/cached-rows';
-import { queryClient } from '@/services/query-client';
+import { queryClient, refreshQueries } from '@/services/query-client';
 
 export type Story = NewsDetail;
 
@@ -37,6 +37,6 @@ export function showCorrected(story: Story) {
   patchCached(id, { industries, sectors, regions, countries, topics, companies, event, alsoInCount });
   queryClient.setQueryData([...STORIES_KEY, id], story);
   for (const queryKey of [FEED_LISTS_KEY, FEED_COUNTS_KEY]) {
-    void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+    void refreshQueries(queryKey, 'none');
   }
 }

@@ -16,14 +16,14 @@ import { EmptyState } from '@/components/states';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { usePagedRoute } from '@/hooks/use-paged-query';
-import { useSocketEvent } from '@/hooks/use-socket-event';
+import { useServerChange } from '@/hooks/use-socket-event';
 import { NOTICES_KEY } from '@/hooks/use-unread-notices';
 import { openPath } from '@/navigation/open';
 import type { ScreenProps } from '@/navigation/routes';
 import { NotificationsOffer } from '@/screens/calls/notification-settings';
 import { call } from '@/services/api';
 import { shortAge } from '@/services/dates';
-import { queryClient } from '@/services/query-client';
+import { refreshQueries } from '@/services/query-client';
 
 const ICONS: Record<Notice['kind'], IconName> = {
   comment: 'chat-bubble-outline',
@@ -38,12 +38,11 @@ const ICONS: Record<Notice['kind'], IconName> = {
   moderation: 'gavel',
 };
 
-const refreshNotices = () => void queryClient.invalidateQueries({ queryKey: NOTICES_KEY });
+const refreshNotices = () => void refreshQueries(NOTICES_KEY);
 
 /** Keeps the list and the unread dot current. */
 export function NoticesListener() {
-  useSocketEvent(NOTICES_CHANGED, refreshNotices);
-  useSocketEvent('ready', refreshNotices);
+  useServerChange(NOTICES_CHANGED, refreshNotices);
   return null;
 }
 

@@ -9,7 +9,7 @@ import { federationStatusQuery, futureHandleNote } from '@/screens/federation/qu
 import { call } from '@/services/api';
 import { dropRow, dropRowIfGone } from '@/services/cached-rows';
 import { share } from '@/services/links';
-import { queryClient } from '@/services/query-client';
+import { queryClient, refreshQueries } from '@/services/query-client';
 import { authorName } from './Author';
 import { POST_LISTS_KEY, postKey, postPath, refreshDiscussion } from './queries';
 
@@ -63,7 +63,7 @@ export function openPostMenu(post: FeedPost | Post, myId: string, onGone?: () =>
   const forget = () => {
     onGone?.();
     queryClient.removeQueries({ queryKey: postKey(id) });
-    void queryClient.invalidateQueries({ queryKey: POST_LISTS_KEY });
+    void refreshQueries(POST_LISTS_KEY);
   };
   openMenu({
     title: t('posts.by', { name: authorName(post) }),

@@ -5,7 +5,7 @@ import { postRoutes, type Post } from '@investor-network/contract/posts';
 import { FEED_LISTS_KEY } from '@/screens/feed/keys';
 import { call } from '@/services/api';
 import { dropRowIfGone, findCachedRow, patchCached } from '@/services/cached-rows';
-import { queryClient } from '@/services/query-client';
+import { queryClient, refreshQueries } from '@/services/query-client';
 
 export const POST_LISTS_KEY = ['posts', 'list'];
 export const postKey = (id: string) => ['posts', 'detail', id];
@@ -46,7 +46,5 @@ export function usePrefetchWholePost({ id, isExcerpt }: { id: string; isExcerpt?
 }
 
 export async function refreshDiscussion(postId: string) {
-  await Promise.all(
-    [postKey(postId), commentsKey(postId)].map((queryKey) => queryClient.invalidateQueries({ queryKey })),
-  );
+  await Promise.all([postKey(postId), commentsKey(postId)].map((queryKey) => refreshQueries(queryKey)));
 }

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { NOTICES_CHANGED } from '@investor-network/contract/notices';
 import { postRoutes, type Comment } from '@investor-network/contract/posts';
 import { usePagedRoute, type Paged } from '@/hooks/use-paged-query';
-import { useSocketEvent } from '@/hooks/use-socket-event';
+import { useServerChange } from '@/hooks/use-socket-event';
 import { commentsKey, refreshDiscussion } from './queries';
 
 /** The latest comments, in the order in which they were written. Earlier ones are added above on request. */
@@ -13,7 +13,7 @@ export function useComments(postId: string) {
     saved: true,
   });
   const refresh = () => refreshDiscussion(postId);
-  useSocketEvent(NOTICES_CHANGED, () => void refresh());
+  useServerChange(NOTICES_CHANGED, refresh);
 
   const items = useMemo(() => paged.items?.slice().reverse(), [paged.items]);
   const list: Paged<Comment> = {

@@ -2,7 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { PROJECT_EDITED, PROJECTS_CHANGED, type ProjectEdited } from '@investor-network/contract/projects';
 import { useMe } from '@/context/me';
-import { useSocketEvent } from '@/hooks/use-socket-event';
+import { useServerChange, useSocketEvent } from '@/hooks/use-socket-event';
 import { projectEditsOf } from './editor/project-edits';
 import { refreshProject, refreshProjectLists, refreshProjects } from './queries';
 
@@ -11,7 +11,7 @@ const RETRY_INTERVAL = 5000;
 /** Keeps one's projects current, and sends the drafts that were written offline. It never publishes. */
 export function ProjectsListener() {
   const edits = projectEditsOf(useMe().id);
-  useSocketEvent(PROJECTS_CHANGED, () => void refreshProjects());
+  useServerChange(PROJECTS_CHANGED, refreshProjects);
   useSocketEvent<ProjectEdited>(PROJECT_EDITED, ({ id, revision }) => {
     void edits.isAt(id, revision).then((isKnown) => {
       if (!isKnown) void Promise.all([refreshProject(id), refreshProjectLists()]);

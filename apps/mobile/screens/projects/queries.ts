@@ -10,7 +10,7 @@ import { FEED_KEY, SAVED_LISTS_KEY } from '@/screens/feed/keys';
 import { call } from '@/services/api';
 import { ApiError, hasStatus } from '@/services/api-error';
 import { dropRow, dropRowIfGone, findCachedRow } from '@/services/cached-rows';
-import { queryClient } from '@/services/query-client';
+import { queryClient, refreshQueries } from '@/services/query-client';
 
 export const PROJECTS_KEY = 'projects';
 export const MINE_KEY = [PROJECTS_KEY, 'list', 'mine'];
@@ -47,19 +47,18 @@ export const projectQuery = (id: string) =>
     meta: { saved: true },
   });
 
-export const refreshProject = (id: string) =>
-  queryClient.invalidateQueries({ queryKey: projectQuery(id).queryKey });
+export const refreshProject = (id: string) => refreshQueries(projectQuery(id).queryKey);
 
-export const refreshProjects = () => queryClient.invalidateQueries({ queryKey: [PROJECTS_KEY] });
+export const refreshProjects = () => refreshQueries([PROJECTS_KEY]);
 
-export const refreshProjectLists = () => queryClient.invalidateQueries({ queryKey: [PROJECTS_KEY, 'list'] });
+export const refreshProjectLists = () => refreshQueries([PROJECTS_KEY, 'list']);
 
 /** Shows the server's answer to a change wherever the project appears. */
 export function showChanged(project: OwnProject) {
   queryClient.setQueryData(projectQuery(project.id).queryKey, project);
   updateLists(project);
   void refreshProjectLists();
-  if (project.state !== 'draft') void queryClient.invalidateQueries({ queryKey: FEED_KEY });
+  if (project.state !== 'draft') void refreshQueries(FEED_KEY);
 }
 
 /** Saves a change that is made outside the editor. */

@@ -14,7 +14,7 @@ import { askToSignOut } from '@/screens/account/sign-out';
 import { useChatSession } from '@/services/chat/hooks';
 import { listChatDevices, removeChatDevice } from '@/services/chat/keys';
 import { longAge } from '@/services/dates';
-import { queryClient } from '@/services/query-client';
+import { refreshQueries } from '@/services/query-client';
 import { ObstacleBanner } from './banners';
 
 const DEVICES_KEY = ['chat-devices'];
@@ -40,7 +40,7 @@ function DeviceRow({ device: { deviceId, name, lastSeenAt } }: { device: ListedD
       danger: true,
       async onConfirm() {
         await removeChatDevice(deviceId);
-        await queryClient.invalidateQueries({ queryKey: DEVICES_KEY });
+        await refreshQueries(DEVICES_KEY);
         toast.success(t('chats.devices.removed'));
       },
     });

@@ -6,7 +6,7 @@ import {
   type FollowForm,
 } from '@investor-network/contract/feed-follows';
 import { call } from '@/services/api';
-import { queryClient } from '@/services/query-client';
+import { queryClient, refreshQueries } from '@/services/query-client';
 import { FEED_FOLLOWS_KEY } from '../keys';
 import { resetScope } from '../use-feed-upkeep';
 
@@ -22,7 +22,7 @@ export function useFollows() {
 async function showFollows(change: (follows: Follow[]) => Follow[]) {
   await queryClient.cancelQueries({ queryKey: FEED_FOLLOWS_KEY });
   queryClient.setQueryData<Follow[]>(FEED_FOLLOWS_KEY, (follows = []) => change(follows));
-  void queryClient.invalidateQueries({ queryKey: FEED_FOLLOWS_KEY });
+  void refreshQueries(FEED_FOLLOWS_KEY);
   resetScope('following');
 }
 

@@ -21,7 +21,7 @@ import { committedShare, timeLeft } from '@/screens/projects/ProjectRow';
 import { call } from '@/services/api';
 import { patchCached } from '@/services/cached-rows';
 import { formatDay } from '@/services/dates';
-import { queryClient } from '@/services/query-client';
+import { refreshQueries } from '@/services/query-client';
 import type { PrivateNote } from '../NoteSheet';
 import { refreshShortlist } from '../queries';
 import { NoteButton, StatusButton, statusItems } from '../row-parts';
@@ -55,7 +55,7 @@ function actionsFor({ projectId, project: { title }, status, note }: ShortlistIt
   async function remove() {
     await call(shortlistRoutes.remove, { params });
     patchCached(projectId, { saved: false, isSaved: false });
-    await Promise.all([refreshShortlist(), queryClient.invalidateQueries({ queryKey: SAVED_LISTS_KEY })]);
+    await Promise.all([refreshShortlist(), refreshQueries(SAVED_LISTS_KEY)]);
   }
   const removal = t('investors.shortlist.remove');
   const askToRemove = () =>

@@ -5,7 +5,7 @@ import { FEED_KEY } from '@/screens/feed/keys';
 import { call } from '@/services/api';
 import { ApiError, hasStatus } from '@/services/api-error';
 import { pickImages, uploadImage } from '@/services/images';
-import { queryClient } from '@/services/query-client';
+import { queryClient, refreshQueries } from '@/services/query-client';
 import { POST_LISTS_KEY, postKey } from '../queries';
 import type { ChangeDraft } from '@/hooks/use-sendable-draft';
 import { dropImage, keepImage, keptImageUri } from '@/services/kept-images';
@@ -73,7 +73,7 @@ export async function sendPost(
     });
     dropImages(images);
     queryClient.setQueryData(postKey(post.id), post);
-    for (const queryKey of [FEED_KEY, POST_LISTS_KEY]) void queryClient.invalidateQueries({ queryKey });
+    for (const queryKey of [FEED_KEY, POST_LISTS_KEY]) void refreshQueries(queryKey);
     return post;
   } catch (error) {
     // After a refusal, the uploads may have expired or belong to an earlier version.
