@@ -2,6 +2,7 @@ import { DEALS_CHANGED } from '@investor-network/contract/deals';
 import { cutOffApi, expect, expectAccessible, gate, test } from './support';
 import { DEAL, listDeal, sheetButton } from './support/deals';
 import { button, rowOf } from './support/feed';
+import { socketEvent } from './support/network';
 
 const field = (page, name) => page.getByRole('textbox', { name });
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
@@ -159,25 +160,19 @@ test('an approval shows although it overtook the deal’s first load', async ({ 
   const poster = await newMember();
   const moderator = await newMember({ isModerator: true });
   const { id, revision } = await poster.api.post('/deals', { ...DEAL, title: 'A ferry line' });
-  const [read, connected, told] = [gate(), gate(), gate()];
-  page.on('websocket', (socket) =>
-    socket.on('framereceived', ({ payload }) => {
-      const { event } = JSON.parse(payload);
-      if (event === 'ready') connected.open();
-      if (event === DEALS_CHANGED) told.open();
-    }),
-  );
+  const read = gate();
+  const [connected, told] = ['ready', DEALS_CHANGED].map((name) => socketEvent(page, name));
   await page.route(
     ({ pathname }) => pathname === `/deals/${id}`,
     async (route) => {
       const response = await route.fetch();
       read.open();
-      await told.opened;
+      await told;
       await route.fulfill({ response });
     },
   );
   await openAs(poster, `/deals/${id}`);
-  await Promise.all([read.opened, connected.opened]);
+  await Promise.all([read.opened, connected]);
 
   await moderator.api.post(`/moderation/deals/${id}/approve`, { revision });
   await expect(page.getByText(/^Verified on/)).toBeVisible();

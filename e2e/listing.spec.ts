@@ -183,7 +183,7 @@ test('a picture that was chosen offline outlasts a restart, and reaches the draf
 test("a profile lists its live projects, and Browse filters by sector and ticket without the founder's banner", async ({
   page,
   newMember,
-  openAs,
+  openSettled,
 }) => {
   const [solar, wind] = [await newMember({ role: 'founder' }), await newMember({ role: 'founder' })];
   await publishFree(solar, 'Solar roofs for barns', {
@@ -197,7 +197,7 @@ test("a profile lists its live projects, and Browse filters by sector and ticket
     currency: 'GBP',
   });
   const row = (name) => page.getByRole('link', { name });
-  await openAs(await newMember({ role: 'investor' }), '/projects?sector=solar,wind');
+  await openSettled(await newMember({ role: 'investor' }), '/projects?sector=solar,wind');
   await expect(row('Kites for ferries')).toBeVisible();
   await expect(page.getByText(/Your first project is free/)).toBeHidden();
 

@@ -101,26 +101,27 @@ for (const [cost, press] of [
 test('autosave is one request, and never edits a project that was published elsewhere', async ({
   page,
   newMember,
-  openAs,
+  openSettled,
 }) => {
   const member = await newMember();
   const { id } = await member.api.post('/projects', { ...FIELDS, title: 'The first title' });
-  await openAs(member, `/projects/${id}/edit`);
+  await openSettled(member, `/projects/${id}/edit`);
   await expect(field(page, 'Title')).toHaveValue('The first title');
+  const nextSave = () => page.waitForResponse((response) => response.request().method() === 'PATCH');
   const methods = [];
   page.on(
     'request',
     (request) => request.url().endsWith(`/projects/${id}`) && methods.push(request.method()),
   );
-  await field(page, 'Title').fill('The second title');
-  await expect.poll(() => mine(member)).toMatchObject([{ title: 'The second title' }]);
+  await Promise.all([nextSave(), field(page, 'Title').fill('The second title')]);
+  expect(await mine(member)).toMatchObject([{ title: 'The second title' }]);
   expect(methods).toEqual(['PATCH']);
 
   await page.route(`**/projects/${id}`, async (route) => {
     if (route.request().method() === 'PATCH') await member.api.post(`/projects/${id}/publish`);
     await route.continue();
   });
-  const answer = page.waitForResponse((response) => response.request().method() === 'PATCH');
+  const answer = nextSave();
   await field(page, 'Title').fill('A half-typed ti');
   expect(await (await answer).json()).toMatchObject({ code: 'not_draft' });
   await expect(field(page, 'Title')).toHaveValue('A half-typed ti');

@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
 import { DateTime } from 'luxon';
 import { createMember, openSignedIn } from './members';
+import { socketEvent, watchRequests } from './network';
 import { startServer } from './server';
 
 export { expect };
@@ -55,6 +56,14 @@ export const test = base.extend({
   /** `await openAs(member, '/feed')`. A third argument names another browser's page. */
   openAs: ({ server, page }, use) =>
     use((member, path, target = page) => openSignedIn(server, target, member, path)),
+
+  /** The same, and waits for what the app reads again once its socket is open. */
+  openSettled: ({ openAs, page }, use) =>
+    use(async (member, path) => {
+      const settled = watchRequests(page);
+      await Promise.all([socketEvent(page, 'ready'), openAs(member, path)]);
+      await settled();
+    }),
 });
 
 /** For a test that counts on one date from start to end. If the day could end first, this waits for the next. */

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import type { FeedScope } from '@investor-network/contract/feed-filter';
 import { useMe } from '@/context/me';
 import { onRowDropped } from '@/services/cached-rows';
-import { queryClient, refreshQueries } from '@/services/query-client';
+import { queryClient } from '@/services/query-client';
 import { FEED_COUNTS_KEY, FEED_LISTS_KEY, FEED_NEW_KEY } from './keys';
 import { uncountRow } from './pages';
 
@@ -21,7 +21,8 @@ export function useFeedUpkeep() {
     () =>
       onRowDropped((id) => {
         uncountRow(id, memberId);
-        void refreshQueries(FEED_NEW_KEY);
+        // eslint-disable-next-line no-restricted-properties -- A mute drops many rows at once, which share one count.
+        void queryClient.invalidateQueries({ queryKey: FEED_NEW_KEY }, { cancelRefetch: false });
       }),
     [memberId],
   );
