@@ -12,12 +12,19 @@ export default defineConfig({
     ssr: true,
     target: 'node20',
     sourcemap: true,
+    license: { fileName: 'LICENSES.md' },
     rolldownOptions: {
       input: ['src/main.ts', ...workers],
-      // Nest and TypeORM read class names.
-      output: { keepNames: true, chunkFileNames: '[name]-[hash].js' },
+      output: {
+        // Nest and TypeORM read class names.
+        keepNames: true,
+        chunkFileNames: '[name]-[hash].js',
+        // V8 keeps all source text in memory, at twice the size if a file is not ASCII. Stack traces stay readable.
+        minify: { compress: false, mangle: false, codegen: { asciiOnly: true, removeWhitespace: false } },
+        comments: false,
+      },
     },
   },
-  // The installed package has only the root's dependencies, so everything else comes inside.
+  // The installed package has only the root's dependencies. This workspace's come inside, less their unused code.
   ssr: { noExternal: true, external: Object.keys(installed.dependencies) },
 });
