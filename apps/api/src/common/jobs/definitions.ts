@@ -9,7 +9,7 @@ export const LANES = {
   /** Work that grows with the data, such as tagging a source again or telling thousands of members. */
   bulk: { workers: 2, queue: { ...RETRIED, retryLimit: 8, retryDelay: 2, expireInSeconds: 4 * 3600 } },
   /** Matching new items against members' alerts. A round of polls queues hundreds, which take one lock in any case. */
-  alerts: { workers: 1, queue: { ...RETRIED, retryLimit: 8, retryDelay: 2 } },
+  alerts: { workers: 'batched', queue: { ...RETRIED, retryLimit: 8, retryDelay: 2 } },
   /** Calls to other servers, retried for about two days. */
   outbound: { workers: 6, queue: { ...RETRIED, retryLimit: 18, retryDelay: 5, retryDelayMax: 6 * 3600 } },
   /** Deliveries to followers' servers, which come by the hundred and must not hold up mail or push. */
@@ -23,7 +23,7 @@ export const LANES = {
     workers: 3,
     queue: { ...RETRIED, policy: 'exclusive', retryLimit: 2, retryDelay: 30, expireInSeconds: 4 * 3600 },
   },
-} satisfies Record<string, { workers: number; queue: Omit<Queue, 'name'> }>;
+} satisfies Record<string, { workers: number | 'batched'; queue: Omit<Queue, 'name'> }>;
 
 export type Lane = keyof typeof LANES;
 

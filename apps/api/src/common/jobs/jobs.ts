@@ -1,6 +1,7 @@
 import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
 import { isDeepStrictEqual } from 'node:util';
-import { PgBoss } from 'pg-boss';
+import { PgBoss, type JobResult } from 'pg-boss';
+import { asyncScheduler, Subject, throttleTime } from 'rxjs';
 import { Database } from '../../database/database';
 import { causeOf, OperatorError } from '../operator-error';
 import { defineJob, LANES, type Job, type JobEvent, type Lane } from './definitions';
@@ -12,6 +13,9 @@ interface StoredJob {
 
 type Handler<Data> = (data: Data) => Promise<unknown>;
 
+/** In a batched lane, a first job starts at once, and those that follow within the pause are taken together. */
+const BATCH = { size: 20, pauseMs: 500 };
+
 /** Durable background work on pg-boss. Features register their handlers in `onModuleInit`. */
 @Injectable()
 export class Jobs implements OnModuleDestroy {
@@ -21,6 +25,7 @@ export class Jobs implements OnModuleDestroy {
   private readonly subscribers = new Map<string, (Job<unknown> & JobEvent<unknown>)[]>();
   private readonly crons = new Map<string, string>();
   private readonly workers: { lane: Lane; id: string; isBusy: boolean }[] = [];
+  private readonly arrivals = new Map<Lane, Subject<void>>();
 
   constructor(private readonly database: Database) {
     this.boss = new PgBoss({
@@ -49,7 +54,8 @@ export class Jobs implements OnModuleDestroy {
       startAfter: delaySeconds,
       ...(job.lane === 'scheduled' && { singletonKey: job.name }),
     });
-    this.database.afterCommit(() => this.wake(job.lane));
+    const batched = this.arrivals.get(job.lane);
+    this.database.afterCommit(() => (batched ? batched.next() : this.wake(job.lane)));
   }
 
   subscribe<Data>(wanted: JobEvent<Data>, subscriber: string, handler: Handler<Data>, lane?: Lane): void {
@@ -87,24 +93,10 @@ export class Jobs implements OnModuleDestroy {
 
   async startWorkers(): Promise<void> {
     for (const lane of Object.keys(LANES) as Lane[]) {
-      for (let count = 0; count < LANES[lane].workers; count++) {
-        // Workers are woken for this instance's jobs; polling finds retries and what other processes left.
-        const pollingIntervalSeconds = count === 0 ? 2 : 30;
-        const worker = { lane, id: '', isBusy: false };
-        worker.id = await this.boss.work<StoredJob>(lane, { pollingIntervalSeconds }, async ([stored]) => {
-          if (!stored) return;
-          // More may be waiting: another worker looks now, and this one when it is done.
-          worker.isBusy = true;
-          this.wake(lane);
-          await this.run(stored.data).finally(() => {
-            worker.isBusy = false;
-            this.boss.notifyWorker(worker.id);
-          });
-          // A job's data can hold a mail or name a member, so it is not kept once the work is done.
-          if (lane !== 'scheduled') await this.boss.deleteJob(lane, stored.id);
-        });
-        this.workers.push(worker);
-      }
+      const { workers } = LANES[lane];
+      if (workers === 'batched') await this.startBatchWorker(lane);
+      // Workers are woken for this instance's jobs; polling finds retries and what other processes left.
+      else for (let count = 0; count < workers; count++) await this.startWorker(lane, count === 0 ? 2 : 30);
     }
   }
 
@@ -129,6 +121,58 @@ export class Jobs implements OnModuleDestroy {
 
   async onModuleDestroy(): Promise<void> {
     await this.boss.stop({ timeout: 5000 });
+  }
+
+  private async startWorker(lane: Lane, pollingIntervalSeconds: number): Promise<void> {
+    const worker = { lane, id: '', isBusy: false };
+    worker.id = await this.boss.work<StoredJob>(lane, { pollingIntervalSeconds }, async ([stored]) => {
+      if (!stored) return;
+      // More may be waiting: another worker looks now, and this one when it is done.
+      worker.isBusy = true;
+      this.wake(lane);
+      await this.run(stored.data).finally(() => {
+        worker.isBusy = false;
+        this.boss.notifyWorker(worker.id);
+      });
+      await this.forget(lane, [stored.id]);
+    });
+    this.workers.push(worker);
+  }
+
+  /** For many short jobs, where fetching and settling each would cost more than its work. */
+  private async startBatchWorker(lane: Lane): Promise<void> {
+    const options = {
+      batchSize: BATCH.size,
+      burstWhenBatchFull: true,
+      perJobResults: true,
+      includeMetadata: true,
+    } as const;
+    const id = await this.boss.work<StoredJob, unknown, typeof options>(lane, options, async (batch) => {
+      const results: JobResult[] = [];
+      // A batch comes in no promised order.
+      for (const { id, data } of batch.toSorted((one, other) => +one.createdOn - +other.createdOn)) {
+        const status = await this.run(data).then(
+          () => 'completed' as const,
+          () => 'failed' as const,
+        );
+        results.push({ id, status });
+      }
+      const done = results.filter(({ status }) => status === 'completed').map(({ id }) => id);
+      await this.forget(lane, done);
+      return results;
+    });
+    // It never counts as busy: when it is woken during a batch, pg-boss looks again afterwards.
+    this.workers.push({ lane, id, isBusy: false });
+    const arrivals = new Subject<void>();
+    this.arrivals.set(lane, arrivals);
+    arrivals
+      .pipe(throttleTime(BATCH.pauseMs, asyncScheduler, { leading: true, trailing: true }))
+      .subscribe(() => this.wake(lane));
+  }
+
+  /** A job's data can hold a mail or name a member, so it is not kept once the work is done. */
+  private async forget(lane: Lane, ids: string[]): Promise<void> {
+    if (lane !== 'scheduled' && ids.length > 0) await this.boss.deleteJob(lane, ids);
   }
 
   private async run({ job, data }: StoredJob): Promise<void> {
