@@ -117,7 +117,9 @@ export class StoryMatcher {
   private forEachSimilar(signature: StorySignature, visit: (entry: Entry) => void): void {
     const similar: Entry[] = [];
     for (const [term, ownWeight] of weightsOf(signature)) {
-      for (const { entry, weight } of this.byTerm.get(term)?.slice(-LATEST_REPORTS_A_TERM) ?? []) {
+      const postings = this.byTerm.get(term) ?? [];
+      for (let at = Math.max(0, postings.length - LATEST_REPORTS_A_TERM); at < postings.length; at++) {
+        const { entry, weight } = postings[at] as Posting;
         if (entry.similarity === 0) similar.push(entry);
         entry.similarity += ownWeight * weight;
       }

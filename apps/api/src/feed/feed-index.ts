@@ -11,6 +11,7 @@ import { INDEX_CHANGED } from './feed-events';
 import { FeedRebuild, type Rebuilder } from './feed-rebuild';
 import type { IndexItem } from './index-item';
 import { indexRow, memberIdOf, UPSERT_ROWS } from './index-row';
+import { PendingTerms } from './pending-terms';
 
 /** What the feed already knows of an item that is being put. */
 interface Known {
@@ -30,6 +31,7 @@ export class FeedIndex implements OnModuleInit {
     private readonly broadcast: Broadcast,
     private readonly alerts: FeedAlerts,
     private readonly rebuild: FeedRebuild,
+    private readonly pendingTerms: PendingTerms,
     private readonly jobs: Jobs,
     private readonly clock: Clock,
   ) {}
@@ -75,7 +77,7 @@ export class FeedIndex implements OnModuleInit {
       await this.database.rows(UPSERT_ROWS, [JSON.stringify(rows)]);
       await this.alerts.raise(alerting);
       await this.broadcast.send(INDEX_CHANGED, undefined);
-      this.database.afterCommit(() => this.mergePendingTerms());
+      this.database.afterCommit(() => this.pendingTerms.mergeSoon());
     });
   }
 
@@ -137,16 +139,13 @@ export class FeedIndex implements OnModuleInit {
     return new Set((await this.saveCounts(ids)).keys());
   }
 
-  /** Pages find pending terms too, only more slowly, so nothing waits. The next put makes up for a failure. */
-  private mergePendingTerms(): void {
-    this.database.rows(`SELECT gin_clean_pending_list('feed_index_by_term')`).catch(() => undefined);
-  }
-
+  /** Id by id, because the planner would read thousands of rows for a batch. */
   private async knownOf(items: IndexItem[]): Promise<Map<string, Known>> {
     const known = await this.database.rows<Known>(
       `SELECT given.id, kind, batch_id AS "batchId", published_at AS "publishedAt",
          (SELECT display_name FROM ${memberRowsSql} member WHERE member.id = member_id) AS "memberName"
-       FROM unnest($1::uuid[], $2::uuid[]) given (id, member_id) LEFT JOIN feed_items USING (id)`,
+       FROM unnest($1::uuid[], $2::uuid[]) given (id, member_id)
+         LEFT JOIN LATERAL (SELECT * FROM feed_items WHERE id = given.id OFFSET 0) item ON true`,
       [items.map(({ id }) => id), items.map(memberIdOf)],
     );
     return new Map(known.map((row) => [row.id, row]));

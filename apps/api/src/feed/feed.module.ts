@@ -18,6 +18,7 @@ import { FeedScopes } from './feed-scopes';
 import { FeedViews } from './feed-views';
 import { FeedViewsController } from './feed-views.controller';
 import { FeedController } from './feed.controller';
+import { PendingTerms } from './pending-terms';
 
 const EXPORTED = [Arrivals, FeedFollows, FeedIndex, FeedMarks, FeedMutes, FeedReader, FeedScopes, FeedViews];
 
@@ -31,6 +32,7 @@ const EXPORTED = [Arrivals, FeedFollows, FeedIndex, FeedMarks, FeedMutes, FeedRe
     FeedCounter,
     FeedRebuild,
     LiveCountsGateway,
+    PendingTerms,
     RecentItems,
   ],
   exports: EXPORTED,

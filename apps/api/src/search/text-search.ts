@@ -5,15 +5,20 @@ import { termsOf, type Terms } from '@investor-network/contract/search-words';
 // The contract's terms and conditions as PostgreSQL's `tsvector` and `tsquery`. Pass them as parameters with a cast,
 // never through `to_tsvector` or `to_tsquery`, which would read the words again by other rules.
 
-export const lexeme = (term: string) => `'${term.replace(/['\\]/g, '$&$&')}'`;
+export const lexeme = (term: string) =>
+  term.includes("'") || term.includes('\\') ? `'${term.replace(/['\\]/g, '$&$&')}'` : `'${term}'`;
 
 /** No text has this term. */
 const NOTHING = lexeme('#');
 
-export const toTsVector = (terms: Terms) =>
-  [...terms]
-    .map(([term, positions]) => (positions.length > 0 ? `${lexeme(term)}:${positions.join()}` : lexeme(term)))
-    .join(' ');
+export function toTsVector(terms: Terms): string {
+  let vector = '';
+  terms.forEach((positions, term) => {
+    vector += ` ${lexeme(term)}`;
+    positions.forEach((position, index) => (vector += `${index === 0 ? ':' : ','}${position}`));
+  });
+  return vector.trimStart();
+}
 
 const AS_TS_QUERY: Evaluator<string> = {
   leaf(leaf) {

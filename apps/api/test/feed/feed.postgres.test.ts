@@ -1,7 +1,7 @@
 import { FEED_COUNTS, FEED_WATCH } from '@investor-network/contract/feed-live';
 import { expect, it, onTestFinished } from 'vitest';
 import { Database } from '../../src/database/database';
-import { openSocketAt } from '../support/client';
+import { eventually, openSocketAt } from '../support/client';
 import { startProcess } from '../support/processes';
 import { idsOf, page, read, shown, useFeed } from './items';
 
@@ -62,4 +62,11 @@ it('counts an arrival for a socket on another instance', async () => {
   await socket.request(FEED_WATCH, { lists: { all: { since: 0 } } });
   await put(news());
   expect((await socket.next(FEED_COUNTS)).data.lists).toEqual({ all: 1 });
+});
+
+it('merges new terms into the index by itself, so that searches stay quick', async () => {
+  await api.sql('CREATE EXTENSION pgstattuple');
+  const pending = async () => (await api.sql(`SELECT * FROM pgstatginindex('feed_index_by_term')`))[0];
+  await put(news(), news());
+  await eventually(async () => expect(await pending()).toMatchObject({ pending_pages: 0 }));
 });

@@ -30,10 +30,11 @@ export class TermIndex {
 
   add(slot: number, tsVector: string): void {
     for (const [, quoted = '', positions = '0'] of tsVector.matchAll(STORED_TERM)) {
-      const term = quoted.replaceAll("''", "'");
+      // Few terms have a quote or a second position, and looking first takes half the time.
+      const term = quoted.includes("'") ? quoted.replaceAll("''", "'") : quoted;
       if (isTagTerm(term)) this.slotsOfTag(term).add(slot);
       else
-        for (const position of positions.split(','))
+        for (const position of positions.includes(',') ? positions.split(',') : [positions])
           this.addOccurrence(term, slot * SLOT_SIZE + Number(position));
     }
   }
