@@ -1,5 +1,5 @@
-#!/usr/bin/env -S node --max-semi-space-size=2 --heap-growing-percent=15
-// Without those options, V8 lets garbage pile up to several times the live heap. `npm start` repeats them.
+#!/usr/bin/env -S node --max-semi-space-size=4 --heap-growing-percent=30 --no-allocation-site-pretenuring --v8-pool-size=1 --expose-gc
+// Those options keep the memory down: see docs/performance.md. `npm start` repeats them.
 import { resolve } from 'node:path';
 import type { CommandContext } from './cli/command-context';
 import { makeProgram, reportFailure } from './cli/program';

@@ -1,4 +1,4 @@
-import { IMAGE_LIMITS } from '@investor-network/contract/uploads';
+import type { IMAGE_LIMITS } from '@investor-network/contract/uploads';
 import sharp from 'sharp';
 import { causeOf } from '../common/operator-error';
 
@@ -7,18 +7,19 @@ sharp.cache(false);
 sharp.block({ operation: ['VipsForeignLoad'] });
 sharp.unblock({ operation: ['Jpeg', 'Png', 'Webp', 'Nsgif'].map((format) => `VipsForeignLoad${format}`) });
 
+interface Reencoding {
+  original: Buffer | string;
+  target: string;
+  /** Given, because importing them would load the contract's schemas into this process. */
+  limits: typeof IMAGE_LIMITS;
+}
+
 /**
  * Writes an upright JPEG within the size limit. Only pixels are kept, so location and other metadata are gone.
  * It goes to a file, because buffers would pile up in both processes until they were collected.
  */
-export default async function reencodeImage({
-  original,
-  target,
-}: {
-  original: Buffer | string;
-  target: string;
-}) {
-  const { longestSide, pixels } = IMAGE_LIMITS;
+export default async function reencodeImage({ original, target, limits }: Reencoding) {
+  const { longestSide, pixels } = limits;
   try {
     const { width, height } = await sharp(original, {
       limitInputPixels: pixels,

@@ -1,5 +1,5 @@
 import { idSchema } from '@investor-network/contract/fields';
-import { uploadPath, type UploadedImage } from '@investor-network/contract/uploads';
+import { IMAGE_LIMITS, uploadPath, type UploadedImage } from '@investor-network/contract/uploads';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
@@ -62,7 +62,8 @@ export class UploadsService implements OnModuleInit {
     const id = randomUUID();
     const target = join(this.settings.paths.incoming, id);
     try {
-      const size = await this.images.run<typeof reencodeImage>('reencode-image', { original, target });
+      const task = { original, target, limits: IMAGE_LIMITS };
+      const size = await this.images.run<typeof reencodeImage>('reencode-image', task);
       if (size.refusal !== undefined) throw invalid(size.refusal, 'file');
       const upload = { id, ownerId, ...size, createdAt: this.clock.now() };
       // The record comes first, so that a crash leaves no file that nothing would prune.

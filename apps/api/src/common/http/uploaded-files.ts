@@ -23,9 +23,23 @@ export interface ReceivedFile {
   size: number;
 }
 
+const COLLECT_AFTER_BYTES = 4 * 1024 * 1024;
+let uncollectedBytes = 0;
+
+/** Node copies each piece of a body, and V8 would let 50 MB of them pile up. A minor collection takes a millisecond. */
+function collectPieces({ length }: Buffer): void {
+  uncollectedBytes += length;
+  if (uncollectedBytes < COLLECT_AFTER_BYTES) return;
+  uncollectedBytes = 0;
+  globalThis.gc?.({ type: 'minor' });
+}
+
 /** Checks the size by the route's own limit, and deletes the file afterwards. */
 const uploadChecks = (upload: Upload): NestInterceptor => ({
   async intercept(context, next) {
+    const request = context.switchToHttp().getRequest<Request>();
+    // Listening any earlier would start the body flowing before the parser reads it.
+    request.once('resume', () => request.on('data', collectPieces));
     try {
       return of(await lastValueFrom(next.handle()));
     } catch (error) {
@@ -33,8 +47,7 @@ const uploadChecks = (upload: Upload): NestInterceptor => ({
       const message = tooLargeMessage(upload);
       throw new ApiError(413, 'payload_too_large', message, { file: message });
     } finally {
-      const { file } = context.switchToHttp().getRequest<Request>();
-      if (file) await rm(file.path, { force: true });
+      if (request.file) await rm(request.file.path, { force: true });
     }
   },
 });
