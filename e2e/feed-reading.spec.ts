@@ -257,8 +257,8 @@ test('the reader’s row stays in view through a mute, another page and another 
   await importNews(server, 'Inn Insider', stories('Hotel operator', 1));
   await openAs(await newMember({ industries: ['travel-hospitality'] }), '/feed?industry=travel-hospitality');
   // Loads every page. Near the end of what is loaded, compact rows could not scroll as far.
-  await scrollUntil(page, 'Hotel operator 59 lifts', 500);
-  await scrollUntil(page, 'Hotel chain 0 lifts', -500);
+  await scrollUntil(page, 'Hotel operator 61 lifts', 500);
+  await scrollUntil(page, 'Hotel chain 2 lifts', -500);
   const reading = rowOf(page, 'Hotel operator 25 lifts');
   await expect(async () => {
     await scrollUntil(page, 'Hotel operator 25 lifts', 500);

@@ -127,7 +127,9 @@ test('a founder publishes a full listing, a stranger reaches him, and an investo
   await expect(other.getByText(/You have asked/)).toBeVisible();
 
   await openAs(founder, `/projects/${project.id}/report`);
-  await page.getByRole('button', { name: /^Allow .*Ines Duarte.*deck/ }).click();
+  const allow = page.getByRole('button', { name: /^Allow .*Ines Duarte.*deck/ });
+  await allow.click();
+  await expect(allow).toBeHidden();
   const [download] = await Promise.all([
     other.waitForEvent('download'),
     button(other, 'Read the deck').click(),
@@ -183,6 +185,7 @@ test('a picture that was chosen offline outlasts a restart, and reaches the draf
 test("a profile lists its live projects, and Browse filters by sector and ticket without the founder's banner", async ({
   page,
   newMember,
+  openAs,
   openSettled,
 }) => {
   const [solar, wind] = [await newMember({ role: 'founder' }), await newMember({ role: 'founder' })];
