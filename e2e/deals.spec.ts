@@ -177,3 +177,34 @@ test('an approval shows although it overtook the deal’s first load', async ({ 
   await moderator.api.post(`/moderation/deals/${id}/approve`, { revision });
   await expect(page.getByText(/^Verified on/)).toBeVisible();
 });
+
+test('sending an edit keeps another device’s, although an older read is still on its way', async ({
+  page,
+  newMember,
+  openAs,
+}) => {
+  const poster = await newMember();
+  const fields = { ...DEAL, title: 'A sawmill for sale' };
+  const { id } = await poster.api.post('/deals', fields);
+  // A socket would tell of the other edit.
+  await page.routeWebSocket(/./, () => undefined);
+  await openAs(poster, `/deals/${id}`);
+  await expect(page.getByRole('heading', { name: fields.title })).toBeVisible();
+  const [read, sent] = [gate(), gate()];
+  const holdAnswer = async (route) => {
+    const response = await route.fetch();
+    read.open();
+    await sent.opened;
+    await route.fulfill({ response });
+  };
+  await page.route(({ pathname }) => pathname === `/deals/${id}`, holdAnswer, { times: 1 });
+  await button(page, 'Edit').click();
+  await read.opened;
+
+  await poster.api.put(`/deals/${id}`, { ...fields, description: 'Written on the other device.' });
+  await field(page, 'Title').fill('A sawmill in Umeå');
+  await button(page, 'Send for review').click();
+  sent.open();
+  await expect(page.getByRole('heading', { name: 'A sawmill in Umeå' })).toBeVisible();
+  expect(await poster.api.get(`/deals/${id}`)).toMatchObject({ description: 'Written on the other device.' });
+});

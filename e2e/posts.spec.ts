@@ -288,6 +288,8 @@ test('a post that turns out to be deleted leaves the feed', async ({ page, newMe
   await author.api.delete(`/posts/${post.id}`);
   await row.click();
   await expect(page.getByText(/no longer available/).first()).toBeVisible();
+  // The comments may fail first, while the post still shows from its row.
+  await expect(page.getByRole('textbox')).toBeHidden();
   await page.goBack();
   await expect(button(page, 'Industry: Transport')).toBeVisible();
   await expect(row).toBeHidden();

@@ -108,6 +108,7 @@ test('restoring brings back a purchase, and restoring again adds no time', async
   await page.unrouteAll();
   await button(page, 'Restore purchases').click();
   await expect(page.getByRole('heading', { name: 'You have Premium' })).toBeVisible();
+  await expect(page.getByText('Purchases restored')).toBeVisible();
   const { premiumUntil } = await member.api.get('/me');
 
   await page.goto('/app/settings');

@@ -10,7 +10,7 @@ interface Options<Fields, Result> {
   name: string;
   /** The record's fields, as the app last read them. */
   stored: Fields;
-  /** Reads them from the server again, such that `stored` follows. */
+  /** Reads them with a new request, never one already under way, and such that `stored` follows. */
   reread: () => Promise<Fields>;
   /** `changes` holds only the fields that differ from the server's. */
   deliver: (fields: Fields, changes: Partial<Fields>) => Promise<Result>;

@@ -31,6 +31,13 @@ export const dealQuery = (id: string) =>
     meta: { saved: true },
   });
 
+export async function rereadDeal(id: string) {
+  const query = dealQuery(id);
+  // `fetchQuery` would join a read under way, which may predate another device's edit.
+  await queryClient.cancelQueries({ queryKey: query.queryKey });
+  return queryClient.fetchQuery({ ...query, staleTime: 0 });
+}
+
 export const refreshDealLists = () => refreshQueries(DEAL_LISTS_KEY);
 
 export function showChangedDeal(deal: Deal) {

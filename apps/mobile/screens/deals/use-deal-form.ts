@@ -8,8 +8,7 @@ import { useSendableDraft } from '@/hooks/use-sendable-draft';
 import { call } from '@/services/api';
 import { ApiError } from '@/services/api-error';
 import { homeCurrency } from '@/services/home-currency';
-import { queryClient } from '@/services/query-client';
-import { dealQuery, showChangedDeal } from './queries';
+import { rereadDeal, showChangedDeal } from './queries';
 
 /** The form's fields. Choices start unmade, and the amount stays as it was typed. */
 export type DealDraft = Partial<Pick<DealForm, 'type' | 'industry' | 'region'>> &
@@ -57,7 +56,7 @@ export function useDealEdit(deal: Deal) {
   const edit = useEditDraft<DealDraft, Deal>({
     name: `deal ${deal.id}`,
     stored,
-    reread: async () => draftOf(await queryClient.fetchQuery({ ...dealQuery(deal.id), staleTime: 0 })),
+    reread: async () => draftOf(await rereadDeal(deal.id)),
     deliver: (typed) =>
       call(dealRoutes.edit, { params: { id: deal.id }, body: fieldsOf(typed) }).then(showChangedDeal),
   });
