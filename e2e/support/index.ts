@@ -48,7 +48,7 @@ export const test = base.extend({
     page.on('pageerror', (error) => errors.push(error.stack ?? error.message));
     await use(page);
     // The app may still be reading, and a handler that outlived the test would fail it.
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    if (!page.isClosed()) await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(errors).toEqual([]);
   },
 
