@@ -7,6 +7,19 @@ import { socketEvent } from './support/network';
 const field = (page, name) => page.getByRole('textbox', { name });
 const choose = (page, name) => page.getByRole('radio', { name, exact: true }).click();
 
+/** Lets reads reach the server, and keeps their answers back until `released`. The gate opens at the first. */
+async function holdAnswers(page, path, released, options = {}) {
+  const read = gate();
+  const hold = async (route) => {
+    const response = await route.fetch();
+    read.open();
+    await released;
+    await route.fulfill({ response });
+  };
+  await page.route(({ pathname }) => pathname === path, hold, options);
+  return read;
+}
+
 test('acceptance 8: a submitted deal is absent from the list until a moderator approves it', async ({
   page,
   browser,
@@ -160,17 +173,8 @@ test('an approval shows although it overtook the deal’s first load', async ({ 
   const poster = await newMember();
   const moderator = await newMember({ isModerator: true });
   const { id, revision } = await poster.api.post('/deals', { ...DEAL, title: 'A ferry line' });
-  const read = gate();
   const [connected, told] = ['ready', DEALS_CHANGED].map((name) => socketEvent(page, name));
-  await page.route(
-    ({ pathname }) => pathname === `/deals/${id}`,
-    async (route) => {
-      const response = await route.fetch();
-      read.open();
-      await told;
-      await route.fulfill({ response });
-    },
-  );
+  const read = await holdAnswers(page, `/deals/${id}`, told);
   await openAs(poster, `/deals/${id}`);
   await Promise.all([read.opened, connected]);
 
@@ -190,14 +194,8 @@ test('sending an edit keeps another device’s, although an older read is still 
   await page.routeWebSocket(/./, () => undefined);
   await openAs(poster, `/deals/${id}`);
   await expect(page.getByRole('heading', { name: fields.title })).toBeVisible();
-  const [read, sent] = [gate(), gate()];
-  const holdAnswer = async (route) => {
-    const response = await route.fetch();
-    read.open();
-    await sent.opened;
-    await route.fulfill({ response });
-  };
-  await page.route(({ pathname }) => pathname === `/deals/${id}`, holdAnswer, { times: 1 });
+  const sent = gate();
+  const read = await holdAnswers(page, `/deals/${id}`, sent.opened, { times: 1 });
   await button(page, 'Edit').click();
   await read.opened;
 
